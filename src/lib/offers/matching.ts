@@ -1,0 +1,39 @@
+import type { NurseProfile } from '#types/nurse';
+import type { ServiceType } from '#types/service';
+import type { SessionStatus } from '#types/session';
+
+/** An offer covers the unassigned scheduled sessions that have not ended. */
+export function isOnOffer(
+  session: { status: SessionStatus; nurseId: string | null; endAt: number },
+  now: number,
+): boolean {
+  return session.status === 'scheduled' && session.nurseId === null && session.endAt > now;
+}
+
+export interface Need {
+  district: string;
+  skills: readonly ServiceType[];
+}
+
+/** Her district, her own service and that of each session. */
+export function needOf(
+  customer: { district: string; service: ServiceType },
+  sessions: readonly { service: ServiceType }[],
+): Need {
+  const skills = new Set([customer.service, ...sessions.map((session) => session.service)]);
+  return { district: customer.district, skills: [...skills] };
+}
+
+export type Mismatch = 'inactive' | 'district' | 'skill';
+
+/** Why a nurse does not match; empty if she does. */
+export function mismatches(
+  nurse: Pick<NurseProfile, 'active' | 'districts' | 'skills'>,
+  need: Need,
+): Mismatch[] {
+  const reasons: Mismatch[] = [];
+  if (!nurse.active) reasons.push('inactive');
+  if (!nurse.districts.includes(need.district)) reasons.push('district');
+  if (!need.skills.every((skill) => nurse.skills.includes(skill))) reasons.push('skill');
+  return reasons;
+}

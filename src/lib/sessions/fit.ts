@@ -1,0 +1,87 @@
+import type { Clash, DayOff, Fit, TightRide } from '#types/booking';
+import { type Point, rideMinutes } from '../places/ride';
+import { dayOf, MINUTE, overlaps, type Span, toIso, weekdayOf } from '../time/vietnam-time';
+
+/** A visit as a nurse's calendar sees it. */
+export interface Slot extends Span {
+  sessionId: string;
+  customerId: string;
+  point: Point;
+}
+
+export interface Calendar {
+  nurseId: string;
+  availableDays: readonly number[];
+  /** Both days are included. */
+  leave: readonly { firstDay: string; lastDay: string }[];
+  /** What she already has, without cancelled and missed visits. */
+  slots: readonly Slot[];
+}
+
+/** Each wanted visit's first clash, with one that she has or with an earlier wanted one. */
+export function findClashes(wanted: readonly Slot[], { nurseId, slots }: Calendar): Clash[] {
+  return wanted.flatMap((slot, index) => {
+    const other =
+      slots.find((held) => overlaps(slot, held)) ??
+      wanted.find((earlier, earlierIndex) => earlierIndex < index && overlaps(slot, earlier));
+    if (!other) return [];
+    return {
+      nurseId,
+      sessionId: slot.sessionId,
+      startAt: toIso(slot.start),
+      otherSessionId: other.sessionId,
+      otherStartAt: toIso(other.start),
+      otherEndAt: toIso(other.end),
+    };
+  });
+}
+
+/** Minutes needed between two visits: none within one home. */
+export function rideBetween(from: Slot, to: Slot): number {
+  return from.customerId === to.customerId ? 0 : rideMinutes(from.point, to.point);
+}
+
+function findTightRides(wanted: readonly Slot[], { nurseId, slots }: Calendar): TightRide[] {
+  const isWanted = new Set(wanted);
+  const inOrder = [...slots, ...wanted].sort((a, b) => a.start - b.start);
+  return inOrder.flatMap((to, index) => {
+    const from = inOrder[index - 1];
+    const slot = [to, from].find((end) => end && isWanted.has(end));
+    if (!from || !slot) return [];
+    const gapMin = (to.start - from.end) / MINUTE;
+    const rideMin = rideBetween(from, to);
+    if (gapMin < 0 || gapMin >= rideMin) return [];
+    return {
+      nurseId,
+      sessionId: slot.sessionId,
+      startAt: toIso(slot.start),
+      gapMin: Math.floor(gapMin),
+      rideMin: Math.ceil(rideMin),
+    };
+  });
+}
+
+export function whyDayOff(
+  day: string,
+  calendar: Pick<Calendar, 'availableDays' | 'leave'>,
+): DayOff['reason'] | null {
+  if (calendar.leave.some(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay))
+    return 'leave';
+  return calendar.availableDays.includes(weekdayOf(day)) ? null : 'not_available';
+}
+
+function findDaysOff(wanted: readonly Slot[], calendar: Calendar): DayOff[] {
+  return wanted.flatMap(({ sessionId, start }) => {
+    const day = dayOf(start);
+    const reason = whyDayOff(day, calendar);
+    return reason ? { nurseId: calendar.nurseId, sessionId, day, reason } : [];
+  });
+}
+
+export function assessFit(wanted: readonly Slot[], calendar: Calendar): Fit {
+  return {
+    clashes: findClashes(wanted, calendar),
+    tightRides: findTightRides(wanted, calendar),
+    daysOff: findDaysOff(wanted, calendar),
+  };
+}

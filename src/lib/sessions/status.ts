@@ -1,0 +1,45 @@
+import type { SessionStatus } from '#types/session';
+import { MINUTE } from '../time/vietnam-time';
+
+const START_WINDOW = 30 * MINUTE;
+
+export const unfinishedStatuses = ['scheduled', 'in_progress'] as const;
+
+/** The statuses in which a session takes up its nurse's time. */
+export const busyStatuses = [...unfinishedStatuses, 'completed'] as const;
+
+export type SessionAction = 'start' | 'complete' | 'miss' | 'cancel';
+
+const moves: Record<SessionAction, { from: readonly SessionStatus[]; to: SessionStatus }> = {
+  start: { from: ['scheduled'], to: 'in_progress' },
+  complete: { from: ['in_progress'], to: 'completed' },
+  miss: { from: unfinishedStatuses, to: 'missed' },
+  cancel: { from: ['scheduled'], to: 'cancelled' },
+};
+
+export function isUnfinished({ status }: { status: SessionStatus }): boolean {
+  return status === 'scheduled' || status === 'in_progress';
+}
+
+export function isBusy(session: { status: SessionStatus }): boolean {
+  return isUnfinished(session) || session.status === 'completed';
+}
+
+export function startOpensAt(startAt: number): number {
+  return startAt - START_WINDOW;
+}
+
+export type Decision =
+  { status: SessionStatus; refusal?: undefined } | { refusal: 'wrong_status' | 'too_early' };
+
+/** The status that an action at `time` leads to, or why it is refused. */
+export function decideAction(
+  session: { status: SessionStatus; startAt: number },
+  action: SessionAction,
+  time: number,
+): Decision {
+  const { from, to } = moves[action];
+  if (!from.includes(session.status)) return { refusal: 'wrong_status' };
+  if (action === 'start' && time < startOpensAt(session.startAt)) return { refusal: 'too_early' };
+  return { status: to };
+}

@@ -1,0 +1,58 @@
+// Vietnam keeps UTC+7 all year, so days are plain arithmetic, quick enough for any loop.
+// Moments are epoch milliseconds, days are `2027-01-31` and clock times are `09:30`.
+
+export const MINUTE = 60_000;
+export const HOUR = 60 * MINUTE;
+export const DAY = 24 * HOUR;
+const OFFSET = 7 * HOUR;
+
+/** Half-open: it holds `start` and not `end`. */
+export interface Span {
+  start: number;
+  end: number;
+}
+
+export function toIso(time: number): string;
+export function toIso(time: number | null): string | null;
+export function toIso(time: number | null): string | null {
+  return time === null ? null : new Date(time).toISOString();
+}
+
+export function dayOf(time: number): string {
+  return toIso(time + OFFSET).slice(0, 10);
+}
+
+export function clockOf(time: number): string {
+  return toIso(time + OFFSET).slice(11, 16);
+}
+
+export function timeAt(day: string, clock = '00:00'): number {
+  return Date.parse(`${day}T${clock}:00+07:00`);
+}
+
+export function addDays(day: string, days: number): string {
+  return dayOf(timeAt(day) + days * DAY);
+}
+
+export function daysBetween(firstDay: string, secondDay: string): number {
+  return (timeAt(secondDay) - timeAt(firstDay)) / DAY;
+}
+
+/** 0 is Sunday. */
+export function weekdayOf(day: string): number {
+  return new Date(day).getUTCDay();
+}
+
+/** From the start of the first day to the end of the last. */
+export function spanOfDays(firstDay: string, lastDay = firstDay): Span {
+  return { start: timeAt(firstDay), end: timeAt(lastDay) + DAY };
+}
+
+export function spanOf(session: { startAt: string; durationMin: number }): Span {
+  const start = Date.parse(session.startAt);
+  return { start, end: start + session.durationMin * MINUTE };
+}
+
+export function overlaps(a: Span, b: Span): boolean {
+  return a.start < b.end && b.start < a.end;
+}

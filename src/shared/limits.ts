@@ -1,0 +1,44 @@
+const MEGABYTE = 1024 * 1024;
+
+/** Every stated limit. Input past one is refused quickly; docs/api.md lists them. */
+export const limits = {
+  jsonBytes: MEGABYTE,
+  nameLength: 120,
+  lineLength: 500,
+  notesLength: 5_000,
+  statementLength: 1_000,
+  passwordLength: { min: 8, max: 200 },
+  pageSize: { usual: 100, max: 1_000 },
+
+  photoBytes: 20 * MEGABYTE,
+  photoPixels: 110_000_000,
+  spreadsheetBytes: 10 * MEGABYTE,
+  spreadsheetUnpackedBytes: 100 * MEGABYTE,
+  spreadsheetRows: 20_000,
+
+  sessionsPerRequest: 400,
+  sessionMinutes: { min: 5, max: 1_440 },
+  rangeDays: 100,
+  years: { min: 1900, max: 2200 },
+  otherBabies: 3,
+  babyWeightG: { min: 1_000, max: 8_000 },
+  birthWeightG: { min: 300, max: 7_000 },
+  babyTempC: { min: 34, max: 42 },
+
+  failedSignIns: { perAddress: 10, perAccount: 100, minutes: 15 },
+  registrations: { perAddress: 100, minutes: 60 },
+  requestsPerMinute: 3_000,
+} as const;
+
+/** How long things last, in the unit that each name gives. */
+export const lifetimes = {
+  signInCodeHours: 72,
+  unusedTokenDays: 30,
+  idempotencyDays: 90,
+  substituteAccessDays: 7,
+  unattachedPhotoDays: 30,
+  offlineCacheDays: 14,
+  sentCommandDays: 7,
+  correctionHours: 24,
+  rejectedApplicationDays: 90,
+} as const;

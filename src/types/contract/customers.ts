@@ -1,0 +1,69 @@
+import * as z from 'zod/mini';
+import { limits } from '#shared/limits';
+import { Customer, CustomerChanges, CustomerStatus, NewCustomer } from '../customer';
+import { AnyPhone, ById, Id, text } from '../fields';
+import { pageFields, pageOf } from '../paging';
+import { operation } from './operation';
+
+export const createCustomer = operation({
+  summary: 'Create a customer',
+  method: 'POST',
+  path: '/customers',
+  roles: ['coordinator'],
+  body: NewCustomer,
+  status: 201,
+  response: Customer,
+});
+
+export const listCustomers = operation({
+  summary: 'Search the customers whom the caller may see, newest first',
+  method: 'GET',
+  path: '/customers',
+  roles: ['nurse', 'coordinator'],
+  query: z.object({
+    q: z.optional(text(limits.nameLength)),
+    status: z.optional(CustomerStatus),
+    phone: z.optional(AnyPhone),
+    nurseId: z.optional(Id),
+    ...pageFields,
+  }),
+  response: pageOf(Customer),
+});
+
+export const getCustomer = operation({
+  summary: 'One customer',
+  method: 'GET',
+  path: '/customers/:id',
+  roles: ['nurse', 'coordinator'],
+  params: ById,
+  response: Customer,
+});
+
+export const updateCustomer = operation({
+  summary: 'Change a customer',
+  method: 'PATCH',
+  path: '/customers/:id',
+  roles: ['coordinator'],
+  params: ById,
+  body: CustomerChanges,
+  response: Customer,
+});
+
+export const assignCustomer = operation({
+  summary: 'Make a nurse the main nurse, with all scheduled sessions',
+  method: 'POST',
+  path: '/customers/:id/assign',
+  roles: ['coordinator'],
+  params: ById,
+  body: z.object({ nurseId: Id }),
+  response: Customer,
+});
+
+export const cancelCustomer = operation({
+  summary: 'Cancel a customer, her scheduled sessions and her offer',
+  method: 'POST',
+  path: '/customers/:id/cancel',
+  roles: ['coordinator'],
+  params: ById,
+  response: Customer,
+});

@@ -1,0 +1,26 @@
+import * as z from 'zod/mini';
+import { limits } from '#shared/limits';
+import { roles } from '../account';
+import { ById } from '../fields';
+import { operation } from './operation';
+
+export const uploadPhoto = operation({
+  summary: 'Upload a photo, to attach to an application, profile or report',
+  method: 'POST',
+  path: '/photos',
+  roles,
+  openToInactive: true,
+  uploadBytes: limits.photoBytes,
+  status: 201,
+  response: z.object({ url: z.string() }),
+});
+
+export const getPhoto = operation({
+  summary: 'A photo as JPEG, for those who may see its record',
+  method: 'GET',
+  path: '/photos/:id',
+  roles,
+  openToInactive: true,
+  params: ById,
+  download: true,
+});

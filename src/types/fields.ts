@@ -1,0 +1,71 @@
+import * as z from 'zod/mini';
+import { limits } from '#shared/limits';
+
+// A check's message is its FieldCode, which `shared/messages` puts into words.
+
+export const Id = z.uuid();
+
+const withinYears = z.refine<string>((value) => {
+  const year = Number(value.slice(0, 4));
+  return year >= limits.years.min && year <= limits.years.max;
+}, 'out_of_range');
+
+/** A moment, in ISO 8601. Answers are always in UTC. */
+export const Time = z.iso.datetime({ offset: true }).check(withinYears);
+
+/** A calendar day, `2027-01-31`. Days are Vietnam's. */
+export const Day = z.iso.date().check(withinYears);
+
+/** 0 is Sunday. */
+export const Weekday = z.int().check(z.minimum(0), z.maximum(6));
+
+/** Trimmed, in NFC, and free of NUL, which PostgreSQL cannot store. */
+export function text(maxLength: number): z.ZodMiniString<string> {
+  return z.string().check(
+    z.overwrite<string>((value) => value.toWellFormed().replaceAll('\0', '').trim().normalize()),
+    z.maxLength(maxLength),
+  );
+}
+
+export function requiredText(maxLength: number): z.ZodMiniString<string> {
+  return text(maxLength).check(z.minLength(1));
+}
+
+/** Blank text counts as none. */
+export function optionalText(maxLength: number): z.ZodMiniType<string | null, string | null> {
+  return z.nullable(text(maxLength)).check(z.overwrite<string | null>((value) => value || null));
+}
+
+export function within(range: { min: number; max: number }): z.core.$ZodCheck<number>[] {
+  return [z.minimum(range.min, 'out_of_range'), z.maximum(range.max, 'out_of_range')];
+}
+
+/** A list without repeats. */
+export function setOf<Item extends z.ZodMiniType>(item: Item): z.ZodMiniArray<Item> {
+  return z.array(item).check(z.overwrite<z.output<Item>[]>((items) => [...new Set(items)]));
+}
+
+export const Name = requiredText(limits.nameLength);
+
+/** "+84 91 234 5678", "84912345678" and "091.234.5678" all become "0912345678". */
+export function normalizePhone(typed: string): string {
+  return typed.replace(/[\s.()\-\p{Cf}]/gu, '').replace(/^(?:\+84|0084|84(?=\d{9,10}$))0?/, '0');
+}
+
+const TypedPhone = z.string().check(z.overwrite(normalizePhone), z.minLength(1));
+
+export const MobilePhone = TypedPhone.check(z.regex(/^0[35789]\d{8}$/, 'mobile_phone'));
+
+/** A mobile or a landline. */
+export const AnyPhone = TypedPhone.check(z.regex(/^0(?:[35789]\d{8}|2\d{9})$/, 'phone'));
+
+/** The official code of a former district: `770` is District 3. */
+export const DistrictCode = z.string().check(z.minLength(1), z.regex(/^\d{3}$/, 'district'));
+
+/** A path from the server's root, as `POST /photos` answers it. */
+export const PhotoUrl = requiredText(limits.lineLength);
+
+/** The record's version as the sender saw it. A save over a later one is refused as `stale`. */
+export const SeenVersion = z.optional(z.int32());
+
+export const ById = z.object({ id: Id });
