@@ -1,0 +1,22 @@
+/** Give tasks to workers: first cover the most weight, then spend the least. */
+export interface Problem<Task, Worker> {
+  tasks: readonly Task[];
+  /** A positive whole number. */
+  weightOf(task: Task): number;
+  candidatesOf(task: Task): readonly Worker[];
+  /** Whether no worker can have both. */
+  conflict(a: Task, b: Task): boolean;
+  /** What the task adds to the cost of a worker who also has `others`. */
+  addedCost(task: Task, worker: Worker, others: readonly Task[]): number;
+}
+
+export interface Budget {
+  seed: number;
+  /** How much of the allowed time has gone, from 0 up. The search ends at 1. */
+  spent: () => number;
+}
+
+/** The stretch of a budget between two of its shares, as a budget of its own. */
+export function partOf({ seed, spent }: Budget, from: number, to: number): Budget {
+  return { seed, spent: () => (from < to ? (spent() - from) / (to - from) : 1) };
+}

@@ -1,0 +1,86 @@
+// Judges a plan from the written rules alone. It imports nothing, so that a fault in the planner
+// or in the rules that it builds on cannot hide itself.
+
+const HOUR = 3_600_000;
+const inVietnam = (time) => new Date(time + 7 * HOUR);
+const dayOf = (time) => inVietnam(time).toISOString().slice(0, 10);
+const radians = (degrees) => (degrees * Math.PI) / 180;
+
+/** The great circle, times 1.35. */
+function roadKm(a, b) {
+  const haversine =
+    Math.sin(radians(b.lat - a.lat) / 2) ** 2 +
+    Math.cos(radians(a.lat)) * Math.cos(radians(b.lat)) * Math.sin(radians(b.lng - a.lng) / 2) ** 2;
+  return 2 * 6371 * Math.asin(Math.sqrt(haversine)) * 1.35;
+}
+
+function brokenByVisit(nurse, { need, visit }) {
+  const day = dayOf(visit.start);
+  return [
+    !nurse.active && 'inactive',
+    !nurse.districts.includes(need.district) && 'district',
+    need.skills.some((skill) => !nurse.skills.includes(skill)) && 'skill',
+    !nurse.availableDays.includes(inVietnam(visit.start).getUTCDay()) && 'weekday',
+    nurse.leave.some((leave) => leave.firstDay <= day && day <= leave.lastDay) && 'leave',
+  ];
+}
+
+function brokenByCalendar(nurse, added) {
+  const all = [...nurse.slots, ...added].sort((a, b) => a.start - b.start);
+  const overlapping = added.some((a) =>
+    all.some((b) => a !== b && a.start < b.end && b.start < a.end),
+  );
+  const rushed = all.slice(1).some((to, index) => {
+    const from = all[index];
+    if (from.customerId === to.customerId || !(added.includes(from) || added.includes(to)))
+      return false;
+    const minutes = (roadKm(from.point, to.point) / 20) * 60 + 5;
+    return (to.start - from.end) / 60_000 < minutes - 0.001;
+  });
+  return [overlapping && 'overlap', rushed && 'ride'];
+}
+
+/** Each nurse with the visits that `nurseOf`, a map from session id to nurse id, gives her. */
+function given({ nurses, families }, nurseOf) {
+  const visits = new Map(nurses.map((nurse) => [nurse.nurseId, []]));
+  for (const { need, slots } of families) {
+    for (const visit of slots) {
+      if (nurseOf.has(visit.sessionId))
+        visits.get(nurseOf.get(visit.sessionId)).push({ need, visit });
+    }
+  }
+  return nurses.map((nurse) => [nurse, visits.get(nurse.nurseId)]);
+}
+
+export function brokenRules(company, nurseOf) {
+  return given(company, nurseOf).flatMap(([nurse, visits]) =>
+    [
+      ...visits.flatMap((visit) => brokenByVisit(nurse, visit)),
+      ...brokenByCalendar(
+        nurse,
+        visits.map(({ visit }) => visit),
+      ),
+    ]
+      .filter(Boolean)
+      .map((rule) => `${nurse.nurseId}: ${rule}`),
+  );
+}
+
+function riddenKm(base, visits) {
+  const days = new Map();
+  for (const visit of visits.toSorted((a, b) => a.start - b.start)) {
+    days.set(dayOf(visit.start), [...(days.get(dayOf(visit.start)) ?? []), visit.point]);
+  }
+  const legs = [...days.values()].flatMap((points) =>
+    [...points, base].map((point, index) => roadKm(points[index - 1] ?? base, point)),
+  );
+  return legs.reduce((sum, km) => sum + km, 0);
+}
+
+/** How much further everyone rides, each day from her base and back. */
+export function addedKm(company, nurseOf) {
+  return given(company, nurseOf).reduce((sum, [{ base, slots }, visits]) => {
+    const after = [...slots, ...visits.map(({ visit }) => visit)];
+    return sum + riddenKm(base, after) - riddenKm(base, slots);
+  }, 0);
+}
