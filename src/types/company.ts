@@ -19,6 +19,8 @@ export const Company = z.object({
   provinces: z.array(z.string()),
   /** Rejected applications are erased after this many days. */
   rejectedApplicationDays: z.int(),
+  /** Daily backups are kept for this many days; 0 if the server makes none. */
+  backupDays: z.int(),
   /** False until the first coordinator exists. */
   ready: z.boolean(),
   /** One account for each role on the sample company; empty on a real one. */

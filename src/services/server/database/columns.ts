@@ -1,0 +1,35 @@
+import { type Expression, sql, type SqlBool } from 'kysely';
+import { searchWords } from '#lib/text/search';
+
+// The column types that both databases share.
+
+/** Epoch milliseconds, in a `bigint`. */
+export type Moment = number;
+
+export type Flag = 0 | 1;
+
+/** A value kept as JSON in a `text` column. */
+export type Json<Value> = string & { readonly holds?: Value };
+
+/** Rows in one `insert`, which keeps it under each database's limit on parameters. */
+export const ROWS_PER_INSERT = 500;
+
+export function toFlag(value: boolean): Flag {
+  return value ? 1 : 0;
+}
+
+export function toJson<Value>(value: Value): Json<Value> {
+  return JSON.stringify(value);
+}
+
+export function fromJson<Value>(json: Json<Value>): Value {
+  return JSON.parse(json) as Value;
+}
+
+/** `matchesSearch` in SQL, for a column that holds `searchTextOf`. */
+export function searchIn(column: string, query: string): Expression<SqlBool> {
+  const tests = searchWords(query).map(
+    (word) => sql`${sql.ref(column)} like ${`%${word.replace(/[%_!]/g, '!$&')}%`} escape '!'`,
+  );
+  return sql<SqlBool>`(${sql.join([sql`1 = 1`, ...tests], sql` and `)})`;
+}

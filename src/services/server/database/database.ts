@@ -1,0 +1,21 @@
+import { Kysely, PostgresAdapter } from 'kysely';
+import { postgresDialect } from './postgres';
+import { sqliteDialect } from './sqlite';
+import type { Tables } from './tables';
+
+/** The database, or a transaction on it. */
+export type Db = Kysely<Tables>;
+
+export type DatabaseLocation = { postgresUrl: string } | { sqliteFile: string };
+
+export function connect(location: DatabaseLocation): Db {
+  const dialect =
+    'postgresUrl' in location
+      ? postgresDialect(location.postgresUrl)
+      : sqliteDialect(location.sqliteFile);
+  return new Kysely<Tables>({ dialect });
+}
+
+export function isPostgres(db: Db): boolean {
+  return db.getExecutor().adapter instanceof PostgresAdapter;
+}

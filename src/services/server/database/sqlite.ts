@@ -1,0 +1,76 @@
+import BetterSqlite from 'better-sqlite3';
+import {
+  type BinaryOperationNode,
+  CompiledQuery,
+  type DatabaseConnection,
+  type Dialect,
+  SqliteAdapter,
+  SqliteDriver,
+  SqliteIntrospector,
+  SqliteQueryCompiler,
+  type SqliteStatement,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+import { listComparisonOf } from './list-comparison';
+
+class Driver extends SqliteDriver {
+  /** Takes the write lock at once, which stands in for PostgreSQL's row locks. */
+  override async beginTransaction(connection: DatabaseConnection): Promise<void> {
+    await connection.executeQuery(CompiledQuery.raw('begin immediate'));
+  }
+}
+
+class Adapter extends SqliteAdapter {
+  /** Runs migrations in a transaction, and so under the write lock. */
+  override get supportsTransactionalDdl(): boolean {
+    return true;
+  }
+}
+
+class Compiler extends SqliteQueryCompiler {
+  /** Drops `for update` and its kin: the transaction already holds the only lock there is. */
+  protected override visitSelectModifier(
+    node: Parameters<SqliteQueryCompiler['visitSelectModifier']>[0],
+  ): void {
+    if (node.modifier === 'Distinct' || node.rawModifier) super.visitSelectModifier(node);
+  }
+
+  protected override visitBinaryOperation(node: BinaryOperationNode): void {
+    const list = listComparisonOf(node);
+    if (!list) return super.visitBinaryOperation(node);
+    this.visitNode(node.leftOperand);
+    this.append(` ${list.operator} (select value from json_each(`);
+    this.appendValue(JSON.stringify(list.values));
+    this.append('))');
+  }
+}
+
+export function sqliteDialect(file: string): Dialect {
+  const database = new BetterSqlite(file, { timeout: 10_000 });
+  database.pragma('journal_mode = WAL');
+  // WAL's default skips the sync at most commits, and a power cut would lose acknowledged visits.
+  database.pragma('synchronous = FULL');
+  database.pragma('foreign_keys = ON');
+  // Erased records must not linger in free pages.
+  database.pragma('secure_delete = ON');
+
+  const statements = new LRUCache<string, SqliteStatement>({
+    max: 500,
+    maxSize: 2_000_000,
+    sizeCalculation: (_, sql) => sql.length,
+    memoMethod: (sql) => database.prepare(sql),
+  });
+  const cached = {
+    prepare: (sql: string) => statements.memo(sql),
+    close: () => void database.close(),
+    get inTransaction() {
+      return database.inTransaction;
+    },
+  };
+  return {
+    createDriver: () => new Driver({ database: cached }),
+    createAdapter: () => new Adapter(),
+    createQueryCompiler: () => new Compiler(),
+    createIntrospector: (db) => new SqliteIntrospector(db),
+  };
+}

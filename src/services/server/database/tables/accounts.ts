@@ -1,0 +1,45 @@
+import type { Generated } from 'kysely';
+import type { Language, Role } from '#types/account';
+import type { HistoryAction, HistoryDetails } from '#types/history';
+import type { Json, Moment } from '../columns';
+
+export interface AccountTables {
+  users: {
+    id: string;
+    /** The sign-in number. Null once it is released or the account is removed. */
+    phone: string | null;
+    /** A coordinator's or a nurse's, as the history shows it. */
+    name: string | null;
+    role: Role;
+    language: Generated<Language>;
+    passwordHash: string | null;
+    codeHash: string | null;
+    codeExpiresAt: Moment | null;
+    consentAt: Moment | null;
+    deletionRequestedAt: Moment | null;
+    /** The row stays, so that the history keeps its actors apart. */
+    removedAt: Moment | null;
+    createdAt: Moment;
+  };
+  tokens: { hash: string; userId: string; lastUsedAt: Moment };
+  /** Rate limits, shared by all processes. */
+  counters: { key: string; count: number; resetAt: Moment };
+  idempotencyKeys: {
+    userId: string;
+    key: string;
+    operation: string;
+    requestHash: string;
+    resultId: string;
+    createdAt: Moment;
+  };
+  history: {
+    id: string;
+    at: Moment;
+    /** Null for the server's own doing and for the command line. */
+    actorId: string | null;
+    action: HistoryAction;
+    /** Whose history it is: a customer's id (also for her sessions), a user's, or `company`. */
+    subjectId: string;
+    details: Json<HistoryDetails>;
+  };
+}

@@ -1,0 +1,20 @@
+import type { AlertLevel, Finding } from '#types/alert';
+import type { Json, Moment } from '../columns';
+
+export interface AlertTables {
+  alerts: {
+    id: string;
+    level: AlertLevel;
+    findings: Json<Finding[]>;
+    /** Not a reference: a held report may name any id. */
+    sessionId: string;
+    customerId: string | null;
+    nurseId: string;
+    heldReportId: string | null;
+    raisedAt: Moment;
+    pushedAt: Moment | null;
+    acknowledgedAt: Moment | null;
+    acknowledgedBy: string | null;
+    acknowledgementNote: string | null;
+  };
+}

@@ -1,0 +1,41 @@
+import type { Generated, Selectable } from 'kysely';
+import type { Baby, CustomerStatus, Sex } from '#types/customer';
+import type { ServiceType } from '#types/service';
+import type { Json, Moment } from '../columns';
+
+export interface CustomerTables {
+  customers: {
+    id: string;
+    motherName: string;
+    babyName: string | null;
+    babyBirthDate: string | null;
+    babySex: Sex | null;
+    birthWeightG: number | null;
+    otherBabies: Generated<Json<Baby[]>>;
+    phone: string;
+    address: string;
+    district: string;
+    ward: string | null;
+    lat: number | null;
+    lng: number | null;
+    service: ServiceType;
+    notes: Generated<string>;
+    offerNote: Generated<string>;
+    nurseId: string | null;
+    status: Generated<CustomerStatus>;
+    openOfferId: string | null;
+    visitsDone: Generated<number>;
+    visitsTotal: Generated<number>;
+    searchText: string;
+    consentAt: Moment | null;
+    erasedAt: Moment | null;
+    createdBy: string;
+    createdAt: Moment;
+    /** Rises when her form is saved, to catch two coordinators editing at once. */
+    version: Generated<number>;
+    /** Rises at any change to her, her sessions or her alerts, so phones know when to fetch. */
+    revision: Generated<number>;
+  };
+}
+
+export type CustomerRow = Selectable<CustomerTables['customers']>;

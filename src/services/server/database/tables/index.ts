@@ -1,0 +1,25 @@
+import type { AccountTables } from './accounts';
+import type { AlertTables } from './alerts';
+import type { ApplicationTables } from './applications';
+import type { CompanyTables } from './company';
+import type { CustomerTables } from './customers';
+import type { HeldReportTables } from './held-reports';
+import type { LeaveTables } from './leave';
+import type { NurseTables } from './nurses';
+import type { PhotoTables } from './photos';
+import type { PushTables } from './push';
+import type { SessionTables } from './sessions';
+
+export interface Tables
+  extends
+    AccountTables,
+    AlertTables,
+    ApplicationTables,
+    CompanyTables,
+    CustomerTables,
+    HeldReportTables,
+    LeaveTables,
+    NurseTables,
+    PhotoTables,
+    PushTables,
+    SessionTables {}

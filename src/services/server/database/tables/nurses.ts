@@ -1,0 +1,26 @@
+import type { Generated, Selectable } from 'kysely';
+import type { Kit, ServiceType } from '#types/service';
+import type { Flag, Json, Moment } from '../columns';
+
+export interface NurseTables {
+  nurses: {
+    userId: string;
+    fullName: string;
+    phone: string;
+    photoId: string | null;
+    districts: Json<string[]>;
+    skills: Json<ServiceType[]>;
+    availableDays: Json<number[]>;
+    contractDate: string;
+    kits: Json<Kit[]>;
+    active: Generated<Flag>;
+    confirmed: Flag;
+    searchText: string;
+    sortName: string;
+    /** When her phone last fetched a changed agenda. */
+    fetchedAt: Moment | null;
+    version: Generated<number>;
+  };
+}
+
+export type NurseRow = Selectable<NurseTables['nurses']>;

@@ -1,0 +1,14 @@
+import type { Moment } from '../columns';
+
+export type PhotoOwnerKind = 'application' | 'nurse' | 'session' | 'held_report';
+
+export interface PhotoTables {
+  photos: {
+    id: string;
+    uploaderId: string;
+    /** The record that it is attached to, which decides who may see it. */
+    ownerKind: PhotoOwnerKind | null;
+    ownerId: string | null;
+    createdAt: Moment;
+  };
+}

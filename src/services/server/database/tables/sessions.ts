@@ -1,0 +1,47 @@
+import type { Generated, Selectable } from 'kysely';
+import type { OfferStatus } from '#types/offer';
+import type { Outcome } from '#types/report';
+import type { ServiceType } from '#types/service';
+import type { SessionChange, SessionStatus } from '#types/session';
+import type { Json, Moment } from '../columns';
+
+export interface SessionTables {
+  sessions: {
+    id: string;
+    customerId: string;
+    nurseId: string | null;
+    service: ServiceType;
+    startAt: Moment;
+    endAt: Moment;
+    status: SessionStatus;
+    number: number;
+    total: number;
+    packageId: string;
+    makeUpFor: string | null;
+    changeKind: SessionChange['kind'] | null;
+    /** When the office last changed it under a nurse, present or previous. */
+    changedAt: Moment | null;
+    previousStartAt: Moment | null;
+    previousNurseId: string | null;
+    startedAt: Moment | null;
+    /** When she tapped Complete or Report problem. */
+    endedAt: Moment | null;
+    /** When that report reached the server. */
+    reportedAt: Moment | null;
+    outcome: Json<Outcome> | null;
+    missedReason: string | null;
+    photoId: string | null;
+  };
+  offers: {
+    id: string;
+    customerId: string;
+    status: OfferStatus;
+    claimedBy: string | null;
+    claimedAt: Moment | null;
+    createdAt: Moment;
+    version: Generated<number>;
+  };
+}
+
+export type SessionRow = Selectable<SessionTables['sessions']>;
+export type OfferRow = Selectable<SessionTables['offers']>;
