@@ -1,0 +1,45 @@
+import type { FastifyRequest } from 'fastify';
+import { validate } from '#lib/validation';
+import { invalid, Refusal } from '#services/server/core/refusal';
+import type { Upload } from '#services/server/core/use-case';
+import type { Operation } from '#types/contract/operation';
+
+/** A request's parts, checked against its operation. */
+export async function readInput(operation: Operation, request: FastifyRequest): Promise<object> {
+  const input: Record<string, unknown> = {};
+  for (const part of ['params', 'query', 'body'] as const) {
+    const schema = operation[part];
+    if (!schema) continue;
+    const result = validate(schema, request[part] ?? {});
+    if (result.errors)
+      throw part === 'params' ? new Refusal('not_found') : new Refusal('invalid', result);
+    input[part] = result.value;
+  }
+  if (operation.uploadBytes) input.file = await readUpload(request, operation.uploadBytes);
+  return input;
+}
+
+async function readUpload(request: FastifyRequest, fileSize: number): Promise<Upload> {
+  if (!request.isMultipart()) throw invalid('file', 'required');
+  // The margin is for the multipart framing around the file.
+  if (Number(request.headers['content-length']) > fileSize + 10_000) throw new Refusal('too_large');
+  try {
+    const file = await request.file({
+      limits: { fileSize, files: 1, fields: 10, fieldSize: 1_000 },
+    });
+    if (file) return { name: file.filename, bytes: await file.toBuffer() };
+  } catch (error) {
+    throw new Refusal(
+      (error as { statusCode?: number }).statusCode === 413 ? 'too_large' : 'malformed',
+    );
+  }
+  throw invalid('file', 'required');
+}
+
+export function readIdempotencyKey(request: FastifyRequest): string | undefined {
+  const key = request.headers['idempotency-key'];
+  if (key === undefined || request.method === 'GET') return undefined;
+  if (typeof key !== 'string' || !/^[ -~]{1,200}$/.test(key))
+    throw invalid('Idempotency-Key', 'invalid');
+  return key;
+}

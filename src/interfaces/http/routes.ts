@@ -1,0 +1,93 @@
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { whyBarred } from '#services/server/accounts/access';
+import { RequestMeter } from '#services/server/accounts/request-meter';
+import { authenticate } from '#services/server/accounts/tokens';
+import type { Actor, Context, Services } from '#services/server/core/context';
+import { findEarlierResult } from '#services/server/core/idempotency';
+import { Refusal } from '#services/server/core/refusal';
+import { Download, type OperationName } from '#services/server/core/use-case';
+import { useCases } from '#services/server/use-cases';
+import * as contract from '#types/contract/index';
+import { apiRoot, type Operation } from '#types/contract/operation';
+import { readIdempotencyKey, readInput } from './input';
+import { NotModified } from './problems';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    /** Set before the body is read, on every operation that is not public. */
+    actor: Actor;
+  }
+  interface FastifyContextConfig {
+    operation?: OperationName;
+  }
+}
+
+/** One route for each operation of the contract; there are no others under the API's root. */
+export function addRoutes(app: FastifyInstance, services: Services): void {
+  const meter = new RequestMeter();
+  app.decorateRequest('actor');
+
+  async function admit(
+    name: OperationName,
+    request: FastifyRequest,
+    reply: FastifyReply,
+  ): Promise<void> {
+    const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
+    if (!token) throw new Refusal('unauthenticated');
+    const work = { db: services.db, now: services.clock() };
+    const actor = (request.actor = await authenticate(work, token));
+    await meter.count(work, actor.id);
+
+    const barred = whyBarred(contract[name], actor);
+    if (!barred) return;
+    // What she did while she still could stays done, or her phone would send it on as refused.
+    const key = readIdempotencyKey(request);
+    if (!key || !(await findEarlierResult(work.db, { userId: actor.id, key, operation: name })))
+      throw new Refusal(barred);
+    await reply.code(204).send();
+  }
+
+  for (const [name, operation] of Object.entries(contract) as [OperationName, Operation][]) {
+    const run = useCases[name] as (context: Context, input: object) => Promise<unknown>;
+    app.route({
+      method: operation.method,
+      url: apiRoot + operation.path,
+      config: { operation: name },
+      onRequest:
+        operation.roles === 'public' ? [] : [(request, reply) => admit(name, request, reply)],
+      async handler(request, reply) {
+        reply.header('cache-control', 'no-store');
+        const input = await readInput(operation, request);
+        return send(reply, operation, await run(contextOf(services, request, reply), input));
+      },
+    });
+  }
+}
+
+function contextOf(services: Services, request: FastifyRequest, reply: FastifyReply): Context {
+  return {
+    services,
+    db: services.db,
+    now: services.clock(),
+    actor: request.actor,
+    address: request.ip,
+    idempotencyKey: readIdempotencyKey(request),
+    revalidate(tag) {
+      const etag = `W/"${tag}"`;
+      reply.header('etag', etag);
+      if (request.headers['if-none-match'] === etag) throw new NotModified();
+    },
+  };
+}
+
+function send(reply: FastifyReply, operation: Operation, answer: unknown): FastifyReply {
+  if (answer === undefined) return reply.code(operation.status === 202 ? 202 : 204).send();
+  if (!(answer instanceof Download)) return reply.code(operation.status ?? 200).send(answer);
+  if (answer.fileName) {
+    reply.header(
+      'content-disposition',
+      `attachment; filename="${answer.fileName.replace(/[^\w.-]/g, '_')}"`,
+    );
+  }
+  return reply.type(answer.contentType).send(answer.body);
+}

@@ -1,0 +1,34 @@
+import type { Customer, CustomerChanges } from '#types/customer';
+import { babyOf } from './babies';
+
+/** What a coordinator types about a customer. */
+export type CustomerDetails = Pick<Customer, Exclude<keyof CustomerChanges, 'consent' | 'version'>>;
+
+type Required = Pick<CustomerDetails, 'motherName' | 'phone' | 'address' | 'district' | 'service'>;
+
+export function detailsOf(customer: Required & CustomerChanges): CustomerDetails {
+  return {
+    motherName: customer.motherName,
+    ...babyOf(customer),
+    otherBabies: (customer.otherBabies ?? []).map(babyOf),
+    phone: customer.phone,
+    address: customer.address,
+    district: customer.district,
+    ward: customer.ward ?? null,
+    lat: customer.lat ?? null,
+    lng: customer.lng ?? null,
+    service: customer.service,
+    notes: customer.notes ?? '',
+    offerNote: customer.offerNote ?? '',
+  };
+}
+
+/** A new address loses the old one's coordinates, and a new district its ward, unless new ones come too. */
+export function applyChanges(before: CustomerDetails, changes: CustomerChanges): CustomerDetails {
+  const after = detailsOf({ ...before, ...changes });
+  const newDistrict = after.district !== before.district;
+  const samePoint = after.lat === before.lat && after.lng === before.lng;
+  if (samePoint && (newDistrict || after.address !== before.address)) after.lat = after.lng = null;
+  if (newDistrict && changes.ward === undefined) after.ward = null;
+  return after;
+}

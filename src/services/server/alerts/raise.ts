@@ -1,0 +1,41 @@
+import { randomUUID } from 'node:crypto';
+import { judgeOutcome, levelOf } from '#lib/care/alerts';
+import type { Outcome } from '#types/report';
+import type { Work } from '../core/context';
+import { babiesOf } from '../customers/present';
+import { toJson } from '../database/columns';
+import type { CustomerRow } from '../database/tables/customers';
+import { notify } from '../push/queue';
+
+interface JudgedReport {
+  sessionId: string;
+  nurseId: string;
+  /** Absent when a held report names no known session. */
+  customer: CustomerRow | undefined;
+  heldReportId?: string;
+  outcome: Outcome;
+}
+
+export async function raiseAlert(work: Work, report: JudgedReport): Promise<void> {
+  const { sessionId, nurseId, customer, heldReportId, outcome } = report;
+  const findings = judgeOutcome(outcome, customer ? babiesOf(customer) : []);
+  const level = levelOf(findings);
+  if (!level) return;
+
+  const id = randomUUID();
+  await work.db
+    .insertInto('alerts')
+    .values({
+      id,
+      level,
+      findings: toJson(findings),
+      sessionId,
+      customerId: customer?.id,
+      nurseId,
+      heldReportId,
+      raisedAt: work.now,
+      pushedAt: level === 'urgent' ? work.now : null,
+    })
+    .execute();
+  if (level === 'urgent') await notify(work, { kind: 'urgent_alert', alertId: id });
+}

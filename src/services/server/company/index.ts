@@ -1,0 +1,2 @@
+export { getCompany, getHealth, updateCompany } from './company';
+export { setUpCompany } from './set-up';

@@ -1,0 +1,17 @@
+import { type DestinationStream, type Logger, pino } from 'pino';
+
+/** An error's kind and place, without its message: a database's can quote a name or a phone. */
+function describe(error: unknown): object {
+  if (!(error instanceof Error)) return { type: typeof error };
+  const frames = error.stack?.split('\n').filter((line) => /^\s+at /.test(line));
+  const { code, syscall } = error as NodeJS.ErrnoException;
+  return { type: error.constructor.name, code, syscall, stack: frames?.map((line) => line.trim()) };
+}
+
+/** One JSON object a line. Nothing that is logged may hold a name, a phone, a note or a token. */
+export function createLog(level: string, destination?: DestinationStream): Logger {
+  return pino(
+    { level, serializers: { err: describe }, timestamp: pino.stdTimeFunctions.isoTime },
+    destination,
+  );
+}

@@ -1,0 +1,2 @@
+export { getCustomer, listCustomers } from './read';
+export { assignCustomer, cancelCustomer, createCustomer, updateCustomer } from './write';

@@ -1,0 +1,13 @@
+import { alertJobs } from '../alerts/jobs';
+import type { Job } from '../core/job';
+import { photoJobs } from '../photos/jobs';
+import { pushJobs } from '../push/jobs';
+import { dropExpiredRecords, withdrawLapsedOffers } from './housekeeping';
+
+export const jobs: readonly Job[] = [
+  ...alertJobs,
+  ...pushJobs,
+  ...photoJobs,
+  dropExpiredRecords,
+  withdrawLapsedOffers,
+];

@@ -1,0 +1,2 @@
+export { listOffers } from './read';
+export * from './write';

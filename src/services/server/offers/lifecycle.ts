@@ -1,0 +1,74 @@
+import { randomUUID } from 'node:crypto';
+import { isOnOffer } from '#lib/offers/matching';
+import type { Schedule } from '../booking/schedule';
+import type { Work } from '../core/context';
+import { record } from '../core/history';
+import { found, Refusal } from '../core/refusal';
+import type { CustomerRow } from '../database/tables/customers';
+import { notify } from '../push/queue';
+
+// Each takes a customer from `lockSchedule`, and keeps her `openOfferId` true.
+
+/** Publishes her unassigned sessions. If they are on offer already, that offer stands. */
+export async function openOffer(
+  work: Work,
+  schedule: Schedule,
+  customerId: string,
+): Promise<string> {
+  const customer = found(schedule.customers.get(customerId));
+  const hasVisits = schedule.sessions.some(
+    (session) => session.customerId === customerId && isOnOffer(session, work.now),
+  );
+  if (!hasVisits) throw new Refusal('wrong_status');
+  if (customer.openOfferId) return customer.openOfferId;
+
+  const id = randomUUID();
+  await work.db
+    .insertInto('offers')
+    .values({ id, customerId, status: 'open', createdAt: work.now })
+    .execute();
+  await setOpenOffer(work, customer, id);
+  await record(work, { action: 'offer_published', subjectId: customerId });
+  await notify(work, { kind: 'offer', offerId: id });
+  return id;
+}
+
+/** Makes claims of what nurses saw before `stale`. `announce` is for when others now match. */
+export async function reviseOffer(
+  work: Work,
+  { openOfferId }: CustomerRow,
+  { announce = false } = {},
+): Promise<void> {
+  if (!openOfferId) return;
+  await work.db
+    .updateTable('offers')
+    .set((offer) => ({ version: offer('version', '+', 1) }))
+    .where('id', '=', openOfferId)
+    .execute();
+  if (announce) await notify(work, { kind: 'offer', offerId: openOfferId });
+}
+
+export async function closeOffer(
+  work: Work,
+  customer: CustomerRow,
+  status: 'claimed' | 'withdrawn',
+): Promise<void> {
+  if (!customer.openOfferId) return;
+  const claim = status === 'claimed' ? { claimedBy: work.actor?.id, claimedAt: work.now } : {};
+  await work.db
+    .updateTable('offers')
+    .set({ status, ...claim })
+    .where('id', '=', customer.openOfferId)
+    .execute();
+  await setOpenOffer(work, customer, null);
+  await record(work, { action: `offer_${status}`, subjectId: customer.id });
+}
+
+async function setOpenOffer(
+  { db }: Work,
+  customer: CustomerRow,
+  openOfferId: string | null,
+): Promise<void> {
+  await db.updateTable('customers').set({ openOfferId }).where('id', '=', customer.id).execute();
+  customer.openOfferId = openOfferId;
+}

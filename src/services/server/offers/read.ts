@@ -1,0 +1,155 @@
+import type { SelectQueryBuilder } from 'kysely';
+import { groupBy } from '#lib/collections';
+import { isOnOffer, mismatches, needOf } from '#lib/offers/matching';
+import { assessFit } from '#lib/sessions/fit';
+import { isUnfinished } from '#lib/sessions/status';
+import { MINUTE, toIso } from '#lib/time/vietnam-time';
+import type { Fit } from '#types/booking';
+import type { NurseProfile } from '#types/nurse';
+import type { Offer } from '#types/offer';
+import { loadCalendars, slotOf, spanAround } from '../booking/calendars';
+import type { Context, Work } from '../core/context';
+import { paginate } from '../core/paging';
+import { found } from '../core/refusal';
+import { useCase } from '../core/use-case';
+import { toJson } from '../database/columns';
+import type { Db } from '../database/database';
+import type { Tables } from '../database/tables';
+import type { CustomerRow } from '../database/tables/customers';
+import type { OfferRow, SessionRow } from '../database/tables/sessions';
+import { readProfile } from '../nurses/profiles';
+
+const placeAndNeed = ['service', 'offerNote', 'district', 'ward', 'lat', 'lng'] as const;
+const visitColumns = [
+  'id',
+  'customerId',
+  'nurseId',
+  'service',
+  'status',
+  'startAt',
+  'endAt',
+] as const;
+
+type OfferedFamily = OfferRow & Pick<CustomerRow, (typeof placeAndNeed)[number]>;
+export type OfferedVisits = OfferedFamily & {
+  visits: Pick<SessionRow, (typeof visitColumns)[number]>[];
+};
+
+export function selectOffers(
+  db: Db,
+): SelectQueryBuilder<Tables, 'offers' | 'customers', OfferedFamily> {
+  return db
+    .selectFrom('offers')
+    .innerJoin('customers', 'customers.id', 'offers.customerId')
+    .selectAll('offers')
+    .select(placeAndNeed);
+}
+
+/** Adds what each offer covers; for a claimed one, what its winner has still to do. */
+export async function withVisits(
+  { db, now }: Work,
+  offers: OfferedFamily[],
+): Promise<OfferedVisits[]> {
+  const sessions = await db
+    .selectFrom('sessions')
+    .select(visitColumns)
+    .where(
+      'customerId',
+      'in',
+      offers.map((offer) => offer.customerId),
+    )
+    .execute();
+  const byCustomer = groupBy(
+    sessions.sort((a, b) => a.startAt - b.startAt),
+    (session) => session.customerId,
+  );
+  return offers.map((offer) => ({
+    ...offer,
+    visits: (byCustomer.get(offer.customerId) ?? []).filter((session) =>
+      offer.claimedBy
+        ? session.nurseId === offer.claimedBy && isUnfinished(session)
+        : isOnOffer(session, now),
+    ),
+  }));
+}
+
+export function matchesNurse(offer: OfferedVisits, nurse: NurseProfile): boolean {
+  return mismatches(nurse, needOf(offer, offer.visits)).length === 0;
+}
+
+async function present(
+  { db }: Work,
+  offers: OfferedVisits[],
+  nurse: NurseProfile | null,
+): Promise<Offer[]> {
+  const visits = offers.flatMap((offer) => offer.visits);
+  if (!nurse || visits.length === 0) return offers.map((offer) => toOffer(offer, null));
+
+  const row = { userId: nurse.userId, availableDays: toJson(nurse.availableDays) };
+  const calendar = found((await loadCalendars(db, [row], spanAround(visits))).get(nurse.userId));
+  return offers.map((offer) => {
+    const offered = new Set(offer.visits.map((visit) => visit.id));
+    const slots = calendar.slots.filter((slot) => !offered.has(slot.sessionId));
+    return toOffer(
+      offer,
+      assessFit(
+        offer.visits.map((visit) => slotOf(visit, offer)),
+        { ...calendar, slots },
+      ),
+    );
+  });
+}
+
+/** Field by field, so that nothing private can slip into an offer. */
+function toOffer(offer: OfferedVisits, fit: Fit | null): Offer {
+  return {
+    id: offer.id,
+    customerId: offer.customerId,
+    status: offer.status,
+    claimedBy: offer.claimedBy,
+    claimedAt: toIso(offer.claimedAt),
+    service: offer.service,
+    district: offer.district,
+    offerNote: offer.offerNote,
+    sessions: offer.visits.map(({ service, startAt, endAt }) => ({
+      service,
+      startAt: toIso(startAt),
+      durationMin: (endAt - startAt) / MINUTE,
+    })),
+    fit,
+    createdAt: toIso(offer.createdAt),
+    version: offer.version,
+  };
+}
+
+function askingNurse(context: Context): Promise<NurseProfile> | null {
+  return context.actor.role === 'nurse' ? readProfile(context, context.actor.id) : null;
+}
+
+/** The answer to a write, whose own checks have let the actor at this offer. */
+export async function readOffer(context: Context, id: string): Promise<Offer> {
+  const offers = await withVisits(
+    context,
+    await selectOffers(context.db).where('offers.id', '=', id).execute(),
+  );
+  return found((await present(context, offers, await askingNurse(context)))[0]);
+}
+
+export const listOffers = useCase('listOffers', async (context, { query }) => {
+  const nurse = await askingNurse(context);
+  let open = selectOffers(context.db).where('offers.status', '=', 'open');
+  if (nurse)
+    open = open.where('district', 'in', nurse.districts).where('service', 'in', nurse.skills);
+
+  const newestFirst = {
+    by: 'offers.createdAt',
+    type: 'number',
+    id: 'offers.id',
+    descending: true,
+  } as const;
+  const { items, nextCursor } = await paginate(open, newestFirst, query);
+  const offers = (await withVisits(context, items)).filter(
+    (offer) => offer.visits.length > 0 && (!nurse || matchesNurse(offer, nurse)),
+  );
+  return { items: await present(context, offers, nurse), nextCursor };
+});

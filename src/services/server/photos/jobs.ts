@@ -1,0 +1,3 @@
+import type { Job } from '../core/job';
+
+export const photoJobs: Job[] = [];

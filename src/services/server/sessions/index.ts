@@ -1,0 +1,3 @@
+export * from './plan';
+export { getSession, listSessions } from './read';
+export * from './visit';
