@@ -1,3 +1,18 @@
+import { DAY, HOUR } from '#lib/time/vietnam-time';
+import { lifetimes } from '#shared/limits';
 import type { Job } from '../core/job';
+import { deleteDiscardedPhotos, discardPhotos } from './discard';
 
-export const photoJobs: Job[] = [];
+export const sweepPhotos: Job = {
+  name: 'sweep-photos',
+  everyMs: HOUR,
+  async run(services) {
+    await discardPhotos(services.db)
+      .where('ownerId', 'is', null)
+      .where('createdAt', '<', services.clock() - lifetimes.unattachedPhotoDays * DAY)
+      .execute();
+    await deleteDiscardedPhotos(services);
+  },
+};
+
+export const photoJobs: Job[] = [sweepPhotos];

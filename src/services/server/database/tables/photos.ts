@@ -7,7 +7,7 @@ export interface PhotoTables {
     id: string;
     uploaderId: string;
     /** The record that it is attached to, which decides who may see it. */
-    ownerKind: PhotoOwnerKind | null;
+    ownerKind: PhotoOwnerKind | 'discarded' | null;
     ownerId: string | null;
     createdAt: Moment;
   };
