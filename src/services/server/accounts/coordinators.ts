@@ -1,5 +1,7 @@
 import type { Work } from '../core/context';
 import { record } from '../core/history';
+import { OperatorError } from '../core/operator-error';
+import { issueCode } from './codes';
 import { createUser } from './users';
 
 /** The first coordinator voids every set-up link. */
@@ -11,4 +13,26 @@ export async function createCoordinator(
   await work.db.deleteFrom('setupLinks').execute();
   await record(work, { action: 'coordinator_added', subjectId: userId });
   return userId;
+}
+
+/** For the command line. It never promotes another account that happens to have the number. */
+export async function createOrResetCoordinator(
+  work: Work,
+  phone: string,
+  name?: string,
+): Promise<{ created: boolean; code: string }> {
+  const user = await work.db
+    .selectFrom('users')
+    .select(['id', 'role'])
+    .where('phone', '=', phone)
+    .executeTakeFirst();
+  if (user && user.role !== 'coordinator') {
+    throw new OperatorError(
+      `${phone} is the sign-in number of ${user.role === 'nurse' ? 'a nurse' : 'an applicant'}. Use another number, or have a coordinator release this one.`,
+    );
+  }
+  if (user && name)
+    await work.db.updateTable('users').set({ name }).where('id', '=', user.id).execute();
+  const userId = user?.id ?? (await createCoordinator(work, { phone, name: name ?? phone }));
+  return { created: !user, code: await issueCode(work, userId) };
 }

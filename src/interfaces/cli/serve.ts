@@ -1,0 +1,55 @@
+import { existsSync } from 'node:fs';
+import { fileURLToPath } from 'node:url';
+import { createServer } from '#interfaces/http/server';
+import { issueSetupSecret } from '#services/server/company/set-up';
+import type { Services } from '#services/server/core/context';
+import { OperatorError } from '#services/server/core/operator-error';
+import { jobs } from '#services/server/jobs/jobs';
+import { startJobs } from '#services/server/jobs/runner';
+
+/** Requests still running this long after a signal are cut off; they are safe to repeat. */
+const SHUTDOWN_GRACE_MS = 20_000;
+
+function findAppFolder(): string | undefined {
+  const folder = new URL(
+    import.meta.url.endsWith('.js') ? '../app/' : '../../../dist/app/',
+    import.meta.url,
+  );
+  return existsSync(new URL('index.html', folder)) ? fileURLToPath(folder) : undefined;
+}
+
+function signalled(): Promise<void> {
+  return new Promise((resolve) => {
+    for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, resolve);
+  });
+}
+
+/** Serves until a signal comes, then finishes the requests and jobs under way. */
+export async function serve(services: Services, greeting: string[] = []): Promise<void> {
+  const { HOST, PORT, PUBLIC_URL, FIREBASE_SERVICE_ACCOUNT } = services.settings;
+  const stop = signalled();
+  const app = await createServer(services, findAppFolder());
+  const setupSecret = await issueSetupSecret(services.db);
+  const address = await app
+    .listen({ host: HOST, port: PORT })
+    .catch((error: NodeJS.ErrnoException) => {
+      throw new OperatorError(
+        `Cannot listen on ${HOST}:${PORT} (${error.code}). Choose another PORT or HOST.`,
+      );
+    });
+  const stopJobs = startJobs(services, jobs);
+
+  const link = (PUBLIC_URL ?? address).replace(/\/$/, '');
+  console.log(
+    [
+      `Nurse Scheduling is running at ${link}`,
+      ...greeting,
+      ...(FIREBASE_SERVICE_ACCOUNT ? [] : ['Push is off: FIREBASE_SERVICE_ACCOUNT is not set.']),
+      ...(setupSecret ? [`Set your company up at ${link}/welcome/set-up#${setupSecret}`] : []),
+    ].join('\n'),
+  );
+
+  await stop;
+  setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS).unref();
+  await Promise.all([app.close(), stopJobs()]);
+}
