@@ -25,6 +25,9 @@ export const limits = {
   birthWeightG: { min: 300, max: 7_000 },
   babyTempC: { min: 34, max: 42 },
 
+  planCustomers: 5_000,
+  plansAtOnce: 4,
+
   failedSignIns: { perAddress: 10, perAccount: 100, minutes: 15 },
   registrations: { perAddress: 100, minutes: 60 },
   requestsPerMinute: 3_000,

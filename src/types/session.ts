@@ -23,6 +23,10 @@ export const SessionChange = z.object({
 });
 export type SessionChange = z.infer<typeof SessionChange>;
 
+/** Whether the family is still owed a visit for a missed one. */
+export const MakeUp = z.enum(['owed', 'booked', 'waived']);
+export type MakeUp = z.infer<typeof MakeUp>;
+
 export const SessionCustomer = z.pick(Customer, {
   motherName: true,
   babyName: true,
@@ -53,6 +57,8 @@ export const Session = z.object({
   packageId: Id,
   /** The missed session that this one makes up for. */
   makeUpFor: z.nullable(Id),
+  /** Null unless it was missed. */
+  makeUp: z.nullable(MakeUp),
   change: z.nullable(SessionChange),
   startedAt: z.nullable(Time),
   completedAt: z.nullable(Time),

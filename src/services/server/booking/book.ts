@@ -81,7 +81,7 @@ function firstNurseIn(moves: readonly Move[]): string | null {
 function toRow(move: Move, changedAt: number | null): ScheduledSession {
   const { before, after } = move;
   const blank = { changeKind: null, changedAt: null, previousStartAt: null, previousNurseId: null };
-  const row = { number: 0, total: 0, startedAt: null, ...blank, ...after };
+  const row = { number: 0, total: 0, startedAt: null, makeUp: null, ...blank, ...after };
   if (changedAt === null || (after.nurseId === null && !before?.nurseId)) return row;
   if (isCancelled(move)) return { ...row, changedAt, changeKind: 'cancelled' };
   const previousStartAt = before?.startAt ?? null;

@@ -12,7 +12,7 @@ export type ScheduledSession = Planned &
   VisitNumber &
   Pick<
     SessionRow,
-    'changeKind' | 'changedAt' | 'previousStartAt' | 'previousNurseId' | 'startedAt'
+    'makeUp' | 'changeKind' | 'changedAt' | 'previousStartAt' | 'previousNurseId' | 'startedAt'
   >;
 
 export const scheduleColumns = [
@@ -25,6 +25,7 @@ export const scheduleColumns = [
   'status',
   'packageId',
   'makeUpFor',
+  'makeUp',
   'number',
   'total',
   'changeKind',

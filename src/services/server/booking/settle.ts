@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { chunked, groupBy } from '#lib/collections';
 import { customerStatusOf } from '#lib/customers/status';
+import { makeUpOf } from '#lib/sessions/make-up';
 import { isBought, numberSessions } from '#lib/sessions/numbering';
 import type { Work } from '../core/context';
 import { record } from '../core/history';
@@ -14,7 +15,7 @@ const overwrite = Object.fromEntries(
     .map((column) => [column, sql.ref(`excluded.${column}`)]),
 );
 
-/** Writes new and changed sessions, and any others whose "4 of 10" they alter. */
+/** Writes new and changed sessions, and any others whose "4 of 10" or make-up they alter. */
 export async function saveSessions(
   { db }: Work,
   schedule: Schedule,
@@ -26,8 +27,11 @@ export async function saveSessions(
   const unsaved = new Set(changed);
   for (const sessions of groupBy(schedule.sessions, (session) => session.customerId).values()) {
     for (const [session, numbered] of numberSessions(sessions)) {
-      if (session.number === numbered.number && session.total === numbered.total) continue;
-      unsaved.add(Object.assign(session, numbered));
+      const makeUp = makeUpOf(session, sessions);
+      const { number, total } = numbered;
+      if (session.number === number && session.total === total && session.makeUp === makeUp)
+        continue;
+      unsaved.add(Object.assign(session, { number, total, makeUp }));
     }
   }
   for (const rows of chunked([...unsaved], ROWS_PER_INSERT)) {

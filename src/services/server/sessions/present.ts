@@ -39,6 +39,7 @@ export function toSession(row: SessionView): Session {
     total: row.total,
     packageId: row.packageId,
     makeUpFor: row.makeUpFor,
+    makeUp: row.makeUp,
     change:
       changeKind && changedAt !== null
         ? { kind: changeKind, at: toIso(changedAt), previousStartAt: toIso(row.previousStartAt) }

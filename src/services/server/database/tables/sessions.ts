@@ -2,7 +2,7 @@ import type { Generated, Selectable } from 'kysely';
 import type { OfferStatus } from '#types/offer';
 import type { Outcome } from '#types/report';
 import type { ServiceType } from '#types/service';
-import type { SessionChange, SessionStatus } from '#types/session';
+import type { MakeUp, SessionChange, SessionStatus } from '#types/session';
 import type { Json, Moment } from '../columns';
 
 export interface SessionTables {
@@ -18,6 +18,7 @@ export interface SessionTables {
     total: number;
     packageId: string;
     makeUpFor: string | null;
+    makeUp: MakeUp | null;
     changeKind: SessionChange['kind'] | null;
     /** When the office last changed it under a nurse, present or previous. */
     changedAt: Moment | null;

@@ -14,6 +14,7 @@ export async function createSessionTables(db: Db): Promise<void> {
     total: 'integer not null',
     packageId: 'text not null',
     makeUpFor: 'text',
+    makeUp: 'text',
     changeKind: 'text',
     changedAt: 'bigint',
     previousStartAt: 'bigint',
@@ -30,6 +31,13 @@ export async function createSessionTables(db: Db): Promise<void> {
   await createIndex(db, 'sessions', ['nurseId', 'endedAt']);
   await createIndex(db, 'sessions', ['status', 'startAt']);
   await createIndex(db, 'sessions', ['startAt']);
+  await createIndex(db, 'sessions', ['makeUp', 'startAt'], { where: '"makeUp" is not null' });
+  await createIndex(db, 'sessions', ['previousStartAt'], {
+    where: '"previousStartAt" is not null',
+  });
+  await createIndex(db, 'sessions', ['previousNurseId', 'changedAt'], {
+    where: '"previousNurseId" is not null',
+  });
 
   await createTable(db, 'offers', {
     id: 'text primary key',
