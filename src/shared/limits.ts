@@ -15,6 +15,7 @@ export const limits = {
   spreadsheetBytes: 10 * MEGABYTE,
   spreadsheetUnpackedBytes: 100 * MEGABYTE,
   spreadsheetRows: 20_000,
+  spreadsheetCells: 2_000_000,
 
   sessionsPerRequest: 400,
   sessionMinutes: { min: 5, max: 1_440 },
