@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
-import { Id, Time } from './fields';
+import { limits } from '#shared/limits';
+import { Id, requiredText, Time } from './fields';
 import { DangerSign } from './report';
 
 export const AlertLevel = z.enum(['urgent', 'watch']);
@@ -26,8 +27,12 @@ export const Alert = z.object({
   customerId: z.nullable(Id),
   nurseId: Id,
   raisedAt: Time,
+  /** When a correction of the report took its findings back. */
+  correctedAt: z.nullable(Time),
   acknowledgedAt: z.nullable(Time),
   acknowledgedByName: z.nullable(z.string()),
   acknowledgementNote: z.nullable(z.string()),
 });
 export type Alert = z.infer<typeof Alert>;
+
+export const Acknowledgement = z.object({ note: requiredText(limits.notesLength) });

@@ -28,6 +28,16 @@ export function levelOf(findings: readonly Finding[]): AlertLevel | null {
   return findings.some((finding) => finding.level === 'urgent') ? 'urgent' : 'watch';
 }
 
+/** Those of `findings` that are not among `others`. */
+export function findingsBeyond(
+  findings: readonly Finding[],
+  others: readonly Finding[],
+): Finding[] {
+  const keyOf = ({ kind, baby, value, sign }: Finding): string => [kind, baby, value, sign].join();
+  const known = new Set(others.map(keyOf));
+  return findings.filter((finding) => !known.has(keyOf(finding)));
+}
+
 function judgeTemperature(value: number | null, baby: number): Finding[] {
   if (value === null) return [];
   if (value >= FEVER_FROM_C) return [{ level: 'urgent', kind: 'fever', baby, value }];

@@ -1,1 +1,3 @@
-export {};
+export { acknowledgeAlert } from './acknowledge';
+export { correctReport } from './correct';
+export { listAlerts } from './read';

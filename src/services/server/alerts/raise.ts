@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { judgeOutcome, levelOf } from '#lib/care/alerts';
+import type { Finding } from '#types/alert';
 import type { Outcome } from '#types/report';
 import type { Work } from '../core/context';
 import { babiesOf } from '../customers/present';
@@ -7,7 +8,7 @@ import { toJson } from '../database/columns';
 import type { CustomerRow } from '../database/tables/customers';
 import { notify } from '../push/queue';
 
-interface JudgedReport {
+export interface JudgedReport {
   sessionId: string;
   nurseId: string;
   /** Absent when a held report names no known session. */
@@ -16,9 +17,16 @@ interface JudgedReport {
   outcome: Outcome;
 }
 
-export async function raiseAlert(work: Work, report: JudgedReport): Promise<void> {
-  const { sessionId, nurseId, customer, heldReportId, outcome } = report;
-  const findings = judgeOutcome(outcome, customer ? babiesOf(customer) : []);
+export function findingsIn({ outcome, customer }: JudgedReport): Finding[] {
+  return judgeOutcome(outcome, customer ? babiesOf(customer) : []);
+}
+
+export async function raiseAlert(
+  work: Work,
+  report: JudgedReport,
+  findings = findingsIn(report),
+): Promise<void> {
+  const { sessionId, nurseId, customer, heldReportId } = report;
   const level = levelOf(findings);
   if (!level) return;
 

@@ -1,3 +1,4 @@
+import type { Selectable } from 'kysely';
 import type { AlertLevel, Finding } from '#types/alert';
 import type { Json, Moment } from '../columns';
 
@@ -13,8 +14,11 @@ export interface AlertTables {
     heldReportId: string | null;
     raisedAt: Moment;
     pushedAt: Moment | null;
+    correctedAt: Moment | null;
     acknowledgedAt: Moment | null;
     acknowledgedBy: string | null;
     acknowledgementNote: string | null;
   };
 }
+
+export type AlertRow = Selectable<AlertTables['alerts']>;

@@ -12,6 +12,7 @@ export async function createAlertTables(db: Db): Promise<void> {
     heldReportId: 'text',
     raisedAt: 'bigint not null',
     pushedAt: 'bigint',
+    correctedAt: 'bigint',
     acknowledgedAt: 'bigint',
     acknowledgedBy: 'text references users (id)',
     acknowledgementNote: 'text',

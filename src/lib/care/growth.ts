@@ -1,0 +1,30 @@
+import { type Lms, whoWeightForAge } from '#shared/growth/who-weight-for-age';
+import type { Sex } from '#types/customer';
+
+/** The 3rd, 15th, 50th, 85th and 97th percentiles, which WHO's own charts draw. */
+export const percentileZScores = [-1.8808, -1.0364, 0, 1.0364, 1.8808] as const;
+
+function kilogramsAt([l, m, s]: Lms, z: number): number {
+  return m * (1 + l * s * z) ** (1 / l);
+}
+
+/** In grams. Null outside WHO's table, which covers the first two years. */
+export function weightAtZScore(sex: Sex, ageDays: number, z: number): number | null {
+  const lms = whoWeightForAge[sex]?.[ageDays];
+  return lms ? kilogramsAt(lms, z) * 1000 : null;
+}
+
+/** Standard deviations from the median for that age. Null outside WHO's table. */
+export function zScoreOf(sex: Sex, ageDays: number, weightG: number): number | null {
+  const lms = whoWeightForAge[sex]?.[ageDays];
+  if (!lms) return null;
+  const [l, m, s] = lms;
+  const kilograms = weightG / 1000;
+  const z = ((kilograms / m) ** l - 1) / (l * s);
+  if (Math.abs(z) <= 3) return z;
+
+  // WHO continues the tails in a straight line, one unit for each gap between 2 and 3 SD.
+  const side = Math.sign(z);
+  const atThree = kilogramsAt(lms, 3 * side);
+  return 3 * side + (kilograms - atThree) / Math.abs(atThree - kilogramsAt(lms, 2 * side));
+}

@@ -1,0 +1,42 @@
+import { limits } from '#shared/limits';
+import type { FieldCode } from '#types/problem';
+
+/** A typed reading is a value, nothing (null), or an error. It is never clamped or guessed. */
+export type Parsed =
+  { value: number | null; error?: undefined } | { value: null; error: FieldCode };
+
+/** Below this, a number can only have been meant as kilograms. */
+const LIGHTEST_IN_GRAMS = 100;
+
+/** "38,5", "38.5" and "38,5 °C" are 38.5. */
+export function parseTemperature(typed: string): Parsed {
+  const text = tidied(typed);
+  if (!text) return { value: null };
+  const number = /^(\d+(?:[.,]\d{0,2})?) ?(?:°|độ)? ?c?$/.exec(text)?.[1];
+  if (number === undefined) return refused('not_a_number');
+  return inRange(Number(number.replace(',', '.')), limits.babyTempC);
+}
+
+/** "3200", "3.200", "3,200" and "3 200 g" are 3,200 grams; "3,2" asks for grams. */
+export function parseWeight(typed: string): Parsed {
+  const text = tidied(typed);
+  if (!text) return { value: null };
+  const whole = /^(\d+|\d{1,2}[., ]\d{3}) ?(?:g|gr|gam|grams?)?$/.exec(text)?.[1];
+  if (whole === undefined)
+    return refused(/^\d+(?:[.,]\d*)? ?(?:kg\d*)?$/.test(text) ? 'use_grams' : 'not_a_number');
+  const grams = Number(whole.replace(/\D/, ''));
+  return grams < LIGHTEST_IN_GRAMS ? refused('use_grams') : inRange(grams, limits.babyWeightG);
+}
+
+/** NFKC turns full-width digits, "℃" and no-break spaces into their plain forms. */
+function tidied(typed: string): string {
+  return typed.normalize('NFKC').trim().toLowerCase();
+}
+
+function inRange(value: number, { min, max }: { min: number; max: number }): Parsed {
+  return value >= min && value <= max ? { value } : refused('out_of_range');
+}
+
+function refused(error: FieldCode): Parsed {
+  return { value: null, error };
+}

@@ -1,0 +1,35 @@
+import { lockSchedule } from '../booking/schedule';
+import { touchCustomer } from '../booking/settle';
+import { record } from '../core/history';
+import { found, Refusal } from '../core/refusal';
+import { command } from '../core/use-case';
+import { selectAlerts, toAlert } from './read';
+
+export const acknowledgeAlert = command('acknowledgeAlert', {
+  async run(context, { params: { id }, body: { note } }) {
+    const { db, actor, now } = context;
+    const { customerId, nurseId } = found(
+      await selectAlerts(db).where('id', '=', id).executeTakeFirst(),
+    );
+    if (customerId) await lockSchedule(context, { customerIds: [customerId] });
+
+    const { numUpdatedRows } = await db
+      .updateTable('alerts')
+      .set({ acknowledgedAt: now, acknowledgedBy: actor.id, acknowledgementNote: note })
+      .where('id', '=', id)
+      .where('acknowledgedAt', 'is', null)
+      .executeTakeFirstOrThrow();
+    // A colleague was first, and her note stands.
+    if (!numUpdatedRows) throw new Refusal('wrong_status');
+
+    if (customerId) await touchCustomer(context, customerId);
+    await record(context, {
+      action: 'alert_acknowledged',
+      subjectId: customerId ?? nurseId,
+      reason: note,
+    });
+    return id;
+  },
+  answer: async ({ db }, id) =>
+    toAlert(found(await selectAlerts(db).where('id', '=', id).executeTakeFirst())),
+});

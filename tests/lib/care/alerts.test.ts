@@ -1,0 +1,53 @@
+import { expect, test } from 'vitest';
+import { judgeOutcome, levelOf } from '#lib/care/alerts';
+import { outcomeOf } from '#lib/sessions/outcome';
+import { DangerSign } from '#types/report';
+
+const judge = (report, babies = []) => judgeOutcome(outcomeOf(report), babies);
+
+test.each([
+  [34, 'urgent', 'cold'],
+  [35.4, 'urgent', 'cold'],
+  [35.5, null, undefined],
+  [37.5, null, undefined],
+  [37.6, 'watch', 'warm'],
+  [37.9, 'watch', 'warm'],
+  [38, 'urgent', 'fever'],
+  [42, 'urgent', 'fever'],
+])('%f °C is judged %s', (babyTempC, level, kind) => {
+  const findings = judge({ babyTempC });
+  expect(levelOf(findings)).toBe(level);
+  expect(findings[0]?.kind).toBe(kind);
+});
+
+test('exactly 10% under birth weight is fine, and one gram less is watched', () => {
+  const babies = [{ birthWeightG: 3300 }];
+  expect(judge({ babyWeightG: 2970 }, babies)).toEqual([]);
+  expect(judge({ babyWeightG: 2969 }, babies)).toMatchObject([
+    { level: 'watch', kind: 'weight_loss' },
+  ]);
+});
+
+test('no birth weight is invented for a baby who has none', () => {
+  expect(judge({ babyWeightG: 1500 }, [{ birthWeightG: null }])).toEqual([]);
+});
+
+test('each twin is judged by her own readings and birth weight', () => {
+  const report = {
+    babyTempC: 36.8,
+    babyWeightG: 2200,
+    otherBabies: [{ babyTempC: 38.2, babyWeightG: 2200 }],
+  };
+  expect(judge(report, [{ birthWeightG: 2300 }, { birthWeightG: 2500 }])).toEqual([
+    { level: 'urgent', kind: 'fever', baby: 1, value: 38.2 },
+    { level: 'watch', kind: 'weight_loss', baby: 1, value: 12 },
+  ]);
+});
+
+test.each(DangerSign.options)('the danger sign %s is urgent', (sign) => {
+  expect(levelOf(judge({ dangerSigns: [sign] }))).toBe('urgent');
+});
+
+test('a temperature moved into the issues is urgent', () => {
+  expect(levelOf(judge({ tempOutOfRange: true }))).toBe('urgent');
+});
