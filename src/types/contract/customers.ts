@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
 import { Customer, CustomerChanges, CustomerStatus, NewCustomer } from '../customer';
 import { AnyPhone, ById, Id, text } from '../fields';
+import { HistoryEntry } from '../history-entry';
 import { pageFields, pageOf } from '../paging';
 import { operation } from './operation';
 
@@ -66,4 +67,14 @@ export const cancelCustomer = operation({
   roles: ['coordinator'],
   params: ById,
   response: Customer,
+});
+
+export const listCustomerHistory = operation({
+  summary: 'Who changed a customer or one of her sessions, and when, newest first',
+  method: 'GET',
+  path: '/customers/:id/history',
+  roles: ['coordinator'],
+  params: ById,
+  query: z.object({ sessionId: z.optional(Id), ...pageFields }),
+  response: pageOf(HistoryEntry),
 });

@@ -1,1 +1,4 @@
-export {};
+export { applyChange } from './apply';
+export { waiveMakeUp } from './make-ups';
+export { previewChange } from './preview';
+export { recordSession } from './record';

@@ -1,2 +1,3 @@
+export { listCustomerHistory } from './history';
 export { getCustomer, listCustomers } from './read';
 export { assignCustomer, cancelCustomer, createCustomer, updateCustomer } from './write';

@@ -5,6 +5,7 @@ import { wards } from '#shared/places/wards';
 import type { NewCustomer } from '#types/customer';
 import { book } from '../booking/book';
 import { lockSchedule } from '../booking/schedule';
+import { waive } from '../changes/make-ups';
 import { refuseIfNotServed } from '../company/service-area';
 import type { Context } from '../core/context';
 import { changesBetween, record } from '../core/history';
@@ -116,6 +117,10 @@ export const cancelCustomer = command('cancelCustomer', {
       .set({ status: 'cancelled', revision: customer.revision + 1 })
       .where('id', '=', id)
       .execute();
+    await waive(
+      context,
+      schedule.sessions.filter((session) => session.makeUp === 'owed'),
+    );
     await record(context, { action: 'customer_cancelled', subjectId: id });
     return id;
   },
