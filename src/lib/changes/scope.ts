@@ -28,7 +28,8 @@ export function distinctScopes(
   for (const scope of changeScopes) {
     const ids = visitsInScope(sessions, anchor, scope).map((session) => session.id);
     const reach = ids.join();
-    if (!byReach.has(reach) || scope === preferred) byReach.set(reach, { scope, count: ids.length });
+    if (!byReach.has(reach) || scope === preferred)
+      byReach.set(reach, { scope, count: ids.length });
   }
   return [...byReach.values()];
 }

@@ -1,6 +1,14 @@
 import { distinct } from '../collections';
 import { type ClosedDays, isClosed } from '../sessions/package';
-import { addDays, clockOf, dayOf, daysBetween, timeAt, toIso, weekdayOf } from '../time/vietnam-time';
+import {
+  addDays,
+  clockOf,
+  dayOf,
+  daysBetween,
+  timeAt,
+  toIso,
+  weekdayOf,
+} from '../time/vietnam-time';
 
 const WEEK = [0, 1, 2, 3, 4, 5, 6];
 

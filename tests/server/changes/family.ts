@@ -1,0 +1,35 @@
+import { seenOf } from '#lib/changes/requests';
+import { expandPackage } from '#lib/sessions/package';
+import { company } from '#tests/support/fixture';
+
+export function dailyBaths(firstDay, count, closures = []) {
+  const weekdays = [0, 1, 2, 3, 4, 5, 6];
+  const plan = { service: 'newborn_bath', clock: '09:00', durationMin: 60 };
+  return expandPackage({ ...plan, firstDay, count, weekdays }, closures);
+}
+
+export function update(session, fields) {
+  return { kind: 'update', sessionId: session.id, seen: seenOf(session), ...fields };
+}
+
+/** A company with one nurse and her family, and short ways to change that family's visits. */
+export async function companyWithFamily(visits) {
+  const world = await company();
+  const { coordinator } = world;
+  const nurse = await world.addNurse();
+  const family = await world.addCustomer({ visits, nurse });
+  const params = { id: family.id };
+  return {
+    ...world,
+    nurse,
+    family,
+    sessions: family.sessions,
+    apply: (body, request) => coordinator.attempt('applyChange', { params, body, ...request }),
+    preview: async (body) => (await coordinator.call('previewChange', { params, body })).checks,
+    customerNow: () => coordinator.call('getCustomer', { params }),
+    sessionsNow: () =>
+      coordinator
+        .call('listSessions', { query: { customerId: family.id } })
+        .then((page) => page.items),
+  };
+}
