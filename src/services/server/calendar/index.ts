@@ -1,1 +1,1 @@
-export {};
+export { getCalendarSummary, listCalendarLanes, listCalendarVisits } from './read';

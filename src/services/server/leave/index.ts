@@ -1,1 +1,9 @@
-export {};
+export {
+  addClosure,
+  getClosure,
+  keepClosureVisits,
+  listClosures,
+  listClosureVisits,
+  removeClosure,
+} from './closures';
+export { addLeave, listLeave, removeLeave } from './leave';

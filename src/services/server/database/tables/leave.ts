@@ -1,15 +1,19 @@
+import type { LeaveKind } from '#types/leave';
 import type { Moment } from '../columns';
 
 /** Ranges of days include both ends. */
 export interface LeaveTables {
+  /** Other days get another id, so the ids alone tell a phone that her leave has changed. */
   leave: {
     id: string;
     nurseId: string;
     firstDay: string;
     lastDay: string;
-    kind: 'sick' | 'personal';
+    kind: LeaveKind;
     note: string | null;
     createdAt: Moment;
   };
   closures: { id: string; name: string; firstDay: string; lastDay: string };
+  /** Visits that go ahead in spite of a closure. */
+  keptVisits: { closureId: string; sessionId: string };
 }

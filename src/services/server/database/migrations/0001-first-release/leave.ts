@@ -20,4 +20,14 @@ export async function createLeaveTables(db: Db): Promise<void> {
     firstDay: 'text not null',
     lastDay: 'text not null',
   });
+
+  await createTable(
+    db,
+    'keptVisits',
+    {
+      closureId: 'text not null references closures (id) on delete cascade',
+      sessionId: 'text not null references sessions (id)',
+    },
+    ['closureId', 'sessionId'],
+  );
 }
