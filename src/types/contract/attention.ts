@@ -1,1 +1,13 @@
-export {};
+import * as z from 'zod/mini';
+import { AttentionPage } from '../attention';
+import { pageFields } from '../paging';
+import { operation } from './operation';
+
+export const listAttention = operation({
+  summary: 'What needs a coordinator now, worst first',
+  method: 'GET',
+  path: '/attention',
+  roles: ['coordinator'],
+  query: z.object(pageFields),
+  response: AttentionPage,
+});

@@ -1,1 +1,1 @@
-export {};
+export { listAttention } from './list';
