@@ -1,0 +1,22 @@
+import { ChangeDetectionStrategy, Component } from '@angular/core';
+import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
+import { TabBar } from '#interfaces/app/ui/page/tab-bar';
+import { injectPlaces } from './places';
+import { SideMenu } from './side-menu';
+
+@Component({
+  selector: 'app-coordinator-shell',
+  imports: [IonRouterOutlet, SideMenu, TabBar],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-side-menu class="laptop-only" [places]="places().menu" />
+    <div class="main">
+      <div class="pages"><ion-router-outlet /></div>
+      <app-tab-bar class="phone-only" [tabs]="places().tabs" />
+    </div>
+  `,
+  styleUrl: '../../ui/page/shell.css',
+})
+export class CoordinatorShell {
+  protected readonly places = injectPlaces();
+}

@@ -1,0 +1,45 @@
+import { computed, type Signal } from '@angular/core';
+import type { Tab } from '#interfaces/app/ui/page/tab-bar';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { navigationMessages } from '#shared/messages/common/navigation';
+
+export interface Places {
+  /** A phone's tabs. */
+  tabs: Tab[];
+  /** What a phone reaches through More. */
+  more: Tab[];
+  /** A laptop's side menu: all of them. */
+  menu: Tab[];
+}
+
+export function injectPlaces(): Signal<Places> {
+  const words = injectMessages(navigationMessages);
+  return computed(() => {
+    const t = words();
+    const daily: Tab[] = [
+      { path: '/coordinator/today', label: t.today, icon: 'today' },
+      { path: '/coordinator/calendar', label: t.calendar, icon: 'calendar' },
+      { path: '/coordinator/customers', label: t.customers, icon: 'people' },
+    ];
+    const applications: Tab = {
+      path: '/coordinator/applications',
+      label: t.applications,
+      icon: 'document',
+    };
+    const more: Tab[] = [
+      { path: '/coordinator/nurses', label: t.nurses, icon: 'medkit' },
+      { path: '/coordinator/planner/fill', label: t.planner, icon: 'sparkles' },
+      { path: '/coordinator/reports', label: t.reports, icon: 'chart' },
+      { path: '/coordinator/settings', label: t.settings, icon: 'settings' },
+    ];
+    return {
+      tabs: [
+        ...daily,
+        { ...applications, label: t.applicationsTab },
+        { path: '/coordinator/more', label: t.more, icon: 'more' },
+      ],
+      more,
+      menu: [...daily, applications, ...more],
+    };
+  });
+}

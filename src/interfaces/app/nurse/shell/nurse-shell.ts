@@ -1,0 +1,28 @@
+import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
+import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
+import { TabBar, type Tab } from '#interfaces/app/ui/page/tab-bar';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { navigationMessages } from '#shared/messages/common/navigation';
+
+@Component({
+  selector: 'app-nurse-shell',
+  imports: [IonRouterOutlet, TabBar],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <div class="main">
+      <div class="pages"><ion-router-outlet /></div>
+      <app-tab-bar [tabs]="tabs()" />
+    </div>
+  `,
+  styleUrl: '../../ui/page/shell.css',
+})
+export class NurseShell {
+  private readonly t = injectMessages(navigationMessages);
+
+  protected readonly tabs = computed((): Tab[] => [
+    { path: '/nurse/offers', label: this.t().offers, icon: 'sparkles' },
+    { path: '/nurse/customers', label: this.t().customers, icon: 'people' },
+    { path: '/nurse/schedule', label: this.t().schedule, icon: 'calendar' },
+    { path: '/nurse/profile', label: this.t().profile, icon: 'person' },
+  ]);
+}

@@ -1,0 +1,189 @@
+.stack {
+  display: flex;
+  flex-direction: column;
+  gap: 12px;
+  min-width: 0;
+}
+
+.cluster {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 8px;
+}
+
+.spread {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  justify-content: space-between;
+  gap: 4px 12px;
+}
+
+/* Equal parts side by side, which stack when each would be narrower than --min. */
+.columns {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(var(--min, 7.5rem), 100%), 1fr));
+  gap: 8px;
+}
+
+/* Cards in as many columns as fit. */
+.card-grid {
+  display: grid;
+  grid-template-columns: repeat(auto-fill, minmax(min(var(--min, 20rem), 100%), 1fr));
+  gap: 12px;
+}
+
+/* A wide page's two halves: one under the other on a phone. */
+.panes {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(24rem, 100%), 1fr));
+  align-items: start;
+  gap: 20px 24px;
+}
+
+.tight {
+  gap: 4px;
+}
+
+.loose {
+  gap: 20px;
+}
+
+.grow {
+  flex: 1;
+  min-width: 0;
+}
+
+.card {
+  padding: 16px;
+  border: 1px solid var(--line);
+  border-radius: var(--radius);
+  background: var(--surface);
+  color: var(--text);
+  text-decoration: none;
+}
+
+.card.featured {
+  border-color: var(--tone);
+  box-shadow: inset 0 0 0 1px var(--tone);
+}
+
+.panel {
+  padding: 12px 16px;
+  border-radius: var(--radius-sm);
+  background: var(--tone-soft);
+}
+
+/* One card of rows with a hairline between them. */
+.list {
+  display: flex;
+  flex-direction: column;
+  overflow: hidden;
+  border: 1px solid var(--line);
+  border-radius: var(--radius);
+  background: var(--surface);
+}
+
+.list:empty {
+  display: none;
+}
+
+.list > * + * {
+  border-top: 1px solid var(--line);
+}
+
+.list :focus-visible {
+  outline-offset: -3px;
+}
+
+/* Names and values: <dl class="facts"><div><dt>…</dt><dd>…</dd></div></dl> */
+.facts {
+  display: grid;
+  grid-template-columns: repeat(auto-fit, minmax(min(var(--min, 14rem), 100%), 1fr));
+  gap: 12px 16px;
+}
+
+.facts dt {
+  color: var(--muted);
+  font-size: var(--text-sm);
+}
+
+details.card {
+  padding-block: 0;
+}
+
+details.card[open] {
+  padding-bottom: 16px;
+}
+
+details.card > summary {
+  display: flex;
+  align-items: center;
+  justify-content: space-between;
+  gap: 12px;
+  min-height: var(--main-target);
+  font-weight: 500;
+  list-style: none;
+}
+
+details.card > summary::-webkit-details-marker {
+  display: none;
+}
+
+details.card > summary::after {
+  flex: none;
+  width: 0.6em;
+  height: 0.6em;
+  margin: -0.3em 4px 0;
+  border: solid currentColor;
+  border-width: 0 2px 2px 0;
+  content: '';
+  rotate: 45deg;
+}
+
+details.card[open] > summary::after {
+  margin-top: 0.3em;
+  rotate: 225deg;
+}
+
+.table {
+  width: 100%;
+  border-collapse: collapse;
+  font-variant-numeric: tabular-nums;
+}
+
+.table :is(th, td) {
+  padding: 10px 12px;
+  text-align: start;
+}
+
+.table thead th {
+  color: var(--muted);
+  font-size: var(--text-sm);
+  font-weight: 500;
+}
+
+.table :is(tbody, tfoot) tr {
+  border-top: 1px solid var(--line);
+}
+
+.table .end {
+  text-align: end;
+}
+
+.scroll-x {
+  overflow-x: auto;
+}
+
+@media (max-width: 991.98px) {
+  .laptop-only {
+    display: none !important;
+  }
+}
+
+@media (min-width: 992px) {
+  .phone-only {
+    display: none !important;
+  }
+}

@@ -1,0 +1,62 @@
+import {
+  ApplicationRef,
+  createComponent,
+  inject,
+  Injectable,
+  Injector,
+  type InputSignalWithTransform,
+  type Type,
+} from '@angular/core';
+import { NavigationStart, Router } from '@angular/router';
+import { filter } from 'rxjs';
+
+/** A dialog's way to close itself: `readonly dialog = inject<DialogRef<Result>>(DialogRef)`. */
+export abstract class DialogRef<Result = void> {
+  abstract close(result?: Result): void;
+}
+
+type ResultOf<Content> = Content extends { dialog: DialogRef<infer Result> } ? Result : void;
+
+type InputsOf<Content> = {
+  // eslint-disable-next-line @typescript-eslint/no-explicit-any -- input signals are invariant
+  [Key in keyof Content]?: Content[Key] extends InputSignalWithTransform<any, infer Value>
+    ? Value
+    : never;
+};
+
+@Injectable({ providedIn: 'root' })
+export class Dialogs {
+  private readonly application = inject(ApplicationRef);
+  private readonly router = inject(Router);
+
+  /** Shows a component whose template is an `<app-dialog>`. Undefined if it was dismissed. */
+  open<Content>(
+    content: Type<Content>,
+    inputs: InputsOf<Content> = {},
+  ): Promise<ResultOf<Content> | undefined> {
+    return new Promise((resolve) => {
+      const close = (result?: ResultOf<Content>): void => {
+        if (leaving.closed) return;
+        leaving.unsubscribe();
+        // Closing before removing hands the focus back to the button that opened it.
+        host.querySelector('dialog')?.close();
+        component.destroy();
+        host.remove();
+        resolve(result);
+      };
+      const leaving = this.router.events
+        .pipe(filter((event) => event instanceof NavigationStart))
+        .subscribe(() => close());
+      const component = createComponent(content, {
+        environmentInjector: this.application.injector,
+        elementInjector: Injector.create({
+          providers: [{ provide: DialogRef, useValue: { close } }],
+        }),
+      });
+      const host = component.location.nativeElement as HTMLElement;
+      for (const [name, value] of Object.entries(inputs)) component.setInput(name, value);
+      document.body.append(host);
+      this.application.attachView(component.hostView);
+    });
+  }
+}

@@ -1,0 +1,66 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { Icon } from '../parts/icon';
+import { Toasts } from './toasts';
+
+@Component({
+  selector: 'app-toast-outlet',
+  imports: [Icon],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { role: 'status' },
+  template: `
+    @if (toasts.current(); as toast) {
+      <div class="toast" [class.failed]="toast.failed">
+        <app-icon [name]="toast.failed ? 'alert' : 'check-circle'" />
+        <span class="grow">{{ toast.text }}</span>
+        @if (toast.action; as action) {
+          <button type="button" class="button plain" (click)="toasts.dismiss(); action.run()">
+            {{ action.label }}
+          </button>
+        }
+      </div>
+    }
+  `,
+  styles: `
+    /* Above the tab bar and the main action, and never in the way of a tap. */
+    :host {
+      position: fixed;
+      inset: auto 16px calc(92px + var(--ion-safe-area-bottom, 0px));
+      z-index: 1000;
+      display: flex;
+      justify-content: center;
+      pointer-events: none;
+    }
+    .toast {
+      display: flex;
+      align-items: center;
+      gap: 10px;
+      max-width: 32rem;
+      padding: 14px 16px;
+      border-radius: 14px;
+      background: var(--text);
+      box-shadow: var(--shadow);
+      color: var(--ground);
+      font-size: 0.9375rem;
+      animation: rise 180ms ease-out;
+    }
+    .failed {
+      background: var(--red);
+      color: var(--on-color);
+    }
+    .button {
+      margin: -12px -8px -12px 0;
+      color: inherit;
+      text-decoration: underline;
+      pointer-events: auto;
+    }
+    @keyframes rise {
+      from {
+        opacity: 0;
+        translate: 0 12px;
+      }
+    }
+  `,
+})
+export class ToastOutlet {
+  protected readonly toasts = inject(Toasts);
+}

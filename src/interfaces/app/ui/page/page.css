@@ -1,0 +1,101 @@
+:host {
+  --column: 44rem;
+  background: var(--ground);
+}
+
+:host([data-width='wide']) {
+  --column: 76rem;
+}
+
+:host([data-width='full']) {
+  --column: 100%;
+}
+
+.column {
+  width: 100%;
+  max-width: var(--column);
+  margin-inline: auto;
+  padding-inline: max(var(--gutter), var(--ion-safe-area-left, 0px))
+    max(var(--gutter), var(--ion-safe-area-right, 0px));
+}
+
+.slot:empty,
+footer:has(> .slot:empty) {
+  display: none;
+}
+
+header {
+  padding-top: var(--page-inset-top, var(--ion-safe-area-top, 0px));
+}
+
+.bar {
+  display: flex;
+  flex-wrap: wrap;
+  align-items: center;
+  gap: 4px 12px;
+  padding-block: 10px 6px;
+}
+
+.bar > .slot {
+  max-width: 100%;
+}
+
+.lead {
+  display: flex;
+  flex: 1 1 8rem;
+  align-items: center;
+  gap: 2px;
+  min-width: 0;
+  min-height: var(--target);
+}
+
+/* The title never scrolls away, so large text may not let it take the screen. */
+h1 {
+  font-size: min(var(--text-xl), 34px);
+}
+
+.back {
+  margin-inline-start: -12px;
+  color: var(--text);
+}
+
+.toolbar {
+  gap: 8px;
+  padding-block: 2px 8px;
+}
+
+.offline {
+  padding: 4px var(--gutter);
+  background: var(--grey-soft);
+  color: var(--grey);
+  font-size: var(--text-xs);
+  font-weight: 600;
+  text-align: center;
+}
+
+.body {
+  padding-block: 6px calc(24px + var(--page-inset-bottom, var(--ion-safe-area-bottom, 0px)));
+}
+
+footer {
+  padding-block: 12px calc(12px + var(--page-inset-bottom, var(--ion-safe-area-bottom, 0px)));
+  border-top: 1px solid var(--line);
+  background: var(--surface);
+}
+
+footer > .slot {
+  gap: 8px;
+  max-width: min(var(--column), 44rem);
+}
+
+@media (max-width: 991.98px) {
+  h1.inner {
+    font-size: min(1.3125rem, 30px);
+  }
+}
+
+@media (min-width: 992px) {
+  .bar {
+    padding-block: 16px 10px;
+  }
+}

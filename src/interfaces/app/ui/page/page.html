@@ -1,0 +1,47 @@
+<header>
+  <div class="column bar">
+    <div class="lead">
+      @if (back(); as back) {
+        <button
+          type="button"
+          class="button plain icon back"
+          [class.phone-only]="backOnPhoneOnly()"
+          [attr.aria-label]="actions().back"
+          (click)="navigation.back(back)"
+        >
+          <app-icon name="arrow-back" />
+        </button>
+      }
+      <div class="grow">
+        <h1 tabindex="-1" [class.inner]="back()">{{ heading() }}</h1>
+        @if (subheading()) {
+          <p class="small muted">{{ subheading() }}</p>
+        }
+      </div>
+    </div>
+    <div class="cluster slot"><ng-content select="[actions]" /></div>
+  </div>
+  <div class="column stack toolbar slot"><ng-content select="[toolbar]" /></div>
+  <div role="status">
+    @if (!online()) {
+      <p class="offline"><app-icon name="offline" /> {{ states().offline }}</p>
+    }
+  </div>
+</header>
+
+<ion-content>
+  @if (refresh()) {
+    <ng-container>
+      @defer (on idle) {
+        <ion-refresher slot="fixed" (ionRefresh)="reload($event.target)">
+          <ion-refresher-content />
+        </ion-refresher>
+      }
+    </ng-container>
+  }
+  <div class="column stack body"><ng-content /></div>
+</ion-content>
+
+<footer>
+  <div class="column stack slot"><ng-content select="[footer]" /></div>
+</footer>

@@ -1,0 +1,71 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  ElementRef,
+  inject,
+  input,
+} from '@angular/core';
+import { IonContent } from '@ionic/angular/ion-content';
+import { IonRefresher } from '@ionic/angular/ion-refresher';
+import { IonRefresherContent } from '@ionic/angular/ion-refresher-content';
+import { Connectivity } from '#services/device/connectivity';
+import { quietly } from '#services/device/polling';
+import { actionMessages } from '#shared/messages/common/actions';
+import { stateMessages } from '#shared/messages/common/states';
+import { Icon } from '../parts/icon';
+import { injectMessages } from '../text/messages';
+import { Navigation } from './navigation';
+import { injectPageEvent, injectPageShown } from './page-shown';
+
+export interface Reloadable {
+  reload(): Promise<unknown>;
+}
+
+/** The frame of every screen. Slots: `actions`, `toolbar`, `footer`, and the scrolling body. */
+@Component({
+  selector: 'app-page',
+  imports: [Icon, IonContent, IonRefresher, IonRefresherContent],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'ion-page', '[attr.data-width]': 'width()' },
+  templateUrl: './page.html',
+  styleUrl: './page.css',
+})
+export class Page {
+  readonly heading = input.required<string>();
+  readonly subheading = input<string | null>();
+  /** Shows Back, and says where it leads when no page lies underneath. */
+  readonly back = input<string>();
+  readonly width = input<'narrow' | 'wide' | 'full'>('narrow');
+  /** What pulling down reloads. */
+  readonly refresh = input<Reloadable>();
+
+  protected readonly navigation = inject(Navigation);
+  protected readonly online = inject(Connectivity).online;
+  protected readonly actions = injectMessages(actionMessages);
+  protected readonly states = injectMessages(stateMessages);
+  /** What a phone reaches through More, a laptop has in its side menu. */
+  protected readonly backOnPhoneOnly = computed(() => this.back()?.endsWith('/more'));
+
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  private readonly shown = injectPageShown();
+
+  constructor() {
+    effect(() => {
+      if (this.shown() && this.heading()) document.title = this.heading();
+    });
+    injectPageEvent('ionViewDidEnter').subscribe(() => this.announce());
+  }
+
+  protected async reload(refresher: EventTarget | null): Promise<void> {
+    await quietly(Promise.resolve(this.refresh()?.reload()));
+    await (refresher as HTMLIonRefresherElement).complete();
+  }
+
+  /** Keyboards and screen readers start from the new page's heading. */
+  private announce(): void {
+    if (this.host.contains(document.activeElement)) return;
+    this.host.querySelector('h1')?.focus({ preventScroll: true });
+  }
+}

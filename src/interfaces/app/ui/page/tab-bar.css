@@ -1,0 +1,58 @@
+ion-tab-bar {
+  --background: var(--surface);
+  --border: 1px solid var(--line);
+  height: 62px;
+}
+
+ion-tab-button {
+  --color: var(--muted);
+  --color-selected: var(--teal);
+  --padding-start: 0;
+  --padding-end: 0;
+  --background-focused: var(--teal-soft);
+  min-width: 0;
+  letter-spacing: 0;
+}
+
+.pill {
+  position: relative;
+  display: grid;
+  place-items: center;
+  width: 56px;
+  height: 30px;
+  border-radius: 15px;
+  font-size: 18px;
+  transition: background-color 150ms;
+}
+
+/* Five labels share 320 px, so they grow only a little with the text size. */
+.label {
+  margin-top: 3px;
+  font-size: min(0.75rem, 3.5vw, 15px);
+  font-weight: 500;
+  white-space: nowrap;
+}
+
+.tab-selected .pill {
+  background: var(--teal-soft);
+}
+
+.tab-selected .label {
+  font-weight: 700;
+}
+
+.count::before {
+  position: absolute;
+  top: -3px;
+  left: 32px;
+  min-width: 10px;
+  padding: 0 4px;
+  border: 2px solid var(--surface);
+  border-radius: 11px;
+  background: var(--red);
+  color: var(--on-color);
+  content: attr(data-count);
+  font-size: 11px;
+  font-weight: 700;
+  line-height: 18px;
+}

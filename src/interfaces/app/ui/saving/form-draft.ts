@@ -1,0 +1,58 @@
+import { computed, effect, inject, signal, type Signal } from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import type { AbstractControl } from '@angular/forms';
+import { Drafts } from '#services/device/account/drafts';
+
+export interface FormDraft {
+  /** The form holds what was typed on an earlier visit. */
+  readonly restored: Signal<boolean>;
+  /** After a save: the form stays as it is. */
+  forget(): Promise<void>;
+  /** Returns the form to what it held before the draft. */
+  discard(): Promise<void>;
+}
+
+/** Keeps what is typed, from the moment that `name` gives one, and brings it back after a restart. */
+export function injectFormDraft<Value>(
+  form: AbstractControl,
+  name: () => string | undefined,
+  restore: (value: Value) => void = (value) => form.patchValue(value),
+): FormDraft {
+  const drafts = inject(Drafts);
+  const restored = signal(false);
+  const wantedName = computed(name);
+  let openName: string | undefined;
+  let original: Value;
+
+  async function open(draftName: string | undefined): Promise<void> {
+    openName = undefined;
+    const value = draftName ? await drafts.read<Value>(draftName) : null;
+    if (draftName !== wantedName()) return;
+    openName = draftName;
+    if (value === null || form.dirty) return;
+    original = form.getRawValue() as Value;
+    restore(value);
+    form.markAsDirty();
+    restored.set(true);
+  }
+
+  async function forget(): Promise<void> {
+    form.markAsPristine();
+    restored.set(false);
+    if (openName) await drafts.remove(openName);
+  }
+
+  effect(() => void open(wantedName()));
+  form.valueChanges.pipe(takeUntilDestroyed()).subscribe(() => {
+    if (openName && form.dirty) void drafts.write(openName, form.getRawValue());
+  });
+
+  return {
+    restored,
+    forget,
+    async discard() {
+      restore(original);
+      await forget();
+    },
+  };
+}

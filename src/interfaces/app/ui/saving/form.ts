@@ -1,0 +1,34 @@
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { formMessages } from '#shared/messages/common/forms';
+import { Notice } from '../parts/notice';
+import { injectMessages } from '../text/messages';
+import type { Submission } from './submission';
+
+/** `<form [appForm]="saving">`: stacks its fields, submits on Enter and tells of a restored draft. */
+@Component({
+  selector: 'form[appForm]',
+  imports: [Notice],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: {
+    class: 'stack',
+    novalidate: '',
+    '[id]': 'appForm().formId',
+    '(submit)': '$event.preventDefault(); appForm().submit()',
+  },
+  template: `
+    @if (appForm().draft.restored()) {
+      <app-notice tone="grey" icon="edit">
+        {{ t().draftRestored }}
+        <button action type="button" class="button" (click)="appForm().draft.discard()">
+          {{ t().discardDraft }}
+        </button>
+      </app-notice>
+    }
+    <ng-content />
+  `,
+  styles: ':host { gap: 16px; }',
+})
+export class Form {
+  readonly appForm = input.required<Submission>();
+  protected readonly t = injectMessages(formMessages);
+}

@@ -1,0 +1,51 @@
+import { booleanAttribute, ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { actionMessages } from '#shared/messages/common/actions';
+import { Icon } from '../parts/icon';
+import type { IconName } from '../parts/icons';
+import { Notice } from '../parts/notice';
+import { injectMessages } from '../text/messages';
+import type { Submission } from './submission';
+
+/** A form's main button, with the reason above it when a save fails. It may stand in a footer. */
+@Component({
+  selector: 'app-submit',
+  imports: [Icon, Notice],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'stack' },
+  template: `
+    @if (submission().failureText(); as text) {
+      <app-notice tone="red">{{ text }}</app-notice>
+    }
+    <button
+      type="submit"
+      class="button main"
+      [class.tone-red]="danger()"
+      [disabled]="disabled()"
+      [attr.form]="submission().formId"
+      [attr.aria-busy]="submission().busy()"
+      (mousedown)="keepFocus($event)"
+      (click)="$event.preventDefault(); submission().submit()"
+    >
+      @if (submission().canRetry()) {
+        <app-icon name="refresh" /> {{ t().retry }}
+      } @else {
+        @if (icon(); as icon) {
+          <app-icon [name]="icon" />
+        }
+        <ng-content>{{ t().save }}</ng-content>
+      }
+    </button>
+  `,
+})
+export class SubmitButton {
+  readonly submission = input.required<Submission>();
+  readonly icon = input<IconName>();
+  readonly danger = input(false, { transform: booleanAttribute });
+  readonly disabled = input(false);
+  protected readonly t = injectMessages(actionMessages);
+
+  /** Leaving a field can show its error, which would move the button from under the finger. */
+  protected keepFocus(event: Event): void {
+    event.preventDefault();
+  }
+}

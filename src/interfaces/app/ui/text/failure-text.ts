@@ -1,0 +1,12 @@
+import { ApiFailure } from '#services/device/api/api-failure';
+import { problemMessages } from '#shared/messages/common/problems';
+import { stateMessages } from '#shared/messages/common/states';
+import type { Language } from '#types/account';
+
+/** Any error in words for the user, also a code that only a newer server knows. */
+export function failureText(error: unknown, language: Language): string {
+  const states = stateMessages[language];
+  if (!(error instanceof ApiFailure)) return states.unexpected;
+  if (error.code) return problemMessages[language][error.code] ?? states.unexpected;
+  return error.kind === 'offline' ? states.noConnection : states.noAnswer;
+}

@@ -1,0 +1,14 @@
+import { computed, inject, type Signal } from '@angular/core';
+import { LanguageChoice } from '#services/device/account/language-choice';
+import type { Messages } from '#shared/messages/define';
+import type { Language } from '#types/account';
+
+export function injectLanguage(): Signal<Language> {
+  return inject(LanguageChoice).current;
+}
+
+/** A screen's words in the current language: `t().title`. */
+export function injectMessages<Texts>(messages: Messages<Texts>): Signal<Texts> {
+  const language = injectLanguage();
+  return computed(() => messages[language()]);
+}

@@ -1,0 +1,28 @@
+import { districts } from '#shared/places/districts';
+import { provinces } from '#shared/places/provinces';
+import type { Customer } from '#types/customer';
+import { fold } from '../text/search';
+
+export type Destination = Pick<Customer, 'address' | 'district' | 'lat' | 'lng'>;
+
+export function appleDirectionsUrl(destination: Destination): string {
+  return `https://maps.apple.com/?daddr=${targetOf(destination)}`;
+}
+
+export function motorbikeDirectionsUrl(destination: Destination): string {
+  return `https://www.google.com/maps/dir/?api=1&destination=${targetOf(destination)}&travelmode=two-wheeler`;
+}
+
+function targetOf(destination: Destination): string {
+  const { lat, lng } = destination;
+  return lat !== null && lng !== null
+    ? `${lat},${lng}`
+    : encodeURIComponent(fullAddress(destination));
+}
+
+/** Street names repeat across districts, so a map needs the parts that people leave out. */
+function fullAddress({ address, district: code }: Destination): string {
+  const district = districts.get(code);
+  const areas = district ? [district.name, provinces.get(district.province) ?? ''] : [];
+  return [address, ...areas.filter((area) => !fold(address).includes(fold(area)))].join(', ');
+}

@@ -1,0 +1,64 @@
+import { districtAliases, districts, type District } from '#shared/places/districts';
+import { wards, type Ward } from '#shared/places/wards';
+import { fold } from '../text/search';
+
+const MAX_WARD_MATCHES = 30;
+const byName = new Intl.Collator('vi', { numeric: true });
+
+export interface DistrictMatch {
+  district: District;
+  /** The ward whose name matched. */
+  ward?: Ward;
+  /** The older name that matched, such as "Quận 2". */
+  alias?: string;
+}
+
+/** The districts of the given provinces, found by their own name, an older one or a ward's. */
+export function searchDistricts(query: string, provinces: readonly string[]): DistrictMatch[] {
+  const served = [...districts.values()]
+    .filter((district) => provinces.includes(district.province))
+    .sort(
+      (a, b) => orderOf(a, provinces) - orderOf(b, provinces) || byName.compare(a.name, b.name),
+    );
+  const words = wordsOf(query);
+  if (words.length === 0) return served.map((district) => ({ district }));
+
+  const byOwnName = served.flatMap((district): DistrictMatch[] => {
+    if (matches(district.name, words)) return [{ district }];
+    const alias = districtAliases[district.code]?.find((name) => matches(name, words));
+    return alias ? [{ district, alias }] : [];
+  });
+  return [...byOwnName, ...searchWards(words, served)];
+}
+
+/** Province by province, with the numbered districts first. */
+function orderOf(district: District, provinces: readonly string[]): number {
+  return provinces.indexOf(district.province) * 2 + (/\d/.test(district.name) ? 0 : 1);
+}
+
+function searchWards(words: string[], served: District[]): DistrictMatch[] {
+  const servedByCode = new Map(served.map((district) => [district.code, district]));
+  return [...wards.values()]
+    .flatMap((ward) =>
+      ward.districts.flatMap((code) => {
+        const district = servedByCode.get(code);
+        return district && matches(ward.name, words) ? [{ district, ward }] : [];
+      }),
+    )
+    .slice(0, MAX_WARD_MATCHES);
+}
+
+/** "Q.3", "q3" and "District 3" all mean Quận 3; a leading "Phường" or "Huyện" says nothing. */
+function wordsOf(query: string): string[] {
+  return fold(query)
+    .trim()
+    .replace(/^(?:q|quan|district)\.?\s*0?(?=\d)/, 'quan ')
+    .replace(/^(?:(?:phuong|xa|huyen|quan)\s+|(?:p|q|tp)[.\s]\s*)(?=\p{L})/u, '')
+    .split(/[\s,.]+/)
+    .filter(Boolean);
+}
+
+function matches(name: string, words: string[]): boolean {
+  const nameWords = fold(name).split(/\s+/);
+  return words.every((word) => nameWords.some((nameWord) => nameWord.startsWith(word)));
+}

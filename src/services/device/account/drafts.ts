@@ -1,0 +1,53 @@
+import { inject, Injectable, untracked } from '@angular/core';
+import { DAY } from '#lib/time/vietnam-time';
+import { Clock } from '../clock';
+import { DeviceStorage } from '../platform/device-storage';
+import { Account } from './account';
+
+const PREFIX = 'draft.';
+const KEPT_DAYS = 30;
+
+interface Draft<Value> {
+  value: Value;
+  savedAt: number;
+}
+
+/** What was typed and not yet sent. It stays for its author after a sign-out, hidden from others. */
+@Injectable({ providedIn: 'root' })
+export class Drafts {
+  private readonly storage = inject(DeviceStorage);
+  private readonly account = inject(Account);
+  private readonly clock = inject(Clock);
+
+  constructor() {
+    void this.removeAbandoned();
+  }
+
+  async read<Value>(name: string): Promise<Value | null> {
+    const key = this.keyOf(name);
+    return key ? ((await this.storage.get<Draft<Value>>(key))?.value ?? null) : null;
+  }
+
+  async write(name: string, value: unknown): Promise<void> {
+    const key = this.keyOf(name);
+    if (key) await this.storage.set(key, { value, savedAt: this.clock.time() });
+  }
+
+  async remove(name: string): Promise<void> {
+    const key = this.keyOf(name);
+    if (key) await this.storage.remove(key);
+  }
+
+  private keyOf(name: string): string | undefined {
+    const accountId = untracked(this.account.id);
+    return accountId && `${PREFIX}${accountId}.${name}`;
+  }
+
+  private async removeAbandoned(): Promise<void> {
+    const oldest = this.clock.time() - KEPT_DAYS * DAY;
+    for (const key of await this.storage.keys(PREFIX)) {
+      const draft = await this.storage.get<Draft<unknown>>(key);
+      if (draft && draft.savedAt < oldest) await this.storage.remove(key);
+    }
+  }
+}

@@ -1,0 +1,32 @@
+import { inject, Injectable, untracked } from '@angular/core';
+import { Identity } from '../account/identity';
+import { Clock } from '../clock';
+import { Connectivity } from '../connectivity';
+import { ApiClient } from './api-client';
+import { fetchWithProgress } from './fetch-with-progress';
+
+/** Set at build time. The phone apps need it; the web app talks to the server that served it. */
+declare const SERVER_URL: string;
+
+/** The API client, speaking for whoever is signed in. */
+@Injectable({ providedIn: 'root' })
+export class Api extends ApiClient {
+  constructor() {
+    const identity = inject(Identity);
+    const clock = inject(Clock);
+    const connectivity = inject(Connectivity);
+    super({
+      fetch: fetchWithProgress,
+      serverUrl: SERVER_URL,
+      token: () => untracked(identity.token),
+      onAnswer(serverTime) {
+        connectivity.report(true);
+        if (serverTime) clock.correct(serverTime);
+      },
+      onFailure(failure, token) {
+        if (failure.kind === 'offline') connectivity.report(false);
+        if (failure.code && token === untracked(identity.token)) identity.noteRefusal(failure.code);
+      },
+    });
+  }
+}
