@@ -62,6 +62,8 @@ export const fieldCodes = [
   'image_format',
   'image_damaged',
   'image_too_large',
+  'spreadsheet_format',
+  'spreadsheet_damaged',
 ] as const;
 export type FieldCode = (typeof fieldCodes)[number];
 

@@ -40,6 +40,9 @@ export const fieldErrorMessages = defineMessages<Record<FieldCode, string>>({
     image_format: 'Chưa đọc được định dạng ảnh này. Hãy dùng JPEG hoặc PNG.',
     image_damaged: 'Ảnh bị hỏng. Hãy chụp hoặc chọn lại.',
     image_too_large: 'Ảnh quá lớn. Hãy chọn ảnh nhỏ hơn.',
+    spreadsheet_format:
+      'Chỉ đọc được tệp .xlsx hoặc .csv không đặt mật khẩu. Hãy mở bằng Excel và lưu lại dạng .xlsx.',
+    spreadsheet_damaged: 'Tệp bị hỏng hoặc không phải bảng tính Excel.',
   },
   en: {
     required: 'Please fill this in.',
@@ -75,5 +78,8 @@ export const fieldErrorMessages = defineMessages<Record<FieldCode, string>>({
     image_format: 'This image format cannot be read. Use JPEG or PNG.',
     image_damaged: 'This image is damaged. Take or choose it again.',
     image_too_large: 'This image is too large. Choose a smaller one.',
+    spreadsheet_format:
+      'Only .xlsx and .csv files without a password can be read. Open it in Excel and save it as .xlsx.',
+    spreadsheet_damaged: 'The file is damaged, or is not an Excel workbook.',
   },
 });
