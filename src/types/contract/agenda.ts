@@ -1,1 +1,12 @@
-export {};
+import { Agenda } from '../agenda';
+import { operation } from './operation';
+
+export const getAgenda = operation({
+  summary: 'A nurse’s sessions and customers around today; 304 for an unchanged `If-None-Match`',
+  method: 'GET',
+  path: '/me/agenda',
+  roles: ['nurse'],
+  // With no sessions or customers, it still tells her what became of her held reports.
+  openToInactive: true,
+  response: Agenda,
+});

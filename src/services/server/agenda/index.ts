@@ -1,1 +1,1 @@
-export {};
+export { getAgenda } from './agenda';

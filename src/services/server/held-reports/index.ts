@@ -1,1 +1,3 @@
-export {};
+export { acceptHeldReport, declineHeldReport } from './decide';
+export { attachHeldPhoto, holdReport } from './hold';
+export { getHeldReport } from './read';

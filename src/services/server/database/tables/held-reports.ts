@@ -1,3 +1,5 @@
+import type { Selectable } from 'kysely';
+import type { HeldReportStatus, RefusedReport } from '#types/held-report';
 import type { Json, Moment } from '../columns';
 
 export interface HeldReportTables {
@@ -7,12 +9,18 @@ export interface HeldReportTables {
     sessionId: string;
     customerId: string | null;
     nurseId: string;
-    report: Json<Record<string, unknown>>;
+    /** The idempotency key that it came with, by which its phone knows it. */
+    reportKey: string | null;
+    report: Json<RefusedReport>;
     photoId: string | null;
-    status: 'held' | 'accepted' | 'declined';
+    status: HeldReportStatus;
     heldAt: Moment;
     decidedAt: Moment | null;
     decidedBy: string | null;
+    /** Once accepted: the session that it names, or the extra one made for it. */
+    recordedSessionId: string | null;
     declineReason: string | null;
   };
 }
+
+export type HeldReportRow = Selectable<HeldReportTables['heldReports']>;

@@ -1,0 +1,97 @@
+import { fitAgenda } from '#lib/agenda/window';
+import { distinct } from '#lib/collections';
+import { spanOfDays } from '#lib/time/vietnam-time';
+import type { Agenda } from '#types/agenda';
+import type { Session } from '#types/session';
+import { selectAlerts, toAlert } from '../alerts/read';
+import type { Context } from '../core/context';
+import { digest } from '../core/secrets';
+import { useCase } from '../core/use-case';
+import { VERSION } from '../core/version';
+import { toCustomer } from '../customers/present';
+import { selectCustomers } from '../customers/read';
+import { toSession } from '../sessions/present';
+import { overlapping, selectSessions } from '../sessions/read';
+import { loadOutline, type Outline } from './outline';
+
+export const getAgenda = useCase('getAgenda', async (context) => {
+  const { db, actor, now } = context;
+  // The tag is read first: if the rest is newer than it, the next request fetches again.
+  const outline = await loadOutline(context);
+  context.revalidate(digest(JSON.stringify([VERSION, outline])));
+
+  const agenda = fitAgenda(await fillIn(context, outline), now);
+  await db.updateTable('nurses').set({ fetchedAt: now }).where('userId', '=', actor.id).execute();
+  return agenda;
+});
+
+async function fillIn(context: Context, outline: Outline): Promise<Agenda> {
+  const { db } = context;
+  const { epoch, days, profile, leave, taken, reviews, reviewAlerts, families } = outline;
+  const ids = families.filter((family) => family.visible).map((family) => family.id);
+  const customers = await selectCustomers(db)
+    .where('id', 'in', ids)
+    .orderBy('createdAt', 'desc')
+    .execute();
+  const alerts = await selectAlerts(db)
+    .where('customerId', 'in', ids)
+    .orderBy('raisedAt')
+    .execute();
+  const alertIds = new Set(alerts.map((alert) => alert.id));
+  return {
+    epoch,
+    window: { ...days, olderCustomers: await hasOtherCustomers(context, ids) },
+    profile,
+    sessions: await loadSessions(context, outline, ids),
+    customers: customers.map(toCustomer),
+    alerts: [...alerts.map(toAlert), ...reviewAlerts.filter(({ id }) => !alertIds.has(id))],
+    reviews,
+    leave,
+    taken,
+    erasedSessionIds: await loadErasedSessionIds(context, outline),
+  };
+}
+
+/** All those of the families that she may see, and her own with the families that she may not. */
+async function loadSessions(
+  context: Context,
+  { days, families }: Outline,
+  visibleIds: string[],
+): Promise<Session[]> {
+  const hiddenIds = families.filter((family) => !family.visible).map((family) => family.id);
+  const sessions = selectSessions(context);
+  const rows = [
+    ...(await sessions.where('customerId', 'in', visibleIds).execute()),
+    ...(await overlapping(sessions, spanOfDays(days.firstDay, days.lastDay))
+      .where('customerId', 'in', hiddenIds)
+      .execute()),
+  ];
+  return rows.sort((a, b) => a.startAt - b.startAt).map(toSession);
+}
+
+async function hasOtherCustomers({ db, actor }: Context, ids: string[]): Promise<boolean> {
+  if (!actor.active) return false;
+  const hers = await db
+    .selectFrom('customers')
+    .select('id')
+    .where('nurseId', '=', actor.id)
+    .limit(ids.length + 1)
+    .execute();
+  return hers.some(({ id }) => !ids.includes(id));
+}
+
+async function loadErasedSessionIds(
+  { db, actor }: Context,
+  { families, erasedReviewIds }: Outline,
+): Promise<string[]> {
+  const erasedIds = families.filter(({ erasedAt }) => erasedAt !== null).map(({ id }) => id);
+  const hers = await db
+    .selectFrom('sessions')
+    .select(['id', 'nurseId'])
+    .where('customerId', 'in', erasedIds)
+    .execute();
+  return distinct([
+    ...hers.filter(({ nurseId }) => nurseId === actor.id).map(({ id }) => id),
+    ...erasedReviewIds,
+  ]);
+}

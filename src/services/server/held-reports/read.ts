@@ -1,0 +1,49 @@
+import { placementsFor } from '#lib/held-reports/acceptance';
+import { salvage } from '#lib/held-reports/salvage';
+import { toIso } from '#lib/time/vietnam-time';
+import type { HeldReport } from '#types/held-report';
+import type { Context } from '../core/context';
+import { found } from '../core/refusal';
+import { useCase } from '../core/use-case';
+import { fromJson } from '../database/columns';
+import { photoUrlOf } from '../photos/attach';
+import { readSession } from '../sessions/read';
+
+export async function readHeldReport(context: Context, id: string): Promise<HeldReport> {
+  const row = found(
+    await context.db
+      .selectFrom('heldReports')
+      .innerJoin('nurses', 'nurses.userId', 'heldReports.nurseId')
+      .leftJoin('users', 'users.id', 'heldReports.decidedBy')
+      .leftJoin('customers', 'customers.id', 'heldReports.customerId')
+      .selectAll('heldReports')
+      .select(['nurses.fullName', 'nurses.phone', 'nurses.active', 'customers.erasedAt'])
+      .select('users.name as decidedByName')
+      .where('heldReports.id', '=', id)
+      .executeTakeFirst(),
+  );
+  const session = row.customerId ? await readSession(context, row.sessionId) : null;
+  const acceptable = session && row.status === 'held' && row.erasedAt === null;
+  return {
+    id,
+    status: row.status,
+    nurseId: row.nurseId,
+    nurseName: row.fullName,
+    nursePhone: row.phone,
+    nurseActive: row.active === 1,
+    report: salvage(fromJson(row.report)),
+    photoUrl: photoUrlOf(row.photoId),
+    heldAt: toIso(row.heldAt),
+    sessionId: row.sessionId,
+    session,
+    placements: acceptable ? placementsFor(session, row.nurseId) : [],
+    recordedSessionId: row.recordedSessionId,
+    decidedAt: toIso(row.decidedAt),
+    decidedByName: row.decidedByName,
+    declineReason: row.declineReason,
+  };
+}
+
+export const getHeldReport = useCase('getHeldReport', (context, { params }) =>
+  readHeldReport(context, params.id),
+);

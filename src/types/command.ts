@@ -1,0 +1,53 @@
+import type { ProblemCode } from './problem';
+import type { OutcomeInput } from './report';
+import type { Session } from './session';
+
+/** The format of what a phone stores. A release that raises it must still read the earlier ones. */
+export const STORE_FORMAT = 1;
+
+/** Enough of a session to show a report after the session has left the agenda. */
+export type SeenVisit = Pick<
+  Session,
+  'id' | 'customerId' | 'service' | 'startAt' | 'durationMin' | 'number' | 'total' | 'startedAt'
+> & { name: string };
+
+export type Action =
+  | { kind: 'start' }
+  | { kind: 'complete'; outcome: OutcomeInput }
+  | { kind: 'miss'; missedReason: string };
+
+/**
+ * - `waiting`: on the phone only.
+ * - `applied`: in the session's record.
+ * - `held`: refused, and with the coordinators for review.
+ * - `refused`: a refused Start. Its time goes on with the report that follows.
+ * - `stuck`: the server would not even hold it. It is tried again, and blocks nothing.
+ */
+export type Stage = 'waiting' | 'applied' | 'held' | 'refused' | 'stuck';
+
+export interface QueuedPhoto {
+  stage: 'waiting' | 'attached' | 'refused';
+  /** Known once it is uploaded. */
+  url: string | null;
+  /** False once the phone has given up its copy to make room. */
+  kept: boolean;
+}
+
+/** A nurse's tap on Start, Complete or Report problem, as her phone keeps it. */
+export type Command = Action & {
+  format: typeof STORE_FORMAT;
+  /** Its idempotency key. */
+  key: string;
+  /** Commands are sent in this order, which no clock can upset. */
+  order: number;
+  visit: SeenVisit;
+  occurredAt: string;
+  stage: Stage;
+  refusal: ProblemCode | null;
+  photo: QueuedPhoto | null;
+  /** When the server answered, and the epoch that the phone knew then. */
+  sentAt: number | null;
+  epoch: string | null;
+  /** She has read the bad news about it. */
+  dismissed: boolean;
+};
