@@ -1,0 +1,184 @@
+import { commandFor, hasUnsentWork, isExpired, needsResending, resent } from '#lib/agenda/commands';
+import { applyCommands } from '#lib/agenda/visits';
+import { decideAction } from '#lib/sessions/status';
+import type { Agenda } from '#types/agenda';
+import type { Action, Command } from '#types/command';
+import { getAgenda } from '#types/contract/agenda';
+import type { Session } from '#types/session';
+import { ApiFailure } from '../api/api-failure';
+import { newIdempotencyKey } from '../api/idempotency-key';
+import { CommandLog } from '../outbox/command-log';
+import { Courier } from '../outbox/courier';
+import type { Author, Phone } from '../outbox/phone';
+import { StorageFull } from '../outbox/storage-full';
+import { coalesced } from './coalesced';
+import { SnapshotCache } from './snapshot-cache';
+
+export interface ReplicaState {
+  agenda: Agenda | null;
+  commands: readonly Command[];
+  /** Commands that only a later release can send. */
+  unreadable: number;
+  checkedAt: number | null;
+  locked: boolean;
+}
+
+/** One nurse's work on one phone, from her sign-in to her sign-out: her agenda and her commands. */
+export class Replica {
+  private readonly cache: SnapshotCache;
+  private readonly log: CommandLog;
+  private readonly courier: Courier;
+  private readonly saving = new Map<string, Promise<void>>();
+  private epochChecked = false;
+  private closed = false;
+
+  /** Sends her commands and fetches the agenda. Rejects with the failure that stopped it. */
+  readonly sync = coalesced(() => this.exchange());
+  readonly sendPhotos = coalesced(() => this.courier.sendPhotos());
+
+  constructor(
+    private readonly phone: Phone,
+    private readonly author: Author,
+    private readonly onChange: (state: ReplicaState) => void,
+  ) {
+    this.cache = new SnapshotCache(phone, author.id);
+    this.log = new CommandLog(phone, author.id, () => this.announce());
+    this.courier = new Courier(phone, author, this.log, {
+      epoch: () => this.state.agenda?.epoch ?? null,
+      closed: () => this.closed,
+    });
+  }
+
+  get state(): ReplicaState {
+    const { snapshot, checkedAt, locked } = this.cache;
+    const { all: commands, unreadable } = this.log;
+    return { agenda: snapshot?.value ?? null, commands, unreadable, checkedAt, locked };
+  }
+
+  /** Reads the store: at the start, and when another tab has written to it. */
+  async load(): Promise<void> {
+    await this.cache.load();
+    await this.log.load();
+  }
+
+  close(): void {
+    this.closed = true;
+  }
+
+  /** Resolves once the phone has it. A tap that the visit's state rules out is ignored. */
+  save(session: Session, action: Action, photo?: Blob | null): Promise<void> {
+    const tap = `${session.id} ${action.kind}`;
+    const saved =
+      this.saving.get(tap) ??
+      this.append(session, action, photo).finally(() => this.saving.delete(tap));
+    this.saving.set(tap, saved);
+    return saved;
+  }
+
+  photoOf(sessionId: string): Promise<Blob | null> {
+    const command = this.log.all.findLast(({ visit, photo }) => visit.id === sessionId && photo);
+    return command ? this.log.photoOf(command) : Promise.resolve(null);
+  }
+
+  retryPhoto(key: string): Promise<void> {
+    return this.log.update(key, ({ photo }) => ({
+      photo: photo && { ...photo, stage: 'waiting', url: null },
+    }));
+  }
+
+  dismiss(key: string): Promise<void> {
+    return this.log.update(key, () => ({ dismissed: true }));
+  }
+
+  private async append(seen: Session, action: Action, photo?: Blob | null): Promise<void> {
+    const time = this.phone.now();
+    if (this.isRepeat(seen, action, time)) return;
+    const tap = { session: seen, action, hasPhoto: !!photo, key: newIdempotencyKey(), time };
+    const command = commandFor(tap, this.log.all);
+    const waysToMakeRoom = [
+      () => this.log.dropSentPhotos(),
+      () => this.log.dropSentReports(),
+      () => this.cache.evict(),
+    ];
+    for (;;) {
+      try {
+        return await this.log.add(command, photo);
+      } catch (error) {
+        const makeRoom = waysToMakeRoom.shift();
+        if (!makeRoom) throw new StorageFull(error);
+        await makeRoom();
+      }
+    }
+  }
+
+  /** Only her own earlier tap can rule one out: against the office's changes, the server decides. */
+  private isRepeat({ id }: Session, action: Action, time: number): boolean {
+    const { agenda, commands } = this.state;
+    const last = commands.findLast(({ visit }) => visit.id === id);
+    if (!agenda || last?.kind !== action.kind) return false;
+    const visit = applyCommands(agenda, commands, time).visits.find((visit) => visit.id === id);
+    const status = visit?.status ?? 'cancelled';
+    return decideAction({ status, startAt: time }, action.kind, time).refusal !== undefined;
+  }
+
+  private async exchange(): Promise<void> {
+    await this.cache.lockIfOld();
+    this.announce();
+    // A restore ends every token. So after a sign-in, learn first whether earlier commands must
+    // go again ahead of the new ones.
+    if (!this.epochChecked && this.log.all.length > 0) await this.fetch().catch(unlessServerError);
+    try {
+      await this.courier.sendCommands();
+    } catch (error) {
+      unlessServerError(error);
+      await this.fetch();
+      throw error;
+    }
+    if (await this.fetch()) await this.courier.sendCommands();
+  }
+
+  /** True if the answer has put commands back in the queue. */
+  private async fetch(): Promise<boolean> {
+    if (this.closed) return false;
+    const { api } = this.phone;
+    const { token } = this.author;
+    const answer = await api.callIfChanged(getAgenda, this.cache.snapshot?.etag, {}, { token });
+    // Nothing may be written back after a sign-out has cleared the cache.
+    if (this.closed) return false;
+    await this.cache.take(answer);
+    this.announce();
+    const resending = await this.reviewSentCommands();
+    this.epochChecked = true;
+    return resending;
+  }
+
+  /** Runs only after an answer, when the phone's clock has just been set by the server's. */
+  private async reviewSentCommands(): Promise<boolean> {
+    const { agenda, commands } = this.state;
+    if (!agenda) return false;
+    const erased = new Set(agenda.erasedSessionIds);
+    const now = this.phone.now();
+    let resending = false;
+    for (const command of commands) {
+      if (needsResending(command, agenda.epoch) && !isExpired(command, now)) {
+        await this.log.update(command.key, resent);
+        resending = true;
+      } else if (
+        isExpired(command, now) ||
+        (erased.has(command.visit.id) && !hasUnsentWork(command))
+      ) {
+        await this.log.remove(command);
+      }
+    }
+    return resending;
+  }
+
+  private announce(): void {
+    if (!this.closed) this.onChange(this.state);
+  }
+}
+
+/** A fault in one route must not stop the others from being tried. */
+function unlessServerError(error: unknown): void {
+  if (!(error instanceof ApiFailure && error.code === 'internal')) throw error;
+}

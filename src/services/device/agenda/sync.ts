@@ -1,0 +1,124 @@
+import { computed, effect, inject, Injectable, signal, untracked } from '@angular/core';
+import { hasUnsentWork } from '#lib/agenda/commands';
+import { retryDelay } from '#lib/agenda/retry';
+import { Account } from '../account/account';
+import { Api } from '../api/api';
+import { ApiFailure } from '../api/api-failure';
+import { Clock } from '../clock';
+import { COMMANDS_PREFIX } from '../outbox/command-log';
+import type { Phone } from '../outbox/phone';
+import { DeviceStorage } from '../platform/device-storage';
+import { QueuedFiles } from '../platform/queued-files';
+import { poll, USUAL_POLL_MS } from '../polling';
+import { Replica, type ReplicaState } from './replica';
+import { SNAPSHOT_PREFIX } from './snapshot-cache';
+
+/** Keeps a replica for the nurse who is signed in, and decides when it talks to the server. */
+@Injectable({ providedIn: 'root' })
+export class Sync {
+  private readonly account = inject(Account);
+  private readonly clock = inject(Clock);
+  private readonly storage = inject(DeviceStorage);
+  private readonly phone: Phone = {
+    api: inject(Api),
+    storage: this.storage,
+    files: inject(QueuedFiles),
+    now: () => this.clock.time(),
+    // Plain HTTP has no Web Locks. Two tabs may then both send a command, which its key absorbs.
+    exclusively: async (name, task) =>
+      'locks' in navigator ? await navigator.locks.request(name, task) : task(),
+  };
+  private readonly latest = signal<ReplicaState | null>(null);
+  private readonly runs = signal(0);
+  private readonly lastFailure = signal<ApiFailure | null>(null);
+  private current: Promise<Replica> | null = null;
+  private failuresInARow = 0;
+  private retry: ReturnType<typeof setTimeout> | undefined;
+
+  /** Null until the store has been read. */
+  readonly state = this.latest.asReadonly();
+  readonly busy = computed(() => this.runs() > 0);
+  /** What stopped the last attempt. */
+  readonly failure = this.lastFailure.asReadonly();
+
+  constructor() {
+    const nurse = computed(
+      () => {
+        const [me, token] = [this.account.me(), this.account.token()];
+        return me?.role === 'nurse' && token ? { id: me.id, token, active: me.active } : null;
+      },
+      { equal: (a, b) => a?.token === b?.token && a?.active === b?.active },
+    );
+    effect(() => {
+      const author = nurse();
+      untracked(() => this.open(author));
+    });
+    // At once, not at the effect's next run: the cache is being cleared.
+    this.account.onAccessEnded(() => this.close());
+    poll(() => this.run(), { everyMs: USUAL_POLL_MS });
+    for (const prefix of [COMMANDS_PREFIX, SNAPSHOT_PREFIX])
+      this.storage.onChangeElsewhere(prefix, () => void this.current?.then((one) => one.load()));
+  }
+
+  private close = (): void => undefined;
+
+  replica(): Promise<Replica> {
+    return this.current ?? Promise.reject(new Error('No nurse is signed in.'));
+  }
+
+  /** Sends what waits and fetches the agenda; photos follow by themselves. It never rejects. */
+  async run(): Promise<void> {
+    const replica = await this.current;
+    if (!replica) return;
+    const synced = await this.attempt(replica.sync);
+    if (synced || untracked(this.failure)?.code === 'internal')
+      void this.sendPhotos(replica, synced);
+  }
+
+  private async sendPhotos(replica: Replica, synced: boolean): Promise<void> {
+    const due = replica.state.commands.some(({ photo }) => photo?.stage === 'waiting');
+    const sent = !due || (await this.attempt(() => replica.sendPhotos().then(replica.sync)));
+    if (!synced || !sent) return;
+    this.failuresInARow = 0;
+    this.lastFailure.set(null);
+  }
+
+  private async attempt(exchange: () => Promise<void>): Promise<boolean> {
+    this.runs.update((runs) => runs + 1);
+    try {
+      await exchange();
+      return true;
+    } catch (error) {
+      if (!(error instanceof ApiFailure)) reportError(error);
+      this.backOff(error instanceof ApiFailure ? error : new ApiFailure('try_later'));
+      return false;
+    } finally {
+      this.runs.update((runs) => runs - 1);
+    }
+  }
+
+  /** Unlike polling, this goes on in a hidden tab. */
+  private backOff(failure: ApiFailure): void {
+    this.lastFailure.set(failure);
+    clearTimeout(this.retry);
+    if (!untracked(this.latest)?.commands.some(hasUnsentWork)) return;
+    const retryAfterSeconds = failure.problem?.retryAfterSeconds;
+    const delay = retryDelay(this.failuresInARow++, Math.random(), retryAfterSeconds);
+    this.retry = setTimeout(() => void this.run(), delay);
+  }
+
+  private open(author: { id: string; token: string } | null): void {
+    this.close();
+    if (!author) return;
+    const replica = new Replica(this.phone, author, (state) => this.latest.set(state));
+    this.current = replica.load().then(() => replica);
+    this.close = () => {
+      replica.close();
+      clearTimeout(this.retry);
+      this.current = null;
+      this.latest.set(null);
+      this.lastFailure.set(null);
+    };
+    void this.run();
+  }
+}

@@ -1,0 +1,50 @@
+import { computed, inject, Injectable } from '@angular/core';
+import { countUnsentVisits } from '#lib/agenda/commands';
+import type { Action } from '#types/command';
+import type { OutcomeInput } from '#types/report';
+import type { Session } from '#types/session';
+import { Sync } from '../agenda/sync';
+
+/**
+ * A nurse's three actions, online or not. Each resolves once the phone has saved it, and rejects
+ * only with `StorageFull`.
+ */
+@Injectable({ providedIn: 'root' })
+export class Outbox {
+  private readonly sync = inject(Sync);
+
+  /** Those that wait, and those sent in the last days. */
+  readonly commands = computed(() => this.sync.state()?.commands ?? []);
+  readonly unsentVisits = computed(() => countUnsentVisits(this.commands()));
+
+  start(visit: Session): Promise<void> {
+    return this.save(visit, { kind: 'start' });
+  }
+
+  complete(visit: Session, outcome: OutcomeInput, photo?: Blob | null): Promise<void> {
+    return this.save(visit, { kind: 'complete', outcome }, photo);
+  }
+
+  reportProblem(visit: Session, missedReason: string): Promise<void> {
+    return this.save(visit, { kind: 'miss', missedReason });
+  }
+
+  /** The phone's own copy of a report's photo. */
+  async photoOf(sessionId: string): Promise<Blob | null> {
+    return (await this.sync.replica()).photoOf(sessionId);
+  }
+
+  async retryPhoto(commandKey: string): Promise<void> {
+    await (await this.sync.replica()).retryPhoto(commandKey);
+    await this.sync.run();
+  }
+
+  async dismiss(commandKey: string): Promise<void> {
+    await (await this.sync.replica()).dismiss(commandKey);
+  }
+
+  private async save(visit: Session, action: Action, photo?: Blob | null): Promise<void> {
+    await (await this.sync.replica()).save(visit, action, photo);
+    void this.sync.run();
+  }
+}

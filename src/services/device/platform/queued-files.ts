@@ -1,0 +1,47 @@
+import { Injectable } from '@angular/core';
+import { Capacitor } from '@capacitor/core';
+import { Directory, Filesystem } from '@capacitor/filesystem';
+
+const FOLDER = 'outbox';
+/** Private to the app, never purged by the system, and left out of cloud backups. */
+const directory = Directory.LibraryNoCloud;
+
+/** Photos that wait to be sent. */
+@Injectable({ providedIn: 'root' })
+export class QueuedFiles {
+  async write(name: string, file: Blob): Promise<void> {
+    // The native bridge carries only text.
+    const data = Capacitor.isNativePlatform() ? await toBase64(file) : file;
+    await Filesystem.writeFile({ path: `${FOLDER}/${name}`, data, directory, recursive: true });
+  }
+
+  /** Null if the file is gone; any other failure may pass, and is thrown. */
+  async read(name: string): Promise<Blob | null> {
+    if (!(await this.exists(name))) return null;
+    const { data } = await Filesystem.readFile({ path: `${FOLDER}/${name}`, directory });
+    if (data instanceof Blob) return data;
+    const bytes = Uint8Array.from(atob(data), (character) => character.charCodeAt(0));
+    return new Blob([bytes], { type: 'image/jpeg' });
+  }
+
+  async remove(name: string): Promise<void> {
+    if (await this.exists(name))
+      await Filesystem.deleteFile({ path: `${FOLDER}/${name}`, directory });
+  }
+
+  private exists(name: string): Promise<boolean> {
+    return Filesystem.stat({ path: `${FOLDER}/${name}`, directory }).then(
+      () => true,
+      () => false,
+    );
+  }
+}
+
+function toBase64(file: Blob): Promise<string> {
+  return new Promise((resolve, reject) => {
+    const reader = new FileReader();
+    reader.onload = () => resolve((reader.result as string).replace(/^[^,]*,/, ''));
+    reader.onerror = () => reject(reader.error ?? new Error('The photo could not be read.'));
+    reader.readAsDataURL(file);
+  });
+}
