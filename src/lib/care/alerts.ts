@@ -3,9 +3,9 @@ import type { Baby } from '#types/customer';
 import type { Outcome } from '#types/report';
 import { allReadings } from '../sessions/outcome';
 
-const FEVER_FROM_C = 38;
+export const FEVER_FROM_C = 38;
 const WARM_FROM_C = 37.6;
-const COLD_BELOW_C = 35.5;
+export const COLD_BELOW_C = 35.5;
 const WEIGHT_LOSS_OVER_PERCENT = 10;
 
 /** What is worrying in a report. The phone's warning and the server's alert both come from here. */

@@ -26,3 +26,17 @@ export function mayCorrect(
     now < correctableUntil(session.reportedAt)
   );
 }
+
+/** Only what was changed, with the values seen, so that two corrections clash only on one field. */
+export function changesToReport<Report extends object>(
+  opened: Report,
+  typed: Partial<Report>,
+  latest: Report = opened,
+): Partial<Report> & { seen: Partial<Report> } {
+  const changed = (Object.keys(typed) as (keyof Report)[]).filter(
+    (field) => JSON.stringify(typed[field]) !== JSON.stringify(opened[field]),
+  );
+  const pick = (report: Partial<Report>): Partial<Report> =>
+    Object.fromEntries(changed.map((field) => [field, report[field]])) as Partial<Report>;
+  return { ...pick(typed), seen: pick(latest) };
+}

@@ -1,19 +1,20 @@
 import type { Baby, Customer } from '#types/customer';
 import { babySigns, type DangerSign, motherSigns } from '#types/report';
 import type { ServiceType } from '#types/service';
-import { allBabies, isAdultCare } from '../customers/babies';
+import { allBabies, babyOf, isAdultCare } from '../customers/babies';
 
 export type Family = Baby & Pick<Customer, 'otherBabies' | 'service'>;
 
 /** In the order of the readings. Empty for adult care. */
 export type BabyNames = readonly (string | null)[];
 
-/** The babies whom a visit may measure: none in adult care. */
-export function babiesInCare(family: Family, service: ServiceType = family.service): Baby[] {
-  return isAdultCare(service) ? [] : allBabies(family);
+/** The babies whom a visit may measure: none in adult care, and one if the family is unknown. */
+export function babiesInCare(family?: Family | null, service = family?.service): Baby[] {
+  if (service && isAdultCare(service)) return [];
+  return family ? allBabies(family) : [babyOf({})];
 }
 
-export function babyNamesOf(family: Family, service?: ServiceType): (string | null)[] {
+export function babyNamesOf(family?: Family | null, service?: ServiceType): (string | null)[] {
   return babiesInCare(family, service).map((baby) => baby.babyName);
 }
 

@@ -1,0 +1,79 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { levelOf } from '#lib/care/alerts';
+import { describeFinding, urgentFirst } from '#lib/care/describe';
+import type { BabyNames } from '#lib/care/subjects';
+import { Account } from '#services/device/account/account';
+import { CompanyStore } from '#services/device/company-store';
+import { reportMessages } from '#shared/messages/care/report';
+import type { Finding } from '#types/alert';
+import { CallLink } from '../parts/call-link';
+import { Notice } from '../parts/notice';
+import { injectLanguage, injectMessages } from '../text/messages';
+
+/** Findings in words. An urgent one gives a nurse the office's number and the ambulance's. */
+@Component({
+  selector: 'app-care-warning',
+  imports: [CallLink, Notice],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @if (lines().length > 0) {
+      <app-notice [tone]="urgent() ? 'red' : 'amber'">
+        @for (line of lines(); track $index) {
+          <p class="strong finding">{{ line }}</p>
+        }
+        @if (isNurse()) {
+          <p>{{ urgent() ? t().contactCoordinator : t().keepWatching }}</p>
+        }
+        @if (urgent() && status()) {
+          <p class="status">{{ status() }}</p>
+        }
+        @if (urgent() && isNurse()) {
+          <div action class="calls">
+            <a class="button primary" [appCall]="officePhone()">{{ t().callCoordinator }}</a>
+            <a class="button" appCall="115">{{ t().callAmbulance }}</a>
+          </div>
+        }
+      </app-notice>
+    }
+  `,
+  styles: `
+    :host {
+      display: contents;
+    }
+    .finding {
+      font-size: 1.0625rem;
+    }
+    .status {
+      margin-top: 4px;
+      font-weight: 600;
+    }
+    .calls {
+      display: flex;
+      flex-wrap: wrap;
+      gap: 8px;
+    }
+    .calls > a {
+      flex: 1 1 auto;
+      gap: 6px;
+      padding-inline: 10px;
+    }
+  `,
+})
+export class CareWarning {
+  readonly findings = input.required<readonly Finding[]>();
+  readonly babyNames = input.required<BabyNames>();
+  /** Whether the office knows yet. */
+  readonly status = input<string>();
+
+  private readonly account = inject(Account);
+  private readonly language = injectLanguage();
+  protected readonly t = injectMessages(reportMessages);
+  protected readonly officePhone = inject(CompanyStore).officePhone;
+  protected readonly isNurse = computed(() => this.account.me()?.role === 'nurse');
+  protected readonly urgent = computed(() => levelOf(this.findings()) === 'urgent');
+  protected readonly lines = computed(() =>
+    urgentFirst(this.findings()).map((finding) =>
+      describeFinding(finding, this.babyNames(), this.language()),
+    ),
+  );
+}

@@ -1,0 +1,79 @@
+import { computed, effect, inject, signal, type Signal, untracked } from '@angular/core';
+import { type FormControl, FormGroup } from '@angular/forms';
+import { changesToReport } from '#lib/care/correction';
+import { readOutcome, typedOutcomeErrors, typeOutcome } from '#lib/care/typed-outcome';
+import { Api } from '#services/device/api/api';
+import { quietly } from '#services/device/polling';
+import { reportMessages } from '#shared/messages/care/report';
+import { correctReport } from '#types/contract/alerts';
+import { getSession } from '#types/contract/sessions';
+import { Correction } from '#types/correction';
+import type { Session } from '#types/session';
+import { Toasts } from '../../overlays/toasts';
+import { injectSubmission, type Submission } from '../../saving/submission';
+import { injectLanguage, injectMessages } from '../../text/messages';
+import { type OutcomeControls, outcomeControls, textControl } from './outcome-controls';
+
+export interface CorrectionForm {
+  controls: OutcomeControls & Record<'missedReason' | 'reason', FormControl<string>>;
+  saving: Submission;
+  /** The report as it was when the form was filled. */
+  opened: Signal<Session | undefined>;
+  /** The report as someone else has corrected it meanwhile. */
+  latest: Signal<Session | undefined>;
+}
+
+/** A nurse's or a coordinator's correction of a report. Show it with `app-correction-fields`. */
+export function injectCorrection(
+  session: () => Session | undefined,
+  done: (corrected: Session) => unknown,
+): CorrectionForm {
+  const api = inject(Api);
+  const toasts = inject(Toasts);
+  const language = injectLanguage();
+  const t = injectMessages(reportMessages);
+  const opened = signal<Session | undefined>(undefined);
+  const latest = signal<Session | undefined>(undefined);
+  const params = computed(() => ({ id: opened()?.id ?? '' }));
+  const isMissed = computed(() => opened()?.status === 'missed');
+  const form = new FormGroup({
+    ...outcomeControls(),
+    missedReason: textControl(),
+    reason: textControl(),
+  });
+
+  effect(() => {
+    const report = session();
+    if (!report || untracked(opened)) return;
+    opened.set(report);
+    const missedReason = report.missedReason ?? '';
+    untracked(() => form.patchValue({ ...typeOutcome(report, language()), missedReason }));
+  });
+
+  const saving = injectSubmission({
+    form,
+    schema: Correction,
+    draft: () => opened() && `correction.${params().id}`,
+    check: (typed) => (isMissed() ? [] : typedOutcomeErrors(typed)),
+    toInput({ reason, missedReason, ...typed }) {
+      const changes = changesToReport<Partial<Session>>(
+        opened() ?? {},
+        isMissed() ? { missedReason } : readOutcome(typed),
+        latest(),
+      );
+      return { ...changes, ...(isMissed() && { missedReason }), reason };
+    },
+    send: (body, options) => api.call(correctReport, { params: params(), body }, options),
+    done(corrected) {
+      toasts.show(t().corrected);
+      return done(corrected);
+    },
+    explain({ code }) {
+      if (code === 'stale')
+        void quietly(api.call(getSession, { params: params() }).then((now) => latest.set(now)));
+      return code === 'wrong_status' ? t().tooLateToCorrect : undefined;
+    },
+  });
+
+  return { controls: form.controls, saving, opened, latest };
+}

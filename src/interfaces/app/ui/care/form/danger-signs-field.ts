@@ -1,0 +1,37 @@
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { signGroupsFor } from '#lib/care/subjects';
+import { toggled } from '#lib/toggled';
+import { findingMessages } from '#shared/messages/care/findings';
+import type { DangerSign } from '#types/report';
+import type { ServiceType } from '#types/service';
+import { Field } from '../../fields/field';
+import { injectMessages } from '../../text/messages';
+
+@Component({
+  selector: 'app-danger-signs-field',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @for (group of groups(); track group.subject) {
+      <fieldset>
+        <legend class="field-label">{{ label() }}: {{ t().subjects[group.subject] }}</legend>
+        @for (sign of group.signs; track sign) {
+          <label class="check">
+            <input type="checkbox" [checked]="value().includes(sign)" (change)="toggle(sign)" />
+            {{ t().signs[sign] }}
+          </label>
+        }
+      </fieldset>
+    }
+  `,
+  styles: ':host { gap: 12px; accent-color: var(--red); }',
+})
+export class DangerSignsField extends Field<DangerSign[]> {
+  readonly service = input.required<ServiceType>();
+
+  protected readonly t = injectMessages(findingMessages);
+  protected readonly groups = computed(() => signGroupsFor(this.service()));
+
+  protected toggle(sign: DangerSign): void {
+    this.change(toggled(this.value(), sign));
+  }
+}

@@ -1,0 +1,57 @@
+import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
+import { readingNames, readingUnits } from '#lib/care/typed-outcome';
+import { reportMessages } from '#shared/messages/care/report';
+import type { Readings } from '#types/report';
+import { TextField } from '../../fields/text-field';
+import { Icon } from '../../parts/icon';
+import { injectMessages } from '../../text/messages';
+import { AmountPipe } from '../../text/number-pipes';
+import type { ReadingControls } from './outcome-controls';
+
+/** One baby's weight and temperature. The last values are a hint, and never prefilled. */
+@Component({
+  selector: 'app-readings-fields',
+  imports: [AmountPipe, Icon, TextField],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <fieldset class="stack">
+      <legend [class]="named() ? 'strong' : 'visually-hidden'">{{ baby() }}</legend>
+      <div class="columns">
+        @for (name of names; track name) {
+          @let lastValue = last()?.[name];
+          <app-text-field
+            class="large"
+            [class.alarming]="name === 'babyTempC' && alarming()"
+            [kind]="name === 'babyTempC' ? 'decimal' : 'integer'"
+            [control]="controls()[name]"
+            [label]="t().readings[name]"
+            [unit]="units[name]"
+            [hint]="lastValue ? t().lastTime(lastValue | amount) : undefined"
+            [errors]="{ out_of_range: t().ranges[name] }"
+          />
+        }
+      </div>
+      @for (name of outOfRange(); track name) {
+        <button type="button" class="button tone-amber" (click)="moved.emit(name)">
+          <app-icon name="down" />
+          {{ t().moveToIssues(controls()[name].value + ' ' + units[name]) }}
+        </button>
+      }
+    </fieldset>
+  `,
+  styles: 'legend { margin-bottom: 6px; padding: 0; } .columns { gap: 12px; }',
+})
+export class ReadingsFields {
+  readonly controls = input.required<ReadingControls>();
+  readonly baby = input.required<string>();
+  /** Twins need their names above their fields. */
+  readonly named = input(false);
+  readonly last = input<Readings>();
+  readonly alarming = input(false);
+  readonly outOfRange = input.required<readonly (keyof Readings)[]>();
+  readonly moved = output<keyof Readings>();
+
+  protected readonly t = injectMessages(reportMessages);
+  protected readonly names = readingNames;
+  protected readonly units = readingUnits;
+}

@@ -1,0 +1,52 @@
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { describeBaby } from '#lib/care/describe';
+import { measurementsOf } from '#lib/care/measurements';
+import { babiesInCare, babyNamesOf, type Family } from '#lib/care/subjects';
+import { growthMessages } from '#shared/messages/care/growth';
+import { stateMessages } from '#shared/messages/common/states';
+import type { Session } from '#types/session';
+import { Skeleton } from '../../loading/skeleton';
+import { injectLanguage, injectMessages } from '../../text/messages';
+import { BabyGrowth } from './baby-growth';
+
+/** A card for each baby of a family. The chart and WHO's table load only when there are readings. */
+@Component({
+  selector: 'app-growth',
+  imports: [BabyGrowth, Skeleton],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'stack', '[hidden]': 'cards().length === 0' },
+  template: `
+    @for (card of cards(); track $index) {
+      <section class="card stack" [attr.aria-label]="card.heading">
+        <h2>{{ card.heading }}</h2>
+        @if (card.measurements.length > 0) {
+          @defer (on immediate) {
+            <app-baby-growth [baby]="card.baby" [measurements]="card.measurements" />
+          } @loading {
+            <app-skeleton [count]="3" />
+          } @error {
+            <p class="muted">{{ states().noConnection }}</p>
+          }
+        } @else {
+          <p class="small muted">{{ t().empty }}</p>
+        }
+      </section>
+    }
+  `,
+})
+export class Growth {
+  readonly family = input.required<Family>();
+  /** All the family's sessions, whoever did them. */
+  readonly sessions = input.required<readonly Session[]>();
+
+  private readonly language = injectLanguage();
+  protected readonly t = injectMessages(growthMessages);
+  protected readonly states = injectMessages(stateMessages);
+  protected readonly cards = computed(() =>
+    babiesInCare(this.family()).map((baby, index) => ({
+      baby,
+      heading: this.t().heading(describeBaby(babyNamesOf(this.family()), index, this.language())),
+      measurements: measurementsOf(baby, index, this.sessions()),
+    })),
+  );
+}

@@ -1,0 +1,69 @@
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { describeBaby, describeFinding, describeReadings } from '#lib/care/describe';
+import { judgeOutcome } from '#lib/care/alerts';
+import type { BabyNames } from '#lib/care/subjects';
+import { isAdultCare } from '#lib/customers/babies';
+import { allReadings } from '#lib/sessions/outcome';
+import { reportMessages } from '#shared/messages/care/report';
+import type { Outcome } from '#types/report';
+import type { ServiceType } from '#types/service';
+import { injectLanguage, injectMessages } from '../text/messages';
+
+interface Fact {
+  name: string;
+  text: string | null | undefined;
+  alarming?: boolean;
+}
+
+/** What a report says: readings, notes, danger signs and issues, or why the visit was missed. */
+@Component({
+  selector: 'app-outcome',
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <dl class="facts">
+      @for (fact of facts(); track $index) {
+        <div>
+          <dt>{{ fact.name }}</dt>
+          <dd class="typed" [class.alarming]="fact.alarming">{{ fact.text }}</dd>
+        </div>
+      }
+    </dl>
+  `,
+  styles: ':host { display: block; } .alarming { color: var(--red); font-weight: 700; }',
+})
+export class OutcomeView {
+  /** A session will do. */
+  readonly report = input.required<Outcome & { missedReason?: string | null }>();
+  readonly service = input<ServiceType | null>();
+  readonly babyNames = input<BabyNames>([null]);
+
+  private readonly language = injectLanguage();
+  private readonly t = injectMessages(reportMessages);
+
+  protected readonly facts = computed((): Fact[] => {
+    const [report, service, language, t] = [
+      this.report(),
+      this.service(),
+      this.language(),
+      this.t(),
+    ];
+    const adult = service ? isAdultCare(service) : false;
+    const names = adult ? [] : this.babyNames();
+    const urgent = judgeOutcome(report, []).filter(({ level }) => level === 'urgent');
+    const signs = urgent
+      .filter(({ baby }) => baby === undefined)
+      .map((finding) => describeFinding(finding, names, language));
+    const facts: Fact[] = [
+      ...allReadings(report).map((readings, index) => ({
+        name: describeBaby(names, index, language),
+        text: describeReadings(readings, language),
+        alarming: urgent.some(({ baby }) => baby === index),
+      })),
+      { name: t.dangerSigns, text: signs.join('\n'), alarming: true },
+      { name: adult ? t.careNotes : t.motherNotes, text: report.motherNotes },
+      { name: t.issues, text: report.issues },
+      { name: t.missedReason, text: report.missedReason },
+    ];
+    return facts.filter(({ text }) => text);
+  });
+}
