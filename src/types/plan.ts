@@ -71,3 +71,6 @@ export const Plan = z.object({
   unplaced: z.array(z.extend(PlanRow, { reason: UnplacedReason })),
 });
 export type Plan = z.infer<typeof Plan>;
+
+/** Fill searches until this long after the request at most, to answer within 20 s. */
+export const FILL_SECONDS = 15;

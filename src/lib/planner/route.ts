@@ -1,6 +1,6 @@
 import { type Point, rideKm } from '../places/ride';
 import { rideBetween, type Slot } from '../sessions/fit';
-import { DAY, MINUTE, overlaps, timeAt } from '../time/vietnam-time';
+import { DAY, MINUTE, overlaps, type Span, timeAt } from '../time/vietnam-time';
 
 // A route is one nurse's visits in order of their start.
 
@@ -77,4 +77,17 @@ export function detourOf(
     previous = slot;
   }
   return detour;
+}
+
+/** The stretches of whole days on which there are visits, so that the gaps need not be loaded. */
+export function busyStretches(slots: readonly Slot[], longestGap: number): Span[] {
+  const stretches: Span[] = [];
+  for (const slot of slots.toSorted(byStart)) {
+    const start = midnightBefore(slot.start);
+    const end = Math.max(start + DAY, slot.end);
+    const last = stretches.at(-1);
+    if (last && start - last.end <= longestGap) last.end = Math.max(last.end, end);
+    else stretches.push({ start, end });
+  }
+  return stretches;
 }

@@ -1,1 +1,3 @@
-export {};
+export * from './accept';
+export * from './propose';
+export * from './suggest';
