@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { Id, Time } from './fields';
+import { ServiceType } from './service';
 
 /** Why a nurse does not fit, the gravest first. Only the first two refuse a booking. */
 export const obstacles = [
@@ -49,6 +50,7 @@ export const PlanRow = z.object({
   customerId: Id,
   customerName: z.string(),
   district: z.string(),
+  services: z.array(ServiceType),
   point: z.object({ lat: z.number(), lng: z.number() }),
   visits: z.array(z.object({ sessionId: Id, startAt: Time, durationMin: z.int() })),
   /** Changes whenever the visits or their place do. */
@@ -71,6 +73,9 @@ export const Plan = z.object({
   unplaced: z.array(z.extend(PlanRow, { reason: UnplacedReason })),
 });
 export type Plan = z.infer<typeof Plan>;
+
+export const CoverPlan = z.extend(Plan, { nurseName: z.string(), nurseActive: z.boolean() });
+export type CoverPlan = z.infer<typeof CoverPlan>;
 
 /** Fill searches until this long after the request at most, to answer within 20 s. */
 export const FILL_SECONDS = 15;

@@ -6,11 +6,6 @@ import { detourOf, obstacleIn } from './route';
 import { familiarityOf, type Job, type Nurse } from './staff';
 import { costOf } from './visit-problem';
 
-/** The others only warn: a coordinator may know better. */
-export function refusesBooking(obstacle: Obstacle): boolean {
-  return obstacle === 'inactive' || obstacle === 'overlap';
-}
-
 /** Each kind of obstacle once, the gravest first, with the first visit that it stops. */
 export function obstaclesOf(nurse: Nurse, job: Job): Suggestion['obstacles'] {
   const found = new Map<Obstacle, number | null>(

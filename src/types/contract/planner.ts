@@ -3,7 +3,7 @@ import { limits } from '#shared/limits';
 import { NewCustomer } from '../customer';
 import { Day, Id, setOf } from '../fields';
 import { pageOf } from '../paging';
-import { Obstacle, Plan, Suggestion } from '../plan';
+import { CoverPlan, Obstacle, Plan, Suggestion } from '../plan';
 import { NewSession } from '../session';
 import { operation } from './operation';
 
@@ -50,7 +50,7 @@ export const proposeCover = operation({
   path: '/plans/cover',
   roles: ['coordinator'],
   body: z.object({ nurseId: Id, firstDay: z.optional(Day), lastDay: z.optional(Day) }),
-  response: z.extend(Plan, { nurseName: z.string() }),
+  response: CoverPlan,
 });
 
 const AcceptedRow = z.object({

@@ -1,7 +1,8 @@
 import { distinct, groupBy } from '#lib/collections';
 import { isOnOffer } from '#lib/offers/matching';
+import { refusesBooking } from '#lib/planner/choice';
 import { type Nurse, toJob } from '#lib/planner/staff';
-import { obstaclesOf, refusesBooking } from '#lib/planner/suggest';
+import { obstaclesOf } from '#lib/planner/suggest';
 import type { Change } from '#lib/sessions/changes';
 import type { InputOf } from '#types/contract/operation';
 import { book } from '../booking/book';

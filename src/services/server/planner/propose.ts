@@ -54,7 +54,11 @@ export const proposeCover = useCase('proposeCover', async (context, { body }) =>
   const substitutes = roster.filter((nurse) => nurse !== absent);
   const families = cases.map(({ family }) => family);
   const proposal = await search(context.db, families, substitutes, { method: 'cover', deadline });
-  return { ...toPlan(proposal, cases, roster), nurseName: absent.fullName };
+  return {
+    ...toPlan(proposal, cases, roster),
+    nurseName: absent.fullName,
+    nurseActive: absent.active,
+  };
 });
 
 /** Among the families with visits to come from this nurse, or from nobody: the soonest first. */

@@ -1,4 +1,4 @@
-import { groupBy } from '#lib/collections';
+import { distinct, groupBy } from '#lib/collections';
 import { pointOf } from '#lib/places/point';
 import { familyOf } from '#lib/planner/family';
 import type { Family } from '#lib/planner/staff';
@@ -54,6 +54,7 @@ export function toPlanRow({ customer, family, sessions }: Case, part = family): 
     customerId: customer.id,
     customerName: customer.motherName,
     district: customer.district,
+    services: distinct(chosen.map((session) => session.service)),
     point: { lat, lng },
     visits: chosen.map(({ id, startAt, endAt }) => ({
       sessionId: id,

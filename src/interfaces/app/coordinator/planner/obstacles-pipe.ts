@@ -1,0 +1,22 @@
+import { Pipe, type PipeTransform } from '@angular/core';
+import { LanguagePipe } from '#interfaces/app/ui/text/language-pipe';
+import { formatDay, formatDayTime } from '#lib/format/dates';
+import { nursePickerMessages } from '#shared/messages/coordinator/nurse-picker';
+import type { Language } from '#types/account';
+import type { Suggestion } from '#types/plan';
+
+/** "Trùng giờ T3 05/01 · 09:00; Ngoài khu vực" */
+export function obstaclesText(obstacles: Suggestion['obstacles'], language: Language): string {
+  const words = nursePickerMessages[language].obstacles;
+  return obstacles
+    .map(({ code, at }) => {
+      const format = code === 'overlap' || code === 'ride' ? formatDayTime : formatDay;
+      return [words[code], at && format(at, language)].filter(Boolean).join(' ');
+    })
+    .join('; ');
+}
+
+@Pipe({ name: 'obstacles', pure: false })
+export class ObstaclesPipe extends LanguagePipe<Suggestion['obstacles']> implements PipeTransform {
+  protected readonly format = obstaclesText;
+}

@@ -1,0 +1,75 @@
+import { ChangeDetectionStrategy, Component, computed, input, output } from '@angular/core';
+import { Badge } from '#interfaces/app/ui/parts/badge';
+import { Disc } from '#interfaces/app/ui/parts/disc';
+import { Row } from '#interfaces/app/ui/parts/row';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { formatNumber } from '#lib/format/numbers';
+import { fits, mayBeChosen } from '#lib/planner/choice';
+import { nursePickerMessages } from '#shared/messages/coordinator/nurse-picker';
+import type { Suggestion } from '#types/plan';
+import { ObstaclesPipe } from '../obstacles-pipe';
+
+@Component({
+  selector: 'app-suggestion-row',
+  imports: [Badge, Disc, ObstaclesPipe, Row],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <button
+      type="button"
+      appRow
+      [heading]="nurse().nurseName"
+      [detail]="reasons()"
+      [disabled]="tone() === 'red'"
+      (click)="chosen.emit()"
+    >
+      <app-disc start [name]="nurse().nurseName" [tone]="tone() === 'teal' ? 'teal' : 'grey'" />
+      @if (tone() !== 'teal') {
+        <span class="small toned" [class]="'tone-' + tone()">{{
+          nurse().obstacles | obstacles
+        }}</span>
+      }
+      <span class="cluster tight badges">
+        @if (best()) {
+          <app-badge tone="teal" icon="sparkles">{{ t().best }}</app-badge>
+        }
+        @if (t().familiarity[nurse().familiarity]; as familiarity) {
+          <app-badge tone="green" icon="heart">{{ familiarity }}</app-badge>
+        }
+        @if (current()) {
+          <app-badge tone="blue" icon="check">{{ t().current }}</app-badge>
+        }
+      </span>
+    </button>
+  `,
+  styles: `
+    button:disabled {
+      color: var(--muted);
+      cursor: not-allowed;
+    }
+    .badges:not(:empty) {
+      margin-top: 4px;
+    }
+  `,
+})
+export class SuggestionRow {
+  readonly nurse = input.required<Suggestion>();
+  readonly best = input(false);
+  readonly current = input(false);
+  readonly chosen = output();
+
+  private readonly language = injectLanguage();
+  protected readonly t = injectMessages(nursePickerMessages);
+
+  protected readonly tone = computed(() => {
+    if (fits(this.nurse())) return 'teal';
+    return mayBeChosen(this.nurse()) ? 'amber' : 'red';
+  });
+
+  protected readonly reasons = computed(() => {
+    const { addedKm, visitsADay } = this.nurse();
+    if (addedKm === null || !fits(this.nurse())) return null;
+    const [t, language] = [this.t(), this.language()];
+    const load = visitsADay ? t.load(formatNumber(visitsADay, language)) : t.free;
+    return `${t.addedKm(formatNumber(addedKm, language))} · ${load}`;
+  });
+}

@@ -1,0 +1,78 @@
+<app-page
+  width="wide"
+  [heading]="t()[kind()]"
+  [subheading]="scope()"
+  [back]="kind() === 'fill' ? '/coordinator/more' : '/coordinator/today'"
+>
+  @if (draft.plan.value()) {
+    <button
+      actions
+      type="button"
+      class="button"
+      [attr.aria-label]="t().proposeAgain"
+      (click)="proposeAgain()"
+    >
+      <app-icon name="refresh" /><span class="laptop-only">{{ t().proposeAgain }}</span>
+    </button>
+  }
+  @if (searchable()) {
+    <app-search-box toolbar [label]="t().search" [(query)]="query" />
+  }
+
+  @if (kind() === 'fill' && draft.plan.loading() && !draft.plan.value()) {
+    <app-search-progress />
+  } @else {
+    <app-load-state [loader]="draft.plan" />
+  }
+
+  @if (draft.rows().length > 0) {
+    <app-proposal-totals [totals]="draft.totals()" />
+    @if (isLeaving()) {
+      <label class="check">
+        <input type="checkbox" [checked]="handOver()" (change)="handOver.set(!handOver())" />
+        <span>{{ t().handOver }}</span>
+      </label>
+    }
+    @for (group of groups(); track group.name) {
+      @if (group.rows.length > 0) {
+        <app-proposal-rows
+          [heading]="t()[group.name](group.rows.length)"
+          [rows]="group.rows"
+          [firstCount]="group.firstCount"
+          (changeNurse)="changeNurse($event)"
+          (toggled)="draft.edit($event, { included: !$event.included, stale: false })"
+        />
+      }
+    }
+    @if (matching().length === 0) {
+      <app-empty icon="search" tone="grey" [heading]="t().noMatch" />
+    }
+  } @else if (draft.plan.value()) {
+    <app-empty
+      icon="check"
+      tone="green"
+      [heading]="kind() === 'fill' ? t().nothingToFill : t().nothingToCover"
+      [text]="kind() === 'fill' ? t().nothingToFillHint : undefined"
+    >
+      <a class="button" routerLink="/coordinator/today">{{ t().toToday }}</a>
+    </app-empty>
+  }
+
+  @if (staleNames(); as names) {
+    <app-notice footer tone="red" [heading]="t().staleHeading">{{
+      t().staleHint(names)
+    }}</app-notice>
+  }
+  @if (draft.rows().length > 0) {
+    <button
+      footer
+      type="button"
+      class="button main"
+      [disabled]="draft.totals().covered === 0"
+      [attr.aria-busy]="accept.busy()"
+      (click)="accept.run()"
+    >
+      <app-icon name="check" /> {{ t().accept(draft.totals().covered) }}
+    </button>
+  }
+</app-page>

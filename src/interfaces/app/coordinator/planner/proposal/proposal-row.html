@@ -1,0 +1,49 @@
+<label class="check">
+  <input
+    type="checkbox"
+    [checked]="row().included"
+    [disabled]="!row().choice"
+    [attr.aria-label]="t().include(row().customerName)"
+    (change)="toggled.emit()"
+  />
+</label>
+
+<a class="customer" [routerLink]="['/coordinator/customers', row().customerId]">
+  <span class="strong">{{ row().customerName }}</span>
+  <span class="small muted"
+    >{{ row().services | service: 'short' }} · {{ row().district | district }}</span
+  >
+</a>
+
+<p class="when numeric">
+  <span>{{ when().times }}</span>
+  <span class="small muted">{{ when().days }}</span>
+</p>
+
+<button
+  appPickerBox
+  [text]="row().choice?.nurseName"
+  [placeholder]="t().choose"
+  [attr.aria-label]="
+    t().nurseFor(row().customerName) + ': ' + (row().choice?.nurseName ?? t().choose)
+  "
+  (click)="changeNurse.emit()"
+></button>
+
+<div class="cluster tight notes">
+  @if (row().stale) {
+    <app-badge tone="red" icon="alert">{{ t().stale }}</app-badge>
+  } @else if (row().choice; as choice) {
+    @if (choice.obstacles.length > 0) {
+      <app-badge tone="amber" icon="alert">{{ choice.obstacles | obstacles }}</app-badge>
+    }
+    @if (choice.addedKm !== null) {
+      <app-badge icon="bike">+{{ choice.addedKm | amount }} km</app-badge>
+    }
+    @if (picker().familiarity[choice.familiarity]; as familiarity) {
+      <app-badge tone="green" icon="heart">{{ familiarity }}</app-badge>
+    }
+  } @else if (row().reason; as reason) {
+    <app-badge tone="amber" icon="alert">{{ t().reasons[reason] }}</app-badge>
+  }
+</div>
