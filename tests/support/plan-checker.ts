@@ -66,21 +66,23 @@ export function brokenRules(company, nurseOf) {
   );
 }
 
-function riddenKm(base, visits) {
+function riddenKm(visits, ends) {
   const days = new Map();
   for (const visit of visits.toSorted((a, b) => a.start - b.start)) {
     days.set(dayOf(visit.start), [...(days.get(dayOf(visit.start)) ?? []), visit.point]);
   }
-  const legs = [...days.values()].flatMap((points) =>
-    [...points, base].map((point, index) => roadKm(points[index - 1] ?? base, point)),
-  );
+  const legs = [...days.values()].flatMap((points) => {
+    const route = [...ends, ...points, ...ends];
+    return route.slice(1).map((point, index) => roadKm(route[index], point));
+  });
   return legs.reduce((sum, km) => sum + km, 0);
 }
 
-/** How much further everyone rides, each day from her base and back. */
-export function addedKm(company, nurseOf) {
+/** How much further everyone rides: each day from her base and back, or only between visits. */
+export function addedKm(company, nurseOf, { fromBase = true } = {}) {
   return given(company, nurseOf).reduce((sum, [{ base, slots }, visits]) => {
+    const ends = fromBase ? [base] : [];
     const after = [...slots, ...visits.map(({ visit }) => visit)];
-    return sum + riddenKm(base, after) - riddenKm(base, slots);
+    return sum + riddenKm(after, ends) - riddenKm(slots, ends);
   }, 0);
 }

@@ -1,8 +1,9 @@
+import type { Random } from '../../random';
 import type { Board, Piece } from './board';
+import { pickEarly } from './draws';
 import { exchangeFor } from './exchange';
 import { cheapestFreeLane } from './greedy';
 import { type Budget, partOf } from './problem';
-import type { Random } from './random';
 import { Thermostat } from './thermostat';
 import { Trial } from './trial';
 
@@ -66,7 +67,7 @@ function tryAtRandom<Task, Worker>(
   random: Random,
 ): Trial<Task, Worker> | null {
   const piece = random.pick(board.pieces);
-  const target = piece && random.pickEarly(piece.lanes);
+  const target = piece && pickEarly(random, piece.lanes);
   if (!target || target === piece.lane) return null;
   const trial = new Trial(board);
   const exchange = random.fraction() < 0.5 && exchangeFor(board, piece, target);
@@ -88,7 +89,7 @@ function tryAtRandom<Task, Worker>(
   for (let length = 1; length < CHAIN_LENGTH; length++) {
     const next = ejected.shift();
     if (!next) break;
-    place(next, next.lanes.find((lane) => board.fits(next, lane)) ?? random.pickEarly(next.lanes));
+    place(next, next.lanes.find((lane) => board.fits(next, lane)) ?? pickEarly(random, next.lanes));
   }
   return trial;
 }

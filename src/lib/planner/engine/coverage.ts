@@ -1,7 +1,8 @@
+import type { Random } from '../../random';
 import type { Board, Piece } from './board';
+import { tolerance } from './draws';
 import { exchangeFor } from './exchange';
 import type { Budget } from './problem';
-import type { Random } from './random';
 
 /** Each try raises a left-out piece's price by this share of its weight. */
 const PRICE_RISE = 0.005;
@@ -51,7 +52,7 @@ function bid<Task, Worker>(
 ): void {
   piece.price += PRICE_RISE * piece.weight;
   let cheapest = null;
-  let lowestPrice = piece.price + (NOISE / 2 + random.tolerance(TEMPERATURE)) * meanWeight;
+  let lowestPrice = piece.price + (NOISE / 2 + tolerance(random, TEMPERATURE)) * meanWeight;
   for (const lane of piece.lanes) {
     let price = random.fraction() * NOISE * meanWeight;
     for (const other of lane.pieces) {

@@ -1,9 +1,9 @@
+import { Random } from '../../random';
 import { Board } from './board';
 import { lowerCost } from './cost';
 import { raiseCoverage } from './coverage';
 import { placeGreedily } from './greedy';
 import { type Budget, partOf, type Problem } from './problem';
-import { Random } from './random';
 
 /** The most of the budget that goes to the first aim. */
 const COVERAGE_SHARE = 0.7;

@@ -1,4 +1,5 @@
-import type { Random } from './random';
+import type { Random } from '../../random';
+import { tolerance } from './draws';
 
 /** The share of dearer moves accepted at the start. It falls to none by the end. */
 const FIRST_ACCEPTANCE = 0.3;
@@ -13,7 +14,7 @@ export class Thermostat {
   accepts(addedCost: number, progress: number): boolean {
     if (addedCost <= 0) return true;
     this.temperature ||= addedCost * FIRST_ACCEPTANCE;
-    const accepted = addedCost < this.random.tolerance(this.temperature);
+    const accepted = addedCost < tolerance(this.random, this.temperature);
     const wanted = FIRST_ACCEPTANCE * (1 - progress) ** 3;
     this.temperature *= 1 + ADJUSTMENT * (accepted ? wanted - 1 : wanted);
     return accepted;
