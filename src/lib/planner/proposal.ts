@@ -1,8 +1,7 @@
 import type { UnplacedReason } from '#types/plan';
 import { mismatches } from '../offers/matching';
-import { whyDayOff } from '../sessions/fit';
 import { byStart, detourOf } from './route';
-import type { Job, Nurse } from './staff';
+import { type Job, type Nurse, worksThroughout } from './staff';
 import { canTake, overlapsItself } from './visit-problem';
 
 export interface Proposal {
@@ -24,7 +23,7 @@ export function whyUnplaced(job: Job, nurses: readonly Nurse[]): UnplacedReason 
   if (local.length === 0) return 'no_nurse_in_district';
   const skilled = local.filter((nurse) => mismatches(nurse, job.need).length === 0);
   if (skilled.length === 0) return 'no_nurse_with_skills';
-  const working = skilled.filter((nurse) => job.days.every((day) => !whyDayOff(day, nurse)));
+  const working = skilled.filter((nurse) => worksThroughout(nurse, job));
   if (working.length === 0) return 'nurses_off';
   return working.some((nurse) => canTake(nurse, job)) ? 'nurses_given_to_others' : 'nurses_busy';
 }

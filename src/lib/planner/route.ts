@@ -4,9 +4,12 @@ import { DAY, MINUTE, overlaps, type Span, timeAt } from '../time/vietnam-time';
 
 // A route is one nurse's visits in order of their start.
 
+/** A visit's time and place. */
+export type Stop = Omit<Slot, 'sessionId'>;
+
 const A_MIDNIGHT = timeAt('1970-01-01');
 
-export function byStart(a: Slot, b: Slot): number {
+export function byStart(a: Stop, b: Stop): number {
   return a.start - b.start;
 }
 
@@ -15,7 +18,7 @@ function midnightBefore(time: number): number {
 }
 
 /** The position of the first visit that starts at `time` or later. */
-function positionAt(route: readonly Slot[], time: number): number {
+function positionAt(route: readonly Stop[], time: number): number {
   let [low, high] = [0, route.length];
   while (low < high) {
     const middle = (low + high) >> 1;
@@ -25,12 +28,12 @@ function positionAt(route: readonly Slot[], time: number): number {
   return low;
 }
 
-function canRide(from: Slot | undefined, to: Slot | undefined): boolean {
+function canRide(from: Stop | undefined, to: Stop | undefined): boolean {
   return !from || !to || to.start - from.end >= rideBetween(from, to) * MINUTE;
 }
 
 /** What keeps a visit out of a route: another at the same time, or too short a ride. */
-export function obstacleIn(route: readonly Slot[], slot: Slot): 'overlap' | 'ride' | null {
+export function obstacleIn(route: readonly Stop[], slot: Stop): 'overlap' | 'ride' | null {
   const position = positionAt(route, slot.start);
   // No visit lasts longer than a day.
   for (let index = Math.min(position, route.length - 1); index >= 0; index--) {
@@ -53,16 +56,16 @@ export interface Detour {
  * What she already has may come as several routes, which saves merging them.
  */
 export function detourOf(
-  slots: readonly Slot[],
-  routes: readonly (readonly Slot[])[],
+  slots: readonly Stop[],
+  routes: readonly (readonly Stop[])[],
   base: Point,
 ): Detour {
   const detour = { km: 0, load: 0 };
-  let previous: Slot | undefined;
+  let previous: Stop | undefined;
   for (const slot of slots) {
     const midnight = midnightBefore(slot.start);
     let before = previous && previous.start >= midnight ? previous : undefined;
-    let after: Slot | undefined;
+    let after: Stop | undefined;
     for (const route of routes) {
       for (let index = positionAt(route, midnight); index < route.length; index++) {
         const other = route[index];
@@ -80,7 +83,7 @@ export function detourOf(
 }
 
 /** The stretches of whole days on which there are visits, so that the gaps need not be loaded. */
-export function busyStretches(slots: readonly Slot[], longestGap: number): Span[] {
+export function busyStretches(slots: readonly Stop[], longestGap: number): Span[] {
   const stretches: Span[] = [];
   for (const slot of slots.toSorted(byStart)) {
     const start = midnightBefore(slot.start);

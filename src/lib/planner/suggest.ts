@@ -1,9 +1,9 @@
 import { type Obstacle, obstacles, type Suggestion } from '#types/plan';
 import { mismatches } from '../offers/matching';
-import { whyDayOff } from '../sessions/fit';
+import { type Slot, whyDayOff } from '../sessions/fit';
 import { toIso } from '../time/vietnam-time';
 import { detourOf, obstacleIn } from './route';
-import { familiarityOf, type Job, type Nurse } from './staff';
+import { familiarityOf, type Job, type Nurse, worksThroughout } from './staff';
 import { costOf } from './visit-problem';
 
 /** Each kind of obstacle once, the gravest first, with the first visit that it stops. */
@@ -11,10 +11,12 @@ export function obstaclesOf(nurse: Nurse, job: Job): Suggestion['obstacles'] {
   const found = new Map<Obstacle, number | null>(
     mismatches(nurse, job.need).map((code) => [code, null]),
   );
-  for (const [index, slot] of job.slots.entries()) {
-    for (const code of [obstacleIn(nurse.slots, slot), whyDayOff(job.days[index] ?? '', nurse)]) {
-      if (code && !found.has(code)) found.set(code, slot.start);
-    }
+  const note = (code: Obstacle | null, slot: Slot): void => {
+    if (code && !found.has(code)) found.set(code, slot.start);
+  };
+  for (const slot of job.slots) note(obstacleIn(nurse.slots, slot), slot);
+  if (!worksThroughout(nurse, job)) {
+    job.slots.forEach((slot, index) => note(whyDayOff(job.days[index] ?? '', nurse), slot));
   }
   return obstacles
     .filter((code) => found.has(code))

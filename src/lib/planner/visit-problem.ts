@@ -1,8 +1,7 @@
 import { mismatches } from '../offers/matching';
-import { whyDayOff } from '../sessions/fit';
 import type { Problem } from './engine/problem';
 import { detourOf, obstacleIn } from './route';
-import { familiarityOf, type Job, type Nurse } from './staff';
+import { familiarityOf, type Job, type Nurse, worksThroughout } from './staff';
 
 // The aims as one cost in kilometres a visit, each far enough above the next to decide first.
 const UNFAMILIARITY_KM = { main_nurse: 0, visited: 1_000, none: 2_000 };
@@ -16,8 +15,8 @@ export function overlapsItself({ slots }: Job): boolean {
 export function canTake(nurse: Nurse, job: Job): boolean {
   return (
     mismatches(nurse, job.need).length === 0 &&
-    job.slots.every((slot) => !obstacleIn(nurse.slots, slot)) &&
-    job.days.every((day) => !whyDayOff(day, nurse))
+    worksThroughout(nurse, job) &&
+    job.slots.every((slot) => !obstacleIn(nurse.slots, slot))
   );
 }
 

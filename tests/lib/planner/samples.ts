@@ -14,18 +14,20 @@ export function visit(customerId, day, clock, { minutes = 60, point = district3 
   return { sessionId, customerId, point, start, end: start + minutes * MINUTE };
 }
 
-export function nurse(name, changes = {}) {
-  return toNurse({
-    nurseId: name,
-    fullName: name,
-    active: true,
-    districts: ['770'],
-    skills: ['newborn_bath'],
-    availableDays: [0, 1, 2, 3, 4, 5, 6],
-    leave: [],
-    slots: [],
-    ...changes,
-  });
+export function nurse(name, { slots = [], ...changes } = {}) {
+  return toNurse(
+    {
+      nurseId: name,
+      fullName: name,
+      active: true,
+      districts: ['770'],
+      skills: ['newborn_bath'],
+      availableDays: [0, 1, 2, 3, 4, 5, 6],
+      leave: [],
+      ...changes,
+    },
+    slots,
+  );
 }
 
 export function family(customerId, days, clock, { point = district3, ...changes } = {}) {

@@ -55,8 +55,8 @@ function rowsIn(schedule: Schedule, assignments: readonly Accepted[], now: numbe
 
 async function findStale({ db }: Work, rows: readonly Row[]): Promise<string[]> {
   const slots = rows.flatMap((row) => row.family.slots);
-  const listed = await listNurses(db, distinct(rows.map((row) => row.nurseId)));
-  const vacated = new Set(slots.map((slot) => slot.sessionId));
+  const listed = await listNurses(db, slots, distinct(rows.map((row) => row.nurseId)));
+  const vacated = slots.map((slot) => slot.sessionId);
   const nurses = await withCalendars(db, listed, spansToLoad(slots), vacated);
   const byId = new Map(nurses.map((nurse) => [nurse.nurseId, nurse]));
   const stale = rows.filter(

@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 import { chunked } from '#lib/collections';
 import { isOnOffer } from '#lib/offers/matching';
 import type { Proposal } from '#lib/planner/proposal';
-import { familiarityOf } from '#lib/planner/staff';
+import { familiarityOf, type RosterEntry } from '#lib/planner/staff';
 import { toTenths } from '#lib/planner/suggest';
 import type { Planned } from '#lib/sessions/changes';
 import { DAY, timeAt } from '#lib/time/vietnam-time';
@@ -13,7 +13,7 @@ import { readSchedule } from '../booking/schedule';
 import type { Work } from '../core/context';
 import { found, invalid } from '../core/refusal';
 import { useCase } from '../core/use-case';
-import { type Listed, listNurses } from './nurses';
+import { listNurses } from './nurses';
 import { type Case, casesIn, toPlanRow } from './rows';
 import { FAMILIES_A_BATCH, search } from './search';
 
@@ -26,8 +26,11 @@ export const proposeFill = useCase('proposeFill', async (context) => {
     cases.slice(0, limits.planCustomers),
     cases.slice(limits.planCustomers),
   ];
-  const roster = await listNurses(context.db);
   const families = planned.map(({ family }) => family);
+  const roster = await listNurses(
+    context.db,
+    families.flatMap((family) => family.slots),
+  );
   const proposal = await search(context.db, families, roster, { method: 'fill', deadline });
 
   const { assignments, unplaced } = toPlan(proposal, planned, roster);
@@ -41,8 +44,6 @@ export const proposeCover = useCase('proposeCover', async (context, { body }) =>
   const from = firstDay ? timeAt(firstDay) : -Infinity;
   const until = lastDay ? timeAt(lastDay) + DAY : Infinity;
   if (until <= from) throw invalid('lastDay', 'range_order');
-  const roster = await listNurses(context.db);
-  const absent = found(roster.find((nurse) => nurse.userId === nurseId));
 
   const isAffected = (session: Planned): boolean =>
     session.nurseId === nurseId &&
@@ -51,8 +52,13 @@ export const proposeCover = useCase('proposeCover', async (context, { body }) =>
     session.startAt >= from &&
     session.startAt < until;
   const cases = await loadCases(context, nurseId, isAffected);
-  const substitutes = roster.filter((nurse) => nurse !== absent);
   const families = cases.map(({ family }) => family);
+  const roster = await listNurses(
+    context.db,
+    families.flatMap((family) => family.slots),
+  );
+  const absent = found(roster.find((nurse) => nurse.nurseId === nurseId));
+  const substitutes = roster.filter((nurse) => nurse !== absent);
   const proposal = await search(context.db, families, substitutes, { method: 'cover', deadline });
   return {
     ...toPlan(proposal, cases, roster),
@@ -86,9 +92,9 @@ async function loadCases(
   );
 }
 
-function toPlan(proposal: Proposal, cases: readonly Case[], roster: readonly Listed[]): Plan {
+function toPlan(proposal: Proposal, cases: readonly Case[], roster: readonly RosterEntry[]): Plan {
   const caseOf = new Map(cases.map((item) => [item.customer.id, item]));
-  const names = new Map(roster.map((nurse) => [nurse.userId, nurse.fullName]));
+  const names = new Map(roster.map((nurse) => [nurse.nurseId, nurse.fullName]));
   return {
     assignments: proposal.placed.map(({ job, nurseId, addedKm }) => ({
       ...toPlanRow(found(caseOf.get(job.customerId)), job),

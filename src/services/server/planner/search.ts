@@ -3,12 +3,12 @@ import { setImmediate } from 'node:timers/promises';
 import { chunked } from '#lib/collections';
 import { mismatches } from '#lib/offers/matching';
 import type { Proposal } from '#lib/planner/proposal';
-import type { Family } from '#lib/planner/staff';
+import type { Family, RosterEntry } from '#lib/planner/staff';
 import { limits } from '#shared/limits';
 import { Refusal } from '../core/refusal';
 import { startWorker } from '../core/workers';
 import type { Db } from '../database/database';
-import { type Listed, spansToLoad, withCalendars } from './nurses';
+import { spansToLoad, withCalendars } from './nurses';
 import type { PlanMessage } from './plan.worker';
 
 // Loading and copying hold the main thread, so they go in batches with other requests between.
@@ -23,7 +23,7 @@ let running = 0;
 export async function search(
   db: Db,
   families: readonly Family[],
-  roster: readonly Listed[],
+  roster: readonly RosterEntry[],
   order: Order,
 ): Promise<Proposal> {
   if (families.length === 0) return { placed: [], unplaced: [] };
@@ -53,11 +53,11 @@ export async function search(
 async function* messagesFor(
   db: Db,
   families: readonly Family[],
-  roster: readonly Listed[],
+  roster: readonly RosterEntry[],
 ): AsyncGenerator<PlanMessage> {
   for (const batch of chunked(families, FAMILIES_A_BATCH)) yield { families: batch };
   const spans = spansToLoad(families.flatMap((family) => family.slots));
-  const matches = (nurse: Listed): boolean =>
+  const matches = (nurse: RosterEntry): boolean =>
     families.some(({ need }) => mismatches(nurse, need).length === 0);
   for (const batch of chunked(roster, NURSES_A_BATCH)) {
     const likely = batch.filter(matches);
