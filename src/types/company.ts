@@ -1,6 +1,14 @@
 import * as z from 'zod/mini';
 import { NewPassword, Role } from './account';
-import { MobilePhone, Name, normalizePhone, requiredText, SeenVersion, setOf } from './fields';
+import {
+  MobilePhone,
+  Name,
+  normalizePhone,
+  requiredText,
+  SeenVersion,
+  setOf,
+  Time,
+} from './fields';
 
 /** A mobile, a landline, or a 1800 or 1900 hotline. */
 const OfficePhone = z
@@ -49,3 +57,12 @@ export const CompanySetup = z.object({
   phone: MobilePhone,
   password: NewPassword,
 });
+
+export const BackupStatus = z.object({
+  /** 0 if the server makes no backups. */
+  keptDays: z.int(),
+  lastAt: z.nullable(Time),
+  /** Set while the latest attempt is a failure. */
+  failedAt: z.nullable(Time),
+});
+export type BackupStatus = z.infer<typeof BackupStatus>;

@@ -41,6 +41,7 @@ export const HistoryAction = z.enum([
   'devices_signed_out',
   'sign_in_number_changed',
   'deletion_requested',
+  'deletion_dismissed',
   'account_deleted',
   'company_edited',
   'closure_added',

@@ -1,8 +1,8 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
 import { OperatorError } from '#services/server/core/operator-error';
+import { isOutage } from '#services/server/core/outage';
 import { VERSION } from '#services/server/core/version';
-import { isOutage } from '#services/server/database/errors';
 
 // Each command loads only what it needs, so that the small ones start quickly.
 const program = new Command('nurse-scheduling')
@@ -33,6 +33,21 @@ program
   .option('--name <name>', 'her full name')
   .action(async (phone: string, options: { name?: string }) =>
     (await import('./coordinator')).coordinator(phone, options),
+  );
+
+program
+  .command('backup')
+  .description('write records and photos to one archive, also while the server runs')
+  .argument('<file>', 'the archive to write, such as backup.tar.gz')
+  .action(async (file: string) => (await import('./backup')).backup(file));
+
+program
+  .command('restore')
+  .description('load an archive into SQLite or PostgreSQL; the server must be stopped')
+  .argument('<file>', 'an archive written by backup')
+  .option('--force', 'replace the data that is there')
+  .action(async (file: string, options: { force?: boolean }) =>
+    (await import('./backup')).restore(file, options),
   );
 
 try {

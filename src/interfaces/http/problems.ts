@@ -1,7 +1,8 @@
 import { STATUS_CODES } from 'node:http';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isOutage } from '#services/server/core/outage';
 import { Refusal } from '#services/server/core/refusal';
-import { isOutage, isUniqueViolation } from '#services/server/database/errors';
+import { isUniqueViolation } from '#services/server/database/errors';
 import { type Problem, problemStatus } from '#types/problem';
 
 /** Thrown by `context.revalidate` when the caller's copy is current. */

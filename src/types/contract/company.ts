@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { SignedIn } from '../account';
-import { Company, CompanyChanges, CompanySetup } from '../company';
+import { BackupStatus, Company, CompanyChanges, CompanySetup } from '../company';
 import { operation } from './operation';
 
 export const getHealth = operation({
@@ -36,4 +36,12 @@ export const updateCompany = operation({
   roles: ['coordinator'],
   body: CompanyChanges,
   response: Company,
+});
+
+export const getBackupStatus = operation({
+  summary: 'When the server last made its daily backup',
+  method: 'GET',
+  path: '/company/backup',
+  roles: ['coordinator'],
+  response: BackupStatus,
 });

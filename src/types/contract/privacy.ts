@@ -1,1 +1,62 @@
-export {};
+import * as z from 'zod/mini';
+import { Credentials } from '../account';
+import { Customer } from '../customer';
+import { ById, Time } from '../fields';
+import { operation } from './operation';
+
+export const deleteAccount = operation({
+  summary: 'Delete one’s own account: at once, or for a nurse once her work is handed over',
+  method: 'POST',
+  path: '/auth/delete-account',
+  roles: 'public',
+  body: Credentials,
+  response: z.object({ status: z.enum(['deleted', 'requested']) }),
+});
+
+export const getDeletionRequest = operation({
+  summary: 'Whether a nurse has asked for her account to be deleted, and what still holds it up',
+  method: 'GET',
+  path: '/nurses/:id/deletion',
+  roles: ['coordinator'],
+  params: ById,
+  response: z.object({
+    requestedAt: z.nullable(Time),
+    erasedAt: z.nullable(Time),
+    unfinishedSessions: z.int(),
+    heldReports: z.int(),
+  }),
+});
+
+export const dismissDeletionRequest = operation({
+  summary: 'Drop a deletion request that the nurse has taken back',
+  method: 'DELETE',
+  path: '/nurses/:id/deletion',
+  roles: ['coordinator'],
+  params: ById,
+});
+
+export const eraseNurse = operation({
+  summary: 'Erase a deactivated nurse whose work is handed over; her visits stay as counts',
+  method: 'POST',
+  path: '/nurses/:id/erase',
+  roles: ['coordinator'],
+  params: ById,
+});
+
+export const exportFamily = operation({
+  summary: 'Everything stored about one family, as a zip of JSON and photos',
+  method: 'GET',
+  path: '/customers/:id/export',
+  roles: ['coordinator'],
+  params: ById,
+  download: true,
+});
+
+export const eraseFamily = operation({
+  summary: 'Erase a finished or cancelled customer; her visits stay as counts',
+  method: 'POST',
+  path: '/customers/:id/erase',
+  roles: ['coordinator'],
+  params: ById,
+  response: Customer,
+});

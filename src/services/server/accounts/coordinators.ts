@@ -1,6 +1,7 @@
 import type { Work } from '../core/context';
 import { record } from '../core/history';
 import { OperatorError } from '../core/operator-error';
+import { Refusal } from '../core/refusal';
 import { issueCode } from './codes';
 import { createUser } from './users';
 
@@ -35,4 +36,18 @@ export async function createOrResetCoordinator(
     await work.db.updateTable('users').set({ name }).where('id', '=', user.id).execute();
   const userId = user?.id ?? (await createCoordinator(work, { phone, name: name ?? phone }));
   return { created: !user, code: await issueCode(work, userId) };
+}
+
+/** Locks every coordinator, so that the last two cannot remove each other at the same moment. */
+export async function refuseIfLastCoordinator({ db }: Work, userId: string): Promise<void> {
+  const coordinators = await db
+    .selectFrom('users')
+    .select('id')
+    .where('role', '=', 'coordinator')
+    .where('removedAt', 'is', null)
+    .orderBy('id')
+    .forNoKeyUpdate()
+    .execute();
+  if (coordinators.length === 1 && coordinators[0]?.id === userId)
+    throw new Refusal('last_coordinator');
 }

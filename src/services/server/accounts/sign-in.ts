@@ -6,7 +6,7 @@ import { inTransaction } from '../database/transaction';
 import { hashCode } from './codes';
 import { addToCounter, refuseIfOver } from './counters';
 import { forgetGuesses, limitGuesses } from './guesses';
-import { confirmPassword, hashPassword, passwordMatches } from './passwords';
+import { checkCredentials, confirmPassword, hashPassword } from './passwords';
 import { endTokens } from './tokens';
 import { createUser, hasCoordinator, readMe, signInAs } from './users';
 
@@ -31,14 +31,8 @@ export const register = useCase('register', async (context, { body }) => {
   });
 });
 
-export const signIn = useCase('signIn', async (context, { body: { phone, password } }) => {
-  const users = context.db.selectFrom('users').select(['id', 'passwordHash']);
-  const user = await users.where('phone', '=', phone).executeTakeFirst();
-  const matches = await limitGuesses(context, 'password', phone, () =>
-    passwordMatches(user?.passwordHash, password),
-  );
-  if (!user || !matches) throw new Refusal('wrong_credentials');
-
+export const signIn = useCase('signIn', async (context, { body }) => {
+  const user = await checkCredentials(context, body);
   return inTransaction(context.db, async (db) => {
     // The password may have been changed while it was being checked.
     const unchanged = await db

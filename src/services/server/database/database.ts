@@ -1,4 +1,6 @@
+import { join } from 'node:path';
 import { Kysely, PostgresAdapter } from 'kysely';
+import type { Settings } from '../core/settings';
 import { postgresDialect } from './postgres';
 import { sqliteDialect } from './sqlite';
 import type { Tables } from './tables';
@@ -7,6 +9,12 @@ import type { Tables } from './tables';
 export type Db = Kysely<Tables>;
 
 export type DatabaseLocation = { postgresUrl: string } | { sqliteFile: string };
+
+export function databaseLocationOf({ DATABASE_URL, DATA_DIR }: Settings): DatabaseLocation {
+  return DATABASE_URL
+    ? { postgresUrl: DATABASE_URL }
+    : { sqliteFile: join(DATA_DIR, 'nurse-scheduling.sqlite') };
+}
 
 export function connect(location: DatabaseLocation): Db {
   const dialect =

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import {
   type BinaryOperationNode,
   type Dialect,
@@ -9,6 +10,8 @@ import {
 import pg from 'pg';
 import { listComparisonOf } from './list-comparison';
 
+/** With a suffix for each process, it shows a restore that a server is still running. */
+export const APPLICATION_NAME = 'nurse-scheduling';
 const POOL_SIZE = 10;
 const MAX_PREPARED = { statements: 500, length: 4_000 };
 
@@ -36,6 +39,7 @@ export function postgresDialect(connectionString: string): Dialect {
   const pool = new pg.Pool({
     connectionString,
     types,
+    application_name: `${APPLICATION_NAME} ${randomUUID()}`,
     max: POOL_SIZE,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,

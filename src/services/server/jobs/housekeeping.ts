@@ -4,6 +4,7 @@ import { lifetimes } from '#shared/limits';
 import { lockSchedule } from '../booking/schedule';
 import type { Job } from '../core/job';
 import { found } from '../core/refusal';
+import { refreshStatistics } from '../database/maintenance';
 import { inTransaction } from '../database/transaction';
 import { closeOffer } from '../offers/lifecycle';
 import { selectOffers, withVisits } from '../offers/read';
@@ -22,6 +23,7 @@ export const dropExpiredRecords: Job = {
       .where('createdAt', '<', now - lifetimes.idempotencyDays * DAY)
       .execute();
     await db.deleteFrom('counters').where('resetAt', '<', now).execute();
+    await refreshStatistics(db);
   },
 };
 

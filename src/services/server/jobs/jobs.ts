@@ -1,6 +1,8 @@
 import { alertJobs } from '../alerts/jobs';
+import { dailyBackup } from '../backup/daily';
 import type { Job } from '../core/job';
 import { photoJobs } from '../photos/jobs';
+import { eraseRejectedApplications } from '../privacy/retention';
 import { pushJobs } from '../push/jobs';
 import { dropExpiredRecords, withdrawLapsedOffers } from './housekeeping';
 
@@ -10,4 +12,6 @@ export const jobs: readonly Job[] = [
   ...photoJobs,
   dropExpiredRecords,
   withdrawLapsedOffers,
+  eraseRejectedApplications,
+  dailyBackup,
 ];

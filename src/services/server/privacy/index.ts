@@ -1,1 +1,3 @@
-export {};
+export * from './erase-account';
+export * from './erase-family';
+export * from './export-family';

@@ -1,0 +1,34 @@
+import { sql } from 'kysely';
+import { type Db, isPostgres } from './database';
+import { isDatabaseDown } from './errors';
+import { APPLICATION_NAME } from './postgres';
+
+/** Lets the query planner see how large each table has become. */
+export async function refreshStatistics(db: Db): Promise<void> {
+  await (isPostgres(db) ? sql`analyze` : sql`pragma optimize = 0x10002`).execute(db);
+}
+
+/** Empties SQLite's log, which keeps old copies of erased rows. PostgreSQL vacuums by itself. */
+export async function dropErasedCopies(db: Db): Promise<void> {
+  if (!isPostgres(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
+}
+
+/** Whether no other process has the database open. On SQLite, it then stays that way. */
+export async function takeSoleUse(db: Db): Promise<boolean> {
+  if (isPostgres(db)) {
+    const others = await sql`
+      select 1 from pg_stat_activity
+      where datname = current_database() and application_name like ${`${APPLICATION_NAME} %`}
+        and application_name <> current_setting('application_name')`.execute(db);
+    return others.rows.length === 0;
+  }
+  try {
+    await sql`pragma busy_timeout = 0`.execute(db);
+    await sql`pragma locking_mode = exclusive`.execute(db);
+    await db.transaction().execute(() => Promise.resolve());
+    return true;
+  } catch (error) {
+    if (isDatabaseDown(error)) return false;
+    throw error;
+  }
+}
