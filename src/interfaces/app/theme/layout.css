@@ -187,3 +187,25 @@ details.card[open] > summary::after {
     display: none !important;
   }
 }
+
+/* A role's frame: an optional side menu, then the pages above the tab bar. */
+.shell.ion-page {
+  flex-direction: row;
+}
+
+.shell-main {
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  min-width: 0;
+}
+
+.shell-pages {
+  position: relative;
+  flex: 1;
+}
+
+/* The tab bar clears the home indicator, so the page above it need not. */
+.shell-main:has(app-tab-bar.shown) {
+  --page-inset-bottom: 0px;
+}

@@ -10,12 +10,12 @@ import { SideMenu } from './side-menu';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-side-menu class="laptop-only" [places]="places().menu" />
-    <div class="main">
-      <div class="pages"><ion-router-outlet /></div>
+    <div class="shell-main">
+      <div class="shell-pages"><ion-router-outlet /></div>
       <app-tab-bar class="phone-only" [tabs]="places().tabs" />
     </div>
   `,
-  styleUrl: '../../ui/page/shell.css',
+  host: { class: 'shell' },
 })
 export class CoordinatorShell {
   protected readonly places = injectPlaces();

@@ -9,12 +9,12 @@ import { navigationMessages } from '#shared/messages/common/navigation';
   imports: [IonRouterOutlet, TabBar],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <div class="main">
-      <div class="pages"><ion-router-outlet /></div>
+    <div class="shell-main">
+      <div class="shell-pages"><ion-router-outlet /></div>
       <app-tab-bar [tabs]="tabs()" />
     </div>
   `,
-  styleUrl: '../../ui/page/shell.css',
+  host: { class: 'shell' },
 })
 export class NurseShell {
   private readonly t = injectMessages(navigationMessages);

@@ -15,7 +15,7 @@ import { customerLook, sessionLook } from './tone';
       {{ t().sessionStatuses[status()] || t().unknown }}
     </app-badge>
   `,
-  styles: ':host { display: inline-flex; }',
+  host: { style: 'display: inline-flex' },
 })
 export class SessionBadge {
   readonly status = input.required<SessionStatus>();
@@ -32,7 +32,7 @@ export class SessionBadge {
       {{ t().customerStatuses[status()] || t().unknown }}
     </app-badge>
   `,
-  styles: ':host { display: inline-flex; }',
+  host: { style: 'display: inline-flex' },
 })
 export class CustomerBadge {
   readonly status = input.required<CustomerStatus>();
