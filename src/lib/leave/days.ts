@@ -60,3 +60,11 @@ export function daysTaken({ firstDay, lastDay }: DayRange, today: string): DayRa
   if (firstDay >= today) return null;
   return { firstDay, lastDay: lastDay < today ? lastDay : addDays(today, -1) };
 }
+
+/** What is left of a leave, as far ahead as one request may reach. */
+export function daysToCover({ firstDay, lastDay }: DayRange, today: string): DayRange {
+  // A night shift of its last day may still be running when the leave is over.
+  const from = firstDay < today && today <= lastDay ? today : firstDay;
+  const furthest = addDays(from, limits.rangeDays - 1);
+  return { firstDay: from, lastDay: lastDay < furthest ? lastDay : furthest };
+}

@@ -69,14 +69,14 @@ export const removeClosure = operation({
   params: ById,
 });
 
-export const listClosureVisits = operation({
-  summary: 'Scheduled visits in a closure that wait for a decision, earliest first',
+export const listClosureFamilies = operation({
+  summary: 'Visits in a closure that wait for a decision, family by family, earliest first',
   method: 'GET',
-  path: '/closures/:id/visits',
+  path: '/closures/:id/families',
   roles: ['coordinator'],
   params: ById,
   query: z.object(pageFields),
-  response: pageOf(CalendarVisit),
+  response: pageOf(z.object({ customerId: Id, visits: z.array(CalendarVisit) })),
 });
 
 export const keepClosureVisits = operation({

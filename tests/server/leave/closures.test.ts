@@ -31,7 +31,10 @@ test('visits already booked in a closure are listed until each is moved, cancell
   const family = await addCustomer({ visits: expandPackage(tenBaths), nurse: await addNurse() });
   const closure = await coordinator.call('addClosure', { body: tet });
   const params = { id: closure.id };
-  const listed = async () => (await coordinator.call('listClosureVisits', { params })).items;
+  const listed = async () =>
+    (await coordinator.call('listClosureFamilies', { params })).items.flatMap(
+      ({ visits }) => visits,
+    );
   const onToday = async () => (await coordinator.call('listAttention')).items;
 
   expect(closure.affectedVisits).toBe(6);

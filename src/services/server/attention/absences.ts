@@ -1,4 +1,5 @@
 import { type AliasedRawBuilder, type RawBuilder, sql, type SqlBool } from 'kysely';
+import { MOST_ROWS } from '#lib/attention/rules';
 import { addDays, dayOf, toIso } from '#lib/time/vietnam-time';
 import type { AttentionItem } from '#types/attention';
 import { stillToDo } from '../calendar/visits';
@@ -6,7 +7,6 @@ import type { Work } from '../core/context';
 import { affectedByClosure, affectedByLeave } from '../leave/affected';
 import { loadClosures } from '../leave/closures';
 import { selectLeave } from '../leave/leave';
-import { MOST_ROWS } from './source';
 
 interface Affected {
   visits: number;

@@ -5,11 +5,11 @@ import { useCase } from '../core/use-case';
 import { closuresWithVisits, inactiveNurses, nursesOnLeave } from './absences';
 import { deletionRequests, newApplications } from './people';
 import { heldReports, openAlerts } from './reports';
-import type { Source } from './source';
 import { unfetchedChanges } from './unfetched';
 import { missedVisits, overdueVisits, unassignedVisits } from './visits';
 
-const sources: Source[] = [
+/** Every desk polls these, so each reads through an index that bounds it. */
+const sources = [
   openAlerts,
   heldReports,
   missedVisits,

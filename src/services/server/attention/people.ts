@@ -1,7 +1,7 @@
+import { MOST_ROWS } from '#lib/attention/rules';
 import { toIso } from '#lib/time/vietnam-time';
 import type { AttentionItem } from '#types/attention';
 import type { Work } from '../core/context';
-import { MOST_ROWS } from './source';
 
 export async function newApplications({ db }: Work): Promise<AttentionItem[]> {
   const rows = await db

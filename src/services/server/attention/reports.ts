@@ -1,10 +1,11 @@
+import { MOST_ROWS } from '#lib/attention/rules';
+import { babyNamesOf } from '#lib/care/subjects';
 import { distinct } from '#lib/collections';
 import { toIso } from '#lib/time/vietnam-time';
 import type { AttentionItem } from '#types/attention';
 import { selectAlerts, toAlert } from '../alerts/read';
 import type { Work } from '../core/context';
-import { babiesOf } from '../customers/present';
-import { MOST_ROWS } from './source';
+import { fromJson } from '../database/columns';
 
 export async function openAlerts({ db }: Work): Promise<AttentionItem[]> {
   const rows = await selectAlerts(db)
@@ -24,7 +25,7 @@ export async function openAlerts({ db }: Work): Promise<AttentionItem[]> {
   const families = new Map(
     customers.map((customer) => {
       const { id, motherName, phone } = customer;
-      const babyNames = babiesOf(customer).map((baby) => baby.babyName);
+      const babyNames = babyNamesOf({ ...customer, otherBabies: fromJson(customer.otherBabies) });
       return [id, { id, motherName, phone, babyNames }];
     }),
   );

@@ -1,11 +1,10 @@
 import { sql, type SqlBool } from 'kysely';
-import { FETCH_HORIZON } from '#lib/attention/rules';
+import { FETCH_HORIZON, MOST_ROWS } from '#lib/attention/rules';
 import { groupBy } from '#lib/collections';
 import { toIso } from '#lib/time/vietnam-time';
 import type { AttentionItem } from '#types/attention';
 import type { NurseContact } from '#types/calendar';
 import type { Work } from '../core/context';
-import { MOST_ROWS } from './source';
 
 type Unfetched = NurseContact & { fetchedAt: number | null; sessionId: string; time: number };
 

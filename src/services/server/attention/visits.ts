@@ -1,5 +1,5 @@
 import { sql, type SqlBool } from 'kysely';
-import { judgeProgress, STAFFING_HORIZON } from '#lib/attention/rules';
+import { judgeProgress, MOST_ROWS, STAFFING_HORIZON } from '#lib/attention/rules';
 import { groupBy } from '#lib/collections';
 import { unfinishedStatuses } from '#lib/sessions/status';
 import { toIso } from '#lib/time/vietnam-time';
@@ -7,7 +7,6 @@ import type { AttentionItem } from '#types/attention';
 import { selectVisits, stillToDo, toVisit, type VisitRow } from '../calendar/visits';
 import type { Work } from '../core/context';
 import { affectedByLeave } from '../leave/affected';
-import { MOST_ROWS } from './source';
 
 type AboutVisit = Omit<Extract<AttentionItem, { kind: 'late_start' | 'unfinished' }>, 'kind'>;
 

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { groupBy } from '#lib/collections';
 import { closureErrors } from '#lib/leave/days';
 import { dayOf } from '#lib/time/vietnam-time';
 import type { Closure, ClosureWithVisits } from '#types/leave';
@@ -80,17 +81,38 @@ export const removeClosure = command('removeClosure', {
   },
 });
 
-export const listClosureVisits = useCase(
-  'listClosureVisits',
+export const listClosureFamilies = useCase(
+  'listClosureFamilies',
   async (context, { params, query }) => {
-    const closure = await findClosure(context, params.id);
-    const visits = selectVisits(context.db).where(affectedByClosure(context, closure));
+    const { db, now } = context;
+    const affected = affectedByClosure(context, await findClosure(context, params.id));
+    const families = db
+      .selectFrom('sessions')
+      .select(['customerId', db.fn.min('startAt').as('firstAt')])
+      .where(affected)
+      .groupBy('customerId');
     const page = await paginate(
-      visits,
-      { by: 'startAt', type: 'number', id: 'sessions.id' },
+      db.selectFrom(families.as('families')).selectAll(),
+      { by: 'firstAt', type: 'number', id: 'customerId' },
       query,
     );
-    return mapPage(page, (row) => toVisit(row, context.now));
+    const rows = await selectVisits(db)
+      .where(
+        'customerId',
+        'in',
+        page.items.map((family) => family.customerId),
+      )
+      .where(affected)
+      .orderBy('startAt')
+      .execute();
+    const visits = groupBy(
+      rows.map((row) => toVisit(row, now)),
+      (visit) => visit.customerId,
+    );
+    return mapPage(page, ({ customerId }) => ({
+      customerId,
+      visits: visits.get(customerId) ?? [],
+    }));
   },
 );
 

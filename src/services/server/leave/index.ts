@@ -3,7 +3,7 @@ export {
   getClosure,
   keepClosureVisits,
   listClosures,
-  listClosureVisits,
+  listClosureFamilies,
   removeClosure,
 } from './closures';
 export { addLeave, listLeave, removeLeave } from './leave';

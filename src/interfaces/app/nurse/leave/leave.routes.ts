@@ -1,3 +1,4 @@
 import type { Routes } from '@angular/router';
+import { LeavePage } from './leave-page';
 
-export default [] satisfies Routes;
+export default [{ path: '', component: LeavePage }] satisfies Routes;

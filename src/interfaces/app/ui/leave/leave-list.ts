@@ -1,0 +1,74 @@
+import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { dayCount } from '#lib/leave/days';
+import { describeDays } from '#lib/leave/describe';
+import { Api } from '#services/device/api/api';
+import { Clock } from '#services/device/clock';
+import { CompanyStore } from '#services/device/company-store';
+import { USUAL_POLL_MS } from '#services/device/polling';
+import { actionMessages } from '#shared/messages/common/actions';
+import { leaveMessages } from '#shared/messages/desk/leave';
+import { listLeave, removeLeave } from '#types/contract/leave';
+import type { Leave } from '#types/leave';
+import { EmptyState } from '../loading/empty-state';
+import { LoadState } from '../loading/load-state';
+import { injectLoader } from '../loading/loader';
+import { injectConfirm } from '../overlays/confirm';
+import { Navigation } from '../page/navigation';
+import { Badge } from '../parts/badge';
+import { CallLink } from '../parts/call-link';
+import { Disc } from '../parts/disc';
+import { injectAction } from '../saving/action';
+import { injectLanguage, injectMessages } from '../text/messages';
+import { DaysPipe } from './days-pipe';
+import type { NamedNurse } from './leave-dialog';
+import { coverAddress, injectRecordLeave } from './record-leave';
+
+/** A nurse's coming days off. Her page places the button that calls `add`. */
+@Component({
+  selector: 'app-leave-list',
+  imports: [Badge, CallLink, DaysPipe, Disc, EmptyState, LoadState],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'stack' },
+  templateUrl: './leave-list.html',
+  styles: '.top { display: flex; gap: 12px; }',
+})
+export class LeaveList {
+  /** Left out when she looks at her own. */
+  readonly nurse = input<NamedNurse>();
+
+  private readonly api = inject(Api);
+  private readonly confirm = injectConfirm();
+  private readonly language = injectLanguage();
+  private readonly navigation = inject(Navigation);
+  private readonly today = inject(Clock).today;
+  private readonly recordLeave = injectRecordLeave();
+  protected readonly t = injectMessages(leaveMessages);
+  protected readonly actions = injectMessages(actionMessages);
+  protected readonly officePhone = inject(CompanyStore).officePhone;
+  protected readonly dayCount = dayCount;
+
+  readonly leave = injectLoader(
+    () => this.api.all(listLeave, { query: { nurseId: this.nurse()?.id } }),
+    { everyMs: USUAL_POLL_MS },
+  );
+  private readonly removing = injectAction<string>((id, options) =>
+    this.api.call(removeLeave, { params: { id } }, options),
+  );
+
+  async add(): Promise<void> {
+    if (await this.recordLeave(this.nurse())) await this.leave.reload();
+  }
+
+  protected async cover(leave: Leave): Promise<void> {
+    await this.navigation.forward(coverAddress(leave, this.today()));
+  }
+
+  protected async takeBack(leave: Leave): Promise<void> {
+    const t = this.t();
+    const heading = t.takeBackQuestion(describeDays(leave, this.language()));
+    if (!(await this.confirm({ heading, text: t.takeBackText, confirm: t.takeBackConfirm })))
+      return;
+    await this.removing.run(leave.id);
+    await this.leave.reload();
+  }
+}

@@ -1,0 +1,8 @@
+import type { Language } from '#types/account';
+import type { DayRange } from '#types/leave';
+import { formatDay } from '../format/dates';
+
+/** "T5 07/01", or "T5 07/01 – T7 09/01". */
+export function describeDays({ firstDay, lastDay }: DayRange, language: Language): string {
+  return [...new Set([firstDay, lastDay])].map((day) => formatDay(day, language)).join(' – ');
+}
