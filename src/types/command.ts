@@ -26,7 +26,8 @@ export type Action =
 export type Stage = 'waiting' | 'applied' | 'held' | 'refused' | 'stuck';
 
 export interface QueuedPhoto {
-  stage: 'waiting' | 'attached' | 'refused';
+  /** `abandoned`: refused, and she has chosen to do without it. */
+  stage: 'waiting' | 'attached' | 'refused' | 'abandoned';
   /** Known once it is uploaded. */
   url: string | null;
   /** False once the phone has given up its copy to make room. */
@@ -48,6 +49,6 @@ export type Command = Action & {
   /** When the server answered, and the epoch that the phone knew then. */
   sentAt: number | null;
   epoch: string | null;
-  /** She has read the bad news about it. */
+  /** She has read that it was declined, or has taken back a refused Start. */
   dismissed: boolean;
 };

@@ -12,6 +12,7 @@ import { LanguageChoice } from '#services/device/account/language-choice';
 import { Clock } from '#services/device/clock';
 import { CompanyStore } from '#services/device/company-store';
 import { routes } from './app.routes';
+import { provideWebApp } from './web-app';
 
 /** Reads only the device, so the app opens without waiting for the network. */
 function restoreDevice(): Promise<unknown> {
@@ -26,5 +27,6 @@ export const appConfig: ApplicationConfig = {
     { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
     provideRouter(routes, withComponentInputBinding()),
     provideAppInitializer(restoreDevice),
+    provideWebApp(),
   ],
 };

@@ -64,12 +64,21 @@ export function resent({ photo }: Command): Partial<Command> {
   return {
     stage: 'waiting',
     // Without the file, the photo can still be attached if the backup has it.
-    photo: photo && { ...photo, stage: 'waiting', url: photo.kept ? null : photo.url },
+    photo:
+      photo?.stage === 'attached' || photo?.stage === 'waiting'
+        ? { ...photo, stage: 'waiting', url: photo.kept ? null : photo.url }
+        : photo,
   };
+}
+
+/** What changes when she has read a command's bad news. */
+export function dismissed({ photo }: Command): Partial<Command> {
+  if (photo?.stage === 'refused') return { photo: { ...photo, stage: 'abandoned' } };
+  return { dismissed: true };
 }
 
 export function isExpired(command: Command, now: number): boolean {
   if (hasUnsentWork(command) || command.sentAt === null) return false;
-  if (command.photo?.stage === 'refused' && !command.dismissed) return false;
+  if (command.photo?.stage === 'refused') return false;
   return now - command.sentAt > lifetimes.sentCommandDays * DAY;
 }

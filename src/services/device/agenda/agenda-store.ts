@@ -46,7 +46,6 @@ export class AgendaStore {
   });
   readonly customers = computed(() => this.view().customers);
   readonly alerts = computed(() => this.agenda()?.alerts ?? []);
-  readonly reviews = computed(() => this.snapshot()?.reviews ?? []);
   readonly leave = computed(() => this.snapshot()?.leave ?? []);
   readonly taken = computed(() => this.agenda()?.taken ?? []);
 

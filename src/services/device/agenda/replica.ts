@@ -1,4 +1,11 @@
-import { commandFor, hasUnsentWork, isExpired, needsResending, resent } from '#lib/agenda/commands';
+import {
+  commandFor,
+  dismissed,
+  hasUnsentWork,
+  isExpired,
+  needsResending,
+  resent,
+} from '#lib/agenda/commands';
 import { applyCommands } from '#lib/agenda/visits';
 import { decideAction } from '#lib/sessions/status';
 import type { Agenda } from '#types/agenda';
@@ -87,7 +94,7 @@ export class Replica {
   }
 
   dismiss(key: string): Promise<void> {
-    return this.log.update(key, () => ({ dismissed: true }));
+    return this.log.update(key, dismissed);
   }
 
   private async append(seen: Session, action: Action, photo?: Blob | null): Promise<void> {
@@ -159,14 +166,15 @@ export class Replica {
     const erased = new Set(agenda.erasedSessionIds);
     const now = this.phone.now();
     let resending = false;
+    const reviewed = new Set(agenda.reviews.map((review) => review.reportKey));
     for (const command of commands) {
-      if (needsResending(command, agenda.epoch) && !isExpired(command, now)) {
+      const expired = isExpired(command, now);
+      if (!expired && needsResending(command, agenda.epoch)) {
         await this.log.update(command.key, resent);
         resending = true;
-      } else if (
-        isExpired(command, now) ||
-        (erased.has(command.visit.id) && !hasUnsentWork(command))
-      ) {
+      } else if (erased.has(command.visit.id) && !hasUnsentWork(command)) {
+        await this.log.remove(command);
+      } else if (expired && !reviewed.has(command.key)) {
         await this.log.remove(command);
       }
     }

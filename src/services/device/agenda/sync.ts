@@ -119,6 +119,8 @@ export class Sync {
       this.latest.set(null);
       this.lastFailure.set(null);
     };
+    // Otherwise a browser that is short of space may clear the outbox.
+    if ('storage' in navigator) void navigator.storage.persist();
     void this.run();
   }
 }

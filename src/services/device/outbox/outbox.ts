@@ -1,5 +1,6 @@
 import { computed, inject, Injectable } from '@angular/core';
 import { countUnsentVisits } from '#lib/agenda/commands';
+import { syncList } from '#lib/agenda/sync-list';
 import type { Action } from '#types/command';
 import type { OutcomeInput } from '#types/report';
 import type { Session } from '#types/session';
@@ -15,6 +16,9 @@ export class Outbox {
 
   /** Those that wait, and those sent in the last days. */
   readonly commands = computed(() => this.sync.state()?.commands ?? []);
+  readonly entries = computed(() =>
+    syncList(this.commands(), this.sync.state()?.agenda?.reviews ?? []),
+  );
   readonly unsentVisits = computed(() => countUnsentVisits(this.commands()));
 
   start(visit: Session): Promise<void> {

@@ -1,8 +1,9 @@
-import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { TabBar, type Tab } from '#interfaces/app/ui/page/tab-bar';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { navigationMessages } from '#shared/messages/common/navigation';
+import { SignOutWarning } from '../sync/sign-out-warning';
 
 @Component({
   selector: 'app-nurse-shell',
@@ -25,4 +26,9 @@ export class NurseShell {
     { path: '/nurse/schedule', label: this.t().schedule, icon: 'calendar' },
     { path: '/nurse/profile', label: this.t().profile, icon: 'person' },
   ]);
+
+  constructor() {
+    // It also starts the outbox, whichever of her screens opens first.
+    inject(SignOutWarning);
+  }
 }

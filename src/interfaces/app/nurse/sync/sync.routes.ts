@@ -1,3 +1,4 @@
 import type { Routes } from '@angular/router';
+import { SyncPage } from './sync-page';
 
-export default [] satisfies Routes;
+export default [{ path: '', component: SyncPage }] satisfies Routes;

@@ -1,0 +1,52 @@
+@let item = entry();
+@let visit = item.visit ?? known();
+<div class="spread">
+  <p class="strong">
+    {{ name() || (visit ? (visit.service | service: 'short') : t().otherPhone) }}
+  </p>
+  <app-badge [tone]="look().tone" [icon]="look().icon">{{ t().states[item.state] }}</app-badge>
+</div>
+<p class="small muted">
+  {{ visit?.startAt ?? item.at | dayTime }}
+  @if (item.command; as command) {
+    · {{ t().kinds[command.kind] }} {{ item.at | clock }}
+  }
+</p>
+@if (advice()) {
+  <p class="small typed">{{ advice() }}</p>
+}
+<div class="columns">
+  @if (item.group === 'attention') {
+    @switch (item.state) {
+      @case ('start_refused') {
+        @if (known()?.status === 'in_progress') {
+          <a class="button" [routerLink]="['/nurse/sessions', item.sessionId]">
+            {{ t().openVisit }}
+          </a>
+        }
+        <button type="button" class="button outline" (click)="outbox.dismiss(item.id)">
+          {{ t().notDone }}
+        </button>
+      }
+      @case ('photo_refused') {
+        @if (item.command?.photo?.kept) {
+          <button type="button" class="button" (click)="outbox.retryPhoto(item.id)">
+            {{ t().resendPhoto }}
+          </button>
+        }
+        <button type="button" class="button outline" (click)="outbox.dismiss(item.id)">
+          {{ t().skipPhoto }}
+        </button>
+      }
+      @case ('declined') {
+        <a class="button" [appCall]="officePhone()">{{ actions().callOffice }}</a>
+        <button type="button" class="button outline" (click)="outbox.dismiss(item.id)">
+          {{ t().understood }}
+        </button>
+      }
+      @default {
+        <a class="button" [appCall]="officePhone()">{{ actions().callOffice }}</a>
+      }
+    }
+  }
+</div>

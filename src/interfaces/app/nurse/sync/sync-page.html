@@ -1,0 +1,82 @@
+<app-page [heading]="t().title" back="/nurse" [refresh]="refresher">
+  @if (sync.state(); as state) {
+    <section class="card stack" role="status">
+      <div class="summary">
+        <app-disc
+          [icon]="unsent() ? 'cloud-upload' : 'cloud-done'"
+          [tone]="unsent() ? 'amber' : 'green'"
+        />
+        <div class="grow">
+          <p class="title">{{ unsent() ? t().waitingCount(unsent()) : t().allSent }}</p>
+          <p class="small muted">{{ freshness() }}</p>
+        </div>
+      </div>
+      @if (unsent()) {
+        <p class="small">{{ progress() }}</p>
+      }
+    </section>
+
+    @if (state.unreadable) {
+      <app-notice tone="amber">{{ t().needsUpdate }}</app-notice>
+    }
+    @if (webApp.updateReady()) {
+      <app-notice icon="download">
+        {{ webWords().updateReady }}
+        <button action type="button" class="button" (click)="webApp.update()">
+          {{ webWords().update }}
+        </button>
+      </app-notice>
+    }
+
+    @for (group of openGroups; track group) {
+      @if (groups().get(group); as entries) {
+        <h2>{{ t().groups[group] }}</h2>
+        <div class="list" role="list">
+          @for (entry of entries; track entry.id) {
+            <app-sync-item [entry]="entry" />
+          }
+        </div>
+      }
+    }
+    @if (groups().get('done'); as entries) {
+      <details class="card" [open]="groups().size === 1">
+        <summary>{{ t().groups.done }} ({{ entries.length }})</summary>
+        <div class="list" role="list">
+          @for (entry of entries; track entry.id) {
+            <app-sync-item [entry]="entry" />
+          }
+        </div>
+      </details>
+    }
+
+    @if (agenda.profile()?.active ? agenda.window() : null; as days) {
+      <div class="stack small muted">
+        <app-icon-line icon="offline">{{ t().worksOffline }}</app-icon-line>
+        <app-icon-line icon="calendar">
+          {{ t().window(days.firstDay | day: 'dayMonth', days.lastDay | day: 'dayMonth') }}
+        </app-icon-line>
+      </div>
+    }
+    @if (webApp.installable()) {
+      <app-notice icon="phone">
+        {{ webWords().installHint }}
+        <button action type="button" class="button" (click)="webApp.install()">
+          {{ webWords().install }}
+        </button>
+      </app-notice>
+    }
+  } @else {
+    <app-skeleton [count]="2" />
+  }
+
+  <button
+    footer
+    type="button"
+    class="button main"
+    [attr.aria-busy]="sync.busy()"
+    (click)="sync.run()"
+  >
+    <app-icon [name]="unsent() ? 'cloud-upload' : 'refresh'" />
+    {{ unsent() ? t().sendNow : t().refreshNow }}
+  </button>
+</app-page>
