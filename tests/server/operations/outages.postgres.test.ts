@@ -1,0 +1,61 @@
+import { execFileSync } from 'node:child_process';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { jpeg } from '#tests/support/photos';
+import { startPostgres } from '#tests/support/postgres';
+import {
+  installation,
+  runningCompany,
+  scratchFolder,
+  withDatabase,
+} from '#tests/support/running-company';
+import { damageIn, startWriteLoad } from '#tests/support/write-load';
+
+async function expectRetryableThenWhole(company, load, mend) {
+  const errors = await load.ended();
+  expect(errors).toHaveLength(4);
+  for (const { message } of errors) expect(message).toContain('"code":"unavailable"');
+
+  await mend();
+  const after = startWriteLoad(company);
+  await after.reach(5);
+  expect(await after.stop()).toEqual([]);
+  expect(await withDatabase(company.env, ({ db }) => damageIn(db, load.acknowledged))).toEqual({
+    lost: [],
+    halfWritten: [],
+  });
+}
+
+test('while PostgreSQL is down writes get a retryable error, and afterwards the server goes on', async () => {
+  const postgres = await startPostgres();
+  onTestFinished(postgres.stop);
+  const company = await runningCompany({
+    ...(await installation()),
+    DATABASE_URL: `${postgres.url}/postgres`,
+  });
+  const load = startWriteLoad(company);
+  await load.reach(10);
+  postgres.halt();
+
+  expect((await company.anonymous.attempt('getHealth')).status).toBe(503);
+  await expectRetryableThenWhole(company, load, postgres.start);
+});
+
+test('when SQLite’s disk takes no more, writes get a retryable error until there is room again', async () => {
+  const company = await runningCompany({
+    DATA_DIR: join(scratchFolder(), 'data'),
+    BACKUP_KEEP: '0',
+  });
+  // A limit on the size of its files fails the server's writes as a full disk does, without root.
+  const limitFiles = (bytes) =>
+    execFileSync('prlimit', [`--pid=${company.server().pid}`, `--fsize=${bytes}:unlimited`]);
+  const load = startWriteLoad(company);
+  await load.reach(5);
+  limitFiles(100);
+
+  expect((await company.coordinator.attempt('uploadPhoto', { file: await jpeg() })).status).toBe(
+    503,
+  );
+  expect((await company.coordinator.attempt('listCustomers')).status).toBe(200);
+  await expectRetryableThenWhole(company, load, () => limitFiles('unlimited'));
+});
