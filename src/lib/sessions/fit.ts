@@ -37,7 +37,7 @@ export function findClashes(wanted: readonly Slot[], { nurseId, slots }: Calenda
 }
 
 /** Minutes needed between two visits: none within one home. */
-export function rideBetween(from: Slot, to: Slot): number {
+export function rideBetween(from: Omit<Slot, 'sessionId'>, to: Omit<Slot, 'sessionId'>): number {
   return from.customerId === to.customerId ? 0 : rideMinutes(from.point, to.point);
 }
 

@@ -1,4 +1,4 @@
-import table from './district-centres.json';
+import table from './district-centres.json' with { type: 'json' };
 
 /** Means of ward centres: good for estimating a ride, not for navigation. */
 export const districtCentres: ReadonlyMap<string, { lat: number; lng: number }> = new Map(

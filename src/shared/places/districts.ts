@@ -1,4 +1,4 @@
-import table from './districts.json';
+import table from './districts.json' with { type: 'json' };
 
 /** A district as it stood before July 2025. The trade still works by them. */
 export interface District {

@@ -1,4 +1,4 @@
-import table from './provinces.json';
+import table from './provinces.json' with { type: 'json' };
 
 /** Names by code. */
 export const provinces: ReadonlyMap<string, string> = new Map(table as [string, string][]);

@@ -1,4 +1,4 @@
-import table from './wards.json';
+import table from './wards.json' with { type: 'json' };
 
 // 170 kB: the app loads this only with the district picker.
 

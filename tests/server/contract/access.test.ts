@@ -61,8 +61,10 @@ test('each role that an operation names gets past the door', async () => {
   for (const [name, operation] of guarded) {
     for (const role of operation.roles) {
       // Ids of nothing, so that no call deactivates or removes the people who make the next ones.
+      const caller = await world.signInAs(role);
       const request = validRequest(operation, ['00000000-0000-4000-8000-000000000000']);
-      const { status } = await (await world.signInAs(role)).attempt(name, request);
+      if (role === 'nurse' && request.body?.nurseId) request.body.nurseId = caller.id;
+      const { status } = await caller.attempt(name, request);
       expect.soft([401, 403], `${name} as ${role}`).not.toContain(status);
     }
   }

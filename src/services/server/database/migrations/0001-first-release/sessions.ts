@@ -27,7 +27,8 @@ export async function createSessionTables(db: Db): Promise<void> {
     photoId: 'text',
   });
   await createIndex(db, 'sessions', ['customerId', 'startAt']);
-  await createIndex(db, 'sessions', ['nurseId', 'startAt']);
+  // Wide enough to read a nurse's calendar from the index alone.
+  await createIndex(db, 'sessions', ['nurseId', 'startAt', 'endAt', 'status', 'customerId']);
   await createIndex(db, 'sessions', ['nurseId', 'endedAt']);
   await createIndex(db, 'sessions', ['status', 'startAt']);
   await createIndex(db, 'sessions', ['startAt']);
