@@ -1,0 +1,84 @@
+import { randomUUID } from 'node:crypto';
+import { Agent } from 'node:https';
+import type { ServiceAccount } from 'firebase-admin/app';
+import type { Messaging, TokenMessage } from 'firebase-admin/messaging';
+import type { Announcement } from '#types/push';
+
+const SILENCE_MS = 15_000;
+
+export interface OutgoingPush extends Announcement {
+  token: string;
+  /** A push that has to be sent twice replaces itself on the phone. */
+  tag: string;
+  ttlMs: number;
+}
+
+/** `refused` will fail the same way each time; `failed` may pass later. */
+export type SendResult =
+  { outcome: 'sent' } | { outcome: 'unregistered' | 'refused' | 'failed'; code: string };
+
+export type PushSender = (push: OutgoingPush) => Promise<SendResult>;
+
+const lastingFailures: Record<string, 'unregistered' | 'refused'> = {
+  'messaging/registration-token-not-registered': 'unregistered',
+  'messaging/invalid-argument': 'refused',
+};
+
+/** Firebase's library is large, so it is loaded with the first push. */
+export function fcmSender(
+  account: ServiceAccount,
+  agent = new Agent({ keepAlive: true, timeout: SILENCE_MS }),
+): PushSender {
+  closeSilentSockets(agent);
+  let messaging: Promise<Messaging> | undefined;
+  return async (push) => {
+    try {
+      // Not `sendEach`, whose HTTP/2 session ignores the agent.
+      await (await (messaging ??= connect(account, agent))).send(messageOf(push));
+      return { outcome: 'sent' };
+    } catch (error) {
+      const { code = 'unknown' } = error as { code?: string };
+      return { outcome: lastingFailures[code] ?? 'failed', code };
+    }
+  };
+}
+
+async function connect(account: ServiceAccount, httpAgent: Agent): Promise<Messaging> {
+  const { cert, initializeApp } = await import('firebase-admin/app');
+  const { getMessaging } = await import('firebase-admin/messaging');
+  // Without a credential the library would look for one at a cloud's metadata address.
+  const credential = cert({ ...account }, httpAgent);
+  return getMessaging(initializeApp({ credential, httpAgent }, randomUUID()));
+}
+
+/** The library's request for an access token has no timeout, and every push waits for it. */
+function closeSilentSockets(agent: Agent): void {
+  const createConnection = agent.createConnection.bind(agent);
+  agent.createConnection = (...request) => {
+    const socket = createConnection(...request);
+    return socket?.once('timeout', () => socket.destroy());
+  };
+}
+
+function messageOf({ token, title, body, link, channel, tag, ttlMs }: OutgoingPush): TokenMessage {
+  const ttlSeconds = Math.ceil(ttlMs / 1000);
+  const expiration = Math.floor(Date.now() / 1000) + ttlSeconds;
+  return {
+    token,
+    notification: { title, body },
+    data: { link },
+    android: {
+      priority: 'high',
+      ttl: ttlSeconds * 1000,
+      notification: { channelId: channel, tag },
+    },
+    apns: {
+      headers: { 'apns-collapse-id': tag, 'apns-expiration': String(expiration) },
+      payload: { aps: { sound: 'default', threadId: channel } },
+    },
+    webpush: {
+      headers: { TTL: String(ttlSeconds), Urgency: 'high' },
+      notification: { title, body, tag },
+    },
+  };
+}
