@@ -41,9 +41,9 @@ export function distinctScopes(
 export function isHandover(
   mainNurseId: string | null,
   sessions: readonly Session[],
-  givenAway: readonly { id: string }[],
+  givenAwayIds: readonly string[],
 ): boolean {
-  const ids = new Set(givenAway.map((visit) => visit.id));
+  const ids = new Set(givenAwayIds);
   const kept = sessions.filter(({ id, nurseId }) => nurseId === mainNurseId && !ids.has(id));
   if (kept.some((session) => session.status === 'scheduled')) return false;
   return ids.size > 1 || kept.every((session) => session.status === 'cancelled');

@@ -1,0 +1,70 @@
+@let kind = request().kind;
+@let loaded = family.value();
+@let madeUp = kind === 'makeUp' && loaded?.session?.makeUp === 'booked';
+@let count = review.included().length;
+
+<app-dialog size="wide" [heading]="t().headings[kind]" [subheading]="loaded?.customer?.motherName">
+  <app-load-state [loader]="family" [skeletons]="3" />
+  @if (madeUp) {
+    <app-notice tone="amber">{{ t().alreadyMadeUp }}</app-notice>
+  } @else if (loaded && filled()) {
+    <form [appForm]="saving">
+      <div class="two-panes">
+        <div class="stack">
+          @if (kind !== 'makeUp') {
+            <div class="what">
+              <app-select-field
+                [control]="form.controls.service"
+                [label]="t().service"
+                [choices]="services()"
+              />
+              <app-text-field
+                kind="integer"
+                [control]="form.controls.count"
+                [label]="t().count"
+                [errors]="{ out_of_range: t().countRange(maxCount) }"
+              />
+            </div>
+          }
+          <app-timing-fields
+            [controls]="form.controls"
+            [dayLabel]="single() ? undefined : t().firstDay"
+          />
+          @if (!single() || typed().weekdays.length === 0) {
+            <app-weekdays-field [control]="form.controls.weekdays" [label]="t().weekdays" />
+          }
+          <app-chips-field
+            [control]="form.controls.staffing"
+            [label]="t().staffing"
+            [choices]="staffings()"
+            [hint]="t().staffingHints[typed().staffing]"
+          />
+          <app-nurse-field
+            [hidden]="typed().staffing !== 'assign'"
+            [control]="form.controls.nurse"
+            [label]="words().nurse"
+            [question]="question()"
+          />
+        </div>
+        <app-review-list [review]="review" [customerId]="loaded.customer.id">
+          @if (skippedClosures(); as names) {
+            <app-notice tone="blue" icon="calendar">{{ t().skipped(names) }}</app-notice>
+          }
+        </app-review-list>
+      </div>
+    </form>
+  }
+  @if (allPast()) {
+    <app-notice footer tone="amber">{{ t().allPast }}</app-notice>
+  }
+  @if (filled() && !madeUp) {
+    <app-review-submit
+      footer
+      [review]="review"
+      [submission]="saving"
+      [blocked]="allPast() || (count === 0 && review.rows().length > 0)"
+    >
+      {{ count ? t().confirm[typed().staffing](count) : t().headings[kind] }}
+    </app-review-submit>
+  }
+</app-dialog>

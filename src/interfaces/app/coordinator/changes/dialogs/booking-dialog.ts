@@ -1,0 +1,205 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  viewChild,
+} from '@angular/core';
+import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import { FormControl, NonNullableFormBuilder } from '@angular/forms';
+import { ChipsField } from '#interfaces/app/ui/fields/chips-field';
+import { injectFormValue } from '#interfaces/app/ui/fields/field';
+import { SelectField } from '#interfaces/app/ui/fields/select-field';
+import { TextField } from '#interfaces/app/ui/fields/text-field';
+import { WeekdaysField } from '#interfaces/app/ui/fields/weekdays-field';
+import { LoadState } from '#interfaces/app/ui/loading/load-state';
+import { injectLoader } from '#interfaces/app/ui/loading/loader';
+import { Dialog } from '#interfaces/app/ui/overlays/dialog';
+import { DialogRef } from '#interfaces/app/ui/overlays/dialogs';
+import { Toasts } from '#interfaces/app/ui/overlays/toasts';
+import { choicesOf } from '#interfaces/app/ui/parts/choice';
+import { Notice } from '#interfaces/app/ui/parts/notice';
+import type { SendOptions } from '#interfaces/app/ui/saving/action';
+import { Form } from '#interfaces/app/ui/saving/form';
+import { injectSubmission } from '#interfaces/app/ui/saving/submission';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { type ChosenNurse, leavesVisitsToOffer, questionAbout } from '#lib/changes/rows';
+import {
+  adding,
+  closuresSkipped,
+  packageAfter,
+  TypedPackage,
+  usualMinutes,
+  usualPackage,
+} from '#lib/changes/typed-plan';
+import { Api } from '#services/device/api/api';
+import { Clock } from '#services/device/clock';
+import { limits } from '#shared/limits';
+import { termMessages } from '#shared/messages/common/terms';
+import { reviewMessages } from '#shared/messages/coordinator/change-review';
+import { bookingMessages } from '#shared/messages/coordinator/changes';
+import type { VisitChange } from '#types/change';
+import { applyChange } from '#types/contract/changes';
+import { type ServiceType, serviceTypes } from '#types/service';
+import type { Session } from '#types/session';
+import { type Closures, type Family, loadFamily, loadVisit, withClosures } from '../family';
+import { NurseField } from '../nurse-field';
+import { onceLoaded } from '../once-loaded';
+import { injectReview } from '../review/review';
+import { ReviewList } from '../review/review-list';
+import { ReviewSubmit } from '../review/review-submit';
+import { TimingFields } from '../timing-fields';
+
+export type BookingRequest =
+  { kind: 'book'; customerId: string } | { kind: 'extend' | 'makeUp'; sessionId: string };
+
+const staffings = ['offer', 'assign', 'later'] as const;
+type Staffing = (typeof staffings)[number];
+
+type Loaded = Family & Closures & { session?: Session };
+
+/** Adds a single visit, a package, more visits to a package, or a make-up. */
+@Component({
+  selector: 'app-booking-dialog',
+  imports: [
+    ChipsField,
+    Dialog,
+    Form,
+    LoadState,
+    Notice,
+    NurseField,
+    ReviewList,
+    ReviewSubmit,
+    SelectField,
+    TextField,
+    TimingFields,
+    WeekdaysField,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './booking-dialog.html',
+  styleUrl: './two-panes.css',
+})
+export class BookingDialog {
+  readonly request = input.required<BookingRequest>();
+
+  readonly dialog = inject<DialogRef<boolean>>(DialogRef);
+  private readonly api = inject(Api);
+  private readonly clock = inject(Clock);
+  private readonly toasts = inject(Toasts);
+  private readonly terms = injectMessages(termMessages);
+  private readonly nurseField = viewChild(NurseField);
+  protected readonly t = injectMessages(bookingMessages);
+  protected readonly words = injectMessages(reviewMessages);
+  protected readonly maxCount = limits.sessionsPerRequest;
+  protected readonly services = computed(() => choicesOf(serviceTypes, this.terms().services));
+  protected readonly staffings = computed(() => choicesOf(staffings, this.t().staffings));
+
+  protected readonly form = inject(NonNullableFormBuilder).group({
+    service: new FormControl<ServiceType>('newborn_bath', { nonNullable: true }),
+    count: '',
+    day: '',
+    clock: '',
+    durationMin: '',
+    weekdays: new FormControl<number[]>([], { nonNullable: true }),
+    staffing: new FormControl<Staffing>('offer', { nonNullable: true }),
+    nurse: new FormControl<ChosenNurse | null>(null),
+  });
+  protected readonly typed = injectFormValue(this.form);
+  protected readonly family = injectLoader(() => this.load(this.request()));
+  protected readonly filled = onceLoaded(this.family.value, (loaded) => this.fill(loaded));
+
+  private readonly plan = computed(() => TypedPackage.safeParse(this.typed()).data);
+  private readonly nurse = computed(() =>
+    this.typed().staffing === 'assign' ? this.typed().nurse : null,
+  );
+  protected readonly single = computed(() => Number(this.typed().count) === 1);
+  protected readonly review = injectReview(this.family, () => ({
+    changes: this.propose(),
+    nurse: this.nurse(),
+  }));
+  protected readonly question = computed(() =>
+    questionAbout(this.family.value()?.customer.id ?? '', this.review.rows()),
+  );
+  protected readonly skippedClosures = computed(() =>
+    closuresSkipped(this.typed().day, this.review.rows(), this.family.value()?.closures ?? [])
+      .map((closure) => closure.name)
+      .join(', '),
+  );
+  private readonly mayPublish = computed(() =>
+    leavesVisitsToOffer(this.review.included(), this.clock.now()),
+  );
+  protected readonly allPast = computed(
+    () =>
+      this.typed().staffing === 'offer' &&
+      this.review.included().some((row) => !row.nurseId) &&
+      !this.mayPublish(),
+  );
+
+  protected readonly saving = injectSubmission({
+    form: this.form,
+    schema: TypedPackage,
+    check: ({ staffing, nurse }) =>
+      staffing === 'assign' && !nurse ? [{ field: 'nurse', code: 'required' }] : [],
+    draft: () => {
+      const request = this.request();
+      return this.filled() && request.kind === 'book' ? `booking ${request.customerId}` : undefined;
+    },
+    send: (_plan, options) => this.send(options),
+    done: (message) => {
+      this.toasts.show(message);
+      this.dialog.close(true);
+    },
+    explain: () => void this.review.preview.reload(),
+  });
+
+  constructor() {
+    const { service, durationMin, staffing, nurse } = this.form.controls;
+    service.valueChanges.pipe(takeUntilDestroyed()).subscribe((chosen) => {
+      if (service.dirty && !durationMin.dirty) durationMin.setValue(String(usualMinutes[chosen]));
+    });
+    staffing.valueChanges.pipe(takeUntilDestroyed()).subscribe((chosen) => {
+      if (staffing.dirty && chosen === 'assign' && !nurse.value) void this.nurseField()?.pick();
+    });
+  }
+
+  private load(request: BookingRequest): Promise<Loaded> {
+    const { api } = this;
+    return withClosures<Family>(
+      api,
+      request.kind === 'book'
+        ? loadFamily(api, request.customerId)
+        : loadVisit(api, request.sessionId),
+    );
+  }
+
+  private fill({ customer, sessions, session, closures }: Loaded): void {
+    const { nurseId, nurseName } = customer;
+    const today = this.clock.today();
+    const makeUp = this.request().kind === 'makeUp';
+    this.form.setValue({
+      ...(session
+        ? packageAfter(session, sessions, { today, closures, makeUp })
+        : usualPackage(customer.service, today)),
+      staffing: nurseId ? 'assign' : 'offer',
+      nurse: nurseId ? { nurseId, nurseName } : null,
+    });
+  }
+
+  private propose(): VisitChange[] {
+    const [plan, family] = [this.plan(), this.family.value()];
+    if (!plan || !family) return [];
+    return adding(plan, family.closures, {
+      nurseId: this.nurse()?.nurseId ?? null,
+      packageId: family.session?.packageId,
+      makeUpFor: this.request().kind === 'makeUp' ? family.session?.id : undefined,
+    });
+  }
+
+  private async send(options: SendOptions): Promise<string> {
+    const { staffing } = this.typed();
+    const body = { visits: this.review.visits(), publish: staffing === 'offer' && this.mayPublish() };
+    await this.api.call(applyChange, { params: { id: this.question().customerId }, body }, options);
+    return this.t().done[staffing](body.visits.length);
+  }
+}

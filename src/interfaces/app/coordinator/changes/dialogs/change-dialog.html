@@ -1,0 +1,74 @@
+@let kind = request().kind;
+@let loaded = visit.value();
+@let open = filled() && loaded?.session?.status === 'scheduled';
+@let count = review.included().length;
+
+<app-dialog size="wide" [heading]="t().headings[kind]" [subheading]="loaded?.session | visitTitle">
+  <app-load-state [loader]="visit" [skeletons]="2" />
+  @if (loaded && open) {
+    @if (scopes().length > 1) {
+      <app-segment [label]="t().appliesTo" [choices]="scopes()" [(value)]="scope" />
+    }
+    <form [appForm]="saving">
+      <div class="two-panes">
+        <div class="stack">
+          @if (kind === 'move') {
+            <app-move-fields
+              [controls]="form.controls"
+              [day]="typed().day"
+              [session]="loaded.session"
+              [visits]="inScope()"
+              [closures]="loaded.closures"
+            />
+          }
+          @if (kind === 'move' || kind === 'reassign') {
+            <app-nurse-field
+              [control]="form.controls.nurse"
+              [label]="words().nurse"
+              [placeholder]="kind === 'move' ? t().sameNurse : undefined"
+              [question]="question()"
+            />
+          }
+          @if (mayPublish()) {
+            <app-checkbox-field [control]="form.controls.publish" [label]="t().publish" />
+          }
+          @if (outgoing(); as outgoing) {
+            @let incoming = typed().nurse?.nurseName;
+            <app-checkbox-field
+              [control]="form.controls.handover"
+              [label]="incoming ? t().handOver(incoming) : t().release"
+              [hint]="t().mainNurseNow(outgoing)"
+            />
+          }
+          <details class="card" [open]="kind === 'cancel'">
+            <summary>{{ t().addReason }}</summary>
+            <app-notes-field
+              optional
+              [control]="form.controls.reason"
+              [label]="t().reason"
+              [phrases]="t().reasons"
+            />
+          </details>
+        </div>
+        <app-review-list
+          [class.first]="kind === 'cancel' || !!request().startAt"
+          [review]="review"
+          [customerId]="loaded.customer.id"
+        />
+      </div>
+    </form>
+  } @else if (loaded && filled()) {
+    <app-notice tone="amber">{{ t().notScheduled }}</app-notice>
+  }
+  @if (open) {
+    <app-review-submit
+      footer
+      [review]="review"
+      [submission]="saving"
+      [danger]="kind === 'cancel'"
+      [blocked]="count === 0"
+    >
+      {{ count ? t().confirm[effect()](count) : t().nothingYet }}
+    </app-review-submit>
+  }
+</app-dialog>

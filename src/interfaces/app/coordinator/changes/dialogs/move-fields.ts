@@ -1,0 +1,73 @@
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import type { FormControl } from '@angular/forms';
+import { CheckboxField } from '#interfaces/app/ui/fields/checkbox-field';
+import { Icon } from '#interfaces/app/ui/parts/icon';
+import { WeekdaysPipe } from '#interfaces/app/ui/text/date-pipes';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { weekdaysOf } from '#lib/changes/shift';
+import { startOf } from '#lib/changes/typed-plan';
+import { formatDay } from '#lib/format/dates';
+import type { ClosedDays } from '#lib/sessions/package';
+import { addDays, daysBetween } from '#lib/time/vietnam-time';
+import { changeMessages } from '#shared/messages/coordinator/changes';
+import { Day } from '#types/fields';
+import type { Session } from '#types/session';
+import { TimingFields } from '../timing-fields';
+
+type Controls = Record<'day' | 'clock' | 'durationMin', FormControl<string>> & {
+  keepWeekdays: FormControl<boolean>;
+};
+
+/** Where a visit goes, and by how many days that shifts it. */
+@Component({
+  selector: 'app-move-fields',
+  imports: [CheckboxField, Icon, TimingFields, WeekdaysPipe],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'stack' },
+  template: `
+    <app-timing-fields [controls]="controls()" [dayHint]="dayHint()">
+      <div class="columns">
+        <button type="button" class="button" (click)="step(-1)">
+          <app-icon name="back" /> {{ t().dayEarlier }}
+        </button>
+        <button type="button" class="button" (click)="step(1)">
+          {{ t().dayLater }} <app-icon name="forward" />
+        </button>
+      </div>
+    </app-timing-fields>
+    @if (shift() % 7 !== 0 && weekdays().length < 7) {
+      <app-checkbox-field
+        [control]="controls().keepWeekdays"
+        [label]="t().keepWeekdays(weekdays() | weekdays)"
+      />
+    }
+  `,
+  styles: '.button { gap: 4px; padding-inline: 8px; }',
+})
+export class MoveFields {
+  readonly controls = input.required<Controls>();
+  /** As typed. */
+  readonly day = input.required<string>();
+  readonly session = input.required<Session>();
+  /** All that move with it. */
+  readonly visits = input.required<readonly Session[]>();
+  readonly closures = input.required<readonly ClosedDays[]>();
+
+  private readonly language = injectLanguage();
+  protected readonly t = injectMessages(changeMessages);
+  protected readonly weekdays = computed(() => weekdaysOf(this.visits(), this.closures()));
+  private readonly firstDay = computed(() => startOf(this.session()).day);
+  protected readonly shift = computed(() =>
+    daysBetween(this.firstDay(), Day.safeParse(this.day()).data ?? this.firstDay()),
+  );
+  protected readonly dayHint = computed(() => {
+    const days = this.shift();
+    if (days === 0) return undefined;
+    const distance = days < 0 ? this.t().earlier(-days) : this.t().later(days);
+    return `${formatDay(this.day(), this.language(), 'full')} · ${distance}`;
+  });
+
+  protected step(days: number): void {
+    this.controls().day.setValue(addDays(this.firstDay(), this.shift() + days));
+  }
+}

@@ -1,0 +1,81 @@
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { Badge } from '#interfaces/app/ui/parts/badge';
+import { Notice } from '#interfaces/app/ui/parts/notice';
+import { failureText } from '#interfaces/app/ui/text/failure-text';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { describeWarnings } from '#lib/changes/warnings';
+import { ApiFailure } from '#services/device/api/api-failure';
+import { actionMessages } from '#shared/messages/common/actions';
+import { fieldErrorMessages } from '#shared/messages/common/field-errors';
+import { reviewMessages } from '#shared/messages/coordinator/change-review';
+import type { Review } from './review';
+import { ReviewRow } from './review-row';
+
+/** The preview: every visit as it will be, with what stands against it. */
+@Component({
+  selector: 'app-review-list',
+  imports: [Badge, Notice, ReviewRow],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'stack' },
+  template: `
+    <div class="spread">
+      <h3>{{ t().preview }}</h3>
+      <div class="cluster" role="status">
+        @if (review().checked()) {
+          @if (review().clashing().length; as count) {
+            <app-badge tone="red" icon="warning">{{ t().clashes(count) }}</app-badge>
+          }
+          @if (warned(); as count) {
+            <app-badge tone="amber" icon="alert">{{ t().warnings(count) }}</app-badge>
+          }
+          @if (clear()) {
+            <app-badge tone="green" icon="check">{{ t().clear }}</app-badge>
+          }
+        } @else if (!failure()) {
+          <app-badge>{{ t().checking }}</app-badge>
+        }
+      </div>
+    </div>
+    @if (failure(); as text) {
+      <app-notice tone="red">
+        {{ text }}
+        <button action type="button" class="button" (click)="review().preview.reload()">
+          {{ actions().retry }}
+        </button>
+      </app-notice>
+    }
+    <ng-content />
+    <ol class="list">
+      @for (row of review().rows(); track row.key) {
+        <li appReviewRow [row]="row" [review]="review()" [customerId]="customerId()"></li>
+      }
+    </ol>
+  `,
+  styles: '.spread { min-height: 1.625rem; }',
+})
+export class ReviewList {
+  readonly review = input.required<Review>();
+  readonly customerId = input.required<string>();
+
+  private readonly language = injectLanguage();
+  protected readonly t = injectMessages(reviewMessages);
+  protected readonly actions = injectMessages(actionMessages);
+
+  protected readonly warned = computed(
+    () =>
+      [...this.review().checks().values()].filter(
+        (check) => describeWarnings(check, this.language()).length > 0,
+      ).length,
+  );
+  protected readonly clear = computed(() => {
+    const { visits, clashing } = this.review();
+    const books = visits().some((visit) => visit.kind !== 'cancel');
+    return books && clashing().length + this.warned() === 0;
+  });
+  protected readonly failure = computed(() => {
+    const failure = this.review().preview.failure();
+    if (!failure) return undefined;
+    const code = failure instanceof ApiFailure ? failure.problem?.errors?.[0]?.code : undefined;
+    return code ? fieldErrorMessages[this.language()][code] : failureText(failure, this.language());
+  });
+}
