@@ -49,7 +49,14 @@ export function rowsOf(proposal: Proposal, edits: ReadonlyMap<string, RowEdit>):
     const { startAt, durationMin, service } = visit;
     const { nurseId = null, nurseName = null } = edit.nurse ?? proposal.nurse ?? before ?? {};
     return {
-      key, change, before, startAt, durationMin, service, nurseId, nurseName,
+      key,
+      change,
+      before,
+      startAt,
+      durationMin,
+      service,
+      nurseId,
+      nurseName,
       skipped: edit.skipped ?? false,
       moved: startAt !== before?.startAt || durationMin !== before.durationMin,
       reassigned: nurseId !== (before?.nurseId ?? null),
@@ -77,7 +84,11 @@ export function questionAbout(
   return {
     customerId,
     sessionIds: sessionIds.length > 0 ? sessionIds : undefined,
-    sessions: wanted.map(({ startAt, durationMin, service }) => ({ startAt, durationMin, service })),
+    sessions: wanted.map(({ startAt, durationMin, service }) => ({
+      startAt,
+      durationMin,
+      service,
+    })),
   };
 }
 

@@ -1,7 +1,7 @@
 import type { Session } from '#types/session';
 
-/** This visit, this and all later ones of the family, or all that is left of its package. */
-export const changeScopes = ['one', 'remaining', 'package'] as const;
+/** One visit, the family's from it on, what is left of its package, or all that lack a nurse like it. */
+const changeScopes = ['one', 'remaining', 'package', 'unassigned'] as const;
 export type ChangeScope = (typeof changeScopes)[number];
 
 /** The visits that a change reaches, from a customer's sessions. Only scheduled ones can change. */
@@ -14,6 +14,8 @@ export function visitsInScope(
     one: (session) => session.id === anchor.id,
     remaining: (session) => session.startAt >= anchor.startAt,
     package: (session) => session.packageId === anchor.packageId,
+    unassigned: (session) =>
+      anchor.nurseId === null ? session.nurseId === null : session.id === anchor.id,
   };
   return sessions.filter((session) => session.status === 'scheduled' && reaches[scope](session));
 }

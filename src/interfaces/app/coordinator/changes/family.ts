@@ -37,3 +37,6 @@ export async function withClosures<Data>(api: Api, data: Promise<Data>): Promise
   const [loaded, closures] = await Promise.all([data, api.all(listClosures)]);
   return { ...loaded, closures };
 }
+
+/** How often a family's pages look for what nurses and colleagues have done. */
+export const REFRESH_MS = 15_000;

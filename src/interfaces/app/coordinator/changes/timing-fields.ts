@@ -32,7 +32,8 @@ import { reviewMessages } from '#shared/messages/coordinator/change-review';
   `,
 })
 export class TimingFields {
-  readonly controls = input.required<Record<'day' | 'clock' | 'durationMin', FormControl<string>>>();
+  readonly controls =
+    input.required<Record<'day' | 'clock' | 'durationMin', FormControl<string>>>();
   readonly dayLabel = input<string>();
   readonly dayHint = input<string>();
 

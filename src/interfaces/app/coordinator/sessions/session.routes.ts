@@ -1,3 +1,4 @@
 import type { Routes } from '@angular/router';
+import { VisitPage } from './visit-page';
 
-export default [] satisfies Routes;
+export default [{ path: ':id', component: VisitPage }] satisfies Routes;

@@ -9,7 +9,7 @@
     <app-notice tone="amber">{{ t().alreadyMadeUp }}</app-notice>
   } @else if (loaded && filled()) {
     <form [appForm]="saving">
-      <div class="two-panes">
+      <app-two-panes>
         <div class="stack">
           @if (kind !== 'makeUp') {
             <div class="what">
@@ -51,7 +51,7 @@
             <app-notice tone="blue" icon="calendar">{{ t().skipped(names) }}</app-notice>
           }
         </app-review-list>
-      </div>
+      </app-two-panes>
     </form>
   }
   @if (allPast()) {

@@ -50,6 +50,7 @@ import { injectReview } from '../review/review';
 import { ReviewList } from '../review/review-list';
 import { ReviewSubmit } from '../review/review-submit';
 import { TimingFields } from '../timing-fields';
+import { TwoPanes } from './two-panes';
 
 export type BookingRequest =
   { kind: 'book'; customerId: string } | { kind: 'extend' | 'makeUp'; sessionId: string };
@@ -71,6 +72,7 @@ type Loaded = Family & Closures & { session?: Session };
     NurseField,
     ReviewList,
     ReviewSubmit,
+    TwoPanes,
     SelectField,
     TextField,
     TimingFields,
@@ -78,7 +80,7 @@ type Loaded = Family & Closures & { session?: Session };
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './booking-dialog.html',
-  styleUrl: './two-panes.css',
+  styles: '.what { display: grid; grid-template-columns: 3fr minmax(4.5rem, 1fr); gap: 8px; }',
 })
 export class BookingDialog {
   readonly request = input.required<BookingRequest>();
@@ -198,7 +200,10 @@ export class BookingDialog {
 
   private async send(options: SendOptions): Promise<string> {
     const { staffing } = this.typed();
-    const body = { visits: this.review.visits(), publish: staffing === 'offer' && this.mayPublish() };
+    const body = {
+      visits: this.review.visits(),
+      publish: staffing === 'offer' && this.mayPublish(),
+    };
     await this.api.call(applyChange, { params: { id: this.question().customerId }, body }, options);
     return this.t().done[staffing](body.visits.length);
   }

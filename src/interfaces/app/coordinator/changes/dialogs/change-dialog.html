@@ -10,7 +10,7 @@
       <app-segment [label]="t().appliesTo" [choices]="scopes()" [(value)]="scope" />
     }
     <form [appForm]="saving">
-      <div class="two-panes">
+      <app-two-panes>
         <div class="stack">
           @if (kind === 'move') {
             <app-move-fields
@@ -55,7 +55,7 @@
           [review]="review"
           [customerId]="loaded.customer.id"
         />
-      </div>
+      </app-two-panes>
     </form>
   } @else if (loaded && filled()) {
     <app-notice tone="amber">{{ t().notScheduled }}</app-notice>

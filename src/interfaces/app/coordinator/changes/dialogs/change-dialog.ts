@@ -44,6 +44,7 @@ import { ReviewList } from '../review/review-list';
 import { ReviewSubmit } from '../review/review-submit';
 import { MoveFields } from './move-fields';
 import { VisitTitlePipe } from './visit-title-pipe';
+import { TwoPanes } from './two-panes';
 
 export interface ChangeRequest {
   kind: 'move' | 'reassign' | 'offer' | 'cancel';
@@ -69,12 +70,19 @@ type Loaded = Visit & Closures & { nurse: ChosenNurse | null };
     NurseField,
     ReviewList,
     ReviewSubmit,
+    TwoPanes,
     Segment,
     VisitTitlePipe,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './change-dialog.html',
-  styleUrl: './two-panes.css',
+  styles: `
+    @media (max-width: 767.98px) {
+      .first {
+        order: -1;
+      }
+    }
+  `,
 })
 export class ChangeDialog {
   readonly request = input.required<ChangeRequest>();
@@ -105,7 +113,10 @@ export class ChangeDialog {
   protected readonly scopes = computed(() => {
     const visit = this.visit.value();
     const scopes = visit ? distinctScopes(visit.sessions, visit.session, this.scope()) : [];
-    return scopes.map(({ scope, count }) => ({ value: scope, label: this.t().scopes[scope](count) }));
+    return scopes.map(({ scope, count }) => ({
+      value: scope,
+      label: this.t().scopes[scope](count),
+    }));
   });
   protected readonly inScope = computed(() => {
     const visit = this.visit.value();

@@ -1,6 +1,12 @@
 import { computed, inject, signal, type Signal, type WritableSignal } from '@angular/core';
 import { injectLoader, type Loadable } from '#interfaces/app/ui/loading/loader';
-import { type ChangeRow, changesAnything, type Proposal, type RowEdit, rowsOf } from '#lib/changes/rows';
+import {
+  type ChangeRow,
+  changesAnything,
+  type Proposal,
+  type RowEdit,
+  rowsOf,
+} from '#lib/changes/rows';
 import { Api } from '#services/device/api/api';
 import { isRefusal } from '#services/device/api/api-failure';
 import type { VisitChange, VisitCheck } from '#types/change';

@@ -1,0 +1,91 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { LoadState } from '#interfaces/app/ui/loading/load-state';
+import { injectLoader } from '#interfaces/app/ui/loading/loader';
+import { Page } from '#interfaces/app/ui/page/page';
+import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { Disc } from '#interfaces/app/ui/parts/disc';
+import { IconLine } from '#interfaces/app/ui/parts/icon-line';
+import { Row } from '#interfaces/app/ui/parts/row';
+import { SessionBadge } from '#interfaces/app/ui/parts/status-badges';
+import { serviceIcon } from '#interfaces/app/ui/parts/tone';
+import {
+  ClockPipe,
+  DayPipe,
+  DayTimePipe,
+  DurationPipe,
+  SpanPipe,
+} from '#interfaces/app/ui/text/date-pipes';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { DistrictPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
+import { Api } from '#services/device/api/api';
+import { visitMessages } from '#shared/messages/coordinator/visit';
+import { getNurse } from '#types/contract/nurses';
+import { loadVisit, REFRESH_MS } from '../changes/family';
+import { CustomerHistory } from '../customers/page/customer-history';
+import { VisitActions } from './visit-actions';
+import { VisitReport } from './visit-report';
+
+@Component({
+  selector: 'app-visit-page',
+  imports: [
+    CallLink,
+    ClockPipe,
+    CustomerHistory,
+    DayPipe,
+    DayTimePipe,
+    Disc,
+    DistrictPipe,
+    DurationPipe,
+    IconLine,
+    LoadState,
+    Page,
+    RouterLink,
+    Row,
+    ServicePipe,
+    SessionBadge,
+    SpanPipe,
+    VisitActions,
+    VisitReport,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './visit-page.html',
+  styles: `
+    .person {
+      display: flex;
+      align-items: center;
+      padding-inline-end: 10px;
+    }
+  `,
+})
+export class VisitPage {
+  readonly id = input.required<string>();
+
+  private readonly api = inject(Api);
+  protected readonly t = injectMessages(visitMessages);
+  protected readonly serviceIcon = serviceIcon;
+  protected readonly visit = injectLoader(
+    async () => {
+      const visit = await loadVisit(this.api, this.id());
+      const id = visit.session.nurseId;
+      return { ...visit, nurse: id ? await this.api.call(getNurse, { params: { id } }) : null };
+    },
+    { everyMs: REFRESH_MS },
+  );
+
+  protected readonly heading = computed(() => {
+    const session = this.visit.value()?.session;
+    if (!session?.number) return this.t().heading;
+    return (session.makeUpFor ? this.t().makeUp : this.t().numbered)(session.number, session.total);
+  });
+
+  /** The missed visit that this one makes up for, or the one that makes up for it. */
+  protected readonly counterpart = computed(() => {
+    const { session, sessions = [] } = this.visit.value() ?? {};
+    return sessions.find(
+      (other) =>
+        other.id === session?.makeUpFor ||
+        (other.makeUpFor === session?.id && other.status !== 'cancelled'),
+    );
+  });
+}

@@ -1,0 +1,58 @@
+import { findingMessages } from '#shared/messages/care/findings';
+import { termMessages } from '#shared/messages/common/terms';
+import {
+  changedFieldMessages,
+  historyMessages,
+  valueMessages,
+} from '#shared/messages/coordinator/customer-history';
+import type { Language } from '#types/account';
+import type { Sex } from '#types/customer';
+import type { DangerSign } from '#types/report';
+import type { ServiceType } from '#types/service';
+import { formatDay } from '../format/dates';
+import { formatNumber, formatPhone } from '../format/numbers';
+import { districtName } from '../places/district-name';
+
+/** Each field's value before and after. */
+export type FieldChanges = Record<string, readonly [unknown, unknown]>;
+
+type Format = (value: never, language: Language) => string;
+
+const grams = (value: number, language: Language): string => `${formatNumber(value, language)} g`;
+
+const formats: Record<string, Format> = {
+  phone: formatPhone,
+  district: districtName,
+  service: (service: ServiceType, language) => termMessages[language].services[service],
+  babyBirthDate: (day: string, language) => formatDay(day, language, 'date'),
+  babySex: (sex: Sex, language) => valueMessages[language].sexes[sex],
+  birthWeightG: grams,
+  babyWeightG: grams,
+  babyTempC: (value: number, language) => `${formatNumber(value, language)} °C`,
+  dangerSigns: (signs: DangerSign[], language) =>
+    signs.map((sign) => findingMessages[language].signs[sign]).join(', '),
+  otherBabies: (babies: object[], language) =>
+    babies.map((baby) => describeValues(baby, language) || '?').join('; '),
+};
+
+/** "Địa chỉ: 7 Kỳ Đồng → 9 Lê Lợi" for each field of a customer or a report that has a name. */
+export function describeChanges(changes: FieldChanges, language: Language): string[] {
+  const blank = historyMessages[language].blank;
+  return Object.entries(changedFieldMessages[language]).flatMap(([field, name]) => {
+    const values = changes[field]?.map((value) => describeValue(field, value, language) || blank);
+    return values ? `${name}: ${values.join(' → ')}` : [];
+  });
+}
+
+function describeValues(record: object, language: Language): string {
+  return Object.entries(record)
+    .map(([field, value]) => describeValue(field, value, language))
+    .filter(Boolean)
+    .join(', ');
+}
+
+function describeValue(field: string, value: unknown, language: Language): string {
+  if (value === null || value === undefined) return '';
+  if (typeof value === 'boolean') return valueMessages[language][value ? 'yes' : 'no'];
+  return (formats[field] ?? String)(value as never, language);
+}
