@@ -1,3 +1,4 @@
 import type { Routes } from '@angular/router';
+import { DeleteAccountPage } from './delete-account-page';
 
-export default [] satisfies Routes;
+export default [{ path: '', component: DeleteAccountPage }] satisfies Routes;

@@ -1,3 +1,4 @@
 import type { Routes } from '@angular/router';
+import { PrivacyPage } from './privacy-page';
 
-export default [] satisfies Routes;
+export default [{ path: '', component: PrivacyPage }] satisfies Routes;

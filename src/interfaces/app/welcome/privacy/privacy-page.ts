@@ -1,0 +1,50 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { LoadState } from '#interfaces/app/ui/loading/load-state';
+import { injectLoader } from '#interfaces/app/ui/loading/loader';
+import { LanguageSwitch } from '#interfaces/app/ui/account/language-switch';
+import { Page } from '#interfaces/app/ui/page/page';
+import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { CompanyStore } from '#services/device/company-store';
+import { deletionMessages } from '#shared/messages/account/deletion';
+import { privacyMessages } from '#shared/messages/account/privacy';
+
+@Component({
+  selector: 'app-privacy-page',
+  imports: [CallLink, LanguageSwitch, LoadState, Page, RouterLink],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-page back="/" [heading]="t().title">
+      <app-language-switch />
+      @for (section of sections(); track $index) {
+        <section class="card stack tight">
+          <h2>{{ section.heading }}</h2>
+          @for (point of section.points; track $index) {
+            <p>{{ point }}</p>
+          }
+        </section>
+      } @empty {
+        <app-load-state [loader]="refreshed" />
+      }
+      <div class="columns">
+        @if (store.officePhone(); as phone) {
+          <a class="button" [appCall]="phone">{{ t().callOffice }}</a>
+        }
+        <a class="button outline" routerLink="/delete-account">{{ deletion().title }}</a>
+      </div>
+    </app-page>
+  `,
+})
+export class PrivacyPage {
+  protected readonly store = inject(CompanyStore);
+  protected readonly t = injectMessages(privacyMessages);
+  protected readonly deletion = injectMessages(deletionMessages);
+  protected readonly refreshed = injectLoader(() => this.store.refresh());
+  protected readonly sections = computed(() => {
+    const company = this.store.company();
+    if (!company) return [];
+    const { name, rejectedApplicationDays, backupDays } = company;
+    return this.t().sections({ company: name, rejectedDays: rejectedApplicationDays, backupDays });
+  });
+}
