@@ -1,1 +1,4 @@
+export { deactivateNurse, listHandover, reactivateNurse } from './activity';
+export * from './coordinators';
 export * from './roster';
+export * from './sign-in-help';

@@ -52,6 +52,29 @@ export async function readProfile({ db }: Work, userId: string): Promise<NursePr
   );
 }
 
+export async function lockNurse({ db }: Work, userId: string): Promise<NurseRow> {
+  return found(
+    await db
+      .selectFrom('nurses')
+      .selectAll()
+      .where('userId', '=', userId)
+      .forNoKeyUpdate()
+      .executeTakeFirst(),
+  );
+}
+
+/** An erased nurse's row stays for her past visits, but can no longer be changed. */
+export async function refuseIfErased({ db }: Work, userId: string): Promise<void> {
+  found(
+    await db
+      .selectFrom('users')
+      .select('id')
+      .where('id', '=', userId)
+      .where('removedAt', 'is', null)
+      .executeTakeFirst(),
+  );
+}
+
 /** Makes an account a nurse's, after a contract or for someone added directly. */
 export async function createProfile(
   work: Work,
@@ -88,14 +111,8 @@ export async function editProfile(
   { version, ...edits }: NurseChanges,
 ): Promise<string> {
   const { db, actor } = context;
-  const row = found(
-    await db
-      .selectFrom('nurses')
-      .selectAll()
-      .where('userId', '=', userId)
-      .forNoKeyUpdate()
-      .executeTakeFirst(),
-  );
+  const row = await lockNurse(context, userId);
+  await refuseIfErased(context, userId);
   refuseIfStale(version, row);
   const before = toProfile(row);
   const after = { ...before, ...edits };

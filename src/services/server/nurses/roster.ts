@@ -21,7 +21,11 @@ export const addNurse = command('addNurse', {
 });
 
 export const listNurses = useCase('listNurses', async ({ db }, { query }) => {
-  let nurses = db.selectFrom('nurses').selectAll();
+  let nurses = db
+    .selectFrom('nurses')
+    .innerJoin('users', 'users.id', 'nurses.userId')
+    .selectAll('nurses')
+    .where('removedAt', 'is', null);
   if (query.q) nurses = nurses.where(searchIn('searchText', query.q));
   if (query.active) nurses = nurses.where('active', '=', toFlag(query.active === 'true'));
   return mapPage(

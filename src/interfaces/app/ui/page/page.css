@@ -3,6 +3,10 @@
   background: var(--ground);
 }
 
+:host([data-width='slim']) {
+  --column: 30rem;
+}
+
 :host([data-width='wide']) {
   --column: 76rem;
 }

@@ -37,7 +37,7 @@ export class Page {
   readonly subheading = input<string | null>();
   /** Shows Back, and says where it leads when no page lies underneath. */
   readonly back = input<string>();
-  readonly width = input<'narrow' | 'wide' | 'full'>('narrow');
+  readonly width = input<'slim' | 'narrow' | 'wide' | 'full'>('narrow');
   /** What pulling down reloads. */
   readonly refresh = input<Reloadable>();
 

@@ -1,4 +1,5 @@
 import { ApiFailure } from '#services/device/api/api-failure';
+import { StorageFull } from '#services/device/outbox/storage-full';
 import { problemMessages } from '#shared/messages/common/problems';
 import { stateMessages } from '#shared/messages/common/states';
 import type { Language } from '#types/account';
@@ -6,6 +7,7 @@ import type { Language } from '#types/account';
 /** Any error in words for the user, also a code that only a newer server knows. */
 export function failureText(error: unknown, language: Language): string {
   const states = stateMessages[language];
+  if (error instanceof StorageFull) return states.storageFull;
   if (!(error instanceof ApiFailure)) return states.unexpected;
   if (error.code) return problemMessages[language][error.code] ?? states.unexpected;
   return error.kind === 'offline' ? states.noConnection : states.noAnswer;

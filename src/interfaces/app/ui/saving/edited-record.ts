@@ -1,0 +1,39 @@
+import { computed, effect, signal, untracked, type Signal } from '@angular/core';
+import type { FormGroup } from '@angular/forms';
+import type { Loader } from '../loading/loader';
+
+export interface EditedRecord {
+  /** The version that the form was filled from: the one to send with a save. */
+  readonly version: Signal<number | undefined>;
+  /** After `stale`: takes the other person's changes into the fields that were not edited here. */
+  catchUp(): Promise<void>;
+}
+
+/** Fills an edit form from a loaded record. Once something is typed, a refresh leaves it alone. */
+export function injectEditedRecord<Stored extends { version: number }>(
+  form: FormGroup,
+  loader: Loader<Stored | null>,
+  toValue: (record: Stored) => Record<string, unknown> = (record) => record,
+): EditedRecord {
+  const base = signal<Stored | undefined>(undefined);
+
+  effect(() => {
+    const record = loader.value();
+    if (!record || form.dirty) return;
+    untracked(() => form.reset(toValue(record)));
+    base.set(record);
+  });
+
+  async function catchUp(): Promise<void> {
+    await loader.reload();
+    const [seen, latest] = [base(), loader.value()];
+    if (!seen || !latest) return;
+    for (const [name, control] of Object.entries(form.controls)) {
+      const unedited = JSON.stringify(control.value) === JSON.stringify(toValue(seen)[name]);
+      if (unedited) control.setValue(toValue(latest)[name]);
+    }
+    base.set(latest);
+  }
+
+  return { version: computed(() => base()?.version), catchUp };
+}

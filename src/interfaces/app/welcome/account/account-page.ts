@@ -1,0 +1,65 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { LanguageSwitch } from '#interfaces/app/ui/account/language-switch';
+import { SignOutButton } from '#interfaces/app/ui/account/sign-out-button';
+import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
+import { Page } from '#interfaces/app/ui/page/page';
+import { Disc } from '#interfaces/app/ui/parts/disc';
+import { Row } from '#interfaces/app/ui/parts/row';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
+import { Account } from '#services/device/account/account';
+import { navigationMessages } from '#shared/messages/common/navigation';
+import { termMessages } from '#shared/messages/common/terms';
+import { accountMessages } from '#shared/messages/welcome/accounts';
+import { PasswordDialog } from './password-dialog';
+
+@Component({
+  selector: 'app-account-page',
+  imports: [Disc, LanguageSwitch, Page, PhonePipe, RouterLink, Row, SignOutButton],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-page back="/" [heading]="names().account">
+      @if (me(); as me) {
+        <app-row
+          class="card"
+          [heading]="me.name ?? terms().roles[me.role]"
+          [detail]="t().account.signsInWith(me.phone | phone)"
+        >
+          <app-disc start [name]="me.name" [icon]="me.name ? undefined : 'person'" />
+        </app-row>
+      }
+      <div class="list">
+        <app-row [heading]="names().language">
+          <app-language-switch end />
+        </app-row>
+        <button
+          type="button"
+          appRow
+          [heading]="t().account.changePassword"
+          (click)="changePassword()"
+        >
+          <app-disc start icon="key" />
+        </button>
+        <a appRow routerLink="/privacy" [heading]="t().account.privacy">
+          <app-disc start icon="shield" />
+        </a>
+        <a appRow routerLink="/delete-account" [heading]="t().account.delete">
+          <app-disc start icon="trash" tone="red" />
+        </a>
+      </div>
+      <app-sign-out />
+    </app-page>
+  `,
+})
+export class AccountPage {
+  private readonly dialogs = inject(Dialogs);
+  protected readonly t = injectMessages(accountMessages);
+  protected readonly names = injectMessages(navigationMessages);
+  protected readonly terms = injectMessages(termMessages);
+  protected readonly me = inject(Account).me;
+
+  protected async changePassword(): Promise<void> {
+    await this.dialogs.open(PasswordDialog);
+  }
+}

@@ -1,0 +1,57 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { NonNullableFormBuilder } from '@angular/forms';
+import { TextField } from '#interfaces/app/ui/fields/text-field';
+import { Dialog } from '#interfaces/app/ui/overlays/dialog';
+import { DialogRef } from '#interfaces/app/ui/overlays/dialogs';
+import { Toasts } from '#interfaces/app/ui/overlays/toasts';
+import { Form } from '#interfaces/app/ui/saving/form';
+import { injectSubmission } from '#interfaces/app/ui/saving/submission';
+import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { Api } from '#services/device/api/api';
+import { accountMessages } from '#shared/messages/welcome/accounts';
+import { changePassword } from '#types/contract/accounts';
+
+@Component({
+  selector: 'app-password-dialog',
+  imports: [Dialog, Form, SubmitButton, TextField],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-dialog [heading]="t().account.changePassword" [subheading]="t().account.otherDevices">
+      <form [appForm]="saving">
+        <app-text-field
+          kind="password"
+          [control]="form.controls.currentPassword"
+          [label]="t().account.currentPassword"
+        />
+        <app-text-field
+          kind="new-password"
+          [control]="form.controls.password"
+          [label]="t().newPassword"
+          [hint]="t().passwordHint"
+        />
+      </form>
+      <app-submit footer [submission]="saving" />
+    </app-dialog>
+  `,
+})
+export class PasswordDialog {
+  private readonly dialog = inject(DialogRef);
+  private readonly api = inject(Api);
+  private readonly toasts = inject(Toasts);
+  protected readonly t = injectMessages(accountMessages);
+
+  protected readonly form = inject(NonNullableFormBuilder).group({
+    currentPassword: '',
+    password: '',
+  });
+  protected readonly saving = injectSubmission({
+    form: this.form,
+    schema: changePassword.body,
+    send: (body) => this.api.call(changePassword, { body }),
+    done: () => {
+      this.toasts.show(this.t().account.changed);
+      this.dialog.close();
+    },
+  });
+}

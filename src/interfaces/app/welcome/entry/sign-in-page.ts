@@ -1,0 +1,50 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { NonNullableFormBuilder } from '@angular/forms';
+import { RouterLink } from '@angular/router';
+import { TextField } from '#interfaces/app/ui/fields/text-field';
+import { Page } from '#interfaces/app/ui/page/page';
+import { Form } from '#interfaces/app/ui/saving/form';
+import { injectSubmission } from '#interfaces/app/ui/saving/submission';
+import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { Account } from '#services/device/account/account';
+import { Api } from '#services/device/api/api';
+import { accountMessages } from '#shared/messages/welcome/accounts';
+import { signIn } from '#types/contract/accounts';
+
+@Component({
+  selector: 'app-sign-in-page',
+  imports: [Form, Page, RouterLink, SubmitButton, TextField],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-page back="/welcome" width="slim" [heading]="t().signIn">
+      <form [appForm]="saving">
+        <app-text-field
+          kind="phone"
+          autocomplete="username"
+          [control]="form.controls.phone"
+          [label]="t().phone"
+        />
+        <app-text-field kind="password" [control]="form.controls.password" [label]="t().password" />
+        <app-submit [submission]="saving">{{ t().signIn }}</app-submit>
+      </form>
+      <div class="stack tight">
+        <a class="button plain" routerLink="/welcome/code">{{ t().haveCode }}</a>
+        <a class="button plain" routerLink="/welcome/register">{{ t().noAccount }}</a>
+      </div>
+    </app-page>
+  `,
+})
+export class SignInPage {
+  private readonly api = inject(Api);
+  private readonly account = inject(Account);
+  protected readonly t = injectMessages(accountMessages);
+
+  protected readonly form = inject(NonNullableFormBuilder).group({ phone: '', password: '' });
+  protected readonly saving = injectSubmission({
+    form: this.form,
+    schema: signIn.body,
+    send: (body) => this.api.call(signIn, { body }),
+    done: (signedIn) => this.account.enter(signedIn),
+  });
+}

@@ -1,0 +1,36 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { Page } from '#interfaces/app/ui/page/page';
+import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { Disc } from '#interfaces/app/ui/parts/disc';
+import { Icon } from '#interfaces/app/ui/parts/icon';
+import { Notice } from '#interfaces/app/ui/parts/notice';
+import { serviceIcon } from '#interfaces/app/ui/parts/tone';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
+import { LanguageChoice } from '#services/device/account/language-choice';
+import { CompanyStore } from '#services/device/company-store';
+import { navigationMessages } from '#shared/messages/common/navigation';
+import { termMessages } from '#shared/messages/common/terms';
+import { welcomeMessages } from '#shared/messages/welcome/welcome';
+import { serviceTypes } from '#types/service';
+import { DemoAccounts } from './demo-accounts';
+
+@Component({
+  selector: 'app-welcome-page',
+  imports: [CallLink, DemoAccounts, Disc, Icon, Notice, Page, PhonePipe, RouterLink],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './welcome-page.html',
+  styleUrl: './welcome-page.css',
+})
+export class WelcomePage {
+  protected readonly t = injectMessages(welcomeMessages);
+  protected readonly terms = injectMessages(termMessages);
+  protected readonly names = injectMessages(navigationMessages);
+  protected readonly company = inject(CompanyStore).company;
+  protected readonly language = inject(LanguageChoice);
+  protected readonly otherLanguage = computed(() =>
+    this.language.current() === 'vi' ? 'en' : 'vi',
+  );
+  protected readonly services = serviceTypes.map((type) => ({ type, icon: serviceIcon(type) }));
+}

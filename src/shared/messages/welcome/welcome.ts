@@ -1,0 +1,58 @@
+import { defineMessages } from '../define';
+
+export const welcomeMessages = defineMessages({
+  vi: {
+    otherLanguage: 'English',
+    headline: 'Chăm sóc mẹ và bé, ngay tại nhà',
+    lead: 'Nhận khách gần bạn, xem lịch và ghi lại từng ca, kể cả khi mất mạng.',
+    signIn: 'Đăng nhập',
+    apply: 'Ứng tuyển',
+    notReady: 'Công ty chưa được thiết lập',
+    notReadyText: 'Người quản lý hãy mở đường dẫn thiết lập mà máy chủ in ra khi khởi động.',
+    demo: 'Dùng thử với công ty mẫu',
+    services: 'Dịch vụ của chúng tôi',
+    requirements: 'Bạn phù hợp nếu',
+    requirementList: [
+      'Có bằng điều dưỡng, hộ sinh hoặc bằng cấp liên quan',
+      'Có ít nhất 1 năm kinh nghiệm chăm sóc mẹ và bé',
+      'Yêu nghề, trung thực và nhanh nhẹn',
+      'Từ 18 tuổi trở lên',
+    ],
+    steps: 'Năm bước để bắt đầu',
+    stepList: [
+      ['Đăng ký thông tin', 'Khoảng 5 phút trên điện thoại, kèm ảnh bằng cấp.'],
+      ['Phỏng vấn', 'Tại văn phòng hoặc qua cuộc gọi video.'],
+      ['Đào tạo quy trình', 'Học cách làm việc của công ty.'],
+      ['Ký hợp đồng và nhận dụng cụ', 'Bộ tắm bé, chăm sóc sau sinh, thông tắc tia sữa.'],
+      ['Nhận ca và bắt đầu làm việc', 'Chọn khách theo khu vực và kỹ năng của bạn.'],
+    ],
+    privacy: 'Quyền riêng tư',
+  },
+  en: {
+    otherLanguage: 'Tiếng Việt',
+    headline: 'Care for mother and baby, at home',
+    lead: 'Accept customers near you, see your schedule and record each visit, even offline.',
+    signIn: 'Sign in',
+    apply: 'Apply',
+    notReady: 'The company has not been set up',
+    notReadyText: 'The manager should open the set-up link that the server prints when it starts.',
+    demo: 'Try the sample company',
+    services: 'Our services',
+    requirements: 'You are a good fit with',
+    requirementList: [
+      'A nursing or midwifery degree, or a related qualification',
+      'At least 1 year of experience in mother and baby care',
+      'A love of the work, honesty and quickness',
+      'An age of 18 or over',
+    ],
+    steps: 'Five steps to your first visit',
+    stepList: [
+      ['Register', 'About 5 minutes on your phone, with a photo of your degree.'],
+      ['Interview', 'At the office or by video call.'],
+      ['Training', 'Learn the company’s procedures.'],
+      ['Contract and kits', 'For baby bathing, postpartum care and duct clearing.'],
+      ['Start work', 'Choose customers by your districts and skills.'],
+    ],
+    privacy: 'Privacy',
+  },
+});
