@@ -18,6 +18,11 @@ export class Lifecycle {
     });
   }
 
+  /** Makes every screen and store refresh, as a resume does. */
+  refreshAll(): void {
+    this.resumes.next();
+  }
+
   /** What Android's Back does on a first screen. */
   async minimize(): Promise<void> {
     await App.minimizeApp();
