@@ -13,6 +13,7 @@ html {
 
 body {
   line-height: 1.4;
+  text-wrap-style: pretty;
 }
 
 h1,

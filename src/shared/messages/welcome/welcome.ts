@@ -3,7 +3,7 @@ import { defineMessages } from '../define';
 export const welcomeMessages = defineMessages({
   vi: {
     otherLanguage: 'English',
-    headline: 'Chăm sóc mẹ và bé, ngay tại nhà',
+    headline: 'Chăm sóc mẹ và bé,\nngay tại nhà',
     lead: 'Nhận khách gần bạn, xem lịch và ghi lại từng ca, kể cả khi mất mạng.',
     signIn: 'Đăng nhập',
     apply: 'Ứng tuyển',
@@ -30,7 +30,7 @@ export const welcomeMessages = defineMessages({
   },
   en: {
     otherLanguage: 'Tiếng Việt',
-    headline: 'Care for mother and baby, at home',
+    headline: 'Mother and baby care,\nright at home',
     lead: 'Accept customers near you, see your schedule and record each visit, even offline.',
     signIn: 'Sign in',
     apply: 'Apply',

@@ -67,7 +67,7 @@ export class TextField extends Field<string> {
   readonly max = input<string>();
 
   private readonly language = injectLanguage();
-  private readonly box = viewChild.required<ElementRef<HTMLInputElement>>('box');
+  private readonly box = viewChild<ElementRef<HTMLInputElement>>('box');
   protected readonly revealed = signal(false);
   protected readonly traits = computed((): InputTraits => kinds[this.kind()]);
   /** A browser orders day and month its own way, so the date is also spelled out. */
@@ -81,13 +81,13 @@ export class TextField extends Field<string> {
     // Each keystroke reaches the control, so a save in mid-word keeps the word. Only a value set
     // from outside is written back: rewriting the box would break Telex.
     effect(() => {
-      const box = this.box().nativeElement;
-      if (box.value !== this.value()) box.value = this.value();
+      const box = this.box()?.nativeElement;
+      if (box && box.value !== this.value()) box.value = this.value();
     });
   }
 
   protected onInput(): void {
-    this.change(this.box().nativeElement.value);
+    this.change(this.box()?.nativeElement.value ?? '');
   }
 
   /** Passing through an empty field is not yet a mistake. */

@@ -25,7 +25,7 @@
 .words h2 {
   font-size: min(1.625rem, 11vw);
   letter-spacing: -0.015em;
-  text-wrap: balance;
+  white-space: pre-line;
 }
 
 .words p {
