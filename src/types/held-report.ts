@@ -53,6 +53,8 @@ export const HeldReport = z.object({
   sessionId: Id,
   /** As it is now. Null if the report names no known session. */
   session: z.nullable(Session),
+  /** In the order of the readings. Empty for adult care. */
+  babyNames: z.array(z.nullable(z.string())),
   /** The ways in which it can be accepted now. */
   placements: z.array(Placement),
   /** The session that holds the report, once accepted. */

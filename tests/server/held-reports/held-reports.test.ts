@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, test } from 'vitest';
 import { visit } from '#tests/support/company';
 import { company } from '#tests/support/fixture';
+import { jpeg } from '#tests/support/photos';
 import { at } from '#tests/support/server';
-import { smallPhoto } from '#tests/support/phone/photo';
 
 const report = {
   startAt: at('09:00'),
@@ -199,7 +199,7 @@ describe('accepting', () => {
       const { coordinator, lan, params, hold, sessions } = await afterTheVisit();
       await coordinator.call('cancelSession', { params });
       const held = await hold(report, { key: 'one' });
-      const { url: photoUrl } = await lan.call('uploadPhoto', { file: await smallPhoto() });
+      const { url: photoUrl } = await lan.call('uploadPhoto', { file: await jpeg() });
       const steps = [
         () => lan.call('attachHeldPhoto', { params, body: { photoUrl, reportKey: 'one' } }),
         () => coordinator.call('acceptHeldReport', { params: held }),

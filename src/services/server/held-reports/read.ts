@@ -1,3 +1,4 @@
+import { babyNamesOf } from '#lib/care/subjects';
 import { placementsFor } from '#lib/held-reports/acceptance';
 import { salvage } from '#lib/held-reports/salvage';
 import { toIso } from '#lib/time/vietnam-time';
@@ -5,6 +6,7 @@ import type { HeldReport } from '#types/held-report';
 import type { Context } from '../core/context';
 import { found } from '../core/refusal';
 import { useCase } from '../core/use-case';
+import { readCustomer } from '../customers/read';
 import { fromJson } from '../database/columns';
 import { photoUrlOf } from '../photos/attach';
 import { readSession } from '../sessions/read';
@@ -15,15 +17,15 @@ export async function readHeldReport(context: Context, id: string): Promise<Held
       .selectFrom('heldReports')
       .innerJoin('nurses', 'nurses.userId', 'heldReports.nurseId')
       .leftJoin('users', 'users.id', 'heldReports.decidedBy')
-      .leftJoin('customers', 'customers.id', 'heldReports.customerId')
       .selectAll('heldReports')
-      .select(['nurses.fullName', 'nurses.phone', 'nurses.active', 'customers.erasedAt'])
+      .select(['nurses.fullName', 'nurses.phone', 'nurses.active'])
       .select('users.name as decidedByName')
       .where('heldReports.id', '=', id)
       .executeTakeFirst(),
   );
   const session = row.customerId ? await readSession(context, row.sessionId) : null;
-  const acceptable = session && row.status === 'held' && row.erasedAt === null;
+  const customer = row.customerId ? await readCustomer(context, row.customerId) : null;
+  const acceptable = session && row.status === 'held' && customer?.erasedAt === null;
   return {
     id,
     status: row.status,
@@ -36,6 +38,7 @@ export async function readHeldReport(context: Context, id: string): Promise<Held
     heldAt: toIso(row.heldAt),
     sessionId: row.sessionId,
     session,
+    babyNames: babyNamesOf(customer, session?.service),
     placements: acceptable ? placementsFor(session, row.nurseId) : [],
     recordedSessionId: row.recordedSessionId,
     decidedAt: toIso(row.decidedAt),

@@ -1,3 +1,4 @@
 import type { Routes } from '@angular/router';
+import { HeldReportPage } from './held-report-page';
 
-export default [] satisfies Routes;
+export default [{ path: ':id', component: HeldReportPage }] satisfies Routes;

@@ -1,0 +1,78 @@
+@let report = held().report;
+@let session = held().session;
+<section class="card stack">
+  <div class="spread">
+    <h2>{{ t().report }}</h2>
+    <app-session-badge [status]="report.status" />
+  </div>
+  <dl class="facts">
+    <div>
+      <dt>{{ t().nurse }}</dt>
+      <dd>{{ held().nurseName }}</dd>
+    </div>
+    @for (
+      time of [
+        [t().time, report.startAt],
+        [t().started, report.startedAt],
+        [t().ended, report.occurredAt],
+        [t().received, held().heldAt],
+      ];
+      track $index
+    ) {
+      @if (time[1]) {
+        <div>
+          <dt>{{ time[0] }}</dt>
+          <dd>{{ time[1] | dayTime }}</dd>
+        </div>
+      }
+    }
+    @if (invalidValues().length > 0) {
+      <div class="differs">
+        <dt>{{ t().invalidValues }}</dt>
+        @for (value of invalidValues(); track $index) {
+          <dd class="typed">{{ value }}</dd>
+        }
+      </div>
+    }
+  </dl>
+  <hr />
+  <app-outcome [report]="report" [service]="session?.service" [babyNames]="held().babyNames" />
+  @if (held().photoUrl; as url) {
+    <app-photo [src]="url" [label]="t().photo" />
+  }
+  <a class="button" [appCall]="held().nursePhone">{{ t().callNurse }}</a>
+</section>
+
+@if (session) {
+  <section class="card stack">
+    <div class="spread">
+      <h2>{{ t().session }}</h2>
+      <app-session-badge [status]="session.status" />
+    </div>
+    <dl class="facts">
+      <div [class.differs]="session.nurseId !== held().nurseId">
+        <dt>{{ t().nurse }}</dt>
+        <dd>{{ session.nurseName ?? t().noNurse }}</dd>
+      </div>
+      <div [class.differs]="report.startAt && report.startAt !== session.startAt">
+        <dt>{{ t().time }}</dt>
+        <dd>{{ session.startAt | dayTime }}</dd>
+      </div>
+      <div>
+        <dt>{{ t().family }}</dt>
+        <dd>{{ session.customer?.motherName }}</dd>
+      </div>
+      <div>
+        <dt>{{ t().service }}</dt>
+        <dd>{{ session.service | service }}</dd>
+      </div>
+    </dl>
+    @if (session.reportedAt) {
+      <hr />
+      <app-outcome [report]="session" [service]="session.service" [babyNames]="held().babyNames" />
+    }
+    <a class="button outline" [routerLink]="['/coordinator/sessions', session.id]">
+      {{ t().openSession }}
+    </a>
+  </section>
+}

@@ -1,0 +1,43 @@
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { OutcomeView } from '#interfaces/app/ui/care/outcome-view';
+import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { SessionBadge } from '#interfaces/app/ui/parts/status-badges';
+import { Photo } from '#interfaces/app/ui/photo/photo';
+import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
+import { heldReportMessages } from '#shared/messages/coordinator/held-reports';
+import type { HeldReport } from '#types/held-report';
+
+/** A held report beside its session's present state, with the differences marked. */
+@Component({
+  selector: 'app-comparison',
+  imports: [CallLink, DayTimePipe, OutcomeView, Photo, RouterLink, ServicePipe, SessionBadge],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'panes' },
+  templateUrl: './comparison.html',
+  styles: `
+    :host {
+      gap: 12px;
+    }
+    .facts {
+      --min: 8.5rem;
+    }
+    .differs dd {
+      color: var(--amber);
+      font-weight: 700;
+    }
+  `,
+})
+export class Comparison {
+  readonly held = input.required<HeldReport>();
+
+  protected readonly t = injectMessages(heldReportMessages);
+  protected readonly invalidValues = computed(() => {
+    const { other, ...names } = this.t().fields;
+    return this.held().report.invalidValues.map(
+      ({ field, value }) => `${(names as Record<string, string>)[field] ?? other}: ${value}`,
+    );
+  });
+}
