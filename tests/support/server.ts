@@ -6,6 +6,7 @@ import { createServer } from '#interfaces/http/server';
 import { timeAt } from '#lib/time/vietnam-time';
 import { issueToken } from '#services/server/accounts/tokens';
 import { createLog } from '#services/server/core/log';
+import { isOutage } from '#services/server/core/outage';
 import { Refusal } from '#services/server/core/refusal';
 import { readSettings } from '#services/server/core/settings';
 import { connect } from '#services/server/database/database';
@@ -64,8 +65,8 @@ export async function startServer({
   const app = await createServer(services, appFolder);
   // The log leaves out errors' messages, which a failing test needs.
   app.addHook('onError', async (_request, _reply, error) => {
-    if (!(error instanceof Refusal || error instanceof NotModified || error.statusCode < 500))
-      console.error(error);
+    const isExpected = error instanceof Refusal || error instanceof NotModified || isOutage(error);
+    if (!isExpected && !(error.statusCode < 500)) console.error(error);
   });
   const fetch = injectedFetch(app);
   const work = () => ({ db: services.db, now: clock.now() });
