@@ -9,7 +9,6 @@ import type { Services } from '../core/context';
 import { connect, databaseLocationOf, type Db } from '../database/database';
 import { DATABASE_FORMAT } from '../database/migrate';
 import { inSnapshot, readTable, type Row, tableNames } from '../database/snapshot';
-import type { Tables } from '../database/tables';
 import { ARCHIVE_FORMAT, type Manifest, type Summary } from './archive';
 
 /** What must not come back with a restore: ways in, and pushes about things long past. */
@@ -19,7 +18,9 @@ const leftOut: readonly string[] = [
   'counters',
   'jobs',
   'notices',
-] satisfies (keyof Tables)[];
+  'pushTokens',
+  'deliveries',
+];
 
 function withoutCodes(table: string, rows: Row[]): Row[] {
   return table === 'users'

@@ -4,5 +4,7 @@ import type { Services } from './context';
 export interface Job {
   name: string;
   everyMs: number;
+  /** Asked before each turn, so that a frequent job writes nothing while idle. */
+  hasWork?: (services: Services) => Promise<boolean>;
   run: (services: Services) => Promise<unknown>;
 }

@@ -23,6 +23,7 @@ async function takeTurn({ db, clock }: Services, { name, everyMs }: Job): Promis
 }
 
 export async function runIfDue(services: Services, job: Job): Promise<void> {
+  if (job.hasWork && !(await job.hasWork(services))) return;
   if (!(await takeTurn(services, job))) return;
   const row = services.db.updateTable('jobs').where('name', '=', job.name);
   try {
