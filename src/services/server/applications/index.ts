@@ -1,1 +1,3 @@
-export {};
+export * from './apply';
+export * from './review';
+export * from './transitions';

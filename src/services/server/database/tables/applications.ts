@@ -1,4 +1,4 @@
-import type { Generated } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 import type { ApplicationStatus, InterviewMode, Qualification } from '#types/application';
 import type { ServiceType } from '#types/service';
 import type { Json, Moment } from '../columns';
@@ -28,3 +28,5 @@ export interface ApplicationTables {
     updatedAt: Moment;
   };
 }
+
+export type ApplicationRow = Selectable<ApplicationTables['applications']>;

@@ -27,6 +27,7 @@ export async function createApplicationTables(db: Db): Promise<void> {
   });
   await createIndex(db, 'applications', ['userId', 'createdAt']);
   await createIndex(db, 'applications', ['status', 'createdAt', 'id']);
+  await createIndex(db, 'applications', ['createdAt', 'id']);
   await createIndex(db, 'applications', ['userId'], {
     unique: true,
     where: `status <> 'rejected'`,
