@@ -24,3 +24,8 @@ export function parseYears(typed: string): number | undefined {
   if (!typed.trim()) return undefined;
   return /^(?:\d+[.,]?|\d*[.,]\d{1,2})$/.test(digits) ? Number(digits.replace(',', '.')) : NaN;
 }
+
+/** Where a date picker should open, and stop. */
+export function latestBirthDay(today: string): string {
+  return `${Number(today.slice(0, 4)) - ADULT_AGE}${today.slice(4).replace('-02-29', '-02-28')}`;
+}

@@ -8,16 +8,16 @@ export const steps = [
   'trained',
   'contracted',
 ] as const satisfies readonly ApplicationStatus[];
-export type Step = (typeof steps)[number];
+export type LaterStep = Exclude<(typeof steps)[number], 'submitted'>;
 
 /** From 1 to 5, or 0 for a rejected application. */
 export function stepNumberOf(status: ApplicationStatus): number {
   return (steps as readonly ApplicationStatus[]).indexOf(status) + 1;
 }
 
-export function nextStatusOf(status: ApplicationStatus): Step | undefined {
-  const number = stepNumberOf(status);
-  return number > 0 ? steps[number] : undefined;
+export function nextStatusOf(status: ApplicationStatus): LaterStep | undefined {
+  const [, ...laterSteps] = steps;
+  return laterSteps[stepNumberOf(status) - 1];
 }
 
 /** One step forward, a new time for the interview, or a rejection, which is final. */

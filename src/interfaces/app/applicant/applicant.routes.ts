@@ -1,3 +1,9 @@
 import type { Routes } from '@angular/router';
+import { FormPage } from './form/form-page';
+import { StatusPage } from './status/status-page';
 
-export default [] satisfies Routes;
+export default [
+  { path: '', pathMatch: 'full', redirectTo: 'status' },
+  { path: 'status', component: StatusPage },
+  { path: 'form', component: FormPage },
+] satisfies Routes;

@@ -1,3 +1,8 @@
 import type { Routes } from '@angular/router';
+import { ApplicationPage } from './application-page';
+import { ApplicationsPage } from './applications-page';
 
-export default [] satisfies Routes;
+export default [
+  { path: '', component: ApplicationsPage },
+  { path: ':id', component: ApplicationPage },
+] satisfies Routes;

@@ -1,0 +1,55 @@
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { NgTemplateOutlet } from '@angular/common';
+import { stepNumberOf, steps } from '#lib/applications/steps';
+import { hiringMessages } from '#shared/messages/hiring/terms';
+import type { Application } from '#types/application';
+import { Icon } from '../parts/icon';
+import { DayPipe } from '../text/date-pipes';
+import { injectMessages } from '../text/messages';
+
+/** The five steps. What is put inside stands under the current one. */
+@Component({
+  selector: 'app-step-tracker',
+  imports: [DayPipe, Icon, NgTemplateOutlet],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <ng-template #details><ng-content /></ng-template>
+    <ol class="card">
+      @for (step of steps; track step) {
+        @let done = $index < current();
+        <li [class.done]="done" [attr.aria-current]="$index === current() ? 'step' : null">
+          <span class="mark">
+            @if (done) {
+              <app-icon name="check" />
+            }
+          </span>
+          <div class="stack grow">
+            <p class="name">
+              {{ t().steps[step] }}
+              @if (done) {
+                <span class="visually-hidden">({{ t().stepDone }})</span>
+              }
+            </p>
+            @if ($first && application(); as application) {
+              <p class="small muted">{{ t().submittedOn(application.createdAt | day: 'date') }}</p>
+            }
+            @if ($index === current()) {
+              <ng-container [ngTemplateOutlet]="details" />
+            }
+          </div>
+        </li>
+      }
+    </ol>
+  `,
+  styleUrl: './step-tracker.css',
+})
+export class StepTracker {
+  /** Null before she has applied. */
+  readonly application = input.required<Application | null>();
+
+  protected readonly t = injectMessages(hiringMessages);
+  protected readonly steps = steps;
+  protected readonly current = computed(
+    () => stepNumberOf(this.application()?.status ?? 'submitted') - 1,
+  );
+}

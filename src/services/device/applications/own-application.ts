@@ -1,0 +1,46 @@
+import { inject, Injectable } from '@angular/core';
+import type { Application } from '#types/application';
+import { getMyApplication } from '#types/contract/applications';
+import { Account } from '../account/account';
+import { Api } from '../api/api';
+import { ApiFailure } from '../api/api-failure';
+import { DeviceStorage } from '../platform/device-storage';
+
+const KEY = 'cache.application';
+
+interface Kept {
+  application: Application | null;
+}
+
+/** The applicant's own application. A copy stays on the phone, for the way to her interview. */
+@Injectable({ providedIn: 'root' })
+export class OwnApplication {
+  private readonly api = inject(Api);
+  private readonly account = inject(Account);
+  private readonly storage = inject(DeviceStorage);
+
+  /** Null if she has not applied. */
+  async load(): Promise<Application | null> {
+    try {
+      return await this.fetch();
+    } catch (error) {
+      const offline = error instanceof ApiFailure && error.kind === 'offline';
+      const kept = offline && (await this.storage.get<Kept>(KEY));
+      if (!kept) throw error;
+      return kept.application;
+    }
+  }
+
+  private async fetch(): Promise<Application | null> {
+    const token = this.account.token();
+    const application = await this.api.call(getMyApplication).catch((error: unknown) => {
+      if (error instanceof ApiFailure && error.code === 'not_found') return null;
+      throw error;
+    });
+    if (token !== this.account.token()) return application;
+    await this.storage.set(KEY, { application } satisfies Kept);
+    // Her contract has made her a nurse, and the account's new role opens the nurse tabs.
+    if (application?.status === 'contracted') await this.account.refresh();
+    return application;
+  }
+}
