@@ -70,6 +70,7 @@ export class Replica {
 
   close(): void {
     this.closed = true;
+    this.cache.forget();
   }
 
   /** Resolves once the phone has it. A tap that the visit's state rules out is ignored. */
@@ -103,19 +104,23 @@ export class Replica {
     const tap = { session: seen, action, hasPhoto: !!photo, key: newIdempotencyKey(), time };
     const command = commandFor(tap, this.log.all);
     const waysToMakeRoom = [
+      () => undefined,
       () => this.log.dropSentPhotos(),
       () => this.log.dropSentReports(),
       () => this.cache.evict(),
     ];
-    for (;;) {
+    let failure: unknown;
+    for (const makeRoom of waysToMakeRoom) {
       try {
+        await makeRoom();
         return await this.log.add(command, photo);
       } catch (error) {
-        const makeRoom = waysToMakeRoom.shift();
-        if (!makeRoom) throw new StorageFull(error);
-        await makeRoom();
+        failure = error;
       }
     }
+    // Giving up the agenda did not help, so she may as well have it.
+    await this.cache.store();
+    throw new StorageFull(failure);
   }
 
   /** Only her own earlier tap can rule one out: against the office's changes, the server decides. */
@@ -150,7 +155,6 @@ export class Replica {
     const { api } = this.phone;
     const { token } = this.author;
     const answer = await api.callIfChanged(getAgenda, this.cache.snapshot?.etag, {}, { token });
-    // Nothing may be written back after a sign-out has cleared the cache.
     if (this.closed) return false;
     await this.cache.take(answer);
     this.announce();

@@ -53,18 +53,13 @@ export class SnapshotCache {
 
   /** Takes the server's answer: a new agenda, or null for "unchanged". */
   async take(answer: Tagged<Agenda> | null): Promise<void> {
-    const { storage } = this.phone;
-    if (answer) this.snapshot = { ...answer, format: STORE_FORMAT };
+    if (answer) {
+      this.snapshot = { ...answer, format: STORE_FORMAT };
+      this.stored = false;
+    }
     this.checkedAt = this.phone.now();
     this.locked = false;
-    try {
-      if (answer || !this.stored) await storage.set(this.snapshotKey, this.snapshot);
-      this.stored = true;
-      await storage.set(this.checkKey, { at: this.checkedAt, locked: false });
-    } catch {
-      // The store is full. An older copy must not pass for this one after a restart.
-      await this.evict();
-    }
+    await this.store();
   }
 
   /** The lock is saved, so that putting the phone's clock back does not lift it. */
@@ -72,7 +67,26 @@ export class SnapshotCache {
     if (this.checkedAt === null || this.locked) return;
     if (this.phone.now() - this.checkedAt <= lifetimes.offlineCacheDays * DAY) return;
     this.locked = true;
-    await this.phone.storage.set(this.checkKey, { at: this.checkedAt, locked: true });
+    await this.store();
+  }
+
+  /** Writes what the store lacks, if it has the room. */
+  async store(): Promise<void> {
+    const { storage } = this.phone;
+    if (!this.snapshot) return;
+    try {
+      if (!this.stored) await storage.set(this.snapshotKey, this.snapshot);
+      this.stored = true;
+      await storage.set(this.checkKey, { at: this.checkedAt, locked: this.locked });
+    } catch {
+      // An older copy must not pass for this one after a restart.
+      await this.evict();
+    }
+  }
+
+  /** At a sign-out, which clears the store: nothing may be written back afterwards. */
+  forget(): void {
+    this.snapshot = null;
   }
 
   /** Frees the store. The agenda stays in memory. */

@@ -9,7 +9,7 @@ import { COMMANDS_PREFIX } from '../outbox/command-log';
 import type { Phone } from '../outbox/phone';
 import { DeviceStorage } from '../platform/device-storage';
 import { QueuedFiles } from '../platform/queued-files';
-import { poll, USUAL_POLL_MS } from '../polling';
+import { poll, quietly, USUAL_POLL_MS } from '../polling';
 import { Replica, type ReplicaState } from './replica';
 import { SNAPSHOT_PREFIX } from './snapshot-cache';
 
@@ -52,6 +52,11 @@ export class Sync {
     effect(() => {
       const author = nurse();
       untracked(() => this.open(author));
+    });
+    // The agenda is often the first to hear of a deactivation.
+    const active = computed(() => this.latest()?.agenda?.profile.active);
+    effect(() => {
+      if (active() === false) void quietly(this.account.refresh());
     });
     // At once, not at the effect's next run: the cache is being cleared.
     this.account.onAccessEnded(() => this.close());

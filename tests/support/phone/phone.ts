@@ -1,0 +1,83 @@
+import { applyCommands } from '#lib/agenda/visits';
+import { syncList } from '#lib/agenda/sync-list';
+import { Replica } from '#services/device/agenda/replica';
+import { ApiClient } from '#services/device/api/api-client';
+import { ApiFailure } from '#services/device/api/api-failure';
+import { createDisk, mount } from './disk';
+import { networks } from './networks';
+
+export class Killed extends Error {}
+
+/** The app's real replica and outbox, on a phone whose disk, clock and network a test controls. */
+export function createPhone(server, disk = createDisk()) {
+  const phone = {
+    disk,
+    network: networks.good,
+    clockError: 0,
+    /** The writes that the app has tried, as "POST /sessions/…/start". */
+    writes: [],
+    /** Runs before each use of the disk or the network. */
+    onUse: () => undefined,
+    /** Starts the app, or another tab of it, as `nurse`. */
+    open: (nurse) => openApp(server, phone, nurse),
+    /** What the account's store does at a sign-out or a 401. */
+    clearCache() {
+      for (const key of disk.values.keys()) if (key.startsWith('cache.')) disk.values.delete(key);
+    },
+  };
+  return phone;
+}
+
+async function openApp(server, phone, nurse) {
+  let killed = false;
+  function guard() {
+    phone.onUse();
+    if (killed) throw new Killed();
+  }
+
+  async function fetch(url, init) {
+    guard();
+    const request = { path: url.replace('/api/v1', ''), init };
+    if (init.method !== 'GET') phone.writes.push(`${init.method} ${request.path}`);
+    return phone.network(() => server.fetch(url, { ...init, signal: null }), request);
+  }
+
+  const now = () => server.clock.now() + phone.clockError;
+  const api = new ApiClient({
+    fetch,
+    serverUrl: '',
+    token: () => undefined,
+    onAnswer: () => (phone.clockError = 0),
+  });
+  // No lock, as over plain HTTP: the idempotency keys alone must keep two tabs apart.
+  const device = { api, now, ...mount(phone.disk, guard), exclusively: (_name, task) => task() };
+  const replica = new Replica(device, nurse, () => undefined);
+  await replica.load();
+
+  const view = () => applyCommands(replica.state.agenda, replica.state.commands, now());
+  const visit = (session) => view().visits.find(({ id }) => id === session.id);
+  return {
+    replica,
+    view,
+    visit,
+    entries: () => syncList(replica.state.commands, replica.state.agenda?.reviews ?? []),
+    start: (session) => replica.save(visit(session), { kind: 'start' }),
+    complete: (session, outcome = { motherNotes: 'Mẹ ổn' }, photo = null) =>
+      replica.save(visit(session), { kind: 'complete', outcome }, photo && new Blob([photo])),
+    miss: (session, missedReason = 'Không ai ở nhà') =>
+      replica.save(visit(session), { kind: 'miss', missedReason }),
+    kill: () => void (killed = true),
+
+    /** One whole attempt. Gives the failure that stopped it, or null. */
+    async sync() {
+      try {
+        await replica.sync();
+        await replica.sendPhotos();
+        return null;
+      } catch (error) {
+        if (error instanceof ApiFailure || error instanceof Killed) return error;
+        throw error;
+      }
+    },
+  };
+}

@@ -1,0 +1,50 @@
+import { hasUnsentWork } from '#lib/agenda/commands';
+
+const markOf = ({ motherNotes, missedReason }) => motherNotes ?? missedReason;
+
+/** Compares what she saved with what the database holds, and lists each broken promise. */
+export async function audit(history) {
+  const { server, office, nurse, reports, count } = history;
+  const rows = (table) =>
+    server.db.selectFrom(table).selectAll().where('customerId', '=', office.family.id).execute();
+  const sessions = await rows('sessions');
+  const held = await rows('heldReports');
+  const alerts = await rows('alerts');
+  const breaches = [];
+
+  let fevers = 0;
+  for (const report of reports) {
+    const holdings = held.filter((row) => markOf(JSON.parse(row.report)) === report.mark);
+    const records = sessions.filter(
+      (row) =>
+        markOf({ ...JSON.parse(row.outcome), missedReason: row.missedReason }) === report.mark,
+    );
+    const problems = problemsOf(history, report, holdings, records);
+    breaches.push(...problems.map((problem) => `${report.mark} ${problem}`));
+    if (holdings.length + records.length === 0) continue;
+    count(holdings.length > 0 ? 'reports held' : 'reports applied');
+    if (report.fever) fevers++;
+  }
+  if (alerts.length !== fevers) breaches.push(`${fevers} fevers raised ${alerts.length} alerts`);
+
+  const { commands } = (await history.phone.open(nurse)).replica.state;
+  if (commands.some(hasUnsentWork)) breaches.push('the outbox is not empty');
+  return breaches.map((breach) => `seed ${history.seed}: ${breach}`);
+}
+
+function problemsOf({ office, nurse, clockWasWrong }, report, holdings, records) {
+  const applied = records.filter(({ id }) => !holdings.some((row) => row.recordedSessionId === id));
+  const [arrival, ...repeats] = [...applied, ...holdings];
+  if (!arrival) return report.saved ? ['was lost'] : [];
+
+  const accepted = holdings.some(({ status }) => status === 'accepted');
+  const undisturbed = !clockWasWrong && !office.touched.has(report.sessionId);
+  return [
+    repeats.length > 0 && 'arrived more than once',
+    accepted && records.length !== 1 && 'was accepted, but not credited once',
+    [arrival, ...records].some((row) => row.nurseId !== nurse.id) && 'is under another name',
+    [arrival, ...records].some((row) => report.photo !== !!row.photoId) && 'lost its photo',
+    undisturbed && holdings.length > 0 && 'was held for no reason',
+    !clockWasWrong && applied.some((row) => row.endedAt !== report.at) && 'has another time',
+  ].filter(Boolean);
+}

@@ -1,0 +1,156 @@
+import { Random } from '#lib/random';
+import { isUnfinished, startOpensAt } from '#lib/sessions/status';
+import { DAY, HOUR, MINUTE } from '#lib/time/vietnam-time';
+import { networks } from '../phone/networks';
+import { createPhone, Killed } from '../phone/phone';
+import { Office } from './office';
+
+const STEPS = 40;
+const faults = Object.keys(networks).filter((name) => name !== 'good');
+
+/** One nurse's day, with everything going wrong that the seed chooses. */
+export class History {
+  /** Each report that she tried to save. `saved` is false if the app was killed before saying so. */
+  reports = [];
+  lateCopies = [];
+  clockWasWrong = false;
+
+  constructor(server, { seed, photo, count }) {
+    Object.assign(this, { server, seed, photo, count, random: new Random(seed) });
+  }
+
+  async run() {
+    const { server, random } = this;
+    this.office = await Office.open(server, random, this.count);
+    this.nurse = this.office.nurse;
+    this.phone = createPhone(server);
+    await this.restart();
+    await this.app.sync();
+    this.phone.network = (deliver) => this.carry(deliver);
+
+    const events = Object.entries({
+      work: 12,
+      sync: 8,
+      changeSignal: 3,
+      officeActs: 3,
+      deliverLateCopy: 2,
+      restart: 1,
+      beKilled: 2,
+      syncTwoTabs: 1,
+      loseToken: 1,
+      upsetClock: random.chance(0.1) ? 1 : 0,
+    }).flatMap(([event, weight]) => Array(weight).fill(event));
+    for (let step = 0; step < STEPS; step++) {
+      server.clock.advance(random.between(1, 20) * MINUTE);
+      await this[random.pick(events)]();
+    }
+    await this.settle();
+  }
+
+  carry(deliver) {
+    const { random } = this;
+    if (this.noSignal) return networks.none();
+    if (random.chance(0.75)) return deliver();
+    const fault = random.pick([...faults, 'lostReply', 'lateCopy', 'lateCopy']);
+    this.count(fault);
+    if (fault !== 'lateCopy') return networks[fault](deliver);
+    this.lateCopies.push(deliver);
+    return networks.none();
+  }
+
+  /** She does what her screen offers next. */
+  async work() {
+    const { app, random, server } = this;
+    if (!app.replica.state.agenda) return;
+    const hers = app.view().visits.filter(({ nurseId }) => nurseId === this.nurse.id);
+    const visit = hers.find(isUnfinished);
+    if (!visit) return;
+    server.clock.set(Math.max(server.clock.now(), startOpensAt(Date.parse(visit.startAt))));
+    if (visit.status === 'scheduled' && random.chance(0.8)) return app.start(visit);
+
+    const completes = visit.status === 'in_progress' && random.chance(0.85);
+    const report = {
+      mark: `report ${this.seed}.${this.reports.length}`,
+      sessionId: visit.id,
+      at: server.clock.now(),
+      fever: completes && random.chance(0.3),
+      photo: completes && random.chance(0.3),
+      saved: false,
+    };
+    this.reports.push(report);
+    const outcome = { motherNotes: report.mark, babyTempC: report.fever ? 38.5 : 36.8 };
+    await (completes
+      ? app.complete(visit, outcome, report.photo ? this.photo : null)
+      : app.miss(visit, report.mark));
+    report.saved = true;
+  }
+
+  async sync() {
+    if ((await this.app.sync())?.code !== 'unauthenticated') return;
+    this.count('401');
+    this.app.replica.close();
+    this.phone.clearCache();
+    if (this.random.chance(0.5)) await (await this.phone.open(this.office.colleague)).sync();
+    this.phone.clearCache();
+    this.nurse = await this.server.as(this.nurse.id);
+    await this.restart();
+  }
+
+  changeSignal() {
+    this.noSignal = !this.noSignal;
+  }
+
+  officeActs() {
+    return this.office.act();
+  }
+
+  async deliverLateCopy() {
+    const [copy] = this.lateCopies.splice(this.random.between(0, this.lateCopies.length - 1), 1);
+    await copy?.();
+  }
+
+  async restart() {
+    this.app?.kill();
+    this.app = await this.phone.open(this.nurse);
+  }
+
+  /** The app dies at some use of the disk or the network, in the middle of saving or sending. */
+  async beKilled() {
+    this.count('killed');
+    let uses = this.random.between(1, 12);
+    this.phone.onUse = () => --uses === 0 && this.app.kill();
+    try {
+      await this.work();
+      await this.app.sync();
+    } catch (error) {
+      if (!(error instanceof Killed || error.cause instanceof Killed)) throw error;
+    }
+    this.phone.onUse = () => undefined;
+    await this.restart();
+  }
+
+  async syncTwoTabs() {
+    this.count('twoTabs');
+    const otherTab = await this.phone.open(this.nurse);
+    await Promise.all([this.app.sync(), otherTab.sync()]);
+    await this.app.replica.load();
+  }
+
+  loseToken() {
+    return this.server.db.deleteFrom('tokens').where('userId', '=', this.nurse.id).execute();
+  }
+
+  upsetClock() {
+    this.count('wrongClock');
+    this.clockWasWrong = true;
+    this.phone.clockError = this.random.pick([-DAY, -HOUR, HOUR, DAY]);
+  }
+
+  /** The signal returns for good, and whatever was still on its way arrives. */
+  async settle() {
+    this.phone.network = networks.good;
+    await this.sync();
+    await this.sync();
+    for (const copy of this.lateCopies) await copy();
+  }
+}
