@@ -5,6 +5,11 @@ import type { FieldCode } from '#types/problem';
 export type Parsed =
   { value: number | null; error?: undefined } | { value: null; error: FieldCode };
 
+interface Range {
+  min: number;
+  max: number;
+}
+
 /** Below this, a number can only have been meant as kilograms. */
 const LIGHTEST_IN_GRAMS = 100;
 
@@ -18,14 +23,14 @@ export function parseTemperature(typed: string): Parsed {
 }
 
 /** "3200", "3.200", "3,200" and "3 200 g" are 3,200 grams; "3,2" asks for grams. */
-export function parseWeight(typed: string): Parsed {
+export function parseWeight(typed: string, range: Range = limits.babyWeightG): Parsed {
   const text = tidied(typed);
   if (!text) return { value: null };
   const whole = /^(\d+|\d{1,2}[., ]\d{3}) ?(?:g|gr|gam|grams?)?$/.exec(text)?.[1];
   if (whole === undefined)
     return refused(/^\d+(?:[.,]\d*)? ?(?:kg\d*)?$/.test(text) ? 'use_grams' : 'not_a_number');
   const grams = Number(whole.replace(/\D/, ''));
-  return grams < LIGHTEST_IN_GRAMS ? refused('use_grams') : inRange(grams, limits.babyWeightG);
+  return grams < LIGHTEST_IN_GRAMS ? refused('use_grams') : inRange(grams, range);
 }
 
 /** NFKC turns full-width digits, "℃" and no-break spaces into their plain forms. */
@@ -33,7 +38,7 @@ function tidied(typed: string): string {
   return typed.normalize('NFKC').trim().toLowerCase();
 }
 
-function inRange(value: number, { min, max }: { min: number; max: number }): Parsed {
+function inRange(value: number, { min, max }: Range): Parsed {
   return value >= min && value <= max ? { value } : refused('out_of_range');
 }
 

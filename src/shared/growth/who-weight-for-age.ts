@@ -1,5 +1,5 @@
 import type { Sex } from '#types/customer';
-import table from './who-weight-for-age.json';
+import table from './who-weight-for-age.json' with { type: 'json' };
 
 /** Skewness, median in kilograms, and coefficient of variation. */
 export type Lms = readonly [l: number, m: number, s: number];
