@@ -26,3 +26,7 @@ export function daysShown(day: string, view: CalendarView): DayRange {
   const firstDay = mondayOf(day);
   return { firstDay, lastDay: addDays(firstDay, 6) };
 }
+
+export function isFiltered({ nurseId, district, service, state }: CalendarFilter): boolean {
+  return Boolean(nurseId ?? district ?? service ?? state);
+}

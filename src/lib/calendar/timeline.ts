@@ -1,7 +1,7 @@
 import { dayOf, HOUR, MINUTE, overlaps, spanOf, spanOfDays, timeAt } from '../time/vietnam-time';
 
 const DROP_STEP = 15 * MINUTE;
-const USUAL_FIRST_HOUR = 6.5;
+const USUAL_FIRST_HOUR = 6.75;
 
 interface Timed {
   startAt: string;

@@ -10,6 +10,10 @@ export function dayCount({ firstDay, lastDay }: DayRange): number {
   return daysBetween(firstDay, lastDay) + 1;
 }
 
+export function daysOf(range: DayRange): string[] {
+  return Array.from({ length: dayCount(range) }, (_, index) => addDays(range.firstDay, index));
+}
+
 export function holdsDay({ firstDay, lastDay }: DayRange, day: string): boolean {
   return firstDay <= day && day <= lastDay;
 }
@@ -59,12 +63,4 @@ export function joinLeave(
 export function daysTaken({ firstDay, lastDay }: DayRange, today: string): DayRange | null {
   if (firstDay >= today) return null;
   return { firstDay, lastDay: lastDay < today ? lastDay : addDays(today, -1) };
-}
-
-/** What is left of a leave, as far ahead as one request may reach. */
-export function daysToCover({ firstDay, lastDay }: DayRange, today: string): DayRange {
-  // A night shift of its last day may still be running when the leave is over.
-  const from = firstDay < today && today <= lastDay ? today : firstDay;
-  const furthest = addDays(from, limits.rangeDays - 1);
-  return { firstDay: from, lastDay: lastDay < furthest ? lastDay : furthest };
 }

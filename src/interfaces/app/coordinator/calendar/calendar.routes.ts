@@ -1,3 +1,4 @@
 import type { Routes } from '@angular/router';
+import { CalendarPage } from './calendar-page';
 
-export default [] satisfies Routes;
+export default [{ path: '', component: CalendarPage }] satisfies Routes;

@@ -1,3 +1,8 @@
 import type { Routes } from '@angular/router';
+import { ClosurePage } from './closure-page';
+import { ClosuresPage } from './closures-page';
 
-export default [] satisfies Routes;
+export default [
+  { path: '', component: ClosuresPage },
+  { path: ':id', component: ClosurePage },
+] satisfies Routes;

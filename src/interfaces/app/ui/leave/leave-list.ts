@@ -2,7 +2,6 @@ import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core
 import { dayCount } from '#lib/leave/days';
 import { describeDays } from '#lib/leave/describe';
 import { Api } from '#services/device/api/api';
-import { Clock } from '#services/device/clock';
 import { CompanyStore } from '#services/device/company-store';
 import { USUAL_POLL_MS } from '#services/device/polling';
 import { actionMessages } from '#shared/messages/common/actions';
@@ -40,7 +39,6 @@ export class LeaveList {
   private readonly confirm = injectConfirm();
   private readonly language = injectLanguage();
   private readonly navigation = inject(Navigation);
-  private readonly today = inject(Clock).today;
   private readonly recordLeave = injectRecordLeave();
   protected readonly t = injectMessages(leaveMessages);
   protected readonly actions = injectMessages(actionMessages);
@@ -60,7 +58,7 @@ export class LeaveList {
   }
 
   protected async cover(leave: Leave): Promise<void> {
-    await this.navigation.forward(coverAddress(leave, this.today()));
+    await this.navigation.forward(coverAddress(leave));
   }
 
   protected async takeBack(leave: Leave): Promise<void> {

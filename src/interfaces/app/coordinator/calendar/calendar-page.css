@@ -1,0 +1,25 @@
+:host ::ng-deep ion-content {
+  container-type: size;
+}
+
+/* The lanes scroll by themselves, so they take exactly the room that is left. */
+.filling {
+  height: max(24rem, 100cqh - 30px);
+}
+
+.controls {
+  display: flex;
+  flex-direction: column;
+  gap: 4px 16px;
+}
+
+@media (min-width: 992px) {
+  .controls {
+    flex-flow: row wrap;
+    justify-content: space-between;
+  }
+
+  .listing app-visit-list {
+    max-width: 56rem;
+  }
+}

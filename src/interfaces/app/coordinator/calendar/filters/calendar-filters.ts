@@ -1,0 +1,128 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { injectLoader } from '#interfaces/app/ui/loading/loader';
+import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
+import { Icon } from '#interfaces/app/ui/parts/icon';
+import { serviceIcon } from '#interfaces/app/ui/parts/tone';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { districtName } from '#lib/places/district-name';
+import { shortName } from '#lib/text/names';
+import { Api } from '#services/device/api/api';
+import { termMessages } from '#shared/messages/common/terms';
+import { deskCalendarMessages } from '#shared/messages/desk/calendar';
+import { type CalendarFilter, NO_NURSE, visitStates } from '#types/calendar';
+import { getNurse } from '#types/contract/nurses';
+import { serviceTypes } from '#types/service';
+import { stateLook } from '../visits/visit-look';
+import { ChoiceDialog } from './choice-dialog';
+import { NurseChooser } from './nurse-chooser';
+
+type FilterName = keyof CalendarFilter;
+
+/** A chip for each filter. One that is set shows its value, and a tap clears it. */
+@Component({
+  selector: 'app-calendar-filters',
+  imports: [Icon],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @for (chip of chips(); track chip.name) {
+      <button
+        type="button"
+        class="chip"
+        [attr.aria-pressed]="chip.isSet"
+        (click)="chip.isSet ? changed.emit([chip.name, undefined]) : choose(chip.name)"
+      >
+        {{ chip.label }} <app-icon class="small" [name]="chip.isSet ? 'close' : 'down'" />
+      </button>
+    }
+  `,
+  styles: `
+    :host {
+      display: flex;
+      gap: 8px;
+      margin: -5px calc(-1 * var(--gutter));
+      padding: 5px var(--gutter);
+      overflow-x: auto;
+      scrollbar-width: none;
+    }
+    .chip {
+      flex: none;
+      min-height: 44px;
+      font-size: var(--text-sm);
+    }
+  `,
+})
+export class CalendarFilters {
+  readonly filter = input.required<CalendarFilter>();
+  readonly changed = output<[FilterName, string | undefined]>();
+
+  private readonly api = inject(Api);
+  private readonly dialogs = inject(Dialogs);
+  private readonly language = injectLanguage();
+  private readonly t = injectMessages(deskCalendarMessages);
+  private readonly terms = injectMessages(termMessages);
+  private readonly nurseId = computed(() => this.filter().nurseId);
+  private readonly nurse = injectLoader(async () => {
+    const id = this.nurseId();
+    return id && id !== NO_NURSE ? this.api.call(getNurse, { params: { id } }) : null;
+  });
+
+  protected readonly chips = computed(() => {
+    const t = this.t();
+    const { nurseId, district, service, state } = this.filter();
+    const nurse = this.nurse.value();
+    const values: Record<FilterName, string | undefined> = {
+      nurseId:
+        nurseId === NO_NURSE
+          ? t.noNurse
+          : nurse && nurse.userId === nurseId
+            ? shortName(nurse.fullName)
+            : '',
+      district: district && districtName(district, this.language()),
+      service: service && this.terms().shortServices[service],
+      state: state && t.states[state],
+    };
+    return (Object.keys(values) as FilterName[]).map((name) => ({
+      name,
+      isSet: this.filter()[name] !== undefined,
+      label: values[name] || t.filters[name],
+    }));
+  });
+
+  protected async choose(name: FilterName): Promise<void> {
+    const value = await this.ask(name, this.t().filters[name]);
+    if (value) this.changed.emit([name, value]);
+  }
+
+  private async ask(name: FilterName, heading: string): Promise<string | undefined> {
+    const { dialogs } = this;
+    switch (name) {
+      case 'nurseId': {
+        const others = [{ id: NO_NURSE, fullName: this.t().noNurse }];
+        return (await dialogs.open(NurseChooser, { heading, others }))?.id;
+      }
+      case 'district': {
+        const { DistrictPicker } = await import('#interfaces/app/ui/districts/district-picker');
+        return (await dialogs.open(DistrictPicker, { heading, codes: [] }))?.district.code;
+      }
+      case 'service': {
+        const { services } = this.terms();
+        const options = serviceTypes.map((value) => ({
+          value,
+          label: services[value],
+          icon: serviceIcon(value),
+          tone: 'teal' as const,
+        }));
+        return dialogs.open(ChoiceDialog, { heading, options });
+      }
+      case 'state': {
+        const { states } = this.t();
+        const options = visitStates.map((value) => ({
+          value,
+          label: states[value],
+          ...stateLook(value),
+        }));
+        return dialogs.open(ChoiceDialog, { heading, options });
+      }
+    }
+  }
+}

@@ -1,0 +1,66 @@
+import { ChangeDetectionStrategy, Component, inject, input, signal } from '@angular/core';
+import type { NamedNurse } from '#interfaces/app/ui/leave/leave-dialog';
+import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
+import { LoadMore } from '#interfaces/app/ui/loading/load-more';
+import { LoadState } from '#interfaces/app/ui/loading/load-state';
+import { injectPagedList } from '#interfaces/app/ui/loading/paged-list';
+import { Dialog } from '#interfaces/app/ui/overlays/dialog';
+import { DialogRef } from '#interfaces/app/ui/overlays/dialogs';
+import { Disc } from '#interfaces/app/ui/parts/disc';
+import { Row } from '#interfaces/app/ui/parts/row';
+import { SearchBox } from '#interfaces/app/ui/parts/search-box';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
+import { Api } from '#services/device/api/api';
+import { deskCalendarMessages } from '#shared/messages/desk/calendar';
+import { listNurses } from '#types/contract/nurses';
+
+/** Finds a nurse by name. To find one for a visit, the planner's picker is the tool. */
+@Component({
+  selector: 'app-nurse-chooser',
+  imports: [Dialog, Disc, EmptyState, LoadMore, LoadState, PhonePipe, Row, SearchBox],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-dialog size="tall" [heading]="heading()">
+      <app-search-box toolbar [label]="t().findNurse" [(query)]="q" />
+      <div class="list">
+        @for (other of q() ? [] : others(); track other.id) {
+          <button appRow type="button" [heading]="other.fullName" (click)="dialog.close(other)">
+            <app-disc start tone="grey" icon="help" />
+          </button>
+        }
+        @for (nurse of nurses.items(); track nurse.userId) {
+          <button
+            appRow
+            type="button"
+            [heading]="nurse.fullName"
+            [detail]="nurse.active ? (nurse.phone | phone) : t().inactive"
+            (click)="dialog.close({ id: nurse.userId, fullName: nurse.fullName })"
+          >
+            <app-disc start [name]="nurse.fullName" />
+          </button>
+        }
+      </div>
+      <app-load-state [loader]="nurses" />
+      @if (nurses.empty()) {
+        <app-empty icon="search" tone="grey" [heading]="t().noNurseFound" />
+      }
+      <app-load-more [list]="nurses" />
+    </app-dialog>
+  `,
+})
+export class NurseChooser {
+  readonly heading = input.required<string>();
+  /** Choices above the nurses, such as "no nurse". */
+  readonly others = input<NamedNurse[]>([]);
+  readonly activeOnly = input(false);
+
+  readonly dialog = inject<DialogRef<NamedNurse>>(DialogRef);
+  private readonly api = inject(Api);
+  protected readonly t = injectMessages(deskCalendarMessages);
+  protected readonly q = signal('');
+  protected readonly nurses = injectPagedList((page) => {
+    const active = this.activeOnly() ? 'true' : undefined;
+    return this.api.call(listNurses, { query: { q: this.q(), active, ...page } });
+  });
+}

@@ -1,0 +1,65 @@
+import { ChangeDetectionStrategy, Component, computed, input, model } from '@angular/core';
+import { AmountPipe } from '#interfaces/app/ui/text/number-pipes';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { deskCalendarMessages } from '#shared/messages/desk/calendar';
+import { type CalendarSummary, type VisitState, visitStates } from '#types/calendar';
+import { stateLook } from '../visits/visit-look';
+
+/** "9 completed, 3 in progress…": the legend of the colours, and a filter when tapped. */
+@Component({
+  selector: 'app-state-counts',
+  imports: [AmountPipe],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { role: 'group', '[attr.aria-label]': 't().filters.state' },
+  template: `
+    @for (count of shown(); track count.state) {
+      <button
+        type="button"
+        [class]="'tone-' + count.tone"
+        [attr.aria-pressed]="count.state === state()"
+        (click)="state.set(count.state === state() ? undefined : count.state)"
+      >
+        <span class="pressable"
+          >{{ count.visits | amount }} {{ t().states[count.state].toLowerCase() }}</span
+        >
+      </button>
+    }
+  `,
+  styles: `
+    :host {
+      display: flex;
+      flex-wrap: wrap;
+      column-gap: 6px;
+    }
+    button {
+      min-height: 44px;
+      padding: 0;
+      border: 0;
+      background: none;
+    }
+    span {
+      display: block;
+      padding: 6px 12px;
+      border-radius: 1em;
+      background-color: var(--tone-soft);
+      color: var(--tone);
+      font-size: var(--text-xs);
+      font-weight: 600;
+    }
+    [aria-pressed='true'] span {
+      background-color: var(--tone);
+      color: var(--on-color);
+    }
+  `,
+})
+export class StateCounts {
+  readonly counts = input<CalendarSummary['counts']>();
+  readonly state = model<VisitState>();
+
+  protected readonly t = injectMessages(deskCalendarMessages);
+  protected readonly shown = computed(() =>
+    visitStates
+      .map((state) => ({ state, visits: this.counts()?.[state] ?? 0, tone: stateLook(state).tone }))
+      .filter(({ state, visits }) => visits > 0 || state === this.state()),
+  );
+}

@@ -1,0 +1,104 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  ElementRef,
+  inject,
+  input,
+  signal,
+} from '@angular/core';
+import { ClockPipe } from '#interfaces/app/ui/text/date-pipes';
+import { injectLanguage } from '#interfaces/app/ui/text/messages';
+import { describeAbsence } from '#lib/calendar/describe';
+import { hourOf, layOut, startAfterDrag } from '#lib/calendar/timeline';
+import type { CalendarVisit, Lane } from '#types/calendar';
+import { type Dragged, Dragging } from './dragging';
+import { VisitBlock } from './visit-block';
+
+/** One day of one lane, from midnight to midnight. */
+@Component({
+  selector: 'app-day-lane',
+  imports: [ClockPipe, VisitBlock],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: {
+    '[style.--stack]': 'stack()',
+    '[class.absent]': 'absence()',
+    '(dragenter)': 'hover($event)',
+    '(dragover)': 'hover($event)',
+    '(dragleave)': 'landing.set(null)',
+    '(drop)': 'drop($event)',
+  },
+  template: `
+    @if (absence(); as absence) {
+      <span class="absence">{{ absence }}</span>
+    }
+    @for (block of blocks(); track block.visit.id) {
+      <app-visit-block
+        class="placed timed"
+        [class.open-start]="block.openStart"
+        [class.open-end]="block.openEnd"
+        [style.--from]="block.from"
+        [style.--hours]="block.hours"
+        [style.--track]="block.track"
+        [style.--tracks]="min(block.tracks, stack())"
+        [visit]="block.visit"
+      />
+    }
+    @if (dragging.current(); as dragged) {
+      @if (landing(); as start) {
+        <span
+          class="placed landing numeric"
+          [style.--from]="hourOf(start, day())"
+          [style.--hours]="dragged.visit.durationMin / 60"
+        >
+          {{ start | clock }}
+        </span>
+      }
+    }
+  `,
+  styleUrl: './day-lane.css',
+})
+export class DayLane {
+  readonly day = input.required<string>();
+  /** Null for the visits with no nurse. */
+  readonly lane = input.required<Lane | null>();
+  readonly visits = input.required<CalendarVisit[]>();
+  /** Visits that would stack higher are left to the list. */
+  readonly mostTracks = input(Infinity);
+
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  private readonly language = injectLanguage();
+  protected readonly dragging = inject(Dragging);
+  protected readonly hourOf = hourOf;
+  protected readonly min = Math.min;
+  protected readonly landing = signal<number | null>(null);
+  protected readonly blocks = computed(() =>
+    layOut(this.visits(), this.day()).filter((block) => block.track < this.mostTracks()),
+  );
+  protected readonly stack = computed(
+    () => Math.max(0, ...this.blocks().map((block) => block.track)) + 1,
+  );
+  protected readonly absence = computed(() => {
+    const lane = this.lane();
+    return lane && describeAbsence(lane, this.day(), this.language());
+  });
+
+  protected hover(event: DragEvent): void {
+    const dragged = this.dragging.offer(this.lane(), event);
+    this.landing.set(dragged && this.startAt(dragged, event));
+  }
+
+  protected async drop(event: DragEvent): Promise<void> {
+    const dragged = this.dragging.offer(this.lane(), event);
+    this.landing.set(null);
+    if (dragged) await this.dragging.drop(dragged.visit, this.lane(), this.startAt(dragged, event));
+  }
+
+  private startAt({ visit, grip }: Dragged, { clientX }: DragEvent): number {
+    const { left, width } = this.host.getBoundingClientRect();
+    const start = Date.parse(visit.startAt);
+    // The block of a shift that began yesterday starts at midnight.
+    const from = Math.max(0, hourOf(start, this.day()));
+    return startAfterDrag(start, ((clientX - grip - left) / width) * 24 - from);
+  }
+}

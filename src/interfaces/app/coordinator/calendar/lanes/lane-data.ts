@@ -1,0 +1,47 @@
+import { computed, inject, type Signal } from '@angular/core';
+import { injectLoader, type Loader } from '#interfaces/app/ui/loading/loader';
+import { type Rows, rowsToFetch } from '#lib/calendar/window';
+import { Api } from '#services/device/api/api';
+import { limits } from '#shared/limits';
+import { type CalendarQuery, type CalendarVisit, type LanePage, NO_NURSE } from '#types/calendar';
+import { listCalendarLanes, listCalendarVisits } from '#types/contract/calendar';
+import { Desk, DESK_POLL } from '../desk';
+
+/** Each answer keeps its question, so the last one is drawn truthfully while the next one loads. */
+export interface LaneWindow extends LanePage {
+  query: CalendarQuery;
+  offset: number;
+}
+
+/** The lanes around those in sight: a large company costs no more to show than a small one. */
+export function injectLaneWindow(
+  query: Signal<CalendarQuery>,
+  inSight: Signal<Rows>,
+): Loader<LaneWindow> {
+  const api = inject(Api);
+  const desk = inject(Desk);
+  const rows = computed(() => rowsToFetch(inSight()), {
+    equal: (a, b) => a.offset === b.offset && a.limit === b.limit,
+  });
+  return injectLoader(async () => {
+    desk.follow();
+    const asked = { query: query(), offset: rows().offset };
+    return {
+      ...asked,
+      ...(await api.call(listCalendarLanes, { query: { ...query(), ...rows() } })),
+    };
+  }, DESK_POLL);
+}
+
+/** Null while the calendar shows one nurse only. */
+export function injectUnassigned(query: Signal<CalendarQuery>): Loader<CalendarVisit[] | null> {
+  const api = inject(Api);
+  const desk = inject(Desk);
+  return injectLoader(async () => {
+    desk.follow();
+    const { nurseId = NO_NURSE, ...rest } = query();
+    if (nurseId !== NO_NURSE) return null;
+    const request = { query: { ...rest, nurseId, limit: limits.pageSize.max } };
+    return (await api.call(listCalendarVisits, request)).items;
+  }, DESK_POLL);
+}

@@ -1,0 +1,105 @@
+:host {
+  --names: 8.5rem;
+  --day: 7.75rem;
+  display: flex;
+  flex: 1;
+  flex-direction: column;
+  gap: 12px;
+  min-height: 0;
+  container-type: inline-size;
+}
+
+.scroller {
+  --hour: max(4.25rem, (100cqw - var(--names)) / 12.5);
+  flex: 1;
+  overflow: auto;
+  border: 1px solid var(--line);
+  border-radius: var(--radius);
+  background: var(--surface);
+  overflow-anchor: none;
+  overscroll-behavior: contain;
+  /* What the keyboard reaches must not come to rest under the names or the top rows. */
+  scroll-padding: 9rem 0 0 var(--names);
+  scrollbar-width: thin;
+}
+
+.sheet {
+  width: calc(var(--names) + 24 * var(--hour));
+}
+
+.week .sheet {
+  width: max(100%, var(--names) + 7 * var(--day));
+}
+
+.top {
+  position: sticky;
+  top: 0;
+  z-index: 2;
+  background: var(--surface);
+  box-shadow: 0 1px 0 var(--line);
+}
+
+.rows {
+  min-height: calc(var(--total) * var(--row));
+  padding-top: calc(var(--before) * var(--row));
+}
+
+.row {
+  display: flex;
+  height: var(--row);
+  border-bottom: 1px solid var(--line);
+}
+
+.header {
+  height: 2.25rem;
+}
+
+.unassigned,
+.alone .row:not(.header) {
+  height: auto;
+  min-height: 3.375rem;
+}
+
+.alone .top {
+  position: static;
+}
+
+.name {
+  position: sticky;
+  left: 0;
+  z-index: 1;
+  display: flex;
+  flex: none;
+  flex-direction: column;
+  align-items: start;
+  justify-content: center;
+  width: var(--names);
+  padding: 0 8px 0 14px;
+  overflow: hidden;
+  border: 0;
+  outline-offset: -3px;
+  background-color: var(--surface);
+  box-shadow: 1px 0 0 var(--line);
+  color: var(--text);
+  font-size: var(--text-sm);
+  line-height: 1.25;
+  text-align: start;
+  text-decoration: none;
+}
+
+.waiting::before {
+  width: 70%;
+  height: 1em;
+  border-radius: 0.5em;
+  background: var(--grey-soft);
+  content: '';
+}
+
+.note {
+  position: sticky;
+  left: 0;
+}
+
+.note.stack {
+  padding: 12px;
+}

@@ -1,0 +1,89 @@
+@if (lanes.failure()) {
+  <app-load-state [loader]="lanes" />
+} @else if (unassigned.failure()) {
+  <app-load-state [loader]="unassigned" />
+}
+<div
+  #scroller
+  class="scroller"
+  role="region"
+  tabindex="0"
+  [class.week]="isWeek()"
+  [class.alone]="alone()"
+  [attr.aria-label]="t().lanes"
+  [attr.aria-busy]="!lanes.value()"
+  [style.--row.rem]="rowRem()"
+  [style.--now]="nowHour()"
+  (scroll)="measure()"
+>
+  <div class="sheet">
+    <div class="top">
+      <div class="row header">
+        <div #corner class="name"></div>
+        <app-lanes-header [days]="days()" />
+      </div>
+      @if (unassigned.value(); as visits) {
+        <div class="row unassigned" role="group" [attr.aria-label]="t().noNurse">
+          <a
+            class="name pressable"
+            routerLink="/coordinator/calendar"
+            [queryParams]="unassignedAddress()"
+          >
+            <span class="strong">{{ t().noNurse }}</span>
+            @if (unassignedCount(); as count) {
+              <span class="muted">{{ t().visits(count) }}</span>
+            }
+          </a>
+          <ng-container *ngTemplateOutlet="cells; context: { lane: null, visits }" />
+        </div>
+      }
+    </div>
+
+    <div class="rows" [style.--before]="rows()[0]?.index ?? 0" [style.--total]="total()">
+      @for (row of rows(); track row.index) {
+        @if (row.lane; as lane) {
+          <div class="row" role="group" [attr.aria-label]="lane.nurse.fullName">
+            <button
+              type="button"
+              class="name pressable"
+              aria-haspopup="dialog"
+              [title]="lane.nurse.fullName"
+              (click)="openNurse(lane, firstDay())"
+            >
+              <span>{{ shortName(lane.nurse.fullName) }}</span>
+            </button>
+            <ng-container *ngTemplateOutlet="cells; context: { lane, visits: lane.visits }" />
+          </div>
+        } @else {
+          <div class="row"><div class="name waiting"></div></div>
+        }
+      }
+    </div>
+  </div>
+  @if (empty()) {
+    <app-empty
+      class="note"
+      icon="calendar"
+      [heading]="t().noVisits"
+      [text]="filtered() ? t().noMatchHint : t().noVisitsHint"
+    />
+  } @else if (!lanes.value() && !lanes.failure()) {
+    <div class="note stack"><app-load-state [loader]="lanes" /></div>
+  }
+</div>
+
+<ng-template #cells let-lane="lane" let-visits="visits">
+  @if (isWeek()) {
+    @for (day of days(); track $index) {
+      <app-week-cell [day]="day" [lane]="lane" [visits]="visits" [roomy]="alone()" />
+    }
+  } @else {
+    <app-day-lane
+      [class.grows]="!lane"
+      [day]="firstDay()"
+      [lane]="lane"
+      [visits]="visits"
+      [mostTracks]="alone() ? 30 : 3"
+    />
+  }
+</ng-template>

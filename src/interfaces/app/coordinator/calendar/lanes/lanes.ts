@@ -1,0 +1,130 @@
+import { NgTemplateOutlet } from '@angular/common';
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  DestroyRef,
+  ElementRef,
+  inject,
+  input,
+  signal,
+  untracked,
+  viewChild,
+} from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
+import { LoadState } from '#interfaces/app/ui/loading/load-state';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { isFiltered } from '#lib/calendar/address';
+import { firstHourShown, hourOf } from '#lib/calendar/timeline';
+import { type Rows, rowsToDraw } from '#lib/calendar/window';
+import { daysOf } from '#lib/leave/days';
+import { shortName } from '#lib/text/names';
+import { Clock } from '#services/device/clock';
+import { deskCalendarMessages } from '#shared/messages/desk/calendar';
+import { type CalendarQuery, NO_NURSE } from '#types/calendar';
+import { DayLane } from './day-lane';
+import { injectLaneWindow, injectUnassigned } from './lane-data';
+import { LanesHeader } from './lanes-header';
+import { injectOpenNurse } from './open-nurse';
+import { WeekCell } from './week-cell';
+
+const ROW_REM = { day: 3.375, week: 5.5 };
+
+/** A lane for each nurse over a day or a week. Only the rows in sight are fetched and drawn. */
+@Component({
+  selector: 'app-lanes',
+  imports: [DayLane, EmptyState, LanesHeader, LoadState, NgTemplateOutlet, RouterLink, WeekCell],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './lanes.html',
+  styleUrl: './lanes.css',
+})
+export class Lanes {
+  readonly query = input.required<CalendarQuery>();
+  readonly unassignedCount = input<number>();
+
+  private readonly clock = inject(Clock);
+  private readonly scroller = viewChild.required<ElementRef<HTMLElement>>('scroller');
+  private readonly corner = viewChild.required<ElementRef<HTMLElement>>('corner');
+  private readonly laidOut = signal(false);
+  private readonly inSight = signal<Rows>(
+    { offset: 0, limit: Math.ceil(innerHeight / (ROW_REM.day * remInPixels())) },
+    { equal: (a, b) => a.offset === b.offset && a.limit === b.limit },
+  );
+
+  protected readonly t = injectMessages(deskCalendarMessages);
+  protected readonly openNurse = injectOpenNurse();
+  protected readonly shortName = shortName;
+  protected readonly lanes = injectLaneWindow(this.query, this.inSight);
+  protected readonly unassigned = injectUnassigned(this.query);
+
+  /** What the lanes on screen answer, which lags behind `query` while it loads. */
+  private readonly shown = computed(() => this.lanes.value()?.query ?? this.query());
+  protected readonly days = computed(() => daysOf(this.shown()), {
+    equal: (a, b) => a.join() === b.join(),
+  });
+  protected readonly firstDay = computed(() => this.shown().firstDay);
+  protected readonly isWeek = computed(() => this.days().length > 1);
+  protected readonly alone = computed(() => this.shown().nurseId !== undefined);
+  protected readonly filtered = computed(() => isFiltered(this.shown()));
+  protected readonly rowRem = computed(() => (this.isWeek() ? ROW_REM.week : ROW_REM.day));
+  protected readonly total = computed(() => this.lanes.value()?.total ?? 0);
+  protected readonly nowHour = computed(() =>
+    this.firstDay() === this.clock.today() ? hourOf(this.clock.now(), this.firstDay()) : null,
+  );
+  protected readonly rows = computed(() => {
+    const { items = [], offset = 0 } = this.lanes.value() ?? {};
+    return rowsToDraw(this.inSight(), this.total()).map((index) => ({
+      index,
+      lane: items[index - offset],
+    }));
+  });
+  protected readonly empty = computed(
+    () => this.lanes.value()?.total === 0 && !this.unassigned.value()?.length,
+  );
+  protected readonly unassignedAddress = computed(() => {
+    const { firstDay, lastDay, ...filter } = this.shown();
+    return { ...filter, nurseId: NO_NURSE, day: firstDay, view: this.isWeek() ? 'week' : 'list' };
+  });
+
+  constructor() {
+    const resizing = new ResizeObserver(() => this.measure());
+    resizing.observe(inject<ElementRef<HTMLElement>>(ElementRef).nativeElement);
+    inject(DestroyRef).onDestroy(() => resizing.disconnect());
+    afterRenderEffect(() => {
+      this.isWeek();
+      this.laidOut();
+      untracked(() => this.scrollToWorkingHours());
+    });
+  }
+
+  protected measure(): void {
+    const { scrollTop, clientHeight } = this.scroller().nativeElement;
+    // A page that lies under another has no size, and keeps its rows for the way back.
+    if (clientHeight === 0) return;
+    const row = this.rowRem() * remInPixels();
+    this.laidOut.set(true);
+    this.inSight.set({
+      offset: Math.max(0, Math.floor(scrollTop / row)),
+      limit: Math.ceil(clientHeight / row),
+    });
+  }
+
+  private scrollToWorkingHours(): void {
+    const scroller = this.scroller().nativeElement;
+    const names = this.corner().nativeElement.offsetWidth;
+    const hour = (scroller.scrollWidth - names) / 24;
+    const first = firstHourShown(
+      this.firstDay(),
+      this.clock.now(),
+      (scroller.clientWidth - names) / hour,
+    );
+    scroller.scrollLeft = this.isWeek() ? 0 : first * hour;
+    this.measure();
+  }
+}
+
+function remInPixels(): number {
+  return parseFloat(getComputedStyle(document.documentElement).fontSize);
+}

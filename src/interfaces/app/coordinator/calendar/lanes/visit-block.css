@@ -1,0 +1,98 @@
+:host {
+  display: flex;
+  align-items: center;
+  overflow: clip;
+  border: 1px solid color-mix(in srgb, var(--tone) 22%, transparent);
+  border-radius: 8px;
+  outline-offset: -2px;
+  background-color: var(--tone-soft);
+  color: var(--tone);
+  container-type: size;
+  cursor: pointer;
+  font-size: 0.75rem;
+  line-height: 1.25;
+  user-select: none;
+  white-space: nowrap;
+}
+
+:host([draggable='true']) {
+  cursor: grab;
+}
+
+:host(.dragged) {
+  opacity: 0.4;
+}
+
+/* The words of a long shift stay in sight while its start scrolls away. */
+.words {
+  position: sticky;
+  left: var(--words-from, auto);
+  display: flex;
+  flex-direction: column;
+  gap: 1px 4px;
+  max-width: 100%;
+  padding-inline: 4px 2px;
+}
+
+.when {
+  display: flex;
+  flex: none;
+  align-items: center;
+  gap: 2px;
+}
+
+app-icon {
+  font-size: 0.8em;
+}
+
+.who {
+  overflow: hidden;
+  font-weight: 600;
+  text-overflow: ellipsis;
+}
+
+.work {
+  font-weight: 400;
+}
+
+@container (width < 3.2rem) {
+  .clock {
+    display: none;
+  }
+}
+
+@container (width < 4.4rem) {
+  .name {
+    display: none;
+  }
+}
+
+@container (width >= 4.4rem) {
+  .given-name {
+    display: none;
+  }
+}
+
+@container (width < 13rem) {
+  .work {
+    display: none;
+  }
+}
+
+/* With one line only, a timeline's block keeps the name and a week's keeps the time. */
+@container (height < 2rem) {
+  .words {
+    flex-direction: row;
+    gap: 2px;
+  }
+
+  :host(.timed) .clock {
+    display: none;
+  }
+}
+
+@container (height < 2rem) and (width < 7rem) {
+  :host(:not(.timed)) .who {
+    display: none;
+  }
+}

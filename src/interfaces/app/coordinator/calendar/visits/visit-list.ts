@@ -1,0 +1,86 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
+import { LoadMore } from '#interfaces/app/ui/loading/load-more';
+import { LoadState } from '#interfaces/app/ui/loading/load-state';
+import { injectPagedList } from '#interfaces/app/ui/loading/paged-list';
+import { Row } from '#interfaces/app/ui/parts/row';
+import { ClockPipe, DayPipe } from '#interfaces/app/ui/text/date-pipes';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { isFiltered } from '#lib/calendar/address';
+import { describeWork } from '#lib/calendar/describe';
+import { groupBy } from '#lib/collections';
+import { shortName } from '#lib/text/names';
+import { dayOf, spanOf } from '#lib/time/vietnam-time';
+import { Api } from '#services/device/api/api';
+import { deskCalendarMessages } from '#shared/messages/desk/calendar';
+import type { CalendarQuery, CalendarVisit } from '#types/calendar';
+import { listCalendarVisits } from '#types/contract/calendar';
+import { Desk, DESK_POLL } from '../desk';
+import { injectOpenVisit } from './open-visit';
+import { VisitBadge } from './visit-badge';
+
+/** Visits in order of time, under their days. */
+@Component({
+  selector: 'app-visit-list',
+  imports: [ClockPipe, DayPipe, EmptyState, LoadMore, LoadState, Row, VisitBadge],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'stack' },
+  template: `
+    <app-load-state [loader]="visits" />
+    @for (group of days(); track group[0]) {
+      @if (days().length > 1 || group[0] !== query().lastDay) {
+        <h2>{{ group[0] | day: 'long' }}</h2>
+      }
+      <div class="list">
+        @for (visit of group[1]; track visit.id) {
+          <button
+            appRow
+            type="button"
+            aria-haspopup="dialog"
+            [heading]="visit.customerName"
+            [detail]="detailOf(visit)"
+            (click)="open(visit)"
+          >
+            <span start class="times numeric">
+              <span class="strong">{{ visit.startAt | clock }}</span>
+              <span class="small muted">{{ spanOf(visit).end | clock }}</span>
+            </span>
+            <app-visit-badge end [visit]="visit" />
+          </button>
+        }
+      </div>
+    }
+    @if (visits.empty()) {
+      <app-empty
+        icon="calendar"
+        [heading]="t().noVisits"
+        [text]="filtered() ? t().noMatchHint : t().noVisitsHint"
+      />
+    }
+    <app-load-more [list]="visits" />
+  `,
+  styles: '.times { display: flex; flex: none; flex-direction: column; }',
+})
+export class VisitList {
+  readonly query = input.required<CalendarQuery>();
+
+  private readonly api = inject(Api);
+  private readonly desk = inject(Desk);
+  private readonly language = injectLanguage();
+  protected readonly t = injectMessages(deskCalendarMessages);
+  protected readonly open = injectOpenVisit();
+  protected readonly spanOf = spanOf;
+  protected readonly filtered = computed(() => isFiltered(this.query()));
+  protected readonly visits = injectPagedList((page) => {
+    this.desk.follow();
+    return this.api.call(listCalendarVisits, { query: { ...this.query(), ...page } });
+  }, DESK_POLL);
+  protected readonly days = computed(() => [
+    ...groupBy(this.visits.items(), (visit) => dayOf(Date.parse(visit.startAt))),
+  ]);
+
+  protected detailOf(visit: CalendarVisit): string {
+    const work = describeWork(visit, this.language());
+    return visit.nurse ? `${shortName(visit.nurse.fullName)} · ${work}` : work;
+  }
+}

@@ -1,0 +1,55 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
+import { LoadState } from '#interfaces/app/ui/loading/load-state';
+import { injectPageShown } from '#interfaces/app/ui/page/page-shown';
+import { Icon } from '#interfaces/app/ui/parts/icon';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { Attention } from '#services/device/attention/attention';
+import { actionMessages } from '#shared/messages/common/actions';
+import { todayMessages } from '#shared/messages/desk/today';
+import { AttentionCard } from './attention-card';
+
+@Component({
+  selector: 'app-attention-list',
+  imports: [AttentionCard, EmptyState, Icon, LoadState, RouterLink],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'stack' },
+  template: `
+    <app-load-state [loader]="attention" />
+    @for (item of attention.items(); track item.id) {
+      <app-attention-card [item]="item" />
+      @if (item === fillAfter()) {
+        <a class="button plain" routerLink="/coordinator/planner/fill"
+          ><app-icon name="sparkles" /> {{ t().fillAll }}</a
+        >
+      }
+    }
+    @if (attention.value()?.total === 0) {
+      <app-empty icon="check" tone="green" [heading]="t().allClear" [text]="t().allClearHint" />
+    }
+    @if (attention.hasMore()) {
+      <button type="button" class="button" (click)="attention.showMore()">
+        {{ actions().showMore }}
+      </button>
+    }
+  `,
+  styles: ':host { gap: 8px; } :host > * { flex: none; }',
+})
+export class AttentionList {
+  protected readonly attention = inject(Attention);
+  protected readonly t = injectMessages(todayMessages);
+  protected readonly actions = injectMessages(actionMessages);
+  /** Several families with no nurse are quicker to plan together. */
+  protected readonly fillAfter = computed(() => {
+    const families = this.attention.items().filter((item) => item.kind === 'unassigned');
+    return families.length > 1 ? families.at(-1) : undefined;
+  });
+
+  constructor() {
+    // What was dealt with on another screen must be gone on arrival, and not at the next poll.
+    const refresh = (): void => void this.attention.reload();
+    injectPageShown(refresh);
+    if (this.attention.value()) refresh();
+  }
+}

@@ -1,0 +1,97 @@
+import { inject } from '@angular/core';
+import { coverAddress } from '#interfaces/app/ui/leave/record-leave';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { dayOf } from '#lib/time/vietnam-time';
+import { visitMessages } from '#shared/messages/coordinator/visit';
+import { deskCalendarMessages } from '#shared/messages/desk/calendar';
+import { actionMessages } from '#shared/messages/common/actions';
+import { leaveMessages } from '#shared/messages/desk/leave';
+import { todayMessages } from '#shared/messages/desk/today';
+import type { AttentionItem } from '#types/attention';
+import type { NurseContact } from '#types/calendar';
+import { injectAcknowledge } from '../alerts/acknowledge';
+import { Desk } from '../calendar/desk';
+import { VisitChanges } from '../changes/visit-changes';
+
+/** A button on a card: it rings someone, leads somewhere or opens a dialog. */
+export interface NextAction {
+  label: string;
+  phone?: string;
+  address?: string;
+  run?: () => Promise<unknown>;
+}
+
+/** What to do about an item. The last action is the one that deals with it. */
+export function injectNextActions(): (item: AttentionItem) => NextAction[] {
+  const changes = inject(VisitChanges);
+  const desk = inject(Desk);
+  const acknowledge = injectAcknowledge();
+  const today = injectMessages(todayMessages);
+  const calendar = injectMessages(deskCalendarMessages);
+  const visit = injectMessages(visitMessages);
+  const leave = injectMessages(leaveMessages);
+  const common = injectMessages(actionMessages);
+
+  const link = (label: string, path: string): NextAction => ({
+    label,
+    address: `/coordinator/${path}`,
+  });
+  const call = (nurse: NurseContact | null): NextAction[] =>
+    nurse ? [{ label: visit().callNurse, phone: nurse.phone }] : [];
+  const change = (label: string, open: () => Promise<boolean>): NextAction => ({
+    label,
+    run: () => desk.refreshAfter(open()),
+  });
+  const herWeek = ({ nurse, at }: { nurse: NurseContact; at: string }): NextAction =>
+    link(
+      today().actions.seeVisits,
+      `calendar?view=week&nurseId=${nurse.id}&day=${dayOf(Date.parse(at))}`,
+    );
+
+  return (item) => {
+    const t = { ...calendar(), ...visit().actions, ...today().actions };
+    switch (item.kind) {
+      case 'urgent_alert':
+      case 'watch_alert':
+        return [...call(item.nurse), { label: t.acknowledge, run: () => acknowledge(item) }];
+      case 'held_report':
+        return [...call(item.nurse), link(t.review, `held-reports/${item.heldReportId}`)];
+      case 'missed':
+        return [
+          change(t.waive, () => changes.waive(item.visit.id)),
+          change(t.makeUp, () => changes.makeUp(item.visit.id)),
+        ];
+      case 'late_start':
+        return [...call(item.visit.nurse), link(t.openVisit, `sessions/${item.visit.id}`)];
+      case 'unfinished':
+        return item.visit.nurse
+          ? [...call(item.visit.nurse), change(t.record, () => changes.record(item.visit.id))]
+          : [
+              change(t.cancel, () => changes.cancel(item.visit.id)),
+              change(t.move, () => changes.move(item.visit.id)),
+            ];
+      case 'unassigned':
+        return [
+          link(t.openCustomer, `customers/${item.visit.customerId}`),
+          change(t.suggest, () => changes.reassign(item.visit.id, 'unassigned')),
+        ];
+      case 'nurse_on_leave':
+        return [herWeek(item), { label: leave().findCover, address: coverAddress(item.leave) }];
+      case 'nurse_inactive':
+        return [herWeek(item), link(leave().findCover, `planner/cover?nurseId=${item.nurse.id}`)];
+      case 'closure':
+        return [link(t.review, `closures/${item.closure.id}`)];
+      case 'unfetched_change':
+        return [herWeek(item), ...call(item.nurse)];
+      case 'new_application':
+        return [
+          { label: common().call, phone: item.phone },
+          link(t.openApplication, `applications/${item.applicationId}`),
+        ];
+      case 'deletion_request':
+        return [...call(item.nurse), link(t.openNurse, `nurses/${item.nurse.id}`)];
+      default:
+        return [];
+    }
+  };
+}

@@ -1,0 +1,31 @@
+:host ::ng-deep ion-content {
+  container-type: size;
+}
+
+/* Both halves scroll by themselves, so neither pushes the other out of sight. */
+.desk {
+  display: grid;
+  grid-template-columns: clamp(18rem, 29%, 26rem) minmax(0, 1fr);
+  grid-template-rows: minmax(0, 1fr);
+  gap: 20px;
+  height: max(24rem, 100cqh - 24px);
+  margin-top: -6px;
+}
+
+section {
+  display: flex;
+  flex-direction: column;
+  gap: 4px;
+}
+
+.caption {
+  flex: none;
+  min-height: 44px;
+}
+
+.desk app-attention-list {
+  margin: -4px;
+  padding: 4px;
+  overflow-y: auto;
+  scrollbar-width: thin;
+}
