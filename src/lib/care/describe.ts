@@ -1,6 +1,7 @@
 import { findingMessages } from '#shared/messages/care/findings';
 import type { Language } from '#types/account';
 import type { Alert, Finding } from '#types/alert';
+import type { Baby } from '#types/customer';
 import type { DangerSign, Readings } from '#types/report';
 import { formatNumber } from '../format/numbers';
 import { daysBetween } from '../time/vietnam-time';
@@ -27,6 +28,15 @@ export function describeAge(birthDate: string | null, day: string, language: Lan
   if (days === 0) return words.bornToday;
   if (days < AGE_IN_MONTHS_FROM_DAYS) return words.daysOld(days);
   return words.monthsOld(Math.floor(days / DAYS_PER_MONTH));
+}
+
+/** "Bé Bông, 9 ngày tuổi", or "Bé Na, Bé Mít, 9 ngày tuổi". Nothing if nothing is known. */
+export function describeBabies(babies: readonly Baby[], day: string, language: Language): string {
+  const names = babies.map((baby) => baby.babyName);
+  const age = describeAge(babies[0]?.babyBirthDate ?? null, day, language);
+  if (babies.length === 1 && !names[0] && !age) return '';
+  const labels = babies.map((_, index) => describeBaby(names, index, language));
+  return [...labels, age].filter(Boolean).join(', ');
 }
 
 /** "3.240 g · 36,8 °C", or whichever was measured. */

@@ -1,3 +1,8 @@
 import type { Routes } from '@angular/router';
+import { CustomerPage } from './customer-page';
+import { CustomersPage } from './customers-page';
 
-export default [] satisfies Routes;
+export default [
+  { path: '', component: CustomersPage },
+  { path: ':id', component: CustomerPage },
+] satisfies Routes;

@@ -1,3 +1,4 @@
 import type { Routes } from '@angular/router';
+import { OffersPage } from './offers-page';
 
-export default [] satisfies Routes;
+export default [{ path: '', component: OffersPage }] satisfies Routes;

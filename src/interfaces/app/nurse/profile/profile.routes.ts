@@ -1,3 +1,8 @@
 import type { Routes } from '@angular/router';
+import { ProfileFormPage } from './profile-form-page';
+import { ProfilePage } from './profile-page';
 
-export default [] satisfies Routes;
+export default [
+  { path: '', component: ProfilePage },
+  { path: 'edit', component: ProfileFormPage },
+] satisfies Routes;

@@ -1,3 +1,4 @@
 import type { Routes } from '@angular/router';
+import { SchedulePage } from './schedule-page';
 
-export default [] satisfies Routes;
+export default [{ path: '', component: SchedulePage }] satisfies Routes;

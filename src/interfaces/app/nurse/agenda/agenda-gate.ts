@@ -1,0 +1,47 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
+import { Skeleton } from '#interfaces/app/ui/loading/skeleton';
+import { injectAction } from '#interfaces/app/ui/saving/action';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { AgendaStore } from '#services/device/agenda/agenda-store';
+import { actionMessages } from '#shared/messages/common/actions';
+import { stateMessages } from '#shared/messages/common/states';
+import { visitMessages } from '#shared/messages/nurse/visit';
+
+/** Stands in for a screen until the phone has an agenda to show. */
+@Component({
+  selector: 'app-agenda-gate',
+  imports: [EmptyState, Skeleton],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @if (agenda.state() === 'loading') {
+      <app-skeleton [count]="4" />
+    } @else if (agenda.state() !== 'ready') {
+      @let locked = agenda.state() === 'locked';
+      <app-empty
+        role="alert"
+        tone="grey"
+        [icon]="locked ? 'lock' : 'offline'"
+        [heading]="locked ? t().locked : states().loadFailed"
+        [text]="locked ? t().lockedHint : states().noConnection"
+      >
+        <button
+          type="button"
+          class="button primary"
+          [attr.aria-busy]="retry.busy()"
+          (click)="retry.run()"
+        >
+          {{ actions().retry }}
+        </button>
+      </app-empty>
+    }
+  `,
+  styles: ':host { display: contents; }',
+})
+export class AgendaGate {
+  protected readonly agenda = inject(AgendaStore);
+  protected readonly t = injectMessages(visitMessages);
+  protected readonly states = injectMessages(stateMessages);
+  protected readonly actions = injectMessages(actionMessages);
+  protected readonly retry = injectAction(() => this.agenda.refresh());
+}

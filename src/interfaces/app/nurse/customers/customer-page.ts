@@ -1,0 +1,99 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { AlertNotice } from '#interfaces/app/ui/care/alert-notice';
+import { Growth } from '#interfaces/app/ui/care/growth/growth';
+import { LoadState } from '#interfaces/app/ui/loading/load-state';
+import { Page } from '#interfaces/app/ui/page/page';
+import { IconLine } from '#interfaces/app/ui/parts/icon-line';
+import { Notice } from '#interfaces/app/ui/parts/notice';
+import { CustomerBadge } from '#interfaces/app/ui/parts/status-badges';
+import { serviceIcon } from '#interfaces/app/ui/parts/tone';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
+import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
+import { describeAge, describeBaby } from '#lib/care/describe';
+import { babiesInCare, babyNamesOf } from '#lib/care/subjects';
+import { isCurrent } from '#lib/customers/own-list';
+import { formatDay } from '#lib/format/dates';
+import { formatNumber } from '#lib/format/numbers';
+import { Account } from '#services/device/account/account';
+import { AgendaStore } from '#services/device/agenda/agenda-store';
+import { Clock } from '#services/device/clock';
+import { alertMessages } from '#shared/messages/care/alerts';
+import { visitMessages } from '#shared/messages/nurse/visit';
+import { nurseCustomerMessages } from '#shared/messages/nurse/customers';
+import type { Baby } from '#types/customer';
+import { AgendaGate } from '../agenda/agenda-gate';
+import { injectAgendaRefresh, injectFamily } from '../agenda/records';
+import { AddressPipe } from '../visits/address-pipe';
+import { ContactButtons } from '../visits/contact-buttons';
+import { FamilyVisits } from './family-visits';
+
+@Component({
+  selector: 'app-customer-page',
+  imports: [
+    AddressPipe,
+    AgendaGate,
+    AlertNotice,
+    ContactButtons,
+    CustomerBadge,
+    FamilyVisits,
+    Growth,
+    IconLine,
+    LoadState,
+    Notice,
+    Page,
+    PhonePipe,
+    ServicePipe,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './customer-page.html',
+})
+export class CustomerPage {
+  readonly id = input.required<string>();
+
+  private readonly account = inject(Account);
+  private readonly today = inject(Clock).today;
+  private readonly language = injectLanguage();
+
+  protected readonly t = injectMessages(nurseCustomerMessages);
+  protected readonly visitWords = injectMessages(visitMessages);
+  protected readonly alertWords = injectMessages(alertMessages);
+  protected readonly agenda = inject(AgendaStore);
+  protected readonly refresh = injectAgendaRefresh();
+  protected readonly isCurrent = isCurrent;
+  protected readonly serviceIcon = serviceIcon;
+  protected readonly found = injectFamily(this.id);
+  protected readonly customer = computed(() => this.found.value()?.customer);
+  protected readonly babyNames = computed(() => babyNamesOf(this.customer()));
+  protected readonly mainNurse = computed(() =>
+    this.customer()?.nurseId === this.account.id() ? null : this.customer()?.nurseName,
+  );
+  protected readonly alerts = computed(() => {
+    const alerts = this.found.value()?.alerts ?? [];
+    return {
+      open: alerts.filter((alert) => !alert.acknowledgedAt),
+      answered: alerts.filter((alert) => alert.acknowledgedAt),
+    };
+  });
+  protected readonly babies = computed(() =>
+    babiesInCare(this.customer())
+      .map((baby, index) => ({
+        baby,
+        name: describeBaby(this.babyNames(), index, this.language()),
+      }))
+      .map(({ baby, name }) => ({ name, facts: this.factsOf(baby), isNamed: !!baby.babyName }))
+      .filter(({ facts, isNamed }) => facts || isNamed),
+  );
+
+  private factsOf({ babyBirthDate, babySex, birthWeightG }: Baby): string {
+    const [t, language] = [this.t(), this.language()];
+    return [
+      describeAge(babyBirthDate, this.today(), language),
+      babySex && t.sexes[babySex],
+      babyBirthDate && t.born(formatDay(babyBirthDate, language, 'date')),
+      birthWeightG && t.birthWeight(formatNumber(birthWeightG, language)),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  }
+}

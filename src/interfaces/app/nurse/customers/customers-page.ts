@@ -1,0 +1,93 @@
+import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
+import { LoadMore } from '#interfaces/app/ui/loading/load-more';
+import { injectPagedList } from '#interfaces/app/ui/loading/paged-list';
+import { Skeleton } from '#interfaces/app/ui/loading/skeleton';
+import { Page } from '#interfaces/app/ui/page/page';
+import { choicesOf } from '#interfaces/app/ui/parts/choice';
+import { Notice } from '#interfaces/app/ui/parts/notice';
+import { SearchBox } from '#interfaces/app/ui/parts/search-box';
+import { Segment } from '#interfaces/app/ui/parts/segment';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { isCurrent, searchCustomers } from '#lib/customers/own-list';
+import { customerSearchText } from '#lib/customers/search';
+import { matchesSearch } from '#lib/text/search';
+import { AgendaStore } from '#services/device/agenda/agenda-store';
+import { Api } from '#services/device/api/api';
+import { navigationMessages } from '#shared/messages/common/navigation';
+import { termMessages } from '#shared/messages/common/terms';
+import { nurseCustomerMessages } from '#shared/messages/nurse/customers';
+import { scheduleMessages } from '#shared/messages/nurse/schedule';
+import { listCustomers } from '#types/contract/customers';
+import type { Customer } from '#types/customer';
+import { AgendaGate } from '../agenda/agenda-gate';
+import { injectAgendaRefresh } from '../agenda/records';
+import { SyncStatus } from '../sync/sync-status';
+import { CustomerRow } from './customer-row';
+
+type Filter = 'active' | 'finished';
+
+@Component({
+  selector: 'app-customers-page',
+  imports: [
+    AgendaGate,
+    CustomerRow,
+    EmptyState,
+    LoadMore,
+    Notice,
+    Page,
+    RouterLink,
+    SearchBox,
+    Segment,
+    Skeleton,
+    SyncStatus,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './customers-page.html',
+})
+export class CustomersPage {
+  private readonly api = inject(Api);
+  private readonly terms = injectMessages(termMessages);
+
+  protected readonly t = injectMessages(nurseCustomerMessages);
+  protected readonly names = injectMessages(navigationMessages);
+  protected readonly schedule = injectMessages(scheduleMessages);
+  protected readonly agenda = inject(AgendaStore);
+  protected readonly refresh = injectAgendaRefresh();
+  protected readonly query = signal('');
+  protected readonly filter = signal<Filter>('active');
+  protected readonly filters = computed(() =>
+    choicesOf<Filter>(['active', 'finished'], this.terms().customerStatuses),
+  );
+  protected readonly searching = computed(() => this.query().trim() !== '');
+
+  /** The phone keeps recent families only. Those who finished long ago come from the server. */
+  protected readonly wantsOlder = computed(
+    () =>
+      this.agenda.window()?.olderCustomers === true &&
+      (this.filter() === 'finished' || this.searching()),
+  );
+  protected readonly older = injectPagedList<Customer>(async (page) =>
+    this.wantsOlder()
+      ? this.api.call(listCustomers, { query: { q: this.query(), ...page } })
+      : { items: [], nextCursor: null },
+  );
+
+  private readonly matches = computed(() => {
+    const older = this.older.items().filter(({ id }) => !this.agenda.customer(id));
+    return [
+      ...searchCustomers(this.agenda.customers(), this.query()),
+      ...older.filter((customer) => matchesSearch(customerSearchText(customer), this.query())),
+    ];
+  });
+  protected readonly listed = computed(() => this.matches().filter((match) => this.passes(match)));
+  /** Someone who is searched for is found under either filter. */
+  protected readonly others = computed(() =>
+    this.searching() ? this.matches().filter((match) => !this.passes(match)) : [],
+  );
+
+  private passes(customer: Customer): boolean {
+    return isCurrent(customer) === (this.filter() === 'active');
+  }
+}

@@ -1,0 +1,46 @@
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { Badge } from '#interfaces/app/ui/parts/badge';
+import { DayPipe, SpanPipe } from '#interfaces/app/ui/text/date-pipes';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
+import { startDayOf } from '#lib/schedule/days';
+import { offerMessages } from '#shared/messages/nurse/offers';
+import type { Offer } from '#types/offer';
+import type { NewSession } from '#types/session';
+
+/** Every visit of an offer, with what speaks against each. */
+@Component({
+  selector: 'app-offer-times',
+  imports: [Badge, DayPipe, ServicePipe, SpanPipe],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <ol class="small numeric">
+      @for (visit of offer().sessions; track $index) {
+        <li class="spread">
+          <span>
+            {{ visit.startAt | day }} · {{ visit | span }}
+            @if (visit.service !== offer().service) {
+              · {{ visit.service | service: 'short' }}
+            }
+          </span>
+          @if (markOf(visit); as mark) {
+            <app-badge [tone]="mark === 'clash' ? 'red' : 'amber'">{{ t().marks[mark] }}</app-badge>
+          }
+        </li>
+      }
+    </ol>
+  `,
+  styles: 'li { min-height: 36px; border-top: 1px solid var(--line); }',
+})
+export class OfferTimes {
+  readonly offer = input.required<Offer>();
+  protected readonly t = injectMessages(offerMessages);
+
+  protected markOf(visit: NewSession): 'clash' | 'tightRide' | 'dayOff' | null {
+    const { fit } = this.offer();
+    const isThis = ({ startAt }: { startAt: string }): boolean => startAt === visit.startAt;
+    if (fit?.clashes.some(isThis)) return 'clash';
+    if (fit?.daysOff.some(({ day }) => day === startDayOf(visit))) return 'dayOff';
+    return fit?.tightRides.some(isThis) ? 'tightRide' : null;
+  }
+}

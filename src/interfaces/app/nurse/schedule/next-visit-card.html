@@ -1,0 +1,38 @@
+@let customer = visit().customer;
+<div class="spread">
+  @if (visit().status === 'in_progress') {
+    <app-badge tone="amber" icon="play">{{ timing() }}</app-badge>
+  } @else {
+    <span class="small muted">{{ timing() }}</span>
+  }
+  <span class="cluster tight">
+    <app-sync-badge [visit]="visit()" />
+    <app-visit-number [visit]="visit()" />
+  </span>
+</div>
+<a class="summary pressable" [routerLink]="['/nurse/sessions', visit().id]">
+  <span class="grow stack tight">
+    <span class="title numeric"
+      >{{ visit() | span }} · {{ visit().service | service: 'short' }}</span
+    >
+    @if (customer) {
+      <span>
+        <span class="strong">{{ customer.motherName }}</span>
+        @if (babyLine()) {
+          · {{ babyLine() }}
+        }
+      </span>
+      <span class="small muted">{{ customer | address }}</span>
+    }
+    @for (alert of openAlerts(); track alert.id) {
+      <app-badge icon="warning" [tone]="alert.level === 'urgent' ? 'red' : 'amber'">
+        {{ alert.words }}
+      </app-badge>
+    }
+  </span>
+  <app-icon class="muted small" name="forward" />
+</a>
+@if (customer) {
+  <app-contact-buttons [customer]="customer" />
+}
+<app-visit-action [visit]="visit()" />

@@ -1,0 +1,99 @@
+<app-page [heading]="heading()" [refresh]="refresh">
+  <app-segment
+    actions
+    [label]="t().view"
+    [choices]="views()"
+    [value]="shownView()"
+    (valueChange)="show(chosenDay(), $event)"
+  />
+  @if (byWeek()) {
+    <div toolbar class="stepper">
+      <button
+        type="button"
+        class="button outline icon"
+        [attr.aria-label]="t().previousWeek"
+        (click)="show(step(-1))"
+      >
+        <app-icon name="back" />
+      </button>
+      <p class="strong">
+        {{ week.days()[0]?.day | day: 'dayMonth' }} – {{ week.days()[6]?.day | day: 'date' }}
+      </p>
+      <button
+        type="button"
+        class="button outline icon"
+        [attr.aria-label]="t().nextWeek"
+        (click)="show(step(1))"
+      >
+        <app-icon name="forward" />
+      </button>
+    </div>
+  } @else {
+    <app-week-strip toolbar [days]="week.days()" [chosen]="chosenDay()" (picked)="show($event)" />
+  }
+
+  <app-agenda-gate />
+  @if (agenda.state() === 'ready') {
+    <app-urgent-reports />
+    <app-confirm-profile />
+    @if (next(); as visit) {
+      <app-next-visit [visit]="visit" />
+    }
+    <app-sync-status />
+    <app-office-changes />
+
+    @if (needsServer() && !week.fetched.value()) {
+      @if (week.fetched.failure()) {
+        <app-notice tone="grey" icon="offline">{{ t().outsideCache }}</app-notice>
+      }
+      <app-load-state [loader]="week.fetched" />
+    } @else if (byWeek()) {
+      @for (shown of shownDays(); track shown.day) {
+        <section class="stack day" [attr.aria-label]="shown.day | day: 'long'">
+          <div class="spread">
+            <h2 [class.toned]="shown.day === today()">{{ shown.day | day: 'long' }}</h2>
+            @if (shown.onLeave || shown.visits.length === 0) {
+              <span class="small muted">{{ shown.onLeave ? t().onLeave : t().free }}</span>
+            }
+          </div>
+          @for (visit of shown.visits; track visit.id) {
+            <app-visit-row [visit]="visit" [day]="shown.day" />
+          }
+        </section>
+      }
+    } @else {
+      @if (shownDays()[0]?.onLeave) {
+        <app-notice tone="grey" icon="moon">{{ t().onLeave }}</app-notice>
+      }
+      @for (visit of dayVisits(); track visit.id) {
+        <app-visit-row [visit]="visit" [day]="chosenDay()" />
+      }
+      @if (shownDays()[0]?.visits?.length === 0) {
+        <app-empty icon="calendar" [heading]="t().noVisits(heading())" [text]="t().noVisitsHint">
+          <a class="button" routerLink="/nurse/offers">{{ t().seeOffers }}</a>
+        </app-empty>
+      }
+      <div class="stepper">
+        <button type="button" class="button plain" (click)="show(step(-1))">
+          <app-icon name="back" /> {{ step(-1) | day }}
+        </button>
+        <button type="button" class="button plain" (click)="show(step(1))">
+          {{ step(1) | day }} <app-icon name="forward" />
+        </button>
+      </div>
+    }
+    @if (!showsToday()) {
+      <button type="button" class="button" (click)="show(today())">{{ t().backToToday }}</button>
+    }
+
+    @if (unreported().length > 0) {
+      <section class="stack day tone-amber">
+        <h2 class="toned">{{ t().unreported(unreported().length) }}</h2>
+        @for (visit of unreported(); track visit.id) {
+          <p class="small muted">{{ visit.startAt | day: 'long' }}</p>
+          <app-visit-row [visit]="visit" [day]="startDayOf(visit)" />
+        }
+      </section>
+    }
+  }
+</app-page>

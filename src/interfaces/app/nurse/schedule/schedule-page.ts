@@ -1,0 +1,120 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { Router, RouterLink } from '@angular/router';
+import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
+import { LoadState } from '#interfaces/app/ui/loading/load-state';
+import { Page } from '#interfaces/app/ui/page/page';
+import type { Choice } from '#interfaces/app/ui/parts/choice';
+import { Icon } from '#interfaces/app/ui/parts/icon';
+import { Notice } from '#interfaces/app/ui/parts/notice';
+import { Segment } from '#interfaces/app/ui/parts/segment';
+import { DayPipe } from '#interfaces/app/ui/text/date-pipes';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { formatDay, formatNearDay } from '#lib/format/dates';
+import { startDayOf } from '#lib/schedule/days';
+import { nextVisit, unreportedVisits } from '#lib/schedule/next-visit';
+import { addDays, timeAt } from '#lib/time/vietnam-time';
+import { mondayOf } from '#lib/time/week';
+import { AgendaStore } from '#services/device/agenda/agenda-store';
+import { Clock } from '#services/device/clock';
+import { scheduleMessages } from '#shared/messages/nurse/schedule';
+import { Day } from '#types/fields';
+import { AgendaGate } from '../agenda/agenda-gate';
+import { injectAgendaRefresh } from '../agenda/records';
+import { ConfirmProfileNotice } from '../profile/confirm-profile-notice';
+import { SyncStatus } from '../sync/sync-status';
+import { VisitRow } from '../visits/visit-row';
+import { NextVisitCard } from './next-visit-card';
+import { OfficeChangesNotice } from './office-changes-notice';
+import { UrgentReports } from './urgent-reports';
+import { injectWeek } from './week-days';
+import { WeekStrip } from './week-strip';
+
+type View = 'day' | 'week';
+
+@Component({
+  selector: 'app-schedule-page',
+  imports: [
+    AgendaGate,
+    ConfirmProfileNotice,
+    DayPipe,
+    EmptyState,
+    Icon,
+    LoadState,
+    NextVisitCard,
+    Notice,
+    OfficeChangesNotice,
+    Page,
+    RouterLink,
+    Segment,
+    SyncStatus,
+    UrgentReports,
+    VisitRow,
+    WeekStrip,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './schedule-page.html',
+  styleUrl: './schedule-page.css',
+})
+export class SchedulePage {
+  /** Both are kept in the address, so that a reload and Back return to the same place. */
+  readonly day = input<string>();
+  readonly view = input<string>();
+
+  private readonly router = inject(Router);
+  private readonly clock = inject(Clock);
+  private readonly language = injectLanguage();
+
+  protected readonly t = injectMessages(scheduleMessages);
+  protected readonly agenda = inject(AgendaStore);
+  protected readonly refresh = injectAgendaRefresh();
+  protected readonly today = this.clock.today;
+  protected readonly startDayOf = startDayOf;
+  protected readonly shownView = computed((): View => (this.view() === 'week' ? 'week' : 'day'));
+  protected readonly byWeek = computed(() => this.shownView() === 'week');
+  protected readonly chosenDay = computed(() => Day.safeParse(this.day()).data ?? this.today());
+  protected readonly week = injectWeek(this.chosenDay);
+  protected readonly shownDays = computed(() =>
+    this.week.days().filter(({ day }) => this.byWeek() || day === this.chosenDay()),
+  );
+  protected readonly showsToday = computed(() =>
+    this.shownDays().some(({ day }) => day === this.today()),
+  );
+  protected readonly needsServer = computed(() =>
+    this.shownDays().some(({ day }) => !this.week.isStored(day)),
+  );
+  protected readonly next = computed(() =>
+    this.showsToday() ? nextVisit(this.agenda.visits(), this.clock.now()) : undefined,
+  );
+  /** The day's list, without the visit that stands on top. */
+  protected readonly dayVisits = computed(() =>
+    this.shownDays().flatMap(({ visits }) => visits.filter(({ id }) => id !== this.next()?.id)),
+  );
+  protected readonly unreported = computed(() => {
+    const earlier = unreportedVisits(this.agenda.visits(), timeAt(this.today()));
+    return this.showsToday() ? earlier.filter(({ id }) => id !== this.next()?.id) : [];
+  });
+
+  protected readonly views = computed((): Choice<View>[] => [
+    { value: 'day', label: this.t().day },
+    { value: 'week', label: this.t().week },
+  ]);
+  protected readonly heading = computed(() => {
+    const [day, language, t] = [this.chosenDay(), this.language(), this.t()];
+    if (!this.byWeek()) return formatNearDay(day, this.today(), language);
+    return this.showsToday()
+      ? t.thisWeek
+      : t.weekOf(formatDay(mondayOf(day), language, 'dayMonth'));
+  });
+
+  protected step(direction: 1 | -1): string {
+    return addDays(this.chosenDay(), direction * (this.byWeek() ? 7 : 1));
+  }
+
+  protected show(day: string, view = this.shownView()): void {
+    const queryParams = {
+      day: day === this.today() ? null : day,
+      view: view === 'day' ? null : view,
+    };
+    void this.router.navigate(['/nurse/schedule'], { queryParams, replaceUrl: true });
+  }
+}

@@ -1,0 +1,74 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { FormControl, FormGroup } from '@angular/forms';
+import { outcomeControls } from '#interfaces/app/ui/care/form/outcome-controls';
+import { OutcomeFields } from '#interfaces/app/ui/care/form/outcome-fields';
+import { Toasts } from '#interfaces/app/ui/overlays/toasts';
+import { Page } from '#interfaces/app/ui/page/page';
+import { PhotoField } from '#interfaces/app/ui/photo/photo-field';
+import { Form } from '#interfaces/app/ui/saving/form';
+import { injectSubmission } from '#interfaces/app/ui/saving/submission';
+import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
+import { judgeOutcome, levelOf } from '#lib/care/alerts';
+import { readOutcome, typedOutcomeErrors } from '#lib/care/typed-outcome';
+import { outcomeOf } from '#lib/sessions/outcome';
+import { Outbox } from '#services/device/outbox/outbox';
+import { OutcomeInput } from '#types/report';
+import { FormClosed } from './form-closed';
+import { VisitScreen } from './visit-screen';
+
+@Component({
+  selector: 'app-complete-page',
+  imports: [Form, FormClosed, OutcomeFields, Page, PhotoField, SubmitButton],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-page [heading]="t().completeTitle" [subheading]="caption()" [back]="address()">
+      @if (open(); as visit) {
+        <form [appForm]="saving">
+          <app-outcome-fields
+            [controls]="form.controls"
+            [service]="visit.service"
+            [family]="customer()"
+            [lastReadings]="summary()?.lastReadings ?? []"
+          />
+          <app-photo-field optional [control]="photo" [label]="words().photo" />
+        </form>
+      } @else {
+        <app-form-closed [found]="found" />
+      }
+      @if (open()) {
+        <app-submit footer icon="check" [submission]="saving">{{ t().saveAndComplete }}</app-submit>
+      }
+    </app-page>
+  `,
+})
+export class CompletePage extends VisitScreen {
+  private readonly outbox = inject(Outbox);
+  private readonly toasts = inject(Toasts);
+
+  protected readonly open = this.visitForForm(({ status }) => status === 'in_progress');
+  protected readonly form = new FormGroup(outcomeControls());
+  /** Outside the form, whose draft holds only text. */
+  protected readonly photo = new FormControl<Blob | null>(null);
+  protected readonly saving = injectSubmission({
+    form: this.form,
+    schema: OutcomeInput,
+    toInput: readOutcome,
+    check: typedOutcomeErrors,
+    draft: () => `report.${this.id()}`,
+    send: (outcome) => this.save(outcome),
+    done: (isUrgent) => this.leave(isUrgent),
+  });
+
+  private async save(outcome: OutcomeInput): Promise<boolean> {
+    const visit = this.open();
+    if (visit) await this.outbox.complete(visit, outcome, this.photo.value);
+    return levelOf(judgeOutcome(outcomeOf(outcome), this.babies())) === 'urgent';
+  }
+
+  /** An urgent finding keeps her on the visit, with its warning; otherwise on to the next one. */
+  private leave(isUrgent: boolean): Promise<void> {
+    if (isUrgent) return this.navigation.replace(this.address());
+    this.toasts.show(this.t().completed);
+    return this.navigation.root('/nurse/schedule', { replaceUrl: true });
+  }
+}

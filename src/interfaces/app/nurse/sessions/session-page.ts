@@ -1,0 +1,101 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { AlertNotice } from '#interfaces/app/ui/care/alert-notice';
+import { OutcomeView } from '#interfaces/app/ui/care/outcome-view';
+import { LoadState } from '#interfaces/app/ui/loading/load-state';
+import { injectLoader } from '#interfaces/app/ui/loading/loader';
+import { Page } from '#interfaces/app/ui/page/page';
+import { Icon } from '#interfaces/app/ui/parts/icon';
+import { IconLine } from '#interfaces/app/ui/parts/icon-line';
+import { Notice } from '#interfaces/app/ui/parts/notice';
+import { Row } from '#interfaces/app/ui/parts/row';
+import { serviceIcon } from '#interfaces/app/ui/parts/tone';
+import { Photo } from '#interfaces/app/ui/photo/photo';
+import { DayPipe, DayTimePipe, SpanPipe } from '#interfaces/app/ui/text/date-pipes';
+import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
+import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
+import { correctableUntil } from '#lib/care/correction';
+import { describeBabies } from '#lib/care/describe';
+import { isOvernight, startDayOf } from '#lib/schedule/days';
+import { isUnfinished } from '#lib/sessions/status';
+import { DAY, spanOf } from '#lib/time/vietnam-time';
+import { Outbox } from '#services/device/outbox/outbox';
+import { AgendaGate } from '../agenda/agenda-gate';
+import { injectAgendaRefresh } from '../agenda/records';
+import { AddressPipe } from '../visits/address-pipe';
+import { ContactButtons } from '../visits/contact-buttons';
+import { VisitAlert } from '../visits/visit-alert';
+import { VisitBadges } from '../visits/visit-badges';
+import { VisitAction } from '../visits/visit-action';
+import { VisitNumberBadge } from '../visits/visit-number';
+import { DoorCard } from './door-card';
+import { VisitScreen } from './visit-screen';
+
+/** An answered alert is still worth knowing at the next visits. */
+const ALERT_MATTERS_FOR = 3 * DAY;
+
+@Component({
+  selector: 'app-session-page',
+  imports: [
+    AddressPipe,
+    AgendaGate,
+    AlertNotice,
+    ContactButtons,
+    DayPipe,
+    DayTimePipe,
+    DoorCard,
+    Icon,
+    IconLine,
+    LoadState,
+    Notice,
+    OutcomeView,
+    Page,
+    PhonePipe,
+    Photo,
+    RouterLink,
+    Row,
+    ServicePipe,
+    SpanPipe,
+    VisitAction,
+    VisitAlert,
+    VisitBadges,
+    VisitNumberBadge,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './session-page.html',
+})
+export class SessionPage extends VisitScreen {
+  private readonly outbox = inject(Outbox);
+  private readonly hasPendingPhoto = computed(() => this.visit()?.photoPending);
+
+  protected readonly refresh = injectAgendaRefresh();
+  protected readonly serviceIcon = serviceIcon;
+  protected readonly babyNames = computed(() => this.babies().map((baby) => baby.babyName));
+  protected readonly isOpen = computed(() => {
+    const visit = this.visit();
+    return visit !== undefined && isUnfinished(visit);
+  });
+  protected readonly babyLine = computed(() => {
+    const visit = this.visit();
+    return visit && describeBabies(this.babies(), startDayOf(visit), this.language());
+  });
+  protected readonly nightEnd = computed(() => {
+    const visit = this.visit();
+    return visit && isOvernight(visit) ? spanOf(visit).end : null;
+  });
+  protected readonly correctableUntil = computed(() => {
+    const reportedAt = this.visit()?.reportedAt;
+    return reportedAt && this.mayCorrect() ? correctableUntil(reportedAt) : null;
+  });
+  protected readonly familyAlerts = computed(() => {
+    const since = this.clock.now() - ALERT_MATTERS_FOR;
+    return (this.family()?.alerts ?? []).filter(
+      ({ acknowledgedAt, correctedAt, raisedAt }) =>
+        !correctedAt && (!acknowledgedAt || Date.parse(raisedAt) > since),
+    );
+  });
+  /** The phone's own copy shows until the photo has reached the server. */
+  protected readonly ownPhoto = injectLoader(async () =>
+    this.hasPendingPhoto() ? this.outbox.photoOf(this.id()) : null,
+  ).value;
+}

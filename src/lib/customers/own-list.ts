@@ -1,0 +1,16 @@
+import type { Customer } from '#types/customer';
+import { sortNameOf } from '../text/names';
+import { matchesSearch } from '../text/search';
+import { customerSearchText } from './search';
+
+/** To a nurse, a cancelled customer is one more who has finished. */
+export function isCurrent({ status }: Pick<Customer, 'status'>): boolean {
+  return status !== 'finished' && status !== 'cancelled';
+}
+
+/** A nurse's customers who match what she typed, by given name. */
+export function searchCustomers(customers: readonly Customer[], query: string): Customer[] {
+  return customers
+    .filter((customer) => matchesSearch(customerSearchText(customer), query))
+    .sort((a, b) => sortNameOf(a.motherName).localeCompare(sortNameOf(b.motherName)));
+}

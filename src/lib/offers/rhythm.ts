@@ -1,0 +1,35 @@
+import type { NewSession } from '#types/session';
+import { distinct } from '../collections';
+import { startDayOf } from '../schedule/days';
+import { clockOf, daysBetween, weekdayOf } from '../time/vietnam-time';
+
+const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
+const FEWEST_DAYS_FOR_A_PATTERN = 3;
+
+/** An offer's visits in a few words. What does not hold for all of them is left out. */
+export interface Rhythm {
+  firstDay: string;
+  lastDay: string;
+  /** The times of day, if every day has the same ones. */
+  clocks: string[];
+  /** The days of the week, once there are enough to speak of a pattern. */
+  weekdays: number[];
+  durationMin: number | null;
+}
+
+/** The visits are in order. */
+export function rhythmOf(visits: readonly NewSession[]): Rhythm {
+  const days = distinct(visits.map(startDayOf));
+  const [firstDay = '', lastDay = firstDay] = [days[0], days.at(-1)];
+  const clocks = distinct(visits.map(({ startAt }) => clockOf(Date.parse(startAt))));
+  const [durationMin = null, otherDuration] = distinct(visits.map((visit) => visit.durationMin));
+  const isDaily = daysBetween(firstDay, lastDay) + 1 === days.length;
+  const weekdays = isDaily ? EVERY_WEEKDAY : distinct(days.map(weekdayOf));
+  return {
+    firstDay,
+    lastDay,
+    clocks: clocks.length * days.length === visits.length ? clocks : [],
+    weekdays: days.length >= FEWEST_DAYS_FOR_A_PATTERN ? weekdays : [],
+    durationMin: otherDuration === undefined ? durationMin : null,
+  };
+}
