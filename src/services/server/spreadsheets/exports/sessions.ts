@@ -1,0 +1,112 @@
+import { formatPhone } from '#lib/format/numbers';
+import { spanOfMonth } from '#lib/reports/month';
+import { bookedMinutes, isHoliday, isLateSynced, minutesLate } from '#lib/reports/work';
+import type { ClosedDays } from '#lib/sessions/package';
+import type { RosterNurse } from '#lib/spreadsheets/cells/roster';
+import { clockOf, dayOf } from '#lib/time/vietnam-time';
+import { termMessages } from '#shared/messages/common/terms';
+import { columnMessages } from '#shared/messages/spreadsheets/columns';
+import { fileMessages } from '#shared/messages/spreadsheets/files';
+import type { Language } from '#types/account';
+import type { Outcome } from '#types/report';
+import type { Work } from '../../core/context';
+import { fromJson } from '../../database/columns';
+import type { SessionRow } from '../../database/tables/sessions';
+import { loadClosures } from '../../leave/closures';
+import { type Column, type OutputSheet, sheetOf } from '../files/output';
+import { loadNurses } from '../reference';
+import { workedColumns } from '../reports/tally';
+import { allPages } from './pages';
+
+type Visit = Pick<SessionRow, (typeof workedColumns)[number] | 'id' | 'missedReason'> & {
+  motherName: string;
+  phone: string;
+  nurse: RosterNurse | undefined;
+  outcome: Outcome | undefined;
+};
+
+interface Scope {
+  /** Every session that there has been, unless given. */
+  month?: string;
+  /** The monthly report goes to the accountant, who has no need of health data. */
+  withCare: boolean;
+}
+
+function momentOf(time: number | null): string | null {
+  return time === null ? null : `${dayOf(time)} ${clockOf(time)}`;
+}
+
+function workColumns(language: Language, closures: readonly ClosedDays[]): Column<Visit>[] {
+  const [titles, words, terms] = [
+    columnMessages[language],
+    fileMessages[language],
+    termMessages[language],
+  ];
+  const mark = (isSo: boolean): string => (isSo ? words.yes : '');
+  return [
+    { title: words.day, type: 'day', value: (visit) => dayOf(visit.startAt) },
+    { title: titles.clock, width: 7, value: (visit) => clockOf(visit.startAt) },
+    { title: titles.nurse, width: 26, value: ({ nurse }) => nurse?.fullName },
+    { title: words.nursePhone, value: ({ nurse }) => nurse && formatPhone(nurse.phone) },
+    { title: words.customer, width: 26, value: (visit) => visit.motherName },
+    { title: titles.service, value: (visit) => terms.shortServices[visit.service] },
+    { title: words.status, width: 21, value: (visit) => terms.sessionStatuses[visit.status] },
+    { title: words.minutes, type: 'number', value: bookedMinutes },
+    { title: words.startedAt, type: 'moment', value: (visit) => momentOf(visit.startedAt) },
+    { title: words.endedAt, type: 'moment', value: (visit) => momentOf(visit.endedAt) },
+    { title: words.reportedAt, type: 'moment', value: (visit) => momentOf(visit.reportedAt) },
+    { title: words.lateMin, type: 'number', value: minutesLate },
+    { title: words.lateSynced, width: 8, value: (visit) => mark(isLateSynced(visit)) },
+    {
+      title: words.holiday,
+      width: 8,
+      value: (visit) => mark(isHoliday(dayOf(visit.startAt), closures)),
+    },
+    { title: words.missedReason, value: (visit) => visit.missedReason },
+  ];
+}
+
+function careColumns(language: Language): Column<Visit>[] {
+  const words = fileMessages[language];
+  return [
+    { title: words.customerPhone, value: (visit) => formatPhone(visit.phone) },
+    { title: words.weight, type: 'number', value: ({ outcome }) => outcome?.babyWeightG },
+    { title: words.temperature, type: 'number', value: ({ outcome }) => outcome?.babyTempC },
+    { title: words.careNotes, width: 36, value: ({ outcome }) => outcome?.motherNotes },
+    { title: words.issues, width: 36, value: ({ outcome }) => outcome?.issues },
+    { title: words.sessionId, width: 38, value: (visit) => visit.id },
+  ];
+}
+
+async function* visits({ db }: Work, { month, withCare }: Scope): AsyncGenerator<Visit[], void> {
+  const nurses = await loadNurses(db);
+  const { start, end } = month ? spanOfMonth(month) : { start: undefined, end: undefined };
+  let sessions = db
+    .selectFrom('sessions')
+    .innerJoin('customers', 'customers.id', 'sessions.customerId')
+    .select(workedColumns.map((column) => `sessions.${column}` as const))
+    .select(['sessions.id', 'missedReason', 'motherName', 'phone'])
+    .$if(withCare, (query) => query.select('outcome'));
+  if (end !== undefined) sessions = sessions.where('startAt', '<', end);
+  const order = { by: 'sessions.startAt', type: 'number', id: 'sessions.id' } as const;
+  for await (const page of allPages(sessions, order, start)) {
+    yield page.map((visit) => ({
+      ...visit,
+      nurse: nurses.get(visit.nurseId ?? ''),
+      outcome: visit.outcome ? fromJson(visit.outcome) : undefined,
+    }));
+  }
+}
+
+/** One row a session, earliest first. */
+export async function sessionSheet(
+  work: Work,
+  language: Language,
+  scope: Scope,
+): Promise<OutputSheet> {
+  const columns = [
+    ...workColumns(language, await loadClosures(work.db, '')),
+    ...(scope.withCare ? careColumns(language) : []),
+  ];
+  return sheetOf(fileMessages[language].sheets.sessions, columns, visits(work, scope));
+}
