@@ -61,16 +61,20 @@ export const updateCustomer = command('updateCustomer', {
     refuseIfStale(body.version, customer);
     const before = detailsOf({ ...customer, otherBabies: fromJson(customer.otherBabies) });
     const after = applyChanges(before, body);
-    const changes = changesBetween(before, after);
+    const consent = body.consent ?? customer.consentAt !== null;
+    const changes = changesBetween(
+      { ...before, consent: customer.consentAt !== null },
+      { ...after, consent },
+    );
+    if (Object.keys(changes).length === 0) return id;
     if (changes.district) await refuseIfNotServed(db, 'district', [after.district]);
     refuseIfMisplaced(after);
 
-    const consented = body.consent ?? customer.consentAt !== null;
     await db
       .updateTable('customers')
       .set({
         ...customerColumns(after),
-        consentAt: consented ? (customer.consentAt ?? now) : null,
+        consentAt: consent ? (customer.consentAt ?? now) : null,
         version: customer.version + 1,
         revision: customer.revision + 1,
       })

@@ -8,16 +8,22 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { babyNamesOf } from '#lib/care/subjects';
 import { reportMessages } from '#shared/messages/care/report';
 import { visitMessages } from '#shared/messages/coordinator/visit';
+import { CustomerAlerts } from '../alerts/customer-alerts';
 import type { Visit } from '../changes/family';
 
 /** A closed visit's report, with its alerts and the way to correct it. */
 @Component({
   selector: 'app-visit-report',
-  imports: [Badge, Icon, OutcomeView, Photo],
+  imports: [Badge, CustomerAlerts, Icon, OutcomeView, Photo],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
     @let session = visit().session;
+    <app-customer-alerts
+      [customer]="visit().customer"
+      [sessionId]="session.id"
+      (acknowledged)="changed.emit()"
+    />
     <section class="card stack">
       <div class="spread">
         <h2>{{ t().report }}</h2>

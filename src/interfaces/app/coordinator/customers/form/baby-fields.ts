@@ -1,0 +1,56 @@
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { ChipsField } from '#interfaces/app/ui/fields/chips-field';
+import { TextField } from '#interfaces/app/ui/fields/text-field';
+import { choicesOf } from '#interfaces/app/ui/parts/choice';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { formatNumber } from '#lib/format/numbers';
+import { limits } from '#shared/limits';
+import { customerFormMessages } from '#shared/messages/coordinator/customer-form';
+import { changedFieldMessages, valueMessages } from '#shared/messages/coordinator/customer-history';
+import { Sex } from '#types/customer';
+import type { BabyControls } from './customer-controls';
+
+@Component({
+  selector: 'app-baby-fields',
+  imports: [ChipsField, TextField],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'columns' },
+  template: `
+    <app-text-field kind="name" [control]="controls().babyName" [label]="names().babyName" />
+    <app-text-field
+      kind="date"
+      [control]="controls().babyBirthDate"
+      [label]="t().birthDate"
+      [hint]="birthDateHint()"
+    />
+    <app-text-field
+      kind="integer"
+      unit="g"
+      [control]="controls().birthWeightG"
+      [label]="names().birthWeightG"
+      [errors]="{ out_of_range: weightRange() }"
+    />
+    <app-chips-field
+      optional
+      [control]="controls().babySex"
+      [label]="t().sex"
+      [choices]="sexes()"
+    />
+  `,
+  styles: ':host { --min: max(12rem, 40%); gap: 16px 12px; }',
+})
+export class BabyFields {
+  readonly controls = input.required<BabyControls>();
+  readonly birthDateHint = input<string>();
+
+  private readonly language = injectLanguage();
+  private readonly values = injectMessages(valueMessages);
+  protected readonly t = injectMessages(customerFormMessages);
+  protected readonly names = injectMessages(changedFieldMessages);
+  protected readonly sexes = computed(() => choicesOf(Sex.options, this.values().sexes));
+  protected readonly weightRange = computed(() => {
+    const { min, max } = limits.birthWeightG;
+    const language = this.language();
+    return this.t().birthWeightRange(formatNumber(min, language), formatNumber(max, language));
+  });
+}

@@ -1,0 +1,113 @@
+@let controls = form.controls;
+
+<app-page
+  width="wide"
+  [heading]="id() ? t().edit : t().add"
+  [back]="id() ? '/coordinator/customers/' + id() : '/coordinator/customers'"
+>
+  <app-load-state [loader]="saved" />
+  @if (filled()) {
+    <form [appForm]="saving">
+      <div class="panes">
+        <section class="card stack">
+          <h2>{{ t().contact }}</h2>
+          <app-select-field
+            [control]="controls.service"
+            [label]="names().service"
+            [choices]="services()"
+          />
+          <app-text-field
+            kind="name"
+            [control]="controls.motherName"
+            [label]="adult() ? t().patientName : t().motherName"
+          />
+          <app-text-field kind="phone" [control]="controls.phone" [label]="names().phone" />
+          <app-duplicate-phone [phone]="typed().phone" [customerId]="id()" />
+          <app-text-field
+            [control]="controls.address"
+            [label]="names().address"
+            [placeholder]="
+              typed().service === 'hospital_patient' ? t().hospitalHint : t().addressHint
+            "
+          />
+          <app-district-field
+            [control]="controls.district"
+            [wardControl]="controls.ward"
+            [label]="names().district"
+          />
+          <app-text-field
+            optional
+            [control]="controls.mapLink"
+            [label]="t().mapLink"
+            [hint]="mapHint()"
+            [errors]="mapErrors()"
+          />
+          <app-checkbox-field [control]="controls.consent" [label]="t().consent" />
+        </section>
+
+        <div class="stack loose">
+          @if (!adult()) {
+            <section class="card stack">
+              <h2>
+                {{ t().babies }} <span class="field-optional">({{ words().optional }})</span>
+              </h2>
+              <app-chips-field
+                [control]="controls.babyCount"
+                [label]="t().babyCount"
+                [choices]="babyCounts()"
+              />
+              <fieldset>
+                <legend class="strong toned" [hidden]="typed().babyCount === 1">
+                  {{ t().nthBaby(1) }}
+                </legend>
+                <app-baby-fields [controls]="controls" />
+              </fieldset>
+              @for (
+                baby of controls.otherBabies.controls.slice(0, typed().babyCount - 1);
+                track baby
+              ) {
+                <hr />
+                <fieldset>
+                  <legend class="strong toned">{{ t().nthBaby($index + 2) }}</legend>
+                  <app-baby-fields
+                    [controls]="baby.controls"
+                    [birthDateHint]="baby.value.babyBirthDate ? undefined : t().sameBirthDate"
+                  />
+                </fieldset>
+              }
+            </section>
+          }
+          <section class="card stack">
+            <h2>
+              {{ t().notesHeading }} <span class="field-optional">({{ words().optional }})</span>
+            </h2>
+            <app-notes-field
+              [control]="controls.offerNote"
+              [label]="names().offerNote"
+              [hint]="t().offerNoteHint"
+              [phrases]="adult() ? t().patientPhrases : t().birthPhrases"
+            />
+            <app-text-field
+              kind="multiline"
+              [control]="controls.notes"
+              [label]="adult() ? t().careNotes : names().notes"
+              [hint]="t().notesHint"
+            />
+          </section>
+        </div>
+      </div>
+    </form>
+  }
+  @if (theirChanges().length > 0) {
+    <app-notice footer tone="amber" icon="compare" tabindex="0" [heading]="t().theirChanges">
+      @for (line of theirChanges(); track $index) {
+        <p class="typed">{{ line }}</p>
+      }
+    </app-notice>
+  }
+  @if (filled()) {
+    <app-submit footer [submission]="saving" [icon]="id() ? 'check' : 'calendar'">
+      {{ id() ? actions().save : t().saveAndBook }}
+    </app-submit>
+  }
+</app-page>

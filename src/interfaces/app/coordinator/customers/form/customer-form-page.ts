@@ -1,0 +1,165 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
+import { FormGroup } from '@angular/forms';
+import { DistrictField } from '#interfaces/app/ui/districts/district-field';
+import { CheckboxField } from '#interfaces/app/ui/fields/checkbox-field';
+import { ChipsField } from '#interfaces/app/ui/fields/chips-field';
+import { injectFormValue } from '#interfaces/app/ui/fields/field';
+import { NotesField } from '#interfaces/app/ui/fields/notes-field';
+import { SelectField } from '#interfaces/app/ui/fields/select-field';
+import { TextField } from '#interfaces/app/ui/fields/text-field';
+import { LoadState } from '#interfaces/app/ui/loading/load-state';
+import { injectLoader } from '#interfaces/app/ui/loading/loader';
+import { Toasts } from '#interfaces/app/ui/overlays/toasts';
+import { Navigation } from '#interfaces/app/ui/page/navigation';
+import { Page } from '#interfaces/app/ui/page/page';
+import { choicesOf } from '#interfaces/app/ui/parts/choice';
+import { Notice } from '#interfaces/app/ui/parts/notice';
+import type { SendOptions } from '#interfaces/app/ui/saving/action';
+import { Form } from '#interfaces/app/ui/saving/form';
+import { injectSubmission } from '#interfaces/app/ui/saving/submission';
+import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { isAdultCare } from '#lib/customers/babies';
+import { applyChanges, detailsOf } from '#lib/customers/details';
+import { describeChanges } from '#lib/customers/field-changes';
+import { formatPoint, readMapLink } from '#lib/customers/map-link';
+import {
+  customerChanges,
+  mergeTyped,
+  readCustomer,
+  typeCustomer,
+  typedCustomerErrors,
+} from '#lib/customers/typed-customer';
+import { Api } from '#services/device/api/api';
+import { problemCodeOf } from '#services/device/api/api-failure';
+import { actionMessages } from '#shared/messages/common/actions';
+import { formMessages } from '#shared/messages/common/forms';
+import { termMessages } from '#shared/messages/common/terms';
+import { customerFormMessages } from '#shared/messages/coordinator/customer-form';
+import { changedFieldMessages } from '#shared/messages/coordinator/customer-history';
+import { createCustomer, getCustomer, updateCustomer } from '#types/contract/customers';
+import { type Customer, NewCustomer } from '#types/customer';
+import { serviceTypes } from '#types/service';
+import { onceLoaded } from '../../changes/once-loaded';
+import { BabyFields } from './baby-fields';
+import { customerControls } from './customer-controls';
+import { DuplicatePhone } from './duplicate-phone';
+
+/** Adds a customer, or with `id` edits her. */
+@Component({
+  selector: 'app-customer-form-page',
+  imports: [
+    BabyFields,
+    CheckboxField,
+    ChipsField,
+    DistrictField,
+    DuplicatePhone,
+    Form,
+    LoadState,
+    NotesField,
+    Notice,
+    Page,
+    SelectField,
+    SubmitButton,
+    TextField,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './customer-form-page.html',
+  styles: `
+    section {
+      gap: 16px;
+    }
+    legend {
+      margin-bottom: 8px;
+      padding: 0;
+    }
+    app-notice {
+      max-height: 20vh;
+      overflow-y: auto;
+    }
+  `,
+})
+export class CustomerFormPage {
+  readonly id = input<string>();
+
+  private readonly api = inject(Api);
+  private readonly navigation = inject(Navigation);
+  private readonly toasts = inject(Toasts);
+  private readonly language = injectLanguage();
+  private readonly terms = injectMessages(termMessages);
+  protected readonly t = injectMessages(customerFormMessages);
+  protected readonly names = injectMessages(changedFieldMessages);
+  protected readonly actions = injectMessages(actionMessages);
+  protected readonly words = injectMessages(formMessages);
+  protected readonly services = computed(() => choicesOf(serviceTypes, this.terms().services));
+  protected readonly babyCounts = computed(() =>
+    this.t().babyCounts.map((label, index) => ({ value: index + 1, label })),
+  );
+
+  protected readonly form = new FormGroup(customerControls());
+  protected readonly typed = injectFormValue(this.form);
+  protected readonly saved = injectLoader(async () => {
+    const id = this.id();
+    return id ? this.api.call(getCustomer, { params: { id } }) : null;
+  });
+  protected readonly filled = onceLoaded(this.saved.value, (opened) => {
+    if (opened) this.form.setValue({ ...typeCustomer(opened, this.language()), opened });
+  });
+  protected readonly theirChanges = signal<string[]>([]);
+  protected readonly adult = computed(() => isAdultCare(this.typed().service));
+
+  private readonly link = computed(() => readMapLink(this.typed().mapLink));
+  protected readonly mapErrors = computed(() => ({
+    coordinates: this.t().mapProblems[this.link().problem ?? 'no_coordinates'],
+  }));
+  protected readonly mapHint = computed(() => {
+    const [link, { opened, ...typed }] = [this.link(), this.typed()];
+    if (link.problem) return this.t().mapLinkHint;
+    const lost = opened && applyChanges(detailsOf(opened), readCustomer(typed)).lat === null;
+    return lost ? this.t().pinLost : this.t().pinned(formatPoint(link.point));
+  });
+
+  protected readonly saving = injectSubmission({
+    form: this.form,
+    schema: NewCustomer,
+    toInput: readCustomer,
+    check: typedCustomerErrors,
+    controls: { ward: 'district', lat: 'mapLink', lng: 'mapLink' },
+    draft: () => (this.filled() ? `customer ${this.id() ?? 'new'}` : undefined),
+    send: (body, options) => this.send(body, options),
+    done: (customer) => this.leave(customer),
+    explain: ({ code }) => (code === 'stale' ? this.t().stale : undefined),
+  });
+
+  private async send(details: NewCustomer, options: SendOptions): Promise<Customer> {
+    const { opened } = this.typed();
+    if (!opened) return this.api.call(createCustomer, { body: details }, options);
+    const params = { id: opened.id };
+    try {
+      const body = { ...details, version: opened.version };
+      return await this.api.call(updateCustomer, { params, body }, options);
+    } catch (error) {
+      if (problemCodeOf(error) === 'stale')
+        this.catchUp(opened, await this.api.call(getCustomer, { params }));
+      throw error;
+    }
+  }
+
+  private catchUp(opened: Customer, latest: Customer): void {
+    const language = this.language();
+    const merged = mergeTyped(
+      typeCustomer(opened, language),
+      this.typed(),
+      typeCustomer(latest, language),
+    );
+    this.form.setValue({ ...merged, opened: latest });
+    this.theirChanges.set(describeChanges(customerChanges(opened, latest), language));
+  }
+
+  private async leave({ id }: Customer): Promise<void> {
+    const url = `/coordinator/customers/${id}`;
+    if (!this.id()) return this.navigation.replace(`${url}?book=1`);
+    this.toasts.show(this.actions().saved);
+    await this.navigation.back(url);
+  }
+}

@@ -1,0 +1,82 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { Toasts } from '#interfaces/app/ui/overlays/toasts';
+import { Notice } from '#interfaces/app/ui/parts/notice';
+import { injectAction } from '#interfaces/app/ui/saving/action';
+import { failureText } from '#interfaces/app/ui/text/failure-text';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { visitsToCome } from '#lib/customers/schedule-text';
+import { Api } from '#services/device/api/api';
+import { problemCodeOf } from '#services/device/api/api-failure';
+import { Clock } from '#services/device/clock';
+import { customerPageMessages } from '#shared/messages/coordinator/customer-page';
+import { publishOffer, withdrawOffer } from '#types/contract/offers';
+import type { Family } from '../../changes/family';
+import { VisitChanges } from '../../changes/visit-changes';
+
+/** Shows while visits to come have no nurse: publish them, withdraw the offer, or assign them. */
+@Component({
+  selector: 'app-offer-notice',
+  imports: [Notice],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { '[hidden]': 'unassigned().length === 0' },
+  template: `
+    @let offerId = family().customer.openOfferId;
+    @if (unassigned()[0]; as first) {
+      <app-notice
+        [tone]="offerId ? 'blue' : 'amber'"
+        [icon]="offerId ? 'megaphone' : 'help'"
+        [heading]="(offerId ? t().onOffer : t().unassigned)(unassigned().length)"
+      >
+        {{ offerId ? t().onOfferHint : t().unassignedHint }}
+        <button
+          action
+          type="button"
+          class="button"
+          [class.primary]="!offerId"
+          [attr.aria-busy]="toggling.busy()"
+          (click)="toggling.run(offerId)"
+        >
+          {{ offerId ? t().withdraw : t().publish }}
+        </button>
+        <button action type="button" class="button" (click)="assign(first.id)">
+          {{ t().assign }}
+        </button>
+      </app-notice>
+    }
+  `,
+})
+export class OfferNotice {
+  readonly family = input.required<Family>();
+  readonly changed = output();
+
+  private readonly api = inject(Api);
+  private readonly changes = inject(VisitChanges);
+  private readonly clock = inject(Clock);
+  private readonly toasts = inject(Toasts);
+  private readonly language = injectLanguage();
+  protected readonly t = injectMessages(customerPageMessages);
+  protected readonly unassigned = computed(() =>
+    visitsToCome(this.family().sessions, this.clock.now()).filter((visit) => !visit.nurseId),
+  );
+
+  protected readonly toggling = injectAction(
+    async (offerId: string | null, options) => {
+      const params = { id: offerId ?? this.family().customer.id };
+      if (offerId) await this.api.call(withdrawOffer, { params }, options);
+      else await this.api.call(publishOffer, { params }, options);
+      this.toasts.show(offerId ? this.t().withdrawn : this.t().published);
+      this.changed.emit();
+    },
+    (error) => {
+      const taken = problemCodeOf(error) === 'taken';
+      const text = taken ? this.t().justTaken : failureText(error, this.language());
+      this.toasts.show(text, { failed: true });
+      this.changed.emit();
+    },
+  );
+
+  protected async assign(sessionId: string): Promise<void> {
+    await this.changes.reassign(sessionId, 'unassigned');
+    this.changed.emit();
+  }
+}

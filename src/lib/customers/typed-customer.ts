@@ -1,0 +1,143 @@
+import { limits } from '#shared/limits';
+import type { Language } from '#types/account';
+import type { Baby, Customer, NewCustomer, Sex } from '#types/customer';
+import type { FieldError } from '#types/problem';
+import type { ServiceType } from '#types/service';
+import { type Parsed, parseWeight } from '../care/readings';
+import { formatNumber } from '../format/numbers';
+import { babyOf, isAdultCare } from './babies';
+import { detailsOf } from './details';
+import type { FieldChanges } from './field-changes';
+import { formatPoint, readMapLink } from './map-link';
+
+export interface TypedBaby {
+  babyName: string;
+  babyBirthDate: string;
+  babySex: Sex | null;
+  birthWeightG: string;
+}
+
+/** A customer as she stands in the form. */
+export interface TypedCustomer extends TypedBaby {
+  service: ServiceType;
+  motherName: string;
+  phone: string;
+  address: string;
+  district: string;
+  ward: string | null;
+  mapLink: string;
+  babyCount: number;
+  /** Room for every possible baby; `babyCount` says how many are meant. */
+  otherBabies: TypedBaby[];
+  notes: string;
+  offerNote: string;
+  consent: boolean;
+}
+
+export function typeCustomer(customer: Customer, language: Language): TypedCustomer {
+  const { service, motherName, phone, address, district, ward, lat, lng } = customer;
+  return {
+    service,
+    motherName,
+    phone,
+    address,
+    district,
+    ward,
+    mapLink: lat === null || lng === null ? '' : formatPoint({ lat, lng }),
+    ...typeBaby(customer, language),
+    babyCount: customer.otherBabies.length + 1,
+    otherBabies: Array.from({ length: limits.otherBabies }, (_, index) =>
+      typeBaby(customer.otherBabies[index] ?? babyOf({}), language),
+    ),
+    notes: customer.notes,
+    offerNote: customer.offerNote,
+    consent: customer.consentAt !== null,
+  };
+}
+
+/** Adult care hides the baby fields, so it says nothing of them. Twins share a birthday unless told. */
+export function readCustomer(typed: TypedCustomer): NewCustomer {
+  const { service, motherName, phone, address, district, ward, notes, offerNote, consent } = typed;
+  const link = readMapLink(typed.mapLink);
+  const point = link.problem ? { lat: null, lng: null } : link.point;
+  const babies = !isAdultCare(service) && {
+    ...readBaby(typed),
+    otherBabies: otherBabiesOf(typed).map((baby) =>
+      readBaby({ ...baby, babyBirthDate: baby.babyBirthDate || typed.babyBirthDate }),
+    ),
+  };
+  const family = { service, motherName, phone, address, district, ward, notes, offerNote, consent };
+  return { ...family, ...point, ...babies };
+}
+
+export function typedCustomerErrors(typed: TypedCustomer): FieldError[] {
+  const babies = isAdultCare(typed.service) ? [] : [typed, ...otherBabiesOf(typed)];
+  const errors = babies.flatMap((baby, index): FieldError[] => {
+    const { error } = parseBirthWeight(baby);
+    const path = index === 0 ? '' : `otherBabies.${index - 1}.`;
+    return error ? [{ field: `${path}birthWeightG`, code: error }] : [];
+  });
+  const unreadable = typed.mapLink.trim() && readMapLink(typed.mapLink).problem;
+  return unreadable ? [...errors, { field: 'mapLink', code: 'coordinates' }] : errors;
+}
+
+/** After a stale save: what she changed stays hers, and the rest takes her colleague's values. */
+export function mergeTyped(
+  opened: TypedCustomer,
+  typed: TypedCustomer,
+  latest: TypedCustomer,
+): TypedCustomer {
+  const hers = Object.entries(changesFrom(opened, typed)).map(([field, [, value]]) => [
+    field,
+    value,
+  ]);
+  const merged = { ...latest, ...Object.fromEntries(hers) } as TypedCustomer;
+  // A ward and coordinates belong to the address that they came with.
+  if (merged.district !== latest.district) merged.ward = typed.ward;
+  if (merged.address !== latest.address) merged.mapLink = typed.mapLink;
+  return merged;
+}
+
+/** What a colleague changed between two readings of a customer. */
+export function customerChanges(before: Customer, after: Customer): FieldChanges {
+  const factsOf = (customer: Customer): object => ({
+    ...detailsOf(customer),
+    consent: customer.consentAt !== null,
+  });
+  return changesFrom(factsOf(before), factsOf(after));
+}
+
+function changesFrom(before: object, after: object): FieldChanges {
+  const old = new Map(Object.entries(before));
+  return Object.fromEntries(
+    Object.entries(after)
+      .filter(([field, value]) => JSON.stringify(value) !== JSON.stringify(old.get(field)))
+      .map(([field, value]) => [field, [old.get(field), value] as const]),
+  );
+}
+
+function otherBabiesOf(typed: TypedCustomer): TypedBaby[] {
+  return typed.otherBabies.slice(0, typed.babyCount - 1);
+}
+
+function parseBirthWeight(baby: TypedBaby): Parsed {
+  return parseWeight(baby.birthWeightG, limits.birthWeightG);
+}
+
+function typeBaby(baby: Baby, language: Language): TypedBaby {
+  return {
+    babyName: baby.babyName ?? '',
+    babyBirthDate: baby.babyBirthDate ?? '',
+    babySex: baby.babySex,
+    birthWeightG: baby.birthWeightG === null ? '' : formatNumber(baby.birthWeightG, language),
+  };
+}
+
+function readBaby(baby: TypedBaby): Baby {
+  return {
+    babyName: baby.babyName,
+    babyBirthDate: baby.babyBirthDate || null,
+    babySex: baby.babySex,
+    birthWeightG: parseBirthWeight(baby).value,
+  };
+}
