@@ -1,5 +1,5 @@
-import { type Point, rideKm, rideMinutes } from '../places/ride';
-import type { Slot } from '../sessions/fit';
+import { type Point, rideKm } from '../places/ride';
+import { rideBetween, type Slot } from '../sessions/fit';
 import { DAY, MINUTE, overlaps, type Span, timeAt } from '../time/vietnam-time';
 
 // A route is one nurse's visits in order of their start.
@@ -29,8 +29,7 @@ function positionAt(route: readonly Stop[], time: number): number {
 }
 
 function canRide(from: Stop | undefined, to: Stop | undefined): boolean {
-  if (!from || !to || from.customerId === to.customerId) return true;
-  return to.start - from.end >= rideMinutes(from.point, to.point) * MINUTE;
+  return !from || !to || to.start - from.end >= rideBetween(from, to) * MINUTE;
 }
 
 /** What keeps a visit out of a route: another at the same time, or too short a ride. */

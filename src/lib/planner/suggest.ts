@@ -2,6 +2,7 @@ import { type Obstacle, obstacles, type Suggestion } from '#types/plan';
 import { mismatches } from '../offers/matching';
 import { type Slot, whyDayOff } from '../sessions/fit';
 import { toIso } from '../time/vietnam-time';
+import { fits } from './choice';
 import { detourOf, obstacleIn } from './route';
 import { familiarityOf, type Job, type Nurse, worksThroughout } from './staff';
 import { costOf } from './visit-problem';
@@ -38,12 +39,21 @@ function assess(nurse: Nurse, job: Job): Suggestion {
   };
 }
 
-/** Lower for a nurse whom a coordinator is likelier to choose all the same. */
+/** Each outweighs all that are smaller, so a coordinator's likeliest exceptions come first. */
+const DISTANCE: Record<Obstacle | 'stranger', number> = {
+  inactive: 32,
+  stranger: 16,
+  skill: 8,
+  district: 4,
+  overlap: 2,
+  leave: 1,
+  not_available: 0.5,
+  ride: 0,
+};
+
 function distanceFromFitting({ obstacles: found, familiarity }: Suggestion): number {
-  const has = (code: Obstacle): number => Number(found.some((obstacle) => obstacle.code === code));
-  const isStranger = Number(familiarity === 'none');
-  const ranks = [has('inactive'), isStranger, has('skill'), has('district'), has('overlap')];
-  return [...ranks, has('leave') || has('not_available')].reduce((sum, rank) => sum * 2 + rank);
+  const asStranger = familiarity === 'none' ? DISTANCE.stranger : 0;
+  return found.reduce((sum, { code }) => sum + DISTANCE[code], asStranger);
 }
 
 /** Those who fit, the best first, and then the rest. Equals keep their order. */
@@ -51,13 +61,9 @@ export function suggest(job: Job, nurses: readonly Nurse[]): Suggestion[] {
   return nurses
     .map((nurse) => {
       const suggestion = assess(nurse, job);
-      const fits = suggestion.obstacles.length === 0;
-      return {
-        suggestion,
-        fits,
-        rank: fits ? costOf(job, nurse) : distanceFromFitting(suggestion),
-      };
+      const rank = fits(suggestion) ? costOf(job, nurse) : distanceFromFitting(suggestion);
+      return { suggestion, rank };
     })
-    .sort((a, b) => Number(b.fits) - Number(a.fits) || a.rank - b.rank)
+    .sort((a, b) => Number(fits(b.suggestion)) - Number(fits(a.suggestion)) || a.rank - b.rank)
     .map(({ suggestion }) => suggestion);
 }

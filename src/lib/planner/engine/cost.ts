@@ -1,5 +1,5 @@
 import type { Random } from '../../random';
-import type { Board, Piece } from './board';
+import type { Board } from './board';
 import { pickEarly } from './draws';
 import { exchangeFor } from './exchange';
 import { cheapestFreeLane } from './greedy';
@@ -70,26 +70,20 @@ function tryAtRandom<Task, Worker>(
   const target = piece && pickEarly(random, piece.lanes);
   if (!target || target === piece.lane) return null;
   const trial = new Trial(board);
-  const exchange = random.fraction() < 0.5 && exchangeFor(board, piece, target);
+  const exchange = random.chance(0.5) && exchangeFor(board, piece, target);
   if (exchange) {
-    for (const moved of exchange.keys()) trial.move(moved, null);
+    for (const [moved] of exchange) trial.move(moved, null);
     for (const [moved, lane] of exchange) trial.move(moved, lane);
     return trial;
   }
 
-  const ejected: Piece<Task, Worker>[] = [];
-  const place = (placed: Piece<Task, Worker>, lane = target): void => {
-    for (const blocker of board.blockers(placed, lane)) {
-      trial.move(blocker, null);
-      ejected.push(blocker);
-    }
-    trial.move(placed, lane);
-  };
-  place(piece);
+  const ejected = trial.force(piece, target);
   for (let length = 1; length < CHAIN_LENGTH; length++) {
     const next = ejected.shift();
-    if (!next) break;
-    place(next, next.lanes.find((lane) => board.fits(next, lane)) ?? pickEarly(random, next.lanes));
+    const free = next?.lanes.find((lane) => board.fits(next, lane));
+    const lane = next && (free ?? pickEarly(random, next.lanes));
+    if (!lane) break;
+    ejected.push(...trial.force(next, lane));
   }
   return trial;
 }

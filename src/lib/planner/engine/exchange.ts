@@ -1,5 +1,7 @@
 import type { Board, Lane, Piece } from './board';
 
+export type Move<Task, Worker> = [piece: Piece<Task, Worker>, lane: Lane<Task, Worker> | null];
+
 /**
  * The pieces that must change sides for a placed piece to move to another lane: its blockers
  * there, their blockers here, and so on (a Kempe chain). Null if one of them may not.
@@ -8,17 +10,18 @@ export function exchangeFor<Task, Worker>(
   board: Board<Task, Worker>,
   first: Piece<Task, Worker>,
   target: Lane<Task, Worker>,
-): Map<Piece<Task, Worker>, Lane<Task, Worker>> | null {
+): Move<Task, Worker>[] | null {
   const source = first.lane;
   if (!source || source === target) return null;
-  const moves = new Map([[first, target]]);
-  for (const [piece, lane] of moves) {
-    const opposite = lane === target ? source : target;
-    for (const other of lane.pieces) {
-      if (!board.conflict(piece, other) || moves.has(other)) continue;
-      if (!other.lanes.includes(opposite)) return null;
-      moves.set(other, opposite);
+  const opposite = (piece: Piece<Task, Worker>): Lane<Task, Worker> =>
+    piece.lane === source ? target : source;
+  const chain = [first];
+  for (const piece of chain) {
+    for (const other of opposite(piece).pieces) {
+      if (!board.conflict(piece, other) || chain.includes(other)) continue;
+      if (!other.lanes.includes(opposite(other))) return null;
+      chain.push(other);
     }
   }
-  return moves;
+  return chain.map((piece) => [piece, opposite(piece)]);
 }

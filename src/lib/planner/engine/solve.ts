@@ -6,7 +6,7 @@ import { placeGreedily } from './greedy';
 import { type Budget, partOf, type Problem } from './problem';
 
 /** The most of the budget that goes to the first aim. */
-const COVERAGE_SHARE = 0.7;
+const COVERAGE_SHARE = 0.8;
 
 /** Never covers less than greedy. One seed gives one answer, unless the budget cuts it short. */
 export function solve<Task, Worker>(

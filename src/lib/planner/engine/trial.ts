@@ -1,6 +1,5 @@
 import type { Board, Lane, Piece } from './board';
-
-type Move<Task, Worker> = [piece: Piece<Task, Worker>, lane: Lane<Task, Worker> | null];
+import type { Move } from './exchange';
 
 /** Moves that can be taken back. Most are, so their cost is worked out only when asked for. */
 export class Trial<Task, Worker> {
@@ -13,6 +12,14 @@ export class Trial<Task, Worker> {
     this.moves.push([piece, lane]);
     this.origins.push([piece, piece.lane]);
     this.board.move(piece, lane);
+  }
+
+  /** Moves it there whatever is in the way, and gives what was ejected. */
+  force(piece: Piece<Task, Worker>, lane: Lane<Task, Worker>): Piece<Task, Worker>[] {
+    const blockers = this.board.blockers(piece, lane);
+    for (const blocker of blockers) this.move(blocker, null);
+    this.move(piece, lane);
+    return blockers;
   }
 
   undo(): void {

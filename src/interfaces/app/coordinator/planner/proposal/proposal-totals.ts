@@ -8,7 +8,7 @@ import { proposalMessages } from '#shared/messages/coordinator/proposal';
   selector: 'app-proposal-totals',
   imports: [AmountPipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'card stack' },
+  host: { class: 'card spread' },
   template: `
     <dl aria-live="polite">
       <div [class]="totals().covered === totals().visits ? 'tone-green' : 'tone-amber'">
