@@ -43,7 +43,7 @@ export const nursePickerMessages = defineMessages({
     best: 'Best fit',
     current: 'Chosen now',
     addedKm: (km) => `Rides ${km} km more`,
-    load: (visits) => `visits a day so far: ${visits}`,
+    load: (visits) => `${visits} booked a day`,
     free: 'no other visits',
     familiarity: { main_nurse: 'Main nurse', visited: 'Knows the family', none: '' },
     obstacles: {

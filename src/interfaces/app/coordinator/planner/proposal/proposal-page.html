@@ -4,17 +4,6 @@
   [subheading]="scope()"
   [back]="kind() === 'fill' ? '/coordinator/more' : '/coordinator/today'"
 >
-  @if (draft.plan.value()) {
-    <button
-      actions
-      type="button"
-      class="button"
-      [attr.aria-label]="t().proposeAgain"
-      (click)="proposeAgain()"
-    >
-      <app-icon name="refresh" /><span class="laptop-only">{{ t().proposeAgain }}</span>
-    </button>
-  }
   @if (searchable()) {
     <app-search-box toolbar [label]="t().search" [(query)]="query" />
   }
@@ -26,7 +15,11 @@
   }
 
   @if (draft.rows().length > 0) {
-    <app-proposal-totals [totals]="draft.totals()" />
+    <app-proposal-totals [totals]="draft.totals()">
+      <button type="button" class="button" (click)="proposeAgain()">
+        <app-icon name="refresh" /> {{ t().proposeAgain }}
+      </button>
+    </app-proposal-totals>
     @if (isLeaving()) {
       <label class="check">
         <input type="checkbox" [checked]="handOver()" (change)="handOver.set(!handOver())" />
@@ -54,7 +47,10 @@
       [heading]="kind() === 'fill' ? t().nothingToFill : t().nothingToCover"
       [text]="kind() === 'fill' ? t().nothingToFillHint : undefined"
     >
-      <a class="button" routerLink="/coordinator/today">{{ t().toToday }}</a>
+      <a class="button primary" routerLink="/coordinator/today">{{ t().toToday }}</a>
+      <button type="button" class="button" (click)="proposeAgain()">
+        <app-icon name="refresh" /> {{ t().proposeAgain }}
+      </button>
     </app-empty>
   }
 
@@ -63,12 +59,11 @@
       t().staleHint(names)
     }}</app-notice>
   }
-  @if (draft.rows().length > 0) {
+  @if (draft.totals().covered > 0) {
     <button
       footer
       type="button"
       class="button main"
-      [disabled]="draft.totals().covered === 0"
       [attr.aria-busy]="accept.busy()"
       (click)="accept.run()"
     >

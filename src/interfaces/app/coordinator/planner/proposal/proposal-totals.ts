@@ -27,9 +27,22 @@ import { proposalMessages } from '#shared/messages/coordinator/proposal';
         <dd>{{ totals().nurses | amount }}</dd>
       </div>
     </dl>
-    <p class="small muted">{{ t().onlyProposal }}</p>
+    <div class="note">
+      <p class="small muted grow">{{ t().onlyProposal }}</p>
+      <ng-content />
+    </div>
   `,
   styles: `
+    .note {
+      display: flex;
+      flex: 0 1 28rem;
+      flex-wrap: wrap;
+      align-items: center;
+      gap: 8px 12px;
+    }
+    .note p {
+      flex-basis: 6rem;
+    }
     dl {
       display: flex;
       flex-wrap: wrap;
