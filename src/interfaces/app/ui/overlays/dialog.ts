@@ -1,5 +1,6 @@
 import {
   afterNextRender,
+  booleanAttribute,
   ChangeDetectionStrategy,
   Component,
   DestroyRef,
@@ -59,6 +60,9 @@ export class Dialog {
   /** `tall` keeps its height while a list is filtered; `wide` has room for a table. */
   readonly size = input<'usual' | 'tall' | 'wide'>('usual');
 
+  /** A tap outside does not close it: for something that cannot be shown again. */
+  readonly keepOpen = input(false, { transform: booleanAttribute });
+
   protected readonly dialog = inject(DialogRef);
   protected readonly t = injectMessages(actionMessages);
   protected readonly headingId = uniqueId('dialog');
@@ -75,6 +79,7 @@ export class Dialog {
   /** A tap outside closes it, unless it holds a form: a slip must not lose what was typed. */
   protected onPress({ target }: Event): void {
     const element = this.element().nativeElement;
-    if (target === element && !element.querySelector('form')) this.dialog.close();
+    if (target === element && !this.keepOpen() && !element.querySelector('form'))
+      this.dialog.close();
   }
 }

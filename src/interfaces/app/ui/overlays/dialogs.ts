@@ -1,7 +1,9 @@
 import {
   ApplicationRef,
+  computed,
   createComponent,
   inject,
+  signal,
   Injectable,
   Injector,
   type InputSignalWithTransform,
@@ -28,6 +30,10 @@ type InputsOf<Content> = {
 export class Dialogs {
   private readonly application = inject(ApplicationRef);
   private readonly router = inject(Router);
+  private readonly hosts = signal<HTMLElement[]>([]);
+
+  /** The element of the dialog that was opened last and is still open. */
+  readonly topHost = computed(() => this.hosts().at(-1));
 
   /** Shows a component whose template is an `<app-dialog>`. Undefined if it was dismissed. */
   open<Content>(
@@ -42,6 +48,7 @@ export class Dialogs {
         host.querySelector('dialog')?.close();
         component.destroy();
         host.remove();
+        this.hosts.update((hosts) => hosts.filter((other) => other !== host));
         resolve(result);
       };
       const leaving = this.router.events
@@ -56,6 +63,7 @@ export class Dialogs {
       const host = component.location.nativeElement as HTMLElement;
       for (const [name, value] of Object.entries(inputs)) component.setInput(name, value);
       document.body.append(host);
+      this.hosts.update((hosts) => [...hosts, host]);
       this.application.attachView(component.hostView);
     });
   }

@@ -1,5 +1,12 @@
-import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  ElementRef,
+  inject,
+} from '@angular/core';
 import { Icon } from '../parts/icon';
+import { Dialogs } from './dialogs';
 import { Toasts } from './toasts';
 
 @Component({
@@ -63,4 +70,13 @@ import { Toasts } from './toasts';
 })
 export class ToastOutlet {
   protected readonly toasts = inject(Toasts);
+
+  constructor() {
+    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    const dialogs = inject(Dialogs);
+    // A modal dialog covers and silences all else, so the outlet moves into the topmost one.
+    afterRenderEffect(() =>
+      (dialogs.topHost()?.querySelector('dialog') ?? document.body).append(host),
+    );
+  }
 }

@@ -99,6 +99,10 @@ footer > .slot {
 }
 
 @media (min-width: 992px) {
+  footer:not(:has(> .slot > :not(.phone-only))) {
+    display: none;
+  }
+
   .bar {
     padding-block: 16px 10px;
   }

@@ -5,6 +5,8 @@ import type { Loader } from '../loading/loader';
 export interface EditedRecord {
   /** The version that the form was filled from: the one to send with a save. */
   readonly version: Signal<number | undefined>;
+  /** For a submission's `draft`: what was typed over one version must not return over another. */
+  draftName(prefix: string): string | undefined;
   /** After `stale`: takes the other person's changes into the fields that were not edited here. */
   catchUp(): Promise<void>;
 }
@@ -35,5 +37,8 @@ export function injectEditedRecord<Stored extends { version: number }>(
     base.set(latest);
   }
 
-  return { version: computed(() => base()?.version), catchUp };
+  const version = computed(() => base()?.version);
+  const draftName = (prefix: string): string | undefined =>
+    version() === undefined ? undefined : `${prefix}.${version()}`;
+  return { version, draftName, catchUp };
 }

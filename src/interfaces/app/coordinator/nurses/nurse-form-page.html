@@ -1,0 +1,30 @@
+<app-page
+  [back]="'/coordinator/nurses' + (id() ? '/' + id() : '')"
+  [heading]="id() ? t().edit : t().add"
+>
+  <app-load-state [loader]="nurse" />
+  @if (nurse.value() !== undefined) {
+    <form [appForm]="saving">
+      <app-text-field kind="name" [control]="form.controls.fullName" [label]="t().fullName" />
+      <app-text-field
+        kind="phone"
+        [control]="form.controls.phone"
+        [label]="t().phone"
+        [hint]="id() ? t().editPhoneHint : t().newPhoneHint"
+      />
+      <app-district-field [control]="form.controls.districts" [label]="t().districts" />
+      <app-chips-field [control]="form.controls.skills" [label]="t().skills" [choices]="skills()" />
+      <app-weekdays-field [control]="form.controls.availableDays" [label]="t().days" />
+      <app-text-field
+        kind="date"
+        [control]="form.controls.contractDate"
+        [label]="t().contractDate"
+      />
+      <app-chips-field [control]="form.controls.kits" [label]="t().kits" [choices]="kits()" />
+    </form>
+  }
+  <app-number-holder footer [submission]="saving" [phone]="form.controls.phone" />
+  <app-submit footer icon="check" [submission]="saving" [disabled]="nurse.value() === undefined">
+    {{ id() ? actions().save : t().add }}
+  </app-submit>
+</app-page>
