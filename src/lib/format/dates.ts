@@ -1,10 +1,11 @@
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { vi } from 'date-fns/locale/vi';
+import { parseISO } from 'date-fns/parseISO';
 import { calendarMessages } from '#shared/messages/common/calendar';
 import type { Language } from '#types/account';
 import { clockOf, dayOf, daysBetween, spanOf, timeAt } from '../time/vietnam-time';
-import { inVietnam, weekdaysFromMonday } from '../time/week';
+import { weekdaysFromMonday } from '../time/week';
 
 const locales = { vi, en: enUS };
 
@@ -35,7 +36,8 @@ export function formatSpan(session: { startAt: string; durationMin: number }): s
 
 export function formatDay(when: When, language: Language, style: DayStyle = 'short'): string {
   const pattern = calendarMessages[language].patterns[style];
-  return format(timeOf(when), pattern, { locale: locales[language], in: inVietnam });
+  // Vietnam's calendar day, as a date in whatever zone the device has: no pattern shows a time.
+  return format(parseISO(dayOf(timeOf(when))), pattern, { locale: locales[language] });
 }
 
 /** "T5 07/01 · 09:30" */

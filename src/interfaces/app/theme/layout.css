@@ -205,6 +205,11 @@ details.card[open] > summary::after {
   flex: 1;
 }
 
+/* A banner above the pages clears the status bar for them. */
+.shell-main:has(> app-urgent-banner:not([hidden])) {
+  --page-inset-top: 0px;
+}
+
 /* The tab bar clears the home indicator, so the page above it need not. */
 .shell-main:has(app-tab-bar.shown) {
   --page-inset-bottom: 0px;

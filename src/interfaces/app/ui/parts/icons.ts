@@ -6,6 +6,7 @@ export const icons = {
   alert: ionicons.alertCircleOutline,
   'arrow-back': ionicons.arrowBack,
   'arrow-forward': ionicons.arrowForward,
+  baby: ionicons.happyOutline,
   back: ionicons.chevronBack,
   ban: ionicons.banOutline,
   bed: ionicons.bedOutline,

@@ -14,7 +14,7 @@ export interface EditedRecord {
 /** Fills an edit form from a loaded record. Once something is typed, a refresh leaves it alone. */
 export function injectEditedRecord<Stored extends { version: number }>(
   form: FormGroup,
-  loader: Loader<Stored | null>,
+  loader: Pick<Loader<Stored | null>, 'value' | 'reload'>,
   toValue: (record: Stored) => Record<string, unknown> = (record) => record,
 ): EditedRecord {
   const base = signal<Stored | undefined>(undefined);
