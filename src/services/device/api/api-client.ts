@@ -80,12 +80,19 @@ export class ApiClient {
     file: Blob,
     ...[request, options]: Arguments<Op>
   ): Promise<ResponseOf<Op>> {
-    const body = new FormData();
-    body.append('file', file);
     return this.send(
-      { ...describe(operation, request), body, timeoutMs: FILE_TIMEOUT_MS, ...options },
+      { ...describeUpload(operation, file, request), ...options },
       readJson<ResponseOf<Op>>,
     );
+  }
+
+  /** An upload whose answer is a file. */
+  exchangeFile<Op extends Operation>(
+    operation: Op,
+    file: Blob,
+    ...[request, options]: Arguments<Op>
+  ): Promise<File> {
+    return this.send({ ...describeUpload(operation, file, request), ...options }, readFile);
   }
 
   /** The answer as a file, under the name that the server gave it. */
@@ -129,6 +136,12 @@ function describe({ method, path }: Operation, request: object = {}): Exchange {
     path: `${apiRoot}${filled}${search && `?${search}`}`,
     body: JSON.stringify(body),
   };
+}
+
+function describeUpload(operation: Operation, file: Blob, request?: object): Exchange {
+  const body = new FormData();
+  body.append('file', file);
+  return { ...describe(operation, request), body, timeoutMs: FILE_TIMEOUT_MS };
 }
 
 async function readJson<Value>(response: Response): Promise<Value> {

@@ -11,23 +11,20 @@
 
   <app-load-state [loader]="nurses" />
   @if (!nurses.empty()) {
-    <div class="card-grid">
+    <div class="list">
       @for (nurse of nurses.items(); track nurse.userId) {
-        <a appRow class="card" [routerLink]="nurse.userId" [heading]="nurse.fullName">
+        <a appRow [routerLink]="nurse.userId" [heading]="nurse.fullName">
           <app-avatar start [name]="nurse.fullName" [src]="nurse.photoUrl" />
-          <span class="small numeric">{{ nurse.phone | phone }}</span>
-          <span class="small muted">
-            {{ nurse.districts.slice(0, districtsShown) | district
-            }}{{
-              nurse.districts.length > districtsShown
-                ? t().moreDistricts(nurse.districts.length - districtsShown)
-                : ''
-            }}
+          <span class="cluster small muted numeric">
+            {{ nurse.phone | phone }}
+            @if (!nurse.active) {
+              <app-badge icon="ban">{{ t().inactive }}</app-badge>
+            }
           </span>
-          <span class="small muted">{{ nurse.skills | service: 'short' }}</span>
-          @if (!nurse.active) {
-            <app-badge end icon="ban">{{ t().inactive }}</app-badge>
-          }
+          <span end class="about small">{{ nurse.districts | district }}</span>
+          <span end class="about small muted laptop-only">{{
+            nurse.skills | service: 'short'
+          }}</span>
         </a>
       }
     </div>

@@ -39,12 +39,21 @@ import { listNurses } from '#types/contract/nurses';
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './roster-page.html',
-  styles: 'app-search-box { flex: 1 1 16rem; }',
+  styles: `
+    app-search-box {
+      flex: 1 1 16rem;
+    }
+    .about {
+      flex: 1.3 1 14rem;
+      overflow: hidden;
+      text-overflow: ellipsis;
+      white-space: nowrap;
+    }
+  `,
 })
 export class RosterPage {
   private readonly api = inject(Api);
   protected readonly t = injectMessages(rosterMessages);
-  protected readonly districtsShown = 3;
 
   protected readonly query = signal('');
   protected readonly active = signal<'true' | 'false'>('true');

@@ -1,6 +1,7 @@
-import { computed, type Signal } from '@angular/core';
+import { computed, inject, type Signal } from '@angular/core';
 import type { Tab } from '#interfaces/app/ui/page/tab-bar';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { Attention } from '#services/device/attention/attention';
 import { navigationMessages } from '#shared/messages/common/navigation';
 
 export interface Places {
@@ -14,10 +15,11 @@ export interface Places {
 
 export function injectPlaces(): Signal<Places> {
   const words = injectMessages(navigationMessages);
+  const attention = inject(Attention).value;
   return computed(() => {
     const t = words();
     const daily: Tab[] = [
-      { path: '/coordinator/today', label: t.today, icon: 'today' },
+      { path: '/coordinator/today', label: t.today, icon: 'today', count: attention()?.total },
       { path: '/coordinator/calendar', label: t.calendar, icon: 'calendar' },
       { path: '/coordinator/customers', label: t.customers, icon: 'people' },
     ];

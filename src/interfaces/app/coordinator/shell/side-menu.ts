@@ -26,7 +26,7 @@ import { navigationMessages } from '#shared/messages/common/navigation';
         <app-icon [name]="place.icon" />
         <span class="grow">{{ place.label }}</span>
         @if (place.count) {
-          <span class="count numeric">{{ place.count }}</span>
+          <span class="count numeric" aria-hidden="true">{{ place.count }}</span>
         }
       </a>
     }

@@ -36,7 +36,11 @@ export interface Tab {
               <span class="pill">
                 <app-icon [name]="tab.icon" />
                 @if (tab.count) {
-                  <span class="count" aria-hidden="true" [attr.data-count]="tab.count"></span>
+                  <span
+                    class="count"
+                    aria-hidden="true"
+                    [attr.data-count]="tab.count > 99 ? '99+' : tab.count"
+                  ></span>
                 }
               </span>
               <span class="label">{{ tab.label }}</span>
