@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import { expect, test } from 'vitest';
+import { expect, onTestFinished, test } from 'vitest';
+import { limits } from '#shared/limits';
 import { CU_CHI, visit } from '#tests/support/company';
 import { company } from '#tests/support/fixture';
 import { at } from '#tests/support/server';
@@ -182,4 +183,21 @@ test('with nothing to place the plan is empty, and a senseless Cover is refused'
   expect(await statusOf({ nurseId: randomUUID() })).toBe(404);
   expect(await statusOf({ nurseId: lan.id, firstDay: TODAY, lastDay: '2027-01-04' })).toBe(422);
   expect((await lan.attempt('proposeFill')).status).toBe(403);
+});
+
+test('past its limits Fill plans the soonest customers and lists the rest, or asks to wait', async () => {
+  const usual = { ...limits };
+  onTestFinished(() => void Object.assign(limits, usual));
+  const { addNurse, addCustomer, coordinator } = await company();
+  await addNurse();
+  const later = await addCustomer({ visits: [visit('15:00')] });
+  const sooner = await addCustomer({ visits: [visit('09:00')] });
+
+  limits.planCustomers = 1;
+  expect(await coordinator.call('proposeFill')).toMatchObject({
+    assignments: [{ customerId: sooner.id }],
+    unplaced: [{ customerId: later.id, reason: 'over_limit' }],
+  });
+  limits.plansAtOnce = 0;
+  expect((await coordinator.attempt('proposeFill')).status).toBe(429);
 });
