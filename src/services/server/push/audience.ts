@@ -1,0 +1,72 @@
+import type { News } from '#lib/notifications/announce';
+import { mismatches, needOf } from '#lib/offers/matching';
+import type { Notice } from '#types/notice';
+import type { Work } from '../core/context';
+import { fromJson } from '../database/columns';
+import { selectOffers, withVisits } from '../offers/read';
+
+export interface Audience {
+  news: News;
+  userIds: string[];
+}
+
+/** Who should hear of a notice as things stand now. Null once it is no longer news. */
+export async function audienceOf(work: Work, notice: Notice): Promise<Audience | null> {
+  switch (notice.kind) {
+    case 'offer':
+      return offerAudience(work, notice.offerId);
+    case 'visits':
+      return { news: notice, userIds: await activeNurse(work, notice.nurseId) };
+    case 'application_step':
+      return { news: notice, userIds: [notice.userId] };
+    case 'new_application':
+    case 'urgent_alert':
+      return { news: notice, userIds: await coordinators(work) };
+  }
+}
+
+async function offerAudience(work: Work, offerId: string): Promise<Audience | null> {
+  const open = await selectOffers(work.db)
+    .where('offers.id', '=', offerId)
+    .where('offers.status', '=', 'open')
+    .execute();
+  const [offer] = await withVisits(work, open);
+  const startAt = offer?.visits[0]?.startAt;
+  if (!offer || startAt === undefined) return null;
+
+  const { service, district, visits } = offer;
+  const need = needOf(offer, visits);
+  const nurses = await work.db
+    .selectFrom('nurses')
+    .select(['userId', 'districts', 'skills'])
+    .where('active', '=', 1)
+    .execute();
+  const matching = nurses.filter(({ districts, skills }) => {
+    const nurse = { active: true, districts: fromJson(districts), skills: fromJson(skills) };
+    return mismatches(nurse, need).length === 0;
+  });
+  return {
+    news: { kind: 'offer', service, district, startAt, count: visits.length },
+    userIds: matching.map((nurse) => nurse.userId),
+  };
+}
+
+async function activeNurse({ db }: Work, nurseId: string): Promise<string[]> {
+  const nurses = await db
+    .selectFrom('nurses')
+    .select('userId')
+    .where('userId', '=', nurseId)
+    .where('active', '=', 1)
+    .execute();
+  return nurses.map((nurse) => nurse.userId);
+}
+
+async function coordinators({ db }: Work): Promise<string[]> {
+  const users = await db
+    .selectFrom('users')
+    .select('id')
+    .where('role', '=', 'coordinator')
+    .where('removedAt', 'is', null)
+    .execute();
+  return users.map((user) => user.id);
+}
