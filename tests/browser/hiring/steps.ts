@@ -1,0 +1,48 @@
+import { jpeg } from '#tests/support/photos';
+import { expect } from '../support/fixtures';
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export const currentStep = (page) => page.locator('[aria-current=step]:visible');
+export const experienceField = (page) => page.getByLabel('Kinh nghiệm chăm sóc mẹ và bé');
+
+export async function chooseFile(
+  page,
+  buffer,
+  { name = 'bang.jpg', mimeType = 'image/jpeg' } = {},
+) {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: /^(Chọn|Đổi) ảnh$/ }).click();
+  await (await chooser).setFiles({ name, mimeType, buffer });
+}
+
+/** Everything but the photo. */
+export async function fillAnswers(page, { dob = '1996-04-12', years = '2' } = {}) {
+  await page.getByLabel('Họ và tên').fill('Đặng Thị Huệ');
+  await page.getByLabel('Ngày sinh').fill(dob);
+  await page.getByRole('button', { name: 'Quận/huyện' }).click();
+  await page.getByRole('searchbox').fill('Bàn Cờ');
+  await page
+    .getByRole('dialog')
+    .getByRole('button', { name: /^Quận 3/ })
+    .click();
+  await page.getByRole('radio', { name: 'Bằng điều dưỡng' }).check();
+  await experienceField(page).fill(years);
+  await page.getByRole('checkbox', { name: 'Tắm bé tại nhà' }).check();
+  await page.getByRole('checkbox', { name: /cam kết/ }).check();
+}
+
+export async function fillForm(page, answers?) {
+  await fillAnswers(page, answers);
+  await chooseFile(page, await jpeg(640, 480));
+  await expect(button(page, 'Xem lớn: Ảnh bằng cấp')).toBeVisible();
+}
+
+export async function setVideoInterview(desk) {
+  await button(desk, 'Hẹn phỏng vấn').click();
+  await desk.getByRole('radio', { name: 'Qua cuộc gọi video' }).check();
+  await desk.getByLabel('Ngày', { exact: true }).fill('2027-01-08');
+  await desk.getByLabel('Giờ', { exact: true }).fill('09:00');
+  await desk.getByLabel('Đường dẫn cuộc gọi').fill('Mời bạn vào https://meet.example/hue.');
+  await button(desk, 'Lưu lịch hẹn').click();
+  await expect(currentStep(desk)).toContainText('Thứ Sáu 08/01 · 09:00');
+}
