@@ -1,8 +1,11 @@
-import { createVerify, generateKeyPairSync } from 'node:crypto';
+import { createVerify, generateKeyPairSync, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
+import { mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import { Agent } from 'node:https';
-import { connect } from 'node:net';
+import { connect, Socket } from 'node:net';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { text } from 'node:stream/consumers';
 import { fcmSender } from '#services/server/push/fcm';
 
@@ -10,9 +13,20 @@ const { privateKey, publicKey } = generateKeyPairSync('rsa', { modulusLength: 20
 const ACCESS_TOKEN = 'loopback-access-token';
 
 export const serviceAccount = {
-  projectId: 'nurse-test',
-  clientEmail: 'push@nurse-test.example',
-  privateKey: privateKey.export({ type: 'pkcs8', format: 'pem' }),
+  type: 'service_account',
+  project_id: 'nurse-test',
+  client_email: 'push@nurse-test.example',
+  private_key: privateKey.export({ type: 'pkcs8', format: 'pem' }),
+};
+
+// Should a later version of the library go round the agent, it must fail here, not reach Google.
+const connectSocket = Socket.prototype.connect;
+Socket.prototype.connect = function (...request) {
+  const [target, second] = request.flat();
+  const host = typeof second === 'string' ? second : target.host;
+  if (host && !['127.0.0.1', 'localhost'].includes(host))
+    throw new Error(`Tests stay on loopback, not ${host}.`);
+  return connectSocket.apply(this, request);
 };
 
 /** FCM v1's errors: the HTTP status and Google's general name for each code. */
@@ -44,6 +58,7 @@ function tokenAnswer(form) {
  * on an agent whose every connection leads here, whatever host it names.
  */
 export async function startFakeFcm() {
+  const folder = mkdtempSync(join(tmpdir(), 'nurse-fcm-'));
   const sockets = new Map();
   const fcm = {
     /** The messages that it has accepted. */
@@ -57,18 +72,22 @@ export async function startFakeFcm() {
         const socket = connect(server.address().port, '127.0.0.1');
         return socket.once('connect', () => sockets.set(socket.localPort, socket));
       };
-      return fcmSender(serviceAccount, agent);
+      // The library keeps one credential, with its agent, for each path.
+      const keyFile = join(folder, `${randomUUID()}.json`);
+      writeFileSync(keyFile, JSON.stringify(serviceAccount));
+      return fcmSender(keyFile, agent);
     },
     stop() {
       server.close();
       server.closeAllConnections();
+      rmSync(folder, { recursive: true });
     },
   };
 
   async function answer({ headers, url }, body) {
     const address = headers.host.replace(/:\d+$/, '') + url;
     if (address === 'oauth2.googleapis.com/token') return fcm.onTokenRequest() ?? tokenAnswer(body);
-    if (address !== `fcm.googleapis.com/v1/projects/${serviceAccount.projectId}/messages:send`)
+    if (address !== `fcm.googleapis.com/v1/projects/${serviceAccount.project_id}/messages:send`)
       return [400, {}];
     if (headers.authorization !== `Bearer ${ACCESS_TOKEN}`)
       return [401, { error: { status: 'UNAUTHENTICATED' } }];
@@ -78,7 +97,7 @@ export async function startFakeFcm() {
     if (failure) return failure === 'silence' ? failure : errorAnswer(failure);
     return [
       200,
-      { name: `projects/${serviceAccount.projectId}/messages/${fcm.messages.push(message)}` },
+      { name: `projects/${serviceAccount.project_id}/messages/${fcm.messages.push(message)}` },
     ];
   }
 

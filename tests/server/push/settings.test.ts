@@ -4,14 +4,8 @@ import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { readSettings } from '#services/server/core/settings';
 import { openPush } from '#services/server/push/open-push';
-import { serviceAccount } from '#tests/support/fake-fcm';
+import { serviceAccount as account } from '#tests/support/fake-fcm';
 
-const account = {
-  type: 'service_account',
-  project_id: serviceAccount.projectId,
-  client_email: serviceAccount.clientEmail,
-  private_key: serviceAccount.privateKey,
-};
 const web = {
   apiKey: 'key',
   projectId: account.project_id,
@@ -51,7 +45,7 @@ test('a wrong file stops the start with its cause, and never with the key', () =
   const cases = [
     [
       { FIREBASE_SERVICE_ACCOUNT: account.private_key },
-      /FIREBASE_SERVICE_ACCOUNT .* \(not JSON\)\.$/,
+      /FIREBASE_SERVICE_ACCOUNT .* \(not JSON in plain UTF-8\)\.$/,
     ],
     [
       { FIREBASE_SERVICE_ACCOUNT: { ...account, private_key: 'cut short' } },

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { Agent } from 'node:https';
-import type { ServiceAccount } from 'firebase-admin/app';
 import type { Messaging, TokenMessage } from 'firebase-admin/messaging';
 import type { Announcement } from '#types/push';
 
@@ -26,7 +25,7 @@ const lastingFailures: Record<string, 'unregistered' | 'refused'> = {
 
 /** Firebase's library is large, so it is loaded with the first push. */
 export function fcmSender(
-  account: ServiceAccount,
+  keyFile: string,
   agent = new Agent({ keepAlive: true, timeout: SILENCE_MS }),
 ): PushSender {
   closeSilentSockets(agent);
@@ -34,7 +33,7 @@ export function fcmSender(
   return async (push) => {
     try {
       // Not `sendEach`, whose HTTP/2 session ignores the agent.
-      await (await (messaging ??= connect(account, agent))).send(messageOf(push));
+      await (await (messaging ??= connect(keyFile, agent))).send(messageOf(push));
       return { outcome: 'sent' };
     } catch (error) {
       const { code = 'unknown' } = error as { code?: string };
@@ -43,11 +42,12 @@ export function fcmSender(
   };
 }
 
-async function connect(account: ServiceAccount, httpAgent: Agent): Promise<Messaging> {
+async function connect(keyFile: string, httpAgent: Agent): Promise<Messaging> {
   const { cert, initializeApp } = await import('firebase-admin/app');
   const { getMessaging } = await import('firebase-admin/messaging');
   // Without a credential the library would look for one at a cloud's metadata address.
-  const credential = cert({ ...account }, httpAgent);
+  // It is given as a path, because given as an object it fetches tokens without the agent.
+  const credential = cert(keyFile, httpAgent);
   return getMessaging(initializeApp({ credential, httpAgent }, randomUUID()));
 }
 

@@ -19,37 +19,37 @@ const ServiceAccountFile = z.object({
 
 /** Null when push is off. A bad file stops the start, rather than each push later. */
 export function openPush(settings: Settings): Push | null {
-  const account = readSetting(settings, 'FIREBASE_SERVICE_ACCOUNT', ServiceAccountFile);
-  if (!account) return null;
-  const { project_id: projectId, client_email: clientEmail, private_key: privateKey } = account;
-
-  const web = readSetting(settings, 'FIREBASE_WEB_CONFIG', WebPushSettings);
-  if (web && web.projectId !== projectId)
+  const { FIREBASE_SERVICE_ACCOUNT: keyFile, FIREBASE_WEB_CONFIG: webFile } = settings;
+  if (!keyFile) return null;
+  const account = readSetting('FIREBASE_SERVICE_ACCOUNT', ServiceAccountFile, () =>
+    // Firebase's library reads this file again, and in just this way.
+    readFileSync(keyFile, 'utf8'),
+  );
+  const web = webFile
+    ? readSetting('FIREBASE_WEB_CONFIG', WebPushSettings, () =>
+        new TextDecoder().decode(readFileSync(webFile)),
+      )
+    : null;
+  if (web && web.projectId !== account.project_id)
     throw new OperatorError(
       'FIREBASE_WEB_CONFIG and FIREBASE_SERVICE_ACCOUNT are for different projects.',
     );
-  return { send: fcmSender({ projectId, clientEmail, privateKey }), web };
+  return { send: fcmSender(keyFile), web };
 }
 
-function readSetting<Value>(
-  settings: Settings,
-  name: 'FIREBASE_SERVICE_ACCOUNT' | 'FIREBASE_WEB_CONFIG',
-  schema: z.ZodMiniType<Value>,
-): Value | null {
-  const path = settings[name];
-  if (!path) return null;
-  const { data, error } = schema.safeParse(readJson(name, path));
+function readSetting<Value>(name: string, schema: z.ZodMiniType<Value>, read: () => string): Value {
+  const { data, error } = schema.safeParse(parseJson(name, read));
   if (!error) return data;
   const fields = error.issues.map((issue) => issue.path.join('.') || 'object').join(', ');
   throw new OperatorError(`The file that ${name} names lacks a valid ${fields}.`);
 }
 
 /** Neither the path nor the parser's message is repeated: either may hold the key itself. */
-function readJson(name: string, path: string): unknown {
+function parseJson(name: string, read: () => string): unknown {
   try {
-    return JSON.parse(new TextDecoder().decode(readFileSync(path)));
+    return JSON.parse(read());
   } catch (error) {
-    const cause = (error as NodeJS.ErrnoException).code ?? 'not JSON';
+    const cause = (error as NodeJS.ErrnoException).code ?? 'not JSON in plain UTF-8';
     throw new OperatorError(`${name} must be the path of a readable JSON file (${cause}).`);
   }
 }
