@@ -33,7 +33,7 @@ export const submitApplication = command('submitApplication', {
     await refuseIfNotServed(db, 'district', [body.district]);
 
     const id = randomUUID();
-    const { numInsertedOrUpdatedRows } = await db
+    const inserted = await db
       .insertInto('applications')
       .values({
         ...answerColumns(body),
@@ -44,9 +44,10 @@ export const submitApplication = command('submitApplication', {
         updatedAt: now,
       })
       .onConflict((conflict) => conflict.doNothing())
-      .executeTakeFirstOrThrow();
+      .returning('id')
+      .executeTakeFirst();
     // An index allows one live application for each account.
-    if (!numInsertedOrUpdatedRows) throw new Refusal('duplicate');
+    if (!inserted) throw new Refusal('duplicate');
 
     const degreePhotoId = await attachDegree(context, degreeImageUrl, id);
     await db.updateTable('applications').set({ degreePhotoId }).where('id', '=', id).execute();

@@ -37,7 +37,10 @@
               application.interviewMode === 'office' && application.interviewLocation;
               as address
             ) {
-              <a class="button outline" [appDirections]="{ address, district: '', lat: null, lng: null }"></a>
+              <a
+                class="button outline"
+                [appDirections]="{ address, district: '', lat: null, lng: null }"
+              ></a>
             }
           </app-interview-panel>
         } @else {
@@ -46,6 +49,9 @@
       </app-step-tracker>
     }
 
+    @if (application.status !== 'rejected') {
+      <app-notifications-banner />
+    }
     <details class="card">
       <summary>{{ t().answers }}</summary>
       <div class="stack">

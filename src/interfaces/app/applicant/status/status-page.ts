@@ -6,6 +6,7 @@ import { InterviewPanel } from '#interfaces/app/ui/applications/interview-panel'
 import { StepTracker } from '#interfaces/app/ui/applications/step-tracker';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
+import { NotificationsBanner } from '#interfaces/app/ui/notifications/notifications-banner';
 import { Page } from '#interfaces/app/ui/page/page';
 import { CallLink } from '#interfaces/app/ui/parts/call-link';
 import { DirectionsLink } from '#interfaces/app/ui/parts/directions-link';
@@ -32,6 +33,7 @@ import { draftNameFor } from '../form/application-form';
     Icon,
     InterviewPanel,
     LoadState,
+    NotificationsBanner,
     Page,
     Photo,
     RouterLink,

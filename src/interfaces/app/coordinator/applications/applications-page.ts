@@ -5,6 +5,7 @@ import { LoadMore } from '#interfaces/app/ui/loading/load-more';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { injectPagedList } from '#interfaces/app/ui/loading/paged-list';
+import { NotificationsBanner } from '#interfaces/app/ui/notifications/notifications-banner';
 import { Page } from '#interfaces/app/ui/page/page';
 import { SearchBox } from '#interfaces/app/ui/parts/search-box';
 import { Segment } from '#interfaces/app/ui/parts/segment';
@@ -20,7 +21,16 @@ const polled = { everyMs: USUAL_POLL_MS };
 
 @Component({
   selector: 'app-applications-page',
-  imports: [ApplicationRow, EmptyState, LoadMore, LoadState, Page, SearchBox, Segment],
+  imports: [
+    ApplicationRow,
+    EmptyState,
+    LoadMore,
+    LoadState,
+    NotificationsBanner,
+    Page,
+    SearchBox,
+    Segment,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page width="wide" [heading]="t().heading" [refresh]="this">
@@ -35,6 +45,7 @@ const polled = { everyMs: USUAL_POLL_MS };
         />
       }
 
+      <app-notifications-banner />
       <app-load-state [loader]="list" />
       <div class="list">
         @for (application of list.items(); track application.id) {

@@ -1,0 +1,66 @@
+import { computed, effect, inject, Injectable, Injector, signal } from '@angular/core';
+import { planReminders, type ReminderPlan } from '#lib/notifications/reminders';
+import { Account } from '../account/account';
+import { LanguageChoice } from '../account/language-choice';
+import type { AgendaStore } from '../agenda/agenda-store';
+import { Clock } from '../clock';
+import { DEVICE_NOTIFIER } from '../platform/notifier/device-notifier';
+import { Notifications } from './notifications';
+import { oneAtATime } from './one-at-a-time';
+
+const NONE: ReminderPlan = { reminders: [], dueIds: [] };
+
+/** Keeps the device's reminders in step with the nurse's agenda, and clears them for anyone else. */
+@Injectable({ providedIn: 'root' })
+export class Reminders {
+  private readonly notifier = inject(DEVICE_NOTIFIER);
+  private readonly notifications = inject(Notifications);
+  private readonly injector = inject(Injector);
+  private readonly clock = inject(Clock);
+  private readonly language = inject(LanguageChoice).current;
+  private readonly me = inject(Account).me;
+  private readonly isWorking = computed(() => this.me()?.role === 'nurse' && this.me()?.active);
+  private readonly agenda = signal<AgendaStore | null>(null);
+  private lastSet = '';
+
+  private readonly reconcile = oneAtATime(async () => {
+    const plan = this.plan();
+    const fingerprint = JSON.stringify([plan, this.notifications.onTime()]);
+    if (!plan || fingerprint === this.lastSet) return;
+    this.lastSet = '';
+    // The phone fires them by its own clock, which may be wrong.
+    const ahead = Date.now() - this.clock.time();
+    const reminders = plan.reminders.map((reminder) => ({ ...reminder, at: reminder.at + ahead }));
+    await this.notifier.setReminders({ ...plan, reminders });
+    this.lastSet = fingerprint;
+  });
+
+  constructor() {
+    effect(() => {
+      if (this.isWorking()) void this.openAgenda();
+    });
+    effect(() => {
+      // Each refresh tops them up, and makes good a try that failed.
+      this.agenda()?.checkedAt();
+      this.notifications.onTime();
+      this.plan();
+      void this.reconcile();
+    });
+  }
+
+  /** Null while the agenda is not known: what the phone holds is then the best there is. */
+  private plan(): ReminderPlan | null {
+    if (!this.isWorking()) return NONE;
+    const agenda = this.agenda();
+    if (agenda?.state() !== 'ready') return null;
+    // Android asks for the permission by itself if anything is scheduled without it.
+    if (!this.notifications.allowed()) return null;
+    return planReminders(agenda.visits(), this.clock.time(), this.language());
+  }
+
+  /** Lazily, since only a nurse needs the agenda's code. */
+  private async openAgenda(): Promise<void> {
+    const { AgendaStore } = await import('../agenda/agenda-store');
+    this.agenda.set(this.injector.get(AgendaStore));
+  }
+}
