@@ -1,7 +1,7 @@
 import type { Baby } from '#types/customer';
 import { dayOf, daysBetween } from '../time/vietnam-time';
 import { COLD_BELOW_C, FEVER_FROM_C } from './alerts';
-import { percentileZScores, weightAtZScore, zScoreOf } from './growth';
+import { chartedPercentiles, weightAtZScore, zScoreOf } from './growth';
 import type { Measurement } from './measurements';
 
 const SHORTEST_AXIS_DAYS = 7;
@@ -39,7 +39,7 @@ export function growthChart(baby: Baby, measurements: readonly Measurement[]): G
 
   const sex = birthDate ? baby.babySex : null;
   const percentiles = sex
-    ? percentileZScores.map((z) => days.map((day) => weightAtZScore(sex, day, z)))
+    ? chartedPercentiles.map(({ z }) => days.map((day) => weightAtZScore(sex, day, z)))
     : [];
   return { firstDay, startsAtBirth: birthDate !== null, days, weights, temperatures, percentiles };
 }

@@ -1,8 +1,14 @@
 import { type Lms, whoWeightForAge } from '#shared/growth/who-weight-for-age';
 import type { Sex } from '#types/customer';
 
-/** The 3rd, 15th, 50th, 85th and 97th percentiles, which WHO's own charts draw. */
-export const percentileZScores = [-1.8808, -1.0364, 0, 1.0364, 1.8808] as const;
+/** The curves that WHO's own charts draw. */
+export const chartedPercentiles = [
+  { percentile: 3, z: -1.8808 },
+  { percentile: 15, z: -1.0364 },
+  { percentile: 50, z: 0 },
+  { percentile: 85, z: 1.0364 },
+  { percentile: 97, z: 1.8808 },
+] as const;
 
 function kilogramsAt([l, m, s]: Lms, z: number): number {
   return m * (1 + l * s * z) ** (1 / l);

@@ -1,14 +1,13 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { Badge } from '#interfaces/app/ui/parts/badge';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import { Row } from '#interfaces/app/ui/parts/row';
 import { CustomerBadge } from '#interfaces/app/ui/parts/status-badges';
-import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { describeBabies } from '#lib/care/describe';
 import { babiesInCare } from '#lib/care/subjects';
 import { isCurrent } from '#lib/customers/own-list';
+import { formatClock, formatNearDay } from '#lib/format/dates';
 import { districtName } from '#lib/places/district-name';
 import { nextVisit } from '#lib/schedule/next-visit';
 import { Account } from '#services/device/account/account';
@@ -20,7 +19,7 @@ import type { Customer } from '#types/customer';
 
 @Component({
   selector: 'app-customer-row',
-  imports: [Badge, CustomerBadge, DayTimePipe, Disc, RouterLink, Row],
+  imports: [CustomerBadge, Disc, RouterLink, Row],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let family = customer();
@@ -31,21 +30,17 @@ import type { Customer } from '#types/customer';
       [detail]="detail()"
     >
       <app-disc start [name]="family.motherName" [tone]="isCurrent(family) ? 'teal' : 'grey'" />
-      @if (next(); as next) {
-        <span class="small toned">{{ t().next(next.startAt | dayTime) }}</span>
-      }
       @if (isCurrent(family)) {
-        <app-badge end class="numeric">
-          <span aria-hidden="true">{{ family.visitsDone }}/{{ family.visitsTotal }}</span>
-          <span class="visually-hidden">{{
-            t().progress(family.visitsDone, family.visitsTotal)
-          }}</span>
-        </app-badge>
+        <span class="small spread">
+          <span class="toned">{{ next() }}</span>
+          <span class="muted numeric">{{ t().done(family.visitsDone, family.visitsTotal) }}</span>
+        </span>
       } @else {
-        <app-customer-badge end [status]="family.status" />
+        <app-customer-badge class="status" [status]="family.status" />
       }
     </a>
   `,
+  styles: '.status { margin-top: 2px; }',
 })
 export class CustomerRow {
   readonly customer = input.required<Customer>();
@@ -60,10 +55,10 @@ export class CustomerRow {
   protected readonly isCurrent = isCurrent;
   protected readonly next = computed(() => {
     const visits = this.agenda.visitsOf(this.customer().id);
-    return nextVisit(
-      visits.filter(({ nurseId }) => nurseId === this.account.id()),
-      this.clock.now(),
-    );
+    const hers = visits.filter(({ nurseId }) => nurseId === this.account.id());
+    const startAt = nextVisit(hers, this.clock.now())?.startAt;
+    if (!startAt) return '';
+    return `${formatNearDay(startAt, this.clock.today(), this.language())} · ${formatClock(startAt)}`;
   });
   protected readonly detail = computed(() => {
     const [customer, language] = [this.customer(), this.language()];

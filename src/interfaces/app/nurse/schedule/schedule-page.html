@@ -49,17 +49,7 @@
       <app-load-state [loader]="week.fetched" />
     } @else if (byWeek()) {
       @for (shown of shownDays(); track shown.day) {
-        <section class="stack day" [attr.aria-label]="shown.day | day: 'long'">
-          <div class="spread">
-            <h2 [class.toned]="shown.day === today()">{{ shown.day | day: 'long' }}</h2>
-            @if (shown.onLeave || shown.visits.length === 0) {
-              <span class="small muted">{{ shown.onLeave ? t().onLeave : t().free }}</span>
-            }
-          </div>
-          @for (visit of shown.visits; track visit.id) {
-            <app-visit-row [visit]="visit" [day]="shown.day" />
-          }
-        </section>
+        <app-week-day [shown]="shown" [folded]="showsToday() && shown.day < today()" />
       }
     } @else {
       @if (shownDays()[0]?.onLeave) {

@@ -26,7 +26,8 @@ import { VisitRow } from '../visits/visit-row';
 import { NextVisitCard } from './next-visit-card';
 import { OfficeChangesNotice } from './office-changes-notice';
 import { UrgentReports } from './urgent-reports';
-import { injectWeek } from './week-days';
+import { injectWeek } from './week';
+import { WeekDay } from './week-day';
 import { WeekStrip } from './week-strip';
 
 type View = 'day' | 'week';
@@ -49,6 +50,7 @@ type View = 'day' | 'week';
     SyncStatus,
     UrgentReports,
     VisitRow,
+    WeekDay,
     WeekStrip,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,

@@ -6,7 +6,7 @@ import { weekdayOf } from '#lib/time/vietnam-time';
 import { Clock } from '#services/device/clock';
 import { calendarMessages } from '#shared/messages/common/calendar';
 import { scheduleMessages } from '#shared/messages/nurse/schedule';
-import type { ScheduleDay } from './week-days';
+import type { ScheduleDay } from './week';
 
 const MOST_DOTS = 4;
 

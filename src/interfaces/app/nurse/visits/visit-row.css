@@ -2,7 +2,7 @@ a {
   display: flex;
   align-items: stretch;
   gap: 10px;
-  padding: 12px;
+  padding: 10px 12px;
 }
 
 .time {
@@ -21,18 +21,11 @@ a {
 
 .body {
   display: flex;
-  flex: 1;
-  flex-wrap: wrap;
-  align-items: center;
-  gap: 4px 8px;
-  min-width: 0;
+  flex-direction: column;
 }
 
-.words {
-  display: flex;
-  flex: 1 1 auto;
-  flex-direction: column;
-  min-width: 0;
+.spread {
+  column-gap: 4px;
 }
 
 .name {

@@ -4,19 +4,19 @@
     <span class="strong">{{ visit().startAt | clock }}</span>
     <span class="small muted">{{ end() | clock }}</span>
   </span>
-  <span class="body">
-    <span class="words">
-      <span class="name">{{ customer?.motherName ?? t().formerCustomer }}</span>
+  <span class="grow body">
+    <span class="name">{{ customer?.motherName ?? t().formerCustomer }}</span>
+    <span class="spread">
       <span class="small muted">
         {{ visit().service | service: 'short' }}
-        @if (customer?.district; as district) {
+        @if (isAhead() && customer?.district; as district) {
           · {{ district | district }}
         }
       </span>
-      @if (remark()) {
-        <span class="small muted">{{ remark() }}</span>
-      }
+      <app-visit-badges brief [visit]="visit()" />
     </span>
-    <app-visit-badges brief [visit]="visit()" />
+    @if (remark()) {
+      <span class="small muted">{{ remark() }}</span>
+    }
   </span>
 </a>

@@ -28,10 +28,11 @@ export class VisitRow {
 
   protected readonly t = injectMessages(visitMessages);
   protected readonly end = computed(() => spanOf(this.visit()).end);
+  protected readonly isAhead = computed(() => this.visit().status === 'scheduled');
   protected readonly tone = computed(() => sessionLook(this.visit().status).tone);
   protected readonly remark = computed(() => {
     const [visit, language, t] = [this.visit(), this.language(), this.t()];
-    const wasMoved = visit.status === 'scheduled' && visit.change?.kind === 'moved';
+    const wasMoved = this.isAhead() && visit.change?.kind === 'moved';
     if (startDayOf(visit) < this.day()) return t.sinceYesterday(formatDay(visit.startAt, language));
     if (isOvernight(visit)) return t.overnight(formatDay(this.end(), language));
     const movedFrom = wasMoved ? visit.change?.previousStartAt : null;

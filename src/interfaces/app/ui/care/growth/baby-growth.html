@@ -2,7 +2,7 @@
   <p class="cluster">
     <span class="weight numeric">{{ latest.babyWeightG | amount }} g</span>
     @if (latest.fromBirthPercent !== null) {
-      <app-badge [tone]="latest.fromBirthPercent < 0 ? 'amber' : 'green'">
+      <app-badge [tone]="latest.fromBirthPercent < 0 ? 'grey' : 'green'">
         {{ t().fromBirth(signed(latest.fromBirthPercent)) }}
       </app-badge>
     }

@@ -1,5 +1,6 @@
-import type uPlot from 'uplot';
+import uPlot from 'uplot';
 import { COLD_BELOW_C, FEVER_FROM_C } from '#lib/care/alerts';
+import { chartedPercentiles } from '#lib/care/growth';
 import type { GrowthChart } from '#lib/care/growth-chart';
 import { formatDay } from '#lib/format/dates';
 import { formatNumber } from '#lib/format/numbers';
@@ -24,9 +25,11 @@ export function weightPlot(chart: GrowthChart, language: Language): Plot {
   const kilograms = [...percentiles, weights].map((curve) =>
     curve.map((grams) => grams && grams / 1000),
   );
+  // Translucent, so that the inner band shows darker where it lies on the outer one.
+  const fill = (plot: uPlot): string => `${color('--teal')(plot)}1f`;
   const bands: uPlot.Band[] = [
-    { series: [5, 1], fill: color('--teal-soft') },
-    { series: [4, 2], fill: (plot) => `${color('--teal')(plot)}24` },
+    { series: [5, 1], fill },
+    { series: [4, 2], fill },
   ];
   const series = [
     {},
@@ -39,9 +42,25 @@ export function weightPlot(chart: GrowthChart, language: Language): Plot {
       ...frame(chart, language),
       height: 220,
       series,
-      bands: percentiles.length > 0 ? bands : [],
+      ...(percentiles.length > 0 && { bands, hooks: { draw: [labelPercentiles] } }),
     },
   };
+}
+
+/** Writes each curve's percentile at its right end. */
+function labelPercentiles(plot: uPlot): void {
+  const { ctx, bbox, data } = plot;
+  ctx.save();
+  ctx.font = `${10 * uPlot.pxRatio}px system-ui`;
+  ctx.fillStyle = color('--muted')(plot);
+  ctx.textAlign = 'left';
+  ctx.textBaseline = 'middle';
+  chartedPercentiles.forEach(({ percentile }, index) => {
+    const end = data[index + 1]?.[data[0].length - 1];
+    const x = bbox.left + bbox.width + 6 * uPlot.pxRatio;
+    if (end) ctx.fillText(`${percentile}`, x, plot.valToPos(end, 'y', true));
+  });
+  ctx.restore();
 }
 
 export function temperaturePlot(chart: GrowthChart, language: Language): Plot {
@@ -80,7 +99,7 @@ function frame(chart: GrowthChart, language: Language): Partial<uPlot.Options> {
   return {
     legend: { show: false },
     cursor: { show: false },
-    padding: [8, 18, 0, 0],
+    padding: [8, 20, 0, 0],
     scales: { x: { time: false } },
     axes: [
       {

@@ -1,0 +1,55 @@
+import { MINUTE } from '#lib/time/vietnam-time';
+import { box, button, shown, visitUnderWay } from '../nurse/steps';
+import { expect, expectAccessible, test } from '../support/fixtures';
+
+/** Runs in the page: counts the notes that are played, and lets the test hide the tab. */
+function listenAndHide() {
+  const { start } = OscillatorNode.prototype;
+  window.notesPlayed = 0;
+  OscillatorNode.prototype.start = function (when) {
+    window.notesPlayed++;
+    start.call(this, when);
+  };
+  window.setHidden = (hidden) => {
+    const visibilityState = hidden ? 'hidden' : 'visible';
+    for (const [name, value] of Object.entries({ hidden, visibilityState }))
+      Object.defineProperty(document, name, { value, configurable: true });
+    document.dispatchEvent(new Event('visibilitychange'));
+  };
+}
+
+test('a nurse saves 38,5, a coordinator on another screen acknowledges it, and the nurse sees that', async ({
+  company,
+  open,
+  setTime,
+}) => {
+  const { nurse, address } = await visitUnderWay(company);
+  const phone = await open(nurse, `${address}/complete`);
+  const desk = await open(company.coordinator, '/coordinator/more', {
+    before: (context) => context.addInitScript(listenAndHide),
+  });
+  await expect(desk).toHaveTitle('Thêm');
+  await desk.evaluate(() => window.setHidden(true));
+
+  await box(phone, 'Thân nhiệt').fill('38,5');
+  await button(phone, 'Lưu và hoàn thành').click();
+
+  await expect(desk).toHaveTitle('(1) Cảnh báo khẩn');
+  expect(await desk.evaluate(() => window.notesPlayed)).toBeGreaterThan(0);
+  await desk.evaluate(() => window.setHidden(false));
+  await expect(desk).toHaveTitle('Thêm');
+  const banner = desk.getByRole('region', { name: 'Cảnh báo khẩn' });
+  await expect(banner).toContainText('Bé Bông sốt 38,5 °C');
+  await expectAccessible(desk);
+
+  await button(banner, 'Xử lý').click();
+  await button(desk, 'Đã gọi gia đình').click();
+  await expectAccessible(desk);
+  await button(desk, 'Đã xử lý').click();
+  await expect(banner).toBeHidden();
+
+  await setTime(company.clock.now() + MINUTE);
+  await expect(shown(phone, 'Phạm Thu Hương đã xem')).toBeVisible();
+  await expect(shown(phone, 'Đã gọi gia đình')).toBeVisible();
+  await expect(phone.getByRole('alert')).toHaveCount(0);
+});

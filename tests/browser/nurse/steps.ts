@@ -1,0 +1,26 @@
+import { visit } from '#tests/support/company';
+
+export const button = (page, name) => page.getByRole('button', { name, exact: true });
+export const link = (page, name) => page.getByRole('link', { name });
+export const box = (page, name) => page.getByRole('textbox', { name });
+export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
+/** Pages under Back stay in the document, hidden. */
+export const shown = (page, text) => page.getByText(text).filter({ visible: true });
+
+/** A nurse who has started the first of a family's two visits, at the tests' first moment. */
+export async function visitUnderWay(company, fields = {}) {
+  const nurse = await company.addNurse();
+  const service = fields.service ?? 'newborn_bath';
+  const visits = [visit('07:00', { service }), visit('2027-01-06 07:00', { service })];
+  const customer = await company.addCustomer({ nurse, visits, babyName: 'Bông', ...fields });
+  const params = { id: customer.sessions[0].id };
+  await nurse.call('startSession', { params });
+  return {
+    nurse,
+    customer,
+    address: `/nurse/sessions/${params.id}`,
+    stored: () => company.coordinator.call('getSession', { params }),
+    alerts: async () =>
+      (await company.coordinator.call('listAlerts', { params: { id: customer.id } })).items,
+  };
+}
