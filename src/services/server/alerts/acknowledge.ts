@@ -13,14 +13,15 @@ export const acknowledgeAlert = command('acknowledgeAlert', {
     );
     if (customerId) await lockSchedule(context, { customerIds: [customerId] });
 
-    const { numUpdatedRows } = await db
+    const acknowledged = await db
       .updateTable('alerts')
       .set({ acknowledgedAt: now, acknowledgedBy: actor.id, acknowledgementNote: note })
       .where('id', '=', id)
       .where('acknowledgedAt', 'is', null)
-      .executeTakeFirstOrThrow();
+      .returning('id')
+      .executeTakeFirst();
     // A colleague was first, and her note stands.
-    if (!numUpdatedRows) throw new Refusal('wrong_status');
+    if (!acknowledged) throw new Refusal('wrong_status');
 
     if (customerId) await touchCustomer(context, customerId);
     await record(context, {
