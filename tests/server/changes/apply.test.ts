@@ -2,8 +2,9 @@ import { describe, expect, test } from 'vitest';
 import { cancelling, updating } from '#lib/changes/requests';
 import { dayOf } from '#lib/time/vietnam-time';
 import { visit } from '#tests/support/company';
+import { dailyBaths } from '#tests/support/packages';
 import { at } from '#tests/support/server';
-import { companyWithFamily, dailyBaths, update } from './family';
+import { companyWithFamily, update } from './family';
 
 const daysOf = (sessions) => sessions.map((session) => dayOf(Date.parse(session.startAt)).slice(5));
 const adding = (visits, fields) => visits.map((visit) => ({ kind: 'add', ...visit, ...fields }));

@@ -1,12 +1,5 @@
 import { seenOf } from '#lib/changes/requests';
-import { expandPackage } from '#lib/sessions/package';
 import { company } from '#tests/support/fixture';
-
-export function dailyBaths(firstDay, count, closures = []) {
-  const weekdays = [0, 1, 2, 3, 4, 5, 6];
-  const plan = { service: 'newborn_bath', clock: '09:00', durationMin: 60 };
-  return expandPackage({ ...plan, firstDay, count, weekdays }, closures);
-}
 
 export function update(session, fields) {
   return { kind: 'update', sessionId: session.id, seen: seenOf(session), ...fields };

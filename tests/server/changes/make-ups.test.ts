@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { cancelling } from '#lib/changes/requests';
 import { visit } from '#tests/support/company';
-import { companyWithFamily, dailyBaths } from './family';
+import { dailyBaths } from '#tests/support/packages';
+import { companyWithFamily } from './family';
 
 async function lastVisitMissed(count) {
   const world = await companyWithFamily(dailyBaths('2027-01-06', count));

@@ -1,5 +1,10 @@
 import { defineMessages, plural } from '../define';
 
+type ScopeLabels = Record<
+  'one' | 'remaining' | 'package' | 'unassigned',
+  (count: number) => string
+>;
+
 const sessions = (count: number): string => plural(count, 'session');
 
 export const changeMessages = defineMessages({
@@ -27,11 +32,11 @@ export const changeMessages = defineMessages({
     nothingYet: 'Chưa có gì thay đổi',
     appliesTo: 'Áp dụng cho',
     scopes: {
-      one: (count: number) => `Chỉ ${count} ca này`,
+      one: () => 'Chỉ ca này',
       remaining: (count: number) => `Từ ca này (${count})`,
       package: (count: number) => `Cả gói (${count})`,
       unassigned: (count: number) => `Chưa có người (${count})`,
-    },
+    } as ScopeLabels,
     dayEarlier: 'Sớm 1 ngày',
     dayLater: 'Lùi 1 ngày',
     earlier: (days: number) => `sớm hơn ${days} ngày`,

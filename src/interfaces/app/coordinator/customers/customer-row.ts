@@ -48,8 +48,9 @@ export class CustomerRow {
       .join(''),
   );
   protected readonly staffing = computed(() => {
-    const { nurseName, openOfferId } = this.customer();
+    const { nurseName, openOfferId, status } = this.customer();
     if (nurseName) return shortName(nurseName);
+    if (status === 'cancelled' || status === 'finished') return '';
     return openOfferId ? this.t().published : this.t().noNurse;
   });
 }

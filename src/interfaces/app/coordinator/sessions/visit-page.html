@@ -81,9 +81,12 @@
         </div>
       </div>
 
-      <div class="stack loose">
+      <div class="stack">
         @if (session.reportedAt) {
           <app-visit-report [visit]="loaded" (changed)="visit.reload()" />
+        }
+        @if (!customer.erasedAt) {
+          <app-customer-details [customer]="customer" />
         }
         <app-customer-history [family]="loaded" [sessionId]="session.id" />
       </div>

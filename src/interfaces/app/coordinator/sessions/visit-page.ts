@@ -22,6 +22,7 @@ import { Api } from '#services/device/api/api';
 import { visitMessages } from '#shared/messages/coordinator/visit';
 import { getNurse } from '#types/contract/nurses';
 import { loadVisit, REFRESH_MS } from '../changes/family';
+import { CustomerDetails } from '../customers/page/customer-details';
 import { CustomerHistory } from '../customers/page/customer-history';
 import { VisitActions } from './visit-actions';
 import { VisitReport } from './visit-report';
@@ -31,6 +32,7 @@ import { VisitReport } from './visit-report';
   imports: [
     CallLink,
     ClockPipe,
+    CustomerDetails,
     CustomerHistory,
     DayPipe,
     DayTimePipe,

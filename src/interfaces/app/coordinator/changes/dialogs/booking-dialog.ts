@@ -95,7 +95,12 @@ export class BookingDialog {
   protected readonly words = injectMessages(reviewMessages);
   protected readonly maxCount = limits.sessionsPerRequest;
   protected readonly services = computed(() => choicesOf(serviceTypes, this.terms().services));
-  protected readonly staffings = computed(() => choicesOf(staffings, this.t().staffings));
+  protected readonly staffings = computed(() => {
+    // An open offer covers every visit that has no nurse, so none can be held back from it.
+    const onOffer = Boolean(this.family.value()?.customer.openOfferId);
+    const possible = staffings.filter((staffing) => !onOffer || staffing !== 'later');
+    return choicesOf(possible, this.t().staffings);
+  });
 
   protected readonly form = inject(NonNullableFormBuilder).group({
     service: new FormControl<ServiceType>('newborn_bath', { nonNullable: true }),

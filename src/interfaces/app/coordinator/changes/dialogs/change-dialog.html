@@ -29,7 +29,7 @@
               [question]="question()"
             />
           }
-          @if (mayPublish()) {
+          @if (mayPublish() && !loaded.customer.openOfferId) {
             <app-checkbox-field [control]="form.controls.publish" [label]="t().publish" />
           }
           @if (outgoing(); as outgoing) {

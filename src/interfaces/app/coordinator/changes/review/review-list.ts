@@ -3,7 +3,6 @@ import { Badge } from '#interfaces/app/ui/parts/badge';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { failureText } from '#interfaces/app/ui/text/failure-text';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { describeWarnings } from '#lib/changes/warnings';
 import { ApiFailure } from '#services/device/api/api-failure';
 import { actionMessages } from '#shared/messages/common/actions';
 import { fieldErrorMessages } from '#shared/messages/common/field-errors';
@@ -25,7 +24,7 @@ import { ReviewRow } from './review-row';
           @if (review().clashing().length; as count) {
             <app-badge tone="red" icon="warning">{{ t().clashes(count) }}</app-badge>
           }
-          @if (warned(); as count) {
+          @if (review().warnings().length; as count) {
             <app-badge tone="amber" icon="alert">{{ t().warnings(count) }}</app-badge>
           }
           @if (clear()) {
@@ -61,16 +60,10 @@ export class ReviewList {
   protected readonly t = injectMessages(reviewMessages);
   protected readonly actions = injectMessages(actionMessages);
 
-  protected readonly warned = computed(
-    () =>
-      [...this.review().checks().values()].filter(
-        (check) => describeWarnings(check, this.language()).length > 0,
-      ).length,
-  );
   protected readonly clear = computed(() => {
-    const { visits, clashing } = this.review();
+    const { visits, clashing, warnings } = this.review();
     const books = visits().some((visit) => visit.kind !== 'cancel');
-    return books && clashing().length + this.warned() === 0;
+    return books && clashing().length + warnings().length === 0;
   });
   protected readonly failure = computed(() => {
     const failure = this.review().preview.failure();

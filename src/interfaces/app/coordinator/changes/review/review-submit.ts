@@ -11,12 +11,18 @@ import type { Review } from './review';
   selector: 'app-review-submit',
   imports: [Icon, SubmitButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'stack' },
   template: `
     @let clashing = review().clashing();
     @if (clashing[0]; as first) {
       <button type="button" class="button tone-red" (click)="review().editing.set(first.key)">
         <app-icon name="warning" /> {{ t().resolve(clashing.length) }}
       </button>
+    } @else if (review().warnings()[0]; as warnings) {
+      <!-- The preview may be scrolled out of sight, and nobody should confirm a warning unseen. -->
+      <p class="small toned tone-amber">
+        <app-icon name="alert" /> {{ t().warnings(review().warnings().length) }}: {{ warnings[0] }}
+      </p>
     }
     <app-submit
       [hidden]="clashing.length > 0"
@@ -27,7 +33,7 @@ import type { Review } from './review';
       <ng-content />
     </app-submit>
   `,
-  styles: 'button { width: 100%; min-height: var(--main-target); }',
+  styles: 'button { min-height: var(--main-target); }',
 })
 export class ReviewSubmit {
   readonly review = input.required<Review>();

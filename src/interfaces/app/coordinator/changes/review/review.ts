@@ -1,5 +1,6 @@
 import { computed, inject, signal, type Signal, type WritableSignal } from '@angular/core';
 import { injectLoader, type Loadable } from '#interfaces/app/ui/loading/loader';
+import { injectLanguage } from '#interfaces/app/ui/text/messages';
 import {
   type ChangeRow,
   changesAnything,
@@ -7,6 +8,7 @@ import {
   type RowEdit,
   rowsOf,
 } from '#lib/changes/rows';
+import { describeWarnings } from '#lib/changes/warnings';
 import { Api } from '#services/device/api/api';
 import { isRefusal } from '#services/device/api/api-failure';
 import type { VisitChange, VisitCheck } from '#types/change';
@@ -24,6 +26,8 @@ export interface Review {
   /** The checks are those of the rows on screen. */
   readonly checked: Signal<boolean>;
   readonly clashing: Signal<ChangeRow[]>;
+  /** The warnings of each visit that has any, in words. */
+  readonly warnings: Signal<string[][]>;
   readonly preview: Loadable;
   /** The key of the row that is open for editing. */
   readonly editing: WritableSignal<string | null>;
@@ -37,6 +41,7 @@ export function injectReview(
   propose: () => Omit<Proposal, 'sessions'>,
 ): Review {
   const api = inject(Api);
+  const language = injectLanguage();
   const edits = signal(new Map<string, RowEdit>());
   const rows = computed(() =>
     rowsOf({ ...propose(), sessions: family.value()?.sessions ?? [] }, edits()),
@@ -74,6 +79,11 @@ export function injectReview(
     visits: computed(() => included().map((row) => row.change)),
     checked: computed(() => preview.value()?.asked === included()),
     clashing: computed(() => included().filter((row) => checks().get(row.key)?.clash)),
+    warnings: computed(() =>
+      [...checks().values()]
+        .map((check) => describeWarnings(check, language()))
+        .filter((warnings) => warnings.length > 0),
+    ),
     editing: signal(null),
     edit: (key, edit) => edits.update((all) => new Map(all).set(key, { ...all.get(key), ...edit })),
   };

@@ -44,7 +44,9 @@ export class CustomerDetails {
     return [
       ...babiesInCare(customer).map((baby, index) => ({
         name: describeBaby(babyNamesOf(customer), index, language),
-        text: this.describe(baby) || (baby.babyName && '–'),
+        text:
+          this.describe(baby) ||
+          ((baby.babyName ?? customer.otherBabies[0]) && this.t().nothingKnown),
       })),
       { name: isAdultCare(service) ? this.formWords().careNotes : names.notes, text: notes },
       { name: names.offerNote, text: offerNote },

@@ -58,7 +58,7 @@ const SHOWN_AT_FIRST = 6;
       </button>
     }
   `,
-  styles: 'li { padding: 10px 14px; }',
+  styles: ':host { margin-top: 8px; } li { padding: 10px 14px; }',
 })
 export class CustomerHistory {
   /** Each time she is loaded again, so is her history. */

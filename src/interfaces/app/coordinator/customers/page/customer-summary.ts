@@ -56,7 +56,7 @@ import { Progress } from '../progress';
       </div>
     }
   `,
-  styles: '.columns { --min: 9.5rem; }',
+  styles: '.columns { --min: 8.75rem; } .button { padding-inline: 6px; }',
 })
 export class CustomerSummary {
   readonly customer = input.required<Customer>();

@@ -5,7 +5,7 @@ import { Badge } from '#interfaces/app/ui/parts/badge';
 import { Row } from '#interfaces/app/ui/parts/row';
 import { SessionBadge } from '#interfaces/app/ui/parts/status-badges';
 import { Photo } from '#interfaces/app/ui/photo/photo';
-import { DayPipe, SpanPipe } from '#interfaces/app/ui/text/date-pipes';
+import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { babyNamesOf } from '#lib/care/subjects';
 import { shortName } from '#lib/text/names';
@@ -18,14 +18,14 @@ import type { Session } from '#types/session';
 /** One of a family's visits, with its outcome and photo once it has them. */
 @Component({
   selector: 'app-visit-row',
-  imports: [Badge, DayPipe, OutcomeView, Photo, RouterLink, Row, SessionBadge, SpanPipe],
+  imports: [Badge, DayTimePipe, OutcomeView, Photo, RouterLink, Row, SessionBadge],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let visit = session();
     <a
       appRow
       class="numeric"
-      [heading]="(visit.startAt | day) + ' · ' + (visit | span)"
+      [heading]="visit.startAt | dayTime"
       [detail]="detail()"
       [routerLink]="['/coordinator/sessions', visit.id]"
     >
@@ -62,7 +62,7 @@ import type { Session } from '#types/session';
       align-items: start;
       gap: 12px;
       padding: 0 14px 12px;
-      --min: 9rem;
+      --min: 8rem;
     }
     .photo {
       flex: none;
