@@ -2,14 +2,13 @@ import type { VisitChange } from '#types/change';
 import type { Session } from '#types/session';
 import type { ClosedDays } from '../sessions/package';
 import { clockOf, dayOf, daysBetween, timeAt } from '../time/vietnam-time';
-import { shiftVisits } from './shift';
+import { type Shift, shiftVisits } from './shift';
 
 /** Where one visit should go. Those that are changed with it follow. */
-export interface Target {
+export interface Target extends Pick<Shift, 'weekdays' | 'keepWeekdays'> {
   day: string;
   clock: string;
   durationMin: number;
-  keepWeekdays: boolean;
   /** Left out, each visit keeps its own nurse. */
   nurseId?: string | null;
 }
@@ -33,6 +32,7 @@ export function updating(
   const shift = {
     days: daysBetween(dayOf(start), target.day),
     time: timeAt(target.day, target.clock) - timeAt(target.day, clockOf(start)),
+    weekdays: target.weekdays,
     keepWeekdays: target.keepWeekdays,
   };
   const moved = shift.days !== 0 || shift.time !== 0;

@@ -20,6 +20,12 @@ export function visitsInScope(
   return sessions.filter((session) => session.status === 'scheduled' && reaches[scope](session));
 }
 
+/** Every visit of the packages that these belong to, whatever its status. */
+export function packagesOf(visits: readonly Session[], sessions: readonly Session[]): Session[] {
+  const packageIds = new Set(visits.map((visit) => visit.packageId));
+  return sessions.filter((session) => packageIds.has(session.packageId));
+}
+
 /** The scopes worth a choice: of those that reach the same visits, `preferred` or else the first. */
 export function distinctScopes(
   sessions: readonly Session[],

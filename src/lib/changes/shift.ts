@@ -20,6 +20,8 @@ export interface Shift {
   days: number;
   /** The change in the time of day, in milliseconds. */
   time: number;
+  /** The weekdays of their package, where that shows more than these visits alone do. */
+  weekdays?: readonly number[];
   /** Stay on the same weekdays, such as never on Sunday, instead of turning with the shift. */
   keepWeekdays: boolean;
 }
@@ -59,10 +61,10 @@ export function shiftVisits(
 
 function shiftDays(
   visits: readonly Timed[],
-  { days, keepWeekdays }: Shift,
+  shift: Shift,
   closures: readonly ClosedDays[],
 ): Map<string, string> {
-  const weekdays = weekdaysOf(visits, closures);
+  const { days, keepWeekdays, weekdays = weekdaysOf(visits, closures) } = shift;
   const worksOn = (turn: number): IsWorking => {
     return (day) => weekdays.includes(weekdayOf(addDays(day, -turn))) && !isClosed(day, closures);
   };

@@ -58,6 +58,12 @@ describe('shifting visits by days', () => {
     ]);
   });
 
+  test('the last visits of such a package rest on Sunday too, though none lay between them', () => {
+    const shift = { days: 1, keepWeekdays: true, weekdays: [1, 2, 3, 4, 5, 6] };
+
+    expect(shifted(on('01-08', '01-09'), shift)).toEqual(['01-09', '01-11']);
+  });
+
   test('two visits of one day stay together, and a new time alone changes no day', () => {
     const visits = ['09:00', '09:45'].map((clock) => ({
       startAt: toIso(timeAt('2027-02-07', clock)),

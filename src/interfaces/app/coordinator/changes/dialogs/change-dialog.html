@@ -17,8 +17,7 @@
               [controls]="form.controls"
               [day]="typed().day"
               [session]="loaded.session"
-              [visits]="inScope()"
-              [closures]="loaded.closures"
+              [weekdays]="inScope().length > 1 ? weekdays() : null"
             />
           }
           @if (kind === 'move' || kind === 'reassign') {
@@ -68,7 +67,7 @@
       [danger]="kind === 'cancel'"
       [blocked]="count === 0"
     >
-      {{ count ? t().confirm[effect()](count) : t().nothingYet }}
+      {{ count ? t().confirm[deed()](count) : t().nothingYet }}
     </app-review-submit>
   }
 </app-dialog>

@@ -27,7 +27,14 @@ import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { cancelling, updating } from '#lib/changes/requests';
 import { type ChosenNurse, leavesVisitsToOffer, questionAbout } from '#lib/changes/rows';
-import { type ChangeScope, distinctScopes, isHandover, visitsInScope } from '#lib/changes/scope';
+import {
+  type ChangeScope,
+  distinctScopes,
+  isHandover,
+  packagesOf,
+  visitsInScope,
+} from '#lib/changes/scope';
+import { weekdaysOf } from '#lib/changes/shift';
 import { startOf, timingOf, TypedMove } from '#lib/changes/typed-plan';
 import { Api } from '#services/device/api/api';
 import { Clock } from '#services/device/clock';
@@ -122,6 +129,10 @@ export class ChangeDialog {
     const visit = this.visit.value();
     return visit ? visitsInScope(visit.sessions, visit.session, this.scope()) : [];
   });
+  protected readonly weekdays = computed(() => {
+    const { sessions = [], closures = [] } = this.visit.value() ?? {};
+    return weekdaysOf(packagesOf(this.inScope(), sessions), closures);
+  });
 
   protected readonly review = injectReview(this.visit, () => ({
     changes: this.propose(),
@@ -142,7 +153,7 @@ export class ChangeDialog {
   });
 
   /** What the change amounts to, for the button and the toast. */
-  protected readonly effect = computed(() => {
+  protected readonly deed = computed(() => {
     const { nurse, publish } = this.typed();
     if (this.request().kind === 'cancel') return 'cancel';
     if (!nurse || this.review.included().some((row) => row.moved)) return 'move';
@@ -199,14 +210,14 @@ export class ChangeDialog {
     const timing = kind !== 'move' && visit ? timingOf(visit.session) : {};
     const move = TypedMove.safeParse({ ...this.typed(), ...timing, reason: '' }).data;
     if (!visit || !move) return [];
-    const target = { ...move, nurseId: this.typed().nurse?.nurseId };
+    const target = { ...move, weekdays: this.weekdays(), nurseId: this.typed().nurse?.nurseId };
     return updating(this.inScope(), visit.session, target, visit.closures);
   }
 
   private async send(reason: string | null, options: SendOptions): Promise<void> {
     const { nurse, handover, publish } = this.typed();
     const visits = this.review.visits();
-    const done = this.t().done[this.effect()](visits.length);
+    const done = this.t().done[this.deed()](visits.length);
     const body = {
       visits,
       reason,

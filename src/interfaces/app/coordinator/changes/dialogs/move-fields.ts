@@ -4,10 +4,8 @@ import { CheckboxField } from '#interfaces/app/ui/fields/checkbox-field';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { WeekdaysPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { weekdaysOf } from '#lib/changes/shift';
 import { startOf } from '#lib/changes/typed-plan';
 import { formatDay } from '#lib/format/dates';
-import type { ClosedDays } from '#lib/sessions/package';
 import { addDays, daysBetween } from '#lib/time/vietnam-time';
 import { changeMessages } from '#shared/messages/coordinator/changes';
 import { Day } from '#types/fields';
@@ -35,10 +33,11 @@ type Controls = Record<'day' | 'clock' | 'durationMin', FormControl<string>> & {
         </button>
       </div>
     </app-timing-fields>
-    @if (shift() % 7 !== 0 && weekdays().length < 7) {
+    @let days = weekdays();
+    @if (days && days.length < 7 && shift() % 7 !== 0) {
       <app-checkbox-field
         [control]="controls().keepWeekdays"
-        [label]="t().keepWeekdays(weekdays() | weekdays)"
+        [label]="t().keepWeekdays(days | weekdays)"
       />
     }
   `,
@@ -49,13 +48,11 @@ export class MoveFields {
   /** As typed. */
   readonly day = input.required<string>();
   readonly session = input.required<Session>();
-  /** All that move with it. */
-  readonly visits = input.required<readonly Session[]>();
-  readonly closures = input.required<readonly ClosedDays[]>();
+  /** Those that the visits moving with it keep to, if there are any. */
+  readonly weekdays = input.required<readonly number[] | null>();
 
   private readonly language = injectLanguage();
   protected readonly t = injectMessages(changeMessages);
-  protected readonly weekdays = computed(() => weekdaysOf(this.visits(), this.closures()));
   private readonly firstDay = computed(() => startOf(this.session()).day);
   protected readonly shift = computed(() =>
     daysBetween(this.firstDay(), Day.safeParse(this.day()).data ?? this.firstDay()),
