@@ -30,14 +30,20 @@ function daysOf(visits: readonly Timed[]): string[] {
   return distinct(visits.map((visit) => dayOf(Date.parse(visit.startAt)))).sort();
 }
 
+/** Visits that lie in a closure were booked before it, so it explains none of their gaps. */
+function steppedOver(days: readonly string[], closures: readonly ClosedDays[]): ClosedDays[] {
+  return closures.filter((closure) => !days.some((day) => isClosed(day, [closure])));
+}
+
 /** The weekdays that visits keep to: all but those that they passed over and never used. */
 export function weekdaysOf(visits: readonly Timed[], closures: readonly ClosedDays[]): number[] {
   const days = daysOf(visits);
   const used = new Set(days.map(weekdayOf));
+  const skipped = steppedOver(days, closures);
   const passed = new Set<number>();
   const last = days.at(-1) ?? '';
   for (let day = days[0] ?? ''; day < last && passed.size < WEEK.length; day = addDays(day, 1)) {
-    if (!isClosed(day, closures)) passed.add(weekdayOf(day));
+    if (!isClosed(day, skipped)) passed.add(weekdayOf(day));
   }
   return WEEK.filter((weekday) => used.has(weekday) || !passed.has(weekday));
 }
@@ -65,10 +71,11 @@ function shiftDays(
   closures: readonly ClosedDays[],
 ): Map<string, string> {
   const { days, keepWeekdays, weekdays = weekdaysOf(visits, closures) } = shift;
-  const worksOn = (turn: number): IsWorking => {
-    return (day) => weekdays.includes(weekdayOf(addDays(day, -turn))) && !isClosed(day, closures);
+  const worksOn = (turn: number, closed: readonly ClosedDays[]): IsWorking => {
+    return (day) => weekdays.includes(weekdayOf(addDays(day, -turn))) && !isClosed(day, closed);
   };
-  const [worked, works] = [worksOn(0), worksOn(keepWeekdays ? 0 : days)];
+  const worked = worksOn(0, steppedOver(daysOf(visits), closures));
+  const works = worksOn(keepWeekdays ? 0 : days, closures);
 
   const newDays = new Map<string, string>();
   let previous: { from: string; to: string } | undefined;

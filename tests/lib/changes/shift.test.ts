@@ -58,6 +58,17 @@ describe('shifting visits by days', () => {
     ]);
   });
 
+  test('a package booked before Tết was declared keeps its Sundays free when it moves past it', () => {
+    const visits = on('02-05', '02-06', '02-08', '02-09');
+
+    expect(shifted(visits, { days: 6, keepWeekdays: true }, TET)).toEqual([
+      '02-11',
+      '02-12',
+      '02-13',
+      '02-15',
+    ]);
+  });
+
   test('the last visits of such a package rest on Sunday too, though none lay between them', () => {
     const shift = { days: 1, keepWeekdays: true, weekdays: [1, 2, 3, 4, 5, 6] };
 
