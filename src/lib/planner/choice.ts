@@ -9,6 +9,6 @@ export function fits({ obstacles }: Pick<Suggestion, 'obstacles'>): boolean {
   return obstacles.length === 0;
 }
 
-export function mayBeChosen({ obstacles }: Suggestion): boolean {
-  return !obstacles.some(({ code }) => refusesBooking(code));
+export function mayBeChosen({ obstacles }: Suggestion, allowClash = false): boolean {
+  return obstacles.every(({ code }) => !refusesBooking(code) || (allowClash && code === 'overlap'));
 }

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { mayBeChosen } from '#lib/planner/choice';
 import { toJob } from '#lib/planner/staff';
 import { suggest } from '#lib/planner/suggest';
 import { brokenRules } from '#tests/support/plan-checker';
@@ -45,4 +46,11 @@ test('each nurse who does not fit comes with why, and with the first visit in qu
     ['Unskilled', { code: 'skill', at: null }],
     ['Gone', { code: 'inactive', at: null }],
   ]);
+});
+
+test('a clash can be let through for moving later, but an inactive nurse never', () => {
+  const mayChoose = (code, allowClash) => mayBeChosen({ obstacles: [{ code }] }, allowClash);
+  const codes = ['district', 'overlap', 'inactive'];
+  expect(codes.map((code) => mayChoose(code, false))).toEqual([true, false, false]);
+  expect(codes.map((code) => mayChoose(code, true))).toEqual([true, true, false]);
 });

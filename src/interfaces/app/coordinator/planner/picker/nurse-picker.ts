@@ -39,6 +39,8 @@ export interface PickerOptions {
   chosenId?: string | null;
   /** Not listed, such as the nurse who is being replaced. */
   exceptId?: string | null;
+  /** A clash only warns, for a caller that goes on to let the clashing visit be moved. */
+  allowClash?: boolean;
   /** Adds what the server cannot know. */
   amend?: (suggestion: Suggestion) => Suggestion;
 }
@@ -84,8 +86,13 @@ export class NursePicker {
     this.nurses.set(
       (this.nurses.value() ?? []).map((other) => (other.nurseId === nurse.nurseId ? nurse : other)),
     );
-    if (fits(nurse) || (mayBeChosen(nurse) && (await this.warn(nurse)))) this.dialog.close(nurse);
+    if (fits(nurse) || (this.mayChoose(nurse) && (await this.warn(nurse))))
+      this.dialog.close(nurse);
   });
+
+  protected mayChoose(nurse: Suggestion): boolean {
+    return mayBeChosen(nurse, this.options().allowClash);
+  }
 
   protected showMore(group: 'fitting' | 'others'): void {
     this.shown.update((shown) => ({ ...shown, [group]: shown[group] * 4 }));
@@ -93,7 +100,7 @@ export class NursePicker {
 
   protected chooseFirst(): void {
     const [first] = this.groups().flatMap((group) => group.nurses);
-    if (first && mayBeChosen(first)) void this.choose.run(first);
+    if (first && this.mayChoose(first)) void this.choose.run(first);
   }
 
   private async ask(body: NurseQuestion): Promise<Suggestion[]> {

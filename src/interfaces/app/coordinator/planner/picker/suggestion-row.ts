@@ -19,7 +19,7 @@ import { ObstaclesPipe } from '../obstacles-pipe';
       appRow
       [heading]="nurse().nurseName"
       [detail]="reasons()"
-      [disabled]="tone() === 'red'"
+      [disabled]="disabled()"
       (click)="chosen.emit()"
     >
       <app-disc start [name]="nurse().nurseName" [tone]="tone() === 'teal' ? 'teal' : 'grey'" />
@@ -53,6 +53,7 @@ import { ObstaclesPipe } from '../obstacles-pipe';
 })
 export class SuggestionRow {
   readonly nurse = input.required<Suggestion>();
+  readonly disabled = input(false);
   readonly best = input(false);
   readonly current = input(false);
   readonly chosen = output();
