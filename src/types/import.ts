@@ -86,6 +86,8 @@ export const ImportProblem = z.object({
   /** The header as the file spells it, or the column's letter if it has none. */
   column: z.string(),
   code: z.enum([...fieldCodes, ...sheetCodes]),
+  /** It keeps every row of its sheet from being read. */
+  wholeSheet: z.optional(z.literal(true)),
   field: z.optional(ImportField),
   /** The start of the cell. */
   value: z.optional(z.string()),

@@ -66,6 +66,7 @@ export type WorkSession = z.infer<typeof WorkSession>;
 /** One nurse's month, down to each session. */
 export const NurseMonth = z.object({
   month: Month,
+  nurseName: z.nullable(z.string()),
   totals: WorkTotals,
   services: z.array(ServiceWork),
   sessions: z.array(WorkSession),

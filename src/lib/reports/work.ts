@@ -1,7 +1,7 @@
 import { fixedHolidays } from '#shared/holidays';
 import { type ServiceType, serviceTypes } from '#types/service';
 import type { SessionStatus } from '#types/session';
-import type { ServiceWork, WorkTotals } from '#types/work-report';
+import type { DayWork, ServiceWork, WorkTotals } from '#types/work-report';
 import { LATE_AFTER } from '../attention/rules';
 import { type ClosedDays, isClosed } from '../sessions/package';
 import { HOUR, MINUTE } from '../time/vietnam-time';
@@ -92,4 +92,9 @@ export class Tally {
       return totals ? { service, ...totals } : [];
     });
   }
+}
+
+/** Sessions of past days that nobody closed, and that would go unpaid. */
+export function countLeftOpen(days: readonly DayWork[], today: string): number {
+  return days.filter(({ day }) => day < today).reduce((sum, { open }) => sum + open, 0);
 }

@@ -103,7 +103,7 @@ export class Sheet {
 
   /** What stops the whole sheet from being read. */
   problems(): ImportProblem[] {
-    const place = { sheet: this.name, row: this.header.headerRow || 1 };
+    const place = { sheet: this.name, row: this.header.headerRow || 1, wholeSheet: true } as const;
     const garbled = this.titles.findIndex(isUndecodable);
     if (garbled >= 0) return [{ ...place, column: columnLetter(garbled), code: 'undecodable' }];
     if (this.table.fault) return [{ ...place, ...this.table.fault }];

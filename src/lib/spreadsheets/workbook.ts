@@ -35,6 +35,6 @@ export function openWorkbook(
     .filter((sheet) => sheet.problems().length === 0)
     .flatMap((sheet) => sheet.records().map((record) => new Row(sheet, record)));
   if (rows.length === 0 && problems.length === 0)
-    problems.push({ sheet: null, row: 1, column: 'A', code: 'no_rows' });
+    problems.push({ sheet: null, row: 1, column: 'A', code: 'no_rows', wholeSheet: true });
   return { layouts: sheets.map((sheet) => sheet.layout(chosen.includes(sheet))), rows, problems };
 }

@@ -13,6 +13,7 @@ interface ProblemTexts {
   clashesWith: (name: string, when: string) => string;
   seeRow: (row: number) => string;
   row: (row: number) => string;
+  cell: (row: number, column: string) => string;
 }
 
 /** Why a row or a sheet cannot be imported, and what to write instead. */
@@ -24,7 +25,7 @@ export const importProblemMessages = defineMessages<ProblemTexts>({
       undecodable:
         'Chữ không ở bảng mã UTF-8 nên không đọc được. Trong Excel, hãy lưu lại dạng .xlsx hoặc “CSV UTF-8”.',
       open_quote: 'Có dấu ngoặc kép (") mở mà không đóng. Hãy xóa dấu đó hoặc lưu dạng .xlsx.',
-      missing_column: 'Không tìm thấy cột này. Hãy thêm vào tệp hoặc tự ghép cột.',
+      missing_column: 'Không tìm thấy cột. Hãy thêm vào tệp hoặc tự ghép cột.',
       column_twice: 'Có hai cột cùng nghĩa. Hãy đổi tên một cột hoặc tự ghép cột.',
       extra_cells: 'Dòng có nhiều ô hơn dòng tiêu đề. Ô có dấu phẩy cần đặt trong ngoặc kép.',
       phone_rounded: 'Excel đã làm tròn số này. Hãy định dạng cột là Text rồi gõ lại.',
@@ -56,6 +57,7 @@ export const importProblemMessages = defineMessages<ProblemTexts>({
     clashesWith: (name, when) => `Ca bị trùng: ${name}, ${when}.`,
     seeRow: (row) => `Xem dòng ${row}.`,
     row: (row) => `Dòng ${row}`,
+    cell: (row, column) => `Dòng ${row}, cột ${column}`,
   },
   en: {
     codes: {
@@ -64,7 +66,7 @@ export const importProblemMessages = defineMessages<ProblemTexts>({
       undecodable:
         'The text is not in UTF-8, so it cannot be read. In Excel, save it as .xlsx or “CSV UTF-8”.',
       open_quote: 'A quotation mark (") opens and never closes. Remove it, or save as .xlsx.',
-      missing_column: 'This column was not found. Add it to the file, or map it by hand.',
+      missing_column: 'No such column was found. Add it to the file, or map it by hand.',
       column_twice: 'Two columns mean the same. Rename one, or map them by hand.',
       extra_cells: 'The row has more cells than the header. A cell with a comma needs quotes.',
       phone_rounded: 'Excel has rounded this number. Format the column as Text and type it again.',
@@ -95,5 +97,6 @@ export const importProblemMessages = defineMessages<ProblemTexts>({
     clashesWith: (name, when) => `The other visit: ${name}, ${when}.`,
     seeRow: (row) => `See row ${row}.`,
     row: (row) => `Row ${row}`,
+    cell: (row, column) => `Row ${row}, column ${column}`,
   },
 });

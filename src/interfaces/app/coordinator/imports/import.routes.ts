@@ -1,3 +1,4 @@
 import type { Routes } from '@angular/router';
+import { ImportPage } from './import-page';
 
-export default [] satisfies Routes;
+export default [{ path: '', component: ImportPage }] satisfies Routes;

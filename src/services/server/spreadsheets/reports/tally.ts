@@ -10,6 +10,7 @@ import {
 } from '#lib/reports/work';
 import { dayOf, spanOfDays, toIso } from '#lib/time/vietnam-time';
 import type { DayWork, NurseMonth, NurseWork, WorkReport } from '#types/work-report';
+import { found } from '../../core/refusal';
 import type { Db } from '../../database/database';
 import { loadClosures } from '../../leave/closures';
 import { letOthersIn } from '../pacing';
@@ -71,6 +72,8 @@ export async function tallyNurse(
   month: string,
   nurseId: string | null,
 ): Promise<NurseMonth> {
+  const nurse = db.selectFrom('nurses').select('fullName').where('userId', '=', nurseId);
+  const nurseName = nurseId === null ? null : found(await nurse.executeTakeFirst()).fullName;
   const { start, end } = spanOfMonth(month);
   const closures = await loadClosures(db, `${month}-01`);
   const rows = await db
@@ -100,5 +103,5 @@ export async function tallyNurse(
       holiday,
     };
   });
-  return { month, totals: tally.totals, services: tally.services(), sessions };
+  return { month, nurseName, totals: tally.totals, services: tally.services(), sessions };
 }

@@ -1,0 +1,90 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  linkedSignal,
+} from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { injectConfirm } from '#interfaces/app/ui/overlays/confirm';
+import { Page } from '#interfaces/app/ui/page/page';
+import { Disc } from '#interfaces/app/ui/parts/disc';
+import { choicesOf } from '#interfaces/app/ui/parts/choice';
+import { Notice } from '#interfaces/app/ui/parts/notice';
+import { Row } from '#interfaces/app/ui/parts/row';
+import { Segment } from '#interfaces/app/ui/parts/segment';
+import { failureText } from '#interfaces/app/ui/text/failure-text';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { AmountPipe } from '#interfaces/app/ui/text/number-pipes';
+import { ApiFailure, isRefusal } from '#services/device/api/api-failure';
+import { ImportRun } from '#services/device/imports/import-run';
+import { actionMessages } from '#shared/messages/common/actions';
+import { fieldErrorMessages } from '#shared/messages/common/field-errors';
+import { importMessages } from '#shared/messages/spreadsheets/imports';
+import { ImportKind, importKinds } from '#types/import';
+import { CodeList } from './code-list';
+import { ImportReview } from './import-review';
+import { SourcePicker } from './source-picker';
+
+@Component({
+  selector: 'app-import-page',
+  imports: [
+    AmountPipe,
+    CodeList,
+    Disc,
+    ImportReview,
+    Notice,
+    Page,
+    RouterLink,
+    Row,
+    Segment,
+    SourcePicker,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './import-page.html',
+  styles: `
+    progress {
+      width: 100%;
+      height: 20px;
+    }
+    app-row {
+      overflow-wrap: anywhere;
+    }
+  `,
+})
+export class ImportPage {
+  /** From the address: `?kind=nurses`. */
+  readonly kind = input<string>();
+
+  private readonly confirm = injectConfirm();
+  private readonly language = injectLanguage();
+  protected readonly run = inject(ImportRun);
+  protected readonly t = injectMessages(importMessages);
+  protected readonly actions = injectMessages(actionMessages);
+  protected readonly kinds = computed(() => choicesOf(importKinds, this.t().kinds));
+  protected readonly chosenKind = linkedSignal(
+    () => ImportKind.safeParse(this.kind()).data ?? 'customers',
+  );
+  protected readonly isRefusal = isRefusal;
+
+  protected explain(failure: unknown): string {
+    const problem = failure instanceof ApiFailure ? failure.problem : undefined;
+    if (problem?.code === 'too_large') return this.t().tooLarge;
+    const code = problem?.errors?.[0]?.code;
+    return (
+      (code && fieldErrorMessages[this.language()][code]) || failureText(failure, this.language())
+    );
+  }
+
+  protected async startOver(kind: ImportKind): Promise<void> {
+    const question = {
+      heading: this.t().dropCodes,
+      text: this.t().dropCodesText,
+      confirm: this.actions().close,
+    };
+    if (this.run.job()?.codes.length && !(await this.confirm(question))) return;
+    this.run.close();
+    this.chosenKind.set(kind);
+  }
+}

@@ -1,0 +1,86 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  output,
+  signal,
+} from '@angular/core';
+import { Badge } from '#interfaces/app/ui/parts/badge';
+import { Disc } from '#interfaces/app/ui/parts/disc';
+import { DownloadButton } from '#interfaces/app/ui/saving/download-button';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { Api } from '#services/device/api/api';
+import { columnMessages } from '#shared/messages/spreadsheets/columns';
+import { importMessages } from '#shared/messages/spreadsheets/imports';
+import { getImportTemplate } from '#types/contract/spreadsheets';
+import { type ImportKind, requiredFields, templateFields } from '#types/import';
+
+/** A file, chosen or dropped, or pasted cells, beside what the columns should be. */
+@Component({
+  selector: 'app-source-picker',
+  imports: [Badge, Disc, DownloadButton],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'panes' },
+  templateUrl: './source-picker.html',
+  styles: `
+    .drop {
+      position: relative;
+      align-items: center;
+      padding-block: 28px;
+      border: 2px dashed var(--field-line);
+      text-align: center;
+    }
+    .drop.over {
+      border-color: var(--teal);
+      background: var(--teal-soft);
+    }
+    app-disc {
+      font-size: 24px;
+    }
+    textarea {
+      white-space: pre;
+    }
+    textarea::placeholder {
+      white-space: normal;
+    }
+  `,
+})
+export class SourcePicker {
+  readonly kind = input.required<ImportKind>();
+  readonly chosen = output<File>();
+
+  private readonly api = inject(Api);
+  private readonly language = injectLanguage();
+  protected readonly t = injectMessages(importMessages);
+  protected readonly titles = injectMessages(columnMessages);
+  protected readonly isOver = signal(false);
+  protected readonly typed = signal('');
+  protected readonly required = computed(() => requiredFields[this.kind()]);
+  protected readonly optional = computed(() =>
+    templateFields[this.kind()].filter((field) => !this.required().includes(field)),
+  );
+
+  protected readonly template = (): Promise<File> =>
+    this.api.download(getImportTemplate, {
+      params: { kind: this.kind() },
+      query: { language: this.language() },
+    });
+
+  protected pick({ files }: HTMLInputElement): void {
+    if (files?.[0]) this.chosen.emit(files[0]);
+  }
+
+  /** Rows go straight to the preview; anything less is pasted as usual. */
+  protected paste(event: ClipboardEvent): void {
+    const cells = event.clipboardData?.getData('text/plain') ?? '';
+    if (this.typed() !== '' || !cells.trim().includes('\n')) return;
+    event.preventDefault();
+    this.send(cells);
+  }
+
+  protected send(cells: string): void {
+    this.chosen.emit(new File([cells], this.t().pasted));
+  }
+}

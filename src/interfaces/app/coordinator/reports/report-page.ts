@@ -1,0 +1,83 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
+import { LoadState } from '#interfaces/app/ui/loading/load-state';
+import { injectLoader } from '#interfaces/app/ui/loading/loader';
+import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
+import { Page } from '#interfaces/app/ui/page/page';
+import { Notice } from '#interfaces/app/ui/parts/notice';
+import { DownloadButton } from '#interfaces/app/ui/saving/download-button';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { injectChosenMonth } from '#interfaces/app/ui/work/chosen-month';
+import { MonthPicker } from '#interfaces/app/ui/work/month-picker';
+import { ServiceWorkList } from '#interfaces/app/ui/work/service-work';
+import { WorkTotalsView } from '#interfaces/app/ui/work/work-totals';
+import { countLeftOpen } from '#lib/reports/work';
+import { Api } from '#services/device/api/api';
+import { Clock } from '#services/device/clock';
+import { reportMessages } from '#shared/messages/spreadsheets/reports';
+import { workMessages } from '#shared/messages/spreadsheets/work';
+import { getWorkReport } from '#types/contract/spreadsheets';
+import { ExportDialog } from './export-dialog';
+import { NurseTable } from './nurse-table';
+import { WorkCharts } from './work-charts';
+
+@Component({
+  selector: 'app-report-page',
+  imports: [
+    DownloadButton,
+    EmptyState,
+    LoadState,
+    MonthPicker,
+    Notice,
+    NurseTable,
+    Page,
+    RouterLink,
+    ServiceWorkList,
+    WorkCharts,
+    WorkTotalsView,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './report-page.html',
+  styles: `
+    .details {
+      display: flex;
+      flex-wrap: wrap;
+      align-items: start;
+      gap: 20px 24px;
+      margin-top: 8px;
+    }
+    app-nurse-table {
+      flex: 100 1 40rem;
+    }
+    app-service-work {
+      flex: 1 1 19rem;
+    }
+  `,
+})
+export class ReportPage {
+  readonly month = input<string>();
+
+  private readonly api = inject(Api);
+  private readonly dialogs = inject(Dialogs);
+  private readonly clock = inject(Clock);
+  private readonly language = injectLanguage();
+  protected readonly t = injectMessages(reportMessages);
+  protected readonly words = injectMessages(workMessages);
+  protected readonly chosenMonth = injectChosenMonth(this.month);
+  protected readonly report = injectLoader(() =>
+    this.api.call(getWorkReport, { query: { month: this.chosenMonth() } }),
+  );
+  protected readonly leftOpen = computed(() =>
+    countLeftOpen(this.report.value()?.days ?? [], this.clock.today()),
+  );
+
+  protected readonly timesheet = (): Promise<File> =>
+    this.api.download(getWorkReport, {
+      query: { month: this.chosenMonth(), format: 'xlsx', language: this.language() },
+    });
+
+  protected openExports(): void {
+    void this.dialogs.open(ExportDialog, { month: this.chosenMonth() });
+  }
+}

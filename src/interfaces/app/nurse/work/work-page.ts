@@ -1,0 +1,92 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { LoadState } from '#interfaces/app/ui/loading/load-state';
+import { injectLoader } from '#interfaces/app/ui/loading/loader';
+import { Page } from '#interfaces/app/ui/page/page';
+import { Notice } from '#interfaces/app/ui/parts/notice';
+import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
+import { injectChosenMonth } from '#interfaces/app/ui/work/chosen-month';
+import { MonthPicker } from '#interfaces/app/ui/work/month-picker';
+import { NurseMonthView } from '#interfaces/app/ui/work/nurse-month';
+import { uncountedVisits } from '#lib/reports/uncounted';
+import { Api } from '#services/device/api/api';
+import { Outbox } from '#services/device/outbox/outbox';
+import { workMessages } from '#shared/messages/spreadsheets/work';
+import { getMyMonth } from '#types/contract/spreadsheets';
+
+@Component({
+  selector: 'app-work-page',
+  imports: [
+    DayTimePipe,
+    LoadState,
+    MonthPicker,
+    Notice,
+    NurseMonthView,
+    Page,
+    RouterLink,
+    ServicePipe,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-page back="/nurse/profile" [heading]="t().mine" [refresh]="work">
+      <app-month-picker toolbar [month]="chosenMonth()" />
+      @for (group of apart(); track group.icon) {
+        <app-notice tone="amber" [icon]="group.icon" [heading]="group.heading">
+          <p>{{ group.text }}</p>
+          <ul class="numeric">
+            @for (visit of group.visits; track $index) {
+              <li>{{ visit.startAt | dayTime }} · {{ visit.service | service: 'short' }}</li>
+            }
+          </ul>
+          <a action class="button" routerLink="/nurse/sync">{{ t().openSync }}</a>
+        </app-notice>
+      }
+      <app-load-state [loader]="work" />
+      @if (work.value(); as work) {
+        <app-nurse-month [work]="work" />
+        <p class="small muted">{{ t().sameAsOffice }}</p>
+      }
+    </app-page>
+  `,
+})
+export class WorkPage {
+  readonly month = input<string>();
+
+  private readonly api = inject(Api);
+  private readonly outbox = inject(Outbox);
+  protected readonly t = injectMessages(workMessages);
+  protected readonly chosenMonth = injectChosenMonth(this.month);
+
+  protected readonly work = injectLoader(() => {
+    // Read so that a report's arrival at the server brings new totals.
+    this.outbox.unsentVisits();
+    return this.api.call(getMyMonth, { query: { month: this.chosenMonth() } });
+  });
+
+  protected readonly apart = computed(() => {
+    const t = this.t();
+    const counted = this.work.value()?.sessions ?? [];
+    const { unsynced, inReview } = uncountedVisits(
+      this.outbox.entries(),
+      this.chosenMonth(),
+      counted,
+    );
+    const groups = [
+      {
+        icon: 'cloud-upload',
+        heading: t.unsynced(unsynced.length),
+        text: t.unsyncedText,
+        visits: unsynced,
+      },
+      {
+        icon: 'hourglass',
+        heading: t.inReview(inReview.length),
+        text: t.inReviewText,
+        visits: inReview,
+      },
+    ] as const;
+    return groups.filter(({ visits }) => visits.length > 0);
+  });
+}

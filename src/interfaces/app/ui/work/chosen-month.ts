@@ -1,0 +1,10 @@
+import { computed, inject, type Signal } from '@angular/core';
+import { monthOf } from '#lib/reports/month';
+import { Clock } from '#services/device/clock';
+import { Month } from '#types/work-report';
+
+/** The month that the address names, or this one. */
+export function injectChosenMonth(inAddress: Signal<string | undefined>): Signal<string> {
+  const clock = inject(Clock);
+  return computed(() => Month.safeParse(inAddress()).data ?? monthOf(clock.today()));
+}

@@ -1,0 +1,38 @@
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { workMessages } from '#shared/messages/spreadsheets/work';
+import type { ServiceWork } from '#types/work-report';
+import { Disc } from '../parts/disc';
+import { Row } from '../parts/row';
+import { serviceIcon } from '../parts/tone';
+import { injectMessages } from '../text/messages';
+import { AmountPipe } from '../text/number-pipes';
+import { ServicePipe } from '../text/term-pipes';
+import { HoursPipe } from './work-pipes';
+
+/** Completed visits and hours of each service. */
+@Component({
+  selector: 'app-service-work',
+  imports: [AmountPipe, Disc, HoursPipe, Row, ServicePipe],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'stack' },
+  template: `
+    <h2>{{ t().byService }}</h2>
+    <div class="list">
+      @for (work of services(); track work.service) {
+        <app-row
+          [heading]="work.service | service: 'short'"
+          [detail]="t().inHours(work.minutes | hours)"
+        >
+          <app-disc start [icon]="iconOf(work.service)" />
+          <span end class="strong numeric">{{ t().visits(work.completed | amount) }}</span>
+        </app-row>
+      }
+    </div>
+  `,
+})
+export class ServiceWorkList {
+  readonly services = input.required<readonly ServiceWork[]>();
+
+  protected readonly t = injectMessages(workMessages);
+  protected readonly iconOf = serviceIcon;
+}

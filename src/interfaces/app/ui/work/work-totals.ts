@@ -1,0 +1,59 @@
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { workMessages } from '#shared/messages/spreadsheets/work';
+import type { WorkTotals } from '#types/work-report';
+import { injectMessages } from '../text/messages';
+import { AmountPipe } from '../text/number-pipes';
+import { Figure } from './figure';
+import { HoursPipe, OnTimePipe } from './work-pipes';
+
+/** What is paid, in large figures, and the rest beneath. */
+@Component({
+  selector: 'app-work-totals',
+  imports: [AmountPipe, Figure, HoursPipe, OnTimePipe],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @let work = totals();
+    <div class="columns">
+      <app-figure class="tone-teal" [label]="t().completed" [value]="work.completed | amount" />
+      <app-figure [label]="t().hours" [value]="work.minutes | hours" />
+    </div>
+    <dl class="card facts numeric">
+      <div>
+        <dt>{{ t().onTime }}</dt>
+        <dd>{{ work | onTime }}</dd>
+      </div>
+      @for (name of counts; track name) {
+        <div>
+          <dt>{{ t()[name] }}</dt>
+          <dd>{{ work[name] | amount }}</dd>
+        </div>
+      }
+    </dl>
+  `,
+  styles: `
+    :host {
+      display: flex;
+      flex-wrap: wrap;
+      gap: 8px;
+    }
+    .columns {
+      flex: 1 1 20rem;
+    }
+    .facts {
+      flex: 2 1 44rem;
+      align-items: center;
+      padding: 12px 14px;
+      --min: 5.75rem;
+    }
+    dd {
+      font-size: var(--text-lg);
+      font-weight: 600;
+    }
+  `,
+})
+export class WorkTotalsView {
+  readonly totals = input.required<WorkTotals>();
+
+  protected readonly t = injectMessages(workMessages);
+  protected readonly counts = ['holiday', 'lateSynced', 'missed', 'cancelled', 'open'] as const;
+}

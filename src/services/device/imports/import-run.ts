@@ -1,0 +1,157 @@
+import { computed, inject, Injectable, signal } from '@angular/core';
+import { limits } from '#shared/limits';
+import type { Language } from '#types/account';
+import { getBadRows, importCustomers, importNurses } from '#types/contract/spreadsheets';
+import type { ColumnMap, ImportKind, ImportResult, IssuedCode, Mapping } from '#types/import';
+import { Account } from '../account/account';
+import { Api } from '../api/api';
+import { ApiFailure } from '../api/api-failure';
+
+/** Each request sends and judges the whole file again, so a large one goes in few slices. */
+const SLICES = 10;
+const SMALLEST_SLICE = 100;
+
+export type ImportStage = 'reading' | 'previewed' | 'importing' | 'paused' | 'finished';
+
+export interface ImportJob {
+  kind: ImportKind;
+  file: File;
+  stage: ImportStage;
+  mapping: Mapping;
+  /** The latest preview. */
+  preview?: ImportResult;
+  /** The latest slice's answer. */
+  outcome?: ImportResult;
+  codes: IssuedCode[];
+  failure?: unknown;
+}
+
+/** One file on its way in. It outlives its screen, so that leaving loses neither progress nor codes. */
+@Injectable({ providedIn: 'root' })
+export class ImportRun {
+  private readonly api = inject(Api);
+  private readonly state = signal<ImportJob | null>(null);
+  /** Rises when answers that are under way are no longer wanted. */
+  private turn = 0;
+  private pauseAsked = false;
+
+  readonly job = this.state.asReadonly();
+
+  /** Counted by what the server has, so that a slice whose answer was lost counts too. */
+  readonly imported = computed(() => {
+    const { preview, outcome } = this.state() ?? {};
+    return preview && outcome
+      ? Math.max(0, outcome.skipped + outcome.created - preview.skipped)
+      : 0;
+  });
+
+  constructor() {
+    inject(Account).onAccessEnded(() => this.close());
+  }
+
+  async open(kind: ImportKind, chosen: File): Promise<void> {
+    this.state.set({ kind, file: chosen, stage: 'reading', mapping: {}, codes: [] });
+    await this.attempt('previewed', async () => {
+      if (chosen.size > limits.spreadsheetBytes)
+        throw new ApiFailure('refused', { title: 'Too large', status: 413, code: 'too_large' });
+      // A copy, because a browser refuses to send a file that was saved again since it was chosen.
+      this.update({ file: new File([await chosen.arrayBuffer()], chosen.name) });
+      await this.preview();
+    });
+  }
+
+  async preview(): Promise<void> {
+    this.update({ stage: 'reading' });
+    await this.attempt('previewed', async (isWanted) => {
+      const preview = await this.send({});
+      if (isWanted()) this.update({ preview, stage: 'previewed' });
+    });
+  }
+
+  /** Without a map, the server finds the sheet's columns itself again. */
+  async remap(sheet: number, map: ColumnMap | undefined): Promise<void> {
+    const { [sheet]: replaced, ...others } = this.state()?.mapping ?? {};
+    this.update({ mapping: map ? { ...others, [sheet]: map } : others });
+    await this.preview();
+  }
+
+  /** Repeats one request until no row remains: the server skips what it has. */
+  async commit({ renewCodes = false } = {}): Promise<void> {
+    const limit = Math.max(
+      SMALLEST_SLICE,
+      Math.ceil((this.state()?.preview?.created ?? 0) / SLICES),
+    );
+    this.pauseAsked = false;
+    this.update({ stage: 'importing' });
+    await this.attempt('paused', async (isWanted) => {
+      for (let slice = 0; this.state()?.stage === 'importing'; slice++) {
+        const outcome = await this.send({
+          commit: 'true',
+          limit,
+          renewCodes: renewCodes && slice === 0 ? 'true' : undefined,
+        });
+        if (!isWanted()) return;
+        const unfinished = this.pauseAsked ? 'paused' : 'importing';
+        const codes = latestCodes([...(this.state()?.codes ?? []), ...outcome.codes]);
+        this.update({ outcome, codes, stage: outcome.remaining > 0 ? unfinished : 'finished' });
+      }
+    });
+  }
+
+  /** Takes effect after the slice that is under way. */
+  pause(): void {
+    this.pauseAsked = true;
+  }
+
+  close(): void {
+    this.turn++;
+    this.state.set(null);
+  }
+
+  badRows(language: Language): Promise<File> {
+    const { kind, file, mapping } = this.current();
+    const query = { language, mapping: JSON.stringify(mapping) };
+    return this.api.exchangeFile(getBadRows, file, { params: { kind }, query });
+  }
+
+  private send(query: {
+    commit?: 'true';
+    limit?: number;
+    renewCodes?: 'true';
+  }): Promise<ImportResult> {
+    const { kind, file, mapping } = this.current();
+    const operation = kind === 'nurses' ? importNurses : importCustomers;
+    return this.api.upload(operation, file, {
+      query: { ...query, mapping: JSON.stringify(mapping) },
+    });
+  }
+
+  private async attempt(
+    stageOnFailure: ImportStage,
+    work: (isWanted: () => boolean) => Promise<void>,
+  ): Promise<void> {
+    const turn = ++this.turn;
+    this.update({ failure: undefined });
+    try {
+      await work(() => turn === this.turn);
+    } catch (failure) {
+      if (!(failure instanceof ApiFailure)) reportError(failure);
+      if (turn === this.turn) this.update({ failure, stage: stageOnFailure });
+    }
+  }
+
+  private current(): ImportJob {
+    const job = this.state();
+    if (!job) throw new Error('No file is open.');
+    return job;
+  }
+
+  private update(changes: Partial<ImportJob>): void {
+    this.state.update((job) => job && { ...job, ...changes });
+  }
+}
+
+/** A renewed code voids the one before it. */
+function latestCodes(codes: readonly IssuedCode[]): IssuedCode[] {
+  return [...new Map(codes.map((code) => [code.phone, code])).values()];
+}
