@@ -13,6 +13,7 @@ test('Temperature warning', async ({ company, open }) => {
   await expectAccessible(page);
   await button(page, 'Save and complete').click();
 
+  await expect(box(page, 'Temperature')).toHaveCount(0);
   await expect(shown(page, 'The alert was sent')).toBeVisible();
   await expect(shown(page, 'Completed')).toBeVisible();
   await expect(warning).toContainText('Contact the coordinator now.');
@@ -35,6 +36,7 @@ test('"38,5" and "3.200" typed offline say that the office has not been told, an
   await box(page, 'Thân nhiệt').fill('38,5');
   await expect(page.getByRole('alert')).toContainText('điều phối viên chưa được báo');
   await button(page, 'Lưu và hoàn thành').click();
+  await expect(box(page, 'Cân nặng')).toHaveCount(0);
   await expect(shown(page, 'Chờ đồng bộ')).toBeVisible();
   await expect(page.getByRole('alert')).toContainText('Điều phối viên chưa được báo');
   expect(await alerts()).toEqual([]);

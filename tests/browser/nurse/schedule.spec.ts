@@ -23,7 +23,7 @@ test('Start window', async ({ company, open, setTime }) => {
     .toBe('in_progress');
 });
 
-test('the next visit is on top, one tap from a call, directions and Start, and four from done', async ({
+test('the next visit is on top, one tap from a call, directions and Start, and two more from done', async ({
   company,
   open,
 }) => {

@@ -7,6 +7,7 @@ const NOTE_SECONDS = 0.22;
 @Injectable({ providedIn: 'root' })
 export class Chime {
   private context?: AudioContext;
+  private quietFrom = 0;
 
   constructor() {
     // Safari allows sound only from a context that was started by a tap.
@@ -16,6 +17,9 @@ export class Chime {
   ring(): void {
     const context = this.wake();
     void context.resume();
+    // A context that is held back stands still, and its rings would all sound at once later.
+    if (context.currentTime < this.quietFrom) return;
+    this.quietFrom = context.currentTime + NOTES_HZ.length * NOTE_SECONDS;
     NOTES_HZ.forEach((frequency, index) => {
       const start = context.currentTime + index * NOTE_SECONDS;
       const note = new OscillatorNode(context, { frequency });

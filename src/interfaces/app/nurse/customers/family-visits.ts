@@ -27,7 +27,7 @@ import { VisitBadges } from '../visits/visit-badges';
         [heading]="visit.startAt | dayTime"
         [detail]="describe(visit)"
       >
-        <app-visit-badges brief end [visit]="visit" />
+        <app-visit-badges end [visit]="visit" />
       </a>
     }
   `,

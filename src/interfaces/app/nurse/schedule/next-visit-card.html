@@ -32,6 +32,9 @@
   </span>
   <app-icon class="muted small" name="forward" />
 </a>
+@if (visit().conflict; as conflict) {
+  <app-badge tone="amber" icon="alert">{{ visitWords().conflicts[conflict] }}</app-badge>
+}
 @if (customer) {
   <app-contact-buttons [customer]="customer" />
 }

@@ -14,6 +14,7 @@ import { MINUTE } from '#lib/time/vietnam-time';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { Clock } from '#services/device/clock';
 import { scheduleMessages } from '#shared/messages/nurse/schedule';
+import { visitMessages } from '#shared/messages/nurse/visit';
 import { SyncBadge } from '../sync/sync-badge';
 import { AddressPipe } from '../visits/address-pipe';
 import { ContactButtons } from '../visits/contact-buttons';
@@ -65,6 +66,7 @@ export class NextVisitCard {
   private readonly babies = computed(() => babiesInCare(this.customer(), this.visit().service));
 
   protected readonly t = injectMessages(scheduleMessages);
+  protected readonly visitWords = injectMessages(visitMessages);
   protected readonly babyLine = computed(() =>
     describeBabies(this.babies(), startDayOf(this.visit()), this.language()),
   );

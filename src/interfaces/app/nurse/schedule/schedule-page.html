@@ -41,6 +41,7 @@
     }
     <app-sync-status />
     <app-office-changes />
+    <app-notifications-banner />
 
     @if (needsServer() && !week.fetched.value()) {
       @if (week.fetched.failure()) {

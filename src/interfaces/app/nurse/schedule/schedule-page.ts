@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { Router, RouterLink } from '@angular/router';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
+import { NotificationsBanner } from '#interfaces/app/ui/notifications/notifications-banner';
 import { Page } from '#interfaces/app/ui/page/page';
 import type { Choice } from '#interfaces/app/ui/parts/choice';
 import { Icon } from '#interfaces/app/ui/parts/icon';
@@ -43,6 +44,7 @@ type View = 'day' | 'week';
     LoadState,
     NextVisitCard,
     Notice,
+    NotificationsBanner,
     OfficeChangesNotice,
     Page,
     RouterLink,

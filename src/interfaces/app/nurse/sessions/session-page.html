@@ -23,7 +23,9 @@
 
     <section class="card stack">
       <div class="spread">
-        <app-visit-badges [visit]="visit" />
+        <span class="cluster tight"
+          ><app-session-badge [status]="visit.status" /><app-sync-badge [visit]="visit"
+        /></span>
         <app-visit-number [visit]="visit" />
       </div>
       <div>

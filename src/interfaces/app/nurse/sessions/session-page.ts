@@ -9,6 +9,7 @@ import { Icon } from '#interfaces/app/ui/parts/icon';
 import { IconLine } from '#interfaces/app/ui/parts/icon-line';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { Row } from '#interfaces/app/ui/parts/row';
+import { SessionBadge } from '#interfaces/app/ui/parts/status-badges';
 import { serviceIcon } from '#interfaces/app/ui/parts/tone';
 import { Photo } from '#interfaces/app/ui/photo/photo';
 import { DayPipe, DayTimePipe, SpanPipe } from '#interfaces/app/ui/text/date-pipes';
@@ -22,10 +23,10 @@ import { DAY, spanOf } from '#lib/time/vietnam-time';
 import { Outbox } from '#services/device/outbox/outbox';
 import { AgendaGate } from '../agenda/agenda-gate';
 import { injectAgendaRefresh } from '../agenda/records';
+import { SyncBadge } from '../sync/sync-badge';
 import { AddressPipe } from '../visits/address-pipe';
 import { ContactButtons } from '../visits/contact-buttons';
 import { VisitAlert } from '../visits/visit-alert';
-import { VisitBadges } from '../visits/visit-badges';
 import { VisitAction } from '../visits/visit-action';
 import { VisitNumberBadge } from '../visits/visit-number';
 import { DoorCard } from './door-card';
@@ -55,10 +56,11 @@ const ALERT_MATTERS_FOR = 3 * DAY;
     RouterLink,
     Row,
     ServicePipe,
+    SessionBadge,
     SpanPipe,
+    SyncBadge,
     VisitAction,
     VisitAlert,
-    VisitBadges,
     VisitNumberBadge,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,

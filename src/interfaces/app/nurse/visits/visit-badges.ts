@@ -1,11 +1,4 @@
-import {
-  booleanAttribute,
-  ChangeDetectionStrategy,
-  Component,
-  computed,
-  inject,
-  input,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { SessionBadge } from '#interfaces/app/ui/parts/status-badges';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
@@ -16,14 +9,14 @@ import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { visitMessages } from '#shared/messages/nurse/visit';
 import { SyncBadge } from '../sync/sync-badge';
 
-/** A visit's status, whether its report is sent, and whether the office has seen its alert. */
+/** For a list: a visit's status, or where its report is, and whether its alert has been seen. */
 @Component({
   selector: 'app-visit-badges',
   imports: [Badge, SessionBadge, SyncBadge],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'cluster tight' },
   template: `
-    @if (!brief() || !visit().sync) {
+    @if (!visit().sync) {
       <app-session-badge [status]="visit().status" />
     }
     <app-sync-badge [visit]="visit()" />
@@ -38,8 +31,6 @@ import { SyncBadge } from '../sync/sync-badge';
 })
 export class VisitBadges {
   readonly visit = input.required<Visit>();
-  /** In a list, "pending sync" takes the place of the status. */
-  readonly brief = input(false, { transform: booleanAttribute });
 
   private readonly agenda = inject(AgendaStore);
   private readonly customer = computed(() => this.agenda.customer(this.visit().customerId));

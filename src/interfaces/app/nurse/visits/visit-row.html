@@ -13,7 +13,7 @@
           · {{ district | district }}
         }
       </span>
-      <app-visit-badges brief [visit]="visit()" />
+      <app-visit-badges [visit]="visit()" />
     </span>
     @if (remark()) {
       <span class="small muted">{{ remark() }}</span>
