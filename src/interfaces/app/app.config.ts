@@ -4,14 +4,13 @@ import {
   provideBrowserGlobalErrorListeners,
   type ApplicationConfig,
 } from '@angular/core';
-import { provideRouter, RouteReuseStrategy, withComponentInputBinding } from '@angular/router';
-import { IonicRouteStrategy } from '@ionic/angular/ionic-route-strategy';
-import { provideIonicAngular } from '@ionic/angular/provide';
+import { provideRouter, withComponentInputBinding } from '@angular/router';
 import { Account } from '#services/device/account/account';
 import { LanguageChoice } from '#services/device/account/language-choice';
 import { Clock } from '#services/device/clock';
 import { CompanyStore } from '#services/device/company-store';
 import { routes } from './app.routes';
+import { provideIonic } from './ionic';
 import { provideWebApp } from './web-app';
 
 /** Reads only the device, so the app opens without waiting for the network. */
@@ -23,8 +22,7 @@ function restoreDevice(): Promise<unknown> {
 export const appConfig: ApplicationConfig = {
   providers: [
     provideBrowserGlobalErrorListeners(),
-    provideIonicAngular({ animated: !matchMedia('(prefers-reduced-motion: reduce)').matches }),
-    { provide: RouteReuseStrategy, useClass: IonicRouteStrategy },
+    provideIonic(),
     provideRouter(routes, withComponentInputBinding()),
     provideAppInitializer(restoreDevice),
     provideWebApp(),

@@ -143,3 +143,24 @@ hr {
     transition: none !important;
   }
 }
+
+:where(app-icon) {
+  display: inline-flex;
+  flex: none;
+  vertical-align: -0.25em;
+}
+
+.ionicon {
+  width: 1.25em;
+  height: 1.25em;
+  fill: currentColor;
+  stroke: currentColor;
+}
+
+.ionicon-fill-none {
+  fill: none;
+}
+
+.ionicon-stroke-width {
+  stroke-width: 36px;
+}

@@ -32,7 +32,7 @@
 <ion-content>
   @if (refresh()) {
     <ng-container>
-      @defer (on idle) {
+      @defer (on timer(2s)) {
         <ion-refresher slot="fixed" (ionRefresh)="reload($event.target)">
           <ion-refresher-content />
         </ion-refresher>
