@@ -88,6 +88,10 @@ export default defineConfig(
           selector: 'ImportDeclaration[source.value=/^zod/] > ImportSpecifier[imported.name="z"]',
           message: "Write `import * as z from 'zod/mini'`: the named import costs 80 kB.",
         },
+        {
+          selector: 'Identifier[name=/^num(Updated|Deleted|InsertedOrUpdated|Affected)Rows$/]',
+          message: 'A pipelined write has no row count: use `returning`.',
+        },
       ],
     },
   },

@@ -5,12 +5,12 @@ import { authenticate } from '#services/server/accounts/tokens';
 import type { Actor, Context, Services } from '#services/server/core/context';
 import { findEarlierResult } from '#services/server/core/idempotency';
 import { Refusal } from '#services/server/core/refusal';
-import { Download, type OperationName } from '#services/server/core/use-case';
+import type { OperationName } from '#services/server/core/use-case';
 import { useCases } from '#services/server/use-cases';
 import * as contract from '#types/contract/index';
 import { apiRoot, type Operation } from '#types/contract/operation';
+import { revalidate, sendAnswer } from './answers';
 import { readIdempotencyKey, readInput } from './input';
-import { NotModified } from './problems';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -58,7 +58,7 @@ export function addRoutes(app: FastifyInstance, services: Services): void {
       async handler(request, reply) {
         reply.header('cache-control', 'no-store');
         const input = await readInput(operation, request);
-        return send(reply, operation, await run(contextOf(services, request, reply), input));
+        return sendAnswer(reply, operation, await run(contextOf(services, request, reply), input));
       },
     });
   }
@@ -72,22 +72,6 @@ function contextOf(services: Services, request: FastifyRequest, reply: FastifyRe
     actor: request.actor,
     address: request.ip,
     idempotencyKey: readIdempotencyKey(request),
-    revalidate(tag) {
-      const etag = `W/"${tag}"`;
-      reply.header('etag', etag);
-      if (request.headers['if-none-match'] === etag) throw new NotModified();
-    },
+    revalidate: (tag) => revalidate(reply, tag),
   };
-}
-
-function send(reply: FastifyReply, operation: Operation, answer: unknown): FastifyReply {
-  if (answer === undefined) return reply.code(operation.status === 202 ? 202 : 204).send();
-  if (!(answer instanceof Download)) return reply.code(operation.status ?? 200).send(answer);
-  if (answer.fileName) {
-    reply.header(
-      'content-disposition',
-      `attachment; filename="${answer.fileName.replace(/[^\w.-]/g, '_')}"`,
-    );
-  }
-  return reply.type(answer.contentType).send(answer.body);
 }

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
-import etag from '@fastify/etag';
 import multipart from '@fastify/multipart';
 import fastify, { type FastifyBaseLogger, type FastifyInstance, LogController } from 'fastify';
 import type { Services } from '#services/server/core/context';
@@ -36,7 +35,6 @@ export async function createServer(
 
   await addSecurity(app, services.settings);
   await app.register(multipart);
-  await app.register(etag, { weak: true });
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,

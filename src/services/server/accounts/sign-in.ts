@@ -63,13 +63,14 @@ export const redeemCode = useCase(
     const passwordHash = await hashPassword(password);
     return inTransaction(context.db, async (db) => {
       const work = { ...context, db };
-      const { numUpdatedRows } = await db
+      const redeemed = await db
         .updateTable('users')
         .set({ passwordHash, codeHash: null, codeExpiresAt: null })
         .where('id', '=', user.id)
         .where('codeHash', '=', user.codeHash)
-        .executeTakeFirstOrThrow();
-      if (!numUpdatedRows) throw new Refusal('wrong_credentials');
+        .returning('id')
+        .executeTakeFirst();
+      if (!redeemed) throw new Refusal('wrong_credentials');
       await endTokens(work, user.id);
       await forgetGuesses(work, 'password', phone);
       return signInAs(work, user.id);

@@ -1,8 +1,10 @@
+import { expressionBuilder, type OperandExpression } from 'kysely';
 import { distinct } from '#lib/collections';
 import type { Planned } from '#lib/sessions/changes';
 import type { VisitNumber } from '#lib/sessions/numbering';
 import { isUnfinished } from '#lib/sessions/status';
 import type { Work } from '../core/context';
+import type { Tables } from '../database/tables';
 import type { CustomerRow } from '../database/tables/customers';
 import type { NurseRow } from '../database/tables/nurses';
 import type { SessionRow } from '../database/tables/sessions';
@@ -65,63 +67,67 @@ export function readSchedule(work: Work, scope: Scope): Promise<Schedule> {
   return loadSchedule(work, scope, false);
 }
 
-async function loadSchedule(work: Work, scope: Scope, lock: boolean): Promise<Schedule> {
-  const { db } = work;
-  const { customerIds, nurseIds } = await resolve(work, scope);
+async function loadSchedule({ db }: Work, scope: Scope, lock: boolean): Promise<Schedule> {
   const nurses = await db
     .selectFrom('nurses')
     .selectAll()
-    .where('userId', 'in', nurseIds)
+    .where('userId', 'in', nursesIn(scope))
     .orderBy('userId')
     .$if(lock, (query) => query.forNoKeyUpdate())
     .execute();
   const customers = await db
     .selectFrom('customers')
     .selectAll()
-    .where('id', 'in', customerIds)
+    .where('id', 'in', customersIn(scope))
     .orderBy('id')
     .$if(lock, (query) => query.forNoKeyUpdate())
     .execute();
   const sessions = await db
     .selectFrom('sessions')
     .select(scheduleColumns)
-    .where('customerId', 'in', customerIds)
+    .where(
+      'customerId',
+      'in',
+      customers.map((customer) => customer.id),
+    )
     .execute();
-  sessions.sort((a, b) => a.startAt - b.startAt);
 
-  const locked = new Set([...nurseIds, null]);
+  const locked = new Set([...nurses.map((nurse) => nurse.userId), null]);
   if (lock && sessions.some((session) => isUnfinished(session) && !locked.has(session.nurseId)))
     throw new StartAgain();
   return {
     nurses: new Map(nurses.map((nurse) => [nurse.userId, nurse])),
     customers: new Map(customers.map((customer) => [customer.id, customer])),
-    sessions,
+    sessions: sessions.sort((a, b) => a.startAt - b.startAt),
   };
 }
 
-async function resolve(
-  { db }: Work,
-  scope: Scope,
-): Promise<{ customerIds: string[]; nurseIds: string[] }> {
-  const { sessionIds = [], nurseIds = [] } = scope;
-  const named =
-    sessionIds.length === 0
-      ? []
-      : await db
-          .selectFrom('sessions')
-          .select(['customerId', 'nurseId'])
-          .where('id', 'in', sessionIds)
-          .execute();
-  const customerIds = distinct([
-    ...(scope.customerIds ?? []),
-    ...named.map((session) => session.customerId),
-  ]);
-  const theirs = await db
+const subquery = expressionBuilder<Tables>();
+
+/** Ids as a list or a subquery, which spares a round trip to find them first. */
+type Ids = readonly string[] | OperandExpression<string | null>;
+
+function customersIn({ customerIds = [], sessionIds = [] }: Scope): Ids {
+  if (sessionIds.length === 0) return customerIds;
+  const ofSessions = subquery
     .selectFrom('sessions')
-    .select(['nurseId', 'status'])
-    .distinct()
-    .where('customerId', 'in', customerIds)
-    .execute();
-  const working = [...named, ...theirs.filter(isUnfinished)].map((session) => session.nurseId);
-  return { customerIds, nurseIds: distinct([...nurseIds, ...working]) };
+    .select('customerId')
+    .where('id', 'in', sessionIds);
+  if (customerIds.length === 0) return ofSessions;
+  return ofSessions.unionAll(
+    subquery.selectFrom('customers').select('id as customerId').where('id', 'in', customerIds),
+  );
+}
+
+function nursesIn(scope: Scope): Ids {
+  const named = distinct(scope.nurseIds ?? []);
+  const working = subquery
+    .selectFrom('sessions')
+    .select('nurseId')
+    .where('customerId', 'in', customersIn(scope))
+    .where((session) => session('endedAt', 'is', null).or('id', 'in', scope.sessionIds ?? []));
+  if (named.length === 0) return working;
+  return working.unionAll(
+    subquery.selectFrom('nurses').select('userId as nurseId').where('userId', 'in', named),
+  );
 }

@@ -19,18 +19,16 @@ export function intentOf(context: Context, operation: string, input: object): In
   return { userId: actor.id, key: idempotencyKey, operation, requestHash };
 }
 
-/** On PostgreSQL this waits for a simultaneous twin to commit, and then finds the key taken. */
+/** A key that is taken, also by a twin that commits meanwhile, fails the transaction. */
 export async function rememberResult(
   { db, now }: Work,
   intent: Intent,
   resultId: string,
 ): Promise<void> {
-  const { numInsertedOrUpdatedRows } = await db
+  await db
     .insertInto('idempotencyKeys')
     .values({ ...intent, resultId, createdAt: now })
-    .onConflict((conflict) => conflict.doNothing())
-    .executeTakeFirstOrThrow();
-  if (!numInsertedOrUpdatedRows) throw new Refusal('key_reused');
+    .execute();
 }
 
 /** Without a `requestHash`, any request for the same operation counts as the same. */

@@ -29,7 +29,7 @@ export async function paginate<Database, Table extends keyof Database, Row>(
   const rows = await query
     .orderBy(by, direction)
     .orderBy(id, direction)
-    .limit(limit + 1)
+    .limit(sql.lit(limit + 1))
     .execute();
   const items = rows.slice(0, limit) as Row[];
   return { items, nextCursor: rows.length > limit ? encode(items.at(-1), order) : null };

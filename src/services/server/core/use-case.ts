@@ -1,6 +1,7 @@
 import type { Readable } from 'node:stream';
 import type * as contract from '#types/contract/index';
 import type { InputOf, ResponseOf } from '#types/contract/operation';
+import { isUniqueViolation } from '../database/errors';
 import { inTransaction } from '../database/transaction';
 import type { Context, PublicContext } from './context';
 import { findEarlierResult, type Intent, intentOf, rememberResult } from './idempotency';
@@ -86,8 +87,8 @@ export function command<Name extends OperationName, Prepared = undefined>(
       });
     } catch (error) {
       // A repeat is always refused, by a rule or by its key, so first attempts need no look-up.
-      const earlierId =
-        intent && error instanceof Refusal && (await findEarlierResult(context.db, intent));
+      const wasRefused = error instanceof Refusal || isUniqueViolation(error);
+      const earlierId = intent && wasRefused && (await findEarlierResult(context.db, intent));
       if (earlierId) return earlierId;
       throw error;
     }

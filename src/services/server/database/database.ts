@@ -1,8 +1,8 @@
 import { join } from 'node:path';
 import { Kysely, PostgresAdapter } from 'kysely';
 import type { Settings } from '../core/settings';
-import { postgresDialect } from './postgres';
-import { sqliteDialect } from './sqlite';
+import { postgresDialect } from './dialects/postgres';
+import { sqliteDialect } from './dialects/sqlite';
 import type { Tables } from './tables';
 
 /** The database, or a transaction on it. */

@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
 import { type Db, isPostgres } from './database';
 import { isDatabaseDown } from './errors';
-import { APPLICATION_NAME } from './postgres';
+import { APPLICATION_NAME } from './dialects/postgres';
 
 /** Lets the query planner see how large each table has become. */
 export async function refreshStatistics(db: Db): Promise<void> {

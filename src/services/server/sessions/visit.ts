@@ -9,7 +9,9 @@ import type { Context } from '../core/context';
 import { record } from '../core/history';
 import { found, invalid, Refusal, refuseIfInvalid } from '../core/refusal';
 import { command } from '../core/use-case';
+import { toJson } from '../database/columns';
 import { attachPhoto } from '../photos/attach';
+import { toSession } from './present';
 import { readSession } from './read';
 import { recordReport } from './record-report';
 
@@ -81,8 +83,10 @@ export const completeSession = command('completeSession', {
     refuseIfInvalid(outcomeErrors(outcome));
 
     const nurseId = context.actor.id;
-    const photoId =
-      body.photoUrl && (await attachPhoto(context, body.photoUrl, { kind: 'session', id }));
+    const photoId = body.photoUrl
+      ? await attachPhoto(context, body.photoUrl, { kind: 'session', id })
+      : null;
+    const customer = found(schedule.customers.get(session.customerId));
     await recordReport(context, schedule, session, {
       status: 'completed',
       nurseId,
@@ -93,10 +97,22 @@ export const completeSession = command('completeSession', {
     await raiseAlert(context, {
       sessionId: id,
       nurseId,
-      customer: schedule.customers.get(session.customerId),
+      customer,
       outcome,
     });
-    return id;
+    const nurseName = found(schedule.nurses.get(nurseId)).fullName;
+    const reported = {
+      endedAt: time,
+      reportedAt: context.now,
+      outcome: toJson(outcome),
+      missedReason: null,
+      photoId,
+    };
+    // The commonest write of all answers from what it has, with no further read.
+    return {
+      id,
+      answer: toSession({ ...customer, ...session, ...reported, nurseName, visible: 1 }),
+    };
   },
   answer: readSession,
 });
@@ -123,14 +139,15 @@ export const attachSessionPhoto = command('attachSessionPhoto', {
     if (session.status !== 'completed' || erased) throw new Refusal('wrong_status');
 
     const photoId = await attachPhoto(context, body.photoUrl, { kind: 'session', id });
-    const { numUpdatedRows } = await context.db
+    const attached = await context.db
       .updateTable('sessions')
       .set({ photoId })
       .where('id', '=', id)
       .where((row) => row.or([row('photoId', 'is', null), row('photoId', '=', photoId)]))
-      .executeTakeFirstOrThrow();
+      .returning('id')
+      .executeTakeFirst();
     // A late photo completes a report; it never replaces the one that the report has.
-    if (!numUpdatedRows) throw new Refusal('duplicate');
+    if (!attached) throw new Refusal('duplicate');
     await touchCustomer(context, session.customerId);
     await note(context, 'session_photo_attached', session);
     return id;

@@ -9,6 +9,7 @@ import {
 } from 'kysely';
 import pg from 'pg';
 import { listComparisonOf } from './list-comparison';
+import { Pipeline } from './pipeline';
 
 /** With a suffix for each process, it shows a restore that a server is still running. */
 export const APPLICATION_NAME = 'nurse-scheduling';
@@ -18,7 +19,8 @@ const MAX_PREPARED = { statements: 500, length: 4_000 };
 class Compiler extends PostgresQueryCompiler {
   protected override visitBinaryOperation(node: BinaryOperationNode): void {
     const list = listComparisonOf(node);
-    if (!list) return super.visitBinaryOperation(node);
+    // One value stays as it is, which spares PostgreSQL planning the statement at each use.
+    if (!list || list.values.length === 1) return super.visitBinaryOperation(node);
     this.visitNode(node.leftOperand);
     this.append(list.operator === 'in' ? ' = any(' : ' <> all(');
     this.appendValue(list.values);
@@ -40,6 +42,7 @@ export function postgresDialect(connectionString: string): Dialect {
     connectionString,
     types,
     application_name: `${APPLICATION_NAME} ${randomUUID()}`,
+    pipeline: true,
     max: POOL_SIZE,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
@@ -63,8 +66,9 @@ export function postgresDialect(connectionString: string): Dialect {
 
   async function connect(): Promise<PostgresPoolClient> {
     const client = await pool.connect();
-    const query = (text: string, values: unknown[]): Promise<pg.QueryResult> =>
-      client.query({ text, values, name: values.length > 0 ? nameOf(text) : undefined });
+    const pipeline = new Pipeline(client);
+    const query = (text: string, values: unknown[]): ReturnType<Pipeline['query']> =>
+      pipeline.query({ text, values, name: values.length > 0 ? nameOf(text) : undefined });
     return {
       query: query as unknown as PostgresPoolClient['query'],
       release: client.release.bind(client),
