@@ -24,7 +24,7 @@ function holdToContract(name, status, body) {
 
 /**
  * One person's view of the API, over any `fetch`. `call` gives the answer and throws on a refusal;
- * `attempt` gives `{ status, body, headers }` whatever happens. Both take an operation's name and
+ * `attempt` gives `{ status, body, headers, ms }` whatever happens. Both take an operation's name and
  * `{ params, query, body, file, key, headers }`, where `file` is bytes or a `File`.
  */
 export function clientFor(fetchPath, token) {
@@ -41,22 +41,27 @@ export function clientFor(fetchPath, token) {
       payload = new FormData();
       payload.set('file', file instanceof File ? file : new File([file], 'upload'));
     }
+    const sentAt = performance.now();
     const response = await fetchPath(urlOf(name, request), {
       method: contract[name].method,
       headers,
       body: payload,
     });
 
-    const { status } = response;
     const bytes = Buffer.from(await response.arrayBuffer());
+    const facts = {
+      status: response.status,
+      headers: response.headers,
+      ms: performance.now() - sentAt,
+    };
     const isJson =
       /json/.test(response.headers.get('content-type')) &&
       !response.headers.has('content-disposition');
     if (bytes.length === 0 || !isJson)
-      return { status, headers: response.headers, body: bytes.length > 0 ? bytes : undefined };
+      return { ...facts, body: bytes.length > 0 ? bytes : undefined };
     const answer = JSON.parse(bytes.toString());
-    holdToContract(name, status, answer);
-    return { status, headers: response.headers, body: answer };
+    holdToContract(name, response.status, answer);
+    return { ...facts, body: answer };
   }
 
   async function call(name, request) {

@@ -1,14 +1,13 @@
-import { tz } from '@date-fns/tz';
+import { lightFormat } from 'date-fns/lightFormat';
 import { startOfWeek } from 'date-fns/startOfWeek';
-import { addDays, dayOf, timeAt } from './vietnam-time';
-
-export const inVietnam = tz('Asia/Ho_Chi_Minh');
+import { addDays } from './vietnam-time';
 
 /** Weeks start on Monday in both languages. */
 export const weekdaysFromMonday = [1, 2, 3, 4, 5, 6, 0] as const;
 
+/** A day has no zone, so its noon on this device stands in for it. */
 export function mondayOf(day: string): string {
-  return dayOf(startOfWeek(timeAt(day), { weekStartsOn: 1, in: inVietnam }).getTime());
+  return lightFormat(startOfWeek(`${day}T12:00`, { weekStartsOn: 1 }), 'yyyy-MM-dd');
 }
 
 /** The seven days of the week that holds `day`. */

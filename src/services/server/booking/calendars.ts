@@ -13,7 +13,7 @@ import type { SessionRow } from '../database/tables/sessions';
 export const LONGEST_SESSION = limits.sessionMinutes.max * MINUTE;
 
 /** Visits this close to the span can still make a ride tight. */
-const RIDE_MARGIN = 6 * HOUR;
+export const RIDE_MARGIN = 6 * HOUR;
 
 export function slotOf(
   session: Pick<SessionRow, 'id' | 'customerId' | 'startAt' | 'endAt'>,
