@@ -31,7 +31,10 @@ export async function createSessionTables(db: Db): Promise<void> {
   await createIndex(db, 'sessions', ['nurseId', 'startAt', 'endAt', 'status', 'customerId']);
   await createIndex(db, 'sessions', ['nurseId', 'endedAt']);
   await createIndex(db, 'sessions', ['status', 'startAt']);
-  await createIndex(db, 'sessions', ['startAt']);
+  await createIndex(db, 'sessions', ['startAt', 'endAt']);
+  await createIndex(db, 'sessions', ['startAt', 'changedAt', 'nurseId', 'previousNurseId'], {
+    where: '"changedAt" is not null',
+  });
   await createIndex(db, 'sessions', ['makeUp', 'startAt'], { where: '"makeUp" is not null' });
   await createIndex(db, 'sessions', ['previousStartAt'], {
     where: '"previousStartAt" is not null',
