@@ -30,7 +30,7 @@ import type { Customer } from '#types/customer';
           }
           <div class="columns">
             <button type="button" class="button" [appDownload]="download">
-              <app-icon name="download" /> {{ t().family.export }}
+              {{ t().family.export }}
             </button>
             <button
               type="button"
