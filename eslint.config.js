@@ -40,7 +40,7 @@ const mayUse = {
   'services/device': devicePackages,
   'services/device/platform': [...devicePackages, ...plugins],
   // Only Ionic's per-component paths: its root import adds 34 kB to the first load.
-  'interfaces/app': [...devicePackages, '@ionic/angular/', 'ionicons', 'uplot'],
+  'interfaces/app': [...devicePackages, '@ionic/angular/', '@ionic/core/', 'ionicons', 'uplot'],
 };
 
 export default defineConfig(
@@ -130,5 +130,12 @@ export default defineConfig(
   {
     files: ['src/interfaces/app/**/*.html'],
     extends: [angular.configs.templateRecommended, angular.configs.templateAccessibility],
+    rules: {
+      // These components supply their element's words.
+      '@angular-eslint/template/elements-content': [
+        'error',
+        { allowList: ['appCall', 'appDirections', 'appRow'] },
+      ],
+    },
   },
 );

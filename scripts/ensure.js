@@ -6,7 +6,12 @@ import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from '
 import { join } from 'node:path';
 import { findChromium, findPostgres } from './test-tools.js';
 
-const appSources = ['src/services/device', 'src/interfaces/app', 'angular.json'];
+const appSources = [
+  'src/services/device',
+  'src/interfaces/app',
+  'angular.json',
+  'scripts/build-app.ts',
+];
 const serverSources = ['src/services/server', 'src/interfaces/http', 'src/interfaces/cli'];
 const commonSources = ['src/types', 'src/shared', 'src/lib', 'package-lock.json'];
 
