@@ -1,6 +1,5 @@
-import { Location } from '@angular/common';
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { RouterLink } from '@angular/router';
+import { Router, RouterLink } from '@angular/router';
 import { take } from 'rxjs';
 import { Growth } from '#interfaces/app/ui/care/growth/growth';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
@@ -53,7 +52,7 @@ export class CustomerPage {
 
   private readonly api = inject(Api);
   private readonly changes = inject(VisitChanges);
-  private readonly location = inject(Location);
+  private readonly router = inject(Router);
   private readonly toasts = inject(Toasts);
   private readonly confirm = injectConfirm();
   private readonly listWords = injectMessages(customerListMessages);
@@ -96,7 +95,7 @@ export class CustomerPage {
   private async bookIfAsked(): Promise<void> {
     if (!this.book()) return;
     // A reload after booking must not propose a second package.
-    this.location.replaceState(`/coordinator/customers/${this.id()}`, '', this.location.getState());
+    await this.router.navigate(['/coordinator/customers', this.id()], { replaceUrl: true });
     if (await this.changes.book(this.id())) await this.family.reload();
   }
 }
