@@ -7,6 +7,13 @@ type ScopeLabels = Record<
 
 const sessions = (count: number): string => plural(count, 'session');
 
+const viScopes: ScopeLabels = {
+  one: () => 'Chỉ ca này',
+  remaining: (count: number) => `Từ ca này (${count})`,
+  package: (count: number) => `Cả gói (${count})`,
+  unassigned: (count: number) => `Chưa có người (${count})`,
+};
+
 export const changeMessages = defineMessages({
   vi: {
     headings: {
@@ -31,12 +38,7 @@ export const changeMessages = defineMessages({
     },
     nothingYet: 'Chưa có gì thay đổi',
     appliesTo: 'Áp dụng cho',
-    scopes: {
-      one: () => 'Chỉ ca này',
-      remaining: (count: number) => `Từ ca này (${count})`,
-      package: (count: number) => `Cả gói (${count})`,
-      unassigned: (count: number) => `Chưa có người (${count})`,
-    } as ScopeLabels,
+    scopes: viScopes,
     dayEarlier: 'Sớm 1 ngày',
     dayLater: 'Lùi 1 ngày',
     earlier: (days: number) => `sớm hơn ${days} ngày`,

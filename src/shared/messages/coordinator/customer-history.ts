@@ -35,6 +35,8 @@ const viDeeds = {
 
 export type CustomerDeed = keyof typeof viDeeds;
 
+const deeds: Record<CustomerDeed, Deed> = viDeeds;
+
 /** The deeds stand in the order in which they happen within one save. */
 export const historyMessages = defineMessages({
   vi: {
@@ -42,7 +44,7 @@ export const historyMessages = defineMessages({
     empty: 'Chưa có thay đổi nào.',
     system: 'Hệ thống',
     removed: 'Tài khoản đã xóa',
-    deeds: viDeeds as Record<CustomerDeed, Deed>,
+    deeds,
     otherDeed: 'đã thay đổi',
     thisVisit: 'ca này',
     oneVisit: (when: string) => `ca ${when}`,

@@ -32,6 +32,8 @@ import type { NurseQuestion } from '../planner/picker/nurse-picker';
 export class NurseField extends Field<ChosenNurse | null> {
   readonly question = input.required<NurseQuestion>();
   readonly placeholder = input<string>();
+  /** Where a clash can still be resolved in the preview, or does not matter. */
+  readonly allowClash = input(false);
 
   private readonly pickNurse = injectPickNurse();
   protected override readonly chosen = true;
@@ -42,7 +44,10 @@ export class NurseField extends Field<ChosenNurse | null> {
   });
 
   async pick(): Promise<void> {
-    const nurse = await this.pickNurse(this.question(), { chosenId: this.value()?.nurseId });
+    const nurse = await this.pickNurse(this.question(), {
+      chosenId: this.value()?.nurseId,
+      allowClash: this.allowClash(),
+    });
     if (nurse) this.change({ nurseId: nurse.nurseId, nurseName: nurse.nurseName });
   }
 }

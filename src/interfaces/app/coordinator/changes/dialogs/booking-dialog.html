@@ -44,6 +44,7 @@
             [control]="form.controls.nurse"
             [label]="words().nurse"
             [question]="question()"
+            [allowClash]="review.rows().length > 1"
           />
         </div>
         <app-review-list [review]="review" [customerId]="loaded.customer.id">

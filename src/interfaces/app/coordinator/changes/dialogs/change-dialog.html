@@ -26,6 +26,7 @@
               [label]="words().nurse"
               [placeholder]="kind === 'move' ? t().sameNurse : undefined"
               [question]="question()"
+              [allowClash]="review.rows().length > 1"
             />
           }
           @if (mayPublish() && !loaded.customer.openOfferId) {

@@ -26,6 +26,7 @@
               [control]="form.controls.nurse"
               [label]="t().doneBy"
               [placeholder]="loaded.session.nurseName ?? undefined"
+              [allowClash]="true"
               [question]="{ sessionIds: [loaded.session.id] }"
             />
           }
