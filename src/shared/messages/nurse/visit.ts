@@ -48,7 +48,7 @@ export const visitMessages = defineMessages({
   },
   en: {
     title: 'Session',
-    number: (number: number, total: number) => `Session ${number} of ${total}`,
+    number: (number: number, total: number) => `Session ${number}/${total}`,
     makeUp: 'Make-up session',
     formerCustomer: 'Former customer',
     accessEnded: 'You no longer care for this customer, so the details are hidden.',

@@ -25,7 +25,7 @@
         customer.service | service
       }}</app-icon-line>
       @for (baby of babies(); track $index) {
-        <app-icon-line icon="person">
+        <app-icon-line icon="baby">
           <span class="strong">{{ baby.name }}</span>
           <div class="small muted">{{ baby.facts }}</div>
         </app-icon-line>

@@ -4,7 +4,6 @@ import { DistrictField } from '#interfaces/app/ui/districts/district-field';
 import { ChipsField } from '#interfaces/app/ui/fields/chips-field';
 import { TextField } from '#interfaces/app/ui/fields/text-field';
 import { WeekdaysField } from '#interfaces/app/ui/fields/weekdays-field';
-import type { Loader } from '#interfaces/app/ui/loading/loader';
 import { Toasts } from '#interfaces/app/ui/overlays/toasts';
 import { Navigation } from '#interfaces/app/ui/page/navigation';
 import { Page } from '#interfaces/app/ui/page/page';
@@ -22,7 +21,7 @@ import { actionMessages } from '#shared/messages/common/actions';
 import { termMessages } from '#shared/messages/common/terms';
 import { profileMessages } from '#shared/messages/nurse/profile';
 import { updateProfile } from '#types/contract/nurses';
-import { type NurseProfile, ProfileChanges } from '#types/nurse';
+import { ProfileChanges } from '#types/nurse';
 import { type ServiceType, serviceTypes } from '#types/service';
 import { AgendaGate } from '../agenda/agenda-gate';
 
@@ -63,7 +62,7 @@ export class ProfileFormPage {
   });
   protected readonly edited = injectEditedRecord(
     this.form,
-    { value: this.profile, reload: () => this.agenda.refresh() } as Loader<NurseProfile | null>,
+    { value: this.profile, reload: () => this.agenda.refresh() },
     (profile) => ({ ...profile, phone: formatPhone(profile.phone) }),
   );
   protected readonly saving = injectSubmission({

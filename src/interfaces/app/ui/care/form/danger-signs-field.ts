@@ -1,4 +1,11 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { NgTemplateOutlet } from '@angular/common';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  input,
+  type TemplateRef,
+} from '@angular/core';
 import { signGroupsFor } from '#lib/care/subjects';
 import { toggled } from '#lib/toggled';
 import { findingMessages } from '#shared/messages/care/findings';
@@ -9,6 +16,7 @@ import { injectMessages } from '../../text/messages';
 
 @Component({
   selector: 'app-danger-signs-field',
+  imports: [NgTemplateOutlet],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @for (group of groups(); track group.subject) {
@@ -19,14 +27,19 @@ import { injectMessages } from '../../text/messages';
             <input type="checkbox" [checked]="value().includes(sign)" (change)="toggle(sign)" />
             {{ t().signs[sign] }}
           </label>
+          @if (sign === value()[0]) {
+            <ng-container [ngTemplateOutlet]="warning()" />
+          }
         }
       </fieldset>
     }
   `,
-  styles: ':host { gap: 12px; accent-color: var(--red); }',
+  styles: ':host { gap: 12px; accent-color: var(--red); } .check { padding-block: 4px; }',
 })
 export class DangerSignsField extends Field<DangerSign[]> {
   readonly service = input.required<ServiceType>();
+  /** Shown under the sign that was ticked first: the list is longer than a screen. */
+  readonly warning = input<TemplateRef<unknown> | null>(null);
 
   protected readonly t = injectMessages(findingMessages);
   protected readonly groups = computed(() => signGroupsFor(this.service()));

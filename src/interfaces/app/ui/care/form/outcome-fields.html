@@ -38,7 +38,7 @@
   <ng-container [ngTemplateOutlet]="notes" />
 }
 
-<details #more class="card">
+<details #more class="card" [open]="unfolded()" (toggle)="unfolded.set(more.open)">
   <summary>
     <span class="grow">{{ t().more }}</span>
     @if (foldedCount(); as count) {
@@ -57,9 +57,10 @@
       [control]="controls().dangerSigns"
       [label]="t().dangerSigns"
       [service]="service()"
+      [warning]="warnsAtReadings() ? null : warning"
     />
   </div>
 </details>
-@if (!warnsAtReadings()) {
+@if (!warnsAtReadings() && !unfolded()) {
   <ng-container [ngTemplateOutlet]="warning" />
 }

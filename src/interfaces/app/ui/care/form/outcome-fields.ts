@@ -6,7 +6,7 @@ import {
   ElementRef,
   inject,
   input,
-  viewChild,
+  signal,
 } from '@angular/core';
 import { toObservable, toSignal } from '@angular/core/rxjs-interop';
 import { switchMap } from 'rxjs';
@@ -71,7 +71,6 @@ export class OutcomeFields {
   readonly lastReadings = input<readonly Readings[]>([]);
 
   private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
-  private readonly more = viewChild.required<ElementRef<HTMLDetailsElement>>('more');
   private readonly language = injectLanguage();
   private readonly form = computed(() => this.controls().motherNotes.root);
   private readonly lastEvent = toSignal(
@@ -83,6 +82,7 @@ export class OutcomeFields {
   protected readonly alertWords = injectMessages(alertMessages);
   protected readonly findingWords = injectMessages(findingMessages);
   protected readonly online = inject(Connectivity).online;
+  protected readonly unfolded = signal(false);
   protected readonly adult = computed(() => isAdultCare(this.service()));
   protected readonly notesFirst = computed(() => isMotherCare(this.service()));
   protected readonly babyNames = computed(() => this.babies().map((baby) => baby.babyName));
@@ -126,7 +126,7 @@ export class OutcomeFields {
     issues.setValue(`${issues.value.trim()}\n${line}`.trim());
     if (name === 'babyTempC') tempOutOfRange.setValue(true);
     controls[name].setValue('');
-    this.more().nativeElement.open = true;
+    this.unfolded.set(true);
   }
 
   /** Enter after the weight must lead to the temperature, and not save half a report. */
