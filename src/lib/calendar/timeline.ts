@@ -1,3 +1,4 @@
+import type { CalendarVisit } from '#types/calendar';
 import { dayOf, HOUR, MINUTE, overlaps, spanOf, spanOfDays, timeAt } from '../time/vietnam-time';
 
 const DROP_STEP = 15 * MINUTE;
@@ -66,6 +67,21 @@ export function startAfterDrag(start: number, hours: number): number {
   const shift = hours * HOUR;
   if (Math.abs(shift) < DROP_STEP) return start;
   return Math.round((start + shift) / DROP_STEP) * DROP_STEP;
+}
+
+/** A hint while dragging; the preview that follows a drop has the last word. */
+export function wouldClash(
+  visit: CalendarVisit,
+  start: number,
+  lane: readonly CalendarVisit[],
+): boolean {
+  const span = { start, end: start + visit.durationMin * MINUTE };
+  return lane.some(
+    (other) =>
+      other.id !== visit.id &&
+      !['missed', 'cancelled'].includes(other.state) &&
+      overlaps(span, spanOf(other)),
+  );
 }
 
 /** The same time of day, on another day. */

@@ -1,8 +1,14 @@
 import type { Language } from '#types/account';
 import type { DayRange } from '#types/leave';
-import { formatDay } from '../format/dates';
+import { type DayStyle, formatDay } from '../format/dates';
 
 /** "T5 07/01", or "T5 07/01 – T7 09/01". */
-export function describeDays({ firstDay, lastDay }: DayRange, language: Language): string {
-  return [...new Set([firstDay, lastDay])].map((day) => formatDay(day, language)).join(' – ');
+export function describeDays(
+  { firstDay, lastDay }: DayRange,
+  language: Language,
+  style?: DayStyle,
+): string {
+  return [...new Set([firstDay, lastDay])]
+    .map((day) => formatDay(day, language, style))
+    .join(' – ');
 }

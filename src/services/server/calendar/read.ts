@@ -80,19 +80,14 @@ export const listCalendarLanes = useCase('listCalendarLanes', async (context, { 
   const { db, now } = context;
   refuseIfInvalid(rangeErrors(query, LANE_DAYS));
   const { offset = 0, limit = limits.pageSize.usual } = query;
-  const lanes = db.selectFrom('nurses').where(hasLane(context, query));
-  const { total } = await lanes
-    .select(db.fn.countAll<number>().as('total'))
-    .executeTakeFirstOrThrow();
-  const nurses = await lanes
+  const roster = db.selectFrom('nurses').orderBy('sortName').orderBy('userId');
+  // A filter is the costly part, so it runs once, for both the total and the page.
+  const all = await roster.select('userId').where(hasLane(context, query)).execute();
+  const ids = all.slice(offset, offset + limit).map((nurse) => nurse.userId);
+  const nurses = await roster
     .select(['userId as id', 'fullName', 'phone', 'active', 'availableDays'])
-    .orderBy('sortName')
-    .orderBy('userId')
-    .limit(limit)
-    .offset(offset)
+    .where('userId', 'in', ids)
     .execute();
-
-  const ids = nurses.map((nurse) => nurse.id);
   const visits = await selectVisits(db)
     .where('sessions.nurseId', 'in', ids)
     .where(touching(query))
@@ -113,5 +108,5 @@ export const listCalendarLanes = useCase('listCalendarLanes', async (context, { 
     leave: leaveByNurse.get(nurse.id) ?? [],
     visits: (visitsByNurse.get(nurse.id) ?? []).map((visit) => toVisit(visit, now)),
   }));
-  return { total, items };
+  return { total: all.length, items };
 });

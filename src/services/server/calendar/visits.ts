@@ -82,7 +82,8 @@ export function matching(
   if (service) conditions.push(sql`sessions.service = ${service}`);
   if (district) {
     conditions.push(
-      sql`(select district from customers family where family.id = sessions."customerId") = ${district}`,
+      sql`exists (select 1 from customers family
+        where family.id = sessions."customerId" and family.district = ${district})`,
     );
   }
   return sql`(${sql.join(conditions, sql` and `)})`;

@@ -39,17 +39,17 @@ export const leaveMessages = defineMessages({
     saveAndCover: 'Save and find cover',
     findCover: 'Find cover',
     days: (count) => plural(count, 'day'),
-    uncovered: (count) => `${plural(count, 'visit')} without cover`,
-    savedNoVisits: 'Leave recorded. No visit needs cover.',
+    uncovered: (count) => `${plural(count, 'session')} without cover`,
+    savedNoVisits: 'Leave recorded. No session needs cover.',
     sentWithVisits: (count) =>
-      `Leave reported. The office will find cover for ${plural(count, 'visit')}.`,
+      `Leave reported. The office will find cover for ${plural(count, 'session')}.`,
     stillHers:
-      'Visits stay on your schedule until someone takes them over. If one starts soon, call the office.',
+      'Sessions stay on your schedule until someone takes them over. If one starts soon, call the office.',
     none: 'No days off ahead',
     noneHint: 'Report them early, so that the office has time to find cover.',
     takeBack: 'Take back',
     takeBackQuestion: (days) => `Take back the leave on ${days}?`,
-    takeBackText: 'Visits that were given to others do not return by themselves.',
+    takeBackText: 'Sessions that were given to others do not return by themselves.',
     takeBackConfirm: 'Take back the leave',
   },
 });

@@ -68,7 +68,7 @@ export class CalendarPage {
   protected readonly summary = injectSummary(this.query);
   protected readonly heading = computed(() => {
     const [day, language] = [this.day(), this.language()];
-    if (this.view() === 'week') return describeDays(this.query(), language);
+    if (this.view() === 'week') return describeDays(this.query(), language, 'dayMonth');
     return formatDay(day, language, day.slice(0, 4) === this.today().slice(0, 4) ? 'long' : 'full');
   });
 

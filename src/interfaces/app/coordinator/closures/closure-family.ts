@@ -5,8 +5,6 @@ import { injectAction } from '#interfaces/app/ui/saving/action';
 import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { DistrictPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
-import { startOnDay } from '#lib/calendar/timeline';
-import { addDays, toIso } from '#lib/time/vietnam-time';
 import { Api } from '#services/device/api/api';
 import { deskCalendarMessages } from '#shared/messages/desk/calendar';
 import { closureMessages } from '#shared/messages/desk/closures';
@@ -15,7 +13,7 @@ import { keepClosureVisits } from '#types/contract/leave';
 import type { Closure } from '#types/leave';
 import { Desk } from '../calendar/desk';
 import { injectOpenVisit } from '../calendar/visits/open-visit';
-import { VisitChanges } from '../changes/visit-changes';
+import { ClosureMoves } from './closure-moves';
 
 /** One family's visits in a closure. Each opens its own menu, where it can be cancelled. */
 @Component({
@@ -52,13 +50,20 @@ import { VisitChanges } from '../changes/visit-changes';
         >
           {{ t().keep }}
         </button>
-        <button type="button" class="button primary" (click)="moveAfter(first)">
+        <button type="button" class="button" (click)="moving.run(first)">
           {{ t().moveAfter }}
         </button>
       </div>
     }
   `,
   styles: `
+    .columns {
+      --min: 8rem;
+    }
+    a {
+      color: inherit;
+      text-decoration: none;
+    }
     .cluster {
       align-content: start;
       gap: 6px;
@@ -75,12 +80,15 @@ export class ClosureFamily {
   readonly visits = input.required<CalendarVisit[]>();
 
   private readonly api = inject(Api);
-  private readonly changes = inject(VisitChanges);
+  private readonly moves = inject(ClosureMoves);
   private readonly confirm = injectConfirm();
   private readonly desk = inject(Desk);
   protected readonly t = injectMessages(closureMessages);
   protected readonly calendar = injectMessages(deskCalendarMessages);
   protected readonly open = injectOpenVisit();
+  protected readonly moving = injectAction<CalendarVisit>((first) =>
+    this.desk.refreshAfter(this.moves.propose(first)),
+  );
   protected readonly keeping = injectAction<string[]>((sessionIds, options) =>
     this.api.call(
       keepClosureVisits,
@@ -96,13 +104,5 @@ export class ClosureFamily {
       confirm: this.t().keep,
     };
     if (await this.confirm(question)) await this.desk.refreshAfter(this.keeping.run(ids));
-  }
-
-  /** Proposes the first open day for the first visit; the rest of her visits follow it. */
-  protected async moveAfter({ id, startAt }: CalendarVisit): Promise<void> {
-    const start = startOnDay(Date.parse(startAt), addDays(this.closure().lastDay, 1));
-    await this.desk.refreshAfter(
-      this.changes.move(id, { startAt: toIso(start), scope: 'remaining' }),
-    );
   }
 }

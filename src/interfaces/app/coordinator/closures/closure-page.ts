@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, input, signal } from '@angular/core';
 import { DaysPipe } from '#interfaces/app/ui/leave/days-pipe';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { LoadMore } from '#interfaces/app/ui/loading/load-more';
@@ -6,6 +6,7 @@ import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { injectPagedList } from '#interfaces/app/ui/loading/paged-list';
 import { injectConfirm } from '#interfaces/app/ui/overlays/confirm';
+import { Toasts } from '#interfaces/app/ui/overlays/toasts';
 import { Navigation } from '#interfaces/app/ui/page/navigation';
 import { Page } from '#interfaces/app/ui/page/page';
 import { Icon } from '#interfaces/app/ui/parts/icon';
@@ -17,6 +18,7 @@ import { getClosure, listClosureFamilies, removeClosure } from '#types/contract/
 import type { Closure } from '#types/leave';
 import { Desk } from '../calendar/desk';
 import { ClosureFamily } from './closure-family';
+import { ClosureMoves, type Progress } from './closure-moves';
 
 /** The visits that were booked in a closure, for a decision family by family. */
 @Component({
@@ -63,6 +65,21 @@ import { ClosureFamily } from './closure-family';
         </div>
         <app-load-more [list]="families" />
       }
+      @if (shown && families.items().length > 1) {
+        <button
+          footer
+          type="button"
+          class="button main"
+          [attr.aria-busy]="movingAll.busy()"
+          (click)="moveAll(shown)"
+        >
+          @if (progress(); as progress) {
+            {{ t().moved(progress.moved, progress.families) }}
+          } @else {
+            {{ t().moveAll }}
+          }
+        </button>
+      }
     </app-page>
   `,
   styles: '.card-grid { --min: 23rem; }',
@@ -72,6 +89,8 @@ export class ClosurePage {
 
   private readonly api = inject(Api);
   private readonly confirm = injectConfirm();
+  private readonly moves = inject(ClosureMoves);
+  private readonly toasts = inject(Toasts);
   private readonly navigation = inject(Navigation);
   protected readonly t = injectMessages(closureMessages);
   protected readonly desk = inject(Desk);
@@ -87,6 +106,23 @@ export class ClosurePage {
     await this.api.call(removeClosure, { params: { id } }, options);
     await this.navigation.back('/coordinator/closures');
   });
+
+  protected readonly progress = signal<Progress | null>(null);
+  protected readonly movingAll = injectAction<Closure>(async (closure) => {
+    const { moved, families } = await this.moves.moveAll(closure, (step) =>
+      this.progress.set(step),
+    );
+    this.toasts.show(this.t().moved(moved, families));
+  });
+
+  protected async moveAll(closure: Closure): Promise<void> {
+    const t = this.t();
+    const question = { heading: t.moveAllQuestion, text: t.moveAllText, confirm: t.moveAll };
+    if (this.movingAll.busy() || !(await this.confirm(question))) return;
+    await this.movingAll.run(closure);
+    this.progress.set(null);
+    await this.desk.reload();
+  }
 
   protected async remove({ id, name }: Closure): Promise<void> {
     const t = this.t();

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { RouterLink } from '@angular/router';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
+import { NotificationsBanner } from '#interfaces/app/ui/notifications/notifications-banner';
 import { injectPageShown } from '#interfaces/app/ui/page/page-shown';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
@@ -12,10 +13,11 @@ import { AttentionCard } from './attention-card';
 
 @Component({
   selector: 'app-attention-list',
-  imports: [AttentionCard, EmptyState, Icon, LoadState, RouterLink],
+  imports: [AttentionCard, EmptyState, Icon, LoadState, NotificationsBanner, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
+    <app-notifications-banner />
     <app-load-state [loader]="attention" />
     @for (item of attention.items(); track item.id) {
       <app-attention-card [item]="item" />

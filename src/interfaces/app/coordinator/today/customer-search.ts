@@ -41,11 +41,11 @@ const MATCHES_SHOWN = 6;
           }
           @if (page.nextCursor) {
             <a
-              appRow
+              class="button plain"
               routerLink="/coordinator/customers"
               [queryParams]="{ q: q() }"
-              [heading]="t().allResults"
-            ></a>
+              >{{ t().allResults }}</a
+            >
           }
         }
       </div>
@@ -57,6 +57,11 @@ const MATCHES_SHOWN = 6;
       display: flex;
       flex-direction: column;
       gap: 8px;
+    }
+    .button {
+      flex: none;
+      border-top-color: var(--line);
+      border-radius: 0;
     }
     @media (min-width: 992px) {
       :host {

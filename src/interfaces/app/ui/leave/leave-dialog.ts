@@ -7,7 +7,7 @@ import { Clock } from '#services/device/clock';
 import { calendarMessages } from '#shared/messages/common/calendar';
 import { leaveMessages } from '#shared/messages/desk/leave';
 import { addLeave } from '#types/contract/leave';
-import { type LeaveKind, leaveKinds, type LeaveWithVisits, NewLeave } from '#types/leave';
+import { leaveKinds, type LeaveWithVisits, NewLeave } from '#types/leave';
 import { ChipsField } from '../fields/chips-field';
 import { injectFormValue } from '../fields/field';
 import { TextField } from '../fields/text-field';
@@ -75,7 +75,7 @@ export class LeaveDialog {
   ]);
 
   protected readonly form = inject(NonNullableFormBuilder).group({
-    kind: 'sick' as LeaveKind,
+    kind: 'sick',
     firstDay: this.today(),
     lastDay: this.today(),
     note: '',

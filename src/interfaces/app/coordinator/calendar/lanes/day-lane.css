@@ -29,6 +29,12 @@
   font-size: var(--text-sm);
 }
 
+app-more-visits {
+  position: sticky;
+  right: 8px;
+  margin-left: auto;
+}
+
 .placed {
   --pitch: calc((100% - 2 * var(--inset) + 2px) / var(--tracks, 1));
   position: absolute;
@@ -50,10 +56,10 @@
 
 .landing {
   padding: 2px 4px;
-  border: 2px dashed var(--teal);
+  border: 2px dashed var(--tone);
   border-radius: 8px;
-  background: var(--teal-soft);
-  color: var(--teal);
+  background: var(--tone-soft);
+  color: var(--tone);
   font-size: 0.75rem;
   font-weight: 700;
   pointer-events: none;

@@ -10,15 +10,16 @@ import {
 import { ClockPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage } from '#interfaces/app/ui/text/messages';
 import { describeAbsence } from '#lib/calendar/describe';
-import { hourOf, layOut, startAfterDrag } from '#lib/calendar/timeline';
+import { hourOf, layOut, startAfterDrag, wouldClash } from '#lib/calendar/timeline';
 import type { CalendarVisit, Lane } from '#types/calendar';
 import { type Dragged, Dragging } from './dragging';
+import { MoreVisits } from './more-visits';
 import { VisitBlock } from './visit-block';
 
 /** One day of one lane, from midnight to midnight. */
 @Component({
   selector: 'app-day-lane',
-  imports: [ClockPipe, VisitBlock],
+  imports: [ClockPipe, MoreVisits, VisitBlock],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: {
     '[style.--stack]': 'stack()',
@@ -42,12 +43,17 @@ import { VisitBlock } from './visit-block';
         [style.--track]="block.track"
         [style.--tracks]="min(block.tracks, stack())"
         [visit]="block.visit"
+        [day]="day()"
       />
+    }
+    @if (all().length - blocks().length; as more) {
+      <app-more-visits [count]="more" [day]="day()" [lane]="lane()" />
     }
     @if (dragging.current(); as dragged) {
       @if (landing(); as start) {
         <span
           class="placed landing numeric"
+          [class.tone-red]="lane() && wouldClash(dragged.visit, start, visits())"
           [style.--from]="hourOf(start, day())"
           [style.--hours]="dragged.visit.durationMin / 60"
         >
@@ -70,10 +76,12 @@ export class DayLane {
   private readonly language = injectLanguage();
   protected readonly dragging = inject(Dragging);
   protected readonly hourOf = hourOf;
+  protected readonly wouldClash = wouldClash;
   protected readonly min = Math.min;
   protected readonly landing = signal<number | null>(null);
+  protected readonly all = computed(() => layOut(this.visits(), this.day()));
   protected readonly blocks = computed(() =>
-    layOut(this.visits(), this.day()).filter((block) => block.track < this.mostTracks()),
+    this.all().filter((block) => block.track < this.mostTracks()),
   );
   protected readonly stack = computed(
     () => Math.max(0, ...this.blocks().map((block) => block.track)) + 1,
@@ -97,8 +105,7 @@ export class DayLane {
   private startAt({ visit, grip }: Dragged, { clientX }: DragEvent): number {
     const { left, width } = this.host.getBoundingClientRect();
     const start = Date.parse(visit.startAt);
-    // The block of a shift that began yesterday starts at midnight.
-    const from = Math.max(0, hourOf(start, this.day()));
-    return startAfterDrag(start, ((clientX - grip - left) / width) * 24 - from);
+    const hour = ((clientX - grip - left) / width) * 24;
+    return startAfterDrag(start, hour - hourOf(start, this.day()));
   }
 }

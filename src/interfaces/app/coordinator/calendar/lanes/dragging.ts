@@ -26,6 +26,8 @@ export class Dragging {
     // Safari drags nothing that carries no data.
     event.dataTransfer?.setData(DRAG_TYPE, visit.id);
     this.state.set({ visit, grip: event.clientX - block.left });
+    // A block whose lane scrolled out of the page hears no `dragend`.
+    addEventListener('pointerdown', () => this.end(), { once: true });
   }
 
   end(): void {

@@ -95,7 +95,7 @@ export class Lanes {
     afterRenderEffect(() => {
       this.isWeek();
       this.laidOut();
-      untracked(() => this.scrollToWorkingHours());
+      untracked(() => this.placeScroll());
     });
   }
 
@@ -111,7 +111,7 @@ export class Lanes {
     });
   }
 
-  private scrollToWorkingHours(): void {
+  private placeScroll(): void {
     const scroller = this.scroller().nativeElement;
     const names = this.corner().nativeElement.offsetWidth;
     const hour = (scroller.scrollWidth - names) / 24;
@@ -121,6 +121,8 @@ export class Lanes {
       (scroller.clientWidth - names) / hour,
     );
     scroller.scrollLeft = this.isWeek() ? 0 : first * hour;
+    // A week's rows are taller than a day's, and the same nurse should stay on top.
+    scroller.scrollTop = this.inSight().offset * this.rowRem() * remInPixels();
     this.measure();
   }
 }

@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { Icon } from '#interfaces/app/ui/parts/icon';
-import { ClockPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage } from '#interfaces/app/ui/text/messages';
 import { describeVisit, describeWork } from '#lib/calendar/describe';
 import { districtName } from '#lib/places/district-name';
 import { shortName } from '#lib/text/names';
+import { clockOf, spanOf, timeAt } from '#lib/time/vietnam-time';
 import type { CalendarVisit } from '#types/calendar';
 import { injectOpenVisit } from '../visits/open-visit';
 import { isChangeable, visitLook } from '../visits/visit-look';
@@ -13,7 +13,7 @@ import { Dragging } from './dragging';
 /** One visit in a lane. It says as much as its size has room for. */
 @Component({
   selector: 'app-visit-block',
-  imports: [ClockPipe, Icon],
+  imports: [Icon],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: {
     role: 'button',
@@ -24,7 +24,7 @@ import { Dragging } from './dragging';
     '[class.dragged]': 'dragging.current()?.visit?.id === visit().id',
     '[attr.aria-label]': 'label()',
     '[title]': 'label()',
-    '[draggable]': 'changeable()',
+    '[draggable]': 'draggable()',
     '(click)': 'open(visit())',
     '(keydown.enter)': '$event.preventDefault(); open(visit())',
     '(keydown.space)': '$event.preventDefault(); open(visit())',
@@ -35,7 +35,7 @@ import { Dragging } from './dragging';
     <span class="words">
       <span class="when">
         <app-icon [name]="look().icon" />
-        <span class="clock numeric">{{ visit().startAt | clock }}</span>
+        <span class="clock numeric">{{ clock() }}</span>
       </span>
       <span class="who">
         <span class="name">{{ name() }}</span>
@@ -48,12 +48,19 @@ import { Dragging } from './dragging';
 })
 export class VisitBlock {
   readonly visit = input.required<CalendarVisit>();
+  readonly day = input.required<string>();
 
   private readonly language = injectLanguage();
   protected readonly dragging = inject(Dragging);
   protected readonly open = injectOpenVisit();
   protected readonly look = computed(() => visitLook(this.visit()));
-  protected readonly changeable = computed(() => isChangeable(this.visit()));
+  /** The morning of a night shift shows its end, and the shift is dragged by its evening. */
+  private readonly continued = computed(() => spanOf(this.visit()).start < timeAt(this.day()));
+  protected readonly draggable = computed(() => isChangeable(this.visit()) && !this.continued());
+  protected readonly clock = computed(() => {
+    const { start, end } = spanOf(this.visit());
+    return this.continued() ? `–${clockOf(end)}` : clockOf(start);
+  });
   protected readonly label = computed(() => describeVisit(this.visit(), this.language()));
   protected readonly work = computed(() => describeWork(this.visit(), this.language()));
   /** Who could take a visit depends on where it is, so one with no nurse shows its district. */

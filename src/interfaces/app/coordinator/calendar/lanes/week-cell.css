@@ -32,10 +32,3 @@
   color: var(--grey);
   font-size: var(--text-xs);
 }
-
-a {
-  display: grid;
-  place-items: center;
-  font-size: var(--text-xs);
-  font-weight: 600;
-}

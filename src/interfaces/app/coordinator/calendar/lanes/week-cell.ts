@@ -1,11 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
-import { RouterLink } from '@angular/router';
-import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { injectLanguage } from '#interfaces/app/ui/text/messages';
 import { describeAbsence } from '#lib/calendar/describe';
 import { startOnDay, visitsOn } from '#lib/calendar/timeline';
-import { deskCalendarMessages } from '#shared/messages/desk/calendar';
-import { type CalendarVisit, type Lane, NO_NURSE } from '#types/calendar';
+import type { CalendarVisit, Lane } from '#types/calendar';
 import { Dragging } from './dragging';
+import { MoreVisits } from './more-visits';
 import { VisitBlock } from './visit-block';
 
 const PLACES = { crowded: 6, roomy: 16 };
@@ -13,7 +12,7 @@ const PLACES = { crowded: 6, roomy: 16 };
 /** One day of one lane, in the week. A visit dropped here keeps its time of day. */
 @Component({
   selector: 'app-week-cell',
-  imports: [RouterLink, VisitBlock],
+  imports: [MoreVisits, VisitBlock],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: {
     '[class.absent]': 'absence()',
@@ -29,16 +28,10 @@ const PLACES = { crowded: 6, roomy: 16 };
       <span class="absence">{{ absence }}</span>
     }
     @for (visit of shown(); track visit.id) {
-      <app-visit-block [visit]="visit" />
+      <app-visit-block [visit]="visit" [day]="day()" />
     }
     @if (all().length - shown().length; as more) {
-      <a
-        routerLink="/coordinator/calendar"
-        queryParamsHandling="merge"
-        [queryParams]="{ view: 'list', day: day(), nurseId: lane()?.nurse?.id ?? noNurse }"
-        [attr.aria-label]="t().moreVisits(more)"
-        >+{{ more }}</a
-      >
+      <app-more-visits [count]="more" [day]="day()" [lane]="lane()" />
     }
   `,
   styleUrl: './week-cell.css',
@@ -52,9 +45,7 @@ export class WeekCell {
   readonly roomy = input(false);
 
   private readonly language = injectLanguage();
-  protected readonly t = injectMessages(deskCalendarMessages);
   protected readonly dragging = inject(Dragging);
-  protected readonly noNurse = NO_NURSE;
   protected readonly hovered = signal(false);
   protected readonly absence = computed(() => {
     const lane = this.lane();

@@ -3,7 +3,6 @@ import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { LoadMore } from '#interfaces/app/ui/loading/load-more';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectPagedList } from '#interfaces/app/ui/loading/paged-list';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { ClockPipe, DayPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { isFiltered } from '#lib/calendar/address';
@@ -22,7 +21,7 @@ import { VisitBadge } from './visit-badge';
 /** Visits in order of time, under their days. */
 @Component({
   selector: 'app-visit-list',
-  imports: [ClockPipe, DayPipe, EmptyState, LoadMore, LoadState, Row, VisitBadge],
+  imports: [ClockPipe, DayPipe, EmptyState, LoadMore, LoadState, VisitBadge],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
@@ -33,19 +32,18 @@ import { VisitBadge } from './visit-badge';
       }
       <div class="list">
         @for (visit of group[1]; track visit.id) {
-          <button
-            appRow
-            type="button"
-            aria-haspopup="dialog"
-            [heading]="visit.customerName"
-            [detail]="detailOf(visit)"
-            (click)="open(visit)"
-          >
-            <span start class="times numeric">
+          <button type="button" class="pressable" aria-haspopup="dialog" (click)="open(visit)">
+            <span class="times numeric">
               <span class="strong">{{ visit.startAt | clock }}</span>
               <span class="small muted">{{ spanOf(visit).end | clock }}</span>
             </span>
-            <app-visit-badge end [visit]="visit" />
+            <span class="grow">
+              <span class="spread">
+                <span class="name">{{ visit.customerName }}</span>
+                <app-visit-badge [visit]="visit" />
+              </span>
+              <span class="small muted">{{ detailOf(visit) }}</span>
+            </span>
           </button>
         }
       </div>
@@ -59,7 +57,34 @@ import { VisitBadge } from './visit-badge';
     }
     <app-load-more [list]="visits" />
   `,
-  styles: '.times { display: flex; flex: none; flex-direction: column; }',
+  styles: `
+    button {
+      display: flex;
+      align-items: center;
+      gap: 12px;
+      padding: 10px 14px;
+      border: solid var(--line);
+      border-width: 1px 0 0;
+      background-color: transparent;
+      text-align: start;
+    }
+    button:first-child {
+      border-width: 0;
+    }
+    .times {
+      display: flex;
+      flex: none;
+      flex-direction: column;
+      gap: 2px;
+    }
+    .spread {
+      gap: 2px 8px;
+    }
+    .name {
+      font-weight: 500;
+      overflow-wrap: anywhere;
+    }
+  `,
 })
 export class VisitList {
   readonly query = input.required<CalendarQuery>();
