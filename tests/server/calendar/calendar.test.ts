@@ -72,8 +72,8 @@ test('a filter keeps the matching visits and the nurses who have them', async ()
 });
 
 test('a deactivated nurse keeps her lane only on days when she has visits', async () => {
-  const { coordinator, db, yen, lanes } = await busyDay();
-  await db.updateTable('nurses').set({ active: 0 }).where('userId', '=', yen.id).execute();
+  const { coordinator, yen, lanes } = await busyDay();
+  await coordinator.call('deactivateNurse', { params: { id: yen.id } });
 
   expect(await lanes()).toContainEqual(['Yến', 'scheduled']);
   expect((await coordinator.call('listCalendarLanes', on('2027-01-06'))).total).toBe(2);
