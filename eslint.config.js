@@ -67,6 +67,8 @@ export default defineConfig(
     },
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      // It objects to assertions that widen what a generic call infers, such as a form's value.
+      '@typescript-eslint/no-unnecessary-type-assertion': 'off',
       '@typescript-eslint/no-non-null-assertion': 'error',
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       '@typescript-eslint/unbound-method': ['error', { ignoreStatic: true }],
@@ -134,7 +136,7 @@ export default defineConfig(
       // These components supply their element's words.
       '@angular-eslint/template/elements-content': [
         'error',
-        { allowList: ['appCall', 'appDirections', 'appRow'] },
+        { allowList: ['appCall', 'appDirections', 'appPickerBox', 'appRow'] },
       ],
     },
   },
