@@ -30,7 +30,8 @@ export class Drafts {
 
   async write(name: string, value: unknown): Promise<void> {
     const key = this.keyOf(name);
-    if (key) await this.storage.set(key, { value, savedAt: this.clock.time() });
+    // A full phone loses the draft, but that must not stop the form from being sent.
+    if (key) await this.storage.set(key, { value, savedAt: this.clock.time() }).catch(console.warn);
   }
 
   async remove(name: string): Promise<void> {

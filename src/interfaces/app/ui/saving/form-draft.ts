@@ -6,6 +6,8 @@ import { Drafts } from '#services/device/account/drafts';
 export interface FormDraft {
   /** The form holds what was typed on an earlier visit. */
   readonly restored: Signal<boolean>;
+  /** The key under which this very request was sent before a restart, or else `key`, now kept. */
+  keyFor(request: unknown, key: string): Promise<string>;
   /** After a save: the form stays as it is. */
   forget(): Promise<void>;
   /** Returns the form to what it held before the draft. */
@@ -39,7 +41,17 @@ export function injectFormDraft<Value>(
   async function forget(): Promise<void> {
     form.markAsPristine();
     restored.set(false);
-    if (openName) await drafts.remove(openName);
+    if (openName) await Promise.all([drafts.remove(openName), drafts.remove(`${openName}.sent`)]);
+  }
+
+  async function keyFor(request: unknown, key: string): Promise<string> {
+    if (!openName) return key;
+    const name = `${openName}.sent`;
+    const content = JSON.stringify(request);
+    const sent = await drafts.read<{ content: string; key: string }>(name);
+    if (sent?.content === content) return sent.key;
+    await drafts.write(name, { content, key });
+    return key;
   }
 
   effect(() => void open(wantedName()));
@@ -49,6 +61,7 @@ export function injectFormDraft<Value>(
 
   return {
     restored,
+    keyFor,
     forget,
     async discard() {
       restore(original);

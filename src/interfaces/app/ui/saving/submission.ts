@@ -88,7 +88,8 @@ export function injectSubmission<
   }
 
   const sending = injectAction<z.output<Schema>>(async (body, options) => {
-    const result = await settings.send(body, options);
+    const idempotencyKey = await draft.keyFor(body, options.idempotencyKey);
+    const result = await settings.send(body, { idempotencyKey });
     await draft.forget();
     await settings.done?.(result);
   }, fail);
