@@ -11,6 +11,7 @@ import { Clock } from '#services/device/clock';
 import { CompanyStore } from '#services/device/company-store';
 import { routes } from './app.routes';
 import { provideIonic } from './ionic';
+import { providePhoneApp } from './phone-app';
 import { provideWebApp } from './web-app';
 
 /** Reads only the device, so the app opens without waiting for the network. */
@@ -26,5 +27,6 @@ export const appConfig: ApplicationConfig = {
     provideRouter(routes, withComponentInputBinding()),
     provideAppInitializer(restoreDevice),
     provideWebApp(),
+    providePhoneApp(),
   ],
 };

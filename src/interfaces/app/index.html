@@ -14,6 +14,7 @@
     <meta name="theme-color" content="#121817" media="(prefers-color-scheme: dark)" />
     <link rel="icon" href="icon.svg" type="image/svg+xml" />
     <link rel="manifest" href="manifest.webmanifest" />
+    <link rel="apple-touch-icon" href="icons/apple-touch-icon.png" />
     <script src="browser-check.js" defer></script>
   </head>
   <body>

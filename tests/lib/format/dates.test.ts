@@ -1,3 +1,5 @@
+import { tz } from '@date-fns/tz';
+import { format } from 'date-fns';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
@@ -8,7 +10,6 @@ import {
   formatSpan,
   formatWeekdays,
 } from '#lib/format/dates';
-import { dayOf } from '#lib/time/vietnam-time';
 
 test.each([
   ['short', 'T6 08/01', 'Fri 8 Jan'],
@@ -20,10 +21,12 @@ test.each([
   expect(formatDay('2027-01-08', 'en', style)).toBe(en);
 });
 
-test('every moment shows on Vietnam’s day', () => {
+test('every moment since 1976 shows as the time zone database has it for Vietnam', () => {
   fc.assert(
-    fc.property(fc.integer({ min: 0, max: 4e12 }), (time) => {
-      expect(formatDay(time, 'vi', 'date')).toBe(dayOf(time).split('-').reverse().join('/'));
+    fc.property(fc.integer({ min: Date.parse('1976-01-01'), max: 4e12 }), (time) => {
+      expect(formatDayTime(time, 'vi', 'date')).toBe(
+        format(time, 'dd/MM/yyyy · HH:mm', { in: tz('Asia/Ho_Chi_Minh') }),
+      );
     }),
   );
   expect(formatDayTime('2027-01-10T17:30:00.000Z', 'vi')).toBe('T2 11/01 · 00:30');

@@ -5,6 +5,7 @@ import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { formatPhone } from '#lib/format/numbers';
+import { formatSignInCode } from '#lib/format/sign-in-code';
 import { actionMessages } from '#shared/messages/common/actions';
 import { accessMessages } from '#shared/messages/staff/access';
 
@@ -49,7 +50,7 @@ export class CodeDialog {
   protected readonly t = injectMessages(accessMessages);
   protected readonly actions = injectMessages(actionMessages);
   protected readonly copied = signal<boolean | undefined>(undefined);
-  protected readonly grouped = computed(() => `${this.code().slice(0, 5)}-${this.code().slice(5)}`);
+  protected readonly grouped = computed(() => formatSignInCode(this.code()));
   protected readonly instructions = computed(() => this.t().codeText(formatPhone(this.phone())));
 
   protected async copy(): Promise<void> {

@@ -35,7 +35,9 @@
     <app-empty icon="people" [heading]="t().noneInactive" />
   } @else {
     <app-empty icon="medkit" [heading]="t().none" [text]="t().noneText">
-      <a class="button" routerLink="/coordinator/imports">{{ t().import }}</a>
+      <a class="button" routerLink="/coordinator/imports" [queryParams]="{ kind: 'nurses' }">{{
+        t().import
+      }}</a>
     </app-empty>
   }
 

@@ -13,6 +13,21 @@ export interface Places {
   menu: Tab[];
 }
 
+/** Screens that have no place of their own in the menu. */
+const parents: Record<string, string> = {
+  'held-reports': 'today',
+  sessions: 'calendar',
+  planner: 'planner/fill',
+  imports: 'settings',
+  closures: 'settings',
+};
+
+/** The menu's place for an address. */
+export function placeOf(path: string): string {
+  const area = path.split('/')[2] ?? '';
+  return `/coordinator/${parents[area] ?? area}`;
+}
+
 export function injectPlaces(): Signal<Places> {
   const words = injectMessages(navigationMessages);
   const attention = inject(Attention).value;

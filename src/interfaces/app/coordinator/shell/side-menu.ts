@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { Navigation } from '#interfaces/app/ui/page/navigation';
 import type { Tab } from '#interfaces/app/ui/page/tab-bar';
@@ -8,6 +8,7 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { Account } from '#services/device/account/account';
 import { CompanyStore } from '#services/device/company-store';
 import { navigationMessages } from '#shared/messages/common/navigation';
+import { placeOf } from './places';
 
 @Component({
   selector: 'app-side-menu',
@@ -20,7 +21,7 @@ import { navigationMessages } from '#shared/messages/common/navigation';
       <a
         class="pressable"
         [href]="place.path"
-        [attr.aria-current]="navigation.path().startsWith(place.path) ? 'page' : null"
+        [attr.aria-current]="current() === place.path ? 'page' : null"
         (click)="open($event, place)"
       >
         <app-icon [name]="place.icon" />
@@ -47,6 +48,8 @@ export class SideMenu {
   protected readonly navigation = inject(Navigation);
   protected readonly company = inject(CompanyStore).company;
   protected readonly me = inject(Account).me;
+
+  protected readonly current = computed(() => placeOf(this.navigation.path()));
 
   protected open(event: MouseEvent, place: Tab): void {
     const wantsNewTab = event.ctrlKey || event.metaKey || event.shiftKey;

@@ -20,4 +20,5 @@ export async function createNurseTables(db: Db): Promise<void> {
     version: 'integer not null default 1',
   });
   await createIndex(db, 'nurses', ['sortName', 'userId']);
+  await createIndex(db, 'nurses', ['phone']);
 }
