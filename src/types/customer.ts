@@ -91,5 +91,9 @@ export const NewCustomer = z.object({
 });
 export type NewCustomer = z.infer<typeof NewCustomer>;
 
-export const CustomerChanges = z.extend(z.partial(NewCustomer), { version: SeenVersion });
+export const CustomerChanges = z.extend(z.partial(NewCustomer), {
+  version: SeenVersion,
+  /** The address is only reworded, so its coordinates stand. */
+  keepCoordinates: z.optional(z.boolean()),
+});
 export type CustomerChanges = z.infer<typeof CustomerChanges>;

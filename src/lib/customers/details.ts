@@ -1,8 +1,8 @@
-import type { Customer, CustomerChanges } from '#types/customer';
+import type { Customer, CustomerChanges, NewCustomer } from '#types/customer';
 import { babyOf } from './babies';
 
 /** What a coordinator types about a customer. */
-export type CustomerDetails = Pick<Customer, Exclude<keyof CustomerChanges, 'consent' | 'version'>>;
+export type CustomerDetails = Pick<Customer, Exclude<keyof NewCustomer, 'consent'>>;
 
 type Required = Pick<CustomerDetails, 'motherName' | 'phone' | 'address' | 'district' | 'service'>;
 
@@ -28,7 +28,8 @@ export function applyChanges(before: CustomerDetails, changes: CustomerChanges):
   const after = detailsOf({ ...before, ...changes });
   const newDistrict = after.district !== before.district;
   const samePoint = after.lat === before.lat && after.lng === before.lng;
-  if (samePoint && (newDistrict || after.address !== before.address)) after.lat = after.lng = null;
+  const moved = (newDistrict || after.address !== before.address) && !changes.keepCoordinates;
+  if (moved && samePoint) after.lat = after.lng = null;
   if (newDistrict && changes.ward === undefined) after.ward = null;
   return after;
 }

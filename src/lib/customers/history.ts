@@ -1,6 +1,6 @@
 import { type CustomerDeed, historyMessages } from '#shared/messages/coordinator/customer-history';
 import type { Language } from '#types/account';
-import type { HistoryDetails } from '#types/history';
+import type { HistoryAction, HistoryDetails } from '#types/history';
 import type { HistoryEntry } from '#types/history-entry';
 import { distinct } from '../collections';
 import { formatDay, formatDayTime } from '../format/dates';
@@ -22,6 +22,15 @@ type Visits = NonNullable<HistoryDetails['sessions']>;
 
 const deedsInOrder: string[] = Object.keys(historyMessages.vi.deeds);
 
+const routine: HistoryAction[] = ['session_started', 'session_photo_attached'];
+
+/** Accepting an offer also assigns its visits, and assigning or closing them also ends the offer. */
+const causes: Partial<Record<HistoryAction, HistoryAction[]>> = {
+  sessions_assigned: ['offer_claimed'],
+  main_nurse_changed: ['offer_claimed'],
+  offer_withdrawn: ['sessions_assigned', 'session_completed', 'session_missed'],
+};
+
 /** Newest first. With `sessionId`, a change to many visits is told as it touched that one. */
 export function describeHistory(
   entries: readonly HistoryEntry[],
@@ -30,22 +39,17 @@ export function describeHistory(
 ): HistoryEvent[] {
   const rank = ({ action }: HistoryEntry): number => deedsInOrder.indexOf(action);
   return entries
-    .filter((entry) => sessionId !== undefined || !followsFromAnother(entry, entries))
+    .filter((entry) => sessionId !== undefined || isWorthTelling(entry, entries))
     .sort((a, b) => b.at.localeCompare(a.at) || rank(b) - rank(a))
     .map((entry) => describeEntry(entry, language, sessionId));
 }
 
-/** Accepting an offer also assigns its visits, and assigning them also closes the offer. */
-function followsFromAnother(entry: HistoryEntry, entries: readonly HistoryEntry[]): boolean {
-  const cause: Partial<Record<string, readonly string[]>> = {
-    sessions_assigned: ['offer_claimed'],
-    main_nurse_changed: ['offer_claimed'],
-    offer_withdrawn: ['sessions_assigned', 'session_completed', 'session_missed'],
-  };
-  const causes = cause[entry.action];
-  return entries.some(
+/** A family's history leaves to each visit's what is routine, and what only follows from another deed. */
+function isWorthTelling(entry: HistoryEntry, entries: readonly HistoryEntry[]): boolean {
+  if (routine.includes(entry.action)) return false;
+  return !entries.some(
     ({ at, actorName, action }) =>
-      at === entry.at && actorName === entry.actorName && causes?.includes(action),
+      at === entry.at && actorName === entry.actorName && causes[entry.action]?.includes(action),
   );
 }
 

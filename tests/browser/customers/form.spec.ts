@@ -1,4 +1,5 @@
 import { visit } from '#tests/support/company';
+import { jpeg } from '#tests/support/photos';
 import { expect, expectAccessible, test } from '../support/fixtures';
 import { button } from './screen';
 
@@ -87,4 +88,25 @@ test('a stale save keeps what was typed and takes in the colleague’s change', 
 
   await expect(page.getByRole('definition').first()).toHaveText('Uống thuốc lúc 8 giờ');
   await expect(page.getByRole('main')).toContainText('9 Lê Lợi · Quận 3');
+});
+
+test('an erased family keeps her counts, and nothing of hers can be changed', async ({
+  company,
+  open,
+}) => {
+  const nurse = await company.addNurse();
+  const family = await company.addCustomer({ visits: [visit('07:00')], nurse });
+  const { url: photoUrl } = await nurse.call('uploadPhoto', { file: await jpeg() });
+  await company.doVisit(nurse, family.sessions[0], { motherNotes: 'Mẹ ổn', photoUrl });
+  const page = await open(company.coordinator, `/coordinator/customers/${family.id}`);
+  const main = page.getByRole('main');
+  await expect(page.getByRole('img', { name: 'Ảnh của ca' })).toBeVisible();
+
+  await company.coordinator.call('eraseFamily', { params: family });
+  await page.reload();
+  await expect(page.getByRole('heading', { name: 'Khách đã xóa dữ liệu' })).toBeVisible();
+  await expect(main).toContainText('1/1 buổi');
+  await expect(main).toContainText('đã xóa dữ liệu cá nhân của khách');
+  await expect(main.getByRole('button', { name: /Thêm ca|Gia hạn|Hủy khách/ })).toHaveCount(0);
+  await expect(page.getByRole('link', { name: 'Sửa' })).toHaveCount(0);
 });

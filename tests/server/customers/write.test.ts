@@ -87,6 +87,8 @@ describe('editing a customer', () => {
     const { edit } = await editable(point);
 
     expect((await edit({ notes: 'Tầng 3' })).body).toMatchObject(point);
+    const reworded = { address: '12 Đường Số 1, tầng 3', keepCoordinates: true };
+    expect((await edit(reworded)).body).toMatchObject(point);
     const moved = { address: '9 Lê Lợi', lat: 10.77, lng: 106.7 };
     expect((await edit(moved)).body).toMatchObject(moved);
     expect((await edit({ address: '1 Hai Bà Trưng' })).body).toMatchObject({

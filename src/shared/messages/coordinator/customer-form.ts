@@ -15,7 +15,8 @@ export const customerFormMessages = defineMessages({
     mapLink: 'Vị trí trên bản đồ',
     mapLinkHint: 'Dán liên kết Google Maps, Apple Maps hoặc tọa độ.',
     pinned: (point: string) => `Tọa độ: ${point}`,
-    pinLost: 'Địa chỉ đã đổi nên tọa độ cũ sẽ bị xóa. Hãy dán liên kết của địa chỉ mới.',
+    keepPin: 'Vẫn là nơi cũ, giữ tọa độ này',
+    pinLost: 'Địa chỉ đã đổi. Nếu không chọn, tọa độ cũ sẽ bị xóa.',
     mapProblems: {
       short_link:
         'Liên kết rút gọn không chứa tọa độ. Hãy mở nó, rồi dán liên kết dài trên thanh địa chỉ, hoặc nhấn giữ ghim để chép tọa độ.',
@@ -55,7 +56,8 @@ export const customerFormMessages = defineMessages({
     mapLink: 'Place on the map',
     mapLinkHint: 'Paste a Google Maps or Apple Maps link, or coordinates.',
     pinned: (point) => `Coordinates: ${point}`,
-    pinLost: 'The address has changed, so the old coordinates will go. Paste the new place’s link.',
+    keepPin: 'It is the same place: keep these coordinates',
+    pinLost: 'The address has changed. Unless this is ticked, the old coordinates go.',
     mapProblems: {
       short_link:
         'A short link holds no coordinates. Open it and paste the long link from the address bar, or press and hold the pin to copy its coordinates.',

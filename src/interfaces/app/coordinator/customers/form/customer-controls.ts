@@ -11,6 +11,7 @@ export type BabyControls = ControlsOf<TypedBaby>;
 
 export type CustomerControls = ControlsOf<Omit<TypedCustomer, 'otherBabies'>> & {
   otherBabies: FormArray<FormGroup<BabyControls>>;
+  keepCoordinates: FormControl<boolean>;
   /** The record that the edit began from. A draft keeps it, so an old draft is seen to be stale. */
   opened: FormControl<Customer | null>;
 };
@@ -41,6 +42,7 @@ export function customerControls(): CustomerControls {
     notes: textControl(),
     offerNote: textControl(),
     consent: new FormControl(false, { nonNullable: true }),
+    keepCoordinates: new FormControl(false, { nonNullable: true }),
     opened: new FormControl<Customer | null>(null),
   };
 }

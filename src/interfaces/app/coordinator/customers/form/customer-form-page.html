@@ -42,6 +42,13 @@
             [hint]="mapHint()"
             [errors]="mapErrors()"
           />
+          @if (pinInDoubt()) {
+            <app-checkbox-field
+              [control]="controls.keepCoordinates"
+              [label]="t().keepPin"
+              [hint]="t().pinLost"
+            />
+          }
           <app-checkbox-field [control]="controls.consent" [label]="t().consent" />
         </section>
 

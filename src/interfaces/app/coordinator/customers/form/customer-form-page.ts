@@ -103,7 +103,7 @@ export class CustomerFormPage {
     return id ? this.api.call(getCustomer, { params: { id } }) : null;
   });
   protected readonly filled = onceLoaded(this.saved.value, (opened) => {
-    if (opened) this.form.setValue({ ...typeCustomer(opened, this.language()), opened });
+    if (opened) this.form.patchValue({ ...typeCustomer(opened, this.language()), opened });
   });
   protected readonly theirChanges = signal<string[]>([]);
   protected readonly adult = computed(() => isAdultCare(this.typed().service));
@@ -113,10 +113,14 @@ export class CustomerFormPage {
     coordinates: this.t().mapProblems[this.link().problem ?? 'no_coordinates'],
   }));
   protected readonly mapHint = computed(() => {
-    const [link, { opened, ...typed }] = [this.link(), this.typed()];
-    if (link.problem) return this.t().mapLinkHint;
-    const lost = opened && applyChanges(detailsOf(opened), readCustomer(typed)).lat === null;
-    return lost ? this.t().pinLost : this.t().pinned(formatPoint(link.point));
+    const link = this.link();
+    return link.problem ? this.t().mapLinkHint : this.t().pinned(formatPoint(link.point));
+  });
+  /** The address has changed under the old coordinates. */
+  protected readonly pinInDoubt = computed(() => {
+    const { opened, ...typed } = this.typed();
+    if (!opened || this.link().problem) return false;
+    return applyChanges(detailsOf(opened), readCustomer(typed)).lat === null;
   });
 
   protected readonly saving = injectSubmission({
@@ -132,11 +136,11 @@ export class CustomerFormPage {
   });
 
   private async send(details: NewCustomer, options: SendOptions): Promise<Customer> {
-    const { opened } = this.typed();
+    const { opened, keepCoordinates } = this.typed();
     if (!opened) return this.api.call(createCustomer, { body: details }, options);
     const params = { id: opened.id };
     try {
-      const body = { ...details, version: opened.version };
+      const body = { ...details, keepCoordinates, version: opened.version };
       return await this.api.call(updateCustomer, { params, body }, options);
     } catch (error) {
       if (problemCodeOf(error) === 'stale')
@@ -152,7 +156,7 @@ export class CustomerFormPage {
       this.typed(),
       typeCustomer(latest, language),
     );
-    this.form.setValue({ ...merged, opened: latest });
+    this.form.patchValue({ ...merged, opened: latest });
     this.theirChanges.set(describeChanges(customerChanges(opened, latest), language));
   }
 

@@ -24,7 +24,8 @@
           }
         }
         <app-customer-history [family]="loaded" />
-        @if (customer.status === 'open' || customer.status === 'active') {
+        <app-family-privacy [customer]="customer" (erased)="family.reload()" />
+        @if (!customer.erasedAt && (customer.status === 'open' || customer.status === 'active')) {
           <button
             type="button"
             class="button outline tone-red"

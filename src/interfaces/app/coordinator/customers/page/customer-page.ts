@@ -21,6 +21,7 @@ import { cancelCustomer } from '#types/contract/customers';
 import { CustomerAlerts } from '../../alerts/customer-alerts';
 import { type Family, loadFamily, REFRESH_MS } from '../../changes/family';
 import { VisitChanges } from '../../changes/visit-changes';
+import { FamilyPrivacy } from '../../privacy/family-privacy';
 import { CustomerDetails } from './customer-details';
 import { CustomerHistory } from './customer-history';
 import { CustomerSummary } from './customer-summary';
@@ -35,6 +36,7 @@ import { OfferNotice } from './offer-notice';
     CustomerHistory,
     CustomerSummary,
     CustomerVisits,
+    FamilyPrivacy,
     Growth,
     Icon,
     LoadState,

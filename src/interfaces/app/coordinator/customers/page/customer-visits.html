@@ -40,7 +40,12 @@
     }
   </div>
   <div class="list">
-    @for (session of kept(); track session.id) {
+    @if (folded(); as count) {
+      <button type="button" class="button plain" (click)="unfolded.set(true)">
+        {{ t().earlierVisits(count) }}
+      </button>
+    }
+    @for (session of kept().slice(folded()); track session.id) {
       <app-visit-row [session]="session" [customer]="customer" />
     }
   </div>

@@ -1,4 +1,12 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  output,
+  signal,
+} from '@angular/core';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
 import { Icon } from '#interfaces/app/ui/parts/icon';
@@ -11,6 +19,8 @@ import type { Family } from '../../changes/family';
 import { VisitChanges } from '../../changes/visit-changes';
 import { ScheduleTextDialog } from './schedule-text-dialog';
 import { VisitRow } from './visit-row';
+
+const RECENT_SHOWN = 3;
 
 /** A family's visits, under the changes that concern all that remain. */
 @Component({
@@ -41,6 +51,13 @@ export class CustomerVisits {
   protected readonly kept = computed(() =>
     this.family().sessions.filter((session) => session.status !== 'cancelled'),
   );
+  protected readonly unfolded = signal(false);
+  /** Early visits that went well, so that a long package opens on what is still to do. */
+  protected readonly folded = computed(() => {
+    const firstOpen = this.kept().findIndex((session) => session.status !== 'completed');
+    const count = (firstOpen < 0 ? this.kept().length : firstOpen) - RECENT_SHOWN;
+    return this.unfolded() || count < 2 ? 0 : count;
+  });
   protected readonly cancelled = computed(() =>
     this.family().sessions.filter((session) => session.status === 'cancelled'),
   );

@@ -62,7 +62,7 @@ import type { Session } from '#types/session';
       align-items: start;
       gap: 12px;
       padding: 0 14px 12px;
-      --min: 8rem;
+      --min: 7.5rem;
     }
     .photo {
       flex: none;
