@@ -155,8 +155,10 @@ export class ChangeDialog {
   /** What the change amounts to, for the button and the toast. */
   protected readonly deed = computed(() => {
     const { nurse, publish } = this.typed();
-    if (this.request().kind === 'cancel') return 'cancel';
-    if (!nurse || this.review.included().some((row) => row.moved)) return 'move';
+    const { kind } = this.request();
+    if (kind === 'cancel') return 'cancel';
+    const moves = kind === 'move' && this.review.included().every((row) => row.moved);
+    if (!nurse || moves) return 'move';
     if (nurse.nurseId) return 'reassign';
     return publish && this.mayPublish() ? 'offer' : 'unassign';
   });
