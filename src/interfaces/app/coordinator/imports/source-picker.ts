@@ -39,7 +39,8 @@ import { type ImportKind, requiredFields, templateFields } from '#types/import';
     app-disc {
       font-size: 24px;
     }
-    textarea {
+    .field-box > textarea {
+      min-height: 7rem;
       white-space: pre;
     }
     textarea::placeholder {

@@ -35,15 +35,23 @@ import { HoursPipe, OnTimePipe } from './work-pipes';
       display: flex;
       flex-wrap: wrap;
       gap: 8px;
+      container-type: inline-size;
     }
     .columns {
       flex: 1 1 20rem;
     }
     .facts {
       flex: 2 1 44rem;
-      align-items: center;
+      align-content: center;
       padding: 12px 14px;
-      --min: 5.75rem;
+      --min: 5rem;
+      grid-template-columns: repeat(auto-fit, minmax(max(var(--min), 28%), 1fr));
+      gap: 8px;
+    }
+    @container (min-width: 42rem) {
+      .facts {
+        grid-template-columns: repeat(6, auto);
+      }
     }
     dd {
       font-size: var(--text-lg);
