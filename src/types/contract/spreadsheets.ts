@@ -1,13 +1,14 @@
 import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
 import { Language } from '../account';
+import { FileFormat, PastExport, recordKinds } from '../export';
 import { Id, within } from '../fields';
 import { ImportKind, ImportResult } from '../import';
+import { pageFields, pageOf } from '../paging';
 import { Month, NurseMonth, WorkReport } from '../work-report';
 import { operation } from './operation';
 
 const Switch = z.optional(z.enum(['true', 'false']));
-const FileFormat = z.optional(z.enum(['xlsx', 'csv']));
 
 /** Of a file's headers and words; the caller's own unless given. */
 const language = z.optional(Language);
@@ -70,9 +71,18 @@ export const exportRecords = operation({
   method: 'GET',
   path: '/exports/:kind',
   roles: ['coordinator'],
-  params: z.object({ kind: z.enum(['customers', 'sessions', 'nurses']) }),
-  query: z.object({ format: FileFormat, month: z.optional(Month), language }),
+  params: z.object({ kind: z.enum(recordKinds) }),
+  query: z.object({ format: z.optional(FileFormat), month: z.optional(Month), language }),
   download: true,
+});
+
+export const listExports = operation({
+  summary: 'Who downloaded which file, latest first',
+  method: 'GET',
+  path: '/exports',
+  roles: ['coordinator'],
+  query: z.object(pageFields),
+  response: pageOf(PastExport),
 });
 
 export const getWorkReport = operation({

@@ -1,3 +1,4 @@
+export { listExports } from './exports/history';
 export * from './exports/records';
 export * from './imports/bad-rows';
 export * from './imports/template';

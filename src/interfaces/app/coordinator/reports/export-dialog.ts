@@ -1,31 +1,30 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import { Dialog } from '#interfaces/app/ui/overlays/dialog';
 import { Row } from '#interfaces/app/ui/parts/row';
 import { DownloadButton } from '#interfaces/app/ui/saving/download-button';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { formatDay } from '#lib/format/dates';
 import { Api } from '#services/device/api/api';
 import { reportMessages } from '#shared/messages/spreadsheets/reports';
 import { exportRecords, getWorkReport } from '#types/contract/spreadsheets';
-
-const formatNames = { xlsx: 'Excel', csv: 'CSV' } as const;
-type Format = keyof typeof formatNames;
-type Kind = 'work' | 'customers' | 'sessions' | 'nurses';
+import type { FileFormat } from '#types/export';
+import { ExportHistory } from './export-history';
+import { type ExportFile, exportName, formatNames } from './export-names';
 
 @Component({
   selector: 'app-export-dialog',
-  imports: [Dialog, DownloadButton, Row],
+  imports: [Dialog, DownloadButton, ExportHistory, Row],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-dialog [heading]="t().moreFiles" [subheading]="t().recorded">
       <div class="list">
-        @for (file of files(); track file.name) {
-          <app-row [heading]="file.name" [detail]="file.text">
+        @for (file of files(); track $index) {
+          @let name = nameOf(file, language());
+          <app-row [heading]="name" [detail]="t().contents[file.kind]">
             <span end class="cluster">
               @for (format of formats; track format) {
                 <button
                   class="button"
-                  [attr.aria-label]="file.name + ', ' + formatNames[format]"
+                  [attr.aria-label]="name + ', ' + formatNames[format]"
                   [appDownload]="() => fetch(file, format)"
                 >
                   {{ formatNames[format] }}
@@ -35,6 +34,12 @@ type Kind = 'work' | 'customers' | 'sessions' | 'nurses';
           </app-row>
         }
       </div>
+      <details #history class="card" (toggle)="showsHistory.set(history.open)">
+        <summary>{{ t().history }}</summary>
+        @if (showsHistory()) {
+          <app-export-history />
+        }
+      </details>
     </app-dialog>
   `,
 })
@@ -42,24 +47,22 @@ export class ExportDialog {
   readonly month = input.required<string>();
 
   private readonly api = inject(Api);
-  private readonly language = injectLanguage();
+  protected readonly language = injectLanguage();
   protected readonly t = injectMessages(reportMessages);
   protected readonly formats = ['xlsx', 'csv'] as const;
   protected readonly formatNames = formatNames;
+  protected readonly nameOf = exportName;
+  protected readonly showsHistory = signal(false);
 
-  protected readonly files = computed(() => {
-    const [t, month] = [this.t(), this.month()];
-    const monthName = formatDay(`${month}-01`, this.language(), 'month');
-    return [
-      { kind: 'work', name: t.workOf(monthName), text: t.workText },
-      { kind: 'customers', name: t.customers, text: t.customersText },
-      { kind: 'nurses', name: t.nurses, text: t.nursesText },
-      { kind: 'sessions', month, name: t.sessionsOf(monthName), text: t.sessionsText },
-      { kind: 'sessions', name: t.allSessions, text: t.sessionsText },
-    ] as const;
-  });
+  protected readonly files = computed((): ExportFile[] => [
+    { kind: 'work', month: this.month() },
+    { kind: 'customers' },
+    { kind: 'nurses' },
+    { kind: 'sessions', month: this.month() },
+    { kind: 'sessions' },
+  ]);
 
-  protected fetch({ kind, month }: { kind: Kind; month?: string }, format: Format): Promise<File> {
+  protected fetch({ kind, month }: ExportFile, format: FileFormat): Promise<File> {
     const query = { format, language: this.language() };
     return kind === 'work'
       ? this.api.download(getWorkReport, { query: { ...query, month: this.month() } })

@@ -1,9 +1,9 @@
 import { dayOf } from '#lib/time/vietnam-time';
 import { fileMessages } from '#shared/messages/spreadsheets/files';
-import { record } from '../../core/history';
 import { useCase } from '../../core/use-case';
 import { csvDownload, xlsxDownload } from '../files/download';
 import { customerSheet } from './customers';
+import { recordExport } from './history';
 import { nurseSheet } from './nurses';
 import { sessionSheet } from './sessions';
 
@@ -18,8 +18,7 @@ export const exportRecords = useCase(
       sessions: () => sessionSheet(context, language, { month, withCare: true }),
     }[kind]();
 
-    const facts = { kind, format, ...(month && { month }) };
-    await record(context, { action: 'exported', subjectId: 'company', facts });
+    await recordExport(context, { kind, format, month });
     const name = `${fileMessages[language].fileNames[kind]}-${month ?? dayOf(context.now)}`;
     return format === 'csv' ? csvDownload(name, sheet) : xlsxDownload(name, [sheet]);
   },

@@ -1,6 +1,6 @@
 import { fileMessages } from '#shared/messages/spreadsheets/files';
-import { record } from '../../core/history';
 import { useCase } from '../../core/use-case';
+import { recordExport } from '../exports/history';
 import { sessionSheet } from '../exports/sessions';
 import { csvDownload, xlsxDownload } from '../files/download';
 import { loadNurses } from '../reference';
@@ -12,11 +12,7 @@ export const getWorkReport = useCase('getWorkReport', async (context, { query })
   const { month, format = 'json', language = actor.language } = query;
   if (format === 'json') return tallyMonth(db, month);
 
-  await record(context, {
-    action: 'exported',
-    subjectId: 'company',
-    facts: { kind: 'work', format, month },
-  });
+  await recordExport(context, { kind: 'work', format, month });
   const name = `${fileMessages[language].fileNames.work}-${month}`;
   const sessions = await sessionSheet(context, language, { month, withCare: false });
   if (format === 'csv') return csvDownload(name, sessions);

@@ -1,0 +1,16 @@
+import { formatDay } from '#lib/format/dates';
+import { reportMessages } from '#shared/messages/spreadsheets/reports';
+import type { Language } from '#types/account';
+import type { ExportFacts, FileFormat } from '#types/export';
+
+export type ExportFile = Omit<ExportFacts, 'format'>;
+
+export const formatNames: Record<FileFormat, string> = { xlsx: 'Excel', csv: 'CSV' };
+
+export function exportName({ kind, month }: ExportFile, language: Language): string {
+  const words = reportMessages[language];
+  if (kind === 'customers' || kind === 'nurses') return words[kind];
+  if (!month) return words.allSessions;
+  const monthName = formatDay(`${month}-01`, language, 'month');
+  return kind === 'work' ? words.workOf(monthName) : words.sessionsOf(monthName);
+}
