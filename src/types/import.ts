@@ -60,6 +60,7 @@ export const sheetCodes = [
   'missing_column',
   'column_twice',
   'extra_cells',
+  'formula_error',
   'phone_rounded',
   'date',
   'month_first',

@@ -32,11 +32,11 @@ function readCustomer(
 ): NewCustomer | undefined {
   const area = row.read('district', readPlace);
   return row.check(NewCustomer, {
-    motherName: row.text('motherName'),
-    babyName: row.text('babyName'),
+    motherName: row.line('motherName'),
+    babyName: row.line('babyName'),
     babyBirthDate: row.day('babyBirthDate'),
     phone: row.read('phone', readPhone),
-    address: row.text('address'),
+    address: row.line('address'),
     district: area?.district,
     service: row.read('service', readService),
     notes: row.text('notes'),

@@ -16,7 +16,7 @@ export function nurseReader(served: readonly string[]): (row: Row) => NurseEntry
   const readAreas = remembering((cell) => readDistricts(cell, served));
   return (row) => {
     const nurse = row.check(NewNurse, {
-      fullName: row.text('fullName'),
+      fullName: row.line('fullName'),
       phone: row.read('phone', readPhone),
       districts: row.read('districts', readAreas),
       skills: row.read('skills', readSkills),

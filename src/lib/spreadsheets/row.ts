@@ -4,7 +4,7 @@ import { validate } from '../validation';
 import { type Hints, isBlank, type Reading, saysNone, Unreadable } from './cells/cell';
 import { readDay } from './cells/dates';
 import { type Sheet, shorten } from './sheet';
-import { columnLetter, isUndecodable, type TableRow } from './table';
+import { columnLetter, isFormulaError, isUndecodable, type TableRow } from './table';
 
 /** No date, list or name is longer, and reading one that is would only take time. */
 const LONGEST_VALUE = 2_000;
@@ -40,7 +40,17 @@ export class Row {
   text(field: ImportField): string {
     const cell = this.sheet.cell(this.source, field).replace(/\r\n?/g, '\n');
     if (isUndecodable(cell)) this.refuse(field, 'undecodable');
+    if (isFormulaError(cell)) this.refuse(field, 'formula_error');
     return isBlank(cell) ? '' : cell.trim();
+  }
+
+  /** Text for a field of one line, without the breaks that made it fit its column. */
+  line(field: ImportField): string {
+    return this.text(field)
+      .split(/[\n\t\u00A0]/)
+      .map((part) => part.trim())
+      .filter(Boolean)
+      .join(' ');
   }
 
   /** Undefined if the cell says nothing, or nothing that can be read. */

@@ -49,7 +49,7 @@ export class Sheet {
   private monthFirst: boolean | undefined;
 
   constructor(
-    private readonly table: Table,
+    readonly table: Table,
     private readonly kind: ImportKind,
     readonly byHand?: ColumnMap,
   ) {

@@ -11,6 +11,7 @@ export interface TableRow {
 export interface Table {
   name: string | null;
   rows: TableRow[];
+  hidden?: boolean;
   /** Why the sheet cannot be trusted from some cell on. */
   fault?: Pick<ImportProblem, 'row' | 'column' | 'code'>;
 }
@@ -24,6 +25,11 @@ export function columnLetter(index: number): string {
 /** Bytes that are not text in the file's encoding arrive as U+FFFD or as NUL. */
 export function isUndecodable(cell: string): boolean {
   return /[\uFFFD\0]/.test(cell);
+}
+
+/** What Excel shows for a formula that failed, or for a value too wide for its column. */
+export function isFormulaError(cell: string): boolean {
+  return /^#(?:N\/A|(?:REF|VALUE|DIV\/0|NUM|NULL|SPILL|ERROR)!|NAME\?|#{3,})$/.test(cell);
 }
 
 const FORMULA_START = /^'*[=+\-@\t\r＝＋－＠]/;

@@ -12,11 +12,13 @@ export interface Workbook {
 }
 
 /**
- * Every sheet with all the required columns, and any mapped by hand. If there is none, the one
+ * Every visible sheet with all the required columns, and any mapped by hand. If there is none, the one
  * that comes closest, so that the coordinator hears what it lacks.
  */
 function chooseSheets(sheets: readonly Sheet[]): Sheet[] {
-  const open = sheets.filter((sheet) => !sheet.byHand || sheet.fields.length > 0);
+  const open = sheets.filter(({ byHand, fields, table }) =>
+    byHand ? fields.length > 0 : !table.hidden && table.rows.length > 0,
+  );
   const chosen = open.filter((sheet) => sheet.byHand ?? sheet.missingFields.length === 0);
   if (chosen.length > 0) return chosen;
   return open.sort((a, b) => b.fields.length - a.fields.length).slice(0, 1);

@@ -43,5 +43,4 @@ export const weekdayWords: readonly string[] = [
 export const everyDayWords =
   'hằng ngày, mỗi ngày, mọi ngày, cả tuần, tất cả, tất cả các ngày, daily, every day, all, all week';
 export const allWords = 'tất cả, đủ, đầy đủ, all';
-export const noneWords =
-  'không, không có, chưa, chưa có, chưa giao, none, N/A, NA, null, unassigned';
+export const noneWords = 'không, không có, chưa, chưa có, chưa giao, none, null, unassigned';

@@ -78,7 +78,7 @@ describe('a length', () => {
 
 describe('a number of visits', () => {
   reads(readCount, [
-    [10, '10', '10 buổi', '10.0', '10 Sessions'],
+    [10, '10', '10 buổi', '10.0', '10 Sessions', '1.0E+01'],
     [refused('not_a_number'), '4/10', '2.5', 'mười', '-3', '1.000'],
   ]);
 });

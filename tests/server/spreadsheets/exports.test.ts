@@ -135,7 +135,7 @@ const awkward = [
   'Tổng',
 ];
 const text = fc.string({ unit: fc.constantFrom(...awkward), maxLength: 8 });
-const line = text.map((value) => value.replaceAll('\n', ''));
+const line = text.map((value) => value.replace(/[\n\t]/g, ''));
 const day = (from) => fc.nat(60).map((days) => addDays(from, days));
 const baby = fc.record({
   babyName: line,
@@ -155,8 +155,8 @@ const place = fc
   );
 const family = fc.record({
   details: fc.record({
-    motherName: text.map((name) => `${name}Hà`),
-    address: text.map((address) => `${address}12`),
+    motherName: line.map((name) => `${name}Hà`),
+    address: line.map((address) => `${address}12`),
     notes: text,
     offerNote: text,
     service: fc.constantFrom(...serviceTypes),

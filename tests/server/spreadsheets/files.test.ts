@@ -17,6 +17,16 @@ async function read(bytes, mapping) {
   };
 }
 
+function edited(workbook, path, change) {
+  const parts = unzipSync(workbook);
+  return Buffer.from(
+    zipSync({ ...parts, [path]: strToU8(change(Buffer.from(parts[path]).toString())) }),
+  );
+}
+
+const withSheet = async (change) =>
+  edited(await xlsxOf({ Khách: rows }), 'xl/worksheets/sheet1.xml', change);
+
 const rows = customerRows([{ 'Ghi chú': 'Cổng "xanh";\ngọi trước' }, { 'Tên mẹ': 'Tống Thị Mai' }]);
 const [header, first, second] = rows;
 const clean = await read(csvOf(rows));
@@ -76,6 +86,22 @@ describe('a file as people keep it gives the same as a clean one', () => {
     'Windows line ends': () => Buffer.from(csvOf(rows).toString().replaceAll('\n', '\r\n')),
     'old Mac line ends': () => Buffer.from(csvOf(rows).toString().replaceAll('\n', '\r')),
     'decomposed accents': () => Buffer.from(csvOf(rows).toString().normalize('NFD')),
+    'names wrapped or copied from a web page': () =>
+      csvOf([header, first.with(0, 'Trần\u00A0Thu \nHà'), second]),
+    'cells merged down a column': () =>
+      xlsxOf({
+        Khách: [
+          header,
+          first.with(5, { value: 'Q3', rowSpan: 2 }).with(9, { value: '9h30', rowSpan: 2 }),
+          second.with(5, null).with(9, null),
+        ],
+      }),
+    'a hidden sheet of old rows': async () =>
+      edited(
+        await xlsxOf({ Cũ: customerRows([{ 'Tên mẹ': 'Cũ' }]), Khách: rows }),
+        'xl/workbook.xml',
+        (xml) => xml.replace('name="Cũ"', 'name="Cũ" state="hidden"'),
+      ),
     'English headers': () => csvOf([english, first, second]),
     'headers in capitals, with notes': () =>
       csvOf([header.map((title) => ` ${title.toUpperCase()} (*)`).with(3, 'SDT'), first, second]),
@@ -175,6 +201,7 @@ describe('what cannot be read gets a row, a column and a cause', () => {
       { row: 1, code: 'column_twice', names: ['D', 'H'] },
     ],
     'a header alone': [csvOf([header]), { code: 'no_rows' }],
+    'an empty file': [Buffer.alloc(0), { code: 'no_rows' }],
     'half a package': [
       csvOf(customerRows([{ Giờ: '' }])),
       { row: 2, column: 'Giờ', code: 'incomplete_package' },
@@ -190,14 +217,15 @@ describe('what cannot be read gets a row, a column and a cause', () => {
   });
 });
 
+test('a formula’s error is a problem, never a blank that takes the default', async () => {
+  const lookup = '<c r="N2" t="e"><f>VLOOKUP(A2,X:Y,2,0)</f><v>#N/A</v></c></row><row r="3"';
+  const bytes = await withSheet((xml) => xml.replace('</row><row r="3"', lookup));
+  expect((await read(bytes)).problems).toMatchObject([
+    { row: 2, column: 'Điều dưỡng', code: 'formula_error' },
+  ]);
+});
+
 describe('a file is refused whole', () => {
-  async function withSheet(change) {
-    const parts = unzipSync(await xlsxOf({ Khách: rows }));
-    const path = 'xl/worksheets/sheet1.xml';
-    return Buffer.from(
-      zipSync({ ...parts, [path]: strToU8(change(Buffer.from(parts[path]).toString())) }),
-    );
-  }
   const withRow = (row) => withSheet((xml) => xml.replace('</sheetData>', `${row}</sheetData>`));
   const tooLarge = { code: 'too_large' };
   const fileError = (code) => ({ details: { errors: [{ field: 'file', code }] } });

@@ -58,7 +58,7 @@ const noneKeys = new Set(keysOf(noneWords));
 
 /** "-", "không" and the like, in a column that holds no free text. */
 export function saysNone(cell: string): boolean {
-  return /^[- ]*$/.test(plain(cell)) || noneKeys.has(keyOf(cell));
+  return /^(?:[- ]*|n\/a)$/.test(plain(cell)) || noneKeys.has(keyOf(cell));
 }
 
 /** "Q1, Q3 và Q5": each item read, or the first that cannot be. */

@@ -15,10 +15,18 @@ export function readPhone(cell: string): Reading<string> {
   return /^(?:[35789]\d{8}|2\d{9})$/.test(phone) ? `0${phone}` : phone;
 }
 
+/** "1,5", "1.5" or "1.5E+01". "1.000" is one to some and a thousand to others, so it is neither. */
+export function readNumber(text: string): number | undefined {
+  return /^\d+(?:[.,]\d{1,2}|(?:[.,]\d+)?e\+?\d+)?$/.test(text)
+    ? Number(text.replace(',', '.'))
+    : undefined;
+}
+
 /** "10" or "10 buổi". */
 export function readCount(cell: string): Reading<number> {
-  const match = /^(\d+)(?:[.,]00?)? ?(?:buoi|ca|lan|b|sessions?|visits?)?$/.exec(plain(cell));
-  return match ? Number(match[1]) : new Unreadable('not_a_number');
+  const text = plain(cell).replace(/ ?(?:buoi|ca|lan|b|sessions?|visits?)$/, '');
+  const count = readNumber(text);
+  return count !== undefined && Number.isInteger(count) ? count : new Unreadable('not_a_number');
 }
 
 /** "3200", "3.200" or "3 200 g". */

@@ -1,4 +1,5 @@
 import { plain, type Reading, Unreadable } from './cell';
+import { readNumber } from './numbers';
 
 const MINUTES_A_DAY = 24 * 60;
 
@@ -54,7 +55,8 @@ export function countsHours(header: string): boolean {
 /** "60", "45 phút", "1h30", "1,5 giờ" or "01:30", in minutes. */
 export function readDuration(cell: string, minutesPerUnit = 1): Reading<number> {
   const text = plain(cell).replace(/,(?=\d{1,2}(?!\d))/, '.');
-  if (/^\d+(?:\.\d+)?$/.test(text)) return wholeMinutes(Number(text) * minutesPerUnit);
+  const bare = readNumber(text);
+  if (bare !== undefined) return wholeMinutes(bare * minutesPerUnit);
   const asTime = /^(\d{1,2}):([0-5]\d)(?::00)?$/.exec(text);
   if (asTime) return Number(asTime[1]) * 60 + Number(asTime[2]);
 

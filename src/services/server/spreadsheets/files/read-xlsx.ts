@@ -1,58 +1,14 @@
-import { strFromU8, unzipSync } from 'fflate';
 import readXlsxFile from 'read-excel-file/universal';
 import { isBlank } from '#lib/spreadsheets/cells/cell';
 import { clockFromMinutes } from '#lib/spreadsheets/cells/times';
-import type { Table } from '#lib/spreadsheets/table';
+import type { Table, TableRow } from '#lib/spreadsheets/table';
 import { MINUTE } from '#lib/time/vietnam-time';
-import { limits } from '#shared/limits';
 import { invalid, Refusal } from '../../core/refusal';
-import { Allowance } from './allowance';
-import { EXCEL_DAY_ZERO, LAST_EXCEL_ROW } from './excel';
-
-const MAX_PARTS = 2_000;
+import { EXCEL_DAY_ZERO } from './excel';
+import { inspectXlsx, type Merge } from './inspect-xlsx';
 
 /** A cell with a time and no date falls on day 0, which the 1904 calendar puts here. */
 const DAY_ZERO_1904 = Date.UTC(1904, 0, 1);
-
-/** A row's number, or the address of a cell that has a value. */
-const ADDRESS =
-  /<(?:\w+:)?row [^<>]*?\br="(\d+)"|\br="([A-Z]+)(\d+)"[^<>]*(?<!\/)>(?:<f[^<]*(?:<\/f>)?)?<(?:\w+:)?(?:v>[^<]|is>)/g;
-
-/** No part is unpacked to more than its stated size, so the stated sizes are enough to go by. */
-function refuseIfBomb(bytes: Buffer): void {
-  let parts = 0;
-  let unpacked = 0;
-  unzipSync(bytes, {
-    filter({ originalSize, size }) {
-      unpacked += Math.max(originalSize, size);
-      if (unpacked > limits.spreadsheetUnpackedBytes || ++parts > MAX_PARTS)
-        throw new Refusal('too_large');
-      return false;
-    },
-  });
-}
-
-/** The reader fills the whole rectangle up to the last cell, however little it holds. */
-function refuseIfSprawling(bytes: Buffer): void {
-  const allowance = new Allowance();
-  const sheets = unzipSync(bytes, { filter: ({ name }) => /worksheets\/[^/]+\.xml$/.test(name) });
-  for (const xml of Object.values(sheets)) {
-    let [height, width] = [0, 0];
-    for (const [, anyRow, letters = '', row = 0] of strFromU8(xml).matchAll(ADDRESS)) {
-      if (Number(anyRow) > LAST_EXCEL_ROW) throw new Refusal('too_large');
-      if (Number(row) > height) allowance.spendRows(1);
-      height = Math.max(height, Number(row));
-      width = Math.max(width, columnNumber(letters));
-    }
-    allowance.spendCells(height * width);
-  }
-}
-
-function columnNumber(letters: string): number {
-  let number = 0;
-  for (const letter of letters) number = number * 26 + letter.charCodeAt(0) - 64;
-  return number;
-}
 
 /** The reader gives a cell's wall-clock time as if it were UTC, a millisecond short at times. */
 function textOfDate(date: Date): string {
@@ -70,16 +26,25 @@ function textOf(cell: unknown): string {
   return cell instanceof Date ? textOfDate(cell) : String((cell as string | number | null) ?? '');
 }
 
-export async function readXlsx(bytes: Buffer): Promise<Table[]> {
+/** A sheet of one chart has no `data`. A nurse's name merged down beside her five families is each one's. */
+function rowsOf(data: readonly unknown[][] = [], merges: readonly Merge[] = []): TableRow[] {
+  const rows = data.map((cells, index) => ({ number: index + 1, cells: cells.map(textOf) }));
+  const filled = rows.filter(({ cells }) => !cells.every(isBlank));
+  for (const { index, firstRow, lastRow } of merges) {
+    const value = rows[firstRow - 1]?.cells[index];
+    if (value) for (const { cells } of rows.slice(firstRow, lastRow)) cells[index] = value;
+  }
+  return filled;
+}
+
+export async function readXlsx(archive: Buffer): Promise<Table[]> {
   try {
-    refuseIfBomb(bytes);
-    refuseIfSprawling(bytes);
-    const sheets = await readXlsxFile(new Blob([bytes as Uint8Array<ArrayBuffer>]));
-    return sheets.map(({ sheet, data }) => ({
+    const { bytes, sheets } = inspectXlsx(archive);
+    const read = await readXlsxFile(new Blob([bytes as Uint8Array<ArrayBuffer>]));
+    return read.map(({ sheet, data }, index) => ({
       name: sheet,
-      rows: data
-        .map((cells, index) => ({ number: index + 1, cells: cells.map(textOf) }))
-        .filter(({ cells }) => !cells.every(isBlank)),
+      hidden: sheets[index]?.hidden,
+      rows: rowsOf(data, sheets[index]?.merges),
     }));
   } catch (error) {
     throw error instanceof Refusal ? error : invalid('file', 'spreadsheet_damaged');
