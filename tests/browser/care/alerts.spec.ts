@@ -53,3 +53,27 @@ test('a nurse saves 38,5, a coordinator on another screen acknowledges it, and t
   await expect(shown(phone, 'Đã gọi gia đình')).toBeVisible();
   await expect(phone.getByRole('alert')).toHaveCount(0);
 });
+
+test('a coordinator who corrects a reading that was just corrected sees it first, and the fever stops ringing', async ({
+  company,
+  open,
+}) => {
+  const { nurse, customer, stored } = await visitUnderWay(company);
+  const params = customer.sessions[0];
+  await nurse.call('completeSession', { params, body: { babyTempC: 38.6 } });
+  const desk = await open(company.coordinator, `/coordinator/sessions/${params.id}`);
+  const banner = desk.getByRole('region', { name: 'Cảnh báo khẩn' });
+  await expect(banner).toBeVisible();
+
+  await button(desk, 'Sửa báo cáo').click();
+  await box(desk, 'Thân nhiệt').fill('36,8');
+  await button(desk, 'Gõ nhầm').click();
+  await nurse.call('correctReport', { params, body: { babyTempC: 38.2, reason: 'Đã đo lại' } });
+  await button(desk, 'Lưu bản sửa').click();
+  await expect(desk.getByRole('dialog')).toContainText('38,2 °C');
+  await button(desk, 'Lưu bản sửa').click();
+
+  await expect(shown(desk, 'Báo cáo đã sửa, trước đó ghi: Bé Bông sốt 38,2 °C')).toBeVisible();
+  await expect(banner).toBeHidden();
+  expect((await stored()).babyTempC).toBe(36.8);
+});

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { CallLink } from '#interfaces/app/ui/parts/call-link';
 import { Icon } from '#interfaces/app/ui/parts/icon';
-import { ClockPipe } from '#interfaces/app/ui/text/date-pipes';
+import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { describeAlert } from '#lib/care/describe';
 import { Attention } from '#services/device/attention/attention';
@@ -13,7 +13,7 @@ import { callForAttention } from './call-for-attention';
 /** Stands above every coordinator screen for as long as an urgent alert is unacknowledged. */
 @Component({
   selector: 'app-urgent-banner',
-  imports: [CallLink, ClockPipe, Icon],
+  imports: [CallLink, DayTimePipe, Icon],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { role: 'region', '[attr.aria-label]': 't().urgent', '[hidden]': '!items()[0]' },
   template: `
@@ -22,7 +22,8 @@ import { callForAttention } from './call-for-attention';
       <div class="grow" role="alert">
         <p class="strong findings">{{ describe(item) }}</p>
         <p class="small">
-          {{ item.customer?.motherName ?? item.nurse.fullName }} · {{ item.alert.raisedAt | clock }}
+          {{ item.customer?.motherName ?? item.nurse.fullName }} ·
+          {{ item.alert.raisedAt | dayTime }}
           @if (items().length > 1) {
             · <span class="strong">{{ t().more(items().length - 1) }}</span>
           }

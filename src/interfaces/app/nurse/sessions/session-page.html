@@ -71,6 +71,9 @@
           <span class="small muted">{{ visit.completedAt ?? visit.missedAt | dayTime }}</span>
         </div>
         <app-outcome [report]="visit" [service]="visit.service" [babyNames]="babyNames()" />
+        @if (visit.sync === 'pending') {
+          <p class="small muted">{{ t().correctAfterSync }}</p>
+        }
         @if (visit.photoUrl ?? ownPhoto(); as photo) {
           <app-photo [src]="photo" [label]="words().photo" />
         }

@@ -1,7 +1,8 @@
 import { computed, effect, inject, signal, type Signal, untracked } from '@angular/core';
-import { type FormControl, FormGroup } from '@angular/forms';
+import { FormControl, FormGroup } from '@angular/forms';
 import { changesToReport } from '#lib/care/correction';
 import { readOutcome, typedOutcomeErrors, typeOutcome } from '#lib/care/typed-outcome';
+import { outcomeOf } from '#lib/sessions/outcome';
 import { Api } from '#services/device/api/api';
 import { quietly } from '#services/device/polling';
 import { reportMessages } from '#shared/messages/care/report';
@@ -40,14 +41,22 @@ export function injectCorrection(
     ...outcomeControls(),
     missedReason: textControl(),
     reason: textControl(),
+    // Kept with the draft, so that a draft never undoes what someone has corrected since.
+    firstSeen: new FormControl<Partial<Session>>({}, { nonNullable: true }),
   });
 
   effect(() => {
     const report = session();
     if (!report || untracked(opened)) return;
     opened.set(report);
-    const missedReason = report.missedReason ?? '';
-    untracked(() => form.patchValue({ ...typeOutcome(report, language()), missedReason }));
+    const { missedReason } = report;
+    untracked(() =>
+      form.patchValue({
+        ...typeOutcome(report, language()),
+        missedReason: missedReason ?? '',
+        firstSeen: { ...outcomeOf(report), missedReason },
+      }),
+    );
   });
 
   const saving = injectSubmission({
@@ -55,9 +64,9 @@ export function injectCorrection(
     schema: Correction,
     draft: () => opened() && `correction.${params().id}`,
     check: (typed) => (isMissed() ? [] : typedOutcomeErrors(typed)),
-    toInput({ reason, missedReason, ...typed }) {
+    toInput({ reason, missedReason, firstSeen, ...typed }) {
       const changes = changesToReport<Partial<Session>>(
-        opened() ?? {},
+        firstSeen,
         isMissed() ? { missedReason } : readOutcome(typed),
         latest(),
       );
