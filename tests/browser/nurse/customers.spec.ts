@@ -23,7 +23,9 @@ test('Customer finished', async ({ company, open, setTime }) => {
   await link(page, /T4 06\/01 · 08:00.*Đã hoàn thành/).click();
   await expect(page.getByRole('heading', { name: 'Báo cáo' })).toBeVisible();
   await expect(link(page, 'Sửa báo cáo')).toHaveCount(0);
-  expect((await nurse.call('getCustomer', { params: customer })).status).toBe('finished');
+  await expect
+    .poll(() => nurse.call('getCustomer', { params: customer }))
+    .toMatchObject({ status: 'finished' });
 });
 
 test('Đặng Thị Huệ is found however her name is typed, and by her last digits, online and offline', async ({

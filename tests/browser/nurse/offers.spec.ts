@@ -24,17 +24,23 @@ test('Offer matching', async ({ company, open }) => {
 
 test('Claim race', async ({ company, open }) => {
   const nurses = [await company.addNurse(), await company.addNurse()];
-  await company.addCustomer({ visits: [visit('15:30')], publish: true });
-  const [winner, loser] = await Promise.all(nurses.map((nurse) => open(nurse, '/', english)));
-  for (const page of [winner, loser]) await tab(page, 'New customers').click();
-  await expect(button(loser, 'Accept')).toBeVisible();
+  const customer = await company.addCustomer({ visits: [visit('15:30')], publish: true });
+  const pages = await Promise.all(nurses.map((nurse) => open(nurse, '/', english)));
+  for (const page of pages) {
+    await tab(page, 'New customers').click();
+    await expect(button(page, 'Accept')).toBeVisible();
+  }
 
-  await button(winner, 'Accept').click();
+  await Promise.all(pages.map((page) => button(page, 'Accept').click()));
+
+  const mainNurse = async () =>
+    (await company.coordinator.call('getCustomer', { params: customer })).nurseId;
+  await expect.poll(mainNurse).not.toBeNull();
+  const [winner, loser] = (await mainNurse()) === nurses[0].id ? pages : pages.toReversed();
   await expect(winner.getByRole('heading', { name: 'Trần Thu Hà' })).toBeVisible();
   await expect(link(winner, 'Tue 5 Jan · 15:30')).toContainText('Scheduled');
   expect(await tapsOn(winner)).toBe(2);
 
-  await button(loser, 'Accept').click();
   await expect(loser.getByRole('alert')).toHaveText(
     'This customer was just taken by another nurse',
   );

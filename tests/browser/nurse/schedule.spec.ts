@@ -54,10 +54,12 @@ test('the next visit is on top, one tap from a call, directions and Start, and t
   await expect(next).toContainText('Đỗ Mỹ Linh');
   await expect(link(page, 'Trần Thu Hà').first()).toContainText('Đã hoàn thành');
   expect(await tapsOn(page)).toBe(3);
-  expect(await nurse.call('getSession', { params: sessions[0] })).toMatchObject({
-    babyWeightG: 3240,
-    babyTempC: 36.8,
-  });
+  await expect
+    .poll(() => nurse.call('getSession', { params: sessions[0] }))
+    .toMatchObject({
+      babyWeightG: 3240,
+      babyTempC: 36.8,
+    });
 });
 
 for (const [language, sunday, monday, nextWeek] of [
@@ -123,9 +125,9 @@ test('a problem needs a reason, and marks the visit missed', async ({ company, o
   await button(page, 'Báo không thực hiện được').click();
 
   await expect(link(page, 'Không thực hiện được')).toBeVisible();
-  expect((await nurse.call('getSession', { params: sessions[0] })).missedReason).toBe(
-    'Không ai ở nhà',
-  );
+  await expect
+    .poll(() => nurse.call('getSession', { params: sessions[0] }))
+    .toMatchObject({ missedReason: 'Không ai ở nhà' });
 });
 
 test('days that the phone does not keep come from the server, and say so without signal', async ({
