@@ -119,6 +119,22 @@ describe('time passing', () => {
     expect(kept()).toEqual([0, 0]);
   });
 
+  test('a colleague’s sign-in clears her expired commands and stray photos, never her unsent work', async () => {
+    const day = await dayWithNoSignal(['09:00', '10:30']);
+    const { mai, phone, sessions, work, clock, reconnect } = day;
+    await work(sessions[0], { motherNotes: 'Đã gửi' }, await jpeg());
+    await reconnect();
+    await work(sessions[1], { motherNotes: 'Chưa gửi' }, await jpeg());
+    phone.disk.files.set('outbox.stray', new Blob());
+    clock.advance(8 * DAY);
+
+    phone.clearCache();
+    await (await phone.open(mai)).sync();
+    expect(phone.disk.text()).not.toContain('Đã gửi');
+    expect(phone.disk.text()).toContain('Chưa gửi');
+    expect(phone.disk.files.size).toBe(1);
+  });
+
   test('an erased family leaves the phone at its next refresh', async () => {
     const { coordinator, phone, app, sessions, work, reconnect } = await dayWithNoSignal();
     await work(sessions[0], { motherNotes: 'Chị Hà khỏe' }, await jpeg());

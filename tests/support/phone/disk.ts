@@ -44,6 +44,7 @@ export function mount(disk, guard) {
         disk.files.set(name, file);
       },
       remove: (name) => void disk.files.delete(name),
+      oldNames: () => [...disk.files.keys()],
     }),
   };
 }

@@ -18,6 +18,7 @@ import { CommandLog } from '../outbox/command-log';
 import { Courier } from '../outbox/courier';
 import type { Author, Phone } from '../outbox/phone';
 import { StorageFull } from '../outbox/storage-full';
+import { sweep } from '../outbox/sweep';
 import { coalesced } from './coalesced';
 import { SnapshotCache } from './snapshot-cache';
 
@@ -36,7 +37,7 @@ export class Replica {
   private readonly log: CommandLog;
   private readonly courier: Courier;
   private readonly saving = new Map<string, Promise<void>>();
-  private epochChecked = false;
+  private hasFetched = false;
   private closed = false;
 
   /** Sends her commands and fetches the agenda. Rejects with the failure that stopped it. */
@@ -138,7 +139,7 @@ export class Replica {
     this.announce();
     // A restore ends every token. So after a sign-in, learn first whether earlier commands must
     // go again ahead of the new ones.
-    if (!this.epochChecked && this.log.all.length > 0) await this.fetch().catch(unlessServerError);
+    if (!this.hasFetched && this.log.all.length > 0) await this.fetch().catch(unlessServerError);
     try {
       await this.courier.sendCommands();
     } catch (error) {
@@ -159,7 +160,10 @@ export class Replica {
     await this.cache.take(answer);
     this.announce();
     const resending = await this.reviewSentCommands();
-    this.epochChecked = true;
+    if (!this.hasFetched) {
+      this.hasFetched = true;
+      await sweep(this.phone, this.author.id);
+    }
     return resending;
   }
 

@@ -13,6 +13,8 @@ import { poll, quietly, USUAL_POLL_MS } from '../polling';
 import { Replica, type ReplicaState } from './replica';
 import { SNAPSHOT_PREFIX } from './snapshot-cache';
 
+const PAUSE_MS = 1_000;
+
 /** Keeps a replica for the nurse who is signed in, and decides when it talks to the server. */
 @Injectable({ providedIn: 'root' })
 export class Sync {
@@ -32,6 +34,8 @@ export class Sync {
   private readonly runs = signal(0);
   private readonly lastFailure = signal<ApiFailure | null>(null);
   private current: Promise<Replica> | null = null;
+  /** Where reads get through and uploads do not, each read would count as a reconnection. */
+  private pause: Promise<unknown> = Promise.resolve();
   private failuresInARow = 0;
   private retry: ReturnType<typeof setTimeout> | undefined;
 
@@ -60,7 +64,7 @@ export class Sync {
     });
     // At once, not at the effect's next run: the cache is being cleared.
     this.account.onAccessEnded(() => this.close());
-    poll(() => this.run(), { everyMs: USUAL_POLL_MS });
+    poll(() => this.pause.then(() => this.run()), { everyMs: USUAL_POLL_MS });
     for (const prefix of [COMMANDS_PREFIX, SNAPSHOT_PREFIX])
       this.storage.onChangeElsewhere(prefix, () => void this.current?.then((one) => one.load()));
   }
@@ -105,6 +109,7 @@ export class Sync {
   /** Unlike polling, this goes on in a hidden tab. */
   private backOff(failure: ApiFailure): void {
     this.lastFailure.set(failure);
+    this.pause = new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
     clearTimeout(this.retry);
     if (!untracked(this.latest)?.commands.some(hasUnsentWork)) return;
     const retryAfterSeconds = failure.problem?.retryAfterSeconds;

@@ -11,6 +11,8 @@ export interface FileStore {
   read(name: string): Promise<Blob | null>;
   write(name: string, file: Blob): Promise<void>;
   remove(name: string): Promise<void>;
+  /** Leaves out the files of the last hour, whose commands another tab may be about to save. */
+  oldNames(): Promise<string[]>;
 }
 
 /** All that syncing needs of a device. With no Angular in it, the same code runs in Node. */

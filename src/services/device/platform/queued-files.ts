@@ -1,6 +1,8 @@
 import { Injectable } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
 import { Directory, Filesystem } from '@capacitor/filesystem';
+import { HOUR } from '#lib/time/vietnam-time';
+import { toBase64 } from './base64';
 
 const FOLDER = 'outbox';
 /** Private to the app, never purged by the system, and left out of cloud backups. */
@@ -15,7 +17,7 @@ export class QueuedFiles {
     await Filesystem.writeFile({ path: `${FOLDER}/${name}`, data, directory, recursive: true });
   }
 
-  /** Null if the file is gone; any other failure may pass, and is thrown. */
+  /** Null if the file is gone. */
   async read(name: string): Promise<Blob | null> {
     if (!(await this.exists(name))) return null;
     const { data } = await Filesystem.readFile({ path: `${FOLDER}/${name}`, directory });
@@ -29,19 +31,17 @@ export class QueuedFiles {
       await Filesystem.deleteFile({ path: `${FOLDER}/${name}`, directory });
   }
 
+  async oldNames(): Promise<string[]> {
+    // The folder comes with the first photo.
+    const folder = await Filesystem.readdir({ path: FOLDER, directory }).catch(() => null);
+    const old = (folder?.files ?? []).filter(({ mtime }) => mtime < Date.now() - HOUR);
+    return old.map(({ name }) => name);
+  }
+
   private exists(name: string): Promise<boolean> {
     return Filesystem.stat({ path: `${FOLDER}/${name}`, directory }).then(
       () => true,
       () => false,
     );
   }
-}
-
-function toBase64(file: Blob): Promise<string> {
-  return new Promise((resolve, reject) => {
-    const reader = new FileReader();
-    reader.onload = () => resolve((reader.result as string).replace(/^[^,]*,/, ''));
-    reader.onerror = () => reject(reader.error ?? new Error('The photo could not be read.'));
-    reader.readAsDataURL(file);
-  });
 }

@@ -44,35 +44,42 @@
 </section>
 
 @if (session) {
-  <section class="card stack">
-    <div class="spread">
-      <h2>{{ t().session }}</h2>
-      <app-session-badge [status]="session.status" />
-    </div>
-    <dl class="facts">
-      <div [class.differs]="session.nurseId !== held().nurseId">
-        <dt>{{ t().nurse }}</dt>
-        <dd>{{ session.nurseName ?? t().noNurse }}</dd>
+  <div class="stack">
+    <section class="card stack">
+      <div class="spread">
+        <h2>{{ t().session }}</h2>
+        <app-session-badge [status]="session.status" />
       </div>
-      <div [class.differs]="report.startAt && report.startAt !== session.startAt">
-        <dt>{{ t().time }}</dt>
-        <dd>{{ session.startAt | dayTime }}</dd>
-      </div>
-      <div>
-        <dt>{{ t().family }}</dt>
-        <dd>{{ session.customer?.motherName }}</dd>
-      </div>
-      <div>
-        <dt>{{ t().service }}</dt>
-        <dd>{{ session.service | service }}</dd>
-      </div>
-    </dl>
-    @if (session.reportedAt) {
-      <hr />
-      <app-outcome [report]="session" [service]="session.service" [babyNames]="held().babyNames" />
-    }
-    <a class="button outline" [routerLink]="['/coordinator/sessions', session.id]">
-      {{ t().openSession }}
-    </a>
-  </section>
+      <dl class="facts">
+        <div [class.differs]="session.nurseId !== held().nurseId">
+          <dt>{{ t().nurse }}</dt>
+          <dd>{{ session.nurseName ?? t().noNurse }}</dd>
+        </div>
+        <div [class.differs]="report.startAt && report.startAt !== session.startAt">
+          <dt>{{ t().time }}</dt>
+          <dd>{{ session.startAt | dayTime }}</dd>
+        </div>
+        <div>
+          <dt>{{ t().family }}</dt>
+          <dd>{{ session.customer?.motherName }}</dd>
+        </div>
+        <div>
+          <dt>{{ t().service }}</dt>
+          <dd>{{ session.service | service }}</dd>
+        </div>
+      </dl>
+      @if (session.reportedAt) {
+        <hr />
+        <app-outcome
+          [report]="session"
+          [service]="session.service"
+          [babyNames]="held().babyNames"
+        />
+      }
+      <a class="button outline" [routerLink]="['/coordinator/sessions', session.id]">
+        {{ t().openSession }}
+      </a>
+    </section>
+    <ng-content />
+  </div>
 }

@@ -10,7 +10,7 @@ import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 import { heldReportMessages } from '#shared/messages/coordinator/held-reports';
 import type { HeldReport } from '#types/held-report';
 
-/** A held report beside its session's present state, with the differences marked. */
+/** A held report beside its session's present state, with the differences marked. The choice goes inside. */
 @Component({
   selector: 'app-comparison',
   imports: [CallLink, DayTimePipe, OutcomeView, Photo, RouterLink, ServicePipe, SessionBadge],
@@ -22,7 +22,7 @@ import type { HeldReport } from '#types/held-report';
       gap: 12px;
     }
     .facts {
-      --min: 8.5rem;
+      --min: 7.5rem;
     }
     .differs dd {
       color: var(--amber);

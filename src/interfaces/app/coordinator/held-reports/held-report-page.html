@@ -26,27 +26,27 @@
       <app-notice tone="amber" [heading]="t().situations[situationOf(review)]" />
     }
 
-    <app-comparison [held]="review" />
-
-    @if (review.placements.length > 0) {
-      <fieldset #choices>
-        <legend class="strong">{{ t().decision }}</legend>
-        <div class="list">
-          @for (choice of review.placements; track choice) {
-            @let words = t().placements[choice];
-            <label appRow [heading]="words.heading" [detail]="words.detail">
-              <input
-                start
-                type="radio"
-                name="placement"
-                [checked]="placement() === choice"
-                (change)="placement.set(choice)"
-              />
-            </label>
-          }
-        </div>
-      </fieldset>
-    }
+    <app-comparison [held]="review">
+      @if (review.placements.length > 0) {
+        <fieldset #choices>
+          <legend class="strong">{{ t().decision }}</legend>
+          <div class="list">
+            @for (choice of review.placements; track choice) {
+              @let words = t().placements[choice];
+              <label appRow [heading]="words.heading" [detail]="words.detail">
+                <input
+                  start
+                  type="radio"
+                  name="placement"
+                  [checked]="placement() === choice"
+                  (change)="placement.set(choice)"
+                />
+              </label>
+            }
+          </div>
+        </fieldset>
+      }
+    </app-comparison>
   }
 
   @if (review) {
