@@ -13,6 +13,15 @@ import { isUnsent } from './commands';
 /** How long after its end she may still report a visit whose Start was refused. */
 const GRACE = 12 * HOUR;
 
+const unreported = {
+  ...outcomeOf({}),
+  completedAt: null,
+  missedAt: null,
+  reportedAt: null,
+  photoUrl: null,
+  missedReason: null,
+};
+
 /** A session as the nurse sees it, with what she has done on this phone. */
 export interface Visit extends Session {
   sync: 'pending' | 'held' | 'declined' | null;
@@ -95,10 +104,10 @@ function stillShows(
   const conflict = conflictOf(session, command, nurseId);
   const closed = session?.nurseId === nurseId && ['completed', 'missed'].includes(session.status);
   const over = now > Math.max(spanOf(command.visit).end, Date.parse(command.occurredAt)) + GRACE;
-  if (command.stage === 'applied') return session !== undefined && !closed && !conflict;
   // She may be at the cot: she must be able to finish the visit, whatever the office has done.
   if (command.kind === 'start') return !closed && !command.dismissed && !(over && conflict);
   if (isUnsent(command)) return true;
+  if (command.stage === 'applied') return !closed && !conflict;
 
   const review = reviews.find(({ reportKey }) => reportKey === command.key);
   if (review && review.status !== 'held') return false;
@@ -120,7 +129,8 @@ function performed(session: Session, command: Command): Session {
   const { visit, occurredAt } = command;
   const asSeen = {
     ...session,
-    ...outcomeOf({}),
+    // A colleague may have reported on it meanwhile.
+    ...unreported,
     startAt: visit.startAt,
     durationMin: visit.durationMin,
     number: visit.number,
@@ -152,7 +162,7 @@ function standIn({ visit: { name, ...visit } }: Command): Session {
   const whereabouts = { phone: '', address: '', district: '', lat: null, lng: null };
   return {
     ...visit,
-    ...outcomeOf({}),
+    ...unreported,
     customer: { motherName: name, babyName: null, ...whereabouts },
     nurseId: null,
     nurseName: null,
@@ -161,11 +171,6 @@ function standIn({ visit: { name, ...visit } }: Command): Session {
     makeUpFor: null,
     makeUp: null,
     change: null,
-    completedAt: null,
-    missedAt: null,
-    reportedAt: null,
-    photoUrl: null,
-    missedReason: null,
   };
 }
 

@@ -128,6 +128,23 @@ test('a nurse deactivated meanwhile still hands in her report and its photo', as
   expect(app.entries()).toMatchObject([{ state: 'held' }]);
 });
 
+test('a nurse deactivated in the middle of a visit can still finish it, for review', async () => {
+  const { coordinator, lan, app, sessions, goTo, rows, reconnect } = await dayWithNoSignal();
+  goTo('09:00');
+  await app.start(sessions[0]);
+  await reconnect();
+  await coordinator.call('deactivateNurse', on(lan));
+  await app.sync();
+  expect(app.visit(sessions[0])).toMatchObject({
+    status: 'in_progress',
+    customer: { address: '' },
+  });
+
+  await app.complete(sessions[0]);
+  await app.sync();
+  expect(await rows('heldReports')).toHaveLength(1);
+});
+
 test('a clock that is a day behind sends the visit for review; one that is ahead does no harm', async () => {
   const { phone, app, sessions, work, record, rows, reconnect } = await dayWithNoSignal([
     '09:00',

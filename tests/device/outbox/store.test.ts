@@ -56,6 +56,15 @@ describe('a shared phone', () => {
   });
 });
 
+test('a different report of the same visit, from a second tab, is kept for review', async () => {
+  const { lan, phone, app, sessions, work, rows, reconnect } = await dayWithNoSignal();
+  await work(sessions[0], { babyTempC: 36.8 });
+  const otherTab = await phone.open(lan);
+  await otherTab.complete(sessions[0], { babyTempC: 38.5 });
+  await reconnect(app);
+  expect([(await rows('heldReports')).length, (await rows('alerts')).length]).toEqual([1, 1]);
+});
+
 describe('a full phone', () => {
   test('gives up the photos that it has sent, to keep a new one', async () => {
     const { phone, sessions, work, record, reconnect } = await dayWithNoSignal(['09:00', '10:30']);

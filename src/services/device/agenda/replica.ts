@@ -6,8 +6,7 @@ import {
   needsResending,
   resent,
 } from '#lib/agenda/commands';
-import { applyCommands } from '#lib/agenda/visits';
-import { decideAction } from '#lib/sessions/status';
+import { isSecondTap } from '#lib/agenda/second-tap';
 import type { Agenda } from '#types/agenda';
 import type { Action, Command } from '#types/command';
 import { getAgenda } from '#types/contract/agenda';
@@ -37,7 +36,7 @@ export class Replica {
   private readonly log: CommandLog;
   private readonly courier: Courier;
   private readonly saving = new Map<string, Promise<void>>();
-  private hasFetched = false;
+  private swept = false;
   private closed = false;
 
   /** Sends her commands and fetches the agenda. Rejects with the failure that stopped it. */
@@ -74,7 +73,7 @@ export class Replica {
     this.cache.forget();
   }
 
-  /** Resolves once the phone has it. A tap that the visit's state rules out is ignored. */
+  /** Resolves once the phone has it. A second tap is ignored. */
   save(session: Session, action: Action, photo?: Blob | null): Promise<void> {
     const tap = `${session.id} ${action.kind}`;
     const saved =
@@ -101,9 +100,11 @@ export class Replica {
 
   private async append(seen: Session, action: Action, photo?: Blob | null): Promise<void> {
     const time = this.phone.now();
-    if (this.isRepeat(seen, action, time)) return;
     const tap = { session: seen, action, hasPhoto: !!photo, key: newIdempotencyKey(), time };
-    const command = commandFor(tap, this.log.all);
+    const { agenda, commands } = this.state;
+    const command = commandFor(tap, commands);
+    if (agenda && isSecondTap(command, agenda, commands)) return;
+
     const waysToMakeRoom = [
       () => undefined,
       () => this.log.dropSentPhotos(),
@@ -124,22 +125,13 @@ export class Replica {
     throw new StorageFull(failure);
   }
 
-  /** Only her own earlier tap can rule one out: against the office's changes, the server decides. */
-  private isRepeat({ id }: Session, action: Action, time: number): boolean {
-    const { agenda, commands } = this.state;
-    const last = commands.findLast(({ visit }) => visit.id === id);
-    if (!agenda || last?.kind !== action.kind) return false;
-    const visit = applyCommands(agenda, commands, time).visits.find((visit) => visit.id === id);
-    const status = visit?.status ?? 'cancelled';
-    return decideAction({ status, startAt: time }, action.kind, time).refusal !== undefined;
-  }
-
   private async exchange(): Promise<void> {
     await this.cache.lockIfOld();
     this.announce();
-    // A restore ends every token. So after a sign-in, learn first whether earlier commands must
-    // go again ahead of the new ones.
-    if (!this.hasFetched && this.log.all.length > 0) await this.fetch().catch(unlessServerError);
+    // A restore ends every token, and so clears the snapshot. Without one, learn first whether
+    // earlier commands must go again ahead of the new ones.
+    if (!this.cache.snapshot && this.log.all.length > 0)
+      await this.fetch().catch(unlessServerError);
     try {
       await this.courier.sendCommands();
     } catch (error) {
@@ -160,8 +152,8 @@ export class Replica {
     await this.cache.take(answer);
     this.announce();
     const resending = await this.reviewSentCommands();
-    if (!this.hasFetched) {
-      this.hasFetched = true;
+    if (!this.swept) {
+      this.swept = true;
       await sweep(this.phone, this.author.id);
     }
     return resending;
@@ -176,13 +168,12 @@ export class Replica {
     let resending = false;
     const reviewed = new Set(agenda.reviews.map((review) => review.reportKey));
     for (const command of commands) {
-      const expired = isExpired(command, now);
-      if (!expired && needsResending(command, agenda.epoch)) {
+      if (erased.has(command.visit.id) && !hasUnsentWork(command)) {
+        await this.log.remove(command);
+      } else if (needsResending(command, agenda.epoch)) {
         await this.log.update(command.key, resent);
         resending = true;
-      } else if (erased.has(command.visit.id) && !hasUnsentWork(command)) {
-        await this.log.remove(command);
-      } else if (expired && !reviewed.has(command.key)) {
+      } else if (isExpired(command, now) && !reviewed.has(command.key)) {
         await this.log.remove(command);
       }
     }

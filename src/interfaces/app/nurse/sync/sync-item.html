@@ -16,14 +16,12 @@
   <p class="small typed">{{ advice() }}</p>
 }
 <div class="columns">
+  @if (item.command?.kind === 'start' && known()?.status === 'in_progress') {
+    <a class="button" [routerLink]="['/nurse/sessions', item.sessionId]">{{ t().openVisit }}</a>
+  }
   @if (item.group === 'attention') {
     @switch (item.state) {
       @case ('start_refused') {
-        @if (known()?.status === 'in_progress') {
-          <a class="button" [routerLink]="['/nurse/sessions', item.sessionId]">
-            {{ t().openVisit }}
-          </a>
-        }
         <button type="button" class="button outline" (click)="outbox.dismiss(item.id)">
           {{ t().notDone }}
         </button>
