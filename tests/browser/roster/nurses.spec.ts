@@ -105,7 +105,7 @@ test('deactivating a nurse lists her sessions and leads to finding substitutes',
   await button('Cho ngừng làm việc').click();
   await controlsOf(topDialog(page)).button('Cho ngừng làm việc').click();
 
-  await expect(page.getByText('2 ca cần bàn giao')).toBeVisible();
+  await expect(page.getByText('2 ca cần bàn giao', { exact: true })).toBeVisible();
   await expect(link(/T4 06\/01 · 09:00 Trần Thu Hà/)).toBeVisible();
   await expect(link('Tìm người thay')).toHaveAttribute(
     'href',

@@ -9,7 +9,7 @@ test('turning a province on offers its districts', async ({ company, open }) => 
   await checkbox('Hà Nội').check();
   await expectAccessible(page);
   await button('Lưu').click();
-  await expect(page.getByRole('main')).toContainText('TP. Hồ Chí Minh, Hà Nội');
+  await expect(page.getByText('TP. Hồ Chí Minh, Hà Nội')).toBeVisible();
   expect(await company.anonymous.call('getCompany')).toMatchObject({ officePhone: '19001234' });
 
   await link('Điều dưỡng').click();

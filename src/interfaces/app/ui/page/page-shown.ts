@@ -2,7 +2,7 @@ import { ElementRef, inject, signal, untracked, type Signal } from '@angular/cor
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { filter, fromEvent, type Observable } from 'rxjs';
 
-type PageEvent = 'ionViewWillEnter' | 'ionViewDidEnter' | 'ionViewWillLeave';
+type PageEvent = 'ionViewWillEnter' | 'ionViewDidEnter' | 'ionViewDidLeave';
 
 /** Ionic's events for the page that holds the calling component, however deep it stands. */
 export function injectPageEvent(name: PageEvent): Observable<Event> {
@@ -17,7 +17,7 @@ export function injectPageEvent(name: PageEvent): Observable<Event> {
 /** False while another page covers this one, which lives on underneath. */
 export function injectPageShown(onReturn?: () => void): Signal<boolean> {
   const shown = signal(true);
-  injectPageEvent('ionViewWillLeave').subscribe(() => shown.set(false));
+  injectPageEvent('ionViewDidLeave').subscribe(() => shown.set(false));
   injectPageEvent('ionViewWillEnter').subscribe(() => {
     if (untracked(shown)) return;
     shown.set(true);
