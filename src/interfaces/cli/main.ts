@@ -11,7 +11,7 @@ const program = new Command('nurse-scheduling')
   .showHelpAfterError()
   .addHelpText(
     'after',
-    '\nSettings are environment variables: PORT, HOST, DATA_DIR, DATABASE_URL and more (docs/settings.md).',
+    '\nSettings are environment variables, such as PORT, HOST, DATA_DIR and DATABASE_URL.\ndocs/settings.md lists them all.',
   );
 
 program
@@ -49,6 +49,9 @@ program
   .action(async (file: string, options: { force?: boolean }) =>
     (await import('./backup')).restore(file, options),
   );
+
+// The database, photos and backups hold health records: only their owner may read them.
+process.umask(0o077);
 
 try {
   await program.parseAsync();
