@@ -2,12 +2,9 @@ import { sql } from 'kysely';
 import { pointOf } from '#lib/places/point';
 import type { Stop } from '#lib/planner/route';
 import { busyStatuses } from '#lib/sessions/status';
-import { HOUR, type Span } from '#lib/time/vietnam-time';
-import { LONGEST_SESSION } from '../booking/calendars';
+import type { Span } from '#lib/time/vietnam-time';
+import { LONGEST_SESSION, RIDE_MARGIN } from '../booking/calendars';
 import type { Db } from '../database/database';
-
-/** Visits this close to a span can still make a ride tight. */
-const RIDE_MARGIN = 6 * HOUR;
 
 export interface RouteScope {
   nurseIds: readonly string[];
