@@ -21,11 +21,8 @@ export default [
         canMatch: active,
         loadChildren: () => import('./customers/customer.routes'),
       },
-      {
-        path: 'sessions',
-        canMatch: active,
-        loadChildren: () => import('./sessions/session.routes'),
-      },
+      // Open to a nurse deactivated in mid-visit: she can still finish, and it goes for review.
+      { path: 'sessions', loadChildren: () => import('./sessions/session.routes') },
       { path: 'profile', canMatch: active, loadChildren: () => import('./profile/profile.routes') },
       { path: 'leave', canMatch: active, loadChildren: () => import('./leave/leave.routes') },
       { path: 'work', canMatch: active, loadChildren: () => import('./work/work.routes') },

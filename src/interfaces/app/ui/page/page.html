@@ -36,6 +36,8 @@
         <ion-refresher slot="fixed" (ionRefresh)="reload($event.target)">
           <ion-refresher-content />
         </ion-refresher>
+      } @error {
+        <!-- The signal dropped before it loaded. Screens also refresh by themselves. -->
       }
     </ng-container>
   }
