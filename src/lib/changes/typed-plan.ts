@@ -72,7 +72,7 @@ export function usualPackage(service: ServiceType, today: string): PackageAsType
 export function packageAfter(
   model: Session,
   sessions: readonly Session[],
-  { today, closures, makeUp }: { today: string; closures: readonly ClosedDays[]; makeUp: boolean },
+  { today, closures, single }: { today: string; closures: readonly ClosedDays[]; single: boolean },
 ): PackageAsTyped {
   const alike = sessions.filter(
     (session) => session.service === model.service && session.status !== 'cancelled',
@@ -90,7 +90,7 @@ export function packageAfter(
     service: model.service,
     day: startOf(next).day,
     weekdays,
-    count: String(makeUp ? 1 : USUAL_EXTENSION),
+    count: String(single ? 1 : USUAL_EXTENSION),
   };
 }
 

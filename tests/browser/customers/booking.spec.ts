@@ -118,3 +118,32 @@ test('the schedule is copied for Zalo, and a cancelled family has none left', as
   await expect(page.getByText('1 ca đã hủy')).toBeVisible();
   await expect(button(page, 'Gửi lịch Zalo')).toHaveCount(0);
 });
+
+test('without a connection a booking waits, and a lost reply books it only once', async ({
+  company,
+  open,
+}) => {
+  const family = await company.addCustomer({ visits: [visit('2027-01-06 15:00')] });
+  const page = await open(company.coordinator, `/coordinator/customers/${family.id}`);
+  await button(page, 'Thêm ca').click();
+  await expect(dialogOf(page).getByRole('listitem')).toHaveText([/T5 07\/01 · 15:00–16:00/]);
+
+  await page.route('**/changes/preview', (route) => route.abort());
+  await page.getByLabel('Số buổi').fill('3');
+  await expect(button(page, 'Thử lại')).toBeVisible();
+  await page.unrouteAll();
+  await page.route(
+    '**/changes',
+    async (route) => {
+      await route.fetch();
+      await route.fulfill({ status: 504, body: '' });
+    },
+    { times: 1 },
+  );
+  await page.getByLabel('Số buổi').fill('2');
+  await button(page, 'Đăng 2 ca').click();
+  await button(page, 'Thử lại').click();
+
+  await expect(page.getByText('Đã đăng 3 ca, đang chờ người nhận')).toBeVisible();
+  expect(await sessionsOf(company, family)).toHaveLength(3);
+});

@@ -31,7 +31,7 @@ describe('a package as it is typed', () => {
 
   test('an extension follows the last visit, on the same weekdays and past closures', () => {
     const sessions = ['01-27', '01-29', '02-01', '02-03'].map((day) => session(`${day} 15:30`));
-    const options = { today: '2027-01-05', closures: TET, makeUp: false };
+    const options = { today: '2027-01-05', closures: TET, single: false };
 
     expect(packageAfter(sessions[0], sessions, options)).toMatchObject({
       day: '2027-02-12',
@@ -42,7 +42,7 @@ describe('a package as it is typed', () => {
 
   test('a make-up for a package that ended long ago is proposed for tomorrow', () => {
     const missed = session('01-04 09:00', { status: 'missed' });
-    const options = { today: '2027-01-20', closures: [], makeUp: true };
+    const options = { today: '2027-01-20', closures: [], single: true };
 
     expect(packageAfter(missed, [missed], options)).toMatchObject({
       day: '2027-01-21',

@@ -1,3 +1,7 @@
+:host {
+  container-type: inline-size;
+}
+
 a {
   display: grid;
   grid-template:
@@ -51,5 +55,17 @@ app-customer-badge {
     grid-template: 'disc who what nurse progress status' / auto 5fr 4fr 3fr 3fr 8.5rem;
     gap: 16px;
     padding-block: 10px;
+  }
+}
+
+/* Large text on a phone. */
+@container (max-width: 15rem) {
+  a {
+    grid-template: 'who' 'status' 'what' 'nurse' 'progress' / minmax(0, 1fr);
+  }
+
+  app-customer-badge,
+  app-progress {
+    justify-self: start;
   }
 }

@@ -33,6 +33,7 @@ import {
   usualMinutes,
   usualPackage,
 } from '#lib/changes/typed-plan';
+import { isBought } from '#lib/sessions/numbering';
 import { Api } from '#services/device/api/api';
 import { Clock } from '#services/device/clock';
 import { limits } from '#shared/limits';
@@ -80,7 +81,19 @@ type Loaded = Family & Closures & { session?: Session };
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './booking-dialog.html',
-  styles: '.what { display: grid; grid-template-columns: 3fr minmax(4.5rem, 1fr); gap: 8px; }',
+  styles: `
+    .what {
+      display: flex;
+      flex-wrap: wrap;
+      gap: 12px 8px;
+    }
+    .what > :first-child {
+      flex: 4 1 11rem;
+    }
+    .what > :last-child {
+      flex: 1 1 4.5rem;
+    }
+  `,
 })
 export class BookingDialog {
   readonly request = input.required<BookingRequest>();
@@ -183,10 +196,11 @@ export class BookingDialog {
   private fill({ customer, sessions, session, closures }: Loaded): void {
     const { nurseId, nurseName } = customer;
     const today = this.clock.today();
-    const makeUp = this.request().kind === 'makeUp';
+    const single = this.request().kind !== 'extend';
+    const model = session ?? sessions.findLast(isBought);
     this.form.setValue({
-      ...(session
-        ? packageAfter(session, sessions, { today, closures, makeUp })
+      ...(model
+        ? packageAfter(model, sessions, { today, closures, single })
         : usualPackage(customer.service, today)),
       staffing: nurseId ? 'assign' : 'offer',
       nurse: nurseId ? { nurseId, nurseName } : null,

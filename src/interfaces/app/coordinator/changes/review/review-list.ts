@@ -1,11 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { Badge } from '#interfaces/app/ui/parts/badge';
-import { Notice } from '#interfaces/app/ui/parts/notice';
-import { failureText } from '#interfaces/app/ui/text/failure-text';
-import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { ApiFailure } from '#services/device/api/api-failure';
-import { actionMessages } from '#shared/messages/common/actions';
-import { fieldErrorMessages } from '#shared/messages/common/field-errors';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { reviewMessages } from '#shared/messages/coordinator/change-review';
 import type { Review } from './review';
 import { ReviewRow } from './review-row';
@@ -13,7 +8,7 @@ import { ReviewRow } from './review-row';
 /** The preview: every visit as it will be, with what stands against it. */
 @Component({
   selector: 'app-review-list',
-  imports: [Badge, Notice, ReviewRow],
+  imports: [Badge, ReviewRow],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
@@ -30,19 +25,11 @@ import { ReviewRow } from './review-row';
           @if (clear()) {
             <app-badge tone="green" icon="check">{{ t().clear }}</app-badge>
           }
-        } @else if (!failure()) {
+        } @else if (!review().preview.failure()) {
           <app-badge>{{ t().checking }}</app-badge>
         }
       </div>
     </div>
-    @if (failure(); as text) {
-      <app-notice tone="red">
-        {{ text }}
-        <button action type="button" class="button" (click)="review().preview.reload()">
-          {{ actions().retry }}
-        </button>
-      </app-notice>
-    }
     <ng-content />
     <ol class="list">
       @for (row of review().rows(); track row.key) {
@@ -56,19 +43,11 @@ export class ReviewList {
   readonly review = input.required<Review>();
   readonly customerId = input.required<string>();
 
-  private readonly language = injectLanguage();
   protected readonly t = injectMessages(reviewMessages);
-  protected readonly actions = injectMessages(actionMessages);
 
   protected readonly clear = computed(() => {
     const { visits, clashing, warnings } = this.review();
     const books = visits().some((visit) => visit.kind !== 'cancel');
     return books && clashing().length + warnings().length === 0;
-  });
-  protected readonly failure = computed(() => {
-    const failure = this.review().preview.failure();
-    if (!failure) return undefined;
-    const code = failure instanceof ApiFailure ? failure.problem?.errors?.[0]?.code : undefined;
-    return code ? fieldErrorMessages[this.language()][code] : failureText(failure, this.language());
   });
 }
