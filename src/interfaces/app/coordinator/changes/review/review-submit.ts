@@ -26,7 +26,7 @@ import type { Review } from './review';
         </button>
       </app-notice>
     }
-    @let clashing = review().clashing();
+    @let clashing = toResolve();
     @if (clashing[0]; as first) {
       <button type="button" class="button tone-red" (click)="review().editing.set(first.key)">
         <app-icon name="warning" /> {{ t().resolve(clashing.length) }}
@@ -57,6 +57,10 @@ export class ReviewSubmit {
   private readonly language = injectLanguage();
   protected readonly t = injectMessages(reviewMessages);
   protected readonly actions = injectMessages(actionMessages);
+  /** After a lost reply the visits may be saved, and so clash with themselves: Retry settles it. */
+  protected readonly toResolve = computed(() =>
+    this.submission().canRetry() ? [] : this.review().clashing(),
+  );
   protected readonly failure = computed(() => {
     const failure = this.review().preview.failure();
     if (!failure) return undefined;
