@@ -23,6 +23,8 @@ function serverOrigin(address = ''): string {
 function run(script: string, ...args: string[]): void {
   const { status } = spawnSync(process.execPath, [`node_modules/${script}`, ...args], {
     stdio: 'inherit',
+    // As for the web app: fewer, larger chunks open sooner.
+    env: { ...process.env, NG_BUILD_OPTIMIZE_CHUNKS: '1' },
   });
   if (status !== 0) process.exit(status ?? 1);
 }

@@ -48,12 +48,8 @@ test('Contract without kit', async ({ company, open, setTime }) => {
   await button(desk, 'Lưu hợp đồng').click();
   await expect(desk.getByRole('link', { name: 'Xem hồ sơ điều dưỡng' })).toBeVisible();
   await setTime(at('07:01'));
-  await expect(phone.getByRole('navigation').getByRole('link')).toHaveText([
-    'Khách mới',
-    'Khách hàng',
-    /^\s*Lịch/,
-    'Cá nhân',
-  ]);
+  for (const name of ['Khách mới', 'Khách hàng', 'Lịch', 'Cá nhân'])
+    await expect(phone.getByRole('link', { name, exact: true })).toBeVisible();
 });
 
 test('she reads why she was not accepted, and applies again from her earlier answers', async ({

@@ -79,6 +79,8 @@ function installBridge({ platform, headers }) {
   const listeners = [];
   window.phoneEvent = (name, data) =>
     listeners.filter((one) => one.name === name).forEach((one) => one.callback(data));
+  // A WebView has no Web Push, which also keeps the messaging plugin's web part quiet.
+  delete window.PushManager;
   window.CapacitorCustomPlatform = { name: platform };
   window.Capacitor = {
     PluginHeaders: headers,
