@@ -8,7 +8,7 @@ export const deletionMessages = defineMessages({
       'Điều dưỡng: công ty xóa tài khoản sau khi bàn giao xong các ca và chốt công. Số ca đã làm được giữ lại, không kèm tên.',
     phone: 'Số điện thoại đăng nhập',
     password: 'Mật khẩu',
-    forgot: 'Quên mật khẩu? Hãy gọi văn phòng để nhận mã đặt lại.',
+    forgot: 'Quên mật khẩu? Hãy gọi công ty để nhận mã đặt lại.',
     question: 'Xóa tài khoản này?',
     warning: 'Dữ liệu đã xóa không thể khôi phục.',
     done: {

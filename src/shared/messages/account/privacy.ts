@@ -45,11 +45,11 @@ export const privacyMessages = defineMessages({
       {
         heading: 'Quyền của bạn',
         points: [
-          'Bạn có thể xem, sửa, xin bản sao dữ liệu, rút lại sự đồng ý hoặc yêu cầu xóa bất cứ lúc nào. Gia đình vui lòng gọi văn phòng.',
+          'Bạn có thể xem, sửa, xin bản sao dữ liệu, rút lại sự đồng ý hoặc yêu cầu xóa bất cứ lúc nào. Gia đình vui lòng gọi công ty.',
         ],
       },
     ],
-    callOffice: 'Gọi văn phòng',
+    callOffice: 'Gọi công ty',
   },
   en: {
     title: 'Privacy notice',
