@@ -1,6 +1,7 @@
 import { visit } from '#tests/support/company';
 import { at } from '#tests/support/server';
 import { box, button, link, shown, visitUnderWay } from '../nurse/steps';
+import { waitUntilInstalled } from '../offline/steps';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
 test('Temperature warning', async ({ company, open }) => {
@@ -152,7 +153,7 @@ test('kilograms get a hint, a reading out of range moves to the issues, and a re
   ]);
 });
 
-test('at the door a substitute sees the number, age, last readings, notes and open alert, offline', async ({
+test('at the door a substitute sees the number, age, last readings, notes, open alert and chart, offline', async ({
   company,
   open,
   setTime,
@@ -165,9 +166,9 @@ test('at the door a substitute sees the number, age, last readings, notes and op
   const handOver = { params: second, body: { nurseId: substitute.id } };
   await company.coordinator.call('assignSession', handOver);
   await setTime(second.startAt);
-  const page = await open(substitute, `/nurse/sessions/${second.id}`);
-  await button(page, 'Quay lại').click();
+  const page = await open(substitute, '/', { serviceWorkers: 'allow' });
   await expect(button(page, 'Bắt đầu')).toBeVisible();
+  await waitUntilInstalled(page);
 
   await page.context().setOffline(true);
   await link(page, '07:00–08:00').click();
@@ -175,6 +176,9 @@ test('at the door a substitute sees the number, age, last readings, notes and op
   await expect(page.getByRole('heading', { name: 'Trước khi vào nhà' })).toBeVisible();
   for (const fact of ['Buổi 2/2', '10 ngày tuổi', '3.190 g · 37,8 °C', 'Rốn hơi ướt', 'hơi ấm'])
     await expect(shown(page, fact).last()).toBeVisible();
+  await link(page, 'Hồ sơ khách hàng').click();
+  await expect(page.getByRole('img', { name: 'Biểu đồ cân nặng' }).locator('canvas')).toBeVisible();
+  await page.goto(`/nurse/sessions/${second.id}`);
   await button(page, 'Bắt đầu').click();
   await link(page, 'Hoàn thành').click();
   await expect(box(page, 'Cân nặng')).toHaveValue('');

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { isOvernight } from '#lib/schedule/days';
-import { nextVisit, unreportedVisits } from '#lib/schedule/next-visit';
+import { nextVisit, unreportedVisits, visitsAtHand } from '#lib/schedule/next-visit';
 import { session, time } from './samples';
 
 const [nine, eleven] = [session(time('09:00')), session(time('11:00'))];
@@ -31,4 +31,15 @@ test('a visit left open yesterday never hides today’s, and is listed as unrepo
 test('a shift that ends at midnight is not a night shift', () => {
   expect(isOvernight(session(time('23:00')))).toBe(false);
   expect(isOvernight(session(time('23:01')))).toBe(true);
+});
+
+test('a long course shows the twenty visits around the next one, or its last twenty', () => {
+  const course = (done) =>
+    Array.from({ length: 100 }, (_, id) => ({ id, status: id < done ? 'completed' : 'scheduled' }));
+  const ends = (done) => [0, -1].map((index) => visitsAtHand(course(done)).at(index).id);
+  expect([0, 50, 100].map(ends)).toEqual([
+    [0, 19],
+    [40, 59],
+    [80, 99],
+  ]);
 });

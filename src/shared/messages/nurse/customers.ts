@@ -19,6 +19,7 @@ export const nurseCustomerMessages = defineMessages({
     sexes: { female: 'bé gái', male: 'bé trai' },
     birthWeight: (grams: string) => `${grams} g lúc sinh`,
     sessions: 'Các buổi',
+    allSessions: (count: number) => `Xem cả ${count} buổi`,
   },
   en: {
     search: 'Name or phone',
@@ -38,5 +39,6 @@ export const nurseCustomerMessages = defineMessages({
     sexes: { female: 'girl', male: 'boy' },
     birthWeight: (grams: string) => `${grams} g at birth`,
     sessions: 'Sessions',
+    allSessions: (count: number) => `Show all ${count} sessions`,
   },
 });

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import { AlertNotice } from '#interfaces/app/ui/care/alert-notice';
+import { AnsweredAlerts } from '#interfaces/app/ui/care/answered-alerts';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
@@ -15,7 +16,7 @@ import { injectAcknowledge } from './acknowledge';
 /** A family's alerts, or one visit's. Open ones come first, and older answered ones are folded. */
 @Component({
   selector: 'app-customer-alerts',
-  imports: [AlertNotice, LoadState],
+  imports: [AlertNotice, AnsweredAlerts, LoadState],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (loader.failure()) {
@@ -28,16 +29,7 @@ import { injectAcknowledge } from './acknowledge';
         </button>
       </app-alert-notice>
     }
-    @if (answered().length > 0) {
-      <details class="card" [open]="sessionId()">
-        <summary>{{ t().answered(answered().length) }}</summary>
-        <div class="stack">
-          @for (alert of answered(); track alert.id) {
-            <app-alert-notice [alert]="alert" [babyNames]="babyNames()" />
-          }
-        </div>
-      </details>
-    }
+    <app-answered-alerts [alerts]="alerts()" [babyNames]="babyNames()" [unfolded]="!!sessionId()" />
   `,
   styles: ':host { display: contents; }',
 })
@@ -68,15 +60,12 @@ export class CustomerAlerts {
     this.listedKey();
     return this.api.all(listAlerts, { params: { id: this.customer().id } });
   });
-  private readonly alerts = computed(() =>
+  protected readonly alerts = computed(() =>
     (this.loader.value() ?? []).filter(
       ({ sessionId }) => sessionId === (this.sessionId() ?? sessionId),
     ),
   );
   protected readonly open = computed(() => this.alerts().filter((alert) => !alert.acknowledgedAt));
-  protected readonly answered = computed(() =>
-    this.alerts().filter((alert) => alert.acknowledgedAt),
-  );
 
   protected async respond(alert: Alert): Promise<void> {
     const nurse = this.listed().find((item) => item.alert.id === alert.id)?.nurse;

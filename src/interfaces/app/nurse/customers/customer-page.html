@@ -10,7 +10,7 @@
     } @else if (mainNurse(); as name) {
       <app-notice tone="grey" icon="swap">{{ t().substitute(name) }}</app-notice>
     }
-    @for (alert of alerts().open; track alert.id) {
+    @for (alert of openAlerts(); track alert.id) {
       <app-alert-notice [alert]="alert" [babyNames]="babyNames()" />
     }
 
@@ -50,16 +50,7 @@
 
     <app-growth [family]="customer" [sessions]="record.visits" />
 
-    @if (alerts().answered.length > 0) {
-      <details class="card">
-        <summary>{{ alertWords().answered(alerts().answered.length) }}</summary>
-        <div class="stack">
-          @for (alert of alerts().answered; track alert.id) {
-            <app-alert-notice [alert]="alert" [babyNames]="babyNames()" />
-          }
-        </div>
-      </details>
-    }
+    <app-answered-alerts [alerts]="record.alerts" [babyNames]="babyNames()" />
 
     <h2>{{ t().sessions }}</h2>
     <app-family-visits [record]="record" />

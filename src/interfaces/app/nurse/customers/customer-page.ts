@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { AlertNotice } from '#interfaces/app/ui/care/alert-notice';
+import { AnsweredAlerts } from '#interfaces/app/ui/care/answered-alerts';
 import { Growth } from '#interfaces/app/ui/care/growth/growth';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { Page } from '#interfaces/app/ui/page/page';
@@ -18,7 +19,6 @@ import { formatNumber } from '#lib/format/numbers';
 import { Account } from '#services/device/account/account';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { Clock } from '#services/device/clock';
-import { alertMessages } from '#shared/messages/care/alerts';
 import { visitMessages } from '#shared/messages/nurse/visit';
 import { nurseCustomerMessages } from '#shared/messages/nurse/customers';
 import type { Baby } from '#types/customer';
@@ -34,6 +34,7 @@ import { FamilyVisits } from './family-visits';
     AddressPipe,
     AgendaGate,
     AlertNotice,
+    AnsweredAlerts,
     ContactButtons,
     CustomerBadge,
     FamilyVisits,
@@ -57,7 +58,6 @@ export class CustomerPage {
 
   protected readonly t = injectMessages(nurseCustomerMessages);
   protected readonly visitWords = injectMessages(visitMessages);
-  protected readonly alertWords = injectMessages(alertMessages);
   protected readonly agenda = inject(AgendaStore);
   protected readonly refresh = injectAgendaRefresh();
   protected readonly isCurrent = isCurrent;
@@ -68,13 +68,9 @@ export class CustomerPage {
   protected readonly mainNurse = computed(() =>
     this.customer()?.nurseId === this.account.id() ? null : this.customer()?.nurseName,
   );
-  protected readonly alerts = computed(() => {
-    const alerts = this.found.value()?.alerts ?? [];
-    return {
-      open: alerts.filter((alert) => !alert.acknowledgedAt),
-      answered: alerts.filter((alert) => alert.acknowledgedAt),
-    };
-  });
+  protected readonly openAlerts = computed(() =>
+    this.found.value()?.alerts.filter((alert) => !alert.acknowledgedAt),
+  );
   protected readonly babies = computed(() =>
     babiesInCare(this.customer())
       .map((baby, index) => ({
