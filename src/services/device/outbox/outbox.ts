@@ -6,6 +6,9 @@ import type { OutcomeInput } from '#types/report';
 import type { Session } from '#types/session';
 import { Sync } from '../agenda/sync';
 
+/** On a slow phone, sending at once would delay the frame that shows the save. */
+const SEND_AFTER_MS = 150;
+
 /**
  * A nurse's three actions, online or not. Each resolves once the phone has saved it, and rejects
  * only with `StorageFull`.
@@ -49,6 +52,6 @@ export class Outbox {
 
   private async save(visit: Session, action: Action, photo?: Blob | null): Promise<void> {
     await (await this.sync.replica()).save(visit, action, photo);
-    void this.sync.run();
+    setTimeout(() => void this.sync.run(), SEND_AFTER_MS);
   }
 }
