@@ -18,6 +18,6 @@
     <script src="browser-check.js" defer></script>
   </head>
   <body>
-    <app-root></app-root>
+    <app-root><img class="splash" src="icon.svg" alt="" width="72" height="72" /></app-root>
   </body>
 </html>

@@ -45,7 +45,7 @@ test('a deactivated nurse is told so and loses her customers, until she is react
   const { nurse, page } = await nurseWithFamily(company, open);
   await company.coordinator.call('deactivateNurse', { params: { id: nurse.id } });
   await setTime(at('07:01'));
-  await expect(page.getByText('Tài khoản đã ngừng hoạt động')).toBeVisible();
+  await expect(page.getByText('Bạn đã ngừng làm việc tại công ty')).toBeVisible();
   await expect.poll(() => stored(page)).not.toContain('Trần Thu Hà');
   await expectAccessible(page);
 

@@ -93,6 +93,13 @@ hr {
   outline: none;
 }
 
+/* Shows until the app has started. */
+.splash {
+  position: fixed;
+  inset: 0;
+  margin: auto;
+}
+
 .title {
   font-size: var(--text-lg);
   font-weight: 700;

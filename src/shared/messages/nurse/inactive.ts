@@ -3,7 +3,7 @@ import { defineMessages } from '../define';
 export const inactiveMessages = defineMessages({
   vi: {
     title: 'Tài khoản của bạn',
-    heading: 'Tài khoản đã ngừng hoạt động',
+    heading: 'Bạn đã ngừng làm việc tại công ty',
     text: 'Bạn không còn xem được lịch và khách hàng. Các ca đã làm vẫn được ghi nhận. Nếu có nhầm lẫn, hãy gọi công ty.',
     unsent: 'Báo cáo chưa gửi',
   },

@@ -14,7 +14,7 @@ import type { Session } from '#types/session';
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
-    <h2 class="title">{{ t().upcoming(total()) }}</h2>
+    <h2>{{ t().upcoming(total()) }}</h2>
     <div class="list">
       @for (session of sessions(); track session.id) {
         <a

@@ -33,7 +33,7 @@
           @if (nurse.active) {
             <section class="stack">
               <div class="spread">
-                <h2 class="title">{{ leaveWords().daysOff }}</h2>
+                <h2>{{ leaveWords().daysOff }}</h2>
                 <button type="button" class="button" (click)="leave.add()">
                   <app-icon name="add" /> {{ leaveWords().report }}
                 </button>
@@ -42,7 +42,7 @@
             </section>
           }
           <section class="stack">
-            <h2 class="title">{{ access().heading }}</h2>
+            <h2>{{ access().heading }}</h2>
             <app-access-panel [accountId]="nurse.userId" />
           </section>
           @if (nurse.active) {

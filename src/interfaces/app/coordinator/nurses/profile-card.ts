@@ -68,6 +68,9 @@ import type { NurseProfile } from '#types/nurse';
     .facts {
       --min: 8rem;
     }
+    dd::first-letter {
+      text-transform: uppercase;
+    }
     .whole {
       grid-column: 1 / -1;
     }

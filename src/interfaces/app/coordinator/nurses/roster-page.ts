@@ -41,7 +41,10 @@ import { listNurses } from '#types/contract/nurses';
   templateUrl: './roster-page.html',
   styles: `
     app-search-box {
-      flex: 1 1 16rem;
+      flex: 100 1 16rem;
+    }
+    app-segment {
+      flex: 1 1 auto;
     }
     .about {
       flex: 1.3 1 14rem;

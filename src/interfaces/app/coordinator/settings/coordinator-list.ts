@@ -25,7 +25,7 @@ import { NewCoordinatorDialog } from './new-coordinator-dialog';
   host: { class: 'stack' },
   template: `
     <div class="spread">
-      <h2 class="title">{{ t().coordinators }}</h2>
+      <h2>{{ t().coordinators }}</h2>
       <button type="button" class="button" [attr.aria-label]="t().addCoordinator" (click)="add()">
         <app-icon name="add" /> {{ actions().add }}
       </button>

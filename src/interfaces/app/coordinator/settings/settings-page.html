@@ -3,7 +3,7 @@
     <div class="stack loose">
       <section class="stack">
         <div class="spread">
-          <h2 class="title">{{ t().company }}</h2>
+          <h2>{{ t().company }}</h2>
           <a class="button" routerLink="company"><app-icon name="edit" /> {{ actions().edit }}</a>
         </div>
         @if (company(); as company) {

@@ -73,7 +73,8 @@ export class TextField extends Field<string> {
   /** A browser orders day and month its own way, so the date is also spelled out. */
   protected readonly note = computed(() => {
     const isDay = this.kind() === 'date' && Day.safeParse(this.value()).success;
-    return this.hint() ?? (isDay ? formatDay(this.value(), this.language(), 'full') : undefined);
+    const spelled = isDay && formatDay(this.value(), this.language(), 'full');
+    return [spelled, this.hint()].filter(Boolean).join(' · ');
   });
 
   constructor() {

@@ -28,7 +28,11 @@ footer:has(> .slot:empty) {
   display: none;
 }
 
+/* Large text or an open keyboard must leave room for the content. */
 header {
+  flex: none;
+  max-height: 50%;
+  overflow: hidden auto;
   padding-top: var(--page-inset-top, var(--ion-safe-area-top, 0px));
 }
 
@@ -99,6 +103,10 @@ footer > .slot {
 }
 
 @media (min-width: 992px) {
+  :host([data-width='slim']) header {
+    padding-top: 8vh;
+  }
+
   footer:not(:has(> .slot > :not(.phone-only))) {
     display: none;
   }

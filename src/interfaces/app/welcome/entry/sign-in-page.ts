@@ -9,6 +9,7 @@ import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { Account } from '#services/device/account/account';
 import { Api } from '#services/device/api/api';
+import { CompanyStore } from '#services/device/company-store';
 import { accountMessages } from '#shared/messages/welcome/accounts';
 import { signIn } from '#types/contract/accounts';
 
@@ -18,6 +19,9 @@ import { signIn } from '#types/contract/accounts';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page back="/welcome" width="slim" [heading]="t().signIn">
+      <p class="brand title toned">
+        <img src="icon.svg" alt="" width="64" height="64" />{{ company()?.name }}
+      </p>
       <form [appForm]="saving">
         <app-text-field
           kind="phone"
@@ -34,10 +38,13 @@ import { signIn } from '#types/contract/accounts';
       </div>
     </app-page>
   `,
+  styles:
+    '.brand { display: grid; justify-items: center; gap: 10px; padding-block: 8px 12px; text-align: center; }',
 })
 export class SignInPage {
   private readonly api = inject(Api);
   private readonly account = inject(Account);
+  protected readonly company = inject(CompanyStore).company;
   protected readonly t = injectMessages(accountMessages);
 
   protected readonly form = inject(NonNullableFormBuilder).group({ phone: '', password: '' });

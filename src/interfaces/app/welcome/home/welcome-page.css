@@ -124,6 +124,10 @@
     width: min(36vw, 400px);
   }
 
+  .services {
+    --min: 14rem;
+  }
+
   .words {
     padding: 24px;
     font-size: var(--text-lg);
