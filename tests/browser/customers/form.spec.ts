@@ -34,7 +34,7 @@ test('the form warns of a known phone, explains a short link, and keeps twins ac
 }) => {
   await company.addCustomer({ motherName: 'Võ Kim Chi', phone: '0912345678' });
   const page = await open(company.coordinator, '/coordinator/customers/new');
-  const secondBaby = page.getByRole('group', { name: 'Bé thứ 2' });
+  const secondBaby = page.getByRole('group', { name: 'Bé 2' });
   const link = page.getByLabel('Vị trí trên bản đồ');
 
   await page.getByLabel('Họ tên mẹ').fill('Võ Kim Chi');

@@ -5,7 +5,7 @@ export const warningMessages = defineMessages({
     clash: (name: string, span: string) => `Trùng giờ với ca ${span} của ${name}`,
     past: 'Giờ này đã qua',
     closure: (name: string) => `Công ty nghỉ: ${name}`,
-    leave: 'Điều dưỡng nghỉ phép ngày này',
+    leave: 'Điều dưỡng nghỉ ngày này',
     notAvailable: 'Điều dưỡng không làm vào thứ này',
     tightRide: (gap: number, ride: number) => `Chỉ có ${gap} phút di chuyển, cần khoảng ${ride}`,
     familyBusy: 'Khách đã có ca khác vào giờ này',

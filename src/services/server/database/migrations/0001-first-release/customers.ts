@@ -34,7 +34,7 @@ export async function createCustomerTables(db: Db): Promise<void> {
   });
   // With the search text in the index, a search reads no rows but those that it finds.
   await createIndex(db, 'customers', ['createdAt', 'id', 'searchText']);
-  await createIndex(db, 'customers', ['status', 'createdAt', 'id']);
+  await createIndex(db, 'customers', ['status', 'createdAt', 'id', 'searchText']);
   await createIndex(db, 'customers', ['nurseId', 'status']);
   await createIndex(db, 'customers', ['phone']);
 }
