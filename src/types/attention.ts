@@ -45,7 +45,14 @@ export const AttentionItem = z.discriminatedUnion('kind', [
     visitsTotal: z.int(),
     makeUpsOwed: z.int(),
   }),
-  z.object({ ...item, kind: z.enum(['late_start', 'unfinished']), visit: CalendarVisit }),
+  z.object({
+    ...item,
+    kind: z.enum(['late_start', 'unfinished']),
+    visit: CalendarVisit,
+    customerPhone: z.string(),
+    /** It was never started, and its nurse was on leave or has left. */
+    nurseOff: z.boolean(),
+  }),
   z.object({
     ...item,
     kind: z.literal('unassigned'),

@@ -56,7 +56,7 @@ export function describeItem(item: AttentionItem, now: number, language: Languag
       ]);
     case 'unfinished':
       return words(t.unfinished(time), [
-        nameOf(item.visit.nurse) || t.nobody,
+        item.nurseOff ? t.off(nameOf(item.visit.nurse)) : nameOf(item.visit.nurse) || t.nobody,
         item.visit.customerName,
       ]);
     case 'unassigned':
@@ -116,8 +116,10 @@ function describeNearDay(day: string, today: string, language: Language): string
 }
 
 function describeNearDays(days: DayRange, today: string, language: Language): string {
-  return days.firstDay === days.lastDay
-    ? describeNearDay(days.firstDay, today, language)
+  const lastDay = describeNearDay(days.lastDay, today, language);
+  if (days.firstDay === days.lastDay) return lastDay;
+  return days.firstDay <= today
+    ? attentionMessages[language].until(lastDay)
     : describeDays(days, language);
 }
 

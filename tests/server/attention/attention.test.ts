@@ -102,6 +102,17 @@ describe('visits with nobody to do them', () => {
     expect(await listed('nurse_on_leave')).toEqual([]);
   });
 
+  test('a visit that nobody covered is not blamed on the sick nurse', async () => {
+    const { addCustomer, nurse, listed } = await desk();
+    const family = await addCustomer({ visits: [visit('09:00')], nurse });
+    const body = { kind: 'sick', firstDay: '2027-01-05', lastDay: '2027-01-05' };
+    await nurse.call('addLeave', { body });
+
+    expect(await listed('nurse_on_leave late_start unfinished', '10:00')).toMatchObject([
+      { kind: 'unfinished', nurseOff: true, customerPhone: family.phone },
+    ]);
+  });
+
   test('a nurse who has left is listed while she has visits to come', async () => {
     const { coordinator, addCustomer, nurse, listed } = await desk();
     const { sessions } = await addCustomer({ visits: [visit('2027-02-20 09:00')], nurse });

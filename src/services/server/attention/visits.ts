@@ -1,36 +1,44 @@
-import { sql, type SqlBool } from 'kysely';
+import { sql } from 'kysely';
 import { judgeProgress, MOST_ROWS, STAFFING_HORIZON } from '#lib/attention/rules';
 import { groupBy } from '#lib/collections';
 import { unfinishedStatuses } from '#lib/sessions/status';
 import { toIso } from '#lib/time/vietnam-time';
 import type { AttentionItem } from '#types/attention';
+import type { CalendarVisit } from '#types/calendar';
 import { selectVisits, stillToDo, toVisit, type VisitRow } from '../calendar/visits';
 import type { Work } from '../core/context';
-import { affectedByLeave } from '../leave/affected';
+import type { Flag } from '../database/columns';
+import { duringLeave } from '../leave/affected';
 
-type AboutVisit = Omit<Extract<AttentionItem, { kind: 'late_start' | 'unfinished' }>, 'kind'>;
-
-function about(row: VisitRow, id: string, now: number): AboutVisit {
+function about(
+  row: VisitRow,
+  id: string,
+  now: number,
+): Pick<AttentionItem, 'id' | 'at' | 'sessionId'> & { visit: CalendarVisit } {
   return { id, at: toIso(row.startAt), sessionId: row.id, visit: toVisit(row, now) };
 }
 
-/** A nurse on leave is not late: her visits are on her own item until they are over. */
-export async function overdueVisits(work: Work): Promise<AttentionItem[]> {
-  const { db, now } = work;
+export async function overdueVisits({ db, now }: Work): Promise<AttentionItem[]> {
+  const isNurseOff = sql<Flag>`case
+    when exists (select 1 from leave where ${duringLeave(db)}) then 1
+    when (select active from nurses where "userId" = sessions."nurseId") = 0 then 1
+    else 0 end`;
   const items: AttentionItem[] = [];
   for (const status of unfinishedStatuses) {
     const rows = await selectVisits(db)
-      .select('startedAt')
+      .select(['startedAt', 'customers.phone as customerPhone', isNurseOff.as('off')])
       .where('sessions.status', '=', status)
       .where('startAt', '<', now)
       .$if(status === 'in_progress', (query) => query.where('endAt', '<', now))
-      .where(sql<SqlBool>`not exists (select 1 from leave where ${affectedByLeave(work)})`)
       .orderBy('startAt', 'desc')
       .limit(MOST_ROWS)
       .execute();
-    for (const row of rows) {
-      const kind = judgeProgress(row, now);
-      if (kind) items.push({ kind, ...about(row, `${kind}:${row.id}`, now) });
+    for (const { off, customerPhone, ...row } of rows) {
+      // A nurse who is off is not late: her visit is as good as unassigned.
+      const nurseOff = off === 1 && status === 'scheduled';
+      const kind = judgeProgress(nurseOff ? { ...row, nurseId: null } : row, now);
+      if (kind)
+        items.push({ kind, ...about(row, `${kind}:${row.id}`, now), customerPhone, nurseOff });
     }
   }
   return items;

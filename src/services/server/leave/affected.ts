@@ -4,17 +4,21 @@ import type { Closure } from '#types/leave';
 import { LONGEST_SESSION } from '../booking/calendars';
 import { stillToDo } from '../calendar/visits';
 import type { Work } from '../core/context';
+import type { Db } from '../database/database';
 import { startOfDay } from '../database/days';
 
 // Leave and closures never change a visit. These conditions on `sessions` find the ones that wait
 // for a coordinator's decision. A night shift belongs to the day that it starts.
 
 /** For a query that has a `leave` row at hand. */
-export function affectedByLeave({ db, now }: Work): RawBuilder<SqlBool> {
+export function duringLeave(db: Db): RawBuilder<SqlBool> {
   return sql`(sessions."nurseId" = leave."nurseId"
     and sessions."startAt" >= ${startOfDay(db, 'leave.firstDay')}
-    and sessions."startAt" < ${startOfDay(db, 'leave.lastDay', 1)}
-    and ${stillToDo(now)})`;
+    and sessions."startAt" < ${startOfDay(db, 'leave.lastDay', 1)})`;
+}
+
+export function affectedByLeave({ db, now }: Work): RawBuilder<SqlBool> {
+  return sql`(${duringLeave(db)} and ${stillToDo(now)})`;
 }
 
 export function affectedByClosure({ now }: Work, closure: Closure): RawBuilder<SqlBool> {

@@ -25,7 +25,7 @@ export const deskCalendarMessages = defineMessages({
     noNurse: 'Chưa có người',
     findNurse: 'Tên hoặc số điện thoại',
     noNurseFound: 'Không tìm thấy điều dưỡng nào',
-    inactive: 'Đã nghỉ việc',
+    inactive: 'Đã ngừng làm việc',
     notHerDay: 'Không nhận ca',
     closed: (name: string, days: string) => `Công ty nghỉ ${name}, ${days}`,
     visits: (count: number) => `${count} ca`,

@@ -64,10 +64,10 @@ export function injectNextActions(): (item: AttentionItem) => NextAction[] {
       case 'late_start':
         return [...call(item.visit.nurse), link(t.openVisit, `sessions/${item.visit.id}`)];
       case 'unfinished':
-        return item.visit.nurse
+        return item.visit.nurse && !item.nurseOff
           ? [...call(item.visit.nurse), change(t.record, () => changes.record(item.visit.id))]
           : [
-              change(t.cancel, () => changes.cancel(item.visit.id)),
+              { label: t.callFamily, phone: item.customerPhone },
               change(t.move, () => changes.move(item.visit.id)),
             ];
       case 'unassigned':

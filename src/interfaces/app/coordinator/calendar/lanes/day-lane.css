@@ -17,18 +17,6 @@
   min-height: calc(var(--stack) * 1.75rem + 2 * var(--inset));
 }
 
-:host(.absent) {
-  background-color: var(--grey-soft);
-}
-
-.absence {
-  position: sticky;
-  left: var(--names);
-  padding-inline: 10px;
-  color: var(--grey);
-  font-size: var(--text-sm);
-}
-
 app-more-visits {
   position: sticky;
   right: 8px;

@@ -8,8 +8,6 @@ import {
   signal,
 } from '@angular/core';
 import { ClockPipe } from '#interfaces/app/ui/text/date-pipes';
-import { injectLanguage } from '#interfaces/app/ui/text/messages';
-import { describeAbsence } from '#lib/calendar/describe';
 import { hourOf, layOut, startAfterDrag, wouldClash } from '#lib/calendar/timeline';
 import type { CalendarVisit, Lane } from '#types/calendar';
 import { type Dragged, Dragging } from './dragging';
@@ -23,16 +21,12 @@ import { VisitBlock } from './visit-block';
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: {
     '[style.--stack]': 'stack()',
-    '[class.absent]': 'absence()',
     '(dragenter)': 'hover($event)',
     '(dragover)': 'hover($event)',
     '(dragleave)': 'landing.set(null)',
     '(drop)': 'drop($event)',
   },
   template: `
-    @if (absence(); as absence) {
-      <span class="absence">{{ absence }}</span>
-    }
     @for (block of blocks(); track block.visit.id) {
       <app-visit-block
         class="placed timed"
@@ -73,7 +67,6 @@ export class DayLane {
   readonly mostTracks = input(Infinity);
 
   private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
-  private readonly language = injectLanguage();
   protected readonly dragging = inject(Dragging);
   protected readonly hourOf = hourOf;
   protected readonly wouldClash = wouldClash;
@@ -86,10 +79,6 @@ export class DayLane {
   protected readonly stack = computed(
     () => Math.max(0, ...this.blocks().map((block) => block.track)) + 1,
   );
-  protected readonly absence = computed(() => {
-    const lane = this.lane();
-    return lane && describeAbsence(lane, this.day(), this.language());
-  });
 
   protected hover(event: DragEvent): void {
     const dragged = this.dragging.offer(this.lane(), event);

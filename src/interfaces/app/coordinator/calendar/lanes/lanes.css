@@ -1,5 +1,5 @@
 :host {
-  --names: 8.5rem;
+  --names: 7.5rem;
   --day: 7.75rem;
   display: flex;
   flex: 1;
@@ -10,7 +10,7 @@
 }
 
 .scroller {
-  --hour: max(4.25rem, (100cqw - var(--names)) / 12.5);
+  --hour: max(3.875rem, (100cqw - var(--names)) / 12.5);
   flex: 1;
   overflow: auto;
   border: 1px solid var(--line);
@@ -37,11 +37,6 @@
   z-index: 2;
   background: var(--surface);
   box-shadow: 0 1px 0 var(--line);
-}
-
-.rows {
-  min-height: calc(var(--total) * var(--row));
-  padding-top: calc(var(--before) * var(--row));
 }
 
 .row {
@@ -74,7 +69,7 @@
   align-items: start;
   justify-content: center;
   width: var(--names);
-  padding: 0 8px 0 14px;
+  padding: 0 4px 0 12px;
   overflow: hidden;
   border: 0;
   outline-offset: -3px;
@@ -85,6 +80,17 @@
   line-height: 1.25;
   text-align: start;
   text-decoration: none;
+}
+
+.absent,
+.absent .name {
+  background-color: var(--grey-soft);
+}
+
+.absence {
+  color: var(--amber);
+  font-size: 0.75rem;
+  font-weight: 600;
 }
 
 .waiting::before {

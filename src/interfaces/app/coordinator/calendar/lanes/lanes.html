@@ -39,10 +39,20 @@
       }
     </div>
 
-    <div class="rows" [style.--before]="rows()[0]?.index ?? 0" [style.--total]="total()">
+    <!-- Not custom properties: those are inherited, and would restyle every block at each scroll. -->
+    <div
+      class="rows"
+      [style.padding-top.rem]="(rows()[0]?.index ?? 0) * rowRem()"
+      [style.min-height.rem]="total() * rowRem()"
+    >
       @for (row of rows(); track row.index) {
         @if (row.lane; as lane) {
-          <div class="row" role="group" [attr.aria-label]="lane.nurse.fullName">
+          <div
+            class="row"
+            role="group"
+            [class.absent]="row.absence"
+            [attr.aria-label]="lane.nurse.fullName"
+          >
             <button
               type="button"
               class="name pressable"
@@ -51,6 +61,9 @@
               (click)="openNurse(lane, firstDay())"
             >
               <span>{{ shortName(lane.nurse.fullName) }}</span>
+              @if (row.absence) {
+                <span class="absence">{{ row.absence }}</span>
+              }
             </button>
             <ng-container *ngTemplateOutlet="cells; context: { lane, visits: lane.visits }" />
           </div>

@@ -15,8 +15,9 @@ import {
 import { RouterLink } from '@angular/router';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
-import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { isFiltered } from '#lib/calendar/address';
+import { describeAbsence } from '#lib/calendar/describe';
 import { firstHourShown, hourOf } from '#lib/calendar/timeline';
 import { type Rows, rowsToDraw } from '#lib/calendar/window';
 import { daysOf } from '#lib/leave/days';
@@ -45,6 +46,7 @@ export class Lanes {
   readonly unassignedCount = input<number>();
 
   private readonly clock = inject(Clock);
+  private readonly language = injectLanguage();
   private readonly scroller = viewChild.required<ElementRef<HTMLElement>>('scroller');
   private readonly corner = viewChild.required<ElementRef<HTMLElement>>('corner');
   private readonly laidOut = signal(false);
@@ -75,10 +77,13 @@ export class Lanes {
   );
   protected readonly rows = computed(() => {
     const { items = [], offset = 0 } = this.lanes.value() ?? {};
-    return rowsToDraw(this.inSight(), this.total()).map((index) => ({
-      index,
-      lane: items[index - offset],
-    }));
+    return rowsToDraw(this.inSight(), this.total()).map((index) => {
+      const lane = items[index - offset];
+      // In a week, each day says for itself whether she is off.
+      const absence =
+        lane && !this.isWeek() && describeAbsence(lane, this.firstDay(), this.language());
+      return { index, lane, absence };
+    });
   });
   protected readonly empty = computed(
     () => this.lanes.value()?.total === 0 && !this.unassigned.value()?.length,

@@ -31,7 +31,7 @@
   flex-direction: column;
   gap: 1px 4px;
   max-width: 100%;
-  padding-inline: 4px 2px;
+  padding-inline: 3px 1px;
 }
 
 .when {
