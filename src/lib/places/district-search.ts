@@ -1,8 +1,15 @@
-import { districtAliases, districts, type District } from '#shared/places/districts';
+import {
+  districtAliases,
+  districts,
+  HO_CHI_MINH_CITY,
+  type District,
+} from '#shared/places/districts';
 import { wards, type Ward } from '#shared/places/wards';
 import { fold } from '../text/search';
 
 const MAX_WARD_MATCHES = 30;
+/** Lower codes are Bình Dương's and Bà Rịa–Vũng Tàu's, which joined the city in 2025. */
+const FIRST_CITY_CODE = '760';
 const byName = new Intl.Collator('vi', { numeric: true });
 
 export interface DistrictMatch {
@@ -31,9 +38,11 @@ export function searchDistricts(query: string, provinces: readonly string[]): Di
   return [...byOwnName, ...searchWards(words, served)];
 }
 
-/** Province by province, with the numbered districts first. */
+/** Province by province. Numbered districts come first, and those that joined the city last. */
 function orderOf(district: District, provinces: readonly string[]): number {
-  return provinces.indexOf(district.province) * 2 + (/\d/.test(district.name) ? 0 : 1);
+  const joinedLater = district.province === HO_CHI_MINH_CITY && district.code < FIRST_CITY_CODE;
+  const rank = /\d/.test(district.name) ? 0 : joinedLater ? 2 : 1;
+  return provinces.indexOf(district.province) * 3 + rank;
 }
 
 function searchWards(words: string[], served: District[]): DistrictMatch[] {

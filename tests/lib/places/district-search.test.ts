@@ -27,6 +27,12 @@ test('a new ward’s name finds its former district, and reports the ward', () =
   ]);
 });
 
+test('the old city’s districts are listed before those that joined it', () => {
+  const names = search('').map(({ district }) => district.name);
+  expect(names[0]).toBe('Quận 1');
+  expect(names.indexOf('Thủ Đức')).toBeLessThan(names.indexOf('Bà Rịa'));
+});
+
 test('only the provinces served are offered', () => {
   expect(search('Hoàn Kiếm')).toEqual([]);
   expect(searchDistricts('Hoàn Kiếm', [HO_CHI_MINH_CITY, '01'])[0].district.code).toBe('002');

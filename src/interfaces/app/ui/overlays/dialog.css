@@ -45,6 +45,7 @@ dialog::backdrop {
 }
 
 .body {
+  outline-offset: -3px;
   flex: 1 1 auto;
   padding: 6px var(--gutter) 20px;
   overflow-y: auto;

@@ -45,7 +45,7 @@ const OVERLAY_PRIORITY = 100;
           </button>
         </div>
         <div class="stack toolbar"><ng-content select="[toolbar]" /></div>
-        <div class="body">
+        <div class="body" tabindex="0">
           <div class="stack"><ng-content /></div>
         </div>
         <div class="stack footer"><ng-content select="[footer]" /></div>

@@ -82,6 +82,7 @@ h1 {
 }
 
 .body {
+  outline-offset: -3px;
   padding-block: 6px calc(24px + var(--page-inset-bottom, var(--ion-safe-area-bottom, 0px)));
 }
 

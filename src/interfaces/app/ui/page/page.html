@@ -41,7 +41,8 @@
       }
     </ng-container>
   }
-  <div class="column stack body"><ng-content /></div>
+  <!-- Focusable, so that a keyboard can scroll a page that holds only text. -->
+  <div class="column stack body" tabindex="0"><ng-content /></div>
 </ion-content>
 
 <footer>
