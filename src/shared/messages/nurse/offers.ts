@@ -3,8 +3,8 @@ import { defineMessages, plural } from '../define';
 export const offerMessages = defineMessages({
   vi: {
     empty: 'Hiện chưa có khách mới.',
-    emptyHint: 'Khách hợp với khu vực và chuyên môn của bạn sẽ hiện ở đây.',
-    widen: 'Sửa khu vực, chuyên môn',
+    emptyHint: 'Khách hợp với khu vực và kỹ năng của bạn sẽ hiện ở đây.',
+    widen: 'Sửa khu vực, kỹ năng',
     visits: (count: number) => `${count} buổi`,
     from: (day: string) => `Từ ${day}`,
     until: (day: string) => `đến ${day}`,
@@ -14,7 +14,7 @@ export const offerMessages = defineMessages({
     fits: 'Vừa với lịch của bạn',
     clashes: (count: number) => `${count} buổi trùng giờ với ca của bạn`,
     tightRides: (days: number, gapMin: number, rideMin: number) =>
-      `${days} ngày chỉ có ${gapMin} phút di chuyển, cần khoảng ${rideMin}`,
+      `${days} ngày chỉ có ${gapMin} phút di chuyển, cần khoảng ${rideMin} phút`,
     daysOff: (count: number) => `${count} ngày rơi vào ngày bạn nghỉ`,
     marks: { clash: 'Trùng giờ', tightRide: 'Sát giờ', dayOff: 'Ngày nghỉ' },
     accept: 'Nhận khách',

@@ -2,7 +2,7 @@ import { defineMessages, plural } from '../define';
 
 export const scheduleMessages = defineMessages({
   vi: {
-    view: 'Kiểu xem',
+    view: 'Cách xem',
     day: 'Ngày',
     week: 'Tuần',
     thisWeek: 'Tuần này',

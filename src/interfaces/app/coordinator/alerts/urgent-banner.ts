@@ -59,6 +59,13 @@ import { callForAttention } from './call-for-attention';
     :focus-visible {
       outline-color: var(--on-color);
     }
+    @media (prefers-color-scheme: dark) {
+      :host {
+        /* The dark theme's red is a pale one for text, and would glare as a ground. */
+        --red: #8c1d14;
+        --on-color: #ffffff;
+      }
+    }
   `,
 })
 export class UrgentBanner {

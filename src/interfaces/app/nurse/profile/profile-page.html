@@ -30,15 +30,15 @@
   }
 
   <div class="list">
-    <a appRow routerLink="/nurse/leave" [heading]="t().leave"><app-icon start name="moon" /></a>
-    <a appRow routerLink="/nurse/work" [heading]="t().work"><app-icon start name="chart" /></a>
+    <a appRow routerLink="/nurse/leave" [heading]="t().leave"><app-disc start icon="moon" /></a>
+    <a appRow routerLink="/nurse/work" [heading]="t().work"><app-disc start icon="chart" /></a>
     <a appRow routerLink="/nurse/sync" [heading]="t().sync">
-      <app-icon start name="cloud-upload" />
+      <app-disc start icon="cloud-upload" />
       @if (unsentVisits(); as count) {
         <app-badge end tone="amber">{{ count }}</app-badge>
       }
     </a>
-    <a appRow routerLink="/account" [heading]="t().account"><app-icon start name="settings" /></a>
+    <a appRow routerLink="/account" [heading]="t().account"><app-disc start icon="settings" /></a>
   </div>
 
   @if (profile(); as profile) {

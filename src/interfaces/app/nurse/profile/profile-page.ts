@@ -4,6 +4,7 @@ import { SignOutButton } from '#interfaces/app/ui/account/sign-out-button';
 import { Page } from '#interfaces/app/ui/page/page';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { Disc } from '#interfaces/app/ui/parts/disc';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Row } from '#interfaces/app/ui/parts/row';
 import { Avatar } from '#interfaces/app/ui/photo/avatar';
@@ -30,6 +31,7 @@ import { ConfirmProfileNotice } from './confirm-profile-notice';
     CallLink,
     ConfirmProfileNotice,
     DayPipe,
+    Disc,
     DistrictPipe,
     Icon,
     KitPipe,

@@ -12,7 +12,6 @@ import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { Clock } from '#services/device/clock';
 import { CompanyStore } from '#services/device/company-store';
 import { alertMessages } from '#shared/messages/care/alerts';
-import { reportMessages } from '#shared/messages/care/report';
 
 /** Her urgent reports of the last day that no coordinator has acknowledged yet. */
 @Component({
@@ -26,7 +25,7 @@ import { reportMessages } from '#shared/messages/care/report';
           report.visit.customer?.motherName
         }}</a>
         · {{ report.visit.sync === 'pending' ? t().unsent : t().waiting }}
-        <a action class="button primary" [appCall]="officePhone()">{{ words().callCoordinator }}</a>
+        <a action class="button primary" [appCall]="officePhone()">{{ t().callCoordinator }}</a>
       </app-notice>
     }
   `,
@@ -38,7 +37,6 @@ export class UrgentReports {
   private readonly language = injectLanguage();
 
   protected readonly t = injectMessages(alertMessages);
-  protected readonly words = injectMessages(reportMessages);
   protected readonly officePhone = inject(CompanyStore).officePhone;
   protected readonly reports = computed(() => {
     const since = this.clock.now() - DAY;

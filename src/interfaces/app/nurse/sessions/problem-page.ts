@@ -8,9 +8,11 @@ import { CallLink } from '#interfaces/app/ui/parts/call-link';
 import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { isUnfinished } from '#lib/sessions/status';
 import { CompanyStore } from '#services/device/company-store';
 import { Outbox } from '#services/device/outbox/outbox';
+import { alertMessages } from '#shared/messages/care/alerts';
 import { MissedReport } from '#types/report';
 import { FormClosed } from './form-closed';
 import { VisitScreen } from './visit-screen';
@@ -29,7 +31,7 @@ import { VisitScreen } from './visit-screen';
             [phrases]="words().missedPhrases"
             [hint]="t().problemHint"
           />
-          <a class="button" [appCall]="officePhone()">{{ words().callCoordinator }}</a>
+          <a class="button" [appCall]="officePhone()">{{ alertWords().callCoordinator }}</a>
         </form>
       } @else {
         <app-form-closed [found]="found" />
@@ -44,6 +46,7 @@ export class ProblemPage extends VisitScreen {
   private readonly outbox = inject(Outbox);
   private readonly toasts = inject(Toasts);
 
+  protected readonly alertWords = injectMessages(alertMessages);
   protected readonly officePhone = inject(CompanyStore).officePhone;
   protected readonly open = this.visitForForm(isUnfinished);
   protected readonly form = new FormGroup({ missedReason: textControl() });

@@ -48,7 +48,9 @@
       @if (visit.customer; as customer) {
         @if (customer.address) {
           <app-icon-line icon="location">{{ customer | address }}</app-icon-line>
-          <app-icon-line icon="phone">{{ customer.phone | phone }}</app-icon-line>
+          <app-icon-line icon="phone"
+            ><a [href]="'tel:' + customer.phone">{{ customer.phone | phone }}</a></app-icon-line
+          >
           <app-contact-buttons [withMotorbike]="isOpen()" [customer]="customer" />
         }
       } @else {
@@ -88,17 +90,17 @@
           [heading]="words().correct"
           [detail]="t().correctUntil(until | dayTime)"
         >
-          <app-icon start name="edit" />
+          <app-disc start icon="edit" />
         </a>
       }
       @if (customer(); as customer) {
         <a appRow [routerLink]="['/nurse/customers', customer.id]" [heading]="t().customerRecord">
-          <app-icon start name="people" />
+          <app-disc start icon="people" />
         </a>
       }
       @if (isOpen() && isHers()) {
         <a appRow routerLink="problem" [heading]="t().reportProblem">
-          <app-icon start class="tone-red toned" name="alert" />
+          <app-disc start tone="red" icon="alert" />
         </a>
       }
     </div>

@@ -5,7 +5,7 @@ import { OutcomeView } from '#interfaces/app/ui/care/outcome-view';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { Page } from '#interfaces/app/ui/page/page';
-import { Icon } from '#interfaces/app/ui/parts/icon';
+import { Disc } from '#interfaces/app/ui/parts/disc';
 import { IconLine } from '#interfaces/app/ui/parts/icon-line';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { Row } from '#interfaces/app/ui/parts/row';
@@ -44,8 +44,8 @@ const ALERT_MATTERS_FOR = 3 * DAY;
     ContactButtons,
     DayPipe,
     DayTimePipe,
+    Disc,
     DoorCard,
-    Icon,
     IconLine,
     LoadState,
     Notice,

@@ -4,6 +4,7 @@ import { describeFinding, urgentFirst } from '#lib/care/describe';
 import type { BabyNames } from '#lib/care/subjects';
 import { Account } from '#services/device/account/account';
 import { CompanyStore } from '#services/device/company-store';
+import { alertMessages } from '#shared/messages/care/alerts';
 import { reportMessages } from '#shared/messages/care/report';
 import type { Finding } from '#types/alert';
 import { CallLink } from '../parts/call-link';
@@ -29,7 +30,9 @@ import { injectLanguage, injectMessages } from '../text/messages';
         }
         @if (urgent() && isNurse()) {
           <div action class="calls">
-            <a class="button primary" [appCall]="officePhone()">{{ t().callCoordinator }}</a>
+            <a class="button primary" [appCall]="officePhone()">{{
+              alertWords().callCoordinator
+            }}</a>
             <a class="button" appCall="115">{{ t().callAmbulance }}</a>
           </div>
         }
@@ -68,6 +71,7 @@ export class CareWarning {
   private readonly account = inject(Account);
   private readonly language = injectLanguage();
   protected readonly t = injectMessages(reportMessages);
+  protected readonly alertWords = injectMessages(alertMessages);
   protected readonly officePhone = inject(CompanyStore).officePhone;
   protected readonly isNurse = computed(() => this.account.me()?.role === 'nurse');
   protected readonly urgent = computed(() => levelOf(this.findings()) === 'urgent');
