@@ -32,7 +32,7 @@ export const reportMessages = defineMessages({
     moveToIssues: (reading: string) => `Đo đúng ${reading}: ghi vào Vấn đề khác`,
     movedReading: (baby: string, name: string, reading: string) =>
       `${baby}: ${name.toLowerCase()} ${reading} (ngoài khoảng)`,
-    motherNotes: 'Tình trạng của mẹ',
+    motherNotes: 'Tình trạng của mẹ và bé',
     careNotes: 'Ghi chú chăm sóc',
     careNotesRequired: 'Hãy nhập ghi chú chăm sóc.',
     notePlaceholder: 'Ghi chú thêm',

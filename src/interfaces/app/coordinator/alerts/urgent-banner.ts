@@ -18,15 +18,15 @@ import { callForAttention } from './call-for-attention';
   host: { role: 'region', '[attr.aria-label]': 't().urgent', '[hidden]': '!items()[0]' },
   template: `
     @if (items()[0]; as item) {
-      <app-icon class="title" name="warning" />
+      <app-icon name="warning" />
       <div class="grow" role="alert">
         <p class="strong findings">{{ describe(item) }}</p>
-        <p class="small">
+        <p class="whose">
+          @if (items().length > 1) {
+            <span class="strong">{{ t().more(items().length - 1) }}</span> ·
+          }
           {{ item.customer?.motherName ?? item.nurse.fullName }} ·
           {{ item.alert.raisedAt | dayTime }}
-          @if (items().length > 1) {
-            · <span class="strong">{{ t().more(items().length - 1) }}</span>
-          }
         </p>
       </div>
       <a class="button plain laptop-only" [appCall]="item.nurse.phone">{{ t().callNurse }}</a>
@@ -43,7 +43,18 @@ import { callForAttention } from './call-for-attention';
       padding: calc(8px + var(--ion-safe-area-top, 0px)) var(--gutter) 8px;
       background: var(--red);
       color: var(--on-color);
+      /* It never scrolls away, so large text may not let it take the screen. */
+      font-size: min(1rem, 19px);
       --tone: var(--on-color);
+    }
+    :host > .button {
+      font-size: 0.95em;
+    }
+    .whose {
+      overflow: hidden;
+      font-size: 0.875em;
+      text-overflow: ellipsis;
+      white-space: nowrap;
     }
     .findings {
       display: -webkit-box;

@@ -8,6 +8,7 @@ import { IconLine } from '#interfaces/app/ui/parts/icon-line';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { CustomerBadge } from '#interfaces/app/ui/parts/status-badges';
 import { serviceIcon } from '#interfaces/app/ui/parts/tone';
+import { AddressPipe } from '#interfaces/app/ui/text/address-pipe';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
@@ -24,7 +25,6 @@ import { nurseCustomerMessages } from '#shared/messages/nurse/customers';
 import type { Baby } from '#types/customer';
 import { AgendaGate } from '../agenda/agenda-gate';
 import { injectAgendaRefresh, injectFamily } from '../agenda/records';
-import { AddressPipe } from '../visits/address-pipe';
 import { ContactButtons } from '../visits/contact-buttons';
 import { FamilyVisits } from './family-visits';
 

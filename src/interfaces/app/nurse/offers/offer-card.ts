@@ -23,11 +23,10 @@ import { OfferTimes } from './offer-times';
       gap: 8px;
     }
     .spread {
-      flex-wrap: nowrap;
       align-items: flex-start;
     }
-    .spread > app-badge {
-      flex: none;
+    h2 {
+      flex: 1 1 10rem;
     }
     .unfold {
       align-self: flex-start;

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input } from '@an
 import { RouterLink } from '@angular/router';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { Icon } from '#interfaces/app/ui/parts/icon';
+import { AddressPipe } from '#interfaces/app/ui/text/address-pipe';
 import { SpanPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
@@ -16,7 +17,6 @@ import { Clock } from '#services/device/clock';
 import { scheduleMessages } from '#shared/messages/nurse/schedule';
 import { visitMessages } from '#shared/messages/nurse/visit';
 import { SyncBadge } from '../sync/sync-badge';
-import { AddressPipe } from '../visits/address-pipe';
 import { ContactButtons } from '../visits/contact-buttons';
 import { VisitAction } from '../visits/visit-action';
 import { VisitNumberBadge } from '../visits/visit-number';

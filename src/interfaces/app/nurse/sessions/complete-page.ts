@@ -2,7 +2,6 @@ import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { FormControl, FormGroup } from '@angular/forms';
 import { outcomeControls } from '#interfaces/app/ui/care/form/outcome-controls';
 import { OutcomeFields } from '#interfaces/app/ui/care/form/outcome-fields';
-import { Toasts } from '#interfaces/app/ui/overlays/toasts';
 import { Page } from '#interfaces/app/ui/page/page';
 import { PhotoField } from '#interfaces/app/ui/photo/photo-field';
 import { Form } from '#interfaces/app/ui/saving/form';
@@ -43,7 +42,6 @@ import { VisitScreen } from './visit-screen';
 })
 export class CompletePage extends VisitScreen {
   private readonly outbox = inject(Outbox);
-  private readonly toasts = inject(Toasts);
 
   protected readonly open = this.visitForForm(({ status }) => status === 'in_progress');
   protected readonly form = new FormGroup(outcomeControls());
@@ -68,7 +66,6 @@ export class CompletePage extends VisitScreen {
   /** An urgent finding keeps her on the visit, with its warning; otherwise on to the next one. */
   private leave(isUrgent: boolean): Promise<void> {
     if (isUrgent) return this.navigation.replace(this.address());
-    this.toasts.show(this.t().completed);
-    return this.navigation.root('/nurse/schedule', { replaceUrl: true });
+    return this.returnToSchedule(this.t().completed);
   }
 }

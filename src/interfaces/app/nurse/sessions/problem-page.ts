@@ -2,7 +2,6 @@ import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { FormGroup } from '@angular/forms';
 import { textControl } from '#interfaces/app/ui/care/form/outcome-controls';
 import { NotesField } from '#interfaces/app/ui/fields/notes-field';
-import { Toasts } from '#interfaces/app/ui/overlays/toasts';
 import { Page } from '#interfaces/app/ui/page/page';
 import { CallLink } from '#interfaces/app/ui/parts/call-link';
 import { Form } from '#interfaces/app/ui/saving/form';
@@ -44,7 +43,6 @@ import { VisitScreen } from './visit-screen';
 })
 export class ProblemPage extends VisitScreen {
   private readonly outbox = inject(Outbox);
-  private readonly toasts = inject(Toasts);
 
   protected readonly alertWords = injectMessages(alertMessages);
   protected readonly officePhone = inject(CompanyStore).officePhone;
@@ -58,9 +56,6 @@ export class ProblemPage extends VisitScreen {
       const visit = this.open();
       if (visit) await this.outbox.reportProblem(visit, missedReason);
     },
-    done: () => {
-      this.toasts.show(this.t().problemSent);
-      return this.navigation.root('/nurse/schedule', { replaceUrl: true });
-    },
+    done: () => this.returnToSchedule(this.t().problemSent),
   });
 }

@@ -1,4 +1,5 @@
 import { computed, Directive, inject, input, linkedSignal, type Signal } from '@angular/core';
+import { Toasts } from '#interfaces/app/ui/overlays/toasts';
 import { Navigation } from '#interfaces/app/ui/page/navigation';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import type { Visit } from '#lib/agenda/visits';
@@ -19,6 +20,7 @@ export abstract class VisitScreen {
   readonly id = input.required<string>();
 
   private readonly account = inject(Account);
+  private readonly toasts = inject(Toasts);
 
   protected readonly t = injectMessages(visitMessages);
   protected readonly words = injectMessages(reportMessages);
@@ -55,6 +57,13 @@ export abstract class VisitScreen {
       .filter(Boolean)
       .join(' · ');
   });
+
+  /** The confirmation is drawn first: bringing Schedule back takes a slow phone several frames. */
+  protected async returnToSchedule(confirmation: string): Promise<void> {
+    this.toasts.show(confirmation);
+    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+    await this.navigation.root('/nurse/schedule', { replaceUrl: true });
+  }
 
   /**
    * The visit for a form that `opens` allows. It stays once it is shown, whatever the office does

@@ -11,8 +11,9 @@ import { injectLanguage, injectMessages } from '../text/messages';
 
 interface Fact {
   name: string;
-  text: string | null | undefined;
-  alarming?: boolean;
+  text?: string | null;
+  /** Follows the text, in red. */
+  alarming?: string;
 }
 
 /** What a report says: readings, notes, danger signs and issues, or why the visit was missed. */
@@ -24,7 +25,13 @@ interface Fact {
       @for (fact of facts(); track $index) {
         <div>
           <dt>{{ fact.name }}</dt>
-          <dd class="typed" [class.alarming]="fact.alarming">{{ fact.text }}</dd>
+          <dd>
+            <span class="typed">{{ fact.text }}</span>
+            @if (fact.text && fact.alarming) {
+              ·
+            }
+            <span class="typed alarming">{{ fact.alarming }}</span>
+          </dd>
         </div>
       }
     </dl>
@@ -54,16 +61,21 @@ export class OutcomeView {
       .filter(({ baby }) => baby === undefined)
       .map((finding) => describeFinding(finding, names, language));
     const facts: Fact[] = [
-      ...allReadings(report).map((readings, index) => ({
-        name: describeBaby(names, index, language),
-        text: describeReadings(readings, language),
-        alarming: urgent.some(({ baby }) => baby === index),
-      })),
-      { name: t.dangerSigns, text: signs.join('\n'), alarming: true },
+      ...allReadings(report).map((readings, index): Fact => {
+        const name = describeBaby(names, index, language);
+        if (!urgent.some(({ baby }) => baby === index))
+          return { name, text: describeReadings(readings, language) };
+        return {
+          name,
+          text: describeReadings({ ...readings, babyTempC: null }, language),
+          alarming: describeReadings({ ...readings, babyWeightG: null }, language),
+        };
+      }),
+      { name: t.dangerSigns, alarming: signs.join('\n') },
       { name: adult ? t.careNotes : t.motherNotes, text: report.motherNotes },
       { name: t.issues, text: report.issues },
       { name: t.missedReason, text: report.missedReason },
     ];
-    return facts.filter(({ text }) => text);
+    return facts.filter(({ text, alarming }) => text || alarming);
   });
 }
