@@ -62,6 +62,11 @@ test('a nurse sees a visit that has not synced apart from her totals, and then w
   await expect(figure(page, 'Ca hoàn thành')).toHaveText('1');
   await expectAccessible(page);
 
+  await page.route('**/api/v1/me/work*', (route) => route.abort());
+  await page.reload();
+  await expect(page.getByText('Đây là số liệu lúc')).toBeVisible();
+  await expect(figure(page, 'Giờ làm')).toHaveText('0,75');
+
   await page.unrouteAll();
   await page.clock.fastForward('02:00');
   await expect(figure(page, 'Ca hoàn thành')).toHaveText('2');

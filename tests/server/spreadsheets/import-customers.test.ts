@@ -122,6 +122,20 @@ test('importing again finishes an interrupted import and makes no duplicates, ev
   expect(await customers(coordinator)).toHaveLength(4);
 });
 
+test('a request repeated with its key imports no further row', async () => {
+  const { coordinator } = await company();
+  const request = { file: fileOf({}, {}), query: { commit: true, limit: 1 }, key: 'first slice' };
+  await coordinator.call('importCustomers', request);
+  expect(await coordinator.call('importCustomers', request)).toMatchObject({
+    created: 0,
+    skipped: 1,
+    remaining: 1,
+  });
+  expect(
+    (await coordinator.attempt('importCustomers', { ...request, file: fileOf({}) })).status,
+  ).toBe(422);
+});
+
 /** A file judged by the preview, to be committed when the test says so. */
 async function prepared({ work, services, coordinator }, bytes) {
   const context = { ...work(), services, actor: coordinator };

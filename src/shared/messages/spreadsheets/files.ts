@@ -23,7 +23,7 @@ export const fileMessages = defineMessages({
     none: 'Không',
     sexes: { female: 'gái', male: 'trai' },
     active: 'Đang làm việc',
-    inactive: 'Đã nghỉ',
+    inactive: 'Đã ngừng làm việc',
     nobody: 'Chưa giao',
     total: 'Tổng cộng',
     problem: 'Cần sửa',

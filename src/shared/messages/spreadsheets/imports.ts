@@ -34,7 +34,7 @@ export const importMessages = defineMessages({
     otherFile: 'Chọn lại',
     ready: 'Sẵn sàng',
     created: 'Đã nhập',
-    skipped: 'Đã có, bỏ qua',
+    skipped: 'Đã có sẵn',
     bad: 'Cần sửa',
     problems: 'Các dòng cần sửa',
     problemsText: 'Các dòng này không được nhập. Hãy tải về, sửa rồi nhập lại.',

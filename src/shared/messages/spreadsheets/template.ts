@@ -23,7 +23,7 @@ export const templateMessages = defineMessages<TemplateTexts>({
       address: ['12 Cao Thắng', ''],
       district: ['Q3', 'Quận/huyện cũ hoặc tên phường mới.'],
       service: ['Tắm bé', 'Mỗi dòng một dịch vụ:'],
-      notes: ['Gọi trước khi đến', 'Chỉ văn phòng và điều dưỡng phụ trách đọc được.'],
+      notes: ['Gọi trước khi đến', 'Chỉ công ty và điều dưỡng phụ trách đọc được.'],
       firstDay: ['25/04/2027', 'Ngày của buổi sắp tới. Để trống nếu chưa có lịch.'],
       clock: ['9h30', 'Theo 24 giờ.'],
       count: ['10', 'Số buổi còn lại.'],

@@ -21,7 +21,7 @@ const MOST_SHOWN = 300;
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
-    <div class="spread">
+    <div class="spread" style="row-gap: 8px">
       <div class="stack tight">
         <h2>{{ t().codes }}</h2>
         <p class="small muted">{{ access().codeOnce }}</p>

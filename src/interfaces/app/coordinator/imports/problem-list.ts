@@ -17,7 +17,7 @@ const ROWS_AT_FIRST = 10;
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
-    <div class="spread">
+    <div class="spread" style="row-gap: 8px">
       <div class="stack tight">
         <h2>{{ t().problems }}</h2>
         <p class="small muted">{{ t().problemsText }}</p>

@@ -31,7 +31,7 @@ i.tone-blue {
   display: flex;
   gap: 8px;
   height: 128px;
-  margin-bottom: 1.5em;
+  margin-block: 8px 1.5em;
   font-size: var(--text-xs);
 }
 

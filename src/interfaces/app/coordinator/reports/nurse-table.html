@@ -35,7 +35,7 @@
               >
                 {{ nurse.nurseName ?? t().nobody }}
               </a>
-              <span class="services small muted">
+              <span class="services small muted laptop-only">
                 @for (work of nurse.services; track work.service) {
                   @if (work.completed > 0) {
                     <span>{{ work.service | service: 'short' }} {{ work.completed }}</span>

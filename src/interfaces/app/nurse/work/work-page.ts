@@ -11,10 +11,9 @@ import { injectChosenMonth } from '#interfaces/app/ui/work/chosen-month';
 import { MonthPicker } from '#interfaces/app/ui/work/month-picker';
 import { NurseMonthView } from '#interfaces/app/ui/work/nurse-month';
 import { uncountedVisits } from '#lib/reports/uncounted';
-import { Api } from '#services/device/api/api';
 import { Outbox } from '#services/device/outbox/outbox';
+import { OwnWork } from '#services/device/work/own-work';
 import { workMessages } from '#shared/messages/spreadsheets/work';
-import { getMyMonth } from '#types/contract/spreadsheets';
 
 @Component({
   selector: 'app-work-page',
@@ -45,6 +44,9 @@ import { getMyMonth } from '#types/contract/spreadsheets';
       }
       <app-load-state [loader]="work" />
       @if (work.value(); as work) {
+        @if (work.savedAt) {
+          <app-notice tone="grey" icon="time">{{ t().asOf(work.savedAt | dayTime) }}</app-notice>
+        }
         <app-nurse-month [work]="work" />
         <p class="small muted">{{ t().sameAsOffice }}</p>
       }
@@ -54,7 +56,7 @@ import { getMyMonth } from '#types/contract/spreadsheets';
 export class WorkPage {
   readonly month = input<string>();
 
-  private readonly api = inject(Api);
+  private readonly ownWork = inject(OwnWork);
   private readonly outbox = inject(Outbox);
   protected readonly t = injectMessages(workMessages);
   protected readonly chosenMonth = injectChosenMonth(this.month);
@@ -62,7 +64,7 @@ export class WorkPage {
   protected readonly work = injectLoader(() => {
     // Read so that a report's arrival at the server brings new totals.
     this.outbox.unsentVisits();
-    return this.api.call(getMyMonth, { query: { month: this.chosenMonth() } });
+    return this.ownWork.load(this.chosenMonth());
   });
 
   protected readonly apart = computed(() => {

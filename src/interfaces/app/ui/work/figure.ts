@@ -8,12 +8,12 @@ import { ChangeDetectionStrategy, Component, input } from '@angular/core';
   template: `
     <span class="small muted">{{ label() }}</span>
     <span class="value numeric">{{ value() }}</span>
-    <ng-content />
   `,
   styles: `
     :host {
       display: flex;
       flex-direction: column;
+      justify-content: space-between;
       gap: 2px;
       padding: 12px 14px;
     }

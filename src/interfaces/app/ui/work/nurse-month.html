@@ -4,7 +4,7 @@
   <app-work-totals [totals]="work().totals" />
   <app-service-work [services]="work().services" />
   <section class="stack">
-    <div class="spread">
+    <div class="spread" style="row-gap: 8px">
       <h2>{{ t().sessions }}</h2>
       <app-segment [label]="t().which" [choices]="choices()" [(value)]="group" />
     </div>

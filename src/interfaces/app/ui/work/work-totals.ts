@@ -63,5 +63,5 @@ export class WorkTotalsView {
   readonly totals = input.required<WorkTotals>();
 
   protected readonly t = injectMessages(workMessages);
-  protected readonly counts = ['holiday', 'lateSynced', 'missed', 'cancelled', 'open'] as const;
+  protected readonly counts = ['holiday', 'lateSynced', 'open', 'cancelled', 'missed'] as const;
 }

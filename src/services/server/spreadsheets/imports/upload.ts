@@ -7,6 +7,7 @@ import { commit } from './commit';
 import { customerImporter } from './customers';
 import type { Entry, Importer } from './importer';
 import { findWithoutPassword, nurseImporter, renewCodes } from './nurses';
+import { once } from './once';
 import { openUpload, preview } from './preview';
 
 const SAMPLE_SIZE = 20;
@@ -15,6 +16,7 @@ interface Options {
   kind: ImportKind;
   commit?: 'true' | 'false';
   limit?: number;
+  isRepeat: boolean;
 }
 
 async function runImport<Item extends Entry>(
@@ -24,7 +26,7 @@ async function runImport<Item extends Entry>(
   options: Options,
 ): Promise<{ result: ImportResult; known: Item[] }> {
   const { fresh, known } = await preview(context, workbook, importer);
-  const taken = fresh.slice(0, options.limit);
+  const taken = options.isRepeat ? [] : fresh.slice(0, options.limit);
   const isCommit = options.commit === 'true';
   const { created, codes } = isCommit
     ? await commit(context, importer, taken)
@@ -48,22 +50,31 @@ async function runImport<Item extends Entry>(
   return { result, known };
 }
 
-export const importCustomers = useCase('importCustomers', async (context, { query, file }) => {
-  const kind = 'customers';
-  const workbook = await openUpload(kind, file, query.mapping);
-  const importer = await customerImporter(context);
-  return (await runImport(context, workbook, importer, { ...query, kind })).result;
-});
+export const importCustomers = useCase('importCustomers', (context, input) =>
+  once(context, 'importCustomers', input, async (isRepeat) => {
+    const { query, file } = input;
+    const workbook = await openUpload('customers', file, query.mapping);
+    const options = { ...query, kind: 'customers', isRepeat } as const;
+    return (await runImport(context, workbook, await customerImporter(context), options)).result;
+  }),
+);
 
-export const importNurses = useCase('importNurses', async (context, { query, file }) => {
-  const kind = 'nurses';
-  const workbook = await openUpload(kind, file, query.mapping);
-  const importer = await nurseImporter(context);
-  const { result, known } = await runImport(context, workbook, importer, { ...query, kind });
+export const importNurses = useCase('importNurses', (context, input) =>
+  once(context, 'importNurses', input, async (isRepeat) => {
+    const { query, file } = input;
+    const workbook = await openUpload('nurses', file, query.mapping);
+    const options = { ...query, kind: 'nurses', isRepeat } as const;
+    const { result, known } = await runImport(
+      context,
+      workbook,
+      await nurseImporter(context),
+      options,
+    );
 
-  // Codes are never stored, so a list that was lost with its answer can only be made anew.
-  const waiting = await findWithoutPassword(context, known);
-  const isRenewal = query.commit === 'true' && query.renewCodes === 'true';
-  const renewed = isRenewal ? await renewCodes(context, waiting) : [];
-  return { ...result, codes: [...renewed, ...result.codes], withoutPassword: waiting.length };
-});
+    // Codes are never stored, so a list that was lost with its answer can only be made anew.
+    const waiting = await findWithoutPassword(context, known);
+    const isRenewal = query.commit === 'true' && query.renewCodes === 'true' && !isRepeat;
+    const renewed = isRenewal ? await renewCodes(context, waiting) : [];
+    return { ...result, codes: [...renewed, ...result.codes], withoutPassword: waiting.length };
+  }),
+);
