@@ -1,6 +1,14 @@
 import { jpeg } from '#tests/support/photos';
 import { expect, expectAccessible, test } from '../support/fixtures';
-import { button, nurseWithVisits, openReport, openSync, shown, waitUntilInstalled } from './steps';
+import {
+  button,
+  nurseWithVisits,
+  openReport,
+  openSync,
+  pendingBadge,
+  shown,
+  waitUntilInstalled,
+} from './steps';
 
 async function installed(open, nurse) {
   const page = await open(nurse, '/', { serviceWorkers: 'allow' });
@@ -23,10 +31,10 @@ test('Offline completion', async ({ company, open }) => {
   await (await chooser).setFiles({ name: 'be.jpg', mimeType: 'image/jpeg', buffer: await jpeg() });
   await expect(page.getByRole('img', { name: 'Ảnh' })).toBeVisible();
   await button(page, 'Lưu và hoàn thành').click();
-  await expect(shown(page, 'Chờ đồng bộ')).toBeVisible();
+  await expect(pendingBadge(page)).toBeVisible();
 
   await page.reload();
-  await expect(shown(page, 'Chờ đồng bộ')).toBeVisible();
+  await expect(pendingBadge(page)).toBeVisible();
   await expect(shown(page, /chưa (được báo|biết)/i)).toBeVisible();
   await expect(page.getByRole('img', { name: 'Ảnh' })).toBeVisible();
   expect(requests).toBe(0);
@@ -41,7 +49,7 @@ test('Offline completion', async ({ company, open }) => {
       babyTempC: 38.5,
       photoUrl: expect.any(String),
     });
-  await expect(shown(page, 'Chờ đồng bộ')).toBeHidden();
+  await expect(pendingBadge(page)).toBeHidden();
   const { items } = await company.coordinator.call('listAttention');
   expect(items.map(({ kind }) => kind)).toContain('urgent_alert');
 });
@@ -89,7 +97,7 @@ test('a new release is offered, never forced, and a waiting report outlives it',
   const reloaded = page.waitForEvent('load');
   await button(page, 'Cập nhật').click();
   await reloaded;
-  await expect(shown(page, 'Chờ đồng bộ')).toBeVisible();
+  await expect(pendingBadge(page)).toBeVisible();
   await context.unroute('**/api/v1/sessions/**');
   await expect.poll(async () => (await record(sessions[0])).status).toBe('in_progress');
 });

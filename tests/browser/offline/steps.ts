@@ -17,6 +17,8 @@ export async function nurseWithVisits(company, times = ['07:15']) {
 
 export const shown = (page, text) => page.getByText(text).filter({ visible: true });
 
+export const pendingBadge = (page) => shown(page, /^\s*Chờ đồng bộ\s*$/);
+
 export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** Until the service worker holds the whole app. */

@@ -7,6 +7,7 @@ import {
   nurseWithVisits,
   openReport,
   openSync,
+  pendingBadge,
   shown,
 } from './steps';
 
@@ -31,7 +32,7 @@ test('reports that the office’s changes overtook are reviewed, and she sees wh
   await completeNextVisit(phone);
   await completeNextVisit(phone);
   await openSync(phone);
-  await expect(shown(phone, '2 ca chờ gửi')).toBeVisible();
+  await expect(shown(phone, '2 ca chờ đồng bộ')).toBeVisible();
   await reconnect();
   await phone.getByRole('button', { name: /Gửi ngay|Cập nhật ngay/ }).click();
   await expect(shown(phone, 'Đã gửi duyệt')).toHaveCount(2);
@@ -131,12 +132,12 @@ test('a second tab shows what the first has saved, and the visit lands once', as
   await second.goto('/nurse/sync');
   const reconnect = await cutApi(first);
   await completeNextVisit(first);
-  await expect(shown(second, '1 ca chờ gửi')).toBeVisible();
+  await expect(shown(second, '1 ca chờ đồng bộ')).toBeVisible();
 
   await reconnect();
   await first.clock.fastForward(30_000);
   await expect(shown(second, 'Đã gửi hết')).toBeVisible();
-  await expect(shown(first, 'Chờ đồng bộ')).toBeHidden();
+  await expect(pendingBadge(first)).toBeHidden();
   const history = await company.db.selectFrom('history').select('action').execute();
   expect(history.filter(({ action }) => action === 'session_completed')).toHaveLength(1);
 });
@@ -174,9 +175,30 @@ test('a browser whose storage is full still keeps the report', async ({ company,
     }
   });
   await button(page, 'Lưu và hoàn thành').click();
-  await expect(shown(page, 'Chờ đồng bộ')).toBeVisible();
+  await expect(pendingBadge(page)).toBeVisible();
 
   await reconnect();
   await page.reload();
   await expect.poll(async () => (await record(sessions[0])).babyWeightG).toBe(3200);
+});
+
+test('a nurse deactivated in the middle of a visit still hands it in', async ({
+  company,
+  open,
+}) => {
+  const { lan } = await nurseWithVisits(company);
+  const page = await onSchedule(open, lan);
+  await openReport(page);
+  await company.coordinator.call('deactivateNurse', { params: { id: lan.id } });
+  await page.clock.fastForward(30_000);
+
+  await page.getByRole('link', { name: 'Báo cáo chưa gửi' }).click();
+  await page.getByRole('link', { name: 'Mở ca' }).click();
+  await page.getByRole('link', { name: 'Hoàn thành', exact: true }).click();
+  await expect(page.getByRole('textbox', { name: 'Cân nặng' })).toHaveValue('3.200');
+  await button(page, 'Lưu và hoàn thành').click();
+  await expect
+    .poll(() => company.db.selectFrom('heldReports').select('id').execute())
+    .toHaveLength(1);
+  expect(await page.evaluate(() => JSON.stringify(localStorage))).not.toContain('12 Đường Số 1');
 });

@@ -11,7 +11,7 @@ export const heldReportMessages = defineMessages({
       cancelled: 'Ca đã bị hủy trước khi báo cáo tới công ty.',
       reassigned: 'Ca không còn thuộc điều dưỡng này khi báo cáo tới công ty.',
       moved: 'Ca đã được dời giờ trước khi báo cáo tới công ty.',
-      inactive: 'Điều dưỡng đã ngừng hoạt động trước khi báo cáo tới công ty.',
+      inactive: 'Điều dưỡng đã ngừng làm việc trước khi báo cáo tới công ty.',
       unchanged: 'Ca vẫn như cũ. Có thể giờ trên điện thoại hoặc một số liệu không hợp lệ.',
     },
     erased: 'Dữ liệu của gia đình này đã bị xóa, nên chỉ có thể từ chối báo cáo.',

@@ -11,7 +11,7 @@ export const syncMessages = defineMessages({
       minutesAgo: (minutes: number) => `Cập nhật ${minutes} phút trước`,
       at: (day: string, clock: string) => `Cập nhật lúc ${clock}, ${day}`,
     },
-    waitingCount: (visits: number) => `${visits} ca chờ gửi`,
+    waitingCount: (visits: number) => `${visits} ca chờ đồng bộ`,
     attentionCount: (visits: number) => `${visits} ca cần bạn xem`,
     reviewCount: (visits: number) => `${visits} ca chờ duyệt`,
     allSent: 'Đã gửi hết',
