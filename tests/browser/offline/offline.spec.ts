@@ -7,6 +7,7 @@ import {
   openSync,
   pendingBadge,
   shown,
+  waitForRetry,
   waitUntilInstalled,
 } from './steps';
 
@@ -99,7 +100,7 @@ test('a new release is offered, never forced, and a waiting report outlives it',
   await reloaded;
   await expect(pendingBadge(page)).toBeVisible();
   await context.unroute('**/api/v1/sessions/**');
-  await expect.poll(async () => (await record(sessions[0])).status).toBe('in_progress');
+  await waitForRetry(page, () => record(sessions[0]), 'in_progress');
 });
 
 test('the browser finds the app installable', async ({ company, open }) => {

@@ -62,3 +62,11 @@ export async function openSync(page) {
   await expect(page.getByRole('heading', { name: 'Đồng bộ', exact: true })).toBeVisible();
   await expect(page.locator('app-schedule-page')).toBeHidden();
 }
+
+/** Lets the phone's timers run, with no tap, until the outbox has sent the session's status. */
+export async function waitForRetry(page, readSession, status) {
+  await expect(async () => {
+    await page.clock.fastForward(10_000);
+    expect((await readSession()).status).toBe(status);
+  }).toPass();
+}
