@@ -78,17 +78,17 @@ test('a row that went stale is named, and the rest can still be accepted', async
     screen: 'small',
     language: 'en',
   });
-  await expect(button(page, 'Accept 2 visits')).toBeVisible();
+  await expect(button(page, 'Accept 2 sessions')).toBeVisible();
   await company.addCustomer({ nurse: lan, visits: [visit('14:30')] });
 
-  await button(page, 'Accept 2 visits').click();
+  await button(page, 'Accept 2 sessions').click();
   await expect(page.getByRole('alert').filter({ hasText: 'Nothing was saved' })).toContainText(
     'Mỹ Linh',
   );
   expect(await nurseIdsOf(company, sound)).toEqual([null]);
   await expectAccessible(page);
 
-  await button(page, 'Accept 1 visit').click();
+  await button(page, 'Accept 1 session').click();
   await expect(rowOf(page, 'Mỹ Linh')).toContainText('Every suitable nurse is booked');
   expect(await nurseIdsOf(company, sound)).toEqual([lan.id]);
   expect(await nurseIdsOf(company, stale)).toEqual([null]);

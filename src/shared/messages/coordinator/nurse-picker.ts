@@ -44,7 +44,7 @@ export const nursePickerMessages = defineMessages({
     current: 'Chosen now',
     addedKm: (km) => `Rides ${km} km more`,
     load: (visits) => `${visits} booked a day`,
-    free: 'no other visits',
+    free: 'no other sessions',
     familiarity: { main_nurse: 'Main nurse', visited: 'Knows the family', none: '' },
     obstacles: {
       inactive: 'No longer active',
