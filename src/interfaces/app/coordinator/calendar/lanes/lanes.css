@@ -1,16 +1,15 @@
 :host {
   --names: 7.5rem;
+  --hour: 4rem;
   --day: 7.75rem;
   display: flex;
   flex: 1;
   flex-direction: column;
   gap: 12px;
   min-height: 0;
-  container-type: inline-size;
 }
 
 .scroller {
-  --hour: max(3.875rem, (100cqw - var(--names)) / 12.5);
   flex: 1;
   overflow: auto;
   border: 1px solid var(--line);

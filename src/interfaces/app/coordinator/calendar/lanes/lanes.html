@@ -13,6 +13,7 @@
   [attr.aria-label]="t().lanes"
   [attr.aria-busy]="!lanes.value()"
   [style.--row.rem]="rowRem()"
+  [style.--hour.px]="hourWidth()"
   [style.--now]="nowHour()"
   (scroll)="measure()"
 >

@@ -32,6 +32,8 @@ import { injectOpenNurse } from './open-nurse';
 import { WeekCell } from './week-cell';
 
 const ROW_REM = { day: 3.375, week: 5.5 };
+const NARROWEST_HOUR_REM = 3.875;
+const HOURS_IN_SIGHT = 12.5;
 
 /** A lane for each nurse over a day or a week. Only the rows in sight are fetched and drawn. */
 @Component({
@@ -49,7 +51,6 @@ export class Lanes {
   private readonly language = injectLanguage();
   private readonly scroller = viewChild.required<ElementRef<HTMLElement>>('scroller');
   private readonly corner = viewChild.required<ElementRef<HTMLElement>>('corner');
-  private readonly laidOut = signal(false);
   private readonly inSight = signal<Rows>(
     { offset: 0, limit: Math.ceil(innerHeight / (ROW_REM.day * remInPixels())) },
     { equal: (a, b) => a.offset === b.offset && a.limit === b.limit },
@@ -58,6 +59,9 @@ export class Lanes {
   protected readonly t = injectMessages(deskCalendarMessages);
   protected readonly openNurse = injectOpenNurse();
   protected readonly shortName = shortName;
+  /** Measured here: in container units, every block would be restyled at each new row. */
+  protected readonly hourWidth = signal<number | null>(null);
+  private readonly laidOut = computed(() => this.hourWidth() !== null);
   protected readonly lanes = injectLaneWindow(this.query, this.inSight);
   protected readonly unassigned = injectUnassigned(this.query);
 
@@ -108,23 +112,24 @@ export class Lanes {
     const { scrollTop, clientHeight } = this.scroller().nativeElement;
     // A page that lies under another has no size, and keeps its rows for the way back.
     if (clientHeight === 0) return;
-    const row = this.rowRem() * remInPixels();
-    this.laidOut.set(true);
+    const rem = remInPixels();
+    const row = this.rowRem() * rem;
+    this.hourWidth.set(Math.max(NARROWEST_HOUR_REM * rem, this.roomForHours() / HOURS_IN_SIGHT));
     this.inSight.set({
       offset: Math.max(0, Math.floor(scrollTop / row)),
       limit: Math.ceil(clientHeight / row),
     });
   }
 
+  private roomForHours(): number {
+    return this.scroller().nativeElement.clientWidth - this.corner().nativeElement.offsetWidth;
+  }
+
   private placeScroll(): void {
     const scroller = this.scroller().nativeElement;
-    const names = this.corner().nativeElement.offsetWidth;
-    const hour = (scroller.scrollWidth - names) / 24;
-    const first = firstHourShown(
-      this.firstDay(),
-      this.clock.now(),
-      (scroller.clientWidth - names) / hour,
-    );
+    const hour = this.hourWidth();
+    if (hour === null) return;
+    const first = firstHourShown(this.firstDay(), this.clock.now(), this.roomForHours() / hour);
     scroller.scrollLeft = this.isWeek() ? 0 : first * hour;
     // A week's rows are taller than a day's, and the same nurse should stay on top.
     scroller.scrollTop = this.inSight().offset * this.rowRem() * remInPixels();
