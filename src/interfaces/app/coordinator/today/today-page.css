@@ -5,7 +5,7 @@
 /* Both halves scroll by themselves, so neither pushes the other out of sight. */
 .desk {
   display: grid;
-  grid-template-columns: clamp(18rem, 27.5%, 26rem) minmax(0, 1fr);
+  grid-template-columns: clamp(min(18rem, 40%), 27.5%, 26rem) minmax(0, 1fr);
   grid-template-rows: minmax(0, 1fr);
   gap: 20px;
   height: max(24rem, 100cqh - 24px);
@@ -28,4 +28,8 @@ section {
   padding: 4px;
   overflow-y: auto;
   scrollbar-width: thin;
+}
+
+.columns > .button {
+  padding-inline: 8px;
 }
