@@ -26,7 +26,7 @@ test('the office closes the month: totals, files, and a nurse’s line down to e
   await expect(page.getByText('Tháng này chưa có ca nào')).toBeVisible();
   await page.getByRole('button', { name: 'Tháng trước' }).click();
   await expect(figure(page, 'Giờ làm')).toHaveText('0,75');
-  await expect(page.getByText('T3 05/01: 1 hoàn thành, 1 chưa kết thúc')).toBeAttached();
+  await expect(page.getByText('T3 05/01: 1 hoàn thành, 1 chưa làm')).toBeAttached();
   await expectAccessible(page);
 
   const timesheet = await download(page, 'Tải bảng công');

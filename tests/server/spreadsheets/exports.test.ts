@@ -102,7 +102,7 @@ test('a running family is exported with what is left, and is not imported a seco
   expect(csvRecords(file)).toEqual(
     expect.arrayContaining([
       expect.objectContaining({ 'Start date': '2027-01-06', Sessions: '2', Nurse: nurse.fullName }),
-      expect.objectContaining({ 'Start date': '', 'Visits left with no fixed pattern': '2' }),
+      expect.objectContaining({ 'Start date': '', 'Sessions left with no fixed pattern': '2' }),
     ]),
   );
   expect(await coordinator.call('importCustomers', { file })).toMatchObject({

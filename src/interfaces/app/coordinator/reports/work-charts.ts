@@ -89,7 +89,8 @@ export class WorkCharts {
   }
 
   private barOfDay({ day, isHoliday }: DayWork, values: number[], text: string): Bar {
-    const name = formatDay(day, this.language()) + (isHoliday ? ` (${this.words().holiday})` : '');
+    const name =
+      formatDay(day, this.language()) + (isHoliday ? ` (${this.words().holidayMark})` : '');
     const tick =
       weekdayOf(day) === MONDAY ? formatDay(day, this.language(), 'dayMonth') : undefined;
     return { values, text: `${name}: ${text || '–'}`, tick };

@@ -52,7 +52,8 @@ const MONTHS_LISTED = 36;
       border-color: var(--line);
     }
     .field-box > select {
-      padding-block: 0;
+      padding: 0;
+      font-size: min(1rem, 6vw);
       appearance: none;
       cursor: pointer;
       text-align: center;

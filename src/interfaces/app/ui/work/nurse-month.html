@@ -14,7 +14,7 @@
         @let detail = session.customerName ? session.customerName + ' · ' + what : what;
         <ng-template #marks>
           @if (session.holiday) {
-            <app-badge tone="teal">{{ t().holiday }}</app-badge>
+            <app-badge tone="teal">{{ t().holidayMark }}</app-badge>
           }
           @if (session.lateMin) {
             <app-badge tone="amber" icon="time">{{
