@@ -11,7 +11,7 @@ async function fillNurse(page, phone) {
   await checkbox(/Quận 3/).check();
   await button('Xong (1)').click();
   await checkbox('Tắm bé').check();
-  await checkbox('Chủ nhật').uncheck();
+  await checkbox('Chủ Nhật').uncheck();
   await checkbox('Bộ dụng cụ tắm bé').check();
 }
 

@@ -1,5 +1,6 @@
 import type { Routes } from '@angular/router';
 import { allow } from '../ui/account/access';
+import scheduleRoutes from './schedule/schedule.routes';
 import { NurseShell } from './shell/nurse-shell';
 
 const active = [allow((me) => me?.active === true)];
@@ -10,11 +11,8 @@ export default [
     component: NurseShell,
     children: [
       { path: '', pathMatch: 'full', redirectTo: 'schedule' },
-      {
-        path: 'schedule',
-        canMatch: active,
-        loadChildren: () => import('./schedule/schedule.routes'),
-      },
+      // Her first screen comes with the shell, to save a round trip.
+      { path: 'schedule', canMatch: active, children: scheduleRoutes },
       { path: 'offers', canMatch: active, loadChildren: () => import('./offers/offer.routes') },
       {
         path: 'customers',

@@ -3,7 +3,7 @@ import { defineMessages } from '../define';
 /** Weekday lists start on Sunday, as `availableDays` does. Patterns are date-fns's. */
 export const calendarMessages = defineMessages({
   vi: {
-    weekdays: ['Chủ nhật', 'Thứ Hai', 'Thứ Ba', 'Thứ Tư', 'Thứ Năm', 'Thứ Sáu', 'Thứ Bảy'],
+    weekdays: ['Chủ Nhật', 'Thứ Hai', 'Thứ Ba', 'Thứ Tư', 'Thứ Năm', 'Thứ Sáu', 'Thứ Bảy'],
     shortWeekdays: ['CN', 'T2', 'T3', 'T4', 'T5', 'T6', 'T7'],
     everyDay: 'hằng ngày',
     today: 'Hôm nay',
