@@ -49,7 +49,7 @@ test('Contract without kit', async ({ company, open, setTime }) => {
   await expect(desk.getByRole('link', { name: 'Xem hồ sơ điều dưỡng' })).toBeVisible();
   await setTime(at('07:01'));
   for (const name of ['Khách mới', 'Khách hàng', 'Lịch', 'Cá nhân'])
-    await expect(phone.getByRole('link', { name, exact: true })).toBeVisible();
+    await expect(phone.getByRole('tab', { name })).toBeVisible();
 });
 
 test('she reads why she was not accepted, and applies again from her earlier answers', async ({
@@ -115,7 +115,7 @@ test('a new account goes through all five steps to her first accepted offer', as
   await setTime(at('07:03'));
   await phone.getByRole('link', { name: 'Kiểm tra hồ sơ' }).click();
   await button(phone, 'Xác nhận').click();
-  await phone.getByRole('link', { name: 'Khách mới' }).click();
+  await phone.getByRole('tab', { name: 'Khách mới' }).click();
   await button(phone, 'Nhận khách').click();
   await expect(phone.getByText('Bạn đã nhận khách')).toBeVisible();
   expect(await company.coordinator.call('getCustomer', { params: family })).toMatchObject({
