@@ -9,16 +9,11 @@
   <app-load-state [loader]="loader" />
 
   @if (application) {
-    <div class="cluster" role="status"><app-application-badge [status]="application.status" /></div>
-    @if (application.rejectReason) {
-      <app-notice tone="grey" [heading]="terms().reason">
-        <span class="typed">{{ application.rejectReason }}</span>
-      </app-notice>
-    }
-
     <div class="panes">
       <section class="stack">
-        <h2>{{ t().answers }}</h2>
+        <div class="spread heading">
+          <h2>{{ t().answers }}</h2>
+        </div>
         <div class="card stack">
           <app-application-answers [application]="application" />
           @if (application.degreeImageUrl; as url) {
@@ -28,8 +23,15 @@
       </section>
 
       <div class="stack">
-        @if (application.status !== 'rejected') {
+        <div class="spread heading">
           <h2>{{ t().progress }}</h2>
+          <app-application-badge role="status" [status]="application.status" />
+        </div>
+        @if (application.status === 'rejected') {
+          <app-notice tone="grey" [heading]="terms().reason">
+            <span class="typed">{{ application.rejectReason }}</span>
+          </app-notice>
+        } @else {
           <app-step-tracker [application]="application">
             @if (application.status === 'interview_scheduled') {
               <app-interview-panel [application]="application">

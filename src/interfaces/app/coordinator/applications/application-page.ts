@@ -55,6 +55,9 @@ import type { TransitionDialog } from './transition-dialog';
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './application-page.html',
   styles: `
+    .heading {
+      min-height: 1.75rem;
+    }
     app-photo {
       --photo-height: clamp(200px, 25vw, 340px);
     }
