@@ -87,7 +87,7 @@ test('a stale save keeps what was typed and takes in the colleague’s change', 
   await button(page, 'Lưu').click();
 
   await expect(page.getByRole('definition').first()).toHaveText('Uống thuốc lúc 8 giờ');
-  await expect(page.getByRole('main')).toContainText('9 Lê Lợi · Quận 3');
+  await expect(page.getByRole('main')).toContainText('9 Lê Lợi, Quận 3');
 });
 
 test('an erased family keeps her counts, and nothing of hers can be changed', async ({

@@ -25,7 +25,7 @@
               {{ session.service | service }} · {{ session.durationMin | duration }}
             </app-icon-line>
             <app-icon-line icon="location">
-              <span class="typed">{{ customer.address }}</span> · {{ customer.district | district }}
+              <span class="typed">{{ customer | address }}</span>
             </app-icon-line>
             @if (session.startedAt) {
               <app-icon-line icon="play">

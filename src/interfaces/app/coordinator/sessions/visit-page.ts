@@ -9,6 +9,7 @@ import { IconLine } from '#interfaces/app/ui/parts/icon-line';
 import { Row } from '#interfaces/app/ui/parts/row';
 import { SessionBadge } from '#interfaces/app/ui/parts/status-badges';
 import { serviceIcon } from '#interfaces/app/ui/parts/tone';
+import { AddressPipe } from '#interfaces/app/ui/text/address-pipe';
 import {
   ClockPipe,
   DayPipe,
@@ -17,7 +18,7 @@ import {
   SpanPipe,
 } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { DistrictPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
+import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 import { Api } from '#services/device/api/api';
 import { visitMessages } from '#shared/messages/coordinator/visit';
 import { getNurse } from '#types/contract/nurses';
@@ -30,6 +31,7 @@ import { VisitReport } from './visit-report';
 @Component({
   selector: 'app-visit-page',
   imports: [
+    AddressPipe,
     CallLink,
     ClockPipe,
     CustomerDetails,
@@ -37,7 +39,6 @@ import { VisitReport } from './visit-report';
     DayPipe,
     DayTimePipe,
     Disc,
-    DistrictPipe,
     DurationPipe,
     IconLine,
     LoadState,

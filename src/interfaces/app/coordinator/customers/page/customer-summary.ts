@@ -4,9 +4,10 @@ import { CallLink } from '#interfaces/app/ui/parts/call-link';
 import { DirectionsLink } from '#interfaces/app/ui/parts/directions-link';
 import { IconLine } from '#interfaces/app/ui/parts/icon-line';
 import { CustomerBadge } from '#interfaces/app/ui/parts/status-badges';
+import { AddressPipe } from '#interfaces/app/ui/text/address-pipe';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
-import { DistrictPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
+import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 import { customerPageMessages } from '#shared/messages/coordinator/customer-page';
 import type { Customer } from '#types/customer';
 import { Progress } from '../progress';
@@ -14,10 +15,10 @@ import { Progress } from '../progress';
 @Component({
   selector: 'app-customer-summary',
   imports: [
+    AddressPipe,
     CallLink,
     CustomerBadge,
     DirectionsLink,
-    DistrictPipe,
     IconLine,
     PhonePipe,
     Progress,
@@ -43,10 +44,7 @@ import { Progress } from '../progress';
         </app-icon-line>
       }
       <app-icon-line icon="location">
-        @if (family.address) {
-          <span class="typed">{{ family.address }}</span> ·
-        }
-        {{ family.district | district }}
+        <span class="typed">{{ family | address }}</span>
       </app-icon-line>
     </div>
     @if (!family.erasedAt) {
