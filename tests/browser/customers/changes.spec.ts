@@ -35,6 +35,9 @@ test('one visit is reassigned within five taps of Today on a phone, and the main
   await page.getByRole('radio', { name: /Ca trong ngày/ }).click();
   await button(page, /Thu Hà/).click();
   await button(page, 'Đổi người').click();
+  await expect(dialogOf(page).getByRole('button', { name: /Hải Yến|Ngọc Lan/ })).toHaveText([
+    /Hải Yến/,
+  ]);
   await button(page, /Hải Yến/).click();
   await button(page, 'Giao 1 ca').click();
 

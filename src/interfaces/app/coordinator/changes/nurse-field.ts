@@ -34,6 +34,8 @@ export class NurseField extends Field<ChosenNurse | null> {
   readonly placeholder = input<string>();
   /** Where a clash can still be resolved in the preview, or does not matter. */
   readonly allowClash = input(false);
+  /** The nurse who is being replaced, and so is not listed. */
+  readonly exceptId = input<string | null>();
 
   private readonly pickNurse = injectPickNurse();
   protected override readonly chosen = true;
@@ -46,6 +48,7 @@ export class NurseField extends Field<ChosenNurse | null> {
   async pick(): Promise<void> {
     const nurse = await this.pickNurse(this.question(), {
       chosenId: this.value()?.nurseId,
+      exceptId: this.exceptId(),
       allowClash: this.allowClash(),
     });
     if (nurse) this.change({ nurseId: nurse.nurseId, nurseName: nurse.nurseName });

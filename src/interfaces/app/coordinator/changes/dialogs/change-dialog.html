@@ -26,6 +26,7 @@
               [label]="words().nurse"
               [placeholder]="kind === 'move' ? t().sameNurse : undefined"
               [question]="question()"
+              [exceptId]="kind === 'reassign' ? soleNurseId() : null"
               [allowClash]="review.rows().length > 1"
             />
           }

@@ -129,6 +129,10 @@ export class ChangeDialog {
     const visit = this.visit.value();
     return visit ? visitsInScope(visit.sessions, visit.session, this.scope()) : [];
   });
+  protected readonly soleNurseId = computed(() => {
+    const [first, ...others] = this.inScope().map((visit) => visit.nurseId);
+    return others.every((nurseId) => nurseId === first) ? first : null;
+  });
   protected readonly weekdays = computed(() => {
     const { sessions = [], closures = [] } = this.visit.value() ?? {};
     return weekdaysOf(packagesOf(this.inScope(), sessions), closures);
