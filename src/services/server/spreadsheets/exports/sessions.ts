@@ -19,8 +19,8 @@ import { workedColumns } from '../reports/tally';
 import { allPages } from './pages';
 
 type Visit = Pick<SessionRow, (typeof workedColumns)[number] | 'id' | 'missedReason'> & {
-  motherName: string;
-  phone: string;
+  motherName: string | null;
+  phone: string | null;
   nurse: RosterNurse | undefined;
   outcome: Outcome | undefined;
 };
@@ -69,7 +69,7 @@ function workColumns(language: Language, closures: readonly ClosedDays[]): Colum
 function careColumns(language: Language): Column<Visit>[] {
   const words = fileMessages[language];
   return [
-    { title: words.customerPhone, value: (visit) => formatPhone(visit.phone) },
+    { title: words.customerPhone, value: ({ phone }) => phone && formatPhone(phone) },
     { title: words.weight, type: 'number', value: ({ outcome }) => outcome?.babyWeightG },
     { title: words.temperature, type: 'number', value: ({ outcome }) => outcome?.babyTempC },
     { title: words.careNotes, width: 36, value: ({ outcome }) => outcome?.motherNotes },
@@ -83,7 +83,8 @@ async function* visits({ db }: Work, { month, withCare }: Scope): AsyncGenerator
   const { start, end } = month ? spanOfMonth(month) : { start: undefined, end: undefined };
   let sessions = db
     .selectFrom('sessions')
-    .innerJoin('customers', 'customers.id', 'sessions.customerId')
+    // With an inner join, SQLite starts from the customers and sorts every session for one page.
+    .leftJoin('customers', 'customers.id', 'sessions.customerId')
     .select(workedColumns.map((column) => `sessions.${column}` as const))
     .select(['sessions.id', 'missedReason', 'motherName', 'phone'])
     .$if(withCare, (query) => query.select('outcome'));
