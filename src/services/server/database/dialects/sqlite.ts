@@ -56,6 +56,9 @@ export function sqliteDialect(file: string): Dialect {
   // WAL's default skips the sync at most commits, and a power cut would lose acknowledged visits.
   database.pragma('synchronous = FULL');
   database.pragma('foreign_keys = ON');
+  // A bulk insert otherwise writes its pages three times: to a journal file, the log and the database.
+  database.pragma('temp_store = MEMORY');
+  database.pragma('wal_autocheckpoint = 4000');
   // Erased records must not linger in free pages.
   database.pragma('secure_delete = ON');
 
