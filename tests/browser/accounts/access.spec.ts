@@ -51,7 +51,7 @@ test('a deactivated nurse is told so and loses her customers, until she is react
 
   await company.coordinator.call('reactivateNurse', { params: { id: nurse.id } });
   await setTime(at('07:02'));
-  await expect(page.getByText('Trần Thu Hà')).toBeVisible();
+  await expect(page.getByText('Trần Thu Hà', { exact: true })).toBeVisible();
 });
 
 test('signing out in one tab signs the other out', async ({ company, open }) => {

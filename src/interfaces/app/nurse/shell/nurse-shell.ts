@@ -3,6 +3,7 @@ import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { TabBar, type Tab } from '#interfaces/app/ui/page/tab-bar';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { navigationMessages } from '#shared/messages/common/navigation';
+import { preloadOfflineScreens } from '../sync/preload';
 import { SignOutWarning } from '../sync/sign-out-warning';
 
 @Component({
@@ -30,5 +31,6 @@ export class NurseShell {
   constructor() {
     // It also starts the outbox, whichever of her screens opens first.
     inject(SignOutWarning);
+    preloadOfflineScreens();
   }
 }
