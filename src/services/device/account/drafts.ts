@@ -39,7 +39,8 @@ export class Drafts {
     if (key) await this.storage.remove(key);
   }
 
-  private keyOf(name: string): string | undefined {
+  /** A file that belongs to a draft is stored under its key. */
+  keyOf(name: string): string | undefined {
     const accountId = untracked(this.account.id);
     return accountId && `${PREFIX}${accountId}.${name}`;
   }
