@@ -1,3 +1,5 @@
+import { describeBaby, describeFinding, describeReadings } from '#lib/care/describe';
+import { isAdultCare } from '#lib/customers/babies';
 import { formatPhone } from '#lib/format/numbers';
 import { spanOfMonth } from '#lib/reports/month';
 import { bookedMinutes, isHoliday, isLateSynced, minutesLate } from '#lib/reports/work';
@@ -62,8 +64,25 @@ function workColumns(language: Language, closures: readonly ClosedDays[]): Colum
       width: 8,
       value: (visit) => mark(isHoliday(dayOf(visit.startAt), closures)),
     },
-    { title: words.missedReason, value: (visit) => visit.missedReason },
   ];
+}
+
+function describeTwins({ otherBabies }: Outcome, language: Language): string {
+  return otherBabies
+    .flatMap((readings, index) => {
+      const measured = describeReadings(readings, language);
+      return measured ? `${describeBaby([], index + 1, language)}: ${measured}` : [];
+    })
+    .join('; ');
+}
+
+function describeSigns({ outcome, service }: Visit, language: Language): string | undefined {
+  const babies = isAdultCare(service) ? [] : [null];
+  return outcome?.dangerSigns
+    .map((sign) =>
+      describeFinding({ level: 'urgent', kind: 'danger_sign', sign }, babies, language),
+    )
+    .join('; ');
 }
 
 function careColumns(language: Language): Column<Visit>[] {
@@ -72,6 +91,12 @@ function careColumns(language: Language): Column<Visit>[] {
     { title: words.customerPhone, value: ({ phone }) => phone && formatPhone(phone) },
     { title: words.weight, type: 'number', value: ({ outcome }) => outcome?.babyWeightG },
     { title: words.temperature, type: 'number', value: ({ outcome }) => outcome?.babyTempC },
+    {
+      title: words.otherBabies,
+      value: ({ outcome }) => outcome && describeTwins(outcome, language),
+    },
+    { title: words.dangerSigns, width: 36, value: (visit) => describeSigns(visit, language) },
+    { title: words.missedReason, value: (visit) => visit.missedReason },
     { title: words.careNotes, width: 36, value: ({ outcome }) => outcome?.motherNotes },
     { title: words.issues, width: 36, value: ({ outcome }) => outcome?.issues },
     { title: words.sessionId, width: 38, value: (visit) => visit.id },
