@@ -1,5 +1,8 @@
 import { MINUTE } from '#lib/time/vietnam-time';
-import { box, button, shown, visitUnderWay } from '../nurse/steps';
+import { alertMessages } from '#shared/messages/care/alerts';
+import { visit } from '#tests/support/company';
+import { box, button, link, shown, visitUnderWay } from '../nurse/steps';
+import { cutApi } from '../offline/steps';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
 /** Runs in the page: counts the notes that are played, and lets the test hide the tab. */
@@ -51,6 +54,37 @@ test('a nurse saves 38,5, a coordinator on another screen acknowledges it, and t
   await setTime(company.clock.now() + MINUTE);
   await expect(shown(phone, 'Phạm Thu Hương đã xem')).toBeVisible();
   await expect(shown(phone, 'Đã gọi gia đình')).toBeVisible();
+  await expect(phone.getByRole('alert')).toHaveCount(0);
+});
+
+test('a fever in a visit that was given away meanwhile stays on her screens until it has been seen', async ({
+  company,
+  open,
+  setTime,
+}) => {
+  const { coordinator } = company;
+  const [nurse, colleague] = [await company.addNurse(), await company.addNurse()];
+  const customer = await company.addCustomer({ nurse, visits: [visit('07:15')] });
+  const phone = await open(nurse, `/nurse/sessions/${customer.sessions[0].id}`);
+  await expect(button(phone, 'Bắt đầu')).toBeVisible();
+  const reconnect = await cutApi(phone);
+  const params = { id: customer.id };
+  await coordinator.call('assignCustomer', { params, body: { nurseId: colleague.id } });
+
+  await button(phone, 'Bắt đầu').click();
+  await link(phone, 'Hoàn thành').click();
+  await box(phone, 'Thân nhiệt').fill('38,5');
+  await button(phone, 'Lưu và hoàn thành').click();
+  await expect(box(phone, 'Thân nhiệt')).toHaveCount(0);
+  await reconnect();
+  await phone.goto('/nurse/schedule');
+  await expect(shown(phone, alertMessages.vi.waiting)).toBeVisible();
+
+  const [alert] = (await coordinator.call('listAlerts', { params })).items;
+  await link(phone.getByRole('alert'), customer.motherName).click();
+  await coordinator.call('acknowledgeAlert', { params: alert, body: { note: 'Đã gọi gia đình' } });
+  await setTime(company.clock.now() + MINUTE);
+  await expect(shown(phone, 'Phạm Thu Hương đã xem')).toBeVisible();
   await expect(phone.getByRole('alert')).toHaveCount(0);
 });
 

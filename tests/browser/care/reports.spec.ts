@@ -1,5 +1,8 @@
+import { formMessages } from '#shared/messages/common/forms';
 import { visit } from '#tests/support/company';
+import { jpeg } from '#tests/support/photos';
 import { at } from '#tests/support/server';
+import { chooseFile } from '../hiring/steps';
 import { box, button, link, shown, visitUnderWay } from '../nurse/steps';
 import { waitUntilInstalled } from '../offline/steps';
 import { expect, expectAccessible, test } from '../support/fixtures';
@@ -151,6 +154,34 @@ test('kilograms get a hint, a reading out of range moves to the issues, and a re
     { kind: 'temp_out_of_range' },
     { sign: 'baby_not_feeding' },
   ]);
+});
+
+test('the photo stays with the draft through Back and a restart, and goes when that is discarded', async ({
+  company,
+  open,
+}) => {
+  const { nurse, address, stored } = await visitUnderWay(company);
+  const page = await open(nurse, address);
+  const photo = page.getByRole('button', { name: /^Xem lớn/ });
+  async function pickAndComeBack() {
+    await chooseFile(page, await jpeg(640, 480));
+    await expect(photo).toBeVisible();
+    await page.goBack();
+    await link(page, 'Hoàn thành').click();
+    await expect(photo).toBeVisible();
+  }
+
+  await link(page, 'Hoàn thành').click();
+  await pickAndComeBack();
+  await button(page, formMessages.vi.discardDraft).click();
+  await expect(photo).toHaveCount(0);
+
+  await pickAndComeBack();
+  await page.reload();
+  await expect(photo).toBeVisible();
+  await box(page, 'Cân nặng').fill('3200');
+  await button(page, 'Lưu và hoàn thành').click();
+  await expect.poll(stored).toMatchObject({ babyWeightG: 3200, photoUrl: expect.any(String) });
 });
 
 test('at the door a substitute sees the number, age, last readings, notes, open alert and chart, offline', async ({

@@ -45,8 +45,9 @@ async function correctOutcome(
     .set({ outcome: toJson(outcome) })
     .where('id', '=', session.id)
     .execute();
-  const { id: sessionId, nurseId } = session;
-  if (nurseId) await rejudge(context, { sessionId, nurseId, customer, outcome }, before);
+  // No visit is completed without its nurse, not even on her behalf.
+  const nurseId = found(session.nurseId);
+  await rejudge(context, { sessionId: session.id, nurseId, customer, outcome }, before);
   return changesBetween(before, outcome);
 }
 

@@ -43,8 +43,8 @@ export class UrgentReports {
     return this.agenda.visits().flatMap((visit) => {
       if (!visit.completedAt || Date.parse(visit.completedAt) < since) return [];
       const customer = this.agenda.customer(visit.customerId);
-      // Without the family, the phone could never learn that the alert was seen.
-      if (!customer && visit.sync !== 'pending') return [];
+      // Without the family, the phone learns that an alert was seen only for a held report.
+      if (!customer && !visit.sync) return [];
       const { open } = visitWarning(visit, customer, this.agenda.alerts());
       if (levelOf(open) !== 'urgent') return [];
       const names = babyNamesOf(customer, visit.service);

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
-import { FormControl, FormGroup } from '@angular/forms';
+import { FormGroup } from '@angular/forms';
 import { outcomeControls } from '#interfaces/app/ui/care/form/outcome-controls';
 import { OutcomeFields } from '#interfaces/app/ui/care/form/outcome-fields';
 import { Page } from '#interfaces/app/ui/page/page';
@@ -12,6 +12,7 @@ import { readOutcome, typedOutcomeErrors } from '#lib/care/typed-outcome';
 import { outcomeOf } from '#lib/sessions/outcome';
 import { Outbox } from '#services/device/outbox/outbox';
 import { OutcomeInput } from '#types/report';
+import { injectDraftPhoto } from './draft-photo';
 import { FormClosed } from './form-closed';
 import { VisitScreen } from './visit-screen';
 
@@ -29,7 +30,7 @@ import { VisitScreen } from './visit-screen';
             [family]="customer()"
             [lastReadings]="summary()?.lastReadings ?? []"
           />
-          <app-photo-field optional [control]="photo" [label]="words().photo" />
+          <app-photo-field optional [control]="photo.control" [label]="words().photo" />
         </form>
       } @else {
         <app-form-closed [found]="found" />
@@ -42,24 +43,25 @@ import { VisitScreen } from './visit-screen';
 })
 export class CompletePage extends VisitScreen {
   private readonly outbox = inject(Outbox);
+  private readonly draftName = (): string => `report.${this.id()}`;
 
   protected readonly open = this.visitForForm(({ status }) => status === 'in_progress');
-  protected readonly form = new FormGroup(outcomeControls());
-  /** Outside the form, whose draft holds only text. */
-  protected readonly photo = new FormControl<Blob | null>(null);
+  protected readonly photo = injectDraftPhoto(this.draftName);
+  protected readonly form = new FormGroup({ ...outcomeControls(), hasPhoto: this.photo.isKept });
   protected readonly saving = injectSubmission({
     form: this.form,
     schema: OutcomeInput,
     toInput: readOutcome,
     check: typedOutcomeErrors,
-    draft: () => `report.${this.id()}`,
+    draft: this.draftName,
     send: (outcome) => this.save(outcome),
     done: (isUrgent) => this.leave(isUrgent),
   });
 
   private async save(outcome: OutcomeInput): Promise<boolean> {
     const visit = this.open();
-    if (visit) await this.outbox.complete(visit, outcome, this.photo.value);
+    if (visit) await this.outbox.complete(visit, outcome, await this.photo.settled());
+    void this.photo.forget();
     return levelOf(judgeOutcome(outcomeOf(outcome), this.babies())) === 'urgent';
   }
 

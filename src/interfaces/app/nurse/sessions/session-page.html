@@ -18,7 +18,11 @@
         <app-alert-notice [alert]="alert" [babyNames]="babyNames()" />
       }
     } @else {
-      <app-visit-alert [visit]="visit" [customer]="customer()" [alerts]="family()?.alerts ?? []" />
+      <app-visit-alert
+        [visit]="visit"
+        [customer]="customer()"
+        [alerts]="family()?.alerts ?? agenda.alerts()"
+      />
     }
 
     <section class="card stack">
