@@ -11,6 +11,8 @@ export const limits = {
   pageSize: { usual: 100, max: 1_000 },
 
   photoBytes: 20 * MEGABYTE,
+  /** Anyone can become an applicant, so their share of the disk is small. */
+  photosPerDay: { applicant: 50, nurse: 1_000, coordinator: 1_000 },
   photoPixels: 110_000_000,
   spreadsheetBytes: 10 * MEGABYTE,
   spreadsheetUnpackedBytes: 100 * MEGABYTE,

@@ -10,13 +10,21 @@ export async function readInput(operation: Operation, request: FastifyRequest): 
   for (const part of ['params', 'query', 'body'] as const) {
     const schema = operation[part];
     if (!schema) continue;
-    const result = validate(schema, request[part] ?? {});
+    const result = validate(
+      schema,
+      part === 'query' ? filledIn(request.query) : (request[part] ?? {}),
+    );
     if (result.errors)
       throw part === 'params' ? new Refusal('not_found') : new Refusal('invalid', result);
     input[part] = result.value;
   }
   if (operation.uploadBytes) input.file = await readUpload(request, operation.uploadBytes);
   return input;
+}
+
+/** `?q=&status=` asks for no filter. */
+function filledIn(query: unknown): object {
+  return Object.fromEntries(Object.entries(query as object).filter(([, value]) => value !== ''));
 }
 
 async function readUpload(request: FastifyRequest, fileSize: number): Promise<Upload> {

@@ -30,7 +30,7 @@ export async function createServer(
   });
   app.setErrorHandler(sendProblem);
   app.setNotFoundHandler((request, reply) => sendProblem(new Refusal('not_found'), request, reply));
-  acceptEmptyJson(app);
+  acceptOnlyJsonOrNothing(app);
   traceRequests(app, services);
 
   await addSecurity(app, services.settings);
@@ -48,14 +48,17 @@ export async function createServer(
   return app;
 }
 
-/** Many clients send the JSON content type with no body, which Fastify would refuse. */
-function acceptEmptyJson(app: FastifyInstance): void {
+/** Many clients name a content type even when they send no body, which Fastify would refuse. */
+function acceptOnlyJsonOrNothing(app: FastifyInstance): void {
   const parseJson = app.getDefaultJsonParser('error', 'error');
   app.removeAllContentTypeParsers();
   app.addContentTypeParser<string>(
     'application/json',
     { parseAs: 'string' },
     (request, body, done) => (body === '' ? done(null) : void parseJson(request, body, done)),
+  );
+  app.addContentTypeParser<string>('*', { parseAs: 'string' }, (_request, body, done) =>
+    done(body === '' ? null : new Refusal('unsupported_type')),
   );
 }
 

@@ -67,3 +67,19 @@ test('an unknown address, a bad id and a bad cursor get problem documents', asyn
     (await coordinator.attempt('listCustomers', { query: { cursor: 'nonsense' } })).body.errors,
   ).toEqual([{ field: 'cursor', code: 'invalid' }]);
 });
+
+test('a blank filter is no filter, and an empty body may be of any type', async () => {
+  const { fetch, coordinator, addCustomer } = await company();
+  const { id } = await addCustomer();
+  expect(
+    (await coordinator.call('listCustomers', { query: { q: '', status: '' } })).items,
+  ).toHaveLength(1);
+
+  const headers = {
+    authorization: `Bearer ${coordinator.token}`,
+    'content-type': 'application/x-www-form-urlencoded',
+  };
+  expect(
+    (await fetch(`/api/v1/customers/${id}/cancel`, { method: 'POST', headers, body: '' })).status,
+  ).toBe(200);
+});

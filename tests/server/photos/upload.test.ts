@@ -70,3 +70,11 @@ test('an upload repeated after a lost reply answers the same photo', async () =>
   const first = await coordinator.call('uploadPhoto', request);
   expect(await coordinator.call('uploadPhoto', request)).toEqual(first);
 });
+
+test('an applicant cannot fill the disk', async () => {
+  const applicant = await (await company()).addApplicant();
+  const file = await jpeg();
+  for (let count = 0; count < limits.photosPerDay.applicant; count++)
+    await applicant.call('uploadPhoto', { file });
+  expect((await applicant.attempt('uploadPhoto', { file })).status).toBe(429);
+});

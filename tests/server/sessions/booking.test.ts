@@ -129,3 +129,18 @@ test('pages join up with nothing lost or repeated, even where times are equal', 
 
   expect(ids.sort()).toEqual(family.sessions.map(({ id }) => id).sort());
 });
+
+test('an extra visit that is accepted afterwards does not make its nurse the main nurse', async () => {
+  const { coordinator, addNurse, addCustomer, db } = await company();
+  const family = await addCustomer({ visits: [visit('09:00')] });
+  await (
+    await addNurse()
+  ).call('holdReport', { params: family.sessions[0], body: { motherNotes: 'Mẹ ổn' } });
+  const held = await db.selectFrom('heldReports').select('id').executeTakeFirst();
+  await coordinator.call('acceptHeldReport', { params: held, body: { placement: 'extra' } });
+
+  expect(await coordinator.call('getCustomer', { params: family })).toMatchObject({
+    visitsDone: 1,
+    nurseId: null,
+  });
+});

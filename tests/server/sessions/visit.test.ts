@@ -101,6 +101,15 @@ describe('reporting a problem', () => {
     });
   });
 
+  test('is refused from a phone whose clock has reset', async () => {
+    const { act } = await nurseWithVisits('09:00');
+    const { body } = await act('missSession', {
+      missedReason: 'Vắng nhà',
+      occurredAt: '2001-01-01T00:00:00Z',
+    });
+    expect(body.errors).toEqual([{ field: 'occurredAt', code: 'out_of_range' }]);
+  });
+
   test('today’s “nobody home” does not mark a visit that has moved to tomorrow', async () => {
     const { act, coordinator, family } = await nurseWithVisits('09:00');
     await coordinator.call('moveSession', {

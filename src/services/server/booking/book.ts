@@ -61,7 +61,7 @@ export async function book(
     await settleCustomer(work, customer, hers.sessions, {
       nurseId: mainNurses.has(id)
         ? mainNurses.get(id)
-        : (customer.nurseId ?? firstNurseIn(hers.moves)),
+        : (customer.nurseId ?? (alreadyDone ? null : firstNurseIn(hers.moves))),
       reopen: !alreadyDone && hers.moves.some((move) => !move.before),
     });
   }

@@ -1,3 +1,6 @@
+import { DAY, MINUTE } from '#lib/time/vietnam-time';
+import { limits } from '#shared/limits';
+import { addToCounter, refuseIfOver } from '../accounts/counters';
 import { found, Refusal } from '../core/refusal';
 import { command, Download, useCase } from '../core/use-case';
 import { maySeePhoto } from './access';
@@ -6,7 +9,15 @@ import { reencode } from './reencode';
 import { storePhoto } from './store';
 
 export const uploadPhoto = command('uploadPhoto', {
-  prepare: async (context, { file }) => storePhoto(context, await reencode(file.bytes)),
+  async prepare(context, { file }) {
+    const { actor, now } = context;
+    refuseIfOver(
+      limits.photosPerDay[actor.role],
+      await addToCounter(context, `photos:${actor.id}`, DAY / MINUTE),
+      now,
+    );
+    return storePhoto(context, await reencode(file.bytes));
+  },
   run: (_context, _input, id) => Promise.resolve(id),
   answer: (_context, id) => Promise.resolve({ url: found(photoUrlOf(id)) }),
 });

@@ -1,6 +1,7 @@
 import { outcomeErrors, outcomeOf } from '#lib/sessions/outcome';
 import { decideAction, type SessionAction } from '#lib/sessions/status';
-import { toIso } from '#lib/time/vietnam-time';
+import { DAY, toIso } from '#lib/time/vietnam-time';
+import { limits } from '#shared/limits';
 import type { Tap } from '#types/report';
 import { raiseAlert } from '../alerts/raise';
 import { lockSchedule, type Schedule, type ScheduledSession } from '../booking/schedule';
@@ -45,6 +46,9 @@ async function acceptTap(
   if (refusal) throw new Refusal(refusal);
   if (session.startedAt !== null && time < session.startedAt)
     throw invalid('occurredAt', 'before_start');
+  // A phone whose clock has reset: its report goes to a coordinator rather than into a past year.
+  if (time < Math.min(session.startAt, context.now) - limits.rangeDays * DAY)
+    throw invalid('occurredAt', 'out_of_range');
   return { schedule, session, time };
 }
 
