@@ -14,6 +14,12 @@
   justify-content: center;
 }
 
+/* Its column does not grow with the text. */
+.check > input {
+  max-width: 28px;
+  max-height: 28px;
+}
+
 .customer {
   display: flex;
   flex-direction: column;
