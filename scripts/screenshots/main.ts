@@ -20,7 +20,8 @@ for (const language of ['vi', 'en'] as const) {
       await save(picture, `${FOLDER}/${language}/${name}.webp`);
     }
     if (language === 'en') {
-      const picture = await overviewPicture(studio.browser, desk.today, phones.visit.slice(0, 2));
+      const [[schedule], [offers]] = [phones.visit, phones.customers];
+      const picture = await overviewPicture(studio.browser, desk.today, [schedule, offers]);
       await save(picture, `${FOLDER}/overview.webp`);
     }
   } finally {

@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { alertMessages } from '#shared/messages/care/alerts';
 import { reportMessages } from '#shared/messages/care/report';
 import { navigationMessages } from '#shared/messages/common/navigation';
 import { leaveMessages } from '#shared/messages/desk/leave';
@@ -44,7 +45,7 @@ async function profileScreens(page: Page, language: Language): Promise<Buffer[]>
 
 async function visitScreens(page: Page, language: Language): Promise<Buffer[]> {
   const words = visitMessages[language];
-  const { readings, callCoordinator } = reportMessages[language];
+  const { readings } = reportMessages[language];
   await page.goto('/nurse/schedule');
   const schedule = await shoot(page, words.start);
 
@@ -53,7 +54,7 @@ async function visitScreens(page: Page, language: Language): Promise<Buffer[]> {
   await page.getByLabel(readings.babyWeightG).fill('3310');
   await page.getByLabel(readings.babyTempC).fill(language === 'vi' ? '38,5' : '38.5');
   await page.getByRole('heading', { level: 1 }).click();
-  const fever = await shoot(page, callCoordinator);
+  const fever = await shoot(page, alertMessages[language].callCoordinator);
 
   await page.getByLabel(readings.babyTempC).fill('37');
   await page.context().setOffline(true);

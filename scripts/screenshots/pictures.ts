@@ -14,10 +14,10 @@ const STYLE = `
 
   .overview { width: 1600px; height: 840px; background: linear-gradient(125deg, #084f4b, #0b6b66 45%, #2f9b91); }
   .overview img { position: absolute; box-shadow: 0 24px 60px #03211f80; }
-  .overview .desk { top: 90px; left: 44px; width: 1056px; border-radius: 14px; }
-  .overview .phone { width: 270px; }
-  .overview .phone:nth-of-type(2) { top: 186px; left: 1000px; }
-  .overview .phone:nth-of-type(3) { top: 56px; left: 1284px; }
+  .overview .desk { top: 56px; left: 44px; width: 1056px; border-radius: 14px; }
+  .overview .phone { width: 258px; }
+  .overview .phone:nth-of-type(2) { top: 212px; left: 990px; }
+  .overview .phone:nth-of-type(3) { top: 128px; left: 1284px; }
 `;
 
 function image(kind: 'desk' | 'phone', png: Buffer): string {

@@ -21,6 +21,9 @@ export interface Studio {
 /** Date fields follow the browser's own language. On Debian that needs `chromium-l10n`. */
 const browserLanguages = { vi: 'vi', en: 'en_GB' };
 
+/** Keeps the screen's content out of the drawn phone's round corners. */
+const PHONE_INSETS = { top: 16, bottom: 14 };
+
 const STILL_LOADING = 'app-skeleton, app-search-progress, .ion-page-invisible';
 
 export async function openStudio(language: Language): Promise<Studio> {
@@ -46,6 +49,10 @@ export async function openStudio(language: Language): Promise<Studio> {
     });
     await context.clock.setFixedTime(SAMPLE_TIME);
     const page = await context.newPage();
+    if (role !== 'coordinator') {
+      const device = await context.newCDPSession(page);
+      await device.send('Emulation.setSafeAreaInsetsOverride', { insets: PHONE_INSETS });
+    }
     await page.goto(path);
     return page;
   }
