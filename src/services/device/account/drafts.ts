@@ -39,6 +39,20 @@ export class Drafts {
     if (key) await this.storage.remove(key);
   }
 
+  /** Those of whoever is signed in. */
+  async names(): Promise<string[]> {
+    const prefix = this.keyOf('');
+    return prefix ? (await this.storage.keys(prefix)).map((key) => key.slice(prefix.length)) : [];
+  }
+
+  /** After an erasure: removes anyone's drafts about these records, and gives their keys. */
+  async removeAbout(ids: readonly string[]): Promise<string[]> {
+    const all = await this.storage.keys(PREFIX);
+    const keys = all.filter((key) => ids.some((id) => key.includes(id)));
+    for (const key of keys) await this.storage.remove(key);
+    return keys;
+  }
+
   /** A file that belongs to a draft is stored under its key. */
   keyOf(name: string): string | undefined {
     const accountId = untracked(this.account.id);

@@ -2,6 +2,7 @@ import { ChangeDetectionStrategy, Component } from '@angular/core';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { TabBar } from '#interfaces/app/ui/page/tab-bar';
 import { UrgentBanner } from '../alerts/urgent-banner';
+import { dropErasedDrafts } from '../privacy/erased-drafts';
 import { injectPlaces } from './places';
 import { SideMenu } from './side-menu';
 
@@ -21,4 +22,8 @@ import { SideMenu } from './side-menu';
 })
 export class CoordinatorShell {
   protected readonly places = injectPlaces();
+
+  constructor() {
+    dropErasedDrafts();
+  }
 }

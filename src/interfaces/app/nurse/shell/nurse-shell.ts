@@ -5,6 +5,7 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { navigationMessages } from '#shared/messages/common/navigation';
 import { preloadOfflineScreens } from '../sync/preload';
 import { SignOutWarning } from '../sync/sign-out-warning';
+import { dropErasedVisitDrafts } from './erased-drafts';
 
 @Component({
   selector: 'app-nurse-shell',
@@ -32,5 +33,6 @@ export class NurseShell {
     // It also starts the outbox, whichever of her screens opens first.
     inject(SignOutWarning);
     preloadOfflineScreens();
+    dropErasedVisitDrafts();
   }
 }

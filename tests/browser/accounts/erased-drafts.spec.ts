@@ -1,0 +1,35 @@
+import { MINUTE } from '#lib/time/vietnam-time';
+import { box, visitUnderWay } from '../nurse/steps';
+import { expect, test } from '../support/fixtures';
+
+const storedOn = (page) => () => page.evaluate(() => JSON.stringify(localStorage));
+
+test('unsaved forms about a family leave the nurse’s phone and a colleague’s desk when it is erased', async ({
+  company,
+  open,
+  setTime,
+}) => {
+  const { coordinator } = company;
+  const { nurse, customer, address } = await visitUnderWay(company);
+  const other = await company.addCustomer({ motherName: 'Lê Minh Anh' });
+  const phone = await open(nurse, `${address}/complete`);
+  await box(phone, 'Cân nặng').fill('3 456');
+  await expect.poll(storedOn(phone)).toContain('3 456');
+  const desk = await open(await company.addCoordinator(), '/');
+  for (const { id, motherName } of [customer, other]) {
+    await desk.goto(`/coordinator/customers/${id}/edit`);
+    await expect(desk.getByLabel('Họ tên mẹ')).toHaveValue(motherName);
+    await desk.getByLabel('Họ tên mẹ').fill(`Chị ${motherName}`);
+    await expect.poll(storedOn(desk)).toContain(`Chị ${motherName}`);
+  }
+
+  const body = { status: 'missed', reason: 'Gia đình xin dừng' };
+  await coordinator.call('recordSession', { params: customer.sessions[0], body });
+  await coordinator.call('cancelCustomer', { params: customer });
+  await coordinator.call('eraseFamily', { params: customer });
+  await setTime(company.clock.now() + MINUTE);
+
+  await expect.poll(storedOn(phone)).not.toContain('3 456');
+  await expect.poll(storedOn(desk)).not.toContain(customer.motherName);
+  expect(await storedOn(desk)()).toContain('Chị Lê Minh Anh');
+});
