@@ -39,6 +39,11 @@ async function nurseScreens({ nurse }) {
   ]);
 }
 
+async function deactivatedScreens({ coordinator, nurse }) {
+  await coordinator.call('deactivateNurse', { params: { id: nurse.id } });
+  return ['/nurse/inactive'];
+}
+
 async function schedulingScreens({ coordinator }) {
   const { customer } = await needingAttention(coordinator, 'urgent_alert');
   const { visit } = await needingAttention(coordinator, 'missed');
@@ -73,6 +78,7 @@ const tours = [
   { title: "An applicant's", role: 'applicant', screensOf: applicantScreens },
   { title: "A new applicant's", role: 'newcomer', screensOf: () => ['/applicant/form'] },
   { title: "A nurse's", role: 'nurse', screensOf: nurseScreens },
+  { title: "A deactivated nurse's", role: 'nurse', screensOf: deactivatedScreens },
   { title: "A coordinator's scheduling", role: 'coordinator', screensOf: schedulingScreens },
   { title: "A coordinator's office", role: 'coordinator', screensOf: officeScreens },
 ];
