@@ -11,6 +11,7 @@ import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { Account } from '#services/device/account/account';
+import { Drafts } from '#services/device/account/drafts';
 import { Api } from '#services/device/api/api';
 import { deletionMessages } from '#shared/messages/account/deletion';
 import { Credentials } from '#types/account';
@@ -55,6 +56,7 @@ import { deleteAccount } from '#types/contract/privacy';
 export class DeleteAccountPage {
   private readonly api = inject(Api);
   private readonly account = inject(Account);
+  private readonly drafts = inject(Drafts);
   private readonly toasts = inject(Toasts);
   private readonly confirm = injectConfirm();
   protected readonly t = injectMessages(deletionMessages);
@@ -77,7 +79,9 @@ export class DeleteAccountPage {
 
     const { status } = await this.api.call(deleteAccount, { body });
     this.status.set(status);
-    if (status === 'deleted' && body.phone === this.account.me()?.phone) {
+    const me = this.account.me();
+    if (status === 'deleted' && body.phone === me?.phone) {
+      await this.drafts.removeAbout([me.id]);
       this.toasts.show(done.deleted.heading);
       await this.account.signOut();
     }
