@@ -183,7 +183,16 @@ describe('accepting', () => {
     expect((await sessions()).filter(({ status }) => status === 'completed')).toHaveLength(1);
   });
 
-  test('"nobody home" is recorded as missed', async () => {
+  test('a visit that was taken for missed, but was done, settles the make-up', async () => {
+    const { coordinator, lan, family, params, hold, sessions } = await afterTheVisit();
+    await lan.call('missSession', { params, body: { missedReason: 'Nhầm' } });
+    await coordinator.call('acceptHeldReport', { params: await hold() });
+    expect((await sessions()).find(({ id }) => id === params.id).makeUp).toBe('booked');
+    const customer = await coordinator.call('getCustomer', { params: { id: family.id } });
+    expect(customer).toMatchObject({ visitsDone: 1, visitsTotal: 1 });
+  });
+
+  test('"nobody home" at a cancelled visit is recorded as missed, with no make-up owed', async () => {
     const { coordinator, params, hold, sessions } = await afterTheVisit();
     await coordinator.call('cancelSession', { params });
     const held = await hold({ occurredAt: at('09:10'), missedReason: 'Vắng nhà' });
@@ -191,6 +200,7 @@ describe('accepting', () => {
     expect(await sessions()).toMatchObject([
       { status: 'missed', missedReason: 'Vắng nhà', missedAt: at('09:10'), startedAt: null },
     ]);
+    expect(await sessions()).toMatchObject([{ makeUp: 'waived' }]);
   });
 
   test.each(['before', 'after'])(

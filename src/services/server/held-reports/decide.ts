@@ -6,6 +6,7 @@ import type { Placement } from '#types/held-report';
 import { book } from '../booking/book';
 import { lockSchedule, type Schedule, type ScheduledSession } from '../booking/schedule';
 import { saveSessions } from '../booking/settle';
+import { waive } from '../changes/make-ups';
 import type { Context } from '../core/context';
 import { record } from '../core/history';
 import { found, invalid, Refusal } from '../core/refusal';
@@ -79,10 +80,14 @@ async function addExtraVisit(
   schedule: Schedule,
   { sessionId, nurseId }: HeldReportRow,
   slot: Span,
+  completed: boolean,
 ): Promise<ScheduledSession> {
-  const { customerId, service } = sessionIn(schedule, sessionId);
+  const { customerId, service, packageId, makeUp } = sessionIn(schedule, sessionId);
   const time = { startAt: slot.start, durationMin: (slot.end - slot.start) / MINUTE };
-  const extra = { kind: 'add', customerId, nurseId, service, ...time } as const;
+  // A visit that the office took for missed was done after all: the family has bought no more.
+  const makesUp = completed && (makeUp === 'owed' || makeUp === 'waived');
+  const origin = makesUp ? { makeUpFor: sessionId, packageId } : {};
+  const extra = { kind: 'add', customerId, nurseId, service, ...time, ...origin } as const;
   const { moves } = await book(context, schedule, [extra], { alreadyDone: true });
   return sessionIn(schedule, moves[0]?.after.id);
 }
@@ -98,16 +103,21 @@ export const acceptHeldReport = command('acceptHeldReport', {
     const report = salvage(fromJson(held.report));
     const planned = { start: named.startAt, end: named.endAt };
     const { slot, ...times } = timesFor(report, planned, held.heldAt);
-    const place = placement === 'replace' ? replacePlan : addExtraVisit;
-    const session = await place(context, schedule, held, slot);
+    const completed = report.status === 'completed';
+    const wasOnPlan = placement === 'replace' && named.status !== 'cancelled';
+    const session = await (placement === 'replace'
+      ? replacePlan(context, schedule, held, slot)
+      : addExtraVisit(context, schedule, held, slot, completed));
 
     await recordReport(context, schedule, session, {
       nurseId: held.nurseId,
       ...times,
-      ...(report.status === 'completed'
+      ...(completed
         ? { status: 'completed', outcome: outcomeFor(report) }
         : { status: 'missed', missedReason: report.missedReason ?? '' }),
     });
+    // A wasted trip to a visit that was moved or cancelled leaves the family owed nothing.
+    if (!completed && !wasOnPlan) await waive(context, [session]);
     if (held.photoId) await passPhotoToSession(context, held.photoId, session.id);
     // Its alert was raised when it was held, and follows it.
     await context.db

@@ -10,7 +10,8 @@ import { command } from '../core/use-case';
 import { toJson } from '../database/columns';
 import type { CustomerRow } from '../database/tables/customers';
 import type { HeldReportRow } from '../database/tables/held-reports';
-import { attachPhoto } from '../photos/attach';
+import { attachPhoto, photoIdOf } from '../photos/attach';
+import { discardPhotos } from '../photos/discard';
 import { passPhotoToSession } from './photo';
 
 /** The family of any session, whoever its nurse is. */
@@ -83,7 +84,14 @@ export const attachHeldPhoto = command('attachHeldPhoto', {
         (held) => reportKey === undefined || held.reportKey === reportKey,
       ),
     );
-    if (customer?.erasedAt != null) return held.id;
+    if (customer?.erasedAt != null) {
+      await discardPhotos(context.db)
+        .where('id', '=', photoIdOf(photoUrl))
+        .where('uploaderId', '=', context.actor.id)
+        .where('ownerId', 'is', null)
+        .execute();
+      return held.id;
+    }
     // A late photo completes a report; it never replaces the one that the report has.
     if (held.photoId) throw new Refusal('duplicate');
 
