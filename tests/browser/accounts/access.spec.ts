@@ -55,7 +55,7 @@ test('a deactivated nurse is told so and loses her customers, until she is react
 });
 
 test('signing out in one tab signs the other out', async ({ company, open }) => {
-  const page = await open(company.coordinator, '/account');
+  const page = await open(company.coordinator, '/coordinator/account');
   const other = await page.context().newPage();
   await other.goto('/coordinator/nurses');
   await expect(controlsOf(other).heading('Điều dưỡng')).toBeVisible();

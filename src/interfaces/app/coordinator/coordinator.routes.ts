@@ -20,6 +20,12 @@ export default [
       { path: 'reports', loadChildren: () => import('./reports/report.routes') },
       { path: 'closures', loadChildren: () => import('./closures/closure.routes') },
       { path: 'settings', loadChildren: () => import('./settings/settings.routes') },
+      // Inside the shell, so that an urgent alert shows here too.
+      {
+        path: 'account',
+        loadComponent: () =>
+          import('#interfaces/app/ui/account/account-page').then((page) => page.AccountPage),
+      },
       { path: 'more', component: MorePage },
     ],
   },

@@ -18,7 +18,7 @@ import { injectPlaces } from './places';
       <a
         appRow
         class="card"
-        routerLink="/account"
+        routerLink="/coordinator/account"
         [heading]="me()?.name ?? ''"
         [detail]="t().account"
       >

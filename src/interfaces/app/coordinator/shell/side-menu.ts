@@ -31,7 +31,7 @@ import { placeOf } from './places';
         }
       </a>
     }
-    <a class="pressable account" routerLink="/account">
+    <a class="pressable account" routerLink="/coordinator/account">
       <app-disc [name]="me()?.name" />
       <span class="grow">
         {{ me()?.name }}
