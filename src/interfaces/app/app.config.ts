@@ -2,11 +2,13 @@ import {
   inject,
   provideAppInitializer,
   provideBrowserGlobalErrorListeners,
+  provideEnvironmentInitializer,
   type ApplicationConfig,
 } from '@angular/core';
 import { provideRouter, withComponentInputBinding } from '@angular/router';
 import { Account } from '#services/device/account/account';
 import { LanguageChoice } from '#services/device/account/language-choice';
+import { Sync } from '#services/device/agenda/sync';
 import { Clock } from '#services/device/clock';
 import { CompanyStore } from '#services/device/company-store';
 import { routes } from './app.routes';
@@ -26,6 +28,8 @@ export const appConfig: ApplicationConfig = {
     provideIonic(),
     provideRouter(routes, withComponentInputBinding()),
     provideAppInitializer(restoreDevice),
+    // A nurse's agenda is read while the router works, so that her first frame already shows it.
+    provideEnvironmentInitializer(() => inject(Sync)),
     provideWebApp(),
     providePhoneApp(),
   ],

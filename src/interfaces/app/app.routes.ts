@@ -2,6 +2,7 @@ import { inject } from '@angular/core';
 import type { Routes } from '@angular/router';
 import { homeOf } from '#lib/accounts/home';
 import { Account } from '#services/device/account/account';
+import nurseRoutes from './nurse/nurse.routes';
 import { allow } from './ui/account/access';
 
 const toHome = (): string => homeOf(inject(Account).me());
@@ -21,7 +22,8 @@ export const routes: Routes = [
   {
     path: 'nurse',
     canMatch: [allow((me) => me?.role === 'nurse')],
-    loadChildren: () => import('./nurse/nurse.routes'),
+    // Her schedule is in the first bundle: loaded apart, it comes as some seventy small files.
+    children: nurseRoutes,
   },
   {
     path: 'coordinator',

@@ -11,7 +11,6 @@ export default [
     component: NurseShell,
     children: [
       { path: '', pathMatch: 'full', redirectTo: 'schedule' },
-      // Her first screen comes with the shell, to save a round trip.
       { path: 'schedule', canMatch: active, children: scheduleRoutes },
       { path: 'offers', canMatch: active, loadChildren: () => import('./offers/offer.routes') },
       {
