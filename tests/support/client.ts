@@ -6,7 +6,9 @@ import { Problem } from '#types/problem';
 export function urlOf(name, { params = {}, query = {} } = {}) {
   const path = contract[name].path.replace(/:(\w+)/g, (_, key) => encodeURIComponent(params[key]));
   const search = new URLSearchParams(
-    Object.entries(query).filter(([, value]) => value !== undefined),
+    Object.entries(query)
+      .filter(([, value]) => value !== undefined)
+      .map(([key, value]) => [key, typeof value === 'string' ? value : JSON.stringify(value)]),
   );
   return apiRoot + path + (search.size > 0 ? `?${search}` : '');
 }

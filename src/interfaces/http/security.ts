@@ -1,6 +1,6 @@
 import cors from '@fastify/cors';
-import helmet from '@fastify/helmet';
 import type { FastifyInstance } from 'fastify';
+import helmet from 'helmet';
 import type { Settings } from '#services/server/core/settings';
 
 /** Where the Android and the iOS app are served from. */
@@ -12,7 +12,8 @@ const FIREBASE_HOSTS = [
 ];
 
 export async function addSecurity(app: FastifyInstance, settings: Settings): Promise<void> {
-  await app.register(helmet, {
+  // Not through @fastify/helmet, which builds its middleware anew for every request.
+  const setHeaders = helmet({
     contentSecurityPolicy: {
       useDefaults: false,
       directives: {
@@ -34,6 +35,9 @@ export async function addSecurity(app: FastifyInstance, settings: Settings): Pro
     },
     strictTransportSecurity: { includeSubDomains: false },
   });
+  app.addHook('onRequest', (request, reply, done) =>
+    setHeaders(request.raw, reply.raw, () => done()),
+  );
   await app.register(cors, {
     origin: NATIVE_ORIGINS,
     methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],

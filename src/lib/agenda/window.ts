@@ -22,12 +22,15 @@ export function daysAround(now: number, reach = Infinity): Days {
 
 /** Leaves out the days farthest from today until the agenda fits a phone's store. */
 export function fitAgenda(agenda: Agenda, now: number, characters = AGENDA_CHARACTERS): Agenda {
+  const fits = (candidate: Agenda): boolean => JSON.stringify(candidate).length <= characters;
+  if (fits(agenda)) return agenda;
+
   const distances = agenda.sessions.map(({ startAt }) =>
     Math.abs(daysBetween(dayOf(now), dayOf(Date.parse(startAt)))),
   );
   let reach = distances.reduce((a, b) => Math.max(a, b), 0);
   let fitted = agenda;
-  while (reach > 0 && JSON.stringify(fitted).length > characters) {
+  while (reach > 0 && !fits(fitted)) {
     reach = Math.floor(reach * 0.7);
     fitted = within(agenda, now, reach);
   }

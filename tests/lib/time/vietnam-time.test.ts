@@ -8,6 +8,7 @@ import {
   MINUTE,
   overlaps,
   timeAt,
+  toIso,
   weekdayOf,
 } from '#lib/time/vietnam-time';
 import { mondayOf, weekOf } from '#lib/time/week';
@@ -50,4 +51,12 @@ test('Sunday 23:30 and Monday 06:30 are in different weeks, though both are Sund
 test('visits that only touch do not overlap', () => {
   expect(overlaps({ start: 9, end: 10 }, { start: 10, end: 11 })).toBe(false);
   expect(overlaps({ start: 9, end: 11 }, { start: 10, end: 11 })).toBe(true);
+});
+
+test('a moment is written as JavaScript writes it', () => {
+  const moments = fc.date({ min: new Date('1900'), max: new Date('2201'), noInvalidDate: true });
+  fc.assert(
+    fc.property(moments, (date) => void expect(toIso(date.getTime())).toBe(date.toISOString())),
+    { numRuns: 3_000 },
+  );
 });

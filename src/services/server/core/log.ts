@@ -1,4 +1,4 @@
-import { type DestinationStream, type Logger, pino } from 'pino';
+import { destination, type DestinationStream, type Logger, pino } from 'pino';
 
 /** An error's kind and place, without its message: a database's can quote a name or a phone. */
 function describe(error: unknown): object {
@@ -8,10 +8,15 @@ function describe(error: unknown): object {
   return { type: error.constructor.name, code, syscall, stack: frames?.map((line) => line.trim()) };
 }
 
+/** Standard output, written at most a second late and at exit, rather than once for each request. */
+function inBatches(): DestinationStream {
+  return destination({ sync: false, minLength: 4_096, periodicFlush: 1_000 });
+}
+
 /** One JSON object a line. Nothing that is logged may hold a name, a phone, a note or a token. */
-export function createLog(level: string, destination?: DestinationStream): Logger {
+export function createLog(level: string, output: DestinationStream = inBatches()): Logger {
   return pino(
     { level, serializers: { err: describe }, timestamp: pino.stdTimeFunctions.isoTime },
-    destination,
+    output,
   );
 }

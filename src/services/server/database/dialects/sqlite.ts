@@ -50,6 +50,29 @@ class Compiler extends SqliteQueryCompiler {
   }
 }
 
+/** The driver builds a wide row's object at half the speed at which JavaScript copies a blank one. */
+function withQuickRows(statement: BetterSqlite.Statement): SqliteStatement {
+  if (!statement.reader) return statement;
+  const names = statement
+    .raw()
+    .columns()
+    .map(({ name }) => name);
+  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
+  function toRow(values: unknown): object {
+    const row = { ...blank };
+    names.forEach((name, index) => (row[name] = (values as unknown[])[index]));
+    return row;
+  }
+  return {
+    reader: true,
+    all: (parameters) => statement.all(parameters).map(toRow),
+    run: (parameters) => statement.run(parameters),
+    *iterate(parameters) {
+      for (const values of statement.iterate(parameters)) yield toRow(values);
+    },
+  };
+}
+
 export function sqliteDialect(file: string): Dialect {
   const database = new BetterSqlite(file, { timeout: 10_000 });
   database.pragma('journal_mode = WAL');
@@ -66,7 +89,7 @@ export function sqliteDialect(file: string): Dialect {
     max: 500,
     maxSize: 2_000_000,
     sizeCalculation: (_, sql) => sql.length,
-    memoMethod: (sql) => database.prepare(sql),
+    memoMethod: (sql) => withQuickRows(database.prepare(sql)),
   });
   const cached = {
     prepare: (sql: string) => statements.memo(sql),
