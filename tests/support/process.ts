@@ -25,6 +25,10 @@ export async function runCommand(args, env) {
 export async function startProcess(command, env, { wrapper, keepOutput = false } = {}) {
   const child = spawnCommand([command], env, wrapper);
   const closed = once(child, 'close');
+  // A benchmark that fails must not leave its server running.
+  const kill = () => child.kill('SIGKILL');
+  process.once('exit', kill);
+  child.once('close', () => process.off('exit', kill));
   const errors = text(child.stderr);
   const lines = [];
   const url = await new Promise((resolve, reject) => {
