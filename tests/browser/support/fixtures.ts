@@ -28,7 +28,11 @@ export const test = base.extend({
   devices: async ({ server }, use) => {
     const devices = { server, contexts: [], errors: [] };
     await use(devices);
-    await Promise.all(devices.contexts.map((context) => context.close()));
+    for (const context of devices.contexts) {
+      // A request that a test's route is still answering must not fail the test as it ends.
+      await context.unrouteAll({ behavior: 'ignoreErrors' });
+      await context.close();
+    }
     expect(devices.errors).toEqual([]);
   },
 

@@ -58,7 +58,7 @@ export class Reminders {
     return planReminders(agenda.visits(), this.clock.time(), this.language());
   }
 
-  /** Lazily, since only a nurse needs the agenda's code. */
+  /** Lazily, since only a nurse has an agenda. */
   private async openAgenda(): Promise<void> {
     const { AgendaStore } = await import('../agenda/agenda-store');
     this.agenda.set(this.injector.get(AgendaStore));

@@ -10,7 +10,6 @@ export function preloadOfflineScreens(): void {
     if (!navigator.onLine) return;
     void Promise.allSettled([
       import('../sessions/session.routes'),
-      import('../schedule/schedule.routes'),
       import('../customers/customer.routes'),
       import('../offers/offer.routes'),
       import('./sync.routes'),
