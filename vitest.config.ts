@@ -28,7 +28,7 @@ export default defineConfig({
         test: {
           name: 'postgres',
           include: serverTests,
-          globalSetup: ['tests/support/postgres-setup.ts'],
+          globalSetup: ['tests/support/processes/postgres-setup.ts'],
           setupFiles: ['tests/support/property-seed.ts'],
           ...timeouts,
         },

@@ -9,7 +9,7 @@ import { profileMessages } from '#shared/messages/nurse/profile';
 import { syncMessages } from '#shared/messages/nurse/sync';
 import { visitMessages } from '#shared/messages/nurse/visit';
 import { workMessages } from '#shared/messages/spreadsheets/work';
-import type { Language } from '#types/account';
+import type { Language } from '#types/people/account';
 import { shoot, type Studio, tap } from './studio';
 
 type Strips = Record<'customers' | 'profile' | 'visit', Buffer[]>;

@@ -3,7 +3,7 @@ import { type Browser, chromium, type Page } from '@playwright/test';
 import { openDevice } from '#tests/browser/support/device';
 import { SAMPLE_TIME, setUpSampleCompany } from '#tests/support/sample-company';
 import { startServer } from '#tests/support/server';
-import type { Language } from '#types/account';
+import type { Language } from '#types/people/account';
 import { findChromium } from '../test-tools.js';
 
 type People = Awaited<ReturnType<typeof setUpSampleCompany>>;

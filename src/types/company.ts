@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { NewPassword, Role } from './account';
+import { NewPassword, Role } from './people/account';
 import {
   MobilePhone,
   Name,

@@ -1,8 +1,8 @@
 import * as z from 'zod/mini';
-import { Fit } from './booking';
+import { Fit } from './sessions/booking';
 import { Id, Time } from './fields';
 import { ServiceType } from './service';
-import { NewSession } from './session';
+import { NewSession } from './sessions/session';
 
 export const OfferStatus = z.enum(['open', 'claimed', 'withdrawn']);
 export type OfferStatus = z.infer<typeof OfferStatus>;

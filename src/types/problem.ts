@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { Clash } from './booking';
+import { Clash } from './sessions/booking';
 
 /** Every way that the server says no, with its HTTP status. */
 export const problemStatus = {

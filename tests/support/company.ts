@@ -1,5 +1,5 @@
-import { createCoordinator } from '#services/server/accounts/coordinators';
-import { createUser } from '#services/server/accounts/users';
+import { createCoordinator } from '#services/server/people/accounts/coordinators';
+import { createUser } from '#services/server/people/accounts/users';
 import { at } from './server';
 
 export const DISTRICT_1 = '760';

@@ -1,6 +1,6 @@
 import { inject, onTestFinished } from 'vitest';
 import { setUpCompany } from './company';
-import { createDatabase } from './postgres';
+import { createDatabase } from './processes/postgres';
 import { startServer } from './server';
 
 /** `DATABASE_URL` for a new database in the `postgres` project; nothing in the `sqlite` one. */

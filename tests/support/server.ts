@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { NotModified } from '#interfaces/http/problems';
 import { createServer } from '#interfaces/http/server';
 import { timeAt } from '#lib/time/vietnam-time';
-import { issueToken } from '#services/server/accounts/tokens';
+import { issueToken } from '#services/server/people/accounts/tokens';
 import { createLog } from '#services/server/core/log';
 import { isOutage } from '#services/server/core/outage';
 import { Refusal } from '#services/server/core/refusal';

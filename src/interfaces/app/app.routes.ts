@@ -1,6 +1,6 @@
 import { inject } from '@angular/core';
 import type { Routes } from '@angular/router';
-import { homeOf } from '#lib/accounts/home';
+import { homeOf } from '#lib/people/accounts/home';
 import { Account } from '#services/device/account/account';
 import nurseRoutes from './nurse/nurse.routes';
 import { allow } from './ui/account/access';

@@ -11,7 +11,7 @@ import { IonApp } from '@ionic/angular/ion-app';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { Platform } from '@ionic/angular/platform';
 import { filter } from 'rxjs';
-import { homeOf } from '#lib/accounts/home';
+import { homeOf } from '#lib/people/accounts/home';
 import { Account } from '#services/device/account/account';
 import { Lifecycle } from '#services/device/platform/lifecycle';
 import { actionMessages } from '#shared/messages/common/actions';

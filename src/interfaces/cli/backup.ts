@@ -1,8 +1,8 @@
 import { existsSync } from 'node:fs';
 import { clockOf, dayOf } from '#lib/time/vietnam-time';
-import type { Summary } from '#services/server/backup/archive';
-import { backUp } from '#services/server/backup/backup';
-import { restore as restoreArchive } from '#services/server/backup/restore';
+import type { Summary } from '#services/server/operations/backup/archive';
+import { backUp } from '#services/server/operations/backup/backup';
+import { restore as restoreArchive } from '#services/server/operations/backup/restore';
 import { OperatorError } from '#services/server/core/operator-error';
 import { readSettings } from '#services/server/core/settings';
 import { databaseLocationOf } from '#services/server/database/database';

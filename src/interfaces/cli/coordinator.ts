@@ -1,4 +1,4 @@
-import { createOrResetCoordinator } from '#services/server/accounts/coordinators';
+import { createOrResetCoordinator } from '#services/server/people/accounts/coordinators';
 import { OperatorError } from '#services/server/core/operator-error';
 import { inTransaction } from '#services/server/database/transaction';
 import { lifetimes, limits } from '#shared/limits';

@@ -4,8 +4,8 @@ import { createServer } from '#interfaces/http/server';
 import { issueSetupSecret } from '#services/server/company/set-up';
 import type { Services } from '#services/server/core/context';
 import { OperatorError } from '#services/server/core/operator-error';
-import { jobs } from '#services/server/jobs/jobs';
-import { startJobs } from '#services/server/jobs/runner';
+import { jobs } from '#services/server/operations/jobs/jobs';
+import { startJobs } from '#services/server/operations/jobs/runner';
 
 /** Requests still running this long after a signal are cut off; they are safe to repeat. */
 const SHUTDOWN_GRACE_MS = 20_000;

@@ -1,7 +1,7 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { whyBarred } from '#services/server/accounts/access';
-import { RequestMeter } from '#services/server/accounts/request-meter';
-import { authenticate } from '#services/server/accounts/tokens';
+import { whyBarred } from '#services/server/people/accounts/access';
+import { RequestMeter } from '#services/server/people/accounts/request-meter';
+import { authenticate } from '#services/server/people/accounts/tokens';
 import type { Actor, Context, Services } from '#services/server/core/context';
 import { findEarlierResult } from '#services/server/core/idempotency';
 import { Refusal } from '#services/server/core/refusal';

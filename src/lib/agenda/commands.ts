@@ -1,6 +1,6 @@
 import { lifetimes } from '#shared/limits';
-import { type Action, type Command, STORE_FORMAT } from '#types/command';
-import type { Session } from '#types/session';
+import { type Action, type Command, STORE_FORMAT } from '#types/agenda/command';
+import type { Session } from '#types/sessions/session';
 import { DAY, toIso } from '../time/vietnam-time';
 
 export interface Tap {

@@ -1,5 +1,5 @@
-import type { Agenda } from '#types/agenda';
-import type { Command } from '#types/command';
+import type { Agenda } from '#types/agenda/agenda';
+import type { Command } from '#types/agenda/command';
 import { applyCommands } from './visits';
 
 const results = { start: 'in_progress', complete: 'completed', miss: 'missed' } as const;

@@ -1,5 +1,5 @@
-import type { Command, SeenVisit } from '#types/command';
-import type { Review } from '#types/held-report';
+import type { Command, SeenVisit } from '#types/agenda/command';
+import type { Review } from '#types/sessions/held-report';
 import { groupBy } from '../collections';
 
 const groups = {

@@ -1,8 +1,8 @@
-import type { Agenda } from '#types/agenda';
-import type { Command } from '#types/command';
+import type { Agenda } from '#types/agenda/agenda';
+import type { Command } from '#types/agenda/command';
 import type { Customer } from '#types/customer';
-import type { Review } from '#types/held-report';
-import type { Session } from '#types/session';
+import type { Review } from '#types/sessions/held-report';
+import type { Session } from '#types/sessions/session';
 import { groupBy } from '../collections';
 import { customerStatusOf } from '../customers/status';
 import { outcomeOf } from '../sessions/outcome';

@@ -1,4 +1,4 @@
-import type { Agenda } from '#types/agenda';
+import type { Agenda } from '#types/agenda/agenda';
 import { addDays, dayOf, daysBetween, overlaps, spanOf, spanOfDays } from '../time/vietnam-time';
 
 const DAYS_BACK = 14;

@@ -1,6 +1,6 @@
-import type { AlertLevel, Finding } from '#types/alert';
+import type { AlertLevel, Finding } from '#types/sessions/alert';
 import type { Baby } from '#types/customer';
-import type { Outcome } from '#types/report';
+import type { Outcome } from '#types/sessions/report';
 import { allReadings } from '../sessions/outcome';
 
 export const FEVER_FROM_C = 38;

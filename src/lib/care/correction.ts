@@ -1,7 +1,7 @@
 import { lifetimes } from '#shared/limits';
-import type { Role } from '#types/account';
+import type { Role } from '#types/people/account';
 import type { Customer } from '#types/customer';
-import type { Session } from '#types/session';
+import type { Session } from '#types/sessions/session';
 import { HOUR } from '../time/vietnam-time';
 
 /** A nurse's time runs from the report's arrival: until then there is nothing to correct. */

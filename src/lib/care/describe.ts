@@ -1,9 +1,9 @@
 import { findingMessages } from '#shared/messages/care/findings';
-import type { Language } from '#types/account';
-import type { Alert, Finding } from '#types/alert';
+import type { Language } from '#types/people/account';
+import type { Alert, Finding } from '#types/sessions/alert';
 import type { Baby } from '#types/customer';
-import type { DangerSign, Readings } from '#types/report';
-import { formatNumber } from '../format/numbers';
+import type { DangerSign, Readings } from '#types/sessions/report';
+import { formatNumber } from '../text/format/numbers';
 import { daysBetween } from '../time/vietnam-time';
 import type { BabyNames } from './subjects';
 

@@ -1,6 +1,6 @@
 import type { Baby } from '#types/customer';
-import type { Readings } from '#types/report';
-import type { Session } from '#types/session';
+import type { Readings } from '#types/sessions/report';
+import type { Session } from '#types/sessions/session';
 import { allReadings } from '../sessions/outcome';
 import { dayOf, daysBetween } from '../time/vietnam-time';
 

@@ -1,5 +1,5 @@
 import type { Baby, Customer } from '#types/customer';
-import { babySigns, type DangerSign, motherSigns } from '#types/report';
+import { babySigns, type DangerSign, motherSigns } from '#types/sessions/report';
 import type { ServiceType } from '#types/service';
 import { allBabies, babyOf, isAdultCare } from '../customers/babies';
 

@@ -1,7 +1,7 @@
-import type { Language } from '#types/account';
+import type { Language } from '#types/people/account';
 import type { FieldError } from '#types/problem';
-import type { DangerSign, Outcome, Readings } from '#types/report';
-import { formatNumber } from '../format/numbers';
+import type { DangerSign, Outcome, Readings } from '#types/sessions/report';
+import { formatNumber } from '../text/format/numbers';
 import { outcomeErrors, outcomeOf } from '../sessions/outcome';
 import { parseTemperature, parseWeight } from './readings';
 

@@ -1,4 +1,4 @@
-import type { Alert, Finding } from '#types/alert';
+import type { Alert, Finding } from '#types/sessions/alert';
 import type { Visit } from '../agenda/visits';
 import { findingsBeyond, judgeOutcome } from './alerts';
 import { babiesInCare, type Family } from './subjects';

@@ -5,12 +5,12 @@ import {
   historyMessages,
   valueMessages,
 } from '#shared/messages/coordinator/customer-history';
-import type { Language } from '#types/account';
+import type { Language } from '#types/people/account';
 import type { Sex } from '#types/customer';
-import type { DangerSign } from '#types/report';
+import type { DangerSign } from '#types/sessions/report';
 import type { ServiceType } from '#types/service';
-import { formatDay } from '../format/dates';
-import { formatNumber, formatPhone } from '../format/numbers';
+import { formatDay } from '../text/format/dates';
+import { formatNumber, formatPhone } from '../text/format/numbers';
 import { districtName } from '../places/district-name';
 
 /** Each field's value before and after. */

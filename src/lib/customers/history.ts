@@ -1,9 +1,9 @@
 import { type CustomerDeed, historyMessages } from '#shared/messages/coordinator/customer-history';
-import type { Language } from '#types/account';
-import type { HistoryAction, HistoryDetails } from '#types/history';
-import type { HistoryEntry } from '#types/history-entry';
+import type { Language } from '#types/people/account';
+import type { HistoryAction, HistoryDetails } from '#types/history/history';
+import type { HistoryEntry } from '#types/history/history-entry';
 import { distinct } from '../collections';
-import { formatDay, formatDayTime } from '../format/dates';
+import { formatDay, formatDayTime } from '../text/format/dates';
 import { shortName } from '../text/names';
 import { describeChanges } from './field-changes';
 

@@ -1,12 +1,12 @@
 import { termMessages } from '#shared/messages/common/terms';
 import { scheduleTextMessages } from '#shared/messages/coordinator/customer-page';
-import type { Language } from '#types/account';
+import type { Language } from '#types/people/account';
 import type { Company } from '#types/company';
 import type { Customer } from '#types/customer';
-import type { Session } from '#types/session';
+import type { Session } from '#types/sessions/session';
 import { distinct, groupBy } from '../collections';
-import { formatDay, formatSpan } from '../format/dates';
-import { formatPhone } from '../format/numbers';
+import { formatDay, formatSpan } from '../text/format/dates';
+import { formatPhone } from '../text/format/numbers';
 import { isUnfinished } from '../sessions/status';
 import { shortName } from '../text/names';
 import { spanOf } from '../time/vietnam-time';

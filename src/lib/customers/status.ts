@@ -1,5 +1,5 @@
 import type { CustomerStatus } from '#types/customer';
-import type { SessionStatus } from '#types/session';
+import type { SessionStatus } from '#types/sessions/session';
 import { isUnfinished } from '../sessions/status';
 
 /** The status that a customer's sessions give her. Being cancelled is a coordinator's decision. */

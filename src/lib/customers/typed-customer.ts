@@ -1,10 +1,10 @@
 import { limits } from '#shared/limits';
-import type { Language } from '#types/account';
+import type { Language } from '#types/people/account';
 import type { Baby, Customer, NewCustomer, Sex } from '#types/customer';
 import type { FieldError } from '#types/problem';
 import type { ServiceType } from '#types/service';
 import { type Parsed, parseWeight } from '../care/readings';
-import { formatNumber } from '../format/numbers';
+import { formatNumber } from '../text/format/numbers';
 import { babyOf, isAdultCare } from './babies';
 import { detailsOf } from './details';
 import type { FieldChanges } from './field-changes';

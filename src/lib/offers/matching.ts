@@ -1,6 +1,6 @@
-import type { NurseProfile } from '#types/nurse';
+import type { NurseProfile } from '#types/people/nurse';
 import type { ServiceType } from '#types/service';
-import type { SessionStatus } from '#types/session';
+import type { SessionStatus } from '#types/sessions/session';
 
 /** An offer covers the unassigned scheduled sessions that have not ended. */
 export function isOnOffer(

@@ -1,6 +1,6 @@
-import type { NewSession } from '#types/session';
+import type { NewSession } from '#types/sessions/session';
 import { distinct } from '../collections';
-import { startDayOf } from '../schedule/days';
+import { startDayOf } from '../agenda/schedule/days';
 import { clockOf, daysBetween, weekdayOf } from '../time/vietnam-time';
 
 const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];

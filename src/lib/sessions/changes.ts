@@ -1,5 +1,5 @@
 import type { ServiceType } from '#types/service';
-import type { SessionStatus } from '#types/session';
+import type { SessionStatus } from '#types/sessions/session';
 import { MINUTE } from '../time/vietnam-time';
 
 /** The part of a session that booking decides. */

@@ -1,4 +1,4 @@
-import type { Clash, DayOff, Fit, TightRide } from '#types/booking';
+import type { Clash, DayOff, Fit, TightRide } from '#types/sessions/booking';
 import { type Point, rideMinutes } from '../places/ride';
 import { dayOf, MINUTE, overlaps, type Span, toIso, weekdayOf } from '../time/vietnam-time';
 

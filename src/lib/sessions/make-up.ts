@@ -1,4 +1,4 @@
-import type { MakeUp, Session } from '#types/session';
+import type { MakeUp, Session } from '#types/sessions/session';
 
 type Visit = Pick<Session, 'id' | 'status' | 'makeUp' | 'makeUpFor'>;
 

@@ -1,5 +1,5 @@
 import type { ServiceType } from '#types/service';
-import type { SessionStatus } from '#types/session';
+import type { SessionStatus } from '#types/sessions/session';
 
 interface Countable {
   id: string;

@@ -1,5 +1,5 @@
 import type { FieldError } from '#types/problem';
-import type { Outcome, OutcomeInput, Readings } from '#types/report';
+import type { Outcome, OutcomeInput, Readings } from '#types/sessions/report';
 
 /** A whole outcome, with whatever the report left out as blank. */
 export function outcomeOf(report: OutcomeInput): Outcome {

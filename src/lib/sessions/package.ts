@@ -1,5 +1,5 @@
 import type { ServiceType } from '#types/service';
-import type { NewSession } from '#types/session';
+import type { NewSession } from '#types/sessions/session';
 import { addDays, timeAt, toIso, weekdayOf } from '../time/vietnam-time';
 
 export interface VisitPackage {

@@ -1,4 +1,4 @@
-import type { SessionStatus } from '#types/session';
+import type { SessionStatus } from '#types/sessions/session';
 import { MINUTE } from '../time/vietnam-time';
 
 const START_WINDOW = 30 * MINUTE;

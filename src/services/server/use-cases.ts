@@ -1,23 +1,23 @@
-import * as accounts from './accounts/index';
+import * as accounts from './people/accounts/index';
 import * as agenda from './agenda/index';
 import * as alerts from './alerts/index';
-import * as applications from './applications/index';
-import * as attention from './attention/index';
-import * as calendar from './calendar/index';
-import * as changes from './changes/index';
+import * as applications from './people/applications/index';
+import * as attention from './desk/attention/index';
+import * as calendar from './desk/calendar/index';
+import * as changes from './sessions/changes/index';
 import * as company from './company/index';
 import type { UseCases } from './core/use-case';
 import * as customers from './customers/index';
-import * as heldReports from './held-reports/index';
-import * as leave from './leave/index';
-import * as nurses from './nurses/index';
+import * as heldReports from './sessions/held-reports/index';
+import * as leave from './people/leave/index';
+import * as nurses from './people/nurses/index';
 import * as offers from './offers/index';
 import * as photos from './photos/index';
-import * as planner from './planner/index';
-import * as privacy from './privacy/index';
+import * as planner from './desk/planner/index';
+import * as privacy from './operations/privacy/index';
 import * as push from './push/index';
 import * as sessions from './sessions/index';
-import * as spreadsheets from './spreadsheets/index';
+import * as spreadsheets from './desk/spreadsheets/index';
 
 /** One for each operation of the contract: a missing one fails to compile. */
 export const useCases: UseCases = {

@@ -1,4 +1,4 @@
-import type { Language } from '#types/account';
+import type { Language } from '#types/people/account';
 
 export type Messages<Texts> = Record<Language, Texts>;
 

@@ -1,4 +1,4 @@
-import type { ImportField } from '#types/import';
+import type { ImportField } from '#types/desk/import';
 
 /**
  * Other headers that people write, with commas between. Each line yields to the one before, and

@@ -1,4 +1,4 @@
-import { Agenda } from '../agenda';
+import { Agenda } from '../agenda/agenda';
 import { operation } from './operation';
 
 export const getAgenda = operation({

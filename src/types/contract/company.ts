@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { SignedIn } from '../account';
+import { SignedIn } from '../people/account';
 import { BackupStatus, Company, CompanyChanges, CompanySetup } from '../company';
 import { operation } from './operation';
 

@@ -2,7 +2,7 @@ import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
 import { Customer, CustomerChanges, CustomerStatus, NewCustomer } from '../customer';
 import { AnyPhone, ById, Id, text } from '../fields';
-import { HistoryEntry } from '../history-entry';
+import { HistoryEntry } from '../history/history-entry';
 import { pageFields, pageOf } from '../paging';
 import { operation } from './operation';
 

@@ -1,5 +1,5 @@
 import type * as z from 'zod/mini';
-import type { Role } from '../account';
+import type { Role } from '../people/account';
 
 export const apiRoot = '/api/v1';
 

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
-import { roles } from '../account';
+import { roles } from '../people/account';
 import { ById } from '../fields';
 import { operation } from './operation';
 

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { Credentials } from '../account';
+import { Credentials } from '../people/account';
 import { Customer } from '../customer';
 import { ById, Time } from '../fields';
 import { operation } from './operation';

@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import { roles } from '../account';
-import { PushSettings, PushToken } from '../push';
+import { roles } from '../people/account';
+import { PushSettings, PushToken } from '../push/push';
 import { operation } from './operation';
 
 export const getPushSettings = operation({

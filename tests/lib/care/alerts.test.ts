@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { judgeOutcome, levelOf } from '#lib/care/alerts';
 import { outcomeOf } from '#lib/sessions/outcome';
-import { DangerSign } from '#types/report';
+import { DangerSign } from '#types/sessions/report';
 
 const judge = (report, babies = []) => judgeOutcome(outcomeOf(report), babies);
 

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { describeHistory } from '#lib/customers/history';
 import { scheduleText, visitsToCome } from '#lib/customers/schedule-text';
-import { session } from '../changes/samples';
+import { session } from '../desk/changes/samples';
 
 const at = (time) => session(time).startAt;
 

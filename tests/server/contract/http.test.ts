@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { MINUTE } from '#lib/time/vietnam-time';
-import { RequestMeter } from '#services/server/accounts/request-meter';
+import { RequestMeter } from '#services/server/people/accounts/request-meter';
 import { limits } from '#shared/limits';
 import * as contract from '#types/contract/index';
 import { company } from '#tests/support/fixture';

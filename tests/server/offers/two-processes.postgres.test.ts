@@ -1,6 +1,11 @@
 import { expect, test } from 'vitest';
 import { clientFor } from '#tests/support/client';
-import { installation, runningCompany, serve, visitInDays } from '#tests/support/running-company';
+import {
+  installation,
+  runningCompany,
+  serve,
+  visitInDays,
+} from '#tests/support/processes/running-company';
 
 async function twoServers() {
   const company = await runningCompany(await installation());

@@ -2,19 +2,19 @@ import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { expect, test } from 'vitest';
 import { DAY } from '#lib/time/vietnam-time';
-import { dailyBackup } from '#services/server/backup/daily';
-import { runIfDue } from '#services/server/jobs/runner';
-import { contentsOf } from '#tests/support/contents';
+import { dailyBackup } from '#services/server/operations/backup/daily';
+import { runIfDue } from '#services/server/operations/jobs/runner';
+import { contentsOf } from '#tests/support/processes/contents';
 import { company } from '#tests/support/fixture';
 import { uploadPhoto } from '#tests/support/photos';
-import { runCommand } from '#tests/support/process';
+import { runCommand } from '#tests/support/processes/process';
 import {
   installation,
   runningCompany,
   scratchFolder,
   withDatabase,
-} from '#tests/support/running-company';
-import { damageIn, startWriteLoad } from '#tests/support/write-load';
+} from '#tests/support/processes/running-company';
+import { damageIn, startWriteLoad } from '#tests/support/processes/write-load';
 
 const onSqlite = async () => ({ DATA_DIR: scratchFolder(), BACKUP_KEEP: '0' });
 const databases = [

@@ -2,14 +2,14 @@ import { readdirSync } from 'node:fs';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { clientFor } from '#tests/support/client';
-import { runCommand, startProcess } from '#tests/support/process';
+import { runCommand, startProcess } from '#tests/support/processes/process';
 import {
   installation,
   runningCompany,
   scratchFolder,
   serve,
   withDatabase,
-} from '#tests/support/running-company';
+} from '#tests/support/processes/running-company';
 
 const lastLine = ({ stdout }) => stdout.trimEnd().split('\n').at(-1);
 

@@ -1,6 +1,10 @@
 import { expect, test } from 'vitest';
-import { installation, runningCompany, withDatabase } from '#tests/support/running-company';
-import { damageIn, startWriteLoad } from '#tests/support/write-load';
+import {
+  installation,
+  runningCompany,
+  withDatabase,
+} from '#tests/support/processes/running-company';
+import { damageIn, startWriteLoad } from '#tests/support/processes/write-load';
 
 const KILLS = Number(process.env.KILLS ?? 3);
 

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { decideAction } from '#lib/sessions/status';
 import { dayOf, spanOfDays, toIso } from '#lib/time/vietnam-time';
-import { createDemo } from '#services/server/demo/demo';
+import { createDemo } from '#services/server/operations/demo/demo';
 import { emptyServer } from '#tests/support/fixture';
 import { at } from '#tests/support/server';
 

@@ -2,14 +2,14 @@ import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { jpeg } from '#tests/support/photos';
-import { startPostgres } from '#tests/support/postgres';
+import { startPostgres } from '#tests/support/processes/postgres';
 import {
   installation,
   runningCompany,
   scratchFolder,
   withDatabase,
-} from '#tests/support/running-company';
-import { damageIn, startWriteLoad } from '#tests/support/write-load';
+} from '#tests/support/processes/running-company';
+import { damageIn, startWriteLoad } from '#tests/support/processes/write-load';
 
 async function expectRetryableThenWhole(company, load, mend) {
   const errors = await load.ended();

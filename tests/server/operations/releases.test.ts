@@ -2,11 +2,15 @@ import { cpSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { describe, expect, onTestFinished, test } from 'vitest';
-import { restore } from '#services/server/backup/restore';
+import { restore } from '#services/server/operations/backup/restore';
 import { connect, databaseLocationOf } from '#services/server/database/database';
-import { contentsOf } from '#tests/support/contents';
+import { contentsOf } from '#tests/support/processes/contents';
 import { fetchPhoto } from '#tests/support/photos';
-import { installation, scratchFolder, withDatabase } from '#tests/support/running-company';
+import {
+  installation,
+  scratchFolder,
+  withDatabase,
+} from '#tests/support/processes/running-company';
 import { startServer } from '#tests/support/server';
 
 // What a company stored with any release must open, whole, in this one.

@@ -1,10 +1,15 @@
 import { readdirSync } from 'node:fs';
 import { expect, test } from 'vitest';
-import { fakeBucket, seaweedBucket } from '#tests/support/buckets';
+import { fakeBucket, seaweedBucket } from '#tests/support/fakes/buckets';
 import { clientFor } from '#tests/support/client';
 import { company } from '#tests/support/fixture';
 import { fetchPhoto, jpeg, uploadPhoto } from '#tests/support/photos';
-import { installation, runningCompany, serve, withDatabase } from '#tests/support/running-company';
+import {
+  installation,
+  runningCompany,
+  serve,
+  withDatabase,
+} from '#tests/support/processes/running-company';
 
 const [bucketName, startBucket] = process.env.SEAWEEDFS
   ? ['SeaweedFS', seaweedBucket]

@@ -1,6 +1,6 @@
 import { onTestFinished } from 'vitest';
 import { sendPushes } from '#services/server/push/jobs';
-import { startFakeFcm } from '#tests/support/fake-fcm';
+import { startFakeFcm } from '#tests/support/fakes/fake-fcm';
 import { company } from '#tests/support/fixture';
 
 /** A company whose pushes go through the real sender to a fake Firebase. */

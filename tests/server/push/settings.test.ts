@@ -4,7 +4,7 @@ import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { readSettings } from '#services/server/core/settings';
 import { openPush } from '#services/server/push/open-push';
-import { serviceAccount as account } from '#tests/support/fake-fcm';
+import { serviceAccount as account } from '#tests/support/fakes/fake-fcm';
 
 const web = {
   apiKey: 'key',

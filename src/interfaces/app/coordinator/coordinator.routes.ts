@@ -12,13 +12,16 @@ export default [
       { path: 'calendar', loadChildren: () => import('./calendar/calendar.routes') },
       { path: 'customers', loadChildren: () => import('./customers/customer.routes') },
       { path: 'sessions', loadChildren: () => import('./sessions/session.routes') },
-      { path: 'applications', loadChildren: () => import('./applications/application.routes') },
-      { path: 'nurses', loadChildren: () => import('./nurses/nurse.routes') },
+      {
+        path: 'applications',
+        loadChildren: () => import('./people/applications/application.routes'),
+      },
+      { path: 'nurses', loadChildren: () => import('./people/nurses/nurse.routes') },
       { path: 'held-reports', loadChildren: () => import('./held-reports/held-report.routes') },
       { path: 'planner', loadChildren: () => import('./planner/planner.routes') },
       { path: 'imports', loadChildren: () => import('./imports/import.routes') },
       { path: 'reports', loadChildren: () => import('./reports/report.routes') },
-      { path: 'closures', loadChildren: () => import('./closures/closure.routes') },
+      { path: 'closures', loadChildren: () => import('./calendar/closures/closure.routes') },
       { path: 'settings', loadChildren: () => import('./settings/settings.routes') },
       // Inside the shell, so that an urgent alert shows here too.
       {

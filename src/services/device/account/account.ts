@@ -1,6 +1,6 @@
 import { computed, inject, Injectable, untracked, type Signal } from '@angular/core';
-import type { Me, SignedIn } from '#types/account';
-import { getMe, signOut } from '#types/contract/accounts';
+import type { Me, SignedIn } from '#types/people/account';
+import { getMe, signOut } from '#types/contract/people/accounts';
 import { Api } from '../api/api';
 import { poll, quietly, USUAL_POLL_MS } from '../polling';
 import { Identity } from './identity';

@@ -1,6 +1,6 @@
 import { computed, inject, Injectable, signal, untracked } from '@angular/core';
 import { Subject } from 'rxjs';
-import type { SignedIn } from '#types/account';
+import type { SignedIn } from '#types/people/account';
 import type { ProblemCode } from '#types/problem';
 import { DeviceStorage } from '../platform/device-storage';
 

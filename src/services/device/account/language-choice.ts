@@ -1,6 +1,6 @@
 import { computed, effect, inject, Injectable, signal } from '@angular/core';
-import type { Language } from '#types/account';
-import { setLanguage } from '#types/contract/accounts';
+import type { Language } from '#types/people/account';
+import { setLanguage } from '#types/contract/people/accounts';
 import { Api } from '../api/api';
 import { Connectivity } from '../connectivity';
 import { DeviceStorage } from '../platform/device-storage';

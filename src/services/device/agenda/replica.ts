@@ -7,10 +7,10 @@ import {
   resent,
 } from '#lib/agenda/commands';
 import { isSecondTap } from '#lib/agenda/second-tap';
-import type { Agenda } from '#types/agenda';
-import type { Action, Command } from '#types/command';
+import type { Agenda } from '#types/agenda/agenda';
+import type { Action, Command } from '#types/agenda/command';
 import { getAgenda } from '#types/contract/agenda';
-import type { Session } from '#types/session';
+import type { Session } from '#types/sessions/session';
 import { ApiFailure } from '../api/api-failure';
 import { newIdempotencyKey } from '../api/idempotency-key';
 import { CommandLog } from '../outbox/command-log';

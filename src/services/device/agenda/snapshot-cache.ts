@@ -1,7 +1,7 @@
 import { DAY } from '#lib/time/vietnam-time';
 import { lifetimes } from '#shared/limits';
-import type { Agenda } from '#types/agenda';
-import { STORE_FORMAT } from '#types/command';
+import type { Agenda } from '#types/agenda/agenda';
+import { STORE_FORMAT } from '#types/agenda/command';
 import type { Tagged } from '../api/api-client';
 import type { Phone } from '../outbox/phone';
 

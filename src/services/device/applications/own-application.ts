@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
-import type { Application } from '#types/application';
-import { getMyApplication } from '#types/contract/applications';
+import type { Application } from '#types/people/application';
+import { getMyApplication } from '#types/contract/people/applications';
 import { Account } from '../account/account';
 import { Api } from '../api/api';
 import { ApiFailure } from '../api/api-failure';

@@ -1,7 +1,7 @@
 import { computed, effect, inject, Injectable, signal, untracked } from '@angular/core';
 import { limits } from '#shared/limits';
-import type { AlertItem, AttentionPage } from '#types/attention';
-import { listAttention } from '#types/contract/attention';
+import type { AlertItem, AttentionPage } from '#types/desk/attention';
+import { listAttention } from '#types/contract/desk/attention';
 import { Account } from '../account/account';
 import { Api } from '../api/api';
 import { ApiFailure } from '../api/api-failure';

@@ -1,8 +1,8 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import { limits } from '#shared/limits';
-import type { Language } from '#types/account';
-import { getBadRows, importCustomers, importNurses } from '#types/contract/spreadsheets';
-import type { ColumnMap, ImportKind, ImportResult, IssuedCode, Mapping } from '#types/import';
+import type { Language } from '#types/people/account';
+import { getBadRows, importCustomers, importNurses } from '#types/contract/desk/spreadsheets';
+import type { ColumnMap, ImportKind, ImportResult, IssuedCode, Mapping } from '#types/desk/import';
 import { Account } from '../account/account';
 import { Api } from '../api/api';
 import { ApiFailure } from '../api/api-failure';

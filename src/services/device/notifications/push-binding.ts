@@ -1,6 +1,6 @@
 import { inject, Injectable, signal } from '@angular/core';
 import { getPushSettings, setPushToken } from '#types/contract/push';
-import type { PushSettings } from '#types/push';
+import type { PushSettings } from '#types/push/push';
 import { Account } from '../account/account';
 import { Api } from '../api/api';
 import { Connectivity } from '../connectivity';

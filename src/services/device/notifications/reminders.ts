@@ -1,5 +1,5 @@
 import { computed, effect, inject, Injectable, Injector, signal } from '@angular/core';
-import { planReminders, type ReminderPlan } from '#lib/notifications/reminders';
+import { planReminders, type ReminderPlan } from '#lib/agenda/notifications/reminders';
 import { Account } from '../account/account';
 import { LanguageChoice } from '../account/language-choice';
 import type { AgendaStore } from '../agenda/agenda-store';

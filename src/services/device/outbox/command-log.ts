@@ -1,5 +1,5 @@
 import { hasUnsentWork, inOrder } from '#lib/agenda/commands';
-import { type Command, STORE_FORMAT } from '#types/command';
+import { type Command, STORE_FORMAT } from '#types/agenda/command';
 import type { Phone } from './phone';
 
 export const COMMANDS_PREFIX = 'outbox.';

@@ -1,5 +1,5 @@
 import { isUnsent } from '#lib/agenda/commands';
-import type { Command, QueuedPhoto } from '#types/command';
+import type { Command, QueuedPhoto } from '#types/agenda/command';
 import { ApiFailure } from '../api/api-failure';
 import type { CommandLog } from './command-log';
 import { Delivery } from './delivery';

@@ -1,12 +1,12 @@
-import type { Command, QueuedPhoto } from '#types/command';
-import { attachHeldPhoto, holdReport } from '#types/contract/held-reports';
+import type { Command, QueuedPhoto } from '#types/agenda/command';
+import { attachHeldPhoto, holdReport } from '#types/contract/sessions/held-reports';
 import { uploadPhoto } from '#types/contract/photos';
 import {
   attachSessionPhoto,
   completeSession,
   missSession,
   startSession,
-} from '#types/contract/sessions';
+} from '#types/contract/sessions/sessions';
 import type { ProblemCode } from '#types/problem';
 import type { ApiClient } from '../api/api-client';
 import { ApiFailure } from '../api/api-failure';

@@ -1,9 +1,9 @@
 import { computed, inject, Injectable } from '@angular/core';
 import { countUnsentVisits } from '#lib/agenda/commands';
 import { syncList } from '#lib/agenda/sync-list';
-import type { Action } from '#types/command';
-import type { OutcomeInput } from '#types/report';
-import type { Session } from '#types/session';
+import type { Action } from '#types/agenda/command';
+import type { OutcomeInput } from '#types/sessions/report';
+import type { Session } from '#types/sessions/session';
 import { Sync } from '../agenda/sync';
 
 /** On a slow phone, sending at once would delay the frame that shows the save. */

@@ -1,5 +1,5 @@
 import { isExpired } from '#lib/agenda/commands';
-import { type Command, STORE_FORMAT } from '#types/command';
+import { type Command, STORE_FORMAT } from '#types/agenda/command';
 import { COMMANDS_PREFIX } from './command-log';
 import type { Phone } from './phone';
 

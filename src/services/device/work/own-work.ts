@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
-import { getMyMonth } from '#types/contract/spreadsheets';
-import type { NurseMonth } from '#types/work-report';
+import { getMyMonth } from '#types/contract/desk/spreadsheets';
+import type { NurseMonth } from '#types/desk/work-report';
 import { Account } from '../account/account';
 import { Api } from '../api/api';
 import { ApiFailure } from '../api/api-failure';

@@ -1,8 +1,8 @@
 import { fitAgenda } from '#lib/agenda/window';
 import { distinct } from '#lib/collections';
 import { spanOfDays } from '#lib/time/vietnam-time';
-import type { Agenda } from '#types/agenda';
-import type { Session } from '#types/session';
+import type { Agenda } from '#types/agenda/agenda';
+import type { Session } from '#types/sessions/session';
 import { selectAlerts, toAlert } from '../alerts/read';
 import type { Context } from '../core/context';
 import { digest } from '../core/secrets';

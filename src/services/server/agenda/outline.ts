@@ -1,13 +1,13 @@
 import { type Expression, sql } from 'kysely';
 import { type Days, daysAround } from '#lib/agenda/window';
 import { DAY, dayOf, MINUTE, spanOfDays, toIso } from '#lib/time/vietnam-time';
-import type { Agenda, TakenSession } from '#types/agenda';
-import { LONGEST_SESSION } from '../booking/calendars';
+import type { Agenda, TakenSession } from '#types/agenda/agenda';
+import { LONGEST_SESSION } from '../sessions/booking/calendars';
 import type { Context } from '../core/context';
 import { maySeeCustomer } from '../customers/access';
 import type { Flag } from '../database/columns';
-import { loadLeave } from '../leave/leave';
-import { readProfile } from '../nurses/profiles';
+import { loadLeave } from '../people/leave/leave';
+import { readProfile } from '../people/nurses/profiles';
 import { loadReviews, type Reviews } from './reviews';
 
 const TAKEN_DAYS = 3;

@@ -1,7 +1,7 @@
 import { DAY, toIso } from '#lib/time/vietnam-time';
 import { limits } from '#shared/limits';
-import type { Alert } from '#types/alert';
-import type { Review } from '#types/held-report';
+import type { Alert } from '#types/sessions/alert';
+import type { Review } from '#types/sessions/held-report';
 import { selectAlerts, toAlert } from '../alerts/read';
 import type { Context } from '../core/context';
 

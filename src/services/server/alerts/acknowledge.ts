@@ -1,5 +1,5 @@
-import { lockSchedule } from '../booking/schedule';
-import { touchCustomer } from '../booking/settle';
+import { lockSchedule } from '../sessions/booking/schedule';
+import { touchCustomer } from '../sessions/booking/settle';
 import { record } from '../core/history';
 import { found, Refusal } from '../core/refusal';
 import { command } from '../core/use-case';

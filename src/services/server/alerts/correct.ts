@@ -1,10 +1,10 @@
 import { mayCorrect } from '#lib/care/correction';
 import { outcomeErrors, outcomeOf } from '#lib/sessions/outcome';
 import { toIso } from '#lib/time/vietnam-time';
-import type { Correction } from '#types/correction';
-import type { Session } from '#types/session';
-import { lockSchedule } from '../booking/schedule';
-import { touchCustomer } from '../booking/settle';
+import type { Correction } from '#types/sessions/correction';
+import type { Session } from '#types/sessions/session';
+import { lockSchedule } from '../sessions/booking/schedule';
+import { touchCustomer } from '../sessions/booking/settle';
 import type { Context } from '../core/context';
 import { changesBetween, record } from '../core/history';
 import { found, invalid, Refusal, refuseIfInvalid } from '../core/refusal';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { judgeOutcome, levelOf } from '#lib/care/alerts';
-import type { Finding } from '#types/alert';
-import type { Outcome } from '#types/report';
+import type { Finding } from '#types/sessions/alert';
+import type { Outcome } from '#types/sessions/report';
 import type { Work } from '../core/context';
 import { babiesOf } from '../customers/present';
 import { toJson } from '../database/columns';

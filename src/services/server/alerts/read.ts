@@ -1,6 +1,6 @@
 import type { SelectQueryBuilder } from 'kysely';
 import { toIso } from '#lib/time/vietnam-time';
-import type { Alert } from '#types/alert';
+import type { Alert } from '#types/sessions/alert';
 import { mapPage, paginate } from '../core/paging';
 import { useCase } from '../core/use-case';
 import { readCustomer } from '../customers/read';

@@ -1,6 +1,6 @@
 import { findingsBeyond, levelOf } from '#lib/care/alerts';
-import type { Finding } from '#types/alert';
-import type { Outcome } from '#types/report';
+import type { Finding } from '#types/sessions/alert';
+import type { Outcome } from '#types/sessions/report';
 import type { Work } from '../core/context';
 import { fromJson, toJson } from '../database/columns';
 import type { AlertRow } from '../database/tables/alerts';

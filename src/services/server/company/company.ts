@@ -1,6 +1,6 @@
 import { provinces } from '#shared/places/provinces';
 import type { Company } from '#types/company';
-import { hasCoordinator } from '../accounts/users';
+import { hasCoordinator } from '../people/accounts/users';
 import type { PublicContext } from '../core/context';
 import { changesBetween, record } from '../core/history';
 import { invalid, refuseIfStale } from '../core/refusal';

@@ -1,3 +1,3 @@
 export { getCompany, getHealth, updateCompany } from './company';
 export { setUpCompany } from './set-up';
-export { getBackupStatus } from '../backup/daily';
+export { getBackupStatus } from '../operations/backup/daily';

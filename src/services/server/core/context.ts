@@ -1,5 +1,5 @@
 import type { Logger } from 'pino';
-import type { Language, Role } from '#types/account';
+import type { Language, Role } from '#types/people/account';
 import type { Company } from '#types/company';
 import type { Db } from '../database/database';
 import type { PhotoStore } from '../photos/storage/photo-store';

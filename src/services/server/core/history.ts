@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { chunked } from '#lib/collections';
-import type { HistoryAction, HistoryDetails } from '#types/history';
+import type { HistoryAction, HistoryDetails } from '#types/history/history';
 import { ROWS_PER_INSERT, toJson } from '../database/columns';
 import type { Work } from './context';
 

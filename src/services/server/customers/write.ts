@@ -3,9 +3,9 @@ import { applyChanges, type CustomerDetails, detailsOf } from '#lib/customers/de
 import { customerSearchText } from '#lib/customers/search';
 import { wards } from '#shared/places/wards';
 import type { NewCustomer } from '#types/customer';
-import { book } from '../booking/book';
-import { lockSchedule } from '../booking/schedule';
-import { waive } from '../changes/make-ups';
+import { book } from '../sessions/booking/book';
+import { lockSchedule } from '../sessions/booking/schedule';
+import { waive } from '../sessions/changes/make-ups';
 import { refuseIfNotServed } from '../company/service-area';
 import type { Context } from '../core/context';
 import { changesBetween, record } from '../core/history';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { isOnOffer } from '#lib/offers/matching';
-import type { Schedule } from '../booking/schedule';
+import type { Schedule } from '../sessions/booking/schedule';
 import type { Work } from '../core/context';
 import { record } from '../core/history';
 import { found, Refusal } from '../core/refusal';

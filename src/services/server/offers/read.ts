@@ -4,10 +4,10 @@ import { isOnOffer, mismatches, needOf } from '#lib/offers/matching';
 import { assessFit } from '#lib/sessions/fit';
 import { isUnfinished } from '#lib/sessions/status';
 import { MINUTE, toIso } from '#lib/time/vietnam-time';
-import type { Fit } from '#types/booking';
-import type { NurseProfile } from '#types/nurse';
+import type { Fit } from '#types/sessions/booking';
+import type { NurseProfile } from '#types/people/nurse';
 import type { Offer } from '#types/offer';
-import { loadCalendars, slotOf, spanAround } from '../booking/calendars';
+import { loadCalendars, slotOf, spanAround } from '../sessions/booking/calendars';
 import type { Context, Work } from '../core/context';
 import { paginate } from '../core/paging';
 import { found } from '../core/refusal';
@@ -17,7 +17,7 @@ import type { Db } from '../database/database';
 import type { Tables } from '../database/tables';
 import type { CustomerRow } from '../database/tables/customers';
 import type { OfferRow, SessionRow } from '../database/tables/sessions';
-import { readProfile } from '../nurses/profiles';
+import { readProfile } from '../people/nurses/profiles';
 
 const placeAndNeed = ['service', 'offerNote', 'district', 'ward', 'lat', 'lng'] as const;
 const visitColumns = [

@@ -1,12 +1,12 @@
 import { isOnOffer, mismatches, needOf } from '#lib/offers/matching';
-import { book } from '../booking/book';
-import { lockSchedule, type Schedule } from '../booking/schedule';
+import { book } from '../sessions/booking/book';
+import { lockSchedule, type Schedule } from '../sessions/booking/schedule';
 import type { Context } from '../core/context';
 import { found, Refusal, refuseIfStale } from '../core/refusal';
 import { command } from '../core/use-case';
 import type { CustomerRow } from '../database/tables/customers';
 import type { OfferRow } from '../database/tables/sessions';
-import { toProfile } from '../nurses/profiles';
+import { toProfile } from '../people/nurses/profiles';
 import { closeOffer, openOffer } from './lifecycle';
 import { readOffer } from './read';
 

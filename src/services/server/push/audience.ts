@@ -1,6 +1,6 @@
-import type { News } from '#lib/notifications/announce';
+import type { News } from '#lib/agenda/notifications/announce';
 import { mismatches, needOf } from '#lib/offers/matching';
-import type { Notice } from '#types/notice';
+import type { Notice } from '#types/push/notice';
 import type { Work } from '../core/context';
 import { fromJson } from '../database/columns';
 import { selectOffers, withVisits } from '../offers/read';

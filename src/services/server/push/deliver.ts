@@ -1,5 +1,5 @@
 import type { SelectQueryBuilder } from 'kysely';
-import { pushRetryDelay } from '#lib/notifications/delivery';
+import { pushRetryDelay } from '#lib/agenda/notifications/delivery';
 import { MINUTE } from '#lib/time/vietnam-time';
 import type { Services, Work } from '../core/context';
 import { fromJson } from '../database/columns';

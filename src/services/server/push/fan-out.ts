@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { chunked, groupBy } from '#lib/collections';
-import { announce } from '#lib/notifications/announce';
-import { pushLifetimes } from '#lib/notifications/delivery';
-import type { Notice } from '#types/notice';
+import { announce } from '#lib/agenda/notifications/announce';
+import { pushLifetimes } from '#lib/agenda/notifications/delivery';
+import type { Notice } from '#types/push/notice';
 import type { Services, Work } from '../core/context';
 import { fromJson, ROWS_PER_INSERT, toFlag, toJson } from '../database/columns';
 import { inTransaction } from '../database/transaction';

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Agent } from 'node:https';
 import type { Messaging, TokenMessage } from 'firebase-admin/messaging';
-import type { Announcement } from '#types/push';
+import type { Announcement } from '#types/push/push';
 
 const SILENCE_MS = 15_000;
 

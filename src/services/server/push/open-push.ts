@@ -1,7 +1,7 @@
 import { createPrivateKey } from 'node:crypto';
 import { readFileSync } from 'node:fs';
 import * as z from 'zod/mini';
-import { WebPushSettings } from '#types/push';
+import { WebPushSettings } from '#types/push/push';
 import { OperatorError } from '../core/operator-error';
 import type { Settings } from '../core/settings';
 import { fcmSender, type PushSender } from './fcm';

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { chunked } from '#lib/collections';
-import type { Notice } from '#types/notice';
+import type { Notice } from '#types/push/notice';
 import type { Work } from '../core/context';
 import { ROWS_PER_INSERT, toJson } from '../database/columns';
 

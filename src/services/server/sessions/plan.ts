@@ -1,6 +1,6 @@
 import type { Change } from '#lib/sessions/changes';
-import { book } from '../booking/book';
-import { lockSchedule } from '../booking/schedule';
+import { book } from './booking/book';
+import { lockSchedule } from './booking/schedule';
 import type { Context } from '../core/context';
 import { found } from '../core/refusal';
 import { command } from '../core/use-case';

@@ -1,6 +1,6 @@
 import { outcomeOf } from '#lib/sessions/outcome';
 import { MINUTE, toIso } from '#lib/time/vietnam-time';
-import type { Session, SessionCustomer } from '#types/session';
+import type { Session, SessionCustomer } from '#types/sessions/session';
 import { type Flag, fromJson } from '../database/columns';
 import type { SessionRow } from '../database/tables/sessions';
 import { photoUrlOf } from '../photos/attach';

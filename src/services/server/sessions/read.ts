@@ -1,8 +1,8 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { DAY, type Span } from '#lib/time/vietnam-time';
 import { limits } from '#shared/limits';
-import type { Session } from '#types/session';
-import { LONGEST_SESSION } from '../booking/calendars';
+import type { Session } from '#types/sessions/session';
+import { LONGEST_SESSION } from './booking/calendars';
 import type { Context } from '../core/context';
 import { mapPage, paginate } from '../core/paging';
 import { found, invalid } from '../core/refusal';

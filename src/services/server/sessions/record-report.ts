@@ -1,8 +1,8 @@
 import { isOnOffer } from '#lib/offers/matching';
 import { toIso } from '#lib/time/vietnam-time';
-import type { Outcome } from '#types/report';
-import type { Schedule, ScheduledSession } from '../booking/schedule';
-import { saveSessions, settleCustomer } from '../booking/settle';
+import type { Outcome } from '#types/sessions/report';
+import type { Schedule, ScheduledSession } from './booking/schedule';
+import { saveSessions, settleCustomer } from './booking/settle';
 import type { Work } from '../core/context';
 import { record } from '../core/history';
 import { found } from '../core/refusal';

@@ -1,7 +1,7 @@
-import type { Role } from '#types/account';
+import type { Role } from '#types/people/account';
 import type { CustomerStatus } from '#types/customer';
 import type { Kit, ServiceType } from '#types/service';
-import type { SessionStatus } from '#types/session';
+import type { SessionStatus } from '#types/sessions/session';
 import { defineMessages } from '../define';
 
 interface Terms {

@@ -1,4 +1,4 @@
-import type { HistoryAction } from '#types/history';
+import type { HistoryAction } from '#types/history/history';
 import { defineMessages, plural } from '../define';
 
 /** What a deed concerned: its visits, such as "3 sessions", and its nurse. */

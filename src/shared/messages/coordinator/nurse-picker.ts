@@ -1,4 +1,4 @@
-import type { Familiarity, Obstacle } from '#types/plan';
+import type { Familiarity, Obstacle } from '#types/desk/plan';
 import { defineMessages } from '../define';
 
 export const nursePickerMessages = defineMessages({

@@ -1,4 +1,4 @@
-import type { UnplacedReason } from '#types/plan';
+import type { UnplacedReason } from '#types/desk/plan';
 import { defineMessages, plural } from '../define';
 
 export const proposalMessages = defineMessages({

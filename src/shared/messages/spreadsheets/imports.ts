@@ -1,4 +1,4 @@
-import type { ImportKind } from '#types/import';
+import type { ImportKind } from '#types/desk/import';
 import { limits } from '../../limits';
 import { defineMessages, plural } from '../define';
 

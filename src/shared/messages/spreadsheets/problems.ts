@@ -1,4 +1,4 @@
-import type { ImportField, SheetCode } from '#types/import';
+import type { ImportField, SheetCode } from '#types/desk/import';
 import { limits } from '../../limits';
 import { defineMessages, plural } from '../define';
 

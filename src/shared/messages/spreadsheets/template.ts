@@ -1,4 +1,4 @@
-import type { ImportKind, templateFields } from '#types/import';
+import type { ImportKind, templateFields } from '#types/desk/import';
 import { defineMessages } from '../define';
 
 type TemplateField = (typeof templateFields)[ImportKind][number];

@@ -1,8 +1,8 @@
 import { FormControl, FormGroup } from '@angular/forms';
-import { ageErrors, parseYears } from '#lib/applications/requirements';
-import { formatNumber } from '#lib/format/numbers';
-import type { Language } from '#types/account';
-import type { Application, Qualification } from '#types/application';
+import { ageErrors, parseYears } from '#lib/people/applications/requirements';
+import { formatNumber } from '#lib/text/format/numbers';
+import type { Language } from '#types/people/account';
+import type { Application, Qualification } from '#types/people/application';
 import type { FieldError } from '#types/problem';
 import type { ServiceType } from '#types/service';
 

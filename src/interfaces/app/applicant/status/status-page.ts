@@ -13,7 +13,7 @@ import { DirectionsLink } from '#interfaces/app/ui/parts/directions-link';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Photo } from '#interfaces/app/ui/photo/photo';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { mayEdit, stepNumberOf, steps } from '#lib/applications/steps';
+import { mayEdit, stepNumberOf, steps } from '#lib/people/applications/steps';
 import { Drafts } from '#services/device/account/drafts';
 import { OwnApplication } from '#services/device/applications/own-application';
 import { CompanyStore } from '#services/device/company-store';

@@ -19,8 +19,8 @@ import { Api } from '#services/device/api/api';
 import { Attention } from '#services/device/attention/attention';
 import { quietly } from '#services/device/polling';
 import { alertMessages } from '#shared/messages/care/alerts';
-import { Acknowledgement, type Alert } from '#types/alert';
-import { acknowledgeAlert } from '#types/contract/alerts';
+import { Acknowledgement, type Alert } from '#types/sessions/alert';
+import { acknowledgeAlert } from '#types/contract/sessions/alerts';
 
 /** An alert with the people to call about it. An item of the attention list is one. */
 export interface AlertCase {

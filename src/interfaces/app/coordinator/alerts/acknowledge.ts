@@ -1,6 +1,6 @@
 import { inject } from '@angular/core';
 import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
-import type { Alert } from '#types/alert';
+import type { Alert } from '#types/sessions/alert';
 import type { AlertCase } from './acknowledge-dialog';
 
 /** Asks for the note and acknowledges. It gives the alert as it now is, or nothing if dismissed. */

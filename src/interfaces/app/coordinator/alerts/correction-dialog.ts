@@ -9,7 +9,7 @@ import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { reportMessages } from '#shared/messages/care/report';
 import type { Customer } from '#types/customer';
-import type { Session } from '#types/session';
+import type { Session } from '#types/sessions/session';
 
 @Component({
   selector: 'app-correction-dialog',

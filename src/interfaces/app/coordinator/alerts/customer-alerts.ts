@@ -8,8 +8,8 @@ import { babyNamesOf } from '#lib/care/subjects';
 import { Api } from '#services/device/api/api';
 import { Attention } from '#services/device/attention/attention';
 import { alertMessages } from '#shared/messages/care/alerts';
-import type { Alert } from '#types/alert';
-import { listAlerts } from '#types/contract/alerts';
+import type { Alert } from '#types/sessions/alert';
+import { listAlerts } from '#types/contract/sessions/alerts';
 import type { Customer } from '#types/customer';
 import { injectAcknowledge } from './acknowledge';
 

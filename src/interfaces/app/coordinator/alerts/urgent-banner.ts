@@ -6,7 +6,7 @@ import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages
 import { describeAlert } from '#lib/care/describe';
 import { Attention } from '#services/device/attention/attention';
 import { alertMessages } from '#shared/messages/care/alerts';
-import type { AlertItem } from '#types/attention';
+import type { AlertItem } from '#types/desk/attention';
 import { injectAcknowledge } from './acknowledge';
 import { callForAttention } from './call-for-attention';
 

@@ -6,13 +6,18 @@ import { choicesOf } from '#interfaces/app/ui/parts/choice';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Segment } from '#interfaces/app/ui/parts/segment';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { type CalendarAddress, calendarViews, daysShown, readAddress } from '#lib/calendar/address';
-import { formatDay } from '#lib/format/dates';
-import { describeDays } from '#lib/leave/describe';
+import {
+  type CalendarAddress,
+  calendarViews,
+  daysShown,
+  readAddress,
+} from '#lib/desk/calendar/address';
+import { formatDay } from '#lib/text/format/dates';
+import { describeDays } from '#lib/people/leave/describe';
 import { Clock } from '#services/device/clock';
 import { deskCalendarMessages } from '#shared/messages/desk/calendar';
 import { closureMessages } from '#shared/messages/desk/closures';
-import type { CalendarQuery } from '#types/calendar';
+import type { CalendarQuery } from '#types/desk/calendar';
 import { ClosureNotices } from './closure-notices';
 import { Desk, injectRoomForLanes } from './desk';
 import { CalendarFilters } from './filters/calendar-filters';

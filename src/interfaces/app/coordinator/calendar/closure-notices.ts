@@ -4,7 +4,7 @@ import { DaysPipe } from '#interfaces/app/ui/leave/days-pipe';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { deskCalendarMessages } from '#shared/messages/desk/calendar';
-import type { Closure } from '#types/leave';
+import type { Closure } from '#types/people/leave';
 
 @Component({
   selector: 'app-closure-notices',

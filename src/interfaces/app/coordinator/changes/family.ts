@@ -1,10 +1,10 @@
 import type { ClosedDays } from '#lib/sessions/package';
 import type { Api } from '#services/device/api/api';
 import { getCustomer } from '#types/contract/customers';
-import { listClosures } from '#types/contract/leave';
-import { getSession, listSessions } from '#types/contract/sessions';
+import { listClosures } from '#types/contract/people/leave';
+import { getSession, listSessions } from '#types/contract/sessions/sessions';
 import type { Customer } from '#types/customer';
-import type { Session } from '#types/session';
+import type { Session } from '#types/sessions/session';
 
 export interface Family {
   customer: Customer;

@@ -3,7 +3,7 @@ import { Field } from '#interfaces/app/ui/fields/field';
 import { FieldNote } from '#interfaces/app/ui/fields/field-note';
 import { PickerBox } from '#interfaces/app/ui/fields/picker-box';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import type { ChosenNurse } from '#lib/changes/rows';
+import type { ChosenNurse } from '#lib/desk/changes/rows';
 import { reviewMessages } from '#shared/messages/coordinator/change-review';
 import { injectPickNurse } from '../planner/pick-nurse';
 import type { NurseQuestion } from '../planner/picker/nurse-picker';

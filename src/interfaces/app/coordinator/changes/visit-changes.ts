@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
-import type { ChangeScope } from '#lib/changes/scope';
+import type { ChangeScope } from '#lib/desk/changes/scope';
 import type { BookingRequest } from './dialogs/booking-dialog';
 import type { ChangeRequest } from './dialogs/change-dialog';
 

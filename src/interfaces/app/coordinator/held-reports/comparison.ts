@@ -8,7 +8,7 @@ import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 import { heldReportMessages } from '#shared/messages/coordinator/held-reports';
-import type { HeldReport } from '#types/held-report';
+import type { HeldReport } from '#types/sessions/held-report';
 
 /** A held report beside its session's present state, with the differences marked. The choice goes inside. */
 @Component({

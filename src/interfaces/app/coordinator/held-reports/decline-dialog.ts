@@ -9,7 +9,7 @@ import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { Api } from '#services/device/api/api';
 import { heldReportMessages } from '#shared/messages/coordinator/held-reports';
-import { declineHeldReport } from '#types/contract/held-reports';
+import { declineHeldReport } from '#types/contract/sessions/held-reports';
 
 @Component({
   selector: 'app-decline-dialog',

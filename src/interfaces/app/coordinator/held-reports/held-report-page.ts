@@ -21,12 +21,12 @@ import { injectAction } from '#interfaces/app/ui/saving/action';
 import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { failureText } from '#interfaces/app/ui/text/failure-text';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { situationOf } from '#lib/held-reports/situation';
+import { situationOf } from '#lib/sessions/held-reports/situation';
 import { Api } from '#services/device/api/api';
 import { isRefusal } from '#services/device/api/api-failure';
 import { heldReportMessages } from '#shared/messages/coordinator/held-reports';
-import { acceptHeldReport, getHeldReport } from '#types/contract/held-reports';
-import type { Placement } from '#types/held-report';
+import { acceptHeldReport, getHeldReport } from '#types/contract/sessions/held-reports';
+import type { Placement } from '#types/sessions/held-report';
 import { Comparison } from './comparison';
 import { DeclineDialog } from './decline-dialog';
 

@@ -4,12 +4,12 @@ import { Row } from '#interfaces/app/ui/parts/row';
 import { DownloadButton } from '#interfaces/app/ui/saving/download-button';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
-import { formatPhone } from '#lib/format/numbers';
-import { formatSignInCode } from '#lib/format/sign-in-code';
+import { formatPhone } from '#lib/text/format/numbers';
+import { formatSignInCode } from '#lib/text/format/sign-in-code';
 import { importMessages } from '#shared/messages/spreadsheets/imports';
 import { accessMessages } from '#shared/messages/staff/access';
-import type { IssuedCode } from '#types/import';
-import { CodeDialog } from '../accounts/code-dialog';
+import type { IssuedCode } from '#types/desk/import';
+import { CodeDialog } from '../people/accounts/code-dialog';
 
 /** Enough to hand out one by one; the file has them all. */
 const MOST_SHOWN = 300;

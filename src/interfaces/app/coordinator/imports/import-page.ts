@@ -22,7 +22,7 @@ import { ImportRun } from '#services/device/imports/import-run';
 import { actionMessages } from '#shared/messages/common/actions';
 import { fieldErrorMessages } from '#shared/messages/common/field-errors';
 import { importMessages } from '#shared/messages/spreadsheets/imports';
-import { ImportKind, importKinds } from '#types/import';
+import { ImportKind, importKinds } from '#types/desk/import';
 import { CodeList } from './code-list';
 import { ImportReview } from './import-review';
 import { SourcePicker } from './source-picker';

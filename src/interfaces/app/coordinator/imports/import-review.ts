@@ -4,7 +4,7 @@ import { Notice } from '#interfaces/app/ui/parts/notice';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { AmountPipe } from '#interfaces/app/ui/text/number-pipes';
 import { Figure } from '#interfaces/app/ui/work/figure';
-import { explainSheets, sortProblems } from '#lib/spreadsheets/explain';
+import { explainSheets, sortProblems } from '#lib/desk/spreadsheets/explain';
 import { type ImportJob, ImportRun } from '#services/device/imports/import-run';
 import { importMessages } from '#shared/messages/spreadsheets/imports';
 import { ProblemList } from './problem-list';

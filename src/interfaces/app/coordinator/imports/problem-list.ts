@@ -2,11 +2,11 @@ import { ChangeDetectionStrategy, Component, inject, input, signal } from '@angu
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { DownloadButton } from '#interfaces/app/ui/saving/download-button';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { explain } from '#lib/spreadsheets/explain';
+import { explain } from '#lib/desk/spreadsheets/explain';
 import { ImportRun } from '#services/device/imports/import-run';
 import { actionMessages } from '#shared/messages/common/actions';
 import { importMessages } from '#shared/messages/spreadsheets/imports';
-import type { ImportProblem } from '#types/import';
+import type { ImportProblem } from '#types/desk/import';
 
 const ROWS_AT_FIRST = 10;
 

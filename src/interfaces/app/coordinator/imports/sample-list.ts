@@ -4,7 +4,7 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { AmountPipe, PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 import { DistrictPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 import { importMessages } from '#shared/messages/spreadsheets/imports';
-import type { SampleRow } from '#types/import';
+import type { SampleRow } from '#types/desk/import';
 
 /** The first good rows in the app's own words, with weekdays, so that a misread date stands out. */
 @Component({

@@ -8,8 +8,8 @@ import {
 } from '@angular/core';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { fieldAt, withColumn } from '#lib/spreadsheets/column-map';
-import { columnLetter } from '#lib/spreadsheets/table';
+import { fieldAt, withColumn } from '#lib/desk/spreadsheets/column-map';
+import { columnLetter } from '#lib/desk/spreadsheets/table';
 import { columnMessages } from '#shared/messages/spreadsheets/columns';
 import { importMessages } from '#shared/messages/spreadsheets/imports';
 import {
@@ -19,7 +19,7 @@ import {
   type ImportKind,
   requiredFields,
   type SheetLayout,
-} from '#types/import';
+} from '#types/desk/import';
 
 /** How one sheet's columns were understood, and the way to say otherwise. */
 @Component({

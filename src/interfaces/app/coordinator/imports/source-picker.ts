@@ -14,8 +14,8 @@ import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages
 import { Api } from '#services/device/api/api';
 import { columnMessages } from '#shared/messages/spreadsheets/columns';
 import { importMessages } from '#shared/messages/spreadsheets/imports';
-import { getImportTemplate } from '#types/contract/spreadsheets';
-import { type ImportKind, requiredFields, templateFields } from '#types/import';
+import { getImportTemplate } from '#types/contract/desk/spreadsheets';
+import { type ImportKind, requiredFields, templateFields } from '#types/desk/import';
 
 /** A file, chosen or dropped, or pasted cells, beside what the columns should be. */
 @Component({

@@ -1,6 +1,6 @@
 import { inject } from '@angular/core';
 import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
-import type { Suggestion } from '#types/plan';
+import type { Suggestion } from '#types/desk/plan';
 import type { NurseQuestion, PickerOptions } from './picker/nurse-picker';
 
 /**

@@ -4,7 +4,7 @@ import { Api } from '#services/device/api/api';
 import { poll, quietly, USUAL_POLL_MS } from '#services/device/polling';
 import { getCustomer } from '#types/contract/customers';
 import { getDeletionRequest } from '#types/contract/privacy';
-import { getSession } from '#types/contract/sessions';
+import { getSession } from '#types/contract/sessions/sessions';
 
 /** The drafts that copy a stored record, each named with its kind and id. */
 const RECORD_DRAFT = /^(customer|nurse|record|correction)[ .]([\da-f-]{36})/;

@@ -8,7 +8,7 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { Api } from '#services/device/api/api';
 import { erasureMessages } from '#shared/messages/coordinator/erasure';
 import { dismissDeletionRequest, eraseNurse, getDeletionRequest } from '#types/contract/privacy';
-import type { NurseProfile } from '#types/nurse';
+import type { NurseProfile } from '#types/people/nurse';
 
 /** Shows once a nurse has asked for her account to be deleted, or has been deactivated. */
 @Component({

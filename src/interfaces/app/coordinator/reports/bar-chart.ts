@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input, signal } from '@angular/core';
 import type { Tone } from '#interfaces/app/ui/parts/tone';
 import { AmountPipe } from '#interfaces/app/ui/text/number-pipes';
-import { axisTop } from '#lib/reports/chart';
+import { axisTop } from '#lib/desk/reports/chart';
 
 export interface Bar {
   /** One for each series, from the bottom up. */

@@ -5,8 +5,8 @@ import { DownloadButton } from '#interfaces/app/ui/saving/download-button';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { Api } from '#services/device/api/api';
 import { reportMessages } from '#shared/messages/spreadsheets/reports';
-import { exportRecords, getWorkReport } from '#types/contract/spreadsheets';
-import type { FileFormat } from '#types/export';
+import { exportRecords, getWorkReport } from '#types/contract/desk/spreadsheets';
+import type { FileFormat } from '#types/desk/export';
 import { ExportHistory } from './export-history';
 import { type ExportFile, exportName, formatNames } from './export-names';
 

@@ -6,7 +6,7 @@ import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { Api } from '#services/device/api/api';
 import { reportMessages } from '#shared/messages/spreadsheets/reports';
-import { listExports } from '#types/contract/spreadsheets';
+import { listExports } from '#types/contract/desk/spreadsheets';
 import { exportName, formatNames } from './export-names';
 
 /** Who downloaded what, and when. */

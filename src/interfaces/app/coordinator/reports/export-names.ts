@@ -1,7 +1,7 @@
-import { formatDay } from '#lib/format/dates';
+import { formatDay } from '#lib/text/format/dates';
 import { reportMessages } from '#shared/messages/spreadsheets/reports';
-import type { Language } from '#types/account';
-import type { ExportFacts, FileFormat } from '#types/export';
+import type { Language } from '#types/people/account';
+import type { ExportFacts, FileFormat } from '#types/desk/export';
 
 export type ExportFile = Omit<ExportFacts, 'format'>;
 

@@ -8,7 +8,7 @@ import { MonthPicker } from '#interfaces/app/ui/work/month-picker';
 import { NurseMonthView } from '#interfaces/app/ui/work/nurse-month';
 import { Api } from '#services/device/api/api';
 import { reportMessages } from '#shared/messages/spreadsheets/reports';
-import { getNurseMonth } from '#types/contract/spreadsheets';
+import { getNurseMonth } from '#types/contract/desk/spreadsheets';
 
 /** One line of the report, opened: a nurse's month, or the sessions that nobody had. */
 @Component({

@@ -6,12 +6,12 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { AmountPipe } from '#interfaces/app/ui/text/number-pipes';
 import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 import { HoursPipe, OnTimePipe } from '#interfaces/app/ui/work/work-pipes';
-import { onTimePercent } from '#lib/reports/work';
+import { onTimePercent } from '#lib/desk/reports/work';
 import { matchesSearch, searchTextOf } from '#lib/text/search';
 import { actionMessages } from '#shared/messages/common/actions';
 import { reportMessages } from '#shared/messages/spreadsheets/reports';
 import { workMessages } from '#shared/messages/spreadsheets/work';
-import type { NurseWork, WorkReport } from '#types/work-report';
+import type { NurseWork, WorkReport } from '#types/desk/work-report';
 
 const ROWS_AT_FIRST = 50;
 

@@ -1,15 +1,15 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { LATE_AFTER } from '#lib/attention/rules';
-import { formatDay } from '#lib/format/dates';
-import { formatNumber } from '#lib/format/numbers';
-import { spreadOver } from '#lib/reports/chart';
-import { hoursOf, onTimePercent } from '#lib/reports/work';
+import { LATE_AFTER } from '#lib/desk/attention/rules';
+import { formatDay } from '#lib/text/format/dates';
+import { formatNumber } from '#lib/text/format/numbers';
+import { spreadOver } from '#lib/desk/reports/chart';
+import { hoursOf, onTimePercent } from '#lib/desk/reports/work';
 import { shortName } from '#lib/text/names';
 import { MINUTE, weekdayOf } from '#lib/time/vietnam-time';
 import { reportMessages } from '#shared/messages/spreadsheets/reports';
 import { workMessages } from '#shared/messages/spreadsheets/work';
-import type { DayWork, WorkReport } from '#types/work-report';
+import type { DayWork, WorkReport } from '#types/desk/work-report';
 import { type Bar, BarChart, type Series } from './bar-chart';
 
 const MONDAY = 1;

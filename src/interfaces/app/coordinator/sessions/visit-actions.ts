@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, inject, input, output } f
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import type { IconName } from '#interfaces/app/ui/parts/icons';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { actionsFor, type VisitAction } from '#lib/changes/actions';
+import { actionsFor, type VisitAction } from '#lib/desk/changes/actions';
 import { visitMessages } from '#shared/messages/coordinator/visit';
 import type { Visit } from '../changes/family';
 import { VisitChanges } from '../changes/visit-changes';

@@ -21,7 +21,7 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 import { Api } from '#services/device/api/api';
 import { visitMessages } from '#shared/messages/coordinator/visit';
-import { getNurse } from '#types/contract/nurses';
+import { getNurse } from '#types/contract/people/nurses';
 import { loadVisit, REFRESH_MS } from '../changes/family';
 import { CustomerDetails } from '../customers/page/customer-details';
 import { CustomerHistory } from '../customers/page/customer-history';

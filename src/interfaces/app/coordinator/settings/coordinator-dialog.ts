@@ -7,9 +7,9 @@ import { injectAction } from '#interfaces/app/ui/saving/action';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { Api } from '#services/device/api/api';
 import { settingsMessages } from '#shared/messages/staff/settings';
-import { removeCoordinator } from '#types/contract/staff';
-import type { AccountAccess } from '#types/staff';
-import { AccessPanel } from '../accounts/access-panel';
+import { removeCoordinator } from '#types/contract/people/staff';
+import type { AccountAccess } from '#types/people/staff';
+import { AccessPanel } from '../people/accounts/access-panel';
 
 @Component({
   selector: 'app-coordinator-dialog',

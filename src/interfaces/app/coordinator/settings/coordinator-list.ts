@@ -12,9 +12,9 @@ import { Account } from '#services/device/account/account';
 import { Api } from '#services/device/api/api';
 import { actionMessages } from '#shared/messages/common/actions';
 import { settingsMessages } from '#shared/messages/staff/settings';
-import { listCoordinators } from '#types/contract/staff';
-import type { AccountAccess } from '#types/staff';
-import { injectHandOverCode } from '../accounts/hand-over-code';
+import { listCoordinators } from '#types/contract/people/staff';
+import type { AccountAccess } from '#types/people/staff';
+import { injectHandOverCode } from '../people/accounts/hand-over-code';
 import { CoordinatorDialog } from './coordinator-dialog';
 import { NewCoordinatorDialog } from './new-coordinator-dialog';
 

@@ -12,8 +12,8 @@ import { accessMessages } from '#shared/messages/staff/access';
 import { rosterMessages } from '#shared/messages/staff/roster';
 import { settingsMessages } from '#shared/messages/staff/settings';
 import type { ResponseOf } from '#types/contract/operation';
-import { addCoordinator } from '#types/contract/staff';
-import { NumberHolderButton } from '../accounts/number-holder-button';
+import { addCoordinator } from '#types/contract/people/staff';
+import { NumberHolderButton } from '../people/accounts/number-holder-button';
 
 @Component({
   selector: 'app-new-coordinator-dialog',

@@ -14,7 +14,7 @@ import { closureMessages } from '#shared/messages/desk/closures';
 import { accessMessages } from '#shared/messages/staff/access';
 import { settingsMessages } from '#shared/messages/staff/settings';
 import { provinces } from '#shared/places/provinces';
-import { LookUpDialog } from '../accounts/look-up-dialog';
+import { LookUpDialog } from '../people/accounts/look-up-dialog';
 import { BackupCard } from './backup-card';
 import { CoordinatorList } from './coordinator-list';
 

@@ -3,9 +3,9 @@ import { Router, RouterLink } from '@angular/router';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import type { Look } from '#interfaces/app/ui/parts/tone';
 import { injectLanguage } from '#interfaces/app/ui/text/messages';
-import { describeItem } from '#lib/attention/describe';
+import { describeItem } from '#lib/desk/attention/describe';
 import { Clock } from '#services/device/clock';
-import type { AttentionItem, AttentionKind } from '#types/attention';
+import type { AttentionItem, AttentionKind } from '#types/desk/attention';
 import { injectNextActions } from './next-actions';
 
 const looks: Record<AttentionKind, Look> = {

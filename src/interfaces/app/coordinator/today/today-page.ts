@@ -14,7 +14,7 @@ import { Clock } from '#services/device/clock';
 import { navigationMessages } from '#shared/messages/common/navigation';
 import { leaveMessages } from '#shared/messages/desk/leave';
 import { todayMessages } from '#shared/messages/desk/today';
-import type { CalendarQuery, VisitState } from '#types/calendar';
+import type { CalendarQuery, VisitState } from '#types/desk/calendar';
 import { ClosureNotices } from '../calendar/closure-notices';
 import { Desk, injectRoomForLanes } from '../calendar/desk';
 import { NurseChooser } from '../calendar/filters/nurse-chooser';

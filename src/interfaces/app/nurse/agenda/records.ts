@@ -4,12 +4,12 @@ import type { Reloadable } from '#interfaces/app/ui/page/page';
 import type { Visit } from '#lib/agenda/visits';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { Api } from '#services/device/api/api';
-import type { Alert } from '#types/alert';
-import { listAlerts } from '#types/contract/alerts';
+import type { Alert } from '#types/sessions/alert';
+import { listAlerts } from '#types/contract/sessions/alerts';
 import { getCustomer } from '#types/contract/customers';
-import { getSession, listSessions } from '#types/contract/sessions';
+import { getSession, listSessions } from '#types/contract/sessions/sessions';
 import type { Customer } from '#types/customer';
-import type { Session } from '#types/session';
+import type { Session } from '#types/sessions/session';
 
 // The phone's store answers at once and offline. Only what it does not hold, such as a family that
 // finished months ago, is asked of the server.

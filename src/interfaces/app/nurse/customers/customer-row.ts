@@ -7,9 +7,9 @@ import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages
 import { describeBabies } from '#lib/care/describe';
 import { babiesInCare } from '#lib/care/subjects';
 import { isCurrent } from '#lib/customers/own-list';
-import { formatClock, formatNearDay } from '#lib/format/dates';
+import { formatClock, formatNearDay } from '#lib/text/format/dates';
 import { districtName } from '#lib/places/district-name';
-import { nextVisit } from '#lib/schedule/next-visit';
+import { nextVisit } from '#lib/agenda/schedule/next-visit';
 import { Account } from '#services/device/account/account';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { Clock } from '#services/device/clock';

@@ -5,7 +5,7 @@ import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import type { Visit } from '#lib/agenda/visits';
 import { describeReadings } from '#lib/care/describe';
-import { visitsAtHand } from '#lib/schedule/next-visit';
+import { visitsAtHand } from '#lib/agenda/schedule/next-visit';
 import { allReadings } from '#lib/sessions/outcome';
 import { shortName } from '#lib/text/names';
 import { Account } from '#services/device/account/account';

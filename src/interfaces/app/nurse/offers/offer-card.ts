@@ -5,7 +5,7 @@ import { IconLine } from '#interfaces/app/ui/parts/icon-line';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { DistrictPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 import { distinct } from '#lib/collections';
-import { formatClock, formatDay, formatDuration, formatWeekdays } from '#lib/format/dates';
+import { formatClock, formatDay, formatDuration, formatWeekdays } from '#lib/text/format/dates';
 import { rhythmOf } from '#lib/offers/rhythm';
 import { offerMessages } from '#shared/messages/nurse/offers';
 import type { Offer } from '#types/offer';

@@ -3,9 +3,9 @@ import { Badge } from '#interfaces/app/ui/parts/badge';
 import type { Look } from '#interfaces/app/ui/parts/tone';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { distinct } from '#lib/collections';
-import { startDayOf } from '#lib/schedule/days';
+import { startDayOf } from '#lib/agenda/schedule/days';
 import { offerMessages } from '#shared/messages/nurse/offers';
-import type { Fit } from '#types/booking';
+import type { Fit } from '#types/sessions/booking';
 
 /** How an offer suits her calendar. Only an overlap stops her from accepting. */
 @Component({

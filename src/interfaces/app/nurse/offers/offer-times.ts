@@ -3,10 +3,10 @@ import { Badge } from '#interfaces/app/ui/parts/badge';
 import { DayPipe, SpanPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
-import { startDayOf } from '#lib/schedule/days';
+import { startDayOf } from '#lib/agenda/schedule/days';
 import { offerMessages } from '#shared/messages/nurse/offers';
 import type { Offer } from '#types/offer';
-import type { NewSession } from '#types/session';
+import type { NewSession } from '#types/sessions/session';
 
 /** Every visit of an offer, with what speaks against each. */
 @Component({

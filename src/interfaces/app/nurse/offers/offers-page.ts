@@ -10,7 +10,7 @@ import { Notice } from '#interfaces/app/ui/parts/notice';
 import { injectAction } from '#interfaces/app/ui/saving/action';
 import { failureText } from '#interfaces/app/ui/text/failure-text';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { formatClock, formatDayTime } from '#lib/format/dates';
+import { formatClock, formatDayTime } from '#lib/text/format/dates';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { Api } from '#services/device/api/api';
 import { ApiFailure } from '#services/device/api/api-failure';

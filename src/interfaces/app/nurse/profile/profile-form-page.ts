@@ -14,14 +14,14 @@ import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { formatPhone } from '#lib/format/numbers';
+import { formatPhone } from '#lib/text/format/numbers';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { Api } from '#services/device/api/api';
 import { actionMessages } from '#shared/messages/common/actions';
 import { termMessages } from '#shared/messages/common/terms';
 import { profileMessages } from '#shared/messages/nurse/profile';
-import { updateProfile } from '#types/contract/nurses';
-import { ProfileChanges } from '#types/nurse';
+import { updateProfile } from '#types/contract/people/nurses';
+import { ProfileChanges } from '#types/people/nurse';
 import { type ServiceType, serviceTypes } from '#types/service';
 import { AgendaGate } from '../agenda/agenda-gate';
 

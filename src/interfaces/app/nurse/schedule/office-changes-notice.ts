@@ -3,8 +3,8 @@ import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@a
 import { RouterLink } from '@angular/router';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { formatDayTime } from '#lib/format/dates';
-import { type OfficeChange, officeChanges } from '#lib/schedule/office-changes';
+import { formatDayTime } from '#lib/text/format/dates';
+import { type OfficeChange, officeChanges } from '#lib/agenda/schedule/office-changes';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { Clock } from '#services/device/clock';
 import { DeviceStorage } from '#services/device/platform/device-storage';

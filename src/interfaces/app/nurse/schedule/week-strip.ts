@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import { sessionLook } from '#interfaces/app/ui/parts/tone';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { formatDay } from '#lib/format/dates';
+import { formatDay } from '#lib/text/format/dates';
 import { weekdayOf } from '#lib/time/vietnam-time';
 import { Clock } from '#services/device/clock';
 import { calendarMessages } from '#shared/messages/common/calendar';

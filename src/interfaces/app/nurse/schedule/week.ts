@@ -1,13 +1,13 @@
 import { computed, inject, type Signal } from '@angular/core';
 import { injectLoader, type Loadable } from '#interfaces/app/ui/loading/loader';
 import type { Visit } from '#lib/agenda/visits';
-import { visitsOn } from '#lib/calendar/timeline';
-import { holdsDay } from '#lib/leave/days';
+import { visitsOn } from '#lib/desk/calendar/timeline';
+import { holdsDay } from '#lib/people/leave/days';
 import { addDays, dayOf, spanOfDays, toIso } from '#lib/time/vietnam-time';
 import { mondayOf, weekOf } from '#lib/time/week';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { Api } from '#services/device/api/api';
-import { listSessions } from '#types/contract/sessions';
+import { listSessions } from '#types/contract/sessions/sessions';
 import { asVisit } from '../agenda/records';
 
 export interface ScheduleDay {

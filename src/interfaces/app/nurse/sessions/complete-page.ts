@@ -11,7 +11,7 @@ import { judgeOutcome, levelOf } from '#lib/care/alerts';
 import { readOutcome, typedOutcomeErrors } from '#lib/care/typed-outcome';
 import { outcomeOf } from '#lib/sessions/outcome';
 import { Outbox } from '#services/device/outbox/outbox';
-import { OutcomeInput } from '#types/report';
+import { OutcomeInput } from '#types/sessions/report';
 import { injectDraftPhoto } from './draft-photo';
 import { FormClosed } from './form-closed';
 import { VisitScreen } from './visit-screen';

@@ -4,7 +4,7 @@ import { describeBaby, describeReadings } from '#lib/care/describe';
 import type { DoorSummary } from '#lib/care/door-summary';
 import { visitTime } from '#lib/care/measurements';
 import type { BabyNames } from '#lib/care/subjects';
-import { formatDay } from '#lib/format/dates';
+import { formatDay } from '#lib/text/format/dates';
 import { shortName } from '#lib/text/names';
 import { visitMessages } from '#shared/messages/nurse/visit';
 

@@ -12,7 +12,7 @@ import { isUnfinished } from '#lib/sessions/status';
 import { CompanyStore } from '#services/device/company-store';
 import { Outbox } from '#services/device/outbox/outbox';
 import { alertMessages } from '#shared/messages/care/alerts';
-import { MissedReport } from '#types/report';
+import { MissedReport } from '#types/sessions/report';
 import { FormClosed } from './form-closed';
 import { VisitScreen } from './visit-screen';
 

@@ -18,7 +18,7 @@ import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 import { correctableUntil } from '#lib/care/correction';
 import { describeBabies } from '#lib/care/describe';
-import { isOvernight, startDayOf } from '#lib/schedule/days';
+import { isOvernight, startDayOf } from '#lib/agenda/schedule/days';
 import { isUnfinished } from '#lib/sessions/status';
 import { DAY, spanOf } from '#lib/time/vietnam-time';
 import { Outbox } from '#services/device/outbox/outbox';

@@ -6,7 +6,7 @@ import type { Visit } from '#lib/agenda/visits';
 import { mayCorrect } from '#lib/care/correction';
 import { doorSummary } from '#lib/care/door-summary';
 import { babiesInCare } from '#lib/care/subjects';
-import { formatClock } from '#lib/format/dates';
+import { formatClock } from '#lib/text/format/dates';
 import { Account } from '#services/device/account/account';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { Clock } from '#services/device/clock';

@@ -1,6 +1,6 @@
 import { computed, inject, type Signal } from '@angular/core';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { formatClock, formatNearDay } from '#lib/format/dates';
+import { formatClock, formatNearDay } from '#lib/text/format/dates';
 import { MINUTE } from '#lib/time/vietnam-time';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { Clock } from '#services/device/clock';

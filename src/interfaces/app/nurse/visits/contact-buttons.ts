@@ -1,7 +1,7 @@
 import { booleanAttribute, ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { CallLink } from '#interfaces/app/ui/parts/call-link';
 import { DirectionsLink } from '#interfaces/app/ui/parts/directions-link';
-import type { SessionCustomer } from '#types/session';
+import type { SessionCustomer } from '#types/sessions/session';
 
 @Component({
   selector: 'app-contact-buttons',

@@ -5,7 +5,7 @@ import { uniqueId } from '#interfaces/app/ui/parts/unique-id';
 import { injectAction } from '#interfaces/app/ui/saving/action';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import type { Visit } from '#lib/agenda/visits';
-import { formatClock, formatDayTime } from '#lib/format/dates';
+import { formatClock, formatDayTime } from '#lib/text/format/dates';
 import { startOpensAt } from '#lib/sessions/status';
 import { dayOf } from '#lib/time/vietnam-time';
 import { Clock } from '#services/device/clock';

@@ -6,7 +6,7 @@ import type { Visit } from '#lib/agenda/visits';
 import { babyNamesOf } from '#lib/care/subjects';
 import { visitWarning } from '#lib/care/visit-warning';
 import { alertMessages } from '#shared/messages/care/alerts';
-import type { Alert } from '#types/alert';
+import type { Alert } from '#types/sessions/alert';
 import type { Customer } from '#types/customer';
 
 /** The warning after saving: what her report found, and whether the office knows or has seen it. */

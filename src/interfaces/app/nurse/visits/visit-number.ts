@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { visitMessages } from '#shared/messages/nurse/visit';
-import type { Session } from '#types/session';
+import type { Session } from '#types/sessions/session';
 
 @Component({
   selector: 'app-visit-number',

@@ -10,7 +10,7 @@ import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 import { injectChosenMonth } from '#interfaces/app/ui/work/chosen-month';
 import { MonthPicker } from '#interfaces/app/ui/work/month-picker';
 import { NurseMonthView } from '#interfaces/app/ui/work/nurse-month';
-import { uncountedVisits } from '#lib/reports/uncounted';
+import { uncountedVisits } from '#lib/desk/reports/uncounted';
 import { Outbox } from '#services/device/outbox/outbox';
 import { OwnWork } from '#services/device/work/own-work';
 import { workMessages } from '#shared/messages/spreadsheets/work';

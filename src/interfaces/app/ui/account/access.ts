@@ -1,8 +1,8 @@
 import { inject, Injectable } from '@angular/core';
 import { Router, type CanMatchFn } from '@angular/router';
 import { Account } from '#services/device/account/account';
-import { homeOf } from '#lib/accounts/home';
-import type { Me } from '#types/account';
+import { homeOf } from '#lib/people/accounts/home';
+import type { Me } from '#types/people/account';
 
 /** The address that someone asked for before she had signed in. */
 @Injectable({ providedIn: 'root' })

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { LanguageChoice } from '#services/device/account/language-choice';
 import { navigationMessages } from '#shared/messages/common/navigation';
-import type { Language } from '#types/account';
+import type { Language } from '#types/people/account';
 import type { Choice } from '../parts/choice';
 import { Segment } from '../parts/segment';
 import { injectMessages } from '../text/messages';

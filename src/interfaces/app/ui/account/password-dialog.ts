@@ -10,7 +10,7 @@ import { SubmitButton } from '../saving/submit-button';
 import { injectMessages } from '../text/messages';
 import { Api } from '#services/device/api/api';
 import { accountMessages } from '#shared/messages/welcome/accounts';
-import { changePassword } from '#types/contract/accounts';
+import { changePassword } from '#types/contract/people/accounts';
 
 @Component({
   selector: 'app-password-dialog',

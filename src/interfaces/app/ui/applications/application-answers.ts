@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { ageOn } from '#lib/applications/requirements';
+import { ageOn } from '#lib/people/applications/requirements';
 import { Clock } from '#services/device/clock';
 import { hiringMessages } from '#shared/messages/hiring/terms';
-import type { Application } from '#types/application';
+import type { Application } from '#types/people/application';
 import { DayPipe } from '../text/date-pipes';
 import { injectMessages } from '../text/messages';
 import { AmountPipe, PhonePipe } from '../text/number-pipes';

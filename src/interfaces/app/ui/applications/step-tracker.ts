@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { NgTemplateOutlet } from '@angular/common';
-import { stepNumberOf, steps } from '#lib/applications/steps';
+import { stepNumberOf, steps } from '#lib/people/applications/steps';
 import { hiringMessages } from '#shared/messages/hiring/terms';
-import type { Application } from '#types/application';
+import type { Application } from '#types/people/application';
 import { Icon } from '../parts/icon';
 import { DayPipe } from '../text/date-pipes';
 import { injectMessages } from '../text/messages';

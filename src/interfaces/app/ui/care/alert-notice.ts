@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, input } from '@angular/co
 import { describeAlert } from '#lib/care/describe';
 import type { BabyNames } from '#lib/care/subjects';
 import { alertMessages } from '#shared/messages/care/alerts';
-import type { Alert } from '#types/alert';
+import type { Alert } from '#types/sessions/alert';
 import { Notice } from '../parts/notice';
 import type { Tone } from '../parts/tone';
 import { DayTimePipe } from '../text/date-pipes';

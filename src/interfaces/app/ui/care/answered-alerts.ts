@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import type { BabyNames } from '#lib/care/subjects';
 import { alertMessages } from '#shared/messages/care/alerts';
-import type { Alert } from '#types/alert';
+import type { Alert } from '#types/sessions/alert';
 import { injectMessages } from '../text/messages';
 import { AlertNotice } from './alert-notice';
 

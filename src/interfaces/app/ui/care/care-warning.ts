@@ -6,7 +6,7 @@ import { Account } from '#services/device/account/account';
 import { CompanyStore } from '#services/device/company-store';
 import { alertMessages } from '#shared/messages/care/alerts';
 import { reportMessages } from '#shared/messages/care/report';
-import type { Finding } from '#types/alert';
+import type { Finding } from '#types/sessions/alert';
 import { CallLink } from '../parts/call-link';
 import { Notice } from '../parts/notice';
 import { injectLanguage, injectMessages } from '../text/messages';

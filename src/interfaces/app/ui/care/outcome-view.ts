@@ -5,7 +5,7 @@ import type { BabyNames } from '#lib/care/subjects';
 import { isAdultCare } from '#lib/customers/babies';
 import { allReadings } from '#lib/sessions/outcome';
 import { reportMessages } from '#shared/messages/care/report';
-import type { Outcome } from '#types/report';
+import type { Outcome } from '#types/sessions/report';
 import type { ServiceType } from '#types/service';
 import { injectLanguage, injectMessages } from '../text/messages';
 

@@ -8,7 +8,7 @@ import {
   signal,
   viewChild,
 } from '@angular/core';
-import { formatDay } from '#lib/format/dates';
+import { formatDay } from '#lib/text/format/dates';
 import { Day } from '#types/fields';
 import { Icon } from '../parts/icon';
 import { injectLanguage } from '../text/messages';

@@ -1,13 +1,13 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { NonNullableFormBuilder } from '@angular/forms';
-import { leaveErrors } from '#lib/leave/days';
+import { leaveErrors } from '#lib/people/leave/days';
 import { addDays } from '#lib/time/vietnam-time';
 import { Api } from '#services/device/api/api';
 import { Clock } from '#services/device/clock';
 import { calendarMessages } from '#shared/messages/common/calendar';
 import { leaveMessages } from '#shared/messages/desk/leave';
-import { addLeave } from '#types/contract/leave';
-import { leaveKinds, type LeaveWithVisits, NewLeave } from '#types/leave';
+import { addLeave } from '#types/contract/people/leave';
+import { leaveKinds, type LeaveWithVisits, NewLeave } from '#types/people/leave';
 import { ChipsField } from '../fields/chips-field';
 import { injectFormValue } from '../fields/field';
 import { TextField } from '../fields/text-field';

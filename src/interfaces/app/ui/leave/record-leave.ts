@@ -1,6 +1,6 @@
 import { inject } from '@angular/core';
 import { leaveMessages } from '#shared/messages/desk/leave';
-import type { Leave } from '#types/leave';
+import type { Leave } from '#types/people/leave';
 import { Dialogs } from '../overlays/dialogs';
 import { Toasts } from '../overlays/toasts';
 import { Navigation } from '../page/navigation';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { termMessages } from '#shared/messages/common/terms';
 import type { CustomerStatus } from '#types/customer';
-import type { SessionStatus } from '#types/session';
+import type { SessionStatus } from '#types/sessions/session';
 import { injectMessages } from '../text/messages';
 import { Badge } from './badge';
 import { customerLook, sessionLook } from './tone';

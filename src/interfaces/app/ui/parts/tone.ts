@@ -1,6 +1,6 @@
 import type { CustomerStatus } from '#types/customer';
 import type { ServiceType } from '#types/service';
-import type { SessionStatus } from '#types/session';
+import type { SessionStatus } from '#types/sessions/session';
 import type { IconName } from './icons';
 
 /** The class `tone-red` sets `--tone` and `--tone-soft` for an element and all inside it. */

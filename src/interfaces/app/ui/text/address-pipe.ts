@@ -1,7 +1,7 @@
 import { Pipe, type PipeTransform } from '@angular/core';
 import { districtName } from '#lib/places/district-name';
 import { fold } from '#lib/text/search';
-import type { Language } from '#types/account';
+import type { Language } from '#types/people/account';
 import type { Customer } from '#types/customer';
 import { LanguagePipe } from './language-pipe';
 

@@ -8,7 +8,7 @@ import {
   formatWeekdays,
   type DayStyle,
   type When,
-} from '#lib/format/dates';
+} from '#lib/text/format/dates';
 import { LanguagePipe } from './language-pipe';
 
 @Pipe({ name: 'clock' })

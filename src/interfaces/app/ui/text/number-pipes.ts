@@ -1,5 +1,5 @@
 import { Pipe, type PipeTransform } from '@angular/core';
-import { formatNumber, formatPhone } from '#lib/format/numbers';
+import { formatNumber, formatPhone } from '#lib/text/format/numbers';
 import { LanguagePipe } from './language-pipe';
 
 @Pipe({ name: 'amount', pure: false })

@@ -1,7 +1,7 @@
 import { Pipe, type PipeTransform } from '@angular/core';
 import { districtName } from '#lib/places/district-name';
 import { termMessages } from '#shared/messages/common/terms';
-import type { Language } from '#types/account';
+import type { Language } from '#types/people/account';
 import type { Kit, ServiceType } from '#types/service';
 import { LanguagePipe } from './language-pipe';
 

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { Router } from '@angular/router';
-import { addMonths, monthOf } from '#lib/reports/month';
+import { addMonths, monthOf } from '#lib/desk/reports/month';
 import { Clock } from '#services/device/clock';
 import { workMessages } from '#shared/messages/spreadsheets/work';
 import { Icon } from '../parts/icon';

@@ -3,8 +3,8 @@ import { ChangeDetectionStrategy, Component, computed, input, signal } from '@an
 import { RouterLink } from '@angular/router';
 import { actionMessages } from '#shared/messages/common/actions';
 import { workMessages } from '#shared/messages/spreadsheets/work';
-import type { SessionStatus } from '#types/session';
-import type { NurseMonth, WorkSession } from '#types/work-report';
+import type { SessionStatus } from '#types/sessions/session';
+import type { NurseMonth, WorkSession } from '#types/desk/work-report';
 import { EmptyState } from '../loading/empty-state';
 import { Badge } from '../parts/badge';
 import { Row } from '../parts/row';

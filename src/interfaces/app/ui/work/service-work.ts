@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { workMessages } from '#shared/messages/spreadsheets/work';
-import type { ServiceWork } from '#types/work-report';
+import type { ServiceWork } from '#types/desk/work-report';
 import { Disc } from '../parts/disc';
 import { Row } from '../parts/row';
 import { serviceIcon } from '../parts/tone';

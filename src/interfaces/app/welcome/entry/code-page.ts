@@ -11,7 +11,7 @@ import { Account } from '#services/device/account/account';
 import { Api } from '#services/device/api/api';
 import { CompanyStore } from '#services/device/company-store';
 import { accountMessages } from '#shared/messages/welcome/accounts';
-import { redeemCode } from '#types/contract/accounts';
+import { redeemCode } from '#types/contract/people/accounts';
 
 @Component({
   selector: 'app-code-page',

@@ -13,8 +13,8 @@ import { Account } from '#services/device/account/account';
 import { Api } from '#services/device/api/api';
 import { problemCodeOf } from '#services/device/api/api-failure';
 import { accountMessages } from '#shared/messages/welcome/accounts';
-import type { SignedIn } from '#types/account';
-import { register, signIn } from '#types/contract/accounts';
+import type { SignedIn } from '#types/people/account';
+import { register, signIn } from '#types/contract/people/accounts';
 
 @Component({
   selector: 'app-register-page',

@@ -14,7 +14,7 @@ import { Account } from '#services/device/account/account';
 import { Drafts } from '#services/device/account/drafts';
 import { Api } from '#services/device/api/api';
 import { deletionMessages } from '#shared/messages/account/deletion';
-import { Credentials } from '#types/account';
+import { Credentials } from '#types/people/account';
 import { deleteAccount } from '#types/contract/privacy';
 
 /** Works signed in or not: the app stores ask for a plain web page that does this too. */

@@ -1,5 +1,5 @@
 import type { Generated, Selectable } from 'kysely';
-import type { ApplicationStatus, InterviewMode, Qualification } from '#types/application';
+import type { ApplicationStatus, InterviewMode, Qualification } from '#types/people/application';
 import type { ServiceType } from '#types/service';
 import type { Json, Moment } from '../columns';
 

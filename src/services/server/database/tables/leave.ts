@@ -1,4 +1,4 @@
-import type { LeaveKind } from '#types/leave';
+import type { LeaveKind } from '#types/people/leave';
 import type { Moment } from '../columns';
 
 /** Ranges of days include both ends. */

@@ -1,6 +1,6 @@
 import type { Generated, Selectable } from 'kysely';
-import type { Notice } from '#types/notice';
-import type { Announcement } from '#types/push';
+import type { Notice } from '#types/push/notice';
+import type { Announcement } from '#types/push/push';
 import type { Flag, Json, Moment } from '../columns';
 
 export interface PushTables {

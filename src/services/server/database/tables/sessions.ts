@@ -1,8 +1,8 @@
 import type { Generated, Selectable } from 'kysely';
 import type { OfferStatus } from '#types/offer';
-import type { Outcome } from '#types/report';
+import type { Outcome } from '#types/sessions/report';
 import type { ServiceType } from '#types/service';
-import type { MakeUp, SessionChange, SessionStatus } from '#types/session';
+import type { MakeUp, SessionChange, SessionStatus } from '#types/sessions/session';
 import type { Json, Moment } from '../columns';
 
 export interface SessionTables {

@@ -13,7 +13,7 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 import { Api } from '#services/device/api/api';
 import { deskCalendarMessages } from '#shared/messages/desk/calendar';
-import { listNurses } from '#types/contract/nurses';
+import { listNurses } from '#types/contract/people/nurses';
 
 /** Finds a nurse by name. To find one for a visit, the planner's picker is the tool. */
 @Component({

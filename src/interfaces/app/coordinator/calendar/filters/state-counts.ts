@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, computed, input, model } from '@ang
 import { AmountPipe } from '#interfaces/app/ui/text/number-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { deskCalendarMessages } from '#shared/messages/desk/calendar';
-import { type CalendarSummary, type VisitState, visitStates } from '#types/calendar';
+import { type CalendarSummary, type VisitState, visitStates } from '#types/desk/calendar';
 import { stateLook } from '../visits/visit-look';
 
 /** "9 completed, 3 in progress…": the legend of the colours, and a filter when tapped. */

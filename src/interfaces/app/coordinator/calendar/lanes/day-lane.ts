@@ -8,8 +8,8 @@ import {
   signal,
 } from '@angular/core';
 import { ClockPipe } from '#interfaces/app/ui/text/date-pipes';
-import { hourOf, layOut, startAfterDrag, wouldClash } from '#lib/calendar/timeline';
-import type { CalendarVisit, Lane } from '#types/calendar';
+import { hourOf, layOut, startAfterDrag, wouldClash } from '#lib/desk/calendar/timeline';
+import type { CalendarVisit, Lane } from '#types/desk/calendar';
 import { type Dragged, Dragging } from './dragging';
 import { MoreVisits } from './more-visits';
 import { VisitBlock } from './visit-block';

@@ -1,6 +1,6 @@
 import { inject, Injectable, signal } from '@angular/core';
 import { toIso } from '#lib/time/vietnam-time';
-import type { CalendarVisit, Lane } from '#types/calendar';
+import type { CalendarVisit, Lane } from '#types/desk/calendar';
 import { VisitChanges } from '../../changes/visit-changes';
 import { Desk } from '../desk';
 

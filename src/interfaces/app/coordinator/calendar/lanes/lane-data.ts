@@ -1,10 +1,15 @@
 import { computed, inject, type Signal } from '@angular/core';
 import { injectLoader, type Loader } from '#interfaces/app/ui/loading/loader';
-import { type Rows, rowsToFetch } from '#lib/calendar/window';
+import { type Rows, rowsToFetch } from '#lib/desk/calendar/window';
 import { Api } from '#services/device/api/api';
 import { limits } from '#shared/limits';
-import { type CalendarQuery, type CalendarVisit, type LanePage, NO_NURSE } from '#types/calendar';
-import { listCalendarLanes, listCalendarVisits } from '#types/contract/calendar';
+import {
+  type CalendarQuery,
+  type CalendarVisit,
+  type LanePage,
+  NO_NURSE,
+} from '#types/desk/calendar';
+import { listCalendarLanes, listCalendarVisits } from '#types/contract/desk/calendar';
 import { Desk, DESK_POLL } from '../desk';
 
 /** Each answer keeps its question, so the last one is drawn truthfully while the next one loads. */

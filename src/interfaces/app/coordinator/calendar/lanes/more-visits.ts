@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { deskCalendarMessages } from '#shared/messages/desk/calendar';
-import { type Lane, NO_NURSE } from '#types/calendar';
+import { type Lane, NO_NURSE } from '#types/desk/calendar';
 
 /** "+3": the visits that a lane has no room for are in that day's list. */
 @Component({

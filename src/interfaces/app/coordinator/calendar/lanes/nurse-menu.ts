@@ -9,7 +9,7 @@ import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 import { visitMessages } from '#shared/messages/coordinator/visit';
 import { deskCalendarMessages } from '#shared/messages/desk/calendar';
 import { leaveMessages } from '#shared/messages/desk/leave';
-import type { Lane } from '#types/calendar';
+import type { Lane } from '#types/desk/calendar';
 
 @Component({
   selector: 'app-nurse-menu',

@@ -1,11 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { injectLanguage } from '#interfaces/app/ui/text/messages';
-import { describeVisit, describeWork } from '#lib/calendar/describe';
+import { describeVisit, describeWork } from '#lib/desk/calendar/describe';
 import { districtName } from '#lib/places/district-name';
 import { shortName } from '#lib/text/names';
 import { clockOf, spanOf, timeAt } from '#lib/time/vietnam-time';
-import type { CalendarVisit } from '#types/calendar';
+import type { CalendarVisit } from '#types/desk/calendar';
 import { injectOpenVisit } from '../visits/open-visit';
 import { isChangeable, visitLook } from '../visits/visit-look';
 import { Dragging } from './dragging';

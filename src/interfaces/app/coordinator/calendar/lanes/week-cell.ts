@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import { injectLanguage } from '#interfaces/app/ui/text/messages';
-import { describeAbsence } from '#lib/calendar/describe';
-import { startOnDay, visitsOn } from '#lib/calendar/timeline';
-import type { CalendarVisit, Lane } from '#types/calendar';
+import { describeAbsence } from '#lib/desk/calendar/describe';
+import { startOnDay, visitsOn } from '#lib/desk/calendar/timeline';
+import type { CalendarVisit, Lane } from '#types/desk/calendar';
 import { Dragging } from './dragging';
 import { MoreVisits } from './more-visits';
 import { VisitBlock } from './visit-block';

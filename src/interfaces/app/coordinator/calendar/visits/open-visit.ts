@@ -1,6 +1,6 @@
 import { inject } from '@angular/core';
 import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
-import type { CalendarVisit } from '#types/calendar';
+import type { CalendarVisit } from '#types/desk/calendar';
 import { VisitChanges } from '../../changes/visit-changes';
 import { Desk } from '../desk';
 import { VisitMenu } from './visit-menu';

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { injectLanguage } from '#interfaces/app/ui/text/messages';
-import { describeState } from '#lib/calendar/describe';
-import type { CalendarVisit } from '#types/calendar';
+import { describeState } from '#lib/desk/calendar/describe';
+import type { CalendarVisit } from '#types/desk/calendar';
 import { visitLook } from './visit-look';
 
 @Component({

@@ -1,5 +1,5 @@
 import { type Look, sessionLook } from '#interfaces/app/ui/parts/tone';
-import type { CalendarVisit, VisitState } from '#types/calendar';
+import type { CalendarVisit, VisitState } from '#types/desk/calendar';
 
 export function stateLook(state: VisitState): Look {
   return state === 'late' ? { tone: 'red', icon: 'hourglass' } : sessionLook(state);

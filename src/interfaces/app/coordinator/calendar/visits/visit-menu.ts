@@ -10,7 +10,7 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { DistrictPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 import { visitMessages } from '#shared/messages/coordinator/visit';
 import { deskCalendarMessages } from '#shared/messages/desk/calendar';
-import type { CalendarVisit } from '#types/calendar';
+import type { CalendarVisit } from '#types/desk/calendar';
 import { VisitBadge } from './visit-badge';
 import { isChangeable } from './visit-look';
 

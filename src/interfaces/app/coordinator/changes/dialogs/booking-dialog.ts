@@ -24,7 +24,7 @@ import type { SendOptions } from '#interfaces/app/ui/saving/action';
 import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { type ChosenNurse, leavesVisitsToOffer, questionAbout } from '#lib/changes/rows';
+import { type ChosenNurse, leavesVisitsToOffer, questionAbout } from '#lib/desk/changes/rows';
 import {
   adding,
   closuresSkipped,
@@ -32,7 +32,7 @@ import {
   TypedPackage,
   usualMinutes,
   usualPackage,
-} from '#lib/changes/typed-plan';
+} from '#lib/desk/changes/typed-plan';
 import { isBought } from '#lib/sessions/numbering';
 import { Api } from '#services/device/api/api';
 import { Clock } from '#services/device/clock';
@@ -40,10 +40,10 @@ import { limits } from '#shared/limits';
 import { termMessages } from '#shared/messages/common/terms';
 import { reviewMessages } from '#shared/messages/coordinator/change-review';
 import { bookingMessages } from '#shared/messages/coordinator/changes';
-import type { VisitChange } from '#types/change';
-import { applyChange } from '#types/contract/changes';
+import type { VisitChange } from '#types/sessions/change';
+import { applyChange } from '#types/contract/sessions/changes';
 import { type ServiceType, serviceTypes } from '#types/service';
-import type { Session } from '#types/session';
+import type { Session } from '#types/sessions/session';
 import { type Closures, type Family, loadFamily, loadVisit, withClosures } from '../family';
 import { NurseField } from '../nurse-field';
 import { onceLoaded } from '../once-loaded';

@@ -25,24 +25,24 @@ import type { SendOptions } from '#interfaces/app/ui/saving/action';
 import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { cancelling, updating } from '#lib/changes/requests';
-import { type ChosenNurse, leavesVisitsToOffer, questionAbout } from '#lib/changes/rows';
+import { cancelling, updating } from '#lib/desk/changes/requests';
+import { type ChosenNurse, leavesVisitsToOffer, questionAbout } from '#lib/desk/changes/rows';
 import {
   type ChangeScope,
   distinctScopes,
   isHandover,
   packagesOf,
   visitsInScope,
-} from '#lib/changes/scope';
-import { weekdaysOf } from '#lib/changes/shift';
-import { startOf, timingOf, TypedMove } from '#lib/changes/typed-plan';
+} from '#lib/desk/changes/scope';
+import { weekdaysOf } from '#lib/desk/changes/shift';
+import { startOf, timingOf, TypedMove } from '#lib/desk/changes/typed-plan';
 import { Api } from '#services/device/api/api';
 import { Clock } from '#services/device/clock';
 import { reviewMessages } from '#shared/messages/coordinator/change-review';
 import { changeMessages } from '#shared/messages/coordinator/changes';
-import type { VisitChange } from '#types/change';
-import { applyChange } from '#types/contract/changes';
-import { getNurse } from '#types/contract/nurses';
+import type { VisitChange } from '#types/sessions/change';
+import { applyChange } from '#types/contract/sessions/changes';
+import { getNurse } from '#types/contract/people/nurses';
 import { type Closures, loadVisit, type Visit, withClosures } from '../family';
 import { NurseField } from '../nurse-field';
 import { onceLoaded } from '../once-loaded';

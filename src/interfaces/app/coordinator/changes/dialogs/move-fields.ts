@@ -4,12 +4,12 @@ import { CheckboxField } from '#interfaces/app/ui/fields/checkbox-field';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { WeekdaysPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { startOf } from '#lib/changes/typed-plan';
-import { formatDay } from '#lib/format/dates';
+import { startOf } from '#lib/desk/changes/typed-plan';
+import { formatDay } from '#lib/text/format/dates';
 import { addDays, daysBetween } from '#lib/time/vietnam-time';
 import { changeMessages } from '#shared/messages/coordinator/changes';
 import { Day } from '#types/fields';
-import type { Session } from '#types/session';
+import type { Session } from '#types/sessions/session';
 import { TimingFields } from '../timing-fields';
 
 type Controls = Record<'day' | 'clock' | 'durationMin', FormControl<string>> & {

@@ -10,7 +10,7 @@ import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { Api } from '#services/device/api/api';
 import { waiverMessages } from '#shared/messages/coordinator/changes';
-import { waiveMakeUp } from '#types/contract/changes';
+import { waiveMakeUp } from '#types/contract/sessions/changes';
 
 @Component({
   selector: 'app-waiver-dialog',

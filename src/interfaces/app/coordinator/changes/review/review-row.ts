@@ -2,9 +2,9 @@ import { ChangeDetectionStrategy, Component, computed, input } from '@angular/co
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { DayPipe, DayTimePipe, SpanPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { type ChangeRow, changesAnything } from '#lib/changes/rows';
-import { describeClash, describeWarnings } from '#lib/changes/warnings';
-import { formatDayTime } from '#lib/format/dates';
+import { type ChangeRow, changesAnything } from '#lib/desk/changes/rows';
+import { describeClash, describeWarnings } from '#lib/desk/changes/warnings';
+import { formatDayTime } from '#lib/text/format/dates';
 import { shortName } from '#lib/text/names';
 import { reviewMessages } from '#shared/messages/coordinator/change-review';
 import type { Review } from './review';

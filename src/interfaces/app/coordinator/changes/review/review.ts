@@ -7,12 +7,12 @@ import {
   type Proposal,
   type RowEdit,
   rowsOf,
-} from '#lib/changes/rows';
-import { describeWarnings } from '#lib/changes/warnings';
+} from '#lib/desk/changes/rows';
+import { describeWarnings } from '#lib/desk/changes/warnings';
 import { Api } from '#services/device/api/api';
 import { isRefusal } from '#services/device/api/api-failure';
-import type { VisitChange, VisitCheck } from '#types/change';
-import { previewChange } from '#types/contract/changes';
+import type { VisitChange, VisitCheck } from '#types/sessions/change';
+import { previewChange } from '#types/contract/sessions/changes';
 import type { Family } from '../family';
 
 /** What a form proposes, with the coordinator's edits to single visits and the server's checks. */

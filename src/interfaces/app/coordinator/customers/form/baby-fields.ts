@@ -3,7 +3,7 @@ import { ChipsField } from '#interfaces/app/ui/fields/chips-field';
 import { TextField } from '#interfaces/app/ui/fields/text-field';
 import { choicesOf } from '#interfaces/app/ui/parts/choice';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { formatNumber } from '#lib/format/numbers';
+import { formatNumber } from '#lib/text/format/numbers';
 import { limits } from '#shared/limits';
 import { customerFormMessages } from '#shared/messages/coordinator/customer-form';
 import { changedFieldMessages, valueMessages } from '#shared/messages/coordinator/customer-history';

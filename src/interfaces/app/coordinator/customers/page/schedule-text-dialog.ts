@@ -11,9 +11,9 @@ import { scheduleText } from '#lib/customers/schedule-text';
 import { CompanyStore } from '#services/device/company-store';
 import { actionMessages } from '#shared/messages/common/actions';
 import { scheduleTextMessages } from '#shared/messages/coordinator/customer-page';
-import type { Language } from '#types/account';
+import type { Language } from '#types/people/account';
 import type { Customer } from '#types/customer';
-import type { Session } from '#types/session';
+import type { Session } from '#types/sessions/session';
 
 @Component({
   selector: 'app-schedule-text-dialog',

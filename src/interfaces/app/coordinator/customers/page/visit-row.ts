@@ -13,7 +13,7 @@ import { termMessages } from '#shared/messages/common/terms';
 import { customerPageMessages } from '#shared/messages/coordinator/customer-page';
 import { visitMessages } from '#shared/messages/coordinator/visit';
 import type { Customer } from '#types/customer';
-import type { Session } from '#types/session';
+import type { Session } from '#types/sessions/session';
 
 /** One of a family's visits, with its outcome and photo once it has them. */
 @Component({

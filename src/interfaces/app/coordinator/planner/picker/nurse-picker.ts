@@ -17,14 +17,14 @@ import { Notice } from '#interfaces/app/ui/parts/notice';
 import { SearchBox } from '#interfaces/app/ui/parts/search-box';
 import { injectAction } from '#interfaces/app/ui/saving/action';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { fits, mayBeChosen } from '#lib/planner/choice';
+import { fits, mayBeChosen } from '#lib/desk/planner/choice';
 import { fold, matchesSearch } from '#lib/text/search';
 import { Api } from '#services/device/api/api';
 import { actionMessages } from '#shared/messages/common/actions';
 import { nursePickerMessages } from '#shared/messages/coordinator/nurse-picker';
 import type { RequestOf } from '#types/contract/operation';
-import { suggestNurses } from '#types/contract/planner';
-import type { Suggestion } from '#types/plan';
+import { suggestNurses } from '#types/contract/desk/planner';
+import type { Suggestion } from '#types/desk/plan';
 import { obstaclesText } from '../obstacles-pipe';
 import { SuggestionRow } from './suggestion-row';
 

@@ -4,12 +4,12 @@ import { Navigation } from '#interfaces/app/ui/page/navigation';
 import { injectAction } from '#interfaces/app/ui/saving/action';
 import { failureText } from '#interfaces/app/ui/text/failure-text';
 import { injectLanguage } from '#interfaces/app/ui/text/messages';
-import { includedIn } from '#lib/planner/draft';
+import { includedIn } from '#lib/desk/planner/draft';
 import { Api } from '#services/device/api/api';
 import { ApiFailure } from '#services/device/api/api-failure';
 import { proposalMessages } from '#shared/messages/coordinator/proposal';
 import type { RequestOf } from '#types/contract/operation';
-import { acceptPlan } from '#types/contract/planner';
+import { acceptPlan } from '#types/contract/desk/planner';
 import type { Draft } from './draft';
 
 type Body = RequestOf<typeof acceptPlan>['body'];

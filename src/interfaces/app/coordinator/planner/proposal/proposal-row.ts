@@ -6,8 +6,8 @@ import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages
 import { AmountPipe } from '#interfaces/app/ui/text/number-pipes';
 import { DistrictPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 import { distinct } from '#lib/collections';
-import { formatClock, formatDay, formatSpan } from '#lib/format/dates';
-import type { DraftRow } from '#lib/planner/draft';
+import { formatClock, formatDay, formatSpan } from '#lib/text/format/dates';
+import type { DraftRow } from '#lib/desk/planner/draft';
 import { nursePickerMessages } from '#shared/messages/coordinator/nurse-picker';
 import { proposalMessages } from '#shared/messages/coordinator/proposal';
 import { ObstaclesPipe } from '../obstacles-pipe';

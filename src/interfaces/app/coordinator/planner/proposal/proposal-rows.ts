@@ -7,7 +7,7 @@ import {
   output,
 } from '@angular/core';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import type { DraftRow } from '#lib/planner/draft';
+import type { DraftRow } from '#lib/desk/planner/draft';
 import { actionMessages } from '#shared/messages/common/actions';
 import { ProposalRow } from './proposal-row';
 

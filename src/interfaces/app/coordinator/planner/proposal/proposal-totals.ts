@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { AmountPipe } from '#interfaces/app/ui/text/number-pipes';
-import type { Totals } from '#lib/planner/draft';
+import type { Totals } from '#lib/desk/planner/draft';
 import { proposalMessages } from '#shared/messages/coordinator/proposal';
 
 @Component({

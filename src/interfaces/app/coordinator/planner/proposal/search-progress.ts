@@ -4,7 +4,7 @@ import { interval, map } from 'rxjs';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { proposalMessages } from '#shared/messages/coordinator/proposal';
-import { FILL_SECONDS } from '#types/plan';
+import { FILL_SECONDS } from '#types/desk/plan';
 
 const TICKS_A_SECOND = 10;
 

@@ -9,7 +9,7 @@ import {
 import { signGroupsFor } from '#lib/care/subjects';
 import { toggled } from '#lib/toggled';
 import { findingMessages } from '#shared/messages/care/findings';
-import type { DangerSign } from '#types/report';
+import type { DangerSign } from '#types/sessions/report';
 import type { ServiceType } from '#types/service';
 import { Field } from '../../fields/field';
 import { injectMessages } from '../../text/messages';

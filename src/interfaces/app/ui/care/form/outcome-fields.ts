@@ -25,7 +25,7 @@ import { Connectivity } from '#services/device/connectivity';
 import { alertMessages } from '#shared/messages/care/alerts';
 import { findingMessages } from '#shared/messages/care/findings';
 import { reportMessages } from '#shared/messages/care/report';
-import type { Readings } from '#types/report';
+import type { Readings } from '#types/sessions/report';
 import type { ServiceType } from '#types/service';
 import { CheckboxField } from '../../fields/checkbox-field';
 import { NotesField } from '../../fields/notes-field';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
 import { readingNames, readingUnits } from '#lib/care/typed-outcome';
 import { reportMessages } from '#shared/messages/care/report';
-import type { Readings } from '#types/report';
+import type { Readings } from '#types/sessions/report';
 import { TextField } from '../../fields/text-field';
 import { Icon } from '../../parts/icon';
 import { injectMessages } from '../../text/messages';

@@ -4,7 +4,7 @@ import { measurementsOf } from '#lib/care/measurements';
 import { babiesInCare, babyNamesOf, type Family } from '#lib/care/subjects';
 import { growthMessages } from '#shared/messages/care/growth';
 import { stateMessages } from '#shared/messages/common/states';
-import type { Session } from '#types/session';
+import type { Session } from '#types/sessions/session';
 import { Skeleton } from '../../loading/skeleton';
 import { injectLanguage, injectMessages } from '../../text/messages';
 import { BabyGrowth } from './baby-growth';

@@ -1,0 +1,82 @@
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { Badge } from '#interfaces/app/ui/parts/badge';
+import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { Avatar } from '#interfaces/app/ui/photo/avatar';
+import { DayPipe, WeekdaysPipe } from '#interfaces/app/ui/text/date-pipes';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
+import { DistrictPipe, KitPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
+import { rosterMessages } from '#shared/messages/staff/roster';
+import type { NurseProfile } from '#types/people/nurse';
+
+@Component({
+  selector: 'app-profile-card',
+  imports: [
+    Avatar,
+    Badge,
+    CallLink,
+    DayPipe,
+    DistrictPipe,
+    KitPipe,
+    PhonePipe,
+    ServicePipe,
+    WeekdaysPipe,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'card stack' },
+  template: `
+    <div class="spread">
+      <div class="cluster">
+        <app-avatar [name]="nurse().fullName" [src]="nurse().photoUrl" />
+        @if (!nurse().active) {
+          <app-badge icon="ban">{{ t().inactive }}</app-badge>
+        } @else if (!nurse().confirmed) {
+          <app-badge tone="amber" icon="hourglass">{{ t().unconfirmed }}</app-badge>
+        } @else {
+          <app-badge tone="green" icon="check">{{ t().active }}</app-badge>
+        }
+      </div>
+      <a class="button numeric" [appCall]="nurse().phone">{{ nurse().phone | phone }}</a>
+    </div>
+    <dl class="facts">
+      <div class="whole">
+        <dt>{{ t().districts }}</dt>
+        <dd>{{ nurse().districts | district }}</dd>
+      </div>
+      <div class="whole">
+        <dt>{{ t().skills }}</dt>
+        <dd>{{ nurse().skills | service: 'short' }}</dd>
+      </div>
+      <div>
+        <dt>{{ t().days }}</dt>
+        <dd>{{ (nurse().availableDays | weekdays) || t().noDays }}</dd>
+      </div>
+      <div>
+        <dt>{{ t().contractDate }}</dt>
+        <dd>{{ nurse().contractDate | day: 'date' }}</dd>
+      </div>
+      <div class="whole">
+        <dt>{{ t().kits }}</dt>
+        <dd>{{ nurse().kits | kit }}</dd>
+      </div>
+    </dl>
+  `,
+  styles: `
+    app-avatar {
+      font-size: 22px;
+    }
+    .facts {
+      --min: 8rem;
+    }
+    dd::first-letter {
+      text-transform: uppercase;
+    }
+    .whole {
+      grid-column: 1 / -1;
+    }
+  `,
+})
+export class ProfileCard {
+  readonly nurse = input.required<NurseProfile>();
+  protected readonly t = injectMessages(rosterMessages);
+}

@@ -1,0 +1,90 @@
+import { NewCustomer } from '#types/customer';
+import { ImportedPackage } from '#types/desk/import';
+import type { ServiceType } from '#types/service';
+import { isAdultCare } from '../../customers/babies';
+import type { VisitPackage } from '../../sessions/package';
+import { readOtherBabies } from './cells/babies';
+import { type Reading, Unreadable } from './cells/cell';
+import { readCoordinates, readCount, readGrams, readPhone } from './cells/numbers';
+import { type Area, readArea, readWard } from './cells/places';
+import type { Roster, RosterNurse } from './cells/roster';
+import { readService, readSex } from './cells/terms';
+import { countsHours, readClock, readDuration } from './cells/times';
+import { everyDay, readWeekdays } from './cells/weekdays';
+import { remembering } from './remembering';
+import type { Row } from './row';
+
+const USUAL_MINUTES = 60;
+
+/** For a shift with a patient, a bare number up to this is as likely hours as minutes. */
+export const MOST_HOURS = 24;
+
+export interface CustomerEntry {
+  row: Row;
+  customer: NewCustomer;
+  visits: VisitPackage | undefined;
+  nurse: RosterNurse | undefined;
+}
+
+function readCustomer(
+  row: Row,
+  readPlace: (cell: string) => Reading<Area>,
+): NewCustomer | undefined {
+  const area = row.read('district', readPlace);
+  return row.check(NewCustomer, {
+    motherName: row.line('motherName'),
+    babyName: row.line('babyName'),
+    babyBirthDate: row.day('babyBirthDate'),
+    phone: row.read('phone', readPhone),
+    address: row.line('address'),
+    district: area?.district,
+    service: row.read('service', readService),
+    notes: row.text('notes'),
+    ward: area && (row.read('ward', (cell) => readWard(cell, area.district)) ?? area.ward),
+    ...row.read('coordinates', readCoordinates),
+    babySex: row.read('babySex', readSex),
+    birthWeightG: row.read('birthWeightG', readGrams),
+    otherBabies: row.read('otherBabies', readOtherBabies),
+    offerNote: row.text('offerNote'),
+  });
+}
+
+function readLength(row: Row, service: ServiceType | undefined): number | undefined {
+  return row.read('durationMin', (cell) => {
+    if (countsHours(row.sheet.titleOf('durationMin'))) return readDuration(cell, 60);
+    const isUnclear = service && isAdultCare(service) && Number(cell) <= MOST_HOURS;
+    return isUnclear ? new Unreadable('duration') : readDuration(cell);
+  });
+}
+
+/** A row may have no package, but not a part of one. */
+function readPackage(row: Row, service: ServiceType | undefined): ImportedPackage | undefined {
+  const needed = {
+    firstDay: row.day('firstDay'),
+    clock: row.read('clock', readClock),
+    count: row.read('count', readCount),
+  };
+  const durationMin = readLength(row, service) ?? USUAL_MINUTES;
+  const weekdays = row.read('weekdays', readWeekdays) ?? everyDay;
+  if (Object.values(needed).every((value) => value === undefined)) return undefined;
+  for (const field of ['firstDay', 'clock', 'count'] as const) {
+    if (needed[field] === undefined) row.refuse(field, 'incomplete_package');
+  }
+  return row.check(ImportedPackage, { ...needed, durationMin, weekdays });
+}
+
+/** Reads rows into what the customer form and the package form would send. */
+export function customerReader(
+  served: readonly string[],
+  roster: Roster,
+): (row: Row) => CustomerEntry | undefined {
+  const readPlace = remembering((cell) => readArea(cell, served));
+  const readNurse = remembering((cell) => roster.read(cell));
+  return (row) => {
+    const customer = readCustomer(row, readPlace);
+    const visits = readPackage(row, customer?.service);
+    const nurse = row.read('nurse', readNurse);
+    if (!customer || !row.isGood) return undefined;
+    return { row, customer, visits: visits && { ...visits, service: customer.service }, nurse };
+  };
+}

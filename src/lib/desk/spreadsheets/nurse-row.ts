@@ -1,0 +1,33 @@
+import { NewNurse } from '#types/people/nurse';
+import { readPhone } from './cells/numbers';
+import { readDistricts } from './cells/places';
+import { readKits, readSkills } from './cells/terms';
+import { everyDay, readWeekdays } from './cells/weekdays';
+import { remembering } from './remembering';
+import type { Row } from './row';
+
+export interface NurseEntry {
+  row: Row;
+  nurse: NewNurse;
+}
+
+/** Reads rows into what the roster's form would send. */
+export function nurseReader(served: readonly string[]): (row: Row) => NurseEntry | undefined {
+  const readAreas = remembering((cell) => readDistricts(cell, served));
+  return (row) => {
+    const nurse = row.check(NewNurse, {
+      fullName: row.line('fullName'),
+      phone: row.read('phone', readPhone),
+      districts: row.read('districts', readAreas),
+      skills: row.read('skills', readSkills),
+      // A blank means every day, as after a contract, and "không" means none.
+      availableDays:
+        row.text('availableDays') === ''
+          ? everyDay
+          : (row.read('availableDays', readWeekdays) ?? []),
+      contractDate: row.day('contractDate'),
+      kits: row.read('kits', readKits),
+    });
+    return nurse && row.isGood ? { row, nurse } : undefined;
+  };
+}

@@ -1,0 +1,80 @@
+import { format } from 'date-fns/format';
+import { enUS } from 'date-fns/locale/en-US';
+import { vi } from 'date-fns/locale/vi';
+import { parseISO } from 'date-fns/parseISO';
+import { calendarMessages } from '#shared/messages/common/calendar';
+import type { Language } from '#types/people/account';
+import { clockOf, dayOf, daysBetween, spanOf, timeAt } from '../../time/vietnam-time';
+import { weekdaysFromMonday } from '../../time/week';
+
+const locales = { vi, en: enUS };
+
+/** Epoch milliseconds, an ISO moment, or a plain day. */
+export type When = number | string;
+
+/**
+ * `short` T5 07/01, `long` Thứ Năm 07/01, `full` Thứ Năm 07/01/2027, `date` 07/01/2027,
+ * `dayMonth` 07/01, `month` Tháng 1/2027.
+ */
+export type DayStyle = keyof typeof calendarMessages.vi.patterns;
+
+function timeOf(when: When): number {
+  if (typeof when === 'number') return when;
+  return when.includes('T') ? Date.parse(when) : timeAt(when);
+}
+
+/** "09:30" */
+export function formatClock(when: When): string {
+  return clockOf(timeOf(when));
+}
+
+/** "09:30–10:15" */
+export function formatSpan(session: { startAt: string; durationMin: number }): string {
+  const { start, end } = spanOf(session);
+  return `${clockOf(start)}–${clockOf(end)}`;
+}
+
+export function formatDay(when: When, language: Language, style: DayStyle = 'short'): string {
+  const pattern = calendarMessages[language].patterns[style];
+  // Vietnam's calendar day, as a date in whatever zone the device has: no pattern shows a time.
+  return format(parseISO(dayOf(timeOf(when))), pattern, { locale: locales[language] });
+}
+
+/** "T5 07/01 · 09:30" */
+export function formatDayTime(when: When, language: Language, style?: DayStyle): string {
+  return `${formatDay(when, language, style)} · ${formatClock(when)}`;
+}
+
+/** "Hôm nay", "Ngày mai" or "Hôm qua", and any other day in the given style. */
+export function formatNearDay(
+  when: When,
+  today: string,
+  language: Language,
+  style?: DayStyle,
+): string {
+  const words = calendarMessages[language];
+  const near = [words.yesterday, words.today, words.tomorrow];
+  return near[daysBetween(today, dayOf(timeOf(when))) + 1] ?? formatDay(when, language, style);
+}
+
+/** "45 phút", "1 giờ 30 phút" */
+export function formatDuration(totalMinutes: number, language: Language): string {
+  const words = calendarMessages[language];
+  const rounded = Math.round(totalMinutes);
+  const hours = Math.floor(rounded / 60);
+  const minutes = rounded % 60;
+  if (hours === 0) return words.minutes(minutes);
+  return minutes === 0 ? words.hours(hours) : `${words.hours(hours)} ${words.minutes(minutes)}`;
+}
+
+/** "hằng ngày", "T2–T7", "T2, T4, T6" */
+export function formatWeekdays(weekdays: readonly number[], language: Language): string {
+  const words = calendarMessages[language];
+  const runs: string[][] = [[]];
+  for (const weekday of weekdaysFromMonday) {
+    if (weekdays.includes(weekday)) runs.at(-1)?.push(words.shortWeekdays[weekday] ?? '');
+    else runs.push([]);
+  }
+  if (runs.length === 1) return words.everyDay;
+  return runs.flatMap((run) => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run)).join(', ');
+}

@@ -1,0 +1,24 @@
+import type { Language } from '#types/people/account';
+
+const formats = new Map<string, Intl.NumberFormat>();
+
+/** "3.240" and "38,5" in Vietnamese. Without `decimals` it shows up to two, as needed. */
+export function formatNumber(value: number, language: Language, decimals?: number): string {
+  const key = `${language} ${decimals}`;
+  const format =
+    formats.get(key) ??
+    new Intl.NumberFormat(language, {
+      minimumFractionDigits: decimals ?? 0,
+      maximumFractionDigits: decimals ?? 2,
+    });
+  formats.set(key, format);
+  return format.format(value);
+}
+
+/** "0912 345 678" or "028 3822 1234": grouped as people read them aloud. */
+export function formatPhone(phone: string): string {
+  return phone
+    .replace(/^(0\d{3})(\d{3})(\d{3})$/, '$1 $2 $3')
+    .replace(/^(0\d{2})(\d{4})(\d{4})$/, '$1 $2 $3')
+    .replace(/^(1[89]00)(\d{4,6})$/, '$1 $2');
+}

@@ -1,0 +1,112 @@
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
+import { groupBy } from '#lib/collections';
+import { rangeErrors } from '#lib/people/leave/days';
+import { spanOfDays } from '#lib/time/vietnam-time';
+import { limits } from '#shared/limits';
+import { type CalendarQuery, NO_NURSE, type VisitState, visitStates } from '#types/desk/calendar';
+import type { DayRange } from '#types/people/leave';
+import type { Work } from '../../core/context';
+import { mapPage, paginate } from '../../core/paging';
+import { refuseIfInvalid } from '../../core/refusal';
+import { useCase } from '../../core/use-case';
+import { fromJson } from '../../database/columns';
+import type { Db } from '../../database/database';
+import { loadClosures } from '../../people/leave/closures';
+import { selectLeave } from '../../people/leave/leave';
+import { endsAfter, matching, selectVisits, toVisit } from './visits';
+
+const LANE_DAYS = 7;
+
+/** A night shift touches both of its days. */
+function touching({ firstDay, lastDay }: DayRange): RawBuilder<SqlBool> {
+  const { start, end } = spanOfDays(firstDay, lastDay);
+  return sql`(${endsAfter(start)} and sessions."startAt" < ${end})`;
+}
+
+/** It counts on the day that it starts. */
+function startingIn({ firstDay, lastDay }: DayRange): RawBuilder<SqlBool> {
+  const { start, end } = spanOfDays(firstDay, lastDay);
+  return sql`(sessions."startAt" >= ${start} and sessions."startAt" < ${end})`;
+}
+
+async function countVisits(db: Db, ...conditions: RawBuilder<SqlBool>[]): Promise<number> {
+  const { count } = await db
+    .selectFrom('sessions')
+    .select(db.fn.countAll<number>().as('count'))
+    .where((session) => session.and(conditions))
+    .executeTakeFirstOrThrow();
+  return count;
+}
+
+export const getCalendarSummary = useCase('getCalendarSummary', async ({ db, now }, { query }) => {
+  refuseIfInvalid(rangeErrors(query));
+  const counts = {} as Record<VisitState, number>;
+  for (const state of visitStates)
+    counts[state] = await countVisits(db, startingIn(query), matching({ ...query, state }, now));
+  const closures = await loadClosures(db, query.firstDay);
+  return {
+    counts,
+    unassigned: await countVisits(
+      db,
+      touching(query),
+      matching({ ...query, nurseId: NO_NURSE }, now),
+    ),
+    closures: closures.filter((closure) => closure.firstDay <= query.lastDay),
+  };
+});
+
+export const listCalendarVisits = useCase('listCalendarVisits', async ({ db, now }, { query }) => {
+  refuseIfInvalid(rangeErrors(query));
+  const visits = selectVisits(db).where(touching(query)).where(matching(query, now));
+  const page = await paginate(visits, { by: 'startAt', type: 'number', id: 'sessions.id' }, query);
+  return mapPage(page, (row) => toVisit(row, now));
+});
+
+/** Unfiltered, a free nurse has a lane too, so that a visit can be dropped on it. */
+function hasLane({ db, now }: Work, query: CalendarQuery): RawBuilder<SqlBool> {
+  if (query.nurseId) return sql`nurses."userId" = ${query.nurseId}`;
+  const busy = db
+    .selectFrom('sessions')
+    .select('sessions.nurseId')
+    .where(touching(query))
+    .where(matching(query, now));
+  if (query.district || query.service || query.state) return sql`nurses."userId" in ${busy}`;
+  const hers = busy.where(sql<SqlBool>`sessions."nurseId" = nurses."userId"`);
+  // `case` keeps PostgreSQL from gathering every nurse's visits for the sake of a few inactive ones.
+  return sql`case when nurses.active = 1 then true else ${hers.limit(1)} is not null end`;
+}
+
+export const listCalendarLanes = useCase('listCalendarLanes', async (context, { query }) => {
+  const { db, now } = context;
+  refuseIfInvalid(rangeErrors(query, LANE_DAYS));
+  const { offset = 0, limit = limits.pageSize.usual } = query;
+  const roster = db.selectFrom('nurses').orderBy('sortName').orderBy('userId');
+  // A filter is the costly part, so it runs once, for both the total and the page.
+  const all = await roster.select('userId').where(hasLane(context, query)).execute();
+  const ids = all.slice(offset, offset + limit).map((nurse) => nurse.userId);
+  const nurses = await roster
+    .select(['userId as id', 'fullName', 'phone', 'active', 'availableDays'])
+    .where('userId', 'in', ids)
+    .execute();
+  const visits = await selectVisits(db)
+    .where('sessions.nurseId', 'in', ids)
+    .where(touching(query))
+    .where(matching(query, now))
+    .execute();
+  const leave = await selectLeave(db)
+    .where('leave.nurseId', 'in', ids)
+    .where('lastDay', '>=', query.firstDay)
+    .where('firstDay', '<=', query.lastDay)
+    .execute();
+  visits.sort((a, b) => a.startAt - b.startAt);
+  const visitsByNurse = groupBy(visits, (visit) => visit.nurseId);
+  const leaveByNurse = groupBy(leave, (days) => days.nurseId);
+  const items = nurses.map(({ active, availableDays, ...nurse }) => ({
+    nurse,
+    active: active === 1,
+    availableDays: fromJson(availableDays),
+    leave: leaveByNurse.get(nurse.id) ?? [],
+    visits: (visitsByNurse.get(nurse.id) ?? []).map((visit) => toVisit(visit, now)),
+  }));
+  return { total: all.length, items };
+});

@@ -1,0 +1,26 @@
+import type { Repeats } from '#lib/desk/spreadsheets/repeats';
+import type { Row } from '#lib/desk/spreadsheets/row';
+import type { IssuedCode, SampleRow } from '#types/desk/import';
+import type { Context, Work } from '#services/server/core/context';
+import type { Refusal } from '#services/server/core/refusal';
+
+export interface Entry {
+  row: Row;
+}
+
+/** What differs between importing customers and importing nurses. */
+export interface Importer<Item extends Entry> {
+  /** Nothing, if the row has problems; it keeps them itself. */
+  read(row: Row): Item | undefined;
+  repeats: Repeats<Item>;
+  /** Those that are in the company's records already. */
+  findKnown(work: Work, entries: readonly Item[]): Promise<Set<Item>>;
+  /** Gives a problem to each new entry that the records, or the rows above it, leave no room for. */
+  check(work: Work, entries: readonly Item[]): Promise<void>;
+  sampleOf(entry: Item): SampleRow;
+  /** Each is one short transaction. */
+  batches(entries: readonly Item[]): Item[][];
+  write(context: Context, entries: readonly Item[]): Promise<IssuedCode[]>;
+  /** Gives a problem to an entry that passed the check, and met a change made since. */
+  refuse(entry: Item, refusal: Refusal): void;
+}

@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { createWriteStream } from 'node:fs';
+import { rename, rm } from 'node:fs/promises';
+import { pipeline } from 'node:stream/promises';
+import { createGzip } from 'node:zlib';
+import { pack } from 'tar-stream';
+import { toIso } from '#lib/time/vietnam-time';
+import type { Services } from '../../core/context';
+import { connect, databaseLocationOf, type Db } from '../../database/database';
+import { DATABASE_FORMAT } from '../../database/migrate';
+import { inSnapshot, readTable, type Row, tableNames } from '../../database/snapshot';
+import { ARCHIVE_FORMAT, type Manifest, type Summary } from './archive';
+
+/** What must not come back with a restore: ways in, and pushes about things long past. */
+const leftOut: readonly string[] = [
+  'tokens',
+  'setupLinks',
+  'counters',
+  'jobs',
+  'notices',
+  'pushTokens',
+  'deliveries',
+];
+
+function withoutCodes(table: string, rows: Row[]): Row[] {
+  return table === 'users'
+    ? rows.map((user) => ({ ...user, codeHash: null, codeExpiresAt: null }))
+    : rows;
+}
+
+type AddEntry = (name: string, content: Buffer | object) => Promise<void>;
+
+async function addTables(
+  snapshot: Db,
+  add: AddEntry,
+): Promise<{ rows: number; photoIds: string[] }> {
+  let rows = 0;
+  for (const table of await tableNames(snapshot)) {
+    if (leftOut.includes(table)) continue;
+    for await (const batch of readTable(snapshot, table)) {
+      await add(`tables/${table}/${rows}.json`, withoutCodes(table, batch));
+      rows += batch.length;
+    }
+  }
+  const photos = await snapshot.selectFrom('photos').select('id').execute();
+  return { rows, photoIds: photos.map(({ id }) => id) };
+}
+
+async function addEverything(
+  { settings, clock, photoStore }: Services,
+  add: AddEntry,
+): Promise<Summary> {
+  const manifest: Manifest = {
+    archiveFormat: ARCHIVE_FORMAT,
+    databaseFormat: DATABASE_FORMAT,
+    takenAt: toIso(clock()),
+  };
+  await add('manifest.json', manifest);
+  // A connection of its own, since on SQLite the server's only one must stay free for requests.
+  const db = connect(databaseLocationOf(settings));
+  const { rows, photoIds } = await inSnapshot(db, (snapshot) => addTables(snapshot, add)).finally(
+    () => db.destroy(),
+  );
+
+  const summary = { rows, photos: 0 };
+  for (const id of photoIds) {
+    // Absent if its upload is still under way, or it was erased a moment ago.
+    const jpeg = await photoStore.get(id);
+    if (!jpeg) continue;
+    await add(`photos/${id}.jpg`, jpeg);
+    summary.photos++;
+  }
+  await add('summary.json', summary);
+  return summary;
+}
+
+/** Writes one archive of the records at one moment, with their photos. `file` appears only when whole. */
+export async function backUp(services: Services, file: string): Promise<Summary> {
+  const draft = `${file}.${randomUUID()}.partial`;
+  const tar = pack();
+  const add: AddEntry = (name, content) =>
+    new Promise((resolve, reject) => {
+      const bytes = Buffer.isBuffer(content) ? content : Buffer.from(JSON.stringify(content));
+      tar
+        .entry({ name, mode: 0o600 }, bytes, (error) => (error ? reject(error) : resolve()))
+        .on('error', reject);
+    });
+
+  const writing = pipeline(
+    tar,
+    createGzip({ level: 3 }),
+    createWriteStream(draft, { mode: 0o600, flush: true }),
+  );
+  const filling = addEverything(services, add).finally(() => tar.finalize());
+  try {
+    const [, summary] = await Promise.all([writing, filling]);
+    await rename(draft, file);
+    return summary;
+  } catch (error) {
+    tar.destroy();
+    await Promise.allSettled([writing, filling]);
+    await rm(draft, { force: true });
+    throw error;
+  }
+}

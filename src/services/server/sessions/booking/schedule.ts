@@ -1,0 +1,133 @@
+import { expressionBuilder, type OperandExpression } from 'kysely';
+import { distinct } from '#lib/collections';
+import type { Planned } from '#lib/sessions/changes';
+import type { VisitNumber } from '#lib/sessions/numbering';
+import { isUnfinished } from '#lib/sessions/status';
+import type { Work } from '../../core/context';
+import type { Tables } from '../../database/tables';
+import type { CustomerRow } from '../../database/tables/customers';
+import type { NurseRow } from '../../database/tables/nurses';
+import type { SessionRow } from '../../database/tables/sessions';
+import { StartAgain } from '../../database/transaction';
+
+export type ScheduledSession = Planned &
+  VisitNumber &
+  Pick<
+    SessionRow,
+    'makeUp' | 'changeKind' | 'changedAt' | 'previousStartAt' | 'previousNurseId' | 'startedAt'
+  >;
+
+export const scheduleColumns = [
+  'id',
+  'customerId',
+  'nurseId',
+  'service',
+  'startAt',
+  'endAt',
+  'status',
+  'packageId',
+  'makeUpFor',
+  'makeUp',
+  'number',
+  'total',
+  'changeKind',
+  'changedAt',
+  'previousStartAt',
+  'previousNurseId',
+  'startedAt',
+] as const satisfies (keyof ScheduledSession)[];
+
+/** Some customers with all their sessions, and the nurses concerned. Writes keep it up to date. */
+export interface Schedule {
+  nurses: Map<string, NurseRow>;
+  customers: Map<string, CustomerRow>;
+  /** Earliest first, as loaded. */
+  sessions: ScheduledSession[];
+}
+
+export interface Scope {
+  customerIds?: readonly string[];
+  /** Brings in the customers of these sessions. */
+  sessionIds?: readonly string[];
+  /** Nurses who may be given work, besides those who have some already. */
+  nurseIds?: readonly (string | null | undefined)[];
+}
+
+/**
+ * The first step of every write to a session, an offer or a customer. Nurses are locked before
+ * customers, each in id order: without the nurse's lock two claims can double-book her, and in
+ * any other order they can deadlock.
+ */
+export function lockSchedule(work: Work, scope: Scope): Promise<Schedule> {
+  return loadSchedule(work, scope, true);
+}
+
+/** The same without locks, for a preview. */
+export function readSchedule(work: Work, scope: Scope): Promise<Schedule> {
+  return loadSchedule(work, scope, false);
+}
+
+async function loadSchedule({ db }: Work, scope: Scope, lock: boolean): Promise<Schedule> {
+  const nurses = await db
+    .selectFrom('nurses')
+    .selectAll()
+    .where('userId', 'in', nursesIn(scope))
+    .orderBy('userId')
+    .$if(lock, (query) => query.forNoKeyUpdate())
+    .execute();
+  const customers = await db
+    .selectFrom('customers')
+    .selectAll()
+    .where('id', 'in', customersIn(scope))
+    .orderBy('id')
+    .$if(lock, (query) => query.forNoKeyUpdate())
+    .execute();
+  const sessions = await db
+    .selectFrom('sessions')
+    .select(scheduleColumns)
+    .where(
+      'customerId',
+      'in',
+      customers.map((customer) => customer.id),
+    )
+    .execute();
+
+  const locked = new Set([...nurses.map((nurse) => nurse.userId), null]);
+  if (lock && sessions.some((session) => isUnfinished(session) && !locked.has(session.nurseId)))
+    throw new StartAgain();
+  return {
+    nurses: new Map(nurses.map((nurse) => [nurse.userId, nurse])),
+    customers: new Map(customers.map((customer) => [customer.id, customer])),
+    sessions: sessions.sort((a, b) => a.startAt - b.startAt),
+  };
+}
+
+const subquery = expressionBuilder<Tables>();
+
+/** Ids as a list or a subquery, which spares a round trip to find them first. */
+type Ids = readonly string[] | OperandExpression<string | null>;
+
+function customersIn({ customerIds = [], sessionIds = [] }: Scope): Ids {
+  if (sessionIds.length === 0) return customerIds;
+  const ofSessions = subquery
+    .selectFrom('sessions')
+    .select('customerId')
+    .where('id', 'in', sessionIds);
+  if (customerIds.length === 0) return ofSessions;
+  return ofSessions.unionAll(
+    subquery.selectFrom('customers').select('id as customerId').where('id', 'in', customerIds),
+  );
+}
+
+function nursesIn(scope: Scope): Ids {
+  const named = distinct(scope.nurseIds ?? []);
+  const working = subquery
+    .selectFrom('sessions')
+    .select('nurseId')
+    .where('customerId', 'in', customersIn(scope))
+    .where((session) => session('endedAt', 'is', null).or('id', 'in', scope.sessionIds ?? []));
+  if (named.length === 0) return working;
+  return working.unionAll(
+    subquery.selectFrom('nurses').select('userId as nurseId').where('userId', 'in', named),
+  );
+}

@@ -1,0 +1,52 @@
+import { babyNamesOf } from '#lib/care/subjects';
+import { placementsFor } from '#lib/sessions/held-reports/acceptance';
+import { salvage } from '#lib/sessions/held-reports/salvage';
+import { toIso } from '#lib/time/vietnam-time';
+import type { HeldReport } from '#types/sessions/held-report';
+import type { Context } from '../../core/context';
+import { found } from '../../core/refusal';
+import { useCase } from '../../core/use-case';
+import { readCustomer } from '../../customers/read';
+import { fromJson } from '../../database/columns';
+import { photoUrlOf } from '../../photos/attach';
+import { readSession } from '../read';
+
+export async function readHeldReport(context: Context, id: string): Promise<HeldReport> {
+  const row = found(
+    await context.db
+      .selectFrom('heldReports')
+      .innerJoin('nurses', 'nurses.userId', 'heldReports.nurseId')
+      .leftJoin('users', 'users.id', 'heldReports.decidedBy')
+      .selectAll('heldReports')
+      .select(['nurses.fullName', 'nurses.phone', 'nurses.active'])
+      .select('users.name as decidedByName')
+      .where('heldReports.id', '=', id)
+      .executeTakeFirst(),
+  );
+  const session = row.customerId ? await readSession(context, row.sessionId) : null;
+  const customer = row.customerId ? await readCustomer(context, row.customerId) : null;
+  const acceptable = session && row.status === 'held' && customer?.erasedAt === null;
+  return {
+    id,
+    status: row.status,
+    nurseId: row.nurseId,
+    nurseName: row.fullName,
+    nursePhone: row.phone,
+    nurseActive: row.active === 1,
+    report: salvage(fromJson(row.report)),
+    photoUrl: photoUrlOf(row.photoId),
+    heldAt: toIso(row.heldAt),
+    sessionId: row.sessionId,
+    session,
+    babyNames: babyNamesOf(customer, session?.service),
+    placements: acceptable ? placementsFor(session, row.nurseId) : [],
+    recordedSessionId: row.recordedSessionId,
+    decidedAt: toIso(row.decidedAt),
+    decidedByName: row.decidedByName,
+    declineReason: row.declineReason,
+  };
+}
+
+export const getHeldReport = useCase('getHeldReport', (context, { params }) =>
+  readHeldReport(context, params.id),
+);

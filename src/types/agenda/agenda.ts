@@ -1,0 +1,43 @@
+import * as z from 'zod/mini';
+import { Alert } from '../sessions/alert';
+import { Customer } from '../customer';
+import { Day, Id, Time } from '../fields';
+import { Review } from '../sessions/held-report';
+import { Leave } from '../people/leave';
+import { NurseProfile } from '../people/nurse';
+import { Session } from '../sessions/session';
+
+/** The days for which an agenda holds all of a nurse's sessions, both included. */
+export const AgendaWindow = z.object({
+  firstDay: Day,
+  lastDay: Day,
+  /** She has customers that the agenda leaves out. */
+  olderCustomers: z.boolean(),
+});
+export type AgendaWindow = z.infer<typeof AgendaWindow>;
+
+/** A session that was hers until lately. It says nothing of the family. */
+export const TakenSession = z.object({
+  ...z.pick(Session, { id: true, startAt: true, durationMin: true, service: true }).shape,
+  district: z.string(),
+  takenAt: Time,
+});
+export type TakenSession = z.infer<typeof TakenSession>;
+
+/** All that a nurse's phone needs to work with no signal. */
+export const Agenda = z.object({
+  /** Changes when the server is restored from a backup. */
+  epoch: z.string(),
+  window: AgendaWindow,
+  profile: NurseProfile,
+  /** Hers, and the other sessions of her customers, earliest first. */
+  sessions: z.array(Session),
+  customers: z.array(Customer),
+  alerts: z.array(Alert),
+  reviews: z.array(Review),
+  leave: z.array(Leave),
+  taken: z.array(TakenSession),
+  /** Her sessions with families that have been erased: the phone drops its copies of the reports. */
+  erasedSessionIds: z.array(Id),
+});
+export type Agenda = z.infer<typeof Agenda>;

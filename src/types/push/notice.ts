@@ -1,0 +1,21 @@
+import type { ApplicationStatus } from '../people/application';
+
+export type VisitNews = 'assigned' | 'moved' | 'cancelled' | 'removed';
+
+/** Something to push. It holds ids and times only: a push never names a family. */
+export type Notice =
+  /** To every nurse who matches the offer when the push is sent. */
+  | { kind: 'offer'; offerId: string }
+  /** To one nurse, once for a whole package; `sessionId` and `startAt` are its first visit's. */
+  | {
+      kind: 'visits';
+      news: VisitNews;
+      nurseId: string;
+      sessionId: string;
+      startAt: number;
+      count: number;
+    }
+  | { kind: 'application_step'; userId: string; status: ApplicationStatus }
+  /** To every coordinator. */
+  | { kind: 'new_application'; applicationId: string }
+  | { kind: 'urgent_alert'; alertId: string };
