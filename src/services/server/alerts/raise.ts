@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { judgeOutcome, levelOf } from '#lib/care/alerts';
 import type { Finding } from '#types/sessions/alert';
 import type { Outcome } from '#types/sessions/report';
 import type { Work } from '../core/context';
+import { newId } from '../core/ids';
 import { babiesOf } from '../customers/present';
 import { toJson } from '../database/columns';
 import type { CustomerRow } from '../database/tables/customers';
@@ -30,7 +30,7 @@ export async function raiseAlert(
   const level = levelOf(findings);
   if (!level) return;
 
-  const id = randomUUID();
+  const id = newId();
   await work.db
     .insertInto('alerts')
     .values({

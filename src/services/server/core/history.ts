@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { isDeepStrictEqual } from 'node:util';
 import { chunked } from '#lib/collections';
 import type { HistoryAction, HistoryDetails } from '#types/history/history';
 import { ROWS_PER_INSERT, toJson } from '../database/columns';
 import type { Work } from './context';
+import { newId } from './ids';
 
 export interface HistoryEvent extends HistoryDetails {
   action: HistoryAction;
@@ -14,7 +14,7 @@ export interface HistoryEvent extends HistoryDetails {
 /** Notes who did what, in the transaction that does it. */
 export async function record({ db, now, actor }: Work, ...events: HistoryEvent[]): Promise<void> {
   const rows = events.map(({ action, subjectId, ...details }) => ({
-    id: randomUUID(),
+    id: newId(),
     at: now,
     actorId: actor?.id ?? null,
     action,

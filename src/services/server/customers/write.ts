@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { applyChanges, type CustomerDetails, detailsOf } from '#lib/customers/details';
 import { customerSearchText } from '#lib/customers/search';
 import { wards } from '#shared/places/wards';
@@ -9,6 +8,7 @@ import { waive } from '../sessions/changes/make-ups';
 import { refuseIfNotServed } from '../company/service-area';
 import type { Context } from '../core/context';
 import { changesBetween, record } from '../core/history';
+import { newId } from '../core/ids';
 import { found, invalid, Refusal, refuseIfStale } from '../core/refusal';
 import { command } from '../core/use-case';
 import { fromJson, toJson } from '../database/columns';
@@ -38,7 +38,7 @@ export async function insertCustomer(context: Context, customer: NewCustomer): P
   await refuseIfNotServed(db, 'district', [details.district]);
   refuseIfMisplaced(details);
 
-  const id = randomUUID();
+  const id = newId();
   const consentAt = customer.consent ? now : null;
   await db
     .insertInto('customers')

@@ -1,8 +1,8 @@
-import { randomUUID } from 'node:crypto';
 import { isOnOffer } from '#lib/offers/matching';
 import type { Schedule } from '../sessions/booking/schedule';
 import type { Work } from '../core/context';
 import { record } from '../core/history';
+import { newId } from '../core/ids';
 import { found, Refusal } from '../core/refusal';
 import type { CustomerRow } from '../database/tables/customers';
 import { notify } from '../push/queue';
@@ -22,7 +22,7 @@ export async function openOffer(
   if (!hasVisits) throw new Refusal('wrong_status');
   if (customer.openOfferId) return customer.openOfferId;
 
-  const id = randomUUID();
+  const id = newId();
   await work.db
     .insertInto('offers')
     .values({ id, customerId, status: 'open', createdAt: work.now })

@@ -1,9 +1,9 @@
-import { randomUUID } from 'node:crypto';
 import { chunked, groupBy } from '#lib/collections';
 import { announce } from '#lib/agenda/notifications/announce';
 import { pushLifetimes } from '#lib/agenda/notifications/delivery';
 import type { Notice } from '#types/push/notice';
 import type { Services, Work } from '../core/context';
+import { newId } from '../core/ids';
 import { fromJson, ROWS_PER_INSERT, toFlag, toJson } from '../database/columns';
 import { inTransaction } from '../database/transaction';
 import { audienceOf } from './audience';
@@ -50,7 +50,7 @@ async function addDeliveries(work: Work, notice: Notice, createdAt: number): Pro
       dueAt: createdAt,
       expiresAt: createdAt + pushLifetimes[notice.kind],
     };
-    const rows = readers.map(({ tokenHash }) => ({ ...delivery, id: randomUUID(), tokenHash }));
+    const rows = readers.map(({ tokenHash }) => ({ ...delivery, id: newId(), tokenHash }));
     for (const chunk of chunked(rows, ROWS_PER_INSERT))
       await work.db.insertInto('deliveries').values(chunk).execute();
   }

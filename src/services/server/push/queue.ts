@@ -1,13 +1,13 @@
-import { randomUUID } from 'node:crypto';
 import { chunked } from '#lib/collections';
 import type { Notice } from '#types/push/notice';
 import type { Work } from '../core/context';
+import { newId } from '../core/ids';
 import { ROWS_PER_INSERT, toJson } from '../database/columns';
 
 /** Queues pushes in the transaction that causes them; they are sent after its commit. */
 export async function notify({ db, now }: Work, ...notices: Notice[]): Promise<void> {
   const rows = notices.map((notice) => ({
-    id: randomUUID(),
+    id: newId(),
     notice: toJson(notice),
     createdAt: now,
   }));

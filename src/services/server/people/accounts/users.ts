@@ -1,7 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import type { Insertable } from 'kysely';
 import type { Me, SignedIn } from '#types/people/account';
 import type { Work } from '../../core/context';
+import { newId } from '../../core/ids';
 import { Refusal } from '../../core/refusal';
 import type { Db } from '../../database/database';
 import type { Tables } from '../../database/tables';
@@ -13,7 +13,7 @@ type NewUser = Omit<Insertable<Tables['users']>, 'id' | 'createdAt'> & { phone: 
 export async function createUser({ db, now }: Work, user: NewUser): Promise<string> {
   const created = await db
     .insertInto('users')
-    .values({ ...user, id: randomUUID(), createdAt: now })
+    .values({ ...user, id: newId(), createdAt: now })
     .onConflict((conflict) => conflict.column('phone').doNothing())
     .returning('id')
     .executeTakeFirst();

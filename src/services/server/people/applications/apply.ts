@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { ageErrors } from '#lib/people/applications/requirements';
 import { mayEdit } from '#lib/people/applications/steps';
 import { dayOf } from '#lib/time/vietnam-time';
 import { refuseIfNotServed } from '../../company/service-area';
 import type { Context } from '../../core/context';
 import { changesBetween, record } from '../../core/history';
+import { newId } from '../../core/ids';
 import { found, Refusal, refuseIfInvalid, refuseIfStale } from '../../core/refusal';
 import { command, useCase } from '../../core/use-case';
 import { detachPhoto } from '../../photos/attach';
@@ -32,7 +32,7 @@ export const submitApplication = command('submitApplication', {
     refuseIfInvalid(ageErrors(dayOf(now), body.dob));
     await refuseIfNotServed(db, 'district', [body.district]);
 
-    const id = randomUUID();
+    const id = newId();
     const inserted = await db
       .insertInto('applications')
       .values({

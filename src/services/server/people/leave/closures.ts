@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { groupBy } from '#lib/collections';
 import { closureErrors } from '#lib/people/leave/days';
 import { dayOf } from '#lib/time/vietnam-time';
@@ -6,6 +5,7 @@ import type { Closure, ClosureWithVisits } from '#types/people/leave';
 import { selectVisits, toVisit } from '../../desk/calendar/visits';
 import type { Work } from '../../core/context';
 import { record } from '../../core/history';
+import { newId } from '../../core/ids';
 import { mapPage, paginate } from '../../core/paging';
 import { found, Refusal, refuseIfInvalid } from '../../core/refusal';
 import { command, useCase } from '../../core/use-case';
@@ -61,7 +61,7 @@ export const addClosure = command('addClosure', {
     const others = await loadClosures(db, body.firstDay);
     if (others.some((other) => other.firstDay <= body.lastDay)) throw new Refusal('duplicate');
 
-    const id = randomUUID();
+    const id = newId();
     await db
       .insertInto('closures')
       .values({ id, ...body })

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { type SelectQueryBuilder, sql } from 'kysely';
 import { daysTaken, joinLeave, leaveErrors } from '#lib/people/leave/days';
 import { addDays, dayOf } from '#lib/time/vietnam-time';
@@ -6,6 +5,7 @@ import type { Leave, LeaveWithVisits } from '#types/people/leave';
 import { lockSchedule } from '../../sessions/booking/schedule';
 import type { Context, Work } from '../../core/context';
 import { record } from '../../core/history';
+import { newId } from '../../core/ids';
 import { paginate } from '../../core/paging';
 import { found, invalid, Refusal, refuseIfInvalid } from '../../core/refusal';
 import { command, useCase } from '../../core/use-case';
@@ -71,7 +71,7 @@ export const addLeave = command('addLeave', {
     if (!nurses.has(nurseId)) throw invalid('nurseId', 'unknown_nurse');
 
     const { joined, replaced } = joinLeave(
-      { id: randomUUID(), nurseId, firstDay, lastDay, kind, note },
+      { id: newId(), nurseId, firstDay, lastDay, kind, note },
       await loadLeave(db, nurseId, addDays(firstDay, -1)),
     );
     await replaceLeave(context, replaced, joined);
@@ -96,7 +96,7 @@ export const removeLeave = command('removeLeave', {
     if (lastDay < today) throw new Refusal('wrong_status');
 
     const taken = daysTaken(leave, today);
-    await replaceLeave(context, [leave], taken && { ...leave, ...taken, id: randomUUID() });
+    await replaceLeave(context, [leave], taken && { ...leave, ...taken, id: newId() });
     await record(context, {
       action: 'leave_removed',
       subjectId: nurseId,

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import { distinct, groupBy } from '#lib/collections';
 import {
   type Change,
@@ -10,6 +9,7 @@ import {
 import { assessFit } from '#lib/sessions/fit';
 import type { Fit } from '#types/sessions/booking';
 import type { Work } from '../../core/context';
+import { newId } from '../../core/ids';
 import { found, invalid, Refusal } from '../../core/refusal';
 import { loadCalendars, slotOf, spanAround } from './calendars';
 import type { Schedule } from './schedule';
@@ -20,7 +20,7 @@ export function movesOf(schedule: Schedule, changes: readonly Change[]): Move[] 
     if (found(schedule.customers.get(change.customerId)).erasedAt !== null)
       throw new Refusal('wrong_status');
   }
-  const plan = planMoves(schedule.sessions, changes, randomUUID);
+  const plan = planMoves(schedule.sessions, changes, newId);
   if (plan.refusal) throw new Refusal(plan.refusal);
   return plan.moves;
 }

@@ -1,10 +1,10 @@
-import { randomUUID } from 'node:crypto';
 import { salvage, withoutWords } from '#lib/sessions/held-reports/salvage';
 import { raiseAlert } from '../../alerts/raise';
 import { lockSchedule } from '../booking/schedule';
 import { touchCustomer } from '../booking/settle';
 import type { Context } from '../../core/context';
 import { record } from '../../core/history';
+import { newId } from '../../core/ids';
 import { found, Refusal } from '../../core/refusal';
 import { command } from '../../core/use-case';
 import { toJson } from '../../database/columns';
@@ -51,7 +51,7 @@ export const holdReport = command('holdReport', {
     );
     if (twin) return twin.id;
 
-    const id = randomUUID();
+    const id = newId();
     const nurseId = actor.id;
     const photoId = erased ? null : await attachIfHers(context, body.photoUrl, id);
     await db
