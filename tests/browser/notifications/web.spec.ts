@@ -95,6 +95,8 @@ test('an open page reminds her an hour before a visit, also with push off', asyn
   await company.addCustomer({ nurse, visits: [visit('09:00'), visit('15:00')] });
   const page = await open(nurse, '/', allowed);
   await expect(page.getByRole('link', { name: /15:00/ })).toBeVisible();
+  // The reminders' code loads after the first screen, and sets nothing for the past.
+  await page.waitForLoadState('networkidle');
   await setTime(at('07:59'));
   expect(await shownOn(page)).toEqual([]);
   await setTime(at('08:01'));

@@ -1,5 +1,6 @@
 import { computed, effect, inject, Injectable, Injector, signal } from '@angular/core';
 import { planReminders, type ReminderPlan } from '#lib/agenda/notifications/reminders';
+import { MINUTE } from '#lib/time/vietnam-time';
 import { Account } from '../account/account';
 import { LanguageChoice } from '../account/language-choice';
 import type { AgendaStore } from '../agenda/agenda-store';
@@ -25,11 +26,12 @@ export class Reminders {
 
   private readonly reconcile = oneAtATime(async () => {
     const plan = this.plan();
-    const fingerprint = JSON.stringify([plan, this.notifications.onTime()]);
+    // The phone fires them by its own clock, which may be wrong, and may be put right later.
+    const ahead = Date.now() - this.clock.time();
+    const minutesAhead = Math.round(ahead / MINUTE);
+    const fingerprint = JSON.stringify([plan, this.notifications.onTime(), minutesAhead]);
     if (!plan || fingerprint === this.lastSet) return;
     this.lastSet = '';
-    // The phone fires them by its own clock, which may be wrong.
-    const ahead = Date.now() - this.clock.time();
     const reminders = plan.reminders.map((reminder) => ({ ...reminder, at: reminder.at + ahead }));
     await this.notifier.setReminders({ ...plan, reminders });
     this.lastSet = fingerprint;

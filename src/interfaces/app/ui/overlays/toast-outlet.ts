@@ -62,7 +62,6 @@ import { Toasts } from './toasts';
     }
     @keyframes rise {
       from {
-        opacity: 0;
         translate: 0 12px;
       }
     }

@@ -43,6 +43,8 @@ export function postgresDialect(connectionString: string): Dialect {
     types,
     application_name: `${APPLICATION_NAME} ${randomUUID()}`,
     pipeline: true,
+    // Queries here are short, and compiling one takes longer than running it.
+    options: '-c jit=off',
     max: POOL_SIZE,
     connectionTimeoutMillis: 10_000,
     idleTimeoutMillis: 300_000,
