@@ -1,7 +1,7 @@
 import type { CustomerEntry } from './customer-row';
 
 /** A batch writes about this many sessions, where a customer costs as much as a few of them. */
-const BATCH_WEIGHT = 400;
+const BATCH_WEIGHT = 200;
 const CUSTOMER_WEIGHT = 5;
 
 function placeOf({ nurse, visits }: CustomerEntry): string {
