@@ -2,12 +2,29 @@ import type { NurseProfile } from '#types/people/nurse';
 import type { ServiceType } from '#types/service';
 import type { SessionStatus } from '#types/sessions/session';
 
+interface Offerable {
+  status: SessionStatus;
+  nurseId: string | null;
+  endAt: number;
+}
+
 /** An offer covers the unassigned scheduled sessions that have not ended. */
-export function isOnOffer(
-  session: { status: SessionStatus; nurseId: string | null; endAt: number },
+export function isOnOffer(session: Offerable, now: number): boolean {
+  return session.status === 'scheduled' && session.nurseId === null && session.endAt > now;
+}
+
+/** One nurse takes a whole offer, so it needs a visit, and no two of its visits may overlap. */
+export function canBeOffered(
+  sessions: readonly (Offerable & { startAt: number })[],
   now: number,
 ): boolean {
-  return session.status === 'scheduled' && session.nurseId === null && session.endAt > now;
+  const visits = sessions
+    .filter((session) => isOnOffer(session, now))
+    .sort((a, b) => a.startAt - b.startAt);
+  return (
+    visits.length > 0 &&
+    visits.every((visit, index) => visit.endAt <= (visits[index + 1]?.startAt ?? Infinity))
+  );
 }
 
 export interface Need {

@@ -156,3 +156,16 @@ describe('claiming an offer', () => {
     expect((await claim(nurse, assigned)).status).toBe(404);
   });
 });
+
+describe('visits that overlap each other', () => {
+  test('cannot be offered, since no one nurse could take them', async () => {
+    const { coordinator, addNurse, addCustomer } = await company();
+    const family = await addCustomer({ visits: [visit('09:00'), visit('09:30'), visit('10:30')] });
+    const publish = () => coordinator.attempt('publishOffer', { params: family });
+    expect(await publish()).toMatchObject({ status: 409, body: { code: 'overlap' } });
+
+    const body = { nurseId: (await addNurse()).id };
+    await coordinator.call('assignSession', { params: family.sessions[0], body });
+    expect((await claim(await addNurse(), { offer: (await publish()).body })).status).toBe(200);
+  });
+});

@@ -1,4 +1,4 @@
-import { isOnOffer } from '#lib/offers/matching';
+import { canBeOffered, isOnOffer } from '#lib/offers/matching';
 import type { Schedule } from '../sessions/booking/schedule';
 import type { Work } from '../core/context';
 import { record } from '../core/history';
@@ -16,10 +16,11 @@ export async function openOffer(
   customerId: string,
 ): Promise<string> {
   const customer = found(schedule.customers.get(customerId));
-  const hasVisits = schedule.sessions.some(
+  const visits = schedule.sessions.filter(
     (session) => session.customerId === customerId && isOnOffer(session, work.now),
   );
-  if (!hasVisits) throw new Refusal('wrong_status');
+  if (visits.length === 0) throw new Refusal('wrong_status');
+  if (!canBeOffered(visits, work.now)) throw new Refusal('overlap');
   if (customer.openOfferId) return customer.openOfferId;
 
   const id = newId();
