@@ -10,7 +10,7 @@ export interface Operation {
   /** Below `apiRoot`, with `:name` for each of `params`. */
   path: string;
   roles: 'public' | readonly Role[];
-  /** A deactivated nurse may still call it. */
+  /** A deactivated nurse may call it, whatever `roles` says. */
   openToInactive?: true;
   params?: z.ZodMiniType;
   query?: z.ZodMiniType;

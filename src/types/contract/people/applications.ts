@@ -18,6 +18,7 @@ export const submitApplication = operation({
   method: 'POST',
   path: '/applications',
   roles: ['applicant'],
+  openToInactive: true,
   body: NewApplication,
   status: 201,
   response: Application,
@@ -37,6 +38,7 @@ export const updateMyApplication = operation({
   method: 'PATCH',
   path: '/applications/mine',
   roles: ['applicant', 'nurse'],
+  openToInactive: true,
   body: ApplicationChanges,
   response: Application,
 });

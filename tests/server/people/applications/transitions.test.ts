@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { MINUTE } from '#lib/time/vietnam-time';
 import { addApplication, answers, move, transitions } from '#tests/support/applications';
-import { visit } from '#tests/support/company';
+import { DISTRICT_1, visit } from '#tests/support/company';
 import { company } from '#tests/support/fixture';
 import { at } from '#tests/support/server';
 
@@ -104,6 +104,26 @@ test('rejecting needs a reason, and ends a contracted nurse’s access at once',
   expect((await nurse.call('getMyApplication')).rejectReason).toBe(
     transitions.rejected.rejectReason,
   );
+});
+
+test('rejected after her contract, she can apply again, and a new contract brings her back', async () => {
+  const office = await company();
+  const { applicant: nurse, application } = await addApplication(office, { status: 'contracted' });
+  const body = { ...answers, degreeImageUrl: application.degreeImageUrl, district: DISTRICT_1 };
+  expect((await nurse.attempt('submitApplication', { body })).status).toBe(403);
+  await move(office, application, transitions.rejected);
+
+  const second = await nurse.call('submitApplication', { body });
+  await nurse.call('updateMyApplication', { body: { experienceYears: 3 } });
+  expect(await nurse.call('getMe')).toMatchObject({
+    active: false,
+    applicationStatus: 'submitted',
+  });
+  expect((await nurse.attempt('listCustomers')).body.code).toBe('inactive');
+
+  for (const step of ['interview_scheduled', 'interviewed', 'trained', 'contracted'])
+    expect((await move(office, second, transitions[step])).status).toBe(200);
+  expect(await nurse.call('getProfile')).toMatchObject({ active: true, districts: [DISTRICT_1] });
 });
 
 test('a decision on answers that she has changed since is refused', async () => {

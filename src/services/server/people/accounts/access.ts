@@ -3,6 +3,7 @@ import type { Actor } from '../../core/context';
 
 /** Why the contract keeps this person from an operation, if it does. Records are checked later. */
 export function whyBarred(operation: Operation, actor: Actor): 'forbidden' | 'inactive' | null {
+  if (!actor.active && operation.openToInactive) return null;
   if (operation.roles !== 'public' && !operation.roles.includes(actor.role)) return 'forbidden';
-  return actor.active || operation.openToInactive ? null : 'inactive';
+  return actor.active ? null : 'inactive';
 }

@@ -75,16 +75,25 @@ export async function refuseIfErased({ db }: Work, userId: string): Promise<void
   );
 }
 
-/** Makes an account a nurse's, after a contract or for someone added directly. */
+/**
+ * Makes an account a nurse's, after a contract or for someone added directly. A former nurse who
+ * is contracted again starts from her new application, and keeps her photo and her past visits.
+ */
 export async function createProfile(
   work: Work,
   userId: string,
   nurse: NewNurse,
   confirmed: boolean,
 ): Promise<void> {
+  const profile = { ...nurseColumns(nurse), active: toFlag(true), confirmed: toFlag(confirmed) };
   await work.db
     .insertInto('nurses')
-    .values({ ...nurseColumns(nurse), userId, confirmed: toFlag(confirmed) })
+    .values({ ...profile, userId })
+    .onConflict((conflict) =>
+      conflict
+        .column('userId')
+        .doUpdateSet((former) => ({ ...profile, version: former('nurses.version', '+', 1) })),
+    )
     .execute();
   await work.db
     .updateTable('users')
