@@ -3,6 +3,7 @@ import { fileURLToPath } from 'node:url';
 import { createServer } from '#interfaces/http/server';
 import { issueSetupSecret } from '#services/server/company/set-up';
 import type { Services } from '#services/server/core/context';
+import type { Job } from '#services/server/core/job';
 import { OperatorError } from '#services/server/core/operator-error';
 import { jobs } from '#services/server/operations/jobs/jobs';
 import { startJobs } from '#services/server/operations/jobs/runner';
@@ -25,7 +26,10 @@ function signalled(): Promise<void> {
 }
 
 /** Serves until a signal comes, then finishes the requests and jobs under way. */
-export async function serve(services: Services, greeting: string[] = []): Promise<void> {
+export async function serve(
+  services: Services,
+  { greeting = [], extraJobs = [] }: { greeting?: string[]; extraJobs?: Job[] } = {},
+): Promise<void> {
   const { HOST, PORT, PUBLIC_URL, FIREBASE_SERVICE_ACCOUNT } = services.settings;
   const stop = signalled();
   const app = await createServer(services, findAppFolder());
@@ -37,7 +41,7 @@ export async function serve(services: Services, greeting: string[] = []): Promis
         `Cannot listen on ${HOST}:${PORT} (${error.code}). Choose another PORT or HOST.`,
       );
     });
-  const stopJobs = startJobs(services, jobs);
+  const stopJobs = startJobs(services, [...jobs, ...extraJobs]);
 
   const link = (PUBLIC_URL ?? address).replace(/\/$/, '');
   console.log(

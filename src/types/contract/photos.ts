@@ -1,15 +1,17 @@
 import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
 import { roles } from '../people/account';
-import { ById } from '../fields';
+import { ById, Id } from '../fields';
 import { operation } from './operation';
 
 export const uploadPhoto = operation({
-  summary: 'Upload a photo, to attach to an application, profile or report',
+  summary:
+    'Upload a photo, to attach to an application, profile or report; `sessionId` names a report’s visit',
   method: 'POST',
   path: '/photos',
   roles,
   openToInactive: true,
+  query: z.object({ sessionId: z.optional(Id) }),
   uploadBytes: limits.photoBytes,
   status: 201,
   response: z.object({ url: z.string() }),

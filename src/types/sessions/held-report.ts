@@ -11,6 +11,8 @@ const AnyValue = z.optional(z.catch(z.union([Scalar, ShallowList]), null));
 const reportFields = [
   ...Object.keys({ ...CompletionReport.shape, ...MissedReport.shape }),
   'startedAt',
+  // Names the family when a restore has lost the session.
+  'customerId',
 ];
 
 /** A refused report. An invalid value may be why it was refused, so any value passes here. */
@@ -53,6 +55,10 @@ export const HeldReport = z.object({
   sessionId: Id,
   /** As it is now. Null if the report names no known session. */
   session: z.nullable(Session),
+  /** Her phone may have named it even so. */
+  family: z.nullable(z.object({ id: Id, motherName: z.string() })),
+  /** For a report with no known session: the visits of its day that it could be recorded as. */
+  candidates: z.array(Session),
   /** In the order of the readings. Empty for adult care. */
   babyNames: z.array(z.nullable(z.string())),
   /** The ways in which it can be accepted now. */

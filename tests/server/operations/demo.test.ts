@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { decideAction } from '#lib/sessions/status';
 import { dayOf, spanOfDays, toIso } from '#lib/time/vietnam-time';
+import { playColleagues } from '#services/server/operations/demo/colleagues';
 import { createDemo } from '#services/server/operations/demo/demo';
 import { emptyServer } from '#tests/support/fixture';
 import { at } from '#tests/support/server';
@@ -22,6 +23,15 @@ test.each(['00:01', '2027-01-10 13:40', '2027-02-28 23:58'])(
     ).toEqual({ status: 'in_progress' });
     expect((await nurse.call('listOffers')).items.length).toBeGreaterThan(0);
 
+    const workedSick = await db
+      .selectFrom('sessions')
+      .innerJoin('leave', 'leave.nurseId', 'sessions.nurseId')
+      .select('sessions.id')
+      .where('startAt', '>=', today.start)
+      .where('status', '!=', 'scheduled')
+      .execute();
+    expect(workedSick).toEqual([]);
+
     const statusesOf = async (table) =>
       (await db.selectFrom(table).select('status').distinct().execute())
         .map(({ status }) => status)
@@ -30,3 +40,29 @@ test.each(['00:01', '2027-01-10 13:40', '2027-02-28 23:58'])(
     expect(await statusesOf('applications')).toHaveLength(5);
   },
 );
+
+test('hours after it opened, the demo has no more late visits than the stories tell of', async () => {
+  const server = await emptyServer({ now: at('10:12') });
+  const { services, clock, db } = server;
+  services.demoAccounts = await createDemo(services);
+  const job = playColleagues(clock.now());
+  const idsOf = async (query) => (await query.select('id').execute()).map(({ id }) => id);
+  const users = db.selectFrom('users');
+  const [coordinatorId] = await idsOf(users.where('role', '=', 'coordinator'));
+  const [ownId] = await idsOf(users.where('phone', '=', services.demoAccounts[1].phone));
+  const { nurseId: sickId } = await db.selectFrom('leave').select('nurseId').executeTakeFirst();
+
+  clock.set(at('18:00'));
+  await job.run(services);
+
+  const coordinator = await server.as(coordinatorId);
+  const { items: today } = await coordinator.call('listSessions', {
+    query: { from: at('00:00'), to: at('17:00'), limit: 1_000 },
+  });
+  const statusesOf = (isHers) => today.filter(isHers).map(({ status }) => status);
+  const others = statusesOf(({ nurseId }) => ![ownId, sickId, null].includes(nurseId));
+  expect(others.length).toBeGreaterThan(50);
+  expect(others.filter((status) => status === 'scheduled')).toHaveLength(1);
+  expect(statusesOf(({ nurseId }) => nurseId === ownId)).toContain('scheduled');
+  expect(new Set(statusesOf(({ nurseId }) => nurseId === sickId))).toEqual(new Set(['scheduled']));
+});

@@ -60,7 +60,7 @@ function listOf(value: unknown, longest: number): unknown[] {
   return Array.isArray(value) ? value.slice(0, longest) : [];
 }
 
-/** For a family that has been erased: the readings without the words. */
+/** For a family that is erased or unknown: the readings without the words. */
 export function withoutWords(report: RefusedReport): RefusedReport {
   const missedReason = report.missedReason == null ? null : '';
   return { ...report, motherNotes: null, issues: null, missedReason };

@@ -5,18 +5,21 @@ import { found, Refusal } from '../core/refusal';
 import { command, Download, useCase } from '../core/use-case';
 import { maySeePhoto } from './access';
 import { photoUrlOf } from './attach';
+import { earmarkPhoto } from './earmark';
 import { reencode } from './reencode';
 import { storePhoto } from './store';
 
 export const uploadPhoto = command('uploadPhoto', {
-  async prepare(context, { file }) {
+  async prepare(context, { file, query }) {
     const { actor, now } = context;
     refuseIfOver(
       limits.photosPerDay[actor.role],
       await addToCounter(context, `photos:${actor.id}`, DAY / MINUTE),
       now,
     );
-    return storePhoto(context, await reencode(file.bytes));
+    const id = await storePhoto(context, await reencode(file.bytes));
+    if (query.sessionId) await earmarkPhoto(context, found(photoUrlOf(id)), query.sessionId);
+    return id;
   },
   run: (_context, _input, id) => Promise.resolve(id),
   answer: (_context, id) => Promise.resolve({ url: found(photoUrlOf(id)) }),

@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { ById, PhotoUrl, text } from '../../fields';
+import { ById, Id, PhotoUrl, text } from '../../fields';
 import { DeclineReason, HeldReport, Placement, RefusedReport } from '../../sessions/held-report';
 import { operation } from '../operation';
 
@@ -34,12 +34,13 @@ export const getHeldReport = operation({
 });
 
 export const acceptHeldReport = operation({
-  summary: 'Credit the nurse; `placement` is needed when the report can go either way',
+  summary:
+    'Credit the nurse: with `placement` if it can go either way, with `sessionId` if its session is unknown',
   method: 'POST',
   path: '/held-reports/:id/accept',
   roles: ['coordinator'],
   params: ById,
-  body: z.object({ placement: z.optional(Placement) }),
+  body: z.object({ placement: z.optional(Placement), sessionId: z.optional(Id) }),
   response: HeldReport,
 });
 

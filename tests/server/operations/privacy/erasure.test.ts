@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { unzipSync } from 'fflate';
@@ -9,7 +10,7 @@ import { eraseRejectedApplications } from '#services/server/operations/privacy/r
 import { DISTRICT_3, visit } from '#tests/support/company';
 import { contentsOf } from '#tests/support/processes/contents';
 import { company, databaseEnv } from '#tests/support/fixture';
-import { uploadPhoto } from '#tests/support/photos';
+import { fetchPhoto, jpeg, uploadPhoto } from '#tests/support/photos';
 import { scratchFolder } from '#tests/support/processes/running-company';
 
 const PHONE = '0987654321';
@@ -150,6 +151,44 @@ describe('a family', () => {
     });
     expect(after.status).toBe(200);
     expect(JSON.stringify(after.body)).not.toContain(PHONE);
+  });
+
+  test('takes with it the photos that were never attached, and those that come too late', async () => {
+    const world = await companyOnDisk();
+    const { nurse, family, close } = await familyWithAPast(world);
+    const [params] = family.sessions;
+    const uploadForVisit = async () =>
+      nurse.call('uploadPhoto', { file: await jpeg(), query: { sessionId: params.id } });
+    const sendLate = async (name) =>
+      nurse.attempt(name, { params, body: { photoUrl: await uploadPhoto(nurse) } });
+    await close();
+    await uploadForVisit();
+    expect((await sendLate('attachHeldPhoto')).body.code).toBe('duplicate');
+    const unrelated = await uploadPhoto(nurse);
+
+    await world.coordinator.call('eraseFamily', { params: family });
+    expect(world.photoCount()).toBe(1);
+    await uploadForVisit();
+    for (const name of ['attachHeldPhoto', 'holdReport']) await sendLate(name);
+    expect(world.photoCount()).toBe(1);
+    expect((await fetchPhoto(nurse, unrelated)).status).toBe(200);
+  });
+
+  test('takes with it a report on a visit that a restore lost, also from her phone', async () => {
+    const world = await companyOnDisk();
+    const { coordinator, db } = world;
+    const [nurse, family] = [await world.addNurse(), await world.addCustomer()];
+    const lost = { id: randomUUID() };
+    await nurse.call('holdReport', {
+      params: lost,
+      body: { customerId: family.id, motherNotes: 'ghi muộn', photoUrl: await uploadPhoto(nurse) },
+    });
+    const held = await db.selectFrom('heldReports').select('id').executeTakeFirst();
+    await coordinator.call('declineHeldReport', { params: held, body: { reason: 'đã gọi mẹ' } });
+
+    await coordinator.call('eraseFamily', { params: family });
+    expect([await world.tracesOf(words), world.photoCount()]).toEqual([[], 0]);
+    expect((await nurse.call('getAgenda')).erasedSessionIds).toEqual([lost.id]);
   });
 });
 

@@ -7,6 +7,7 @@ import { found, Refusal } from '../../core/refusal';
 import { command } from '../../core/use-case';
 import { readCustomer } from '../../customers/read';
 import { customerColumns } from '../../customers/write';
+import { toJson } from '../../database/columns';
 import { discardPhotos } from '../../photos/discard';
 import { blankHistoryOf, ERASED_NAME, finishErasure } from './erasure';
 
@@ -17,13 +18,19 @@ async function eraseReports({ db }: Work, customerId: string, sessionIds: string
     .where('customerId', '=', customerId)
     .execute();
   await db.deleteFrom('alerts').where('customerId', '=', customerId).execute();
+  // Their rows stay, empty: through them a nurse's phone learns to drop its copies.
   const held = await db
-    .deleteFrom('heldReports')
+    .updateTable('heldReports')
+    .set({ report: toJson({}), photoId: null, declineReason: null })
     .where('customerId', '=', customerId)
-    .returning('id')
+    .returning(['id', 'sessionId'])
     .execute();
   await discardPhotos(db)
     .where('ownerId', 'in', [...sessionIds, ...held.map(({ id }) => id)])
+    .execute();
+  await discardPhotos(db)
+    .where('ownerId', 'is', null)
+    .where('sessionId', 'in', [...sessionIds, ...held.map(({ sessionId }) => sessionId)])
     .execute();
 }
 

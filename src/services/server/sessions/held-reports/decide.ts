@@ -1,5 +1,6 @@
+import { distinct } from '#lib/collections';
 import { outcomeFor, placementsFor, timesFor } from '#lib/sessions/held-reports/acceptance';
-import { salvage } from '#lib/sessions/held-reports/salvage';
+import { salvage, withoutWords } from '#lib/sessions/held-reports/salvage';
 import { isUnfinished } from '#lib/sessions/status';
 import { MINUTE, type Span } from '#lib/time/vietnam-time';
 import type { Placement } from '#types/sessions/held-report';
@@ -11,22 +12,28 @@ import type { Context } from '../../core/context';
 import { record } from '../../core/history';
 import { found, invalid, Refusal } from '../../core/refusal';
 import { command } from '../../core/use-case';
-import { fromJson } from '../../database/columns';
+import { fromJson, toJson } from '../../database/columns';
 import type { HeldReportRow } from '../../database/tables/held-reports';
+import { discardPhotos } from '../../photos/discard';
 import { recordReport } from '../record-report';
 import { passPhotoToSession } from './photo';
 import { readHeldReport } from './read';
 
+type Visit = Pick<HeldReportRow, 'sessionId' | 'nurseId'>;
 type Decision = Pick<HeldReportRow, 'status'> & Partial<HeldReportRow>;
 
 /** The nurse's lock makes two coordinators, and her late photo, take turns. */
 async function lockUndecided(
   context: Context,
   id: string,
+  chosenSessionId?: string,
 ): Promise<{ held: HeldReportRow; schedule: Schedule }> {
   const query = context.db.selectFrom('heldReports').selectAll().where('id', '=', id);
   const { sessionId, nurseId } = found(await query.executeTakeFirst());
-  const schedule = await lockSchedule(context, { sessionIds: [sessionId], nurseIds: [nurseId] });
+  const schedule = await lockSchedule(context, {
+    sessionIds: distinct([sessionId, chosenSessionId]),
+    nurseIds: [nurseId],
+  });
   const held = await query.executeTakeFirstOrThrow();
   if (held.status !== 'held') throw new Refusal('wrong_status');
   return { held, schedule };
@@ -40,7 +47,7 @@ async function decide(context: Context, held: HeldReportRow, decision: Decision)
     .execute();
   await record(context, {
     action: decision.status === 'accepted' ? 'held_report_accepted' : 'held_report_declined',
-    subjectId: held.customerId ?? held.nurseId,
+    subjectId: decision.customerId ?? held.customerId ?? held.nurseId,
     nurseId: held.nurseId,
     reason: decision.declineReason ?? undefined,
   });
@@ -59,11 +66,23 @@ function sessionIn(schedule: Schedule, id: string | undefined): ScheduledSession
   return found(schedule.sessions.find((session) => session.id === id));
 }
 
+/** The session that a report names or, if a restore has lost that, the one chosen in its place. */
+function sessionFor(
+  schedule: Schedule,
+  held: HeldReportRow,
+  chosenId: string | undefined,
+): ScheduledSession {
+  const named = schedule.sessions.find(({ id }) => id === held.sessionId);
+  if (named) return named;
+  if (!chosenId) throw invalid('sessionId', 'required');
+  return sessionIn(schedule, chosenId);
+}
+
 /** Puts the planned session where the visit took place. */
 async function replacePlan(
   context: Context,
   schedule: Schedule,
-  { sessionId, nurseId }: HeldReportRow,
+  { sessionId, nurseId }: Visit,
   slot: Span,
 ): Promise<ScheduledSession> {
   const planned = sessionIn(schedule, sessionId);
@@ -78,7 +97,7 @@ async function replacePlan(
 async function addExtraVisit(
   context: Context,
   schedule: Schedule,
-  { sessionId, nurseId }: HeldReportRow,
+  { sessionId, nurseId }: Visit,
   slot: Span,
   completed: boolean,
 ): Promise<ScheduledSession> {
@@ -94,20 +113,23 @@ async function addExtraVisit(
 
 export const acceptHeldReport = command('acceptHeldReport', {
   async run(context, { params, body }) {
-    const { held, schedule } = await lockUndecided(context, params.id);
-    const customer = schedule.customers.get(held.customerId ?? '');
-    if (customer?.erasedAt !== null) throw new Refusal('wrong_status');
+    const { held, schedule } = await lockUndecided(context, params.id, body.sessionId);
+    const named = sessionFor(schedule, held, body.sessionId);
+    const { customerId } = named;
+    if (schedule.customers.get(customerId)?.erasedAt !== null) throw new Refusal('wrong_status');
 
-    const named = sessionIn(schedule, held.sessionId);
-    const placement = choose(placementsFor(named, held.nurseId), body.placement);
+    // A visit that was booked again for this report is there to be replaced.
+    const wanted = body.placement ?? (named.id === held.sessionId ? undefined : 'replace');
+    const placement = choose(placementsFor(named, held.nurseId), wanted);
+    const visit = { sessionId: named.id, nurseId: held.nurseId };
     const report = salvage(fromJson(held.report));
     const planned = { start: named.startAt, end: named.endAt };
     const { slot, ...times } = timesFor(report, planned, held.heldAt);
     const completed = report.status === 'completed';
     const wasOnPlan = placement === 'replace' && named.status !== 'cancelled';
     const session = await (placement === 'replace'
-      ? replacePlan(context, schedule, held, slot)
-      : addExtraVisit(context, schedule, held, slot, completed));
+      ? replacePlan(context, schedule, visit, slot)
+      : addExtraVisit(context, schedule, visit, slot, completed));
 
     await recordReport(context, schedule, session, {
       nurseId: held.nurseId,
@@ -122,11 +144,11 @@ export const acceptHeldReport = command('acceptHeldReport', {
     // Its alert was raised when it was held, and follows it.
     await context.db
       .updateTable('alerts')
-      .set({ sessionId: session.id })
+      .set({ sessionId: session.id, customerId })
       .where('sessionId', '=', held.sessionId)
       .where('heldReportId', '=', held.id)
       .execute();
-    return decide(context, held, { status: 'accepted', recordedSessionId: session.id });
+    return decide(context, held, { status: 'accepted', customerId, recordedSessionId: session.id });
   },
   answer: readHeldReport,
 });
@@ -134,7 +156,13 @@ export const acceptHeldReport = command('acceptHeldReport', {
 export const declineHeldReport = command('declineHeldReport', {
   async run(context, { params, body }) {
     const { held } = await lockUndecided(context, params.id);
-    return decide(context, held, { status: 'declined', declineReason: body.reason });
+    const declined = { status: 'declined', declineReason: body.reason } as const;
+    if (held.customerId) return decide(context, held, declined);
+
+    // No family's erasure could ever find this one's notes and photo.
+    await discardPhotos(context.db).where('ownerId', '=', held.id).execute();
+    const report = toJson(withoutWords(fromJson(held.report)));
+    return decide(context, held, { ...declined, report, photoId: null });
   },
   answer: readHeldReport,
 });

@@ -1,4 +1,7 @@
+import { distinct } from '#lib/collections';
 import { salvage, withoutWords } from '#lib/sessions/held-reports/salvage';
+import { Id, PhotoUrl } from '#types/fields';
+import type { RefusedReport } from '#types/sessions/held-report';
 import { raiseAlert } from '../../alerts/raise';
 import { lockSchedule } from '../booking/schedule';
 import { touchCustomer } from '../booking/settle';
@@ -12,13 +15,34 @@ import type { CustomerRow } from '../../database/tables/customers';
 import type { HeldReportRow } from '../../database/tables/held-reports';
 import { attachPhoto, photoIdOf } from '../../photos/attach';
 import { discardPhotos } from '../../photos/discard';
+import { earmarkPhoto } from '../../photos/earmark';
 import { passPhotoToSession } from './photo';
 
-/** The family of any session, whoever its nurse is. */
-async function lockFamily(context: Context, sessionId: string): Promise<CustomerRow | undefined> {
-  const scope = { sessionIds: [sessionId], nurseIds: [context.actor.id] };
-  const [customer] = (await lockSchedule(context, scope)).customers.values();
-  return customer;
+/** The family of any session, whoever its nurse is; for an unknown one, the family named with it. */
+async function lockFamily(
+  context: Context,
+  sessionId: string,
+  customerId: string | null | undefined,
+): Promise<CustomerRow | undefined> {
+  const { sessions, customers } = await lockSchedule(context, {
+    sessionIds: [sessionId],
+    customerIds: distinct([customerId]),
+    nurseIds: [context.actor.id],
+  });
+  return customers.get(sessions.find(({ id }) => id === sessionId)?.customerId ?? customerId ?? '');
+}
+
+async function findHerReport(
+  context: Context,
+  sessionId: string,
+  reportKey: string | undefined,
+): Promise<HeldReportRow> {
+  const reports = await herReports(context, sessionId);
+  return found(reports.find((held) => reportKey === undefined || held.reportKey === reportKey));
+}
+
+function photoUrlIn({ photoUrl }: RefusedReport): string | undefined {
+  return PhotoUrl.safeParse(photoUrl).data;
 }
 
 function herReports({ db, actor }: Context, sessionId: string): Promise<HeldReportRow[]> {
@@ -32,8 +56,13 @@ function herReports({ db, actor }: Context, sessionId: string): Promise<HeldRepo
 }
 
 /** A photo that cannot be attached is no reason to lose its report. */
-async function attachIfHers(context: Context, url: unknown, id: string): Promise<string | null> {
-  if (typeof url !== 'string' || !/^[\w/-]+$/.test(url)) return null;
+async function attachIfHers(
+  context: Context,
+  report: RefusedReport,
+  id: string,
+): Promise<string | null> {
+  const url = photoUrlIn(report);
+  if (!url) return null;
   return attachPhoto(context, url, { kind: 'held_report', id }).catch((error: unknown) => {
     if (error instanceof Refusal) return null;
     throw error;
@@ -41,9 +70,13 @@ async function attachIfHers(context: Context, url: unknown, id: string): Promise
 }
 
 export const holdReport = command('holdReport', {
+  async prepare(context, { params, body }) {
+    const photoUrl = photoUrlIn(body);
+    if (photoUrl) await earmarkPhoto(context, photoUrl, params.id);
+  },
   async run(context, { params: { id: sessionId }, body }) {
     const { db, actor, now, idempotencyKey: reportKey = null } = context;
-    const customer = await lockFamily(context, sessionId);
+    const customer = await lockFamily(context, sessionId, Id.safeParse(body.customerId).data);
     const erased = customer?.erasedAt != null;
     const report = toJson(erased ? withoutWords(body) : body);
     const twin = (await herReports(context, sessionId)).find(
@@ -53,7 +86,7 @@ export const holdReport = command('holdReport', {
 
     const id = newId();
     const nurseId = actor.id;
-    const photoId = erased ? null : await attachIfHers(context, body.photoUrl, id);
+    const photoId = erased ? null : await attachIfHers(context, body, id);
     await db
       .insertInto('heldReports')
       .values({
@@ -77,14 +110,13 @@ export const holdReport = command('holdReport', {
 });
 
 export const attachHeldPhoto = command('attachHeldPhoto', {
+  prepare: (context, { params, body }) => earmarkPhoto(context, body.photoUrl, params.id),
   async run(context, { params, body: { photoUrl, reportKey } }) {
-    const customer = await lockFamily(context, params.id);
-    const held = found(
-      (await herReports(context, params.id)).find(
-        (held) => reportKey === undefined || held.reportKey === reportKey,
-      ),
-    );
-    if (customer?.erasedAt != null) {
+    const { customerId } = await findHerReport(context, params.id, reportKey);
+    const customer = await lockFamily(context, params.id, customerId);
+    // Read again: it may have been decided while we waited for the locks.
+    const held = await findHerReport(context, params.id, reportKey);
+    if (customer?.erasedAt != null || (held.status === 'declined' && !customer)) {
       await discardPhotos(context.db)
         .where('id', '=', photoIdOf(photoUrl))
         .where('uploaderId', '=', context.actor.id)
@@ -101,9 +133,9 @@ export const attachHeldPhoto = command('attachHeldPhoto', {
       .set({ photoId })
       .where('id', '=', held.id)
       .execute();
-    if (held.recordedSessionId && customer) {
+    if (held.recordedSessionId && held.customerId) {
       await passPhotoToSession(context, photoId, held.recordedSessionId);
-      await touchCustomer(context, customer.id);
+      await touchCustomer(context, held.customerId);
     }
     return held.id;
   },

@@ -9,7 +9,9 @@ import { useCase } from '../../core/use-case';
 import { readCustomer } from '../../customers/read';
 import { fromJson } from '../../database/columns';
 import { photoUrlOf } from '../../photos/attach';
-import { readSession } from '../read';
+import { toSession } from '../present';
+import { selectSessions } from '../read';
+import { candidatesFor } from './candidates';
 
 export async function readHeldReport(context: Context, id: string): Promise<HeldReport> {
   const row = found(
@@ -23,9 +25,12 @@ export async function readHeldReport(context: Context, id: string): Promise<Held
       .where('heldReports.id', '=', id)
       .executeTakeFirst(),
   );
-  const session = row.customerId ? await readSession(context, row.sessionId) : null;
+  const [session = null] = (
+    await selectSessions(context).where('sessions.id', '=', row.sessionId).execute()
+  ).map(toSession);
   const customer = row.customerId ? await readCustomer(context, row.customerId) : null;
-  const acceptable = session && row.status === 'held' && customer?.erasedAt === null;
+  const acceptable = row.status === 'held' && !customer?.erasedAt;
+  const report = salvage(fromJson(row.report));
   return {
     id,
     status: row.status,
@@ -33,13 +38,15 @@ export async function readHeldReport(context: Context, id: string): Promise<Held
     nurseName: row.fullName,
     nursePhone: row.phone,
     nurseActive: row.active === 1,
-    report: salvage(fromJson(row.report)),
+    report,
     photoUrl: photoUrlOf(row.photoId),
     heldAt: toIso(row.heldAt),
     sessionId: row.sessionId,
     session,
+    family: customer && { id: customer.id, motherName: customer.motherName },
+    candidates: acceptable && !session ? await candidatesFor(context, row, report) : [],
     babyNames: babyNamesOf(customer, session?.service),
-    placements: acceptable ? placementsFor(session, row.nurseId) : [],
+    placements: acceptable && session ? placementsFor(session, row.nurseId) : [],
     recordedSessionId: row.recordedSessionId,
     decidedAt: toIso(row.decidedAt),
     decidedByName: row.decidedByName,

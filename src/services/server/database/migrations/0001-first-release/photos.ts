@@ -7,6 +7,7 @@ export async function createPhotoTables(db: Db): Promise<void> {
     uploaderId: 'text not null references users (id)',
     ownerKind: 'text',
     ownerId: 'text',
+    sessionId: 'text',
     createdAt: 'bigint not null',
   });
   await createIndex(db, 'photos', ['ownerId', 'createdAt']);
