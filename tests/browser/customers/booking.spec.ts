@@ -1,7 +1,8 @@
 import { visit } from '#tests/support/company';
 import { at } from '#tests/support/server';
+import { button, topDialog } from '../support/controls';
 import { expect, expectAccessible, tapsOn, test } from '../support/fixtures';
-import { button, dialogOf, sessionsOf } from './screen';
+import { sessionsOf } from './steps';
 
 test('a new customer with ten visits is published within twelve taps of Today', async ({
   company,
@@ -23,7 +24,7 @@ test('a new customer with ten visits is published within twelve taps of Today', 
   await page.getByLabel('Ngày đầu').fill('2027-01-08');
   await page.getByLabel('Giờ bắt đầu').fill('15:30');
   await page.getByLabel('Chủ nhật').click();
-  await expect(dialogOf(page).getByRole('listitem').last()).toContainText('T3 19/01 · 15:30');
+  await expect(topDialog(page).getByRole('listitem').last()).toContainText('T3 19/01 · 15:30');
   await expect(button(page, 'Đăng 10 ca')).toBeEnabled();
   await expectAccessible(page);
   await button(page, 'Đăng 10 ca').click();
@@ -54,7 +55,7 @@ test('a package steps over Tết, and a past time is warned of', async ({ compan
 
   await button(page, 'Đặt lịch').click();
   await page.getByLabel('Ngày đầu').fill('2027-01-04');
-  await expect(dialogOf(page).getByRole('listitem').first()).toContainText('Giờ này đã qua');
+  await expect(topDialog(page).getByRole('listitem').first()).toContainText('Giờ này đã qua');
   await page.getByLabel('Ngày đầu').fill('2027-02-01');
   await expect(page.getByText('Đã bỏ qua ngày công ty nghỉ: Tết.')).toBeVisible();
   await page.getByLabel('Để sau').click();
@@ -114,7 +115,7 @@ test('the schedule is copied for Zalo, and a cancelled family has none left', as
   );
 
   await button(page, 'Hủy khách').click();
-  await button(dialogOf(page), 'Hủy khách').click();
+  await button(topDialog(page), 'Hủy khách').click();
   await expect(page.getByText('1 ca đã hủy')).toBeVisible();
   await expect(button(page, 'Gửi lịch Zalo')).toHaveCount(0);
 });
@@ -126,7 +127,7 @@ test('without a connection a booking waits, and a lost reply books it only once'
   const family = await company.addCustomer({ visits: [visit('2027-01-06 15:00')] });
   const page = await open(company.coordinator, `/coordinator/customers/${family.id}`);
   await button(page, 'Thêm ca').click();
-  await expect(dialogOf(page).getByRole('listitem')).toHaveText([/T5 07\/01 · 15:00–16:00/]);
+  await expect(topDialog(page).getByRole('listitem')).toHaveText([/T5 07\/01 · 15:00–16:00/]);
 
   await page.route('**/changes/preview', (route) => route.abort());
   await page.getByLabel('Số buổi').fill('3');

@@ -1,8 +1,9 @@
 import { visit } from '#tests/support/company';
 import { dailyBaths } from '#tests/support/packages';
 import { at } from '#tests/support/server';
+import { button, topDialog } from '../support/controls';
 import { expect, expectAccessible, tapsOn, test } from '../support/fixtures';
-import { button, dialogOf, sessionsOf } from './screen';
+import { sessionsOf } from './steps';
 
 async function twoNurses(company, visits) {
   const lan = await company.addNurse();
@@ -35,7 +36,7 @@ test('one visit is reassigned within five taps of Today on a phone, and the main
   await page.getByRole('radio', { name: /Ca trong ngày/ }).click();
   await button(page, /Thu Hà/).click();
   await button(page, 'Đổi người').click();
-  await expect(dialogOf(page).getByRole('button', { name: /Hải Yến|Ngọc Lan/ })).toHaveText([
+  await expect(topDialog(page).getByRole('button', { name: /Hải Yến|Ngọc Lan/ })).toHaveText([
     /Hải Yến/,
   ]);
   await button(page, /Hải Yến/).click();
@@ -63,7 +64,7 @@ test('a baby comes home twelve days early: the one clash is resolved in the prev
   await page.getByLabel('Ngày', { exact: true }).fill('2027-01-08');
   await expect(page.getByText('sớm hơn 12 ngày')).toBeVisible();
   await button(page, 'Sửa 1 ca trùng giờ để tiếp tục').click();
-  const clashing = dialogOf(page).getByRole('listitem').nth(3);
+  const clashing = topDialog(page).getByRole('listitem').nth(3);
   await expect(clashing).toContainText('Trùng giờ với ca 09:30–10:30 của Võ Kim Chi');
   await expectAccessible(page);
   await clashing.getByLabel('Giờ bắt đầu').fill('14:00');
@@ -110,7 +111,7 @@ test('a colleague’s change meanwhile stops the save and updates the preview', 
   await company.coordinator.call('moveSession', { params: second, body });
   await button(page, 'Đăng lại 3 ca').click();
   await expect(page.getByText('Có người vừa thay đổi lịch của khách này.')).toBeVisible();
-  await expect(dialogOf(page).getByRole('listitem').nth(1)).toContainText('16:00–17:00');
+  await expect(topDialog(page).getByRole('listitem').nth(1)).toContainText('16:00–17:00');
   await button(page, 'Đăng lại 3 ca').click();
 
   await expect(page.getByText('Đã đăng, đang chờ người nhận')).toBeVisible();

@@ -1,7 +1,7 @@
 import { visit } from '#tests/support/company';
 import { jpeg } from '#tests/support/photos';
+import { button } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
-import { button } from './screen';
 
 test('the list is searched without accents, and a reload keeps search and filter', async ({
   company,

@@ -1,5 +1,6 @@
 import { DISTRICT_1, visit } from '#tests/support/company';
 import { at } from '#tests/support/server';
+import { button } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
 const laneOf = (page, name) => page.getByRole('group', { name });
@@ -39,7 +40,7 @@ test('a visit dragged to another nurse and hour is saved only after its preview'
   await drag(page, blockIn(laneOf(page, lan.fullName), '09:00'), laneOf(page, yen.fullName), 2.5);
   await expect(page.getByRole('dialog')).toContainText('Không vướng gì');
   expect(await saved()).toMatchObject({ nurseId: lan.id, startAt: at('09:00') });
-  await page.getByRole('button', { name: 'Dời 1 ca' }).click();
+  await button(page, 'Dời 1 ca').click();
 
   await expect(blockIn(laneOf(page, yen.fullName), '11:30–12:30')).toBeVisible();
   expect(await saved()).toMatchObject({ nurseId: yen.id, startAt: at('11:30') });
@@ -57,7 +58,7 @@ test('in the week, a visit dragged to another day keeps its time', async ({ comp
   await expectAccessible(page);
 
   await blockIn(lane, '09:00').dragTo(lane.locator('app-week-cell').nth(4));
-  await page.getByRole('button', { name: 'Dời 1 ca' }).click();
+  await button(page, 'Dời 1 ca').click();
 
   await expect(blockIn(lane.locator('app-week-cell').nth(4), '09:00')).toBeVisible();
   expect(await saved()).toMatchObject({ nurseId: lan.id, startAt: at('2027-01-08 09:00') });
@@ -71,10 +72,10 @@ test('the keyboard alone moves a visit', async ({ company, open }) => {
   await lane.getByRole('button', { name: 'Ngọc Lan' }).press('Tab');
   await expect(blockIn(lane, '09:00')).toBeFocused();
   await page.keyboard.press('Enter');
-  await page.getByRole('button', { name: 'Dời lịch' }).press('Enter');
+  await button(page, 'Dời lịch').press('Enter');
   await page.getByLabel('Giờ bắt đầu').fill('10:15');
   await expect(page.getByRole('dialog')).toContainText('Không vướng gì');
-  await page.getByRole('button', { name: 'Dời 1 ca' }).press('Enter');
+  await button(page, 'Dời 1 ca').press('Enter');
 
   await expect(blockIn(lane, '10:15')).toBeFocused();
   expect((await saved()).startAt).toBe(at('10:15'));
@@ -83,7 +84,7 @@ test('the keyboard alone moves a visit', async ({ company, open }) => {
 test('filters narrow the lanes, and outlast a reload', async ({ company, open }) => {
   const { lan, yen } = await twoNurses(company);
   const page = await open(company.coordinator, '/coordinator/calendar');
-  const press = (name) => page.getByRole('button', { name, exact: true }).click();
+  const press = (name) => button(page, name).click();
   const choose = (name) => page.getByRole('dialog').getByRole('button', { name }).first().click();
 
   await press('Khu vực');
@@ -136,9 +137,9 @@ test('a phone lists the day, and a night shift on both of its days', async ({ co
   await expect(row).toBeVisible();
   await expectAccessible(page);
 
-  await page.getByRole('button', { name: 'Next day' }).click();
+  await button(page, 'Next day').click();
   await expect(page.getByRole('heading', { level: 2, name: 'Tuesday 5 Jan' })).toBeVisible();
   await expect(row).toBeVisible();
-  await page.getByRole('button', { name: 'Next day' }).click();
+  await button(page, 'Next day').click();
   await expect(page.getByText('No sessions', { exact: true })).toBeVisible();
 });

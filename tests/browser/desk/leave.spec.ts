@@ -1,6 +1,7 @@
 import { dayOf } from '#lib/time/vietnam-time';
 import { visit } from '#tests/support/company';
 import { at } from '#tests/support/server';
+import { button } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
 test('a nurse reports a sick day from her phone; Today lists it until she takes it back', async ({
@@ -12,13 +13,13 @@ test('a nurse reports a sick day from her phone; Today lists it until she takes 
   await company.addCustomer({ visits: [visit('09:00'), visit('14:00')], nurse });
   const phone = await open(nurse, '/nurse/leave');
 
-  await phone.getByRole('button', { name: 'Báo nghỉ' }).click();
+  await button(phone, 'Báo nghỉ').click();
   await phone.getByLabel('Từ ngày').fill('2027-01-04');
-  await phone.getByRole('button', { name: 'Gửi cho điều phối' }).click();
+  await button(phone, 'Gửi cho điều phối viên').click();
   await expect(phone.getByText('Thời điểm này đã qua.')).toBeVisible();
   await expectAccessible(phone);
-  await phone.getByRole('button', { name: 'Hôm nay' }).click();
-  await phone.getByRole('button', { name: 'Gửi cho điều phối' }).click();
+  await button(phone, 'Hôm nay').click();
+  await button(phone, 'Gửi cho điều phối viên').click();
   await expect(phone.getByText('2 ca chưa có người thay')).toBeVisible();
 
   const desk = await open(company.coordinator);
@@ -29,8 +30,8 @@ test('a nurse reports a sick day from her phone; Today lists it until she takes 
   );
   await expect(desk.getByRole('group', { name: nurse.fullName })).toContainText('Nghỉ ốm');
 
-  await phone.getByRole('button', { name: 'Đi làm lại' }).click();
-  await phone.getByRole('button', { name: 'Bỏ ngày nghỉ' }).click();
+  await button(phone, 'Đi làm lại').click();
+  await button(phone, 'Bỏ ngày nghỉ').click();
   await expect(phone.getByText('Chưa có ngày nghỉ nào sắp tới')).toBeVisible();
   await setTime(at('07:01'));
   await expect(card).toBeHidden();
@@ -62,30 +63,30 @@ test('visits booked in Tết wait for a decision: moved together, moved one fami
   const dialog = page.getByRole('dialog');
   const family = ({ motherName }) => page.getByRole('article').filter({ hasText: motherName });
 
-  await page.getByRole('button', { name: 'Thêm kỳ nghỉ' }).click();
-  await page.getByRole('button', { name: 'Tết Nguyên đán' }).click();
+  await button(page, 'Thêm kỳ nghỉ').click();
+  await button(page, 'Tết Nguyên đán').click();
   await page.getByLabel('Từ ngày').fill('2027-02-05');
   await page.getByLabel('Đến hết ngày').fill('2027-02-10');
-  await page.getByRole('button', { name: 'Lưu' }).click();
+  await button(page, 'Lưu').click();
   await expect(page.getByRole('heading', { name: '18 ca cần quyết định' })).toBeVisible();
   expect(await datesOf(plain)).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
   await expectAccessible(page);
 
-  await page.getByRole('button', { name: 'Dời tất cả qua kỳ nghỉ' }).click();
-  await dialog.getByRole('button', { name: 'Dời tất cả qua kỳ nghỉ' }).click();
+  await button(page, 'Dời tất cả qua kỳ nghỉ').click();
+  await button(dialog, 'Dời tất cả qua kỳ nghỉ').click();
   await expect(family(plain)).toBeHidden();
   expect(await datesOf(plain)).toEqual([1, 2, 3, 4, 11, 12, 13, 14, 15, 16]);
   expect(await datesOf(clashing)).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
 
   await family(patient).getByRole('button', { name: 'Vẫn làm' }).click();
-  await dialog.getByRole('button', { name: 'Vẫn làm' }).click();
+  await button(dialog, 'Vẫn làm').click();
   await expect(page.getByRole('heading', { name: '6 ca cần quyết định' })).toBeVisible();
   expect(await datesOf(patient)).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);
 
   await family(clashing).getByRole('button', { name: 'Dời qua kỳ nghỉ' }).click();
   await expect(dialog).toContainText('Trùng giờ với ca 14:00–15:00 của Lý Mai');
   await dialog.getByLabel('Giờ bắt đầu').first().fill('16:00');
-  await dialog.getByRole('button', { name: 'Dời 6 ca' }).click();
+  await button(dialog, 'Dời 6 ca').click();
   await expect(page.getByText('Không còn ca nào cần quyết định')).toBeVisible();
   expect(await datesOf(clashing)).toEqual([1, 2, 3, 4, 11, 12, 13, 14, 15, 16]);
 });

@@ -1,5 +1,6 @@
 import { visit } from '#tests/support/company';
 import { at } from '#tests/support/server';
+import { button } from '../support/controls';
 import { expect, expectAccessible, tapsOn, test } from '../support/fixtures';
 
 const cardOf = (page, name) => page.getByRole('article', { name });
@@ -15,7 +16,7 @@ test('a late start appears by itself, and leaves when the nurse starts', async (
   await nurse.call('getAgenda');
   const page = await open(company.coordinator);
   await expect(page.getByText('Không có việc gì cần xử lý')).toBeVisible();
-  await expect(page.getByRole('button', { name: '1 sắp tới' })).toBeVisible();
+  await expect(button(page, '1 sắp tới')).toBeVisible();
 
   await setTime(at('10:12'));
   const card = cardOf(page, 'Ca 09:45 chưa bắt đầu');
@@ -30,7 +31,7 @@ test('a late start appears by itself, and leaves when the nurse starts', async (
   await nurse.call('startSession', { params: { id: sessions[0].id } });
   await setTime(at('10:13'));
   await expect(card).toBeHidden();
-  await expect(page.getByRole('button', { name: '1 đang làm' })).toBeVisible();
+  await expect(button(page, '1 đang làm')).toBeVisible();
 });
 
 test('on a phone, a family with no nurse is given one from her card', async ({ company, open }) => {
@@ -42,9 +43,9 @@ test('on a phone, a family with no nurse is given one from her card', async ({ c
   await expect(card).toContainText('bắt đầu 08:30 ngày mai');
   await expectAccessible(page);
 
-  await card.getByRole('button', { name: 'Gợi ý điều dưỡng' }).click();
+  await button(card, 'Gợi ý điều dưỡng').click();
   await page.getByRole('button', { name: nurse.fullName }).click();
-  await page.getByRole('button', { name: 'Giao 2 ca' }).click();
+  await button(page, 'Giao 2 ca').click();
 
   await expect(card).toBeHidden();
   const customer = await company.coordinator.call('getCustomer', { params: { id: family.id } });
@@ -61,10 +62,10 @@ test('on a phone, one of today’s visits is reassigned within five taps', async
   const page = await open(company.coordinator, '/', { screen: 'phone' });
 
   await page.getByRole('radio', { name: 'Ca trong ngày' }).click();
-  await page.getByRole('button', { name: 'Trần Thu Hà' }).click();
-  await page.getByRole('button', { name: 'Đổi người' }).click();
+  await button(page, /Trần Thu Hà/).click();
+  await button(page, 'Đổi người').click();
   await page.getByRole('button', { name: substitute.fullName }).click();
-  await page.getByRole('button', { name: 'Giao 1 ca' }).click();
+  await button(page, 'Giao 1 ca').click();
 
   await expect(page.getByRole('button', { name: /Trần Thu Hà.*Hải Yến · Tắm bé/ })).toBeVisible();
   expect(await tapsOn(page)).toBeLessThanOrEqual(5);

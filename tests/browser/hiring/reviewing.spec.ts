@@ -1,8 +1,9 @@
 import { addApplication } from '#tests/support/applications';
 import { visit } from '#tests/support/company';
 import { at } from '#tests/support/server';
+import { button } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
-import { button, currentStep, fillForm, setVideoInterview } from './steps';
+import { currentStep, fillForm, setVideoInterview } from './steps';
 
 const pathOf = ({ id }) => `/coordinator/applications/${id}`;
 

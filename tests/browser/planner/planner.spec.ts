@@ -1,4 +1,5 @@
 import { CU_CHI, visit } from '#tests/support/company';
+import { button } from '../support/controls';
 import { expect, expectAccessible, tapsOn, test } from '../support/fixtures';
 
 async function nurseIdsOf({ coordinator }, customer) {
@@ -6,7 +7,6 @@ async function nurseIdsOf({ coordinator }, customer) {
   return items.map((session) => session.nurseId);
 }
 
-const button = (page, name) => page.getByRole('button', { name });
 const rowOf = (page, name) => page.getByRole('listitem').filter({ hasText: name });
 
 test('a sick nurse’s day is covered from Today within six taps', async ({ company, open }) => {
@@ -49,7 +49,7 @@ test('a proposal is edited, with a warning for an outsider, and then accepted', 
   const page = await open(company.coordinator, '/coordinator/planner/fill');
 
   await expect(rowOf(page, 'Mỹ Linh')).toContainText('đã được xếp cho khách khác');
-  await button(page, 'Điều dưỡng cho Mỹ Linh').click();
+  await button(page, /Điều dưỡng cho Mỹ Linh/).click();
   const picker = page.getByRole('dialog');
   await expect(button(picker, /Ngọc Lan.*Trùng giờ/)).toBeDisabled();
   await expect(button(picker, /Kim Oanh.*Đã ngừng làm việc/)).toBeDisabled();

@@ -1,8 +1,8 @@
 import { csvOf, customerRows, nurseRows, xlsxOf, xlsxRecords } from '#tests/support/sheets';
+import { button } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 import { chooseFile, download, figure } from './steps';
 
-const button = (page, name) => page.getByRole('button', { name });
 const customers = async ({ coordinator }) =>
   (await coordinator.call('listCustomers', { query: { limit: 1000 } })).items;
 
@@ -20,7 +20,9 @@ test('a company moves in: pasted nurses get codes, then a workbook of families g
   await page.evaluate((text) => navigator.clipboard.writeText(text), cells);
   await page.getByRole('textbox').press('ControlOrMeta+v');
   await button(page, 'Nhập 1 điều dưỡng').click();
-  const code = await button(page, 'Võ Hải Yến').locator('code').innerText();
+  const code = await button(page, /Võ Hải Yến/)
+    .locator('code')
+    .innerText();
   expect((await download(page, 'Tải danh sách mã')).bytes.toString()).toContain(code);
   await company.anonymous.call('redeemCode', {
     body: { phone: '0987654321', code, password: 'mật khẩu mới' },

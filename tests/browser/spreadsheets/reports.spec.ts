@@ -1,6 +1,7 @@
 import { visit } from '#tests/support/company';
 import { at } from '#tests/support/server';
 import { csvRecords, xlsxRecords } from '#tests/support/sheets';
+import { button } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 import { download, figure } from './steps';
 
@@ -24,7 +25,7 @@ test('the office closes the month: totals, files, and a nurse’s line down to e
   const { nurse, sessions } = await workingNurse(company);
   const page = await open(company.coordinator, '/coordinator/reports?month=2027-02');
   await expect(page.getByText('Tháng này chưa có ca nào')).toBeVisible();
-  await page.getByRole('button', { name: 'Tháng trước' }).click();
+  await button(page, 'Tháng trước').click();
   await expect(figure(page, 'Giờ làm')).toHaveText('0,75');
   await expect(page.getByText('T3 05/01: 1 hoàn thành, 1 chưa làm')).toBeAttached();
   await expectAccessible(page);
@@ -32,7 +33,7 @@ test('the office closes the month: totals, files, and a nurse’s line down to e
   const timesheet = await download(page, 'Tải bảng công');
   expect(timesheet.name).toBe('cong-thang-2027-01.xlsx');
   expect((await xlsxRecords(timesheet.bytes))['Từng ca']).toHaveLength(2);
-  await page.getByRole('button', { name: 'Xuất dữ liệu' }).click();
+  await button(page, 'Xuất dữ liệu').click();
   expect(csvRecords((await download(page, 'Khách hàng, CSV')).bytes)).toMatchObject([
     { 'Tên mẹ': 'Trần Thu Hà' },
   ]);
@@ -54,7 +55,7 @@ test('a nurse sees a visit that has not synced apart from her totals, and then w
   const page = await open(nurse, `/nurse/sessions/${sessions[1].id}/complete`);
   await page.route('**/api/v1/sessions/*/complete', (route) => route.abort());
   await page.getByRole('textbox', { name: 'Thân nhiệt' }).fill('36,8');
-  await page.getByRole('button', { name: 'Lưu và hoàn thành' }).click();
+  await button(page, 'Lưu và hoàn thành').click();
   await expect(page.getByRole('textbox', { name: 'Thân nhiệt' })).toHaveCount(0);
 
   await page.goto('/nurse/work');
