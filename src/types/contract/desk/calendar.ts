@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { CalendarQuery, CalendarSummary, CalendarVisit, LanePage } from '../../desk/calendar';
-import { within } from '../../fields';
+import { Time, within } from '../../fields';
 import { pageFields, pageOf } from '../../paging';
 import { operation } from '../operation';
 
@@ -26,10 +26,10 @@ export const listCalendarLanes = operation({
 });
 
 export const listCalendarVisits = operation({
-  summary: 'The visits that touch some days, earliest first',
+  summary: 'The visits that touch some days, earliest first; with `from`, those not over by then',
   method: 'GET',
   path: '/calendar/visits',
   roles: ['coordinator'],
-  query: z.extend(CalendarQuery, pageFields),
+  query: z.extend(CalendarQuery, { from: z.optional(Time), ...pageFields }),
   response: pageOf(CalendarVisit),
 });

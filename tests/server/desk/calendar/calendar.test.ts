@@ -67,6 +67,7 @@ test('a filter keeps the matching visits and the nurses who have them', async ()
   expect(await lanes({ state: 'cancelled' })).toEqual([['Yến', 'cancelled']]);
   expect(await lanes({ nurseId: 'none' })).toEqual([]);
   expect(await families()).toEqual(['Hà', 'Mai', 'Hà', 'Chi']);
+  expect(await families({ from: at('10:45') })).toEqual(['Hà', 'Chi']);
   expect(await families({ nurseId: 'none' })).toEqual(['Mai']);
   expect(await families({ state: 'scheduled', service: 'newborn_bath' })).toEqual(['Mai']);
 });

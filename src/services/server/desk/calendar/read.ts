@@ -57,7 +57,8 @@ export const getCalendarSummary = useCase('getCalendarSummary', async ({ db, now
 
 export const listCalendarVisits = useCase('listCalendarVisits', async ({ db, now }, { query }) => {
   refuseIfInvalid(rangeErrors(query));
-  const visits = selectVisits(db).where(touching(query)).where(matching(query, now));
+  let visits = selectVisits(db).where(touching(query)).where(matching(query, now));
+  if (query.from) visits = visits.where(endsAfter(Date.parse(query.from)));
   const page = await paginate(visits, { by: 'startAt', type: 'number', id: 'sessions.id' }, query);
   return mapPage(page, (row) => toVisit(row, now));
 });
