@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
 import {
   AnyPhone,
+  blankable,
   Day,
   DistrictCode,
   Id,
@@ -9,7 +10,6 @@ import {
   optionalText,
   requiredText,
   SeenVersion,
-  text,
   Time,
   within,
 } from './fields';
@@ -84,8 +84,8 @@ export const NewCustomer = z.object({
   ward: z.optional(z.nullable(z.string().check(z.regex(/^\d{5}$/, 'ward')))),
   lat: z.optional(z.nullable(z.number().check(...within({ min: -90, max: 90 })))),
   lng: z.optional(z.nullable(z.number().check(...within({ min: -180, max: 180 })))),
-  notes: z.optional(text(limits.notesLength)),
-  offerNote: z.optional(text(limits.notesLength)),
+  notes: z.optional(blankable(limits.notesLength)),
+  offerNote: z.optional(blankable(limits.notesLength)),
   /** The family agreed to the company keeping this record. */
   consent: z.optional(z.boolean()),
 });

@@ -10,8 +10,12 @@ const withinYears = z.refine<string>((value) => {
   return year >= limits.years.min && year <= limits.years.max;
 }, 'out_of_range');
 
-/** A moment, in ISO 8601. Answers are always in UTC. */
-export const Time = z.iso.datetime({ offset: true }).check(withinYears);
+/** A moment, in ISO 8601, with or without its seconds. Answers are always in UTC. */
+export const Time = z.string().check(
+  z.overwrite<string>((value) => value.replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')),
+  z.iso.datetime({ offset: true }),
+  withinYears,
+);
 
 /** A calendar day, `2027-01-31`. Days are Vietnam's. */
 export const Day = z.iso.date().check(withinYears);
@@ -34,6 +38,14 @@ export function requiredText(maxLength: number): z.ZodMiniString<string> {
 /** Blank text counts as none. */
 export function optionalText(maxLength: number): z.ZodMiniType<string | null, string | null> {
   return z.nullable(text(maxLength)).check(z.overwrite<string | null>((value) => value || null));
+}
+
+/** Notes that are stored as blank when there are none, which a request may also say with null. */
+export function blankable(maxLength: number): z.ZodMiniType<string, string | null> {
+  return z.pipe(
+    z.nullable(text(maxLength)),
+    z.transform((value) => value ?? ''),
+  );
 }
 
 export function within(range: { min: number; max: number }): z.core.$ZodCheck<number>[] {

@@ -1,7 +1,7 @@
+import { subMinutes } from 'date-fns/subMinutes';
 import type { SessionStatus } from '#types/sessions/session';
-import { MINUTE } from '../time/vietnam-time';
 
-const START_WINDOW = 30 * MINUTE;
+const START_WINDOW_MINUTES = 30;
 
 export const unfinishedStatuses = ['scheduled', 'in_progress'] as const;
 
@@ -26,7 +26,7 @@ export function isBusy(session: { status: SessionStatus }): boolean {
 }
 
 export function startOpensAt(startAt: number): number {
-  return startAt - START_WINDOW;
+  return subMinutes(startAt, START_WINDOW_MINUTES).getTime();
 }
 
 export type Decision =

@@ -3,6 +3,7 @@ import * as agenda from './agenda/index';
 import * as alerts from './alerts/index';
 import * as applications from './people/applications/index';
 import * as attention from './desk/attention/index';
+import * as backup from './operations/backup/index';
 import * as calendar from './desk/calendar/index';
 import * as changes from './sessions/changes/index';
 import * as company from './company/index';
@@ -26,6 +27,7 @@ export const useCases: UseCases = {
   ...alerts,
   ...applications,
   ...attention,
+  ...backup,
   ...calendar,
   ...changes,
   ...company,

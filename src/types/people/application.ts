@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
 import {
+  blankable,
   Day,
   DistrictCode,
   Id,
@@ -11,7 +12,6 @@ import {
   requiredText,
   SeenVersion,
   setOf,
-  text,
   Time,
 } from '../fields';
 import { Kits } from './nurse';
@@ -69,9 +69,9 @@ export const ApplicationFile = z.extend(Application, {
 });
 export type ApplicationFile = z.infer<typeof ApplicationFile>;
 
-const Statement = text(limits.statementLength);
+const Statement = blankable(limits.statementLength);
 
-/** The age rule needs today's date, so it is in `lib/applications`. */
+/** The age rule needs today's date, so it is in `lib/people/applications`. */
 const answers = {
   fullName: Name,
   dob: Day,

@@ -64,9 +64,9 @@ export type OutcomeInput = z.infer<typeof OutcomeInput>;
 /** A nurse's tap on Start, Complete or Report problem. */
 export const Tap = z.object({
   /** When she tapped. The server's time if absent or later. */
-  occurredAt: z.optional(Time),
+  occurredAt: z.nullish(Time),
   /** The session's start as she saw it. If it has moved since, the answer is `stale`. */
-  startAt: z.optional(Time),
+  startAt: z.nullish(Time),
 });
 export type Tap = z.infer<typeof Tap>;
 

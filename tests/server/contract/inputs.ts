@@ -9,7 +9,7 @@ import { at } from '#tests/support/server';
 /** The sample company, which has a record of every kind, and a few ids from each table. */
 export async function sampleWorld() {
   const server = await emptyServer({ now: at('10:00') });
-  const accounts = await createDemo(server.services);
+  const accounts = await createDemo(server.services, { nurses: 8, customers: 26 });
   const ids = [];
   for (const table of await tableNames(server.db)) {
     const rows = await server.db.selectFrom(table).selectAll().execute();
@@ -129,12 +129,8 @@ function partsOf(operation, ids, spoil) {
 export function validRequest(operation, ids) {
   const isValid = (request) =>
     Object.entries(request).every(([part, value]) => operation[part].safeParse(value).success);
-  return fc
-    .sample(
-      partsOf(operation, ids, (value) => value),
-      200,
-    )
-    .find(isValid);
+  const requests = partsOf(operation, ids, (value) => value);
+  return fc.sample(requests, 3).find(isValid) ?? fc.sample(requests, 200).find(isValid);
 }
 
 /** Requests that are mostly right, with here and there a value from hell. */

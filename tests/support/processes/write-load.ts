@@ -1,6 +1,6 @@
 import { visitInDays } from './running-company';
 
-export const VISITS_PER_WRITE = 5;
+const VISITS_PER_WRITE = 5;
 
 /**
  * Four writers who each create customers and book them a package, until stopped or refused. It

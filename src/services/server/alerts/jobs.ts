@@ -26,5 +26,3 @@ export const repeatUrgentAlerts: Job = {
       );
     }),
 };
-
-export const alertJobs: Job[] = [repeatUrgentAlerts];

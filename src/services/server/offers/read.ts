@@ -73,7 +73,7 @@ export async function withVisits(
   }));
 }
 
-export function matchesNurse(offer: OfferedVisits, nurse: NurseProfile): boolean {
+function matchesNurse(offer: OfferedVisits, nurse: NurseProfile): boolean {
   return mismatches(nurse, needOf(offer, offer.visits)).length === 0;
 }
 

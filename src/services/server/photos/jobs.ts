@@ -14,5 +14,3 @@ export const sweepPhotos: Job = {
     await deleteDiscardedPhotos(services);
   },
 };
-
-export const photoJobs: Job[] = [sweepPhotos];

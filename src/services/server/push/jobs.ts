@@ -28,5 +28,3 @@ export const sendPushes: Job = {
     }
   },
 };
-
-export const pushJobs: Job[] = [sendPushes];

@@ -3,13 +3,16 @@ import { ById, Id, PhotoUrl, text } from '../../fields';
 import { DeclineReason, HeldReport, Placement, RefusedReport } from '../../sessions/held-report';
 import { operation } from '../operation';
 
+/** Holding is never refused: what cannot be a session's id is kept as the nil UUID. */
+const ByAnyId = z.object({ id: z.catch(Id, '00000000-0000-0000-0000-000000000000') });
+
 export const holdReport = operation({
   summary: 'Hand a refused report to the coordinators; the answer says nothing of the session',
   method: 'POST',
   path: '/sessions/:id/held-reports',
   roles: ['nurse'],
   openToInactive: true,
-  params: ById,
+  params: ByAnyId,
   body: RefusedReport,
   status: 202,
 });
@@ -20,7 +23,7 @@ export const attachHeldPhoto = operation({
   path: '/sessions/:id/held-reports/photo',
   roles: ['nurse'],
   openToInactive: true,
-  params: ById,
+  params: ByAnyId,
   body: z.object({ photoUrl: PhotoUrl, reportKey: z.optional(text(200)) }),
 });
 

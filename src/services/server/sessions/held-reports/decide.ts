@@ -8,6 +8,7 @@ import { book } from '../booking/book';
 import { lockSchedule, type Schedule, type ScheduledSession } from '../booking/schedule';
 import { saveSessions } from '../booking/settle';
 import { waive } from '../changes/make-ups';
+import { sessionIn } from '../changes/request';
 import type { Context } from '../../core/context';
 import { record } from '../../core/history';
 import { found, invalid, Refusal } from '../../core/refusal';
@@ -62,10 +63,6 @@ function choose(possible: Placement[], chosen: Placement | undefined): Placement
   return placement;
 }
 
-function sessionIn(schedule: Schedule, id: string | undefined): ScheduledSession {
-  return found(schedule.sessions.find((session) => session.id === id));
-}
-
 /** The session that a report names or, if a restore has lost that, the one chosen in its place. */
 function sessionFor(
   schedule: Schedule,
@@ -108,7 +105,7 @@ async function addExtraVisit(
   const origin = makesUp ? { makeUpFor: sessionId, packageId } : {};
   const extra = { kind: 'add', customerId, nurseId, service, ...time, ...origin } as const;
   const { moves } = await book(context, schedule, [extra], { alreadyDone: true });
-  return sessionIn(schedule, moves[0]?.after.id);
+  return sessionIn(schedule, found(moves[0]).after.id);
 }
 
 export const acceptHeldReport = command('acceptHeldReport', {

@@ -1,0 +1,1 @@
+export { getBackupStatus } from './daily';
