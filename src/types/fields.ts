@@ -22,6 +22,7 @@ export const Day = z.iso.date().check(withinYears);
 
 /** 0 is Sunday. */
 export const Weekday = z.int().check(z.minimum(0), z.maximum(6));
+export const everyWeekday: readonly number[] = [0, 1, 2, 3, 4, 5, 6];
 
 /** Trimmed, in NFC, and free of NUL, which PostgreSQL cannot store. */
 export function text(maxLength: number): z.ZodMiniString<string> {

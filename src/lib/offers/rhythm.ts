@@ -1,9 +1,9 @@
+import { everyWeekday } from '#types/fields';
 import type { NewSession } from '#types/sessions/session';
 import { distinct } from '../collections';
 import { startDayOf } from '../agenda/schedule/days';
 import { clockOf, daysBetween, weekdayOf } from '../time/vietnam-time';
 
-const EVERY_WEEKDAY = [0, 1, 2, 3, 4, 5, 6];
 const FEWEST_DAYS_FOR_A_PATTERN = 3;
 
 /** An offer's visits in a few words. What does not hold for all of them is left out. */
@@ -13,7 +13,7 @@ export interface Rhythm {
   /** The times of day, if every day has the same ones. */
   clocks: string[];
   /** The days of the week, once there are enough to speak of a pattern. */
-  weekdays: number[];
+  weekdays: readonly number[];
   durationMin: number | null;
 }
 
@@ -24,7 +24,7 @@ export function rhythmOf(visits: readonly NewSession[]): Rhythm {
   const clocks = distinct(visits.map(({ startAt }) => clockOf(Date.parse(startAt))));
   const [durationMin = null, otherDuration] = distinct(visits.map((visit) => visit.durationMin));
   const isDaily = daysBetween(firstDay, lastDay) + 1 === days.length;
-  const weekdays = isDaily ? EVERY_WEEKDAY : distinct(days.map(weekdayOf));
+  const weekdays = isDaily ? everyWeekday : distinct(days.map(weekdayOf));
   return {
     firstDay,
     lastDay,

@@ -1,4 +1,6 @@
+import type { DayRange } from '#types/people/leave';
 import type { Clash, DayOff, Fit, TightRide } from '#types/sessions/booking';
+import { holdsDay } from '../people/leave/days';
 import { type Point, rideMinutes } from '../places/ride';
 import { dayOf, MINUTE, overlaps, type Span, toIso, weekdayOf } from '../time/vietnam-time';
 
@@ -12,8 +14,7 @@ export interface Slot extends Span {
 export interface Calendar {
   nurseId: string;
   availableDays: readonly number[];
-  /** Both days are included. */
-  leave: readonly { firstDay: string; lastDay: string }[];
+  leave: readonly DayRange[];
   /** What she already has, without cancelled and missed visits. */
   slots: readonly Slot[];
 }
@@ -65,8 +66,7 @@ export function whyDayOff(
   day: string,
   calendar: Pick<Calendar, 'availableDays' | 'leave'>,
 ): DayOff['reason'] | null {
-  if (calendar.leave.some(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay))
-    return 'leave';
+  if (calendar.leave.some((leave) => holdsDay(leave, day))) return 'leave';
   return calendar.availableDays.includes(weekdayOf(day)) ? null : 'not_available';
 }
 

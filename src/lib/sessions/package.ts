@@ -1,6 +1,8 @@
+import type { DayRange } from '#types/people/leave';
 import type { ServiceType } from '#types/service';
 import type { NewSession } from '#types/sessions/session';
-import { addDays, timeAt, toIso, weekdayOf } from '../time/vietnam-time';
+import { holdsDay } from '../people/leave/days';
+import { DAY, dayOf, timeAt, toIso, weekdayOf } from '../time/vietnam-time';
 
 export interface VisitPackage {
   service: ServiceType;
@@ -13,13 +15,10 @@ export interface VisitPackage {
 }
 
 /** Days on which the company is closed; both ends are included. */
-export interface ClosedDays {
-  firstDay: string;
-  lastDay: string;
-}
+export type ClosedDays = DayRange;
 
 export function isClosed(day: string, closures: readonly ClosedDays[]): boolean {
-  return closures.some(({ firstDay, lastDay }) => firstDay <= day && day <= lastDay);
+  return closures.some((closure) => holdsDay(closure, day));
 }
 
 /** A package's visits: one on each chosen weekday from the first day on, skipping closures. */
@@ -30,9 +29,10 @@ export function expandPackage(
   const { service, durationMin } = plan;
   const sessions: NewSession[] = [];
   if (plan.weekdays.length === 0) return sessions;
-  for (let day = plan.firstDay; sessions.length < plan.count; day = addDays(day, 1)) {
+  for (let start = timeAt(plan.firstDay, plan.clock); sessions.length < plan.count; start += DAY) {
+    const day = dayOf(start);
     if (plan.weekdays.includes(weekdayOf(day)) && !isClosed(day, closures)) {
-      sessions.push({ startAt: toIso(timeAt(day, plan.clock)), durationMin, service });
+      sessions.push({ startAt: toIso(start), durationMin, service });
     }
   }
   return sessions;

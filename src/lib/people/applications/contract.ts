@@ -1,3 +1,4 @@
+import { everyWeekday } from '#types/fields';
 import type { Application } from '#types/people/application';
 import type { NewNurse } from '#types/people/nurse';
 
@@ -6,6 +7,6 @@ export function nurseFrom(
   { fullName, phone, district, skills }: Application,
   { contractDate, kits }: Pick<NewNurse, 'contractDate' | 'kits'>,
 ): NewNurse {
-  const availableDays = [0, 1, 2, 3, 4, 5, 6];
+  const availableDays = [...everyWeekday];
   return { fullName, phone, districts: [district], skills, availableDays, contractDate, kits };
 }
