@@ -1,7 +1,7 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { whyBarred } from '#services/server/people/accounts/access';
 import { RequestMeter } from '#services/server/people/accounts/request-meter';
-import { authenticate } from '#services/server/people/accounts/tokens';
+import { authenticator } from '#services/server/people/accounts/tokens';
 import type { Actor, Context, Services } from '#services/server/core/context';
 import { findEarlierResult } from '#services/server/core/idempotency';
 import { Refusal } from '#services/server/core/refusal';
@@ -24,6 +24,7 @@ declare module 'fastify' {
 
 /** One route for each operation of the contract; there are no others under the API's root. */
 export function addRoutes(app: FastifyInstance, services: Services): void {
+  const authenticate = authenticator(services.db);
   const meter = new RequestMeter();
   app.decorateRequest('actor');
 
@@ -35,7 +36,7 @@ export function addRoutes(app: FastifyInstance, services: Services): void {
     const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
     if (!token) throw new Refusal('unauthenticated');
     const work = { db: services.db, now: services.clock() };
-    const actor = (request.actor = await authenticate(work, token));
+    const actor = (request.actor = await authenticate(token, work.now));
     await meter.count(work, actor.id);
 
     const barred = whyBarred(contract[name], actor);

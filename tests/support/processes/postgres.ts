@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { chownSync, mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import pg from 'pg';
+import connect from 'postgres';
 import { findPostgres } from '../../../scripts/test-tools.js';
 import { freePort } from './free-port';
 
@@ -41,9 +41,8 @@ export async function startPostgres({
 }
 
 async function administer(serverUrl, statement) {
-  const client = new pg.Client(`${serverUrl}/postgres`);
-  await client.connect();
-  await client.query(statement).finally(() => client.end());
+  const sql = connect(`${serverUrl}/postgres`);
+  await sql.unsafe(statement).finally(() => sql.end());
 }
 
 /** A new database on that server, empty or copied from a template. */

@@ -1,4 +1,5 @@
 import { computed, effect, inject, Injectable, signal, untracked } from '@angular/core';
+import { Subscription, timer } from 'rxjs';
 import { hasUnsentWork } from '#lib/agenda/commands';
 import { retryDelay } from '#lib/agenda/retry';
 import { Account } from '../account/account';
@@ -37,7 +38,7 @@ export class Sync {
   /** Where reads get through and uploads do not, each read would count as a reconnection. */
   private pause: Promise<unknown> = Promise.resolve();
   private failuresInARow = 0;
-  private retry: ReturnType<typeof setTimeout> | undefined;
+  private retry = Subscription.EMPTY;
 
   /** Null until the store has been read. */
   readonly state = this.latest.asReadonly();
@@ -110,11 +111,11 @@ export class Sync {
   private backOff(failure: ApiFailure): void {
     this.lastFailure.set(failure);
     this.pause = new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
-    clearTimeout(this.retry);
+    this.retry.unsubscribe();
     if (!untracked(this.latest)?.commands.some(hasUnsentWork)) return;
     const retryAfterSeconds = failure.problem?.retryAfterSeconds;
     const delay = retryDelay(this.failuresInARow++, Math.random(), retryAfterSeconds);
-    this.retry = setTimeout(() => void this.run(), delay);
+    this.retry = timer(delay).subscribe(() => void this.run());
   }
 
   private open(author: { id: string; token: string } | null): void {
@@ -124,7 +125,7 @@ export class Sync {
     this.current = replica.load().then(() => replica);
     this.close = () => {
       replica.close();
-      clearTimeout(this.retry);
+      this.retry.unsubscribe();
       this.current = null;
       this.latest.set(null);
       this.lastFailure.set(null);

@@ -1,6 +1,6 @@
 import { fitAgenda } from '#lib/agenda/window';
 import { distinct } from '#lib/collections';
-import { spanOfDays } from '#lib/time/vietnam-time';
+import { overlaps, spanOfDays } from '#lib/time/vietnam-time';
 import type { Agenda } from '#types/agenda/agenda';
 import type { Session } from '#types/sessions/session';
 import { selectAlerts, toAlert } from '../alerts/read';
@@ -10,8 +10,9 @@ import { useCase } from '../core/use-case';
 import { VERSION } from '../core/version';
 import { toCustomer } from '../customers/present';
 import { selectCustomers } from '../customers/read';
-import { toSession } from '../sessions/present';
-import { overlapping, selectSessions } from '../sessions/read';
+import type { CustomerRow } from '../database/tables/customers';
+import type { SessionRow } from '../database/tables/sessions';
+import { nurseNameOfSession, presentSession } from '../sessions/present';
 import { loadOutline, type Outline } from './outline';
 
 export const getAgenda = useCase('getAgenda', async (context) => {
@@ -42,7 +43,7 @@ async function fillIn(context: Context, outline: Outline): Promise<Agenda> {
     epoch,
     window: { ...days, olderCustomers: await hasOtherCustomers(context, ids) },
     profile,
-    sessions: await loadSessions(context, outline, ids),
+    sessions: await loadSessions(context, outline, customers),
     customers: customers.map(toCustomer),
     alerts: [...alerts.map(toAlert), ...reviewAlerts.filter(({ id }) => !alertIds.has(id))],
     reviews,
@@ -54,19 +55,28 @@ async function fillIn(context: Context, outline: Outline): Promise<Agenda> {
 
 /** All those of the families that she may see, and her own with the families that she may not. */
 async function loadSessions(
-  context: Context,
+  { db, actor }: Context,
   { days, families }: Outline,
-  visibleIds: string[],
+  customers: CustomerRow[],
 ): Promise<Session[]> {
-  const hiddenIds = families.filter((family) => !family.visible).map((family) => family.id);
-  const sessions = selectSessions(context);
-  const rows = [
-    ...(await sessions.where('customerId', 'in', visibleIds).execute()),
-    ...(await overlapping(sessions, spanOfDays(days.firstDay, days.lastDay))
-      .where('customerId', 'in', hiddenIds)
-      .execute()),
-  ];
-  return rows.sort((a, b) => a.startAt - b.startAt).map(toSession);
+  const visible = new Map(customers.map((customer) => [customer.id, customer]));
+  const window = spanOfDays(days.firstDay, days.lastDay);
+  const rows = await db
+    .selectFrom('sessions')
+    .selectAll()
+    .select(nurseNameOfSession)
+    .where(
+      'customerId',
+      'in',
+      families.map((family) => family.id),
+    )
+    .execute();
+  const isHersInWindow = ({ nurseId, startAt, endAt }: SessionRow): boolean =>
+    nurseId === actor.id && overlaps({ start: startAt, end: endAt }, window);
+  return rows
+    .filter((row) => visible.has(row.customerId) || isHersInWindow(row))
+    .sort((a, b) => a.startAt - b.startAt)
+    .map((row) => presentSession(row, visible.get(row.customerId) ?? null));
 }
 
 async function hasOtherCustomers({ db, actor }: Context, ids: string[]): Promise<boolean> {

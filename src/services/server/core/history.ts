@@ -1,7 +1,8 @@
 import { isDeepStrictEqual } from 'node:util';
-import { chunked } from '#lib/collections';
 import type { HistoryAction, HistoryDetails } from '#types/history/history';
-import { ROWS_PER_INSERT, toJson } from '../database/columns';
+import { toJson } from '../database/columns';
+import { prepared, type Slots } from '../database/prepared';
+import type { Tables } from '../database/tables';
 import type { Work } from './context';
 import { newId } from './ids';
 
@@ -11,18 +12,17 @@ export interface HistoryEvent extends HistoryDetails {
   subjectId: string;
 }
 
+const insertEntry = prepared((db, entry: Slots<Tables['history']>) =>
+  db.insertInto('history').values(entry),
+);
+
 /** Notes who did what, in the transaction that does it. */
 export async function record({ db, now, actor }: Work, ...events: HistoryEvent[]): Promise<void> {
-  const rows = events.map(({ action, subjectId, ...details }) => ({
-    id: newId(),
-    at: now,
-    actorId: actor?.id ?? null,
-    action,
-    subjectId,
-    details: toJson(details),
-  }));
-  for (const chunk of chunked(rows, ROWS_PER_INSERT))
-    await db.insertInto('history').values(chunk).execute();
+  const actorId = actor?.id ?? null;
+  for (const { action, subjectId, ...details } of events) {
+    const entry = { id: newId(), at: now, actorId, action, subjectId, details: toJson(details) };
+    await insertEntry(db, entry).execute();
+  }
 }
 
 /** The fields that `after` gives a new value, each with both values. */

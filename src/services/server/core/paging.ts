@@ -1,9 +1,10 @@
 import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import { limits } from '#shared/limits';
 import type { Page, PageQuery } from '#types/paging';
+import type { Slots } from '../database/prepared';
 import { invalid } from './refusal';
 
-interface Order {
+export interface Order {
   /** A `bigint` or a `text` column, such as `sessions.startAt`. */
   by: string;
   type: 'number' | 'text';
@@ -12,26 +13,42 @@ interface Order {
   descending?: boolean;
 }
 
+/** The last row of the page before, if there was one. */
+export interface Position {
+  afterValue?: number | string;
+  afterId?: string;
+}
+
 /** One page, found by the last row of the one before: as quick at the end as at the start. */
 export async function paginate<Database, Table extends keyof Database, Row>(
   query: SelectQueryBuilder<Database, Table, Row>,
   order: Order,
   { limit = limits.pageSize.usual, cursor }: PageQuery,
 ): Promise<Page<Row>> {
+  const rows = await selectPage(query, order, positionOf(cursor, order), limit).execute();
+  return toPage(rows as Row[], order, limit);
+}
+
+/** It selects one row more than the page holds, to tell whether another follows. */
+export function selectPage<Database, Table extends keyof Database, Row>(
+  query: SelectQueryBuilder<Database, Table, Row>,
+  order: Order,
+  { afterValue, afterId }: Slots<Position>,
+  limit: number,
+): SelectQueryBuilder<Database, Table, Row> {
   const [by, id] = [sql.ref(order.by), sql.ref(order.id)];
   const direction = order.descending ? 'desc' : 'asc';
-  if (cursor) {
-    const [value, lastId] = decode(cursor, order);
-    query = query.where(
-      sql<SqlBool>`(${by}, ${id}) ${sql.raw(order.descending ? '<' : '>')} (${value}, ${lastId})`,
-    );
-  }
-  const rows = await query
+  const beyond = sql.raw(order.descending ? '<' : '>');
+  if (afterId)
+    query = query.where(sql<SqlBool>`(${by}, ${id}) ${beyond} (${afterValue}, ${afterId})`);
+  return query
     .orderBy(by, direction)
     .orderBy(id, direction)
-    .limit(sql.lit(limit + 1))
-    .execute();
-  const items = rows.slice(0, limit) as Row[];
+    .limit(sql.lit(limit + 1));
+}
+
+export function toPage<Row>(rows: Row[], order: Order, limit: number): Page<Row> {
+  const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? encode(items.at(-1), order) : null };
 }
 
@@ -45,9 +62,10 @@ function encode(row: unknown, order: Order): string {
   return Buffer.from(`${valueOf(order.id)} ${valueOf(order.by)}`).toString('base64url');
 }
 
-function decode(cursor: string, order: Order): [number | string, string] {
+export function positionOf(cursor: string | undefined, order: Order): Position {
+  if (!cursor) return {};
   const pattern = order.type === 'number' ? /^([\w-]+) (-?\d{1,15})$/ : /^([\w-]+) ([^\0]*)$/;
   const [, id, value] = pattern.exec(Buffer.from(cursor, 'base64url').toString()) ?? [];
   if (id === undefined || value === undefined) throw invalid('cursor', 'invalid');
-  return [order.type === 'number' ? Number(value) : value, id];
+  return { afterValue: order.type === 'number' ? Number(value) : value, afterId: id };
 }

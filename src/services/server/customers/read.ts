@@ -8,7 +8,7 @@ import { searchIn } from '../database/columns';
 import type { Db } from '../database/database';
 import type { Tables } from '../database/tables';
 import type { CustomerRow } from '../database/tables/customers';
-import { customerIdsOf, maySeeCustomer } from './access';
+import { customerIdsOf, maySeeCustomer, viewerOf } from './access';
 import { toCustomer } from './present';
 
 /** Rows for `toCustomer`. The caller scopes them. */
@@ -36,9 +36,10 @@ export const getCustomer = useCase('getCustomer', (context, { params }) =>
   readCustomer(context, params.id),
 );
 
-export const listCustomers = useCase('listCustomers', async ({ db, actor, now }, { query }) => {
-  let customers = selectCustomers(db);
-  if (actor.role === 'nurse') customers = customers.where('id', 'in', customerIdsOf(actor.id, now));
+export const listCustomers = useCase('listCustomers', async (context, { query }) => {
+  let customers = selectCustomers(context.db);
+  if (context.actor.role === 'nurse')
+    customers = customers.where('id', 'in', customerIdsOf(viewerOf(context)));
   if (query.q) customers = customers.where(searchIn('searchText', query.q));
   if (query.status) customers = customers.where('status', '=', query.status);
   if (query.phone) customers = customers.where('phone', '=', query.phone);

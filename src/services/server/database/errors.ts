@@ -14,8 +14,5 @@ export function isUniqueViolation(error: unknown): boolean {
 
 /** A full disk, a busy file, or PostgreSQL going down or coming up. */
 export function isDatabaseDown(error: unknown): boolean {
-  if (/^(?:SQLITE_(?:FULL|BUSY|IOERR)|08|53|57P0)/.test(codeOf(error))) return true;
-  // `pg` gives no code when the connection itself fails.
-  const lostConnection = /^(?:Connection terminated|timeout exceeded when|Client has encountered)/;
-  return error instanceof Error && lostConnection.test(error.message);
+  return /^(?:SQLITE_(?:FULL|BUSY|IOERR)|08|53|57P0|CONNECT|QUEUE_TIMEOUT)/.test(codeOf(error));
 }

@@ -1,5 +1,5 @@
 import { canBeOffered, isOnOffer } from '#lib/offers/matching';
-import type { Schedule } from '../sessions/booking/schedule';
+import type { Schedule, ScheduledSession } from '../sessions/booking/schedule';
 import type { Work } from '../core/context';
 import { record } from '../core/history';
 import { newId } from '../core/ids';
@@ -47,6 +47,18 @@ export async function reviseOffer(
     .where('id', '=', openOfferId)
     .execute();
   if (announce) await notify(work, { kind: 'offer', offerId: openOfferId });
+}
+
+/** After a change to her sessions: the offer goes if it can no longer stand, or else is revised. */
+export async function followWithOffer(
+  work: Work,
+  customer: CustomerRow,
+  sessions: readonly ScheduledSession[],
+  hasChanged: boolean,
+): Promise<void> {
+  if (!customer.openOfferId) return;
+  if (!canBeOffered(sessions, work.now)) await closeOffer(work, customer, 'withdrawn');
+  else if (hasChanged) await reviseOffer(work, customer);
 }
 
 export async function closeOffer(

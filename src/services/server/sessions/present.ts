@@ -1,3 +1,4 @@
+import { sql } from 'kysely';
 import { outcomeOf } from '#lib/sessions/outcome';
 import { MINUTE, toIso } from '#lib/time/vietnam-time';
 import type { Session, SessionCustomer } from '#types/sessions/session';
@@ -5,30 +6,36 @@ import { type Flag, fromJson } from '../database/columns';
 import type { SessionRow } from '../database/tables/sessions';
 import { photoUrlOf } from '../photos/attach';
 
-export type SessionView = SessionRow &
-  SessionCustomer & { nurseName: string | null; visible: Flag };
+type NamedSession = SessionRow & { nurseName: string | null };
+
+export type SessionView = NamedSession & SessionCustomer & { visible: Flag };
+
+export const nurseNameOfSession = sql<
+  string | null
+>`(select "fullName" from nurses where "userId" = sessions."nurseId")`.as('nurseName');
 
 const blankOutcome = outcomeOf({});
 
-/** Once her access to the family has ended, a nurse sees only the time, service and status. */
 export function toSession(row: SessionView): Session {
-  const {
-    visible,
-    motherName,
-    babyName,
-    phone,
-    address,
-    district,
-    lat,
-    lng,
-    changeKind,
-    changedAt,
-  } = row;
-  const outcome = visible && row.outcome ? fromJson(row.outcome) : blankOutcome;
+  return presentSession(row, row.visible ? row : null);
+}
+
+/** Without the family, to which her access has ended, a nurse sees only time, service and status. */
+export function presentSession(row: NamedSession, family: SessionCustomer | null): Session {
+  const { changeKind, changedAt } = row;
+  const outcome = family && row.outcome ? fromJson(row.outcome) : blankOutcome;
   return {
     id: row.id,
     customerId: row.customerId,
-    customer: visible ? { motherName, babyName, phone, address, district, lat, lng } : null,
+    customer: family && {
+      motherName: family.motherName,
+      babyName: family.babyName,
+      phone: family.phone,
+      address: family.address,
+      district: family.district,
+      lat: family.lat,
+      lng: family.lng,
+    },
     nurseId: row.nurseId,
     nurseName: row.nurseName,
     service: row.service,
@@ -55,7 +62,7 @@ export function toSession(row: SessionView): Session {
     issues: outcome.issues,
     dangerSigns: outcome.dangerSigns,
     tempOutOfRange: outcome.tempOutOfRange,
-    photoUrl: visible ? photoUrlOf(row.photoId) : null,
-    missedReason: visible ? row.missedReason : null,
+    photoUrl: family && photoUrlOf(row.photoId),
+    missedReason: family && row.missedReason,
   };
 }

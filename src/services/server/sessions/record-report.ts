@@ -7,7 +7,9 @@ import type { Work } from '../core/context';
 import { record } from '../core/history';
 import { found } from '../core/refusal';
 import { toJson } from '../database/columns';
-import { closeOffer, reviseOffer } from '../offers/lifecycle';
+import { prepared, type Slots } from '../database/prepared';
+import type { SessionRow } from '../database/tables/sessions';
+import { followWithOffer } from '../offers/lifecycle';
 
 export type Report = {
   /** Who is credited with it. */
@@ -18,6 +20,10 @@ export type Report = {
   /** Why someone other than the nurse recorded it. */
   reason?: string;
 } & ({ status: 'completed'; outcome: Outcome } | { status: 'missed'; missedReason: string });
+
+const saveReport = prepared((db, { id, ...report }: Slots<Partial<SessionRow> & { id: string }>) =>
+  db.updateTable('sessions').set(report).where('id', '=', id),
+);
 
 /**
  * Closes a session of a locked schedule: for its nurse, on her behalf, or from a held report.
@@ -32,24 +38,23 @@ export async function recordReport(
   const { status, nurseId, startedAt, endedAt, photoId, reason } = report;
   const customer = found(schedule.customers.get(session.customerId));
   const wasOnOffer = isOnOffer(session, work.now);
-  await work.db
-    .updateTable('sessions')
-    .set({ status, nurseId, startedAt, endedAt, photoId, reportedAt: work.now })
-    .set(
-      report.status === 'completed'
-        ? { outcome: toJson(report.outcome) }
-        : { missedReason: report.missedReason },
-    )
-    .where('id', '=', session.id)
-    .execute();
+  await saveReport(work.db, {
+    id: session.id,
+    status,
+    nurseId,
+    startedAt,
+    endedAt,
+    photoId,
+    reportedAt: work.now,
+    outcome: report.status === 'completed' ? toJson(report.outcome) : undefined,
+    missedReason: report.status === 'missed' ? report.missedReason : undefined,
+  }).execute();
   Object.assign(session, { status, nurseId, startedAt: startedAt ?? session.startedAt });
 
   // A cancelled visit that was done after all takes a number again.
   await saveSessions(work, schedule, []);
   const sessions = schedule.sessions.filter(({ customerId }) => customerId === customer.id);
-  if (!sessions.some((other) => isOnOffer(other, work.now)))
-    await closeOffer(work, customer, 'withdrawn');
-  else if (wasOnOffer) await reviseOffer(work, customer);
+  await followWithOffer(work, customer, sessions, wasOnOffer);
   await settleCustomer(work, customer, sessions);
   await record(work, {
     action: `session_${status}`,

@@ -12,7 +12,8 @@ import { found, invalid, Refusal, refuseIfInvalid } from '../core/refusal';
 import { command } from '../core/use-case';
 import { toJson } from '../database/columns';
 import { attachPhoto } from '../photos/attach';
-import { toSession } from './present';
+import { earmarkPhoto } from '../photos/earmark';
+import { presentSession } from './present';
 import { readSession } from './read';
 import { recordReport } from './record-report';
 
@@ -104,19 +105,16 @@ export const completeSession = command('completeSession', {
       customer,
       outcome,
     });
-    const nurseName = found(schedule.nurses.get(nurseId)).fullName;
+    // The commonest write of all answers from what it has, with no further read.
     const reported = {
+      nurseName: found(schedule.nurses.get(nurseId)).fullName,
       endedAt: time,
       reportedAt: context.now,
       outcome: toJson(outcome),
       missedReason: null,
       photoId,
     };
-    // The commonest write of all answers from what it has, with no further read.
-    return {
-      id,
-      answer: toSession({ ...customer, ...session, ...reported, nurseName, visible: 1 }),
-    };
+    return { id, answer: presentSession(Object.assign(reported, session), customer) };
   },
   answer: readSession,
 });
@@ -137,6 +135,7 @@ export const missSession = command('missSession', {
 });
 
 export const attachSessionPhoto = command('attachSessionPhoto', {
+  prepare: (context, { params, body }) => earmarkPhoto(context, body.photoUrl, params.id),
   async run(context, { params: { id }, body }) {
     const { schedule, session } = await lockOwnSession(context, id);
     const erased = found(schedule.customers.get(session.customerId)).erasedAt !== null;

@@ -1,48 +1,90 @@
-import type pg from 'pg';
+import type { CompiledQuery, DatabaseConnection, QueryResult } from 'kysely';
+import type { PendingQuery, ReservedSql, Row, Sql } from 'postgres';
 
-/** Writes sent ahead of their answers; more than this and the sender waits. */
-const MAX_UNANSWERED = 16;
+/** Writes kept back for the next read; with more than this they are sent by themselves. */
+const MAX_KEPT_BACK = 100;
 
-const UNANSWERED = { rows: [] };
+const MAX_PREPARED_LENGTH = 4_000;
 
-export type Statement = pg.QueryConfig & { text: string };
+type Statement = Pick<CompiledQuery, 'sql' | 'parameters'> & Partial<CompiledQuery>;
 
 /**
- * One borrowed connection, with few round trips. Within a transaction, a write that returns no
- * rows is sent without waiting, and goes out in one packet with whatever follows it. If it fails,
- * the next read or the commit throws its error. Its row count is never known: use `returning`.
+ * Kysely's connection, with few round trips. Outside a transaction it holds nothing, and shares
+ * the pool's connections with other requests. Within one, a write that returns no rows is kept
+ * back, and goes in one packet with the next read or the commit, which throws if it fails. Its row
+ * count is never known: use `returning`.
  */
-export class Pipeline {
+export class Pipeline implements DatabaseConnection {
+  private reserved: ReservedSql | null = null;
   private inTransaction = false;
-  private unanswered: Promise<unknown>[] = [];
+  private unsent: PendingQuery<Row[]>[] = [];
 
-  constructor(private readonly client: pg.Client) {}
+  constructor(private readonly pool: Sql) {}
 
-  async query(statement: Statement): Promise<Pick<pg.QueryResult, 'rows'>> {
-    const { text } = statement;
-    const ends = text === 'commit' || text === 'rollback';
-    if (text === 'rollback') this.unanswered = [];
-    const canWait = text === 'begin' || (this.inTransaction && isBlindWrite(text));
-    this.inTransaction = text === 'begin' || (this.inTransaction && !ends);
-
-    const answer = this.send(statement);
-    this.unanswered.push(answer);
-    if (canWait && this.unanswered.length <= MAX_UNANSWERED) return UNANSWERED;
-    // In order, so that the first failure is the one thrown: the rest only say that it aborted them.
-    for (const earlier of this.unanswered.splice(0)) await earlier;
-    return answer;
+  /** From now until `release`, all statements go to one connection that nobody else uses. */
+  async reserve(): Promise<void> {
+    this.reserved ??= await this.pool.reserve();
   }
 
-  private send(statement: Statement): Promise<pg.QueryResult> {
-    const socket = this.client.connection.stream;
-    socket.cork();
-    process.nextTick(() => socket.uncork());
-    const answer = this.client.query(statement);
-    answer.catch(() => undefined);
-    return answer;
+  release(): void {
+    this.reserved?.release();
+  }
+
+  async begin(mode: string): Promise<void> {
+    await this.reserve();
+    this.inTransaction = true;
+    this.add({ sql: `begin ${mode}`, parameters: [] });
+  }
+
+  async end(sql: 'commit' | 'rollback'): Promise<void> {
+    this.inTransaction = false;
+    if (sql === 'rollback') this.unsent = [];
+    await this.executeTogether([{ sql, parameters: [] }]);
+  }
+
+  async executeQuery<Result>(query: CompiledQuery): Promise<QueryResult<Result>> {
+    if (this.inTransaction && this.unsent.length < MAX_KEPT_BACK && isBlindWrite(query)) {
+      this.add(query);
+      return { rows: [] };
+    }
+    const [rows] = await this.executeTogether([query]);
+    return { rows: rows as Result[] };
+  }
+
+  /** Runs them in order, in one round trip, and gives the rows of each. */
+  async executeTogether(statements: readonly Statement[]): Promise<unknown[][]> {
+    for (const statement of statements) this.add(statement);
+    const queries = this.unsent.splice(0);
+    const results =
+      queries.length === 1 ? await Promise.all(queries) : await this.connection.batch(queries);
+    // The driver's arrays carry a description of their columns, which nothing here should keep.
+    return results.slice(-statements.length).map((rows) => [...rows]);
+  }
+
+  streamQuery(): never {
+    throw new Error('Read in pages, or with `readTable`.');
+  }
+
+  private get connection(): Pick<Sql, 'unsafe' | 'batch'> {
+    return this.reserved ?? this.pool;
+  }
+
+  private add(statement: Statement): void {
+    const options = { prepare: isWorthPreparing(statement), simple: false };
+    this.unsent.push(
+      this.connection.unsafe(statement.sql, statement.parameters as never[], options),
+    );
   }
 }
 
-function isBlindWrite(text: string): boolean {
-  return /^(?:insert|update|delete) /.test(text) && !text.includes(' returning ');
+/**
+ * A long statement is a bulk insert, whose text changes with its rows. Raw SQL may be a `fetch`,
+ * whose columns change under the same text, while the driver keeps those of its first run.
+ */
+function isWorthPreparing({ sql, query }: Statement): boolean {
+  return sql.length < MAX_PREPARED_LENGTH && query?.kind !== 'RawNode';
+}
+
+function isBlindWrite({ query }: CompiledQuery): boolean {
+  return /^(?:Insert|Update|Delete)QueryNode$/.test(query.kind) && !('returning' in query);
 }

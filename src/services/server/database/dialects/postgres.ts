@@ -2,19 +2,21 @@ import { randomUUID } from 'node:crypto';
 import {
   type BinaryOperationNode,
   type Dialect,
-  PostgresDialect,
-  type PostgresPoolClient,
+  type Driver,
+  type Kysely,
+  type MigrationLockOptions,
+  PostgresAdapter,
+  PostgresIntrospector,
   PostgresQueryCompiler,
-  type QueryCompiler,
 } from 'kysely';
-import pg from 'pg';
+import postgres from 'postgres';
 import { listComparisonOf } from './list-comparison';
 import { Pipeline } from './pipeline';
 
 /** With a suffix for each process, it shows a restore that a server is still running. */
 export const APPLICATION_NAME = 'nurse-scheduling';
 const POOL_SIZE = 10;
-const MAX_PREPARED = { statements: 500, length: 4_000 };
+const INT8 = 20;
 
 class Compiler extends PostgresQueryCompiler {
   protected override visitBinaryOperation(node: BinaryOperationNode): void {
@@ -28,53 +30,55 @@ class Compiler extends PostgresQueryCompiler {
   }
 }
 
-class ListAwareDialect extends PostgresDialect {
-  override createQueryCompiler(): QueryCompiler {
-    return new Compiler();
+class Adapter extends PostgresAdapter {
+  /** The lock belongs to a connection, so the same one must release it. */
+  override async acquireMigrationLock(
+    db: Kysely<unknown>,
+    options: MigrationLockOptions,
+  ): Promise<void> {
+    await db.getExecutor().provideConnection((pipeline) => (pipeline as Pipeline).reserve());
+    await super.acquireMigrationLock(db, options);
   }
 }
 
-export function postgresDialect(connectionString: string): Dialect {
-  const types = new pg.TypeOverrides();
-  // Times and counts are `bigint`, and all fit a number.
-  types.setTypeParser(pg.types.builtins.INT8, Number);
-  const pool = new pg.Pool({
-    connectionString,
-    types,
-    application_name: `${APPLICATION_NAME} ${randomUUID()}`,
-    pipeline: true,
-    // Queries here are short, and compiling one takes longer than running it.
-    options: '-c jit=off',
+function openPool(url: string): postgres.Sql {
+  return postgres(url, {
     max: POOL_SIZE,
-    connectionTimeoutMillis: 10_000,
-    idleTimeoutMillis: 300_000,
+    connect_timeout: 10,
+    queue_timeout: 10,
+    idle_timeout: 300,
+    // The default waits up to 20 s to reconnect, and refuses every request meanwhile.
+    backoff: (attempts) => Math.min(attempts / 1_000, 1),
+    onnotice: () => undefined,
+    transform: { undefined: null },
+    // Times and counts are `bigint`, and all fit a number.
+    types: { bigint: { to: INT8, from: [INT8], parse: Number, serialize: String } },
+    connection: {
+      application_name: `${APPLICATION_NAME} ${randomUUID()}`,
+      // Queries here are short, and compiling one takes longer than running it.
+      jit: 'off',
+    },
   });
-  // A lost connection fails the query that is using it; unheard, its event would end the process.
-  pool.on('error', () => undefined);
-  pool.on('connect', (client) => client.on('error', () => undefined));
+}
 
-  const names = new Map<string, string>();
-  /** A named statement is parsed and planned once for each connection. */
-  function nameOf(text: string): string | undefined {
-    if (
-      !names.has(text) &&
-      names.size < MAX_PREPARED.statements &&
-      text.length < MAX_PREPARED.length
-    ) {
-      names.set(text, `s${names.size}`);
-    }
-    return names.get(text);
-  }
+function driverFor(pool: postgres.Sql): Driver {
+  return {
+    init: () => Promise.resolve(),
+    acquireConnection: () => Promise.resolve(new Pipeline(pool)),
+    beginTransaction: (pipeline: Pipeline, { isolationLevel, accessMode = '' }) =>
+      pipeline.begin(`${isolationLevel ? `isolation level ${isolationLevel}` : ''} ${accessMode}`),
+    commitTransaction: (pipeline: Pipeline) => pipeline.end('commit'),
+    rollbackTransaction: (pipeline: Pipeline) => pipeline.end('rollback'),
+    releaseConnection: (pipeline: Pipeline) => Promise.resolve(pipeline.release()),
+    destroy: () => pool.end(),
+  };
+}
 
-  async function connect(): Promise<PostgresPoolClient> {
-    const client = await pool.connect();
-    const pipeline = new Pipeline(client);
-    const query = (text: string, values: unknown[]): ReturnType<Pipeline['query']> =>
-      pipeline.query({ text, values, name: values.length > 0 ? nameOf(text) : undefined });
-    return {
-      query: query as unknown as PostgresPoolClient['query'],
-      release: client.release.bind(client),
-    };
-  }
-  return new ListAwareDialect({ pool: { connect, end: () => pool.end() } });
+export function postgresDialect(url: string): Dialect {
+  return {
+    createDriver: () => driverFor(openPool(url)),
+    createAdapter: () => new Adapter(),
+    createQueryCompiler: () => new Compiler(),
+    createIntrospector: (db) => new PostgresIntrospector(db),
+  };
 }

@@ -45,30 +45,37 @@ class Compiler extends SqliteQueryCompiler {
     if (!list) return super.visitBinaryOperation(node);
     this.visitNode(node.leftOperand);
     this.append(` ${list.operator} (select value from json_each(`);
-    this.appendValue(JSON.stringify(list.values));
+    this.appendValue(list.values);
     this.append('))');
   }
 }
 
+function withListsAsJson(parameters: readonly unknown[]): unknown[] {
+  return parameters.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value));
+}
+
 /** The driver builds a wide row's object at half the speed at which JavaScript copies a blank one. */
-function withQuickRows(statement: BetterSqlite.Statement): SqliteStatement {
-  if (!statement.reader) return statement;
+function rowMakerOf(statement: BetterSqlite.Statement): (values: unknown) => object {
   const names = statement
     .raw()
     .columns()
     .map(({ name }) => name);
   const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
-  function toRow(values: unknown): object {
+  return (values) => {
     const row = { ...blank };
     names.forEach((name, index) => (row[name] = (values as unknown[])[index]));
     return row;
-  }
+  };
+}
+
+function forKysely(statement: BetterSqlite.Statement): SqliteStatement {
+  const toRow = statement.reader ? rowMakerOf(statement) : Object;
   return {
-    reader: true,
-    all: (parameters) => statement.all(parameters).map(toRow),
-    run: (parameters) => statement.run(parameters),
+    reader: statement.reader,
+    all: (parameters) => statement.all(withListsAsJson(parameters)).map(toRow),
+    run: (parameters) => statement.run(withListsAsJson(parameters)),
     *iterate(parameters) {
-      for (const values of statement.iterate(parameters)) yield toRow(values);
+      for (const values of statement.iterate(withListsAsJson(parameters))) yield toRow(values);
     },
   };
 }
@@ -89,7 +96,7 @@ export function sqliteDialect(file: string): Dialect {
     max: 500,
     maxSize: 2_000_000,
     sizeCalculation: (_, sql) => sql.length,
-    memoMethod: (sql) => withQuickRows(database.prepare(sql)),
+    memoMethod: (sql) => forKysely(database.prepare(sql)),
   });
   const cached = {
     prepare: (sql: string) => statements.memo(sql),

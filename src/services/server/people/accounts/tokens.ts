@@ -1,8 +1,11 @@
+import DataLoader from 'dataloader';
 import { DAY, HOUR } from '#lib/time/vietnam-time';
 import { lifetimes } from '#shared/limits';
 import type { Actor, Work } from '../../core/context';
 import { Refusal } from '../../core/refusal';
 import { digest, newSecret } from '../../core/secrets';
+import type { Db } from '../../database/database';
+import { prepared, type Slots } from '../../database/prepared';
 
 export async function issueToken({ db, now }: Work, userId: string): Promise<string> {
   const token = newSecret(256);
@@ -13,29 +16,42 @@ export async function issueToken({ db, now }: Work, userId: string): Promise<str
   return token;
 }
 
-/** Read on every request, so that a contract or a deactivation takes effect at once. */
-export async function authenticate({ db, now }: Work, token: string): Promise<Actor> {
-  const tokenHash = digest(token);
-  const row = await db
+const holdersOf = prepared((db, { hashes }: Slots<{ hashes: readonly string[] }>) =>
+  db
     .selectFrom('tokens')
     .innerJoin('users', 'users.id', 'tokens.userId')
     .leftJoin('nurses', 'nurses.userId', 'tokens.userId')
-    .select(['users.id', 'role', 'language', 'active', 'lastUsedAt'])
-    .where('hash', '=', tokenHash)
-    .executeTakeFirst();
-  if (!row || now - row.lastUsedAt > lifetimes.unusedTokenDays * DAY)
-    throw new Refusal('unauthenticated');
+    .select(['hash', 'users.id', 'role', 'language', 'active', 'lastUsedAt'])
+    .where('hash', 'in', hashes),
+);
 
-  if (now - row.lastUsedAt > HOUR) {
-    await db.updateTable('tokens').set({ lastUsedAt: now }).where('hash', '=', tokenHash).execute();
-  }
-  return {
-    id: row.id,
-    role: row.role,
-    language: row.language,
-    active: row.active !== 0,
-    tokenHash,
+/**
+ * A token is read on every request, so that a contract or a deactivation takes effect at once.
+ * Nothing is cached: requests that arrive together only share one query.
+ */
+export function authenticator(db: Db): (token: string, now: number) => Promise<Actor> {
+  const holders = new DataLoader(
+    async (hashes: readonly string[]) => {
+      const rows = await holdersOf(db, { hashes }).execute();
+      return hashes.map((hash) => rows.find((row) => row.hash === hash));
+    },
+    { cache: false, maxBatchSize: 100, batchScheduleFn: setImmediate },
+  );
+
+  return async (token, now) => {
+    const tokenHash = digest(token);
+    const holder = await holders.load(tokenHash);
+    if (!holder || now - holder.lastUsedAt > lifetimes.unusedTokenDays * DAY)
+      throw new Refusal('unauthenticated');
+
+    if (now - holder.lastUsedAt > HOUR) await markUsed({ db, now }, tokenHash);
+    const { id, role, language, active } = holder;
+    return { id, role, language, active: active !== 0, tokenHash };
   };
+}
+
+async function markUsed({ db, now }: Work, hash: string): Promise<void> {
+  await db.updateTable('tokens').set({ lastUsedAt: now }).where('hash', '=', hash).execute();
 }
 
 /** Signs a person out everywhere, except on the device that holds `keptHash`. */

@@ -5,8 +5,7 @@ import type { Fit } from '#types/sessions/booking';
 import type { Work } from '../../core/context';
 import { record } from '../../core/history';
 import { found, Refusal } from '../../core/refusal';
-import type { CustomerRow } from '../../database/tables/customers';
-import { closeOffer, reviseOffer } from '../../offers/lifecycle';
+import { followWithOffer } from '../../offers/lifecycle';
 import { notify } from '../../push/queue';
 import { movesOf, previewBooking } from './assess';
 import { historyOf, noticesOf } from './news';
@@ -57,7 +56,7 @@ export async function book(
       moves: movesByCustomer.get(id) ?? [],
       sessions: sessionsByCustomer.get(id) ?? [],
     };
-    await followWithOffer(work, customer, hers);
+    await followWithOffer(work, customer, hers.sessions, touchesOffer(hers.moves, work.now));
     await settleCustomer(work, customer, hers.sessions, {
       nurseId: mainNurses.has(id)
         ? mainNurses.get(id)
@@ -96,15 +95,8 @@ function toRow(move: Move, changedAt: number | null): ScheduledSession {
   };
 }
 
-async function followWithOffer(
-  work: Work,
-  customer: CustomerRow,
-  { moves, sessions }: { moves: readonly Move[]; sessions: readonly ScheduledSession[] },
-): Promise<void> {
-  if (!sessions.some((session) => isOnOffer(session, work.now)))
-    return closeOffer(work, customer, 'withdrawn');
-  const touched = moves.some(
-    ({ before, after }) => isOnOffer(after, work.now) || (before && isOnOffer(before, work.now)),
+function touchesOffer(moves: readonly Move[], now: number): boolean {
+  return moves.some(
+    ({ before, after }) => isOnOffer(after, now) || (before && isOnOffer(before, now)),
   );
-  if (touched) await reviseOffer(work, customer);
 }

@@ -4,6 +4,7 @@ import type { Planned } from '#lib/sessions/changes';
 import type { VisitNumber } from '#lib/sessions/numbering';
 import { isUnfinished } from '#lib/sessions/status';
 import type { Work } from '../../core/context';
+import { executeTogether, prepared, type Slots } from '../../database/prepared';
 import type { Tables } from '../../database/tables';
 import type { CustomerRow } from '../../database/tables/customers';
 import type { NurseRow } from '../../database/tables/nurses';
@@ -67,30 +68,44 @@ export function readSchedule(work: Work, scope: Scope): Promise<Schedule> {
   return loadSchedule(work, scope, false);
 }
 
-async function loadSchedule({ db }: Work, scope: Scope, lock: boolean): Promise<Schedule> {
-  const nurses = await db
+interface Wanted {
+  customerIds: readonly string[];
+  sessionIds: readonly string[];
+  nurseIds: readonly string[];
+  lock: boolean;
+}
+
+const nursesOf = prepared((db, wanted: Slots<Wanted>) =>
+  db
     .selectFrom('nurses')
     .selectAll()
-    .where('userId', 'in', nursesIn(scope))
+    .where('userId', 'in', nursesIn(wanted))
     .orderBy('userId')
-    .$if(lock, (query) => query.forNoKeyUpdate())
-    .execute();
-  const customers = await db
+    .$if(wanted.lock, (query) => query.forNoKeyUpdate()),
+);
+
+const customersOf = prepared((db, wanted: Slots<Wanted>) =>
+  db
     .selectFrom('customers')
     .selectAll()
-    .where('id', 'in', customersIn(scope))
+    .where('id', 'in', customersIn(wanted))
     .orderBy('id')
-    .$if(lock, (query) => query.forNoKeyUpdate())
-    .execute();
-  const sessions = await db
-    .selectFrom('sessions')
-    .select(scheduleColumns)
-    .where(
-      'customerId',
-      'in',
-      customers.map((customer) => customer.id),
-    )
-    .execute();
+    .$if(wanted.lock, (query) => query.forNoKeyUpdate()),
+);
+
+const sessionsOf = prepared((db, wanted: Slots<Wanted>) =>
+  db.selectFrom('sessions').select(scheduleColumns).where('customerId', 'in', customersIn(wanted)),
+);
+
+async function loadSchedule({ db }: Work, scope: Scope, lock: boolean): Promise<Schedule> {
+  const { customerIds = [], sessionIds = [], nurseIds = [] } = scope;
+  const wanted = { customerIds, sessionIds, nurseIds: distinct(nurseIds), lock };
+  const [nurses, customers, sessions] = await executeTogether(
+    db,
+    nursesOf(db, wanted),
+    customersOf(db, wanted),
+    sessionsOf(db, wanted),
+  );
 
   const locked = new Set([...nurses.map((nurse) => nurse.userId), null]);
   if (lock && sessions.some((session) => isUnfinished(session) && !locked.has(session.nurseId)))
@@ -107,7 +122,7 @@ const subquery = expressionBuilder<Tables>();
 /** Ids as a list or a subquery, which spares a round trip to find them first. */
 type Ids = readonly string[] | OperandExpression<string | null>;
 
-function customersIn({ customerIds = [], sessionIds = [] }: Scope): Ids {
+function customersIn({ customerIds, sessionIds }: Wanted): Ids {
   if (sessionIds.length === 0) return customerIds;
   const ofSessions = subquery
     .selectFrom('sessions')
@@ -119,13 +134,13 @@ function customersIn({ customerIds = [], sessionIds = [] }: Scope): Ids {
   );
 }
 
-function nursesIn(scope: Scope): Ids {
-  const named = distinct(scope.nurseIds ?? []);
+function nursesIn(wanted: Wanted): Ids {
+  const { nurseIds: named, sessionIds } = wanted;
   const working = subquery
     .selectFrom('sessions')
     .select('nurseId')
-    .where('customerId', 'in', customersIn(scope))
-    .where((session) => session('endedAt', 'is', null).or('id', 'in', scope.sessionIds ?? []));
+    .where('customerId', 'in', customersIn(wanted))
+    .where((session) => session('endedAt', 'is', null).or('id', 'in', sessionIds));
   if (named.length === 0) return working;
   return working.unionAll(
     subquery.selectFrom('nurses').select('userId as nurseId').where('userId', 'in', named),

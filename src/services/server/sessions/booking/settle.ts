@@ -6,6 +6,7 @@ import { isBought, numberSessions } from '#lib/sessions/numbering';
 import type { Work } from '../../core/context';
 import { record } from '../../core/history';
 import { ROWS_PER_INSERT } from '../../database/columns';
+import { prepared, type Slots } from '../../database/prepared';
 import type { CustomerRow } from '../../database/tables/customers';
 import { type Schedule, type ScheduledSession, scheduleColumns } from './schedule';
 
@@ -43,6 +44,12 @@ export async function saveSessions(
   }
 }
 
+type Settled = Pick<CustomerRow, 'nurseId' | 'status' | 'visitsDone' | 'visitsTotal' | 'revision'>;
+
+const saveSettled = prepared((db, { id, ...settled }: Slots<Settled & { id: string }>) =>
+  db.updateTable('customers').set(settled).where('id', '=', id),
+);
+
 /** Brings a customer's status and progress into line with her sessions, and tells phones to fetch. */
 export async function settleCustomer(
   work: Work,
@@ -55,7 +62,7 @@ export async function settleCustomer(
 ): Promise<void> {
   if (nurseId !== customer.nurseId)
     await record(work, { action: 'main_nurse_changed', subjectId: customer.id, nurseId });
-  const settled = {
+  const settled: Settled = {
     nurseId,
     status:
       customer.status === 'cancelled' && !reopen ? customer.status : customerStatusOf(sessions),
@@ -63,7 +70,7 @@ export async function settleCustomer(
     visitsTotal: sessions.filter(isBought).length,
     revision: customer.revision + 1,
   };
-  await work.db.updateTable('customers').set(settled).where('id', '=', customer.id).execute();
+  await saveSettled(work.db, { id: customer.id, ...settled }).execute();
   Object.assign(customer, settled);
 }
 
