@@ -8,13 +8,12 @@ import { NurseProfile } from '../people/nurse';
 import { Session } from '../sessions/session';
 
 /** The days for which an agenda holds all of a nurse's sessions, both included. */
-export const AgendaWindow = z.object({
+const AgendaWindow = z.object({
   firstDay: Day,
   lastDay: Day,
   /** She has customers that the agenda leaves out. */
   olderCustomers: z.boolean(),
 });
-export type AgendaWindow = z.infer<typeof AgendaWindow>;
 
 /** A session that was hers until lately. It says nothing of the family. */
 export const TakenSession = z.object({

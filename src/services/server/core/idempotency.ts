@@ -47,7 +47,7 @@ export async function findEarlierResult(
     .executeTakeFirst();
   if (!earlier) return null;
   if (earlier.operation !== operation || (requestHash && earlier.requestHash !== requestHash)) {
-    throw new Refusal('key_reused');
+    throw new Refusal('key_reused', { errors: [{ field: 'Idempotency-Key', code: 'invalid' }] });
   }
   return earlier.resultId;
 }

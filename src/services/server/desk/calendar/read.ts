@@ -3,8 +3,9 @@ import { groupBy } from '#lib/collections';
 import { rangeErrors } from '#lib/people/leave/days';
 import { spanOfDays } from '#lib/time/vietnam-time';
 import { limits } from '#shared/limits';
-import { type CalendarQuery, NO_NURSE, type VisitState, visitStates } from '#types/desk/calendar';
+import { type CalendarQuery, NO_NURSE, type VisitState } from '#types/desk/calendar';
 import type { DayRange } from '#types/people/leave';
+import { sessionStatuses } from '#types/sessions/session';
 import type { Work } from '../../core/context';
 import { mapPage, paginate } from '../../core/paging';
 import { refuseIfInvalid } from '../../core/refusal';
@@ -13,7 +14,7 @@ import { fromJson } from '../../database/columns';
 import type { Db } from '../../database/database';
 import { loadClosures } from '../../people/leave/closures';
 import { selectLeave } from '../../people/leave/leave';
-import { endsAfter, matching, selectVisits, toVisit } from './visits';
+import { endsAfter, matching, matchingInAnyState, selectVisits, toVisit } from './visits';
 
 const LANE_DAYS = 7;
 
@@ -38,14 +39,30 @@ async function countVisits(db: Db, ...conditions: RawBuilder<SqlBool>[]): Promis
   return count;
 }
 
+/** One pass counts the statuses. The few late visits are then taken out of the scheduled. */
+async function countByState(
+  { db, now }: Work,
+  query: CalendarQuery,
+): Promise<Record<VisitState, number>> {
+  const statuses = await db
+    .selectFrom('sessions')
+    .select(['status', db.fn.countAll<number>().as('count')])
+    .where('status', 'in', sessionStatuses)
+    .where(startingIn(query))
+    .where(matchingInAnyState(query))
+    .groupBy('status')
+    .execute();
+  const late = await countVisits(db, startingIn(query), matching({ ...query, state: 'late' }, now));
+  const counts = { completed: 0, in_progress: 0, scheduled: 0, late, missed: 0, cancelled: 0 };
+  for (const { status, count } of statuses) counts[status] = count;
+  return { ...counts, scheduled: Math.max(0, counts.scheduled - late) };
+}
+
 export const getCalendarSummary = useCase('getCalendarSummary', async ({ db, now }, { query }) => {
   refuseIfInvalid(rangeErrors(query));
-  const counts = {} as Record<VisitState, number>;
-  for (const state of visitStates)
-    counts[state] = await countVisits(db, startingIn(query), matching({ ...query, state }, now));
   const closures = await loadClosures(db, query.firstDay);
   return {
-    counts,
+    counts: await countByState({ db, now }, query),
     unassigned: await countVisits(
       db,
       touching(query),

@@ -72,19 +72,19 @@ function inState(state: VisitState | undefined, now: number): Condition {
   return sql`sessions.status = ${state}`;
 }
 
-export function matching(
-  { nurseId, district, service, state }: CalendarFilter,
-  now: number,
-): Condition {
-  const conditions = [inState(state, now)];
+/** All of a filter but its state. */
+export function matchingInAnyState({ nurseId, district, service }: CalendarFilter): Condition {
+  const conditions = [sql`1 = 1`];
   if (nurseId === NO_NURSE) conditions.push(sql`sessions."nurseId" is null`);
   else if (nurseId) conditions.push(sql`sessions."nurseId" = ${nurseId}`);
   if (service) conditions.push(sql`sessions.service = ${service}`);
-  if (district) {
+  if (district)
     conditions.push(
-      sql`exists (select 1 from customers family
-        where family.id = sessions."customerId" and family.district = ${district})`,
+      sql`sessions."customerId" in (select id from customers where district = ${district})`,
     );
-  }
   return sql`(${sql.join(conditions, sql` and `)})`;
+}
+
+export function matching(filter: CalendarFilter, now: number): Condition {
+  return sql`(${inState(filter.state, now)} and ${matchingInAnyState(filter)})`;
 }

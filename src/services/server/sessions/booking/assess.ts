@@ -26,7 +26,7 @@ export function movesOf(schedule: Schedule, changes: readonly Change[]): Move[] 
 }
 
 /** Work is never given to an inactive nurse. */
-export function refuseIfUnassignable(
+function refuseIfUnassignable(
   schedule: Schedule,
   changes: readonly Change[],
   moves: readonly Move[],
@@ -42,11 +42,7 @@ export function refuseIfUnassignable(
 }
 
 /** How the moves suit their nurses, all taken together, so that two visits may swap times. */
-export async function assessMoves(
-  { db }: Work,
-  schedule: Schedule,
-  moves: readonly Move[],
-): Promise<Fit> {
+async function assessMoves({ db }: Work, schedule: Schedule, moves: readonly Move[]): Promise<Fit> {
   const wanted = moves
     .filter((move) => !isCancelled(move) && move.after.nurseId !== null)
     .map((move) => move.after);

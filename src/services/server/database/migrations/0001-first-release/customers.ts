@@ -36,5 +36,6 @@ export async function createCustomerTables(db: Db): Promise<void> {
   await createIndex(db, 'customers', ['createdAt', 'id', 'searchText']);
   await createIndex(db, 'customers', ['status', 'createdAt', 'id', 'searchText']);
   await createIndex(db, 'customers', ['nurseId', 'status']);
+  await createIndex(db, 'customers', ['district', 'id']);
   await createIndex(db, 'customers', ['phone']);
 }
