@@ -1,6 +1,9 @@
+import { keepDateSubclasses } from './date-subclasses';
+
 export const screens = {
   small: { viewport: { width: 320, height: 640 }, isMobile: true, hasTouch: true },
   phone: { viewport: { width: 390, height: 844 }, isMobile: true, hasTouch: true },
+  tablet: { viewport: { width: 1180, height: 820 }, isMobile: true, hasTouch: true },
   laptop: { viewport: { width: 1440, height: 900 } },
 };
 
@@ -30,6 +33,7 @@ export async function openDevice(browser, { baseURL, screen, stored, onError, ..
     if (message.type() === 'error' && !REQUEST_FAILURE.test(message.text()))
       onError(message.text());
   });
+  await context.addInitScript(keepDateSubclasses);
   await context.addInitScript(countTaps);
   return context;
 }
