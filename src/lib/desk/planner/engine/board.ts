@@ -1,9 +1,13 @@
+import { Random } from '../../../random';
+import { CostMemo, newMark } from './cost-memo';
 import type { Problem } from './problem';
 
 /** A worker, with the pieces that she holds. No two of them conflict. */
 export interface Lane<Task, Worker> {
   readonly worker: Worker;
   readonly pieces: Piece<Task, Worker>[];
+  /** A random number of her own plus her pieces' marks, which tells one roster from another. */
+  mark: number;
 }
 
 /** A task, with the search's notes on it. */
@@ -11,6 +15,7 @@ export interface Piece<Task, Worker> {
   readonly task: Task;
   readonly index: number;
   readonly weight: number;
+  readonly mark: number;
   readonly lanes: Lane<Task, Worker>[];
   /** By the other piece's index, worked out when first needed. */
   readonly conflicts: Uint8Array;
@@ -30,11 +35,13 @@ export class Board<Task, Worker> {
   readonly pieces: readonly Piece<Task, Worker>[];
   readonly unplaced: Piece<Task, Worker>[];
   covered = 0;
+  private readonly costs: CostMemo;
 
   constructor(private readonly problem: Problem<Task, Worker>) {
+    const random = new Random(0);
     const lanes = new Map<Worker, Lane<Task, Worker>>();
     const laneOf = (worker: Worker): Lane<Task, Worker> => {
-      const lane = lanes.get(worker) ?? { worker, pieces: [] };
+      const lane = lanes.get(worker) ?? { worker, pieces: [], mark: newMark(random) };
       lanes.set(worker, lane);
       return lane;
     };
@@ -45,12 +52,14 @@ export class Board<Task, Worker> {
         task,
         index,
         weight: problem.weightOf(task),
+        mark: newMark(random),
         lanes,
         conflicts: new Uint8Array(all.length),
         lane: null,
         price: problem.weightOf(task),
       }));
     this.unplaced = [...this.pieces];
+    this.costs = new CostMemo(this.pieces.length);
   }
 
   conflict(a: Piece<Task, Worker>, b: Piece<Task, Worker>): boolean {
@@ -71,16 +80,25 @@ export class Board<Task, Worker> {
 
   /** What the piece adds to the lane's cost, whether or not it is there now. */
   costIn(piece: Piece<Task, Worker>, lane: Lane<Task, Worker>): number {
+    const key = lane.mark + (piece.lane === lane ? 1 : 2) * piece.mark;
+    const known = this.costs.get(key);
+    if (known !== undefined) return known;
     const others = lane.pieces.filter((other) => other !== piece).map((other) => other.task);
-    return this.problem.addedCost(piece.task, lane.worker, others);
+    return this.costs.set(key, this.problem.addedCost(piece.task, lane.worker, others));
   }
 
   /** To a lane where it fits, or off the board. */
   move(piece: Piece<Task, Worker>, lane: Lane<Task, Worker> | null): void {
     removeFrom(piece.lane?.pieces ?? this.unplaced, piece);
     (lane?.pieces ?? this.unplaced).push(piece);
-    if (piece.lane) this.covered -= piece.weight;
-    if (lane) this.covered += piece.weight;
+    if (piece.lane) {
+      this.covered -= piece.weight;
+      piece.lane.mark -= piece.mark;
+    }
+    if (lane) {
+      this.covered += piece.weight;
+      lane.mark += piece.mark;
+    }
     piece.lane = lane;
   }
 

@@ -1,18 +1,14 @@
 import type { Random } from '../../../random';
 import type { Board } from './board';
-import { pickEarly } from './draws';
-import { exchangeFor } from './exchange';
 import { cheapestFreeLane } from './greedy';
+import { tryAtRandom } from './moves';
 import { type Budget, partOf } from './problem';
 import { Thermostat } from './thermostat';
-import { Trial } from './trial';
 
-const STEPS_A_PIECE = 1_000;
-/** The most pieces that one chain may place. */
-const CHAIN_LENGTH = 6;
+const STEPS_A_PIECE = 3_000;
 /** The rest of the time settles each piece in its cheapest free lane. */
 const ANNEALING_SHARE = 0.95;
-const STEPS_BETWEEN_CLOCK_READS = 16;
+const STEPS_BETWEEN_CLOCK_READS = 64;
 
 /** Spends less by annealing over exchanges and ejection chains that never cover less. */
 export function lowerCost<Task, Worker>(
@@ -60,30 +56,4 @@ function anneal<Task, Worker>(board: Board<Task, Worker>, random: Random, { spen
     }
   }
   if (addedCost > 0 && board.covered === start.covered) board.restore(start.layout);
-}
-
-function tryAtRandom<Task, Worker>(
-  board: Board<Task, Worker>,
-  random: Random,
-): Trial<Task, Worker> | null {
-  const piece = random.pick(board.pieces);
-  const target = piece && pickEarly(random, piece.lanes);
-  if (!target || target === piece.lane) return null;
-  const trial = new Trial(board);
-  const exchange = random.chance(0.5) && exchangeFor(board, piece, target);
-  if (exchange) {
-    for (const [moved] of exchange) trial.move(moved, null);
-    for (const [moved, lane] of exchange) trial.move(moved, lane);
-    return trial;
-  }
-
-  const ejected = trial.force(piece, target);
-  for (let length = 1; length < CHAIN_LENGTH; length++) {
-    const next = ejected.shift();
-    const free = next?.lanes.find((lane) => board.fits(next, lane));
-    const lane = next && (free ?? pickEarly(random, next.lanes));
-    if (!lane) break;
-    ejected.push(...trial.force(next, lane));
-  }
-  return trial;
 }

@@ -1,14 +1,19 @@
 import type { Board, Lane, Piece } from './board';
 
+/** Among the first `most` lanes where it fits. */
 export function cheapestFreeLane<Task, Worker>(
   board: Board<Task, Worker>,
   piece: Piece<Task, Worker>,
+  most = Infinity,
 ): Lane<Task, Worker> | null {
   let cheapest = null;
   let lowestCost = Infinity;
+  let compared = 0;
   for (const lane of piece.lanes) {
-    const cost = board.fits(piece, lane) ? board.costIn(piece, lane) : Infinity;
+    if (!board.fits(piece, lane)) continue;
+    const cost = board.costIn(piece, lane);
     if (cost < lowestCost) [cheapest, lowestCost] = [lane, cost];
+    if (++compared === most) break;
   }
   return cheapest;
 }

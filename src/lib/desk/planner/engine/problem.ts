@@ -6,7 +6,7 @@ export interface Problem<Task, Worker> {
   candidatesOf(task: Task): readonly Worker[];
   /** Whether no worker can have both. */
   conflict(a: Task, b: Task): boolean;
-  /** What the task adds to the cost of a worker who also has `others`. */
+  /** What the task adds to the cost of a worker who also has `others`, in any order. */
   addedCost(task: Task, worker: Worker, others: readonly Task[]): number;
 }
 

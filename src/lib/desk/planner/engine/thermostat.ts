@@ -2,7 +2,7 @@ import type { Random } from '../../../random';
 import { tolerance } from './draws';
 
 /** The share of dearer moves accepted at the start. It falls to none by the end. */
-const FIRST_ACCEPTANCE = 0.3;
+const FIRST_ACCEPTANCE = 0.7;
 const ADJUSTMENT = 0.02;
 
 /** Steers the temperature by how many moves get through, so costs may come in any unit. */

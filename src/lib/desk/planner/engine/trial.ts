@@ -22,6 +22,10 @@ export class Trial<Task, Worker> {
     return blockers;
   }
 
+  hasMoved(piece: Piece<Task, Worker>): boolean {
+    return this.moves.some(([moved]) => moved === piece);
+  }
+
   undo(): void {
     for (const [piece, lane] of this.origins.toReversed()) this.board.move(piece, lane);
   }
