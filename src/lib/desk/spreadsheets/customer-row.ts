@@ -26,11 +26,18 @@ export interface CustomerEntry {
   nurse: RosterNurse | undefined;
 }
 
-function readCustomer(
-  row: Row,
-  readPlace: (cell: string) => Reading<Area>,
-): NewCustomer | undefined {
-  const area = row.read('district', readPlace);
+type CellReader<Value> = (cell: string) => Reading<Value>;
+
+/** For the columns that repeat a few values. */
+interface Readers {
+  area: CellReader<Area>;
+  service: CellReader<ServiceType>;
+  weekdays: CellReader<number[]>;
+  nurse: CellReader<RosterNurse>;
+}
+
+function readCustomer(row: Row, readers: Readers): NewCustomer | undefined {
+  const area = row.read('district', readers.area);
   return row.check(NewCustomer, {
     motherName: row.line('motherName'),
     babyName: row.line('babyName'),
@@ -38,7 +45,7 @@ function readCustomer(
     phone: row.read('phone', readPhone),
     address: row.line('address'),
     district: area?.district,
-    service: row.read('service', readService),
+    service: row.read('service', readers.service),
     notes: row.text('notes'),
     ward: area && (row.read('ward', (cell) => readWard(cell, area.district)) ?? area.ward),
     ...row.read('coordinates', readCoordinates),
@@ -58,14 +65,18 @@ function readLength(row: Row, service: ServiceType | undefined): number | undefi
 }
 
 /** A row may have no package, but not a part of one. */
-function readPackage(row: Row, service: ServiceType | undefined): ImportedPackage | undefined {
+function readPackage(
+  row: Row,
+  readers: Readers,
+  service: ServiceType | undefined,
+): ImportedPackage | undefined {
   const needed = {
     firstDay: row.day('firstDay'),
     clock: row.read('clock', readClock),
     count: row.read('count', readCount),
   };
   const durationMin = readLength(row, service) ?? USUAL_MINUTES;
-  const weekdays = row.read('weekdays', readWeekdays) ?? everyDay;
+  const weekdays = row.read('weekdays', readers.weekdays) ?? everyDay;
   if (Object.values(needed).every((value) => value === undefined)) return undefined;
   for (const field of ['firstDay', 'clock', 'count'] as const) {
     if (needed[field] === undefined) row.refuse(field, 'incomplete_package');
@@ -78,12 +89,16 @@ export function customerReader(
   served: readonly string[],
   roster: Roster,
 ): (row: Row) => CustomerEntry | undefined {
-  const readPlace = remembering((cell) => readArea(cell, served));
-  const readNurse = remembering((cell) => roster.read(cell));
+  const readers = {
+    area: remembering((cell) => readArea(cell, served)),
+    service: remembering(readService),
+    weekdays: remembering(readWeekdays),
+    nurse: remembering((cell) => roster.read(cell)),
+  };
   return (row) => {
-    const customer = readCustomer(row, readPlace);
-    const visits = readPackage(row, customer?.service);
-    const nurse = row.read('nurse', readNurse);
+    const customer = readCustomer(row, readers);
+    const visits = readPackage(row, readers, customer?.service);
+    const nurse = row.read('nurse', readers.nurse);
     if (!customer || !row.isGood) return undefined;
     return { row, customer, visits: visits && { ...visits, service: customer.service }, nurse };
   };

@@ -10,8 +10,11 @@ export class Diary<Visit extends Span> {
   private readonly days = new Map<number, Visit[]>();
 
   add(visit: Visit): void {
-    for (const day of daysTouched(visit))
-      this.days.set(day, [...(this.days.get(day) ?? []), visit]);
+    for (const day of daysTouched(visit)) {
+      const visits = this.days.get(day);
+      if (visits) visits.push(visit);
+      else this.days.set(day, [visit]);
+    }
   }
 
   /** What she has at the first of `wanted` that she is not free for. */

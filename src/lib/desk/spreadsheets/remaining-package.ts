@@ -68,16 +68,23 @@ export function restOf(
   return rest[0] && { firstDay: dayOf(rest[0].start), count: rest.length };
 }
 
+/** The row that a customer was imported from. */
+export interface Origin {
+  service?: unknown;
+  firstDay?: unknown;
+}
+
+export type PastSession = Booked & { status: SessionStatus };
+
 /** A customer's past, as far as it tells whether she has a row's package already. */
-export interface PackageHistory {
-  /** The rows that she was imported from. */
-  imports: readonly { service?: unknown; firstDay?: unknown }[];
-  sessions: readonly (Booked & { status: SessionStatus })[];
+interface PackageHistory {
+  origin: Origin | undefined;
+  sessions: readonly PastSession[];
 }
 
 /** It has her start date or, as in an export, is just what is left of her visits. */
 export function hasPackage(
-  { imports, sessions }: PackageHistory,
+  { origin, sessions }: PackageHistory,
   plan: VisitPackage,
   closures: readonly ClosedDays[],
 ): boolean {
@@ -85,7 +92,7 @@ export function hasPackage(
     .filter(({ service }) => service === plan.service)
     .sort((a, b) => a.startAt - b.startAt);
   // An imported start date outlasts any change to her visits.
-  const imported = imports.find(({ service }) => service === plan.service)?.firstDay;
+  const imported = origin?.service === plan.service && origin.firstDay;
   const firstDay = imported || (visits[0] && dayOf(visits[0].startAt));
   if (firstDay === plan.firstDay) return true;
 

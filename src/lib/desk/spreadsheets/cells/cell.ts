@@ -16,6 +16,8 @@ export type Reading<Value> = Value | Unreadable;
 
 /** Lower case, without accents or invisible marks, with plain dashes and single spaces. */
 export function plain(cell: string): string {
+  // Most cells are numbers, dates and times, which need none of the slow steps.
+  if (/^[!-~]*$/.test(cell)) return cell.toLowerCase();
   return fold(cell.normalize('NFKC'))
     .replaceAll('ð', 'd')
     .replace(/\p{Cf}/gu, '')
@@ -58,7 +60,8 @@ const noneKeys = new Set(keysOf(noneWords));
 
 /** "-", "không" and the like, in a column that holds no free text. */
 export function saysNone(cell: string): boolean {
-  return /^(?:[- ]*|n\/a)$/.test(plain(cell)) || noneKeys.has(keyOf(cell));
+  const text = plain(cell);
+  return /^(?:[- ]*|n\/a)$/.test(text) || noneKeys.has(keyOf(text));
 }
 
 /** "Q1, Q3 và Q5": each item read, or the first that cannot be. */

@@ -1,4 +1,4 @@
-import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
+import { unzipSync, zipSync } from 'fflate';
 import { limits } from '#shared/limits';
 import { Refusal } from '#services/server/core/refusal';
 import { Allowance } from './allowance';
@@ -19,7 +19,7 @@ export interface Merge {
 
 export interface Inspected {
   /** The workbook for the reader, in which an error such as #N/A is text and not a blank. */
-  bytes: Uint8Array;
+  bytes: ArrayBuffer;
   /** In the workbook's order. */
   sheets: { hidden: boolean; merges: Merge[] }[];
 }
@@ -68,10 +68,14 @@ function mergesIn(xml: string): Merge[] {
   }));
 }
 
+/** A character a byte: enough for markup, at half the memory of decoded text. */
+function markupOf({ buffer, byteOffset, length }: Uint8Array = new Uint8Array()): string {
+  return Buffer.from(buffer, byteOffset, length).toString('latin1');
+}
+
 function tagsOf(part: Uint8Array | undefined, name: string): string[] {
-  return (
-    strFromU8(part ?? new Uint8Array()).match(new RegExp(`<(?:\\w+:)?${name} [^<]*`, 'g')) ?? []
-  );
+  const pattern = new RegExp(`<(?:\\w+:)?${name} [^<]*`, 'g');
+  return new TextDecoder().decode(part).match(pattern) ?? [];
 }
 
 export function inspectXlsx(archive: Buffer): Inspected {
@@ -83,10 +87,11 @@ export function inspectXlsx(archive: Buffer): Inspected {
     const id = /:id="([^"]*)"/.exec(tag)?.[1];
     const link = links.find((candidate) => candidate.includes(`Id="${id}"`)) ?? '';
     const path = `xl/${/Target="(?:\/xl\/)?([^"]*)"/.exec(link)?.[1]}`;
-    const xml = strFromU8(parts[path] ?? new Uint8Array());
+    const xml = markupOf(parts[path]);
     measure(xml, allowance);
-    if (xml.search(ERROR_CELL) >= 0) parts[path] = strToU8(xml.replace(ERROR_CELL, ' t="str"'));
+    if (xml.search(ERROR_CELL) >= 0)
+      parts[path] = Buffer.from(xml.replace(ERROR_CELL, ' t="str"'), 'latin1');
     return { hidden: / state="(?:hidden|veryHidden)"/.test(tag), merges: mergesIn(xml) };
   });
-  return { bytes: zipSync(parts, { level: 0 }), sheets };
+  return { bytes: zipSync(parts, { level: 0 }).buffer, sheets };
 }

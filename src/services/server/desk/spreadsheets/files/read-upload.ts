@@ -14,11 +14,14 @@ export type ReadAnswer = { tables: Table[] } | { refusal: Pick<Refusal, 'code' |
 // A file that slips past the counted limits meets these, which end its thread and nothing else.
 const HEAP_MEGABYTES = 512;
 const TIME_LIMIT = 60_000;
+/** Node's default would add 40 MB to the process, for no gain in speed. */
+const YOUNG_HEAP_MEGABYTES = 6;
 const overLimit = ['ERR_WORKER_OUT_OF_MEMORY', 'ABORT_ERR'];
 
 async function readInWorker(request: ReadRequest): Promise<Table[]> {
   const worker = startWorker('desk/spreadsheets/files/spreadsheet.worker.ts', request, {
     maxOldGenerationSizeMb: HEAP_MEGABYTES,
+    maxYoungGenerationSizeMb: YOUNG_HEAP_MEGABYTES,
   });
   try {
     const signal = AbortSignal.timeout(TIME_LIMIT);

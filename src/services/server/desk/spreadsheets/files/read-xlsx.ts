@@ -40,7 +40,8 @@ function rowsOf(data: readonly unknown[][] = [], merges: readonly Merge[] = []):
 export async function readXlsx(archive: Buffer): Promise<Table[]> {
   try {
     const { bytes, sheets } = inspectXlsx(archive);
-    const read = await readXlsxFile(new Blob([bytes as Uint8Array<ArrayBuffer>]));
+    // Not a Blob: Node 20 never frees one that was read on a worker thread.
+    const read = await readXlsxFile(bytes);
     return read.map(({ sheet, data }, index) => ({
       name: sheet,
       hidden: sheets[index]?.hidden,

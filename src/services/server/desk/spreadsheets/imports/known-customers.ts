@@ -2,7 +2,11 @@ import { distinct, groupBy } from '#lib/collections';
 import type { ClosedDays } from '#lib/sessions/package';
 import { plain } from '#lib/desk/spreadsheets/cells/cell';
 import type { CustomerEntry } from '#lib/desk/spreadsheets/customer-row';
-import { hasPackage, type PackageHistory } from '#lib/desk/spreadsheets/remaining-package';
+import {
+  hasPackage,
+  type Origin,
+  type PastSession,
+} from '#lib/desk/spreadsheets/remaining-package';
 import type { Work } from '#services/server/core/context';
 import type { HistoryEvent } from '#services/server/core/history';
 import { fromJson } from '#services/server/database/columns';
@@ -25,27 +29,28 @@ export function importedEvent(
   return { action: 'imported', subjectId: customerId, facts };
 }
 
-async function loadPasts(
-  { db }: Work,
-  ids: readonly string[],
-): Promise<(id: string) => PackageHistory> {
+async function loadImports({ db }: Work, ids: readonly string[]): Promise<Map<string, Origin>> {
   const imports = await db
     .selectFrom('history')
     .select(['subjectId', 'details'])
     .where('subjectId', 'in', ids)
     .where('action', '=', 'imported')
     .execute();
+  return new Map(
+    imports.map(({ subjectId, details }) => [subjectId, fromJson(details).facts ?? {}]),
+  );
+}
+
+async function loadSessions(
+  { db }: Work,
+  ids: readonly string[],
+): Promise<Map<string, PastSession[]>> {
   const sessions = await db
     .selectFrom('sessions')
     .select(['customerId', 'service', 'status', 'startAt', 'endAt'])
     .where('customerId', 'in', ids)
     .execute();
-  const importsById = groupBy(imports, (entry) => entry.subjectId);
-  const sessionsById = groupBy(sessions, (session) => session.customerId);
-  return (id) => ({
-    imports: (importsById.get(id) ?? []).map(({ details }) => fromJson(details).facts ?? {}),
-    sessions: sessionsById.get(id) ?? [],
-  });
+  return groupBy(sessions, (session) => session.customerId);
 }
 
 export async function findKnownCustomers(
@@ -62,16 +67,27 @@ export async function findKnownCustomers(
   if (withPhone.length === 0) return new Set();
 
   const byPerson = groupBy(withPhone, personOf);
-  const namesakes = ({ customer }: CustomerEntry): typeof withPhone =>
-    byPerson.get(personOf(customer)) ?? [];
-  const pastOf = await loadPasts(work, distinct(entries.flatMap(namesakes).map(({ id }) => id)));
-  return new Set(
-    entries.filter((entry) =>
-      namesakes(entry).some(({ id, service }) =>
-        entry.visits
-          ? hasPackage(pastOf(id), entry.visits, closures)
-          : service === entry.customer.service,
-      ),
-    ),
+  const namesakes = entries.flatMap((entry) =>
+    (byPerson.get(personOf(entry.customer)) ?? []).map(({ id, service }) => ({
+      entry,
+      id,
+      service,
+    })),
   );
+  const origins = await loadImports(work, distinct(namesakes.map(({ id }) => id)));
+  const matching = (sessions: ReadonlyMap<string, PastSession[]>): typeof namesakes =>
+    namesakes.filter(({ entry: { visits, customer }, id, service }) =>
+      visits
+        ? hasPackage(
+            { origin: origins.get(id), sessions: sessions.get(id) ?? [] },
+            visits,
+            closures,
+          )
+        : service === customer.service,
+    );
+  // A row that was imported before is known by that alone, which saves loading her visits.
+  const certain = new Set(matching(new Map()));
+  const doubtful = namesakes.filter((namesake) => !certain.has(namesake));
+  const sessions = await loadSessions(work, distinct(doubtful.map(({ id }) => id)));
+  return new Set(matching(sessions).map(({ entry }) => entry));
 }

@@ -55,6 +55,6 @@ function enter(
     const hints = { names: [other.customerName], at: toIso(other.start), otherRow: other.row };
     return row.refuse('nurse', 'overlap', hints);
   }
-  for (const span of wanted)
-    diary.add({ ...span, customerName: customer.motherName, row: row.number });
+  for (const { start, end } of wanted)
+    diary.add({ start, end, customerName: customer.motherName, row: row.number });
 }
