@@ -4,7 +4,9 @@ import type { Outcome, OutcomeInput, Readings } from '#types/sessions/report';
 /** A whole outcome, with whatever the report left out as blank. */
 export function outcomeOf(report: OutcomeInput): Outcome {
   return {
-    ...readingsOf(report),
+    // Written out: on Node 20 a leading spread is slow, and this is on the commonest write.
+    babyWeightG: report.babyWeightG ?? null,
+    babyTempC: report.babyTempC ?? null,
     otherBabies: (report.otherBabies ?? []).map(readingsOf),
     motherNotes: report.motherNotes?.trim() || null,
     issues: report.issues?.trim() || null,

@@ -168,4 +168,15 @@ describe('visits that overlap each other', () => {
     await coordinator.call('assignSession', { params: family.sessions[0], body });
     expect((await claim(await addNurse(), { offer: (await publish()).body })).status).toBe(200);
   });
+
+  test('take an open offer down', async () => {
+    const { coordinator, addNurse, addCustomer } = await company();
+    const family = await addCustomer({ visits: [visit('09:00'), visit('10:00')], publish: true });
+    const nurse = await addNurse();
+    const body = { startAt: at('09:30') };
+    await coordinator.call('moveSession', { params: family.sessions[1], body });
+
+    expect(await offerIds(nurse)).toEqual([]);
+    expect((await coordinator.call('getCustomer', { params: family })).openOfferId).toBeNull();
+  });
 });
