@@ -33,6 +33,8 @@ export async function openDevice(browser, { baseURL, screen, stored, onError, ..
     if (message.type() === 'error' && !REQUEST_FAILURE.test(message.text()))
       onError(message.text());
   });
+  // Under tsx, as in the scripts, the functions sent to the page call its helper `__name`.
+  await context.addInitScript('window.__name = (value) => value');
   await context.addInitScript(keepDateSubclasses);
   await context.addInitScript(countTaps);
   return context;

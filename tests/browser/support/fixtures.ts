@@ -2,6 +2,7 @@ import { resolve } from 'node:path';
 import { test as base, expect } from '@playwright/test';
 import { setUpCompany } from '#tests/support/company';
 import { startServer } from '#tests/support/server';
+import { chromiumArgs } from './chromium';
 import { openDevice } from './device';
 
 export { expect };
@@ -9,6 +10,11 @@ export { expectAccessible } from './accessibility';
 export { tapsOn } from './device';
 
 export const test = base.extend({
+  launchOptions: [
+    ({ launchOptions }, use) => use({ ...launchOptions, args: chromiumArgs }),
+    { scope: 'worker' },
+  ],
+
   /** For `startServer`: `test.use({ serverOptions: { env } })`. */
   serverOptions: [{}, { option: true }],
 

@@ -9,9 +9,12 @@ export function enlargeText(context) {
 export function sidewaysOverflow(page) {
   return page.evaluate(() => {
     const { clientWidth } = document.documentElement;
+    // A dialog's parts scroll up and down, which makes their `overflow-x` read `auto` as well.
+    const isStrip = (element) =>
+      /auto|scroll/.test(getComputedStyle(element).overflowX) &&
+      !element.matches('dialog > .frame > *');
     const isInStrip = ({ parentElement: parent }) =>
-      parent !== null &&
-      (/auto|scroll/.test(getComputedStyle(parent).overflowX) || isInStrip(parent));
+      parent !== null && (isStrip(parent) || isInStrip(parent));
     const sticksOut = (element) => {
       const { left, right } = element.getBoundingClientRect();
       const spills = getComputedStyle(element).overflowX === 'visible';

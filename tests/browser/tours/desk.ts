@@ -1,0 +1,101 @@
+import { alertMessages } from '#shared/messages/care/alerts';
+import { reportMessages as careMessages } from '#shared/messages/care/report';
+import { reviewMessages as changeMessages } from '#shared/messages/coordinator/change-review';
+import { customerPageMessages } from '#shared/messages/coordinator/customer-page';
+import { heldReportMessages } from '#shared/messages/coordinator/held-reports';
+import { visitMessages } from '#shared/messages/coordinator/visit';
+import { deskCalendarMessages } from '#shared/messages/desk/calendar';
+import { closureMessages } from '#shared/messages/desk/closures';
+import { leaveMessages } from '#shared/messages/desk/leave';
+import { reviewMessages } from '#shared/messages/hiring/review';
+import { reportMessages } from '#shared/messages/spreadsheets/reports';
+import { accessMessages } from '#shared/messages/staff/access';
+import { rosterMessages } from '#shared/messages/staff/roster';
+import { settingsMessages } from '#shared/messages/staff/settings';
+import { needingAttention } from '#tests/support/sample-company';
+import { stop } from './stops';
+
+const desk = (path, ...dialogs) => stop(`/coordinator/${path}`, ...dialogs);
+
+export async function todayStops({ coordinator, nurse }, language) {
+  const { heldReportId } = await needingAttention(coordinator, 'held_report');
+  const { leave } = await needingAttention(coordinator, 'nurse_on_leave');
+  const { visit } = await needingAttention(coordinator, 'late_start');
+  const { fullName } = await coordinator.call('getNurse', { params: nurse });
+  const { filters } = deskCalendarMessages[language];
+  const { report } = leaveMessages[language];
+  return [
+    desk('today', [alertMessages[language].handle], [report], [report, new RegExp(fullName)]),
+    desk('calendar', [filters.district], [filters.service]),
+    desk(`calendar?view=week&nurseId=${visit.nurse.id}`, [new RegExp(visit.customerName)]),
+    desk(`held-reports/${heldReportId}`, [heldReportMessages[language].decline]),
+    desk('planner/fill'),
+    desk(
+      `planner/cover?nurseId=${leave.nurseId}&firstDay=${leave.firstDay}&lastDay=${leave.lastDay}`,
+    ),
+    desk('more'),
+  ];
+}
+
+export async function customerStops({ coordinator }, language) {
+  const { customer, sessionId } = await needingAttention(coordinator, 'urgent_alert');
+  const missed = await needingAttention(coordinator, 'missed');
+  const late = await needingAttention(coordinator, 'late_start');
+  const family = customerPageMessages[language];
+  const { actions } = visitMessages[language];
+  const editRow = new RegExp(`^${changeMessages[language].edit('')}`);
+  return [
+    desk('customers'),
+    desk('customers/new'),
+    desk(`customers/${customer.id}/edit`),
+    desk(
+      `customers/${customer.id}`,
+      [family.extend, editRow],
+      [family.moveRest],
+      [family.handOver],
+      [family.sendSchedule],
+      [family.cancel],
+    ),
+    desk(`sessions/${sessionId}`, [careMessages[language].correct]),
+    desk(`sessions/${missed.visit.id}`, [actions.makeUp], [actions.waive]),
+    desk(`sessions/${late.visit.id}`, [actions.offerAgain], [actions.record], [actions.cancel]),
+  ];
+}
+
+export async function staffStops({ coordinator, nurse }, language) {
+  const applicationAt = async (status) => {
+    const { items } = await coordinator.call('listApplications', { query: { status } });
+    return `applications/${items[0].id}`;
+  };
+  const { actions, reject } = reviewMessages[language];
+  const { changeNumber } = accessMessages[language];
+  return [
+    desk('applications'),
+    desk(await applicationAt('submitted'), [actions.interview_scheduled], [reject]),
+    desk(await applicationAt('trained'), [actions.contracted]),
+    desk('nurses'),
+    desk('nurses/new'),
+    desk(`nurses/${nurse.id}`, [changeNumber], [rosterMessages[language].deactivate]),
+    desk(`nurses/${nurse.id}/edit`),
+  ];
+}
+
+export async function officeStops({ coordinator, nurse }, language) {
+  const { items: closures } = await coordinator.call('listClosures');
+  const { name } = await coordinator.call('getMe');
+  return [
+    desk('imports'),
+    desk('reports', [reportMessages[language].moreFiles]),
+    desk('reports/unassigned'),
+    desk(`reports/${nurse.id}`),
+    desk('closures', [closureMessages[language].add]),
+    desk(`closures/${closures[0].id}`),
+    desk(
+      'settings',
+      [new RegExp(accessMessages[language].lookUp)],
+      [settingsMessages[language].addCoordinator],
+      [new RegExp(name)],
+    ),
+    desk('settings/company'),
+  ];
+}
