@@ -4,7 +4,7 @@ export const heldReportMessages = defineMessages({
   vi: {
     title: 'Duyệt báo cáo',
     situations: {
-      unknown: 'Báo cáo này không khớp với ca nào. Hãy gọi điều dưỡng để hỏi lại.',
+      unknown: 'Ca của báo cáo này không có trong dữ liệu, như sau khi khôi phục bản sao lưu.',
       credited: 'Điều dưỡng này đã được ghi nhận cho ca. Chỉ duyệt nếu đây là một lần đến khác.',
       done_by_colleague: 'Ca đã có báo cáo của người khác. Báo cáo đó vẫn được giữ nguyên.',
       started_by_colleague: 'Một điều dưỡng khác đang làm ca này.',
@@ -15,6 +15,12 @@ export const heldReportMessages = defineMessages({
       unchanged: 'Ca vẫn như cũ. Có thể giờ trên điện thoại hoặc một số liệu không hợp lệ.',
     },
     erased: 'Dữ liệu của gia đình này đã bị xóa, nên chỉ có thể từ chối báo cáo.',
+    bookAgain: 'Hãy đặt lại ca đó (giờ đã qua vẫn đặt được), rồi chọn ca ở đây.',
+    openFamily: 'Mở khách',
+    findFamily: 'Tìm khách',
+    whichVisit: 'Đây là báo cáo của ca nào?',
+    declineDeletes:
+      'Không rõ báo cáo thuộc gia đình nào, nên ghi chú và ảnh của báo cáo cũng sẽ bị xóa.',
     report: 'Báo cáo của điều dưỡng',
     session: 'Ca hiện tại',
     nurse: 'Điều dưỡng',
@@ -61,7 +67,7 @@ export const heldReportMessages = defineMessages({
   en: {
     title: 'Review a report',
     situations: {
-      unknown: 'This report matches no session. Call the nurse to ask about it.',
+      unknown: 'This report’s session is not in the records, as after a restore.',
       credited: 'This nurse already has credit for the session. Accept only if she went twice.',
       done_by_colleague: 'Someone else has reported on the session. That report will stay.',
       started_by_colleague: 'Another nurse is doing this session now.',
@@ -72,6 +78,11 @@ export const heldReportMessages = defineMessages({
       unchanged: 'The session is unchanged. The phone’s clock or a value may have been invalid.',
     },
     erased: 'This family’s data has been erased, so the report can only be declined.',
+    bookAgain: 'Book it again (a past time is allowed), then choose it here.',
+    openFamily: 'Open the customer',
+    findFamily: 'Find the customer',
+    whichVisit: 'Which session does it report on?',
+    declineDeletes: 'Its family is unknown, so its notes and photo will be deleted too.',
     report: 'The nurse’s report',
     session: 'The session now',
     nurse: 'Nurse',

@@ -43,8 +43,8 @@
   <a class="button" [appCall]="held().nursePhone">{{ t().callNurse }}</a>
 </section>
 
-@if (session) {
-  <div class="stack">
+<div class="stack">
+  @if (session) {
     <section class="card stack">
       <div class="spread">
         <h2>{{ t().session }}</h2>
@@ -80,6 +80,6 @@
         {{ t().openSession }}
       </a>
     </section>
-    <ng-content />
-  </div>
-}
+  }
+  <ng-content />
+</div>

@@ -3,6 +3,7 @@ import { NonNullableFormBuilder } from '@angular/forms';
 import { NotesField } from '#interfaces/app/ui/fields/notes-field';
 import { Dialog } from '#interfaces/app/ui/overlays/dialog';
 import { DialogRef } from '#interfaces/app/ui/overlays/dialogs';
+import { Notice } from '#interfaces/app/ui/parts/notice';
 import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
@@ -13,10 +14,13 @@ import { declineHeldReport } from '#types/contract/sessions/held-reports';
 
 @Component({
   selector: 'app-decline-dialog',
-  imports: [Dialog, Form, NotesField, SubmitButton],
+  imports: [Dialog, Form, NotesField, Notice, SubmitButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-dialog [heading]="t().declineHeading">
+      @if (deletes()) {
+        <app-notice tone="amber">{{ t().declineDeletes }}</app-notice>
+      }
       <form [appForm]="saving">
         <app-notes-field
           [control]="form.controls.reason"
@@ -31,6 +35,8 @@ import { declineHeldReport } from '#types/contract/sessions/held-reports';
 })
 export class DeclineDialog {
   readonly id = input.required<string>();
+  /** Its family is unknown, so no erasure could find its notes later. */
+  readonly deletes = input(false);
   readonly dialog = inject<DialogRef<void>>(DialogRef);
 
   private readonly api = inject(Api);

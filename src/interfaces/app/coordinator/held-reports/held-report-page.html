@@ -1,7 +1,7 @@
 @let review = held.value();
 <app-page
   [heading]="t().title"
-  [subheading]="review?.session?.customer?.motherName"
+  [subheading]="review?.family?.motherName"
   back="/coordinator/today"
   width="wide"
   [refresh]="held"
@@ -22,24 +22,34 @@
       </app-notice>
     } @else if (review.session && review.placements.length === 0) {
       <app-notice tone="amber" [heading]="t().erased" />
+    } @else if (!review.session) {
+      <app-notice tone="amber" [heading]="t().situations.unknown">
+        {{ t().bookAgain }}
+        <a
+          action
+          class="button"
+          [routerLink]="'/coordinator/customers/' + (review.family?.id ?? '')"
+        >
+          {{ review.family ? t().openFamily : t().findFamily }}
+        </a>
+      </app-notice>
     } @else {
       <app-notice tone="amber" [heading]="t().situations[situationOf(review)]" />
     }
 
     <app-comparison [held]="review">
-      @if (review.placements.length > 0) {
+      @if (ways().length > 0) {
         <fieldset #choices>
-          <legend class="strong">{{ t().decision }}</legend>
+          <legend class="strong">{{ review.session ? t().decision : t().whichVisit }}</legend>
           <div class="list">
-            @for (choice of review.placements; track choice) {
-              @let words = t().placements[choice];
-              <label appRow [heading]="words.heading" [detail]="words.detail">
+            @for (way of ways(); track way.key) {
+              <label appRow [heading]="way.heading" [detail]="way.detail">
                 <input
                   start
                   type="radio"
                   name="placement"
-                  [checked]="placement() === choice"
-                  (change)="placement.set(choice)"
+                  [checked]="chosen() === way.key"
+                  (change)="chosen.set(way.key)"
                 />
               </label>
             }
@@ -55,7 +65,7 @@
         <button type="button" class="button outline tone-red" (click)="decline()">
           {{ t().decline }}
         </button>
-        @if (review.placements.length > 0) {
+        @if (ways().length > 0) {
           <button
             type="button"
             class="button main"

@@ -22,13 +22,21 @@ import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { failureText } from '#interfaces/app/ui/text/failure-text';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { situationOf } from '#lib/sessions/held-reports/situation';
+import { formatDayTime } from '#lib/text/format/dates';
 import { Api } from '#services/device/api/api';
 import { isRefusal } from '#services/device/api/api-failure';
 import { heldReportMessages } from '#shared/messages/coordinator/held-reports';
 import { acceptHeldReport, getHeldReport } from '#types/contract/sessions/held-reports';
-import type { Placement } from '#types/sessions/held-report';
+import { Placement } from '#types/sessions/held-report';
 import { Comparison } from './comparison';
 import { DeclineDialog } from './decline-dialog';
+
+interface Way {
+  key: string;
+  body: { placement?: Placement; sessionId?: string };
+  heading: string;
+  detail: string;
+}
 
 @Component({
   selector: 'app-held-report-page',
@@ -62,17 +70,35 @@ export class HeldReportPage {
   protected readonly held = injectLoader(() =>
     this.api.call(getHeldReport, { params: { id: this.id() } }),
   );
-  private readonly placements = computed(() => this.held.value()?.placements ?? [], {
+  /** The ways to accept it: on or beside its session, or as one of the visits that it could be. */
+  protected readonly ways = computed((): Way[] => {
+    const { placements = [], candidates = [] } = this.held.value() ?? {};
+    return [
+      ...placements.map((placement) => ({
+        key: placement,
+        body: { placement },
+        ...this.t().placements[placement],
+      })),
+      ...candidates.map(({ id, startAt, customer, nurseName }) => ({
+        key: id,
+        body: { sessionId: id },
+        heading: formatDayTime(startAt, this.language()),
+        detail: [customer?.motherName, nurseName ?? this.t().noNurse].filter(Boolean).join(' · '),
+      })),
+    ];
+  });
+  private readonly keys = computed(() => this.ways().map(({ key }) => key), {
     equal: (a, b) => a.join() === b.join(),
   });
-  /** Where there are two ways, neither is chosen for her. */
-  protected readonly placement = linkedSignal(() =>
-    this.placements().length === 1 ? this.placements()[0] : undefined,
-  );
+  /** Where there are several ways, none is chosen for her. Nor is a visit that is only a guess. */
+  protected readonly chosen = linkedSignal((): string | undefined => {
+    const [only, ...others] = this.keys();
+    return others.length === 0 ? Placement.safeParse(only).data : undefined;
+  });
 
-  protected readonly accepting = injectAction<Placement>(
-    async (placement, options) => {
-      const request = { params: { id: this.id() }, body: { placement } };
+  protected readonly accepting = injectAction<Way['body']>(
+    async (body, options) => {
+      const request = { params: { id: this.id() }, body };
       this.held.set(await this.api.call(acceptHeldReport, request, options));
     },
     async (error) => {
@@ -83,9 +109,9 @@ export class HeldReportPage {
   );
 
   protected async accept(): Promise<void> {
-    const placement = this.placement();
-    if (placement) {
-      await this.accepting.run(placement);
+    const way = this.ways().find(({ key }) => key === this.chosen());
+    if (way) {
+      await this.accepting.run(way.body);
     } else {
       this.toasts.show(this.t().chooseFirst);
       this.choices()?.nativeElement.scrollIntoView({ block: 'center' });
@@ -93,7 +119,7 @@ export class HeldReportPage {
   }
 
   protected async decline(): Promise<void> {
-    await this.dialogs.open(DeclineDialog, { id: this.id() });
+    await this.dialogs.open(DeclineDialog, { id: this.id(), deletes: !this.held.value()?.family });
     await this.held.reload();
   }
 }
