@@ -1,6 +1,6 @@
 import { visit } from '#tests/support/company';
 import { at } from '#tests/support/server';
-import { button, topDialog } from '../support/controls';
+import { button, radio, topDialog } from '../support/controls';
 import { expect, expectAccessible, tapsOn, test } from '../support/fixtures';
 import { sessionsOf } from './steps';
 
@@ -66,6 +66,31 @@ test('a package steps over Tết, and a past time is warned of', async ({ compan
     Number(startAt.slice(8, 10)),
   );
   expect(days).toEqual([1, 2, 3, 4, 11, 12, 13, 14, 15, 16]);
+});
+
+test('visits that overlap each other are not published until one is moved', async ({
+  company,
+  open,
+}) => {
+  const family = await company.addCustomer({ visits: [visit('2027-01-06 09:00')] });
+  const page = await open(company.coordinator, `/coordinator/customers/${family.id}`);
+  const reason = /một điều dưỡng không nhận hết được/;
+
+  await button(page, 'Thêm ca').click();
+  await radio(page, 'Ngày mai 09:30').click();
+  await expect(topDialog(page)).toContainText(reason);
+  await expect(button(page, 'Đăng 1 ca')).toBeDisabled();
+  await radio(page, 'Để sau').click();
+  await button(page, 'Lưu 1 ca').click();
+  await expect(page.getByRole('main')).toContainText(reason);
+  await expect(button(page, 'Đăng ca')).toBeDisabled();
+
+  await button(page, 'Dời lịch').click();
+  await radio(page, 'Chỉ ca này').click();
+  await radio(page, 'Ngày mai 08:00').click();
+  await button(page, 'Dời 1 ca').click();
+  await button(page, 'Đăng ca').click();
+  await expect(page.getByText('Đã đăng 2 ca, đang chờ người nhận')).toBeVisible();
 });
 
 test('a missed last visit is made up, which reopens the family', async ({ company, open }) => {

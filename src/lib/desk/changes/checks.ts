@@ -1,3 +1,4 @@
+import type { DayRange } from '#types/people/leave';
 import type { Fit } from '#types/sessions/booking';
 import type { VisitChange, VisitCheck } from '#types/sessions/change';
 import type { NurseProfile } from '#types/people/nurse';
@@ -9,7 +10,7 @@ import {
   type Move,
   type Planned,
 } from '../../sessions/changes';
-import { type ClosedDays, isClosed } from '../../sessions/package';
+import { isClosed } from '../../sessions/package';
 import { isBusy } from '../../sessions/status';
 import { dayOf } from '../../time/vietnam-time';
 
@@ -22,7 +23,7 @@ interface Trial {
   /** All of hers, as they are now. */
   sessions: readonly Planned[];
   nurses: readonly NurseProfile[];
-  closures: readonly (ClosedDays & { name: string })[];
+  closures: readonly (DayRange & { name: string })[];
   /** Whose the clashing sessions are, by their ids. */
   customerNames: ReadonlyMap<string, string>;
 }

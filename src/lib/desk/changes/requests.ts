@@ -1,6 +1,6 @@
+import type { DayRange } from '#types/people/leave';
 import type { VisitChange } from '#types/sessions/change';
 import type { Session } from '#types/sessions/session';
-import type { ClosedDays } from '../../sessions/package';
 import { clockOf, dayOf, daysBetween, timeAt } from '../../time/vietnam-time';
 import { type Shift, shiftVisits } from './shift';
 
@@ -26,7 +26,7 @@ export function updating(
   visits: readonly Session[],
   anchor: Session,
   target: Target,
-  closures: readonly ClosedDays[],
+  closures: readonly DayRange[],
 ): VisitChange[] {
   const start = Date.parse(anchor.startAt);
   const shift = {

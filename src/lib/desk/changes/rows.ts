@@ -1,6 +1,6 @@
 import type { VisitChange } from '#types/sessions/change';
 import type { NewSession, Session } from '#types/sessions/session';
-import { isOnOffer } from '../../offers/matching';
+import { canBeOffered, isOnOffer } from '../../offers/matching';
 import { spanOf } from '../../time/vietnam-time';
 
 export interface ChosenNurse {
@@ -69,9 +69,21 @@ export function changesAnything(row: ChangeRow): boolean {
 }
 
 export function leavesVisitsToOffer(rows: readonly ChangeRow[], now: number): boolean {
-  return rows.some(({ nurseId, ...visit }) =>
-    isOnOffer({ status: 'scheduled', nurseId, endAt: spanOf(visit).end }, now),
-  );
+  return rows.some((row) => isOnOffer(offerable(row), now));
+}
+
+/** Whether the change leaves the family with visits that lack a nurse and overlap each other. */
+export function leavesOverlapToOffer(
+  rows: readonly ChangeRow[],
+  sessions: readonly Session[],
+  now: number,
+): boolean {
+  const changed = new Set(rows.map((row) => row.before?.id));
+  const visits = [
+    ...sessions.filter(({ id, status }) => status === 'scheduled' && !changed.has(id)),
+    ...rows.filter((row) => row.change.kind !== 'cancel'),
+  ].map(offerable);
+  return visits.some((visit) => isOnOffer(visit, now)) && !canBeOffered(visits, now);
 }
 
 /** What the nurse picker needs to know of these visits. */
@@ -90,6 +102,11 @@ export function questionAbout(
       service,
     })),
   };
+}
+
+function offerable(visit: NewSession & ChosenNurse): Parameters<typeof canBeOffered>[0][number] {
+  const { start, end } = spanOf(visit);
+  return { status: 'scheduled', nurseId: visit.nurseId, startAt: start, endAt: end };
 }
 
 function edited(change: VisitChange, { startAt, nurse }: RowEdit): VisitChange {

@@ -1,5 +1,7 @@
+import { everyWeekday } from '#types/fields';
+import type { DayRange } from '#types/people/leave';
 import { distinct } from '../../collections';
-import { type ClosedDays, isClosed } from '../../sessions/package';
+import { isClosed } from '../../sessions/package';
 import {
   addDays,
   clockOf,
@@ -9,8 +11,6 @@ import {
   toIso,
   weekdayOf,
 } from '../../time/vietnam-time';
-
-const WEEK = [0, 1, 2, 3, 4, 5, 6];
 
 type Timed = { startAt: string };
 type IsWorking = (day: string) => boolean;
@@ -31,21 +31,25 @@ function daysOf(visits: readonly Timed[]): string[] {
 }
 
 /** Visits that lie in a closure were booked before it, so it explains none of their gaps. */
-function steppedOver(days: readonly string[], closures: readonly ClosedDays[]): ClosedDays[] {
+function steppedOver(days: readonly string[], closures: readonly DayRange[]): DayRange[] {
   return closures.filter((closure) => !days.some((day) => isClosed(day, [closure])));
 }
 
 /** The weekdays that visits keep to: all but those that they passed over and never used. */
-export function weekdaysOf(visits: readonly Timed[], closures: readonly ClosedDays[]): number[] {
+export function weekdaysOf(visits: readonly Timed[], closures: readonly DayRange[]): number[] {
   const days = daysOf(visits);
   const used = new Set(days.map(weekdayOf));
   const skipped = steppedOver(days, closures);
   const passed = new Set<number>();
   const last = days.at(-1) ?? '';
-  for (let day = days[0] ?? ''; day < last && passed.size < WEEK.length; day = addDays(day, 1)) {
+  for (
+    let day = days[0] ?? '';
+    day < last && passed.size < everyWeekday.length;
+    day = addDays(day, 1)
+  ) {
     if (!isClosed(day, skipped)) passed.add(weekdayOf(day));
   }
-  return WEEK.filter((weekday) => used.has(weekday) || !passed.has(weekday));
+  return everyWeekday.filter((weekday) => used.has(weekday) || !passed.has(weekday));
 }
 
 /**
@@ -55,7 +59,7 @@ export function weekdaysOf(visits: readonly Timed[], closures: readonly ClosedDa
 export function shiftVisits(
   visits: readonly Timed[],
   shift: Shift,
-  closures: readonly ClosedDays[],
+  closures: readonly DayRange[],
 ): string[] {
   const newDays = shift.days === 0 ? undefined : shiftDays(visits, shift, closures);
   return visits.map(({ startAt }) => {
@@ -68,10 +72,10 @@ export function shiftVisits(
 function shiftDays(
   visits: readonly Timed[],
   shift: Shift,
-  closures: readonly ClosedDays[],
+  closures: readonly DayRange[],
 ): Map<string, string> {
   const { days, keepWeekdays, weekdays = weekdaysOf(visits, closures) } = shift;
-  const worksOn = (turn: number, closed: readonly ClosedDays[]): IsWorking => {
+  const worksOn = (turn: number, closed: readonly DayRange[]): IsWorking => {
     return (day) => weekdays.includes(weekdayOf(addDays(day, -turn))) && !isClosed(day, closed);
   };
   const worked = worksOn(0, steppedOver(daysOf(visits), closures));

@@ -1,15 +1,15 @@
 import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
+import type { DayRange } from '#types/people/leave';
 import type { VisitChange } from '#types/sessions/change';
-import { Day, optionalText, Weekday, within } from '#types/fields';
+import { Day, everyWeekday, optionalText, Weekday, within } from '#types/fields';
 import { ServiceType } from '#types/service';
 import { Duration, type Session } from '#types/sessions/session';
 import { isBought } from '../../sessions/numbering';
-import { type ClosedDays, expandPackage } from '../../sessions/package';
+import { expandPackage } from '../../sessions/package';
 import { addDays, clockOf, dayOf } from '../../time/vietnam-time';
 import { weekdaysOf } from './shift';
 
-const EVERY_DAY = [0, 1, 2, 3, 4, 5, 6];
 const USUAL_COUNT = 10;
 const USUAL_EXTENSION = 5;
 
@@ -31,7 +31,7 @@ const TypedInteger = z.pipe(
 
 export const TypedStart = z.object({ day: Day, clock: z.iso.time({ precision: -1 }) });
 
-const TypedTiming = z.extend(TypedStart, { durationMin: z.pipe(TypedInteger, Duration) });
+export const TypedTiming = z.extend(TypedStart, { durationMin: z.pipe(TypedInteger, Duration) });
 
 export const TypedMove = z.extend(TypedTiming, {
   keepWeekdays: z.boolean(),
@@ -63,7 +63,7 @@ export function usualPackage(service: ServiceType, today: string): PackageAsType
     day: addDays(today, 1),
     clock: '09:00',
     durationMin: String(usualMinutes[service]),
-    weekdays: EVERY_DAY,
+    weekdays: [...everyWeekday],
     count: String(USUAL_COUNT),
   };
 }
@@ -72,7 +72,7 @@ export function usualPackage(service: ServiceType, today: string): PackageAsType
 export function packageAfter(
   model: Session,
   sessions: readonly Session[],
-  { today, closures, single }: { today: string; closures: readonly ClosedDays[]; single: boolean },
+  { today, closures, single }: { today: string; closures: readonly DayRange[]; single: boolean },
 ): PackageAsTyped {
   const alike = sessions.filter(
     (session) => session.service === model.service && session.status !== 'cancelled',
@@ -97,18 +97,18 @@ export function packageAfter(
 /** A single visit goes on the very day that was chosen; only a package steps over days. */
 export function adding(
   plan: z.output<typeof TypedPackage>,
-  closures: readonly ClosedDays[],
+  closures: readonly DayRange[],
   links: { nurseId: string | null; packageId?: string; makeUpFor?: string },
 ): VisitChange[] {
   const single = plan.count === 1;
   return expandPackage(
-    { ...plan, firstDay: plan.day, weekdays: single ? EVERY_DAY : plan.weekdays },
+    { ...plan, firstDay: plan.day, weekdays: single ? everyWeekday : plan.weekdays },
     single ? [] : closures,
   ).map((session) => ({ kind: 'add', ...session, ...links }));
 }
 
 /** The closures that lie between a package's first day and its last visit. */
-export function closuresSkipped<Closure extends ClosedDays>(
+export function closuresSkipped<Closure extends DayRange>(
   firstDay: string,
   visits: readonly { startAt: string }[],
   closures: readonly Closure[],

@@ -33,6 +33,10 @@ export const reviewMessages = defineMessages({
     clashes: (count: number) => `${count} ca trùng giờ`,
     warnings: (count: number) => `${count} ca cần lưu ý`,
     resolve: (count: number) => `Sửa ${count} ca trùng giờ để tiếp tục`,
+    overlapsItself:
+      'Khách có hai ca trùng giờ nên một điều dưỡng không nhận hết được. Hãy đổi giờ hoặc giao riêng một ca rồi mới đăng.',
+    withdrawsOffer:
+      'Khách sẽ có hai ca trùng giờ chưa có người, nên các ca đang đăng sẽ được thu hồi.',
     was: (when: string) => `Trước: ${when}`,
     nobody: 'Chưa có người',
     unchanged: 'Giữ nguyên',
@@ -57,6 +61,10 @@ export const reviewMessages = defineMessages({
     clashes: (count) => plural(count, 'clash', 'clashes'),
     warnings: (count) => `${count} to look at`,
     resolve: (count) => `Resolve ${plural(count, 'clash', 'clashes')} to go on`,
+    overlapsItself:
+      'Two of this customer’s sessions overlap, so no one nurse can take them. Move or assign one before you publish.',
+    withdrawsOffer:
+      'Two sessions with no nurse would overlap, so the open offer will be withdrawn.',
     was: (when) => `Was ${when}`,
     nobody: 'Unassigned',
     unchanged: 'Unchanged',
@@ -73,5 +81,20 @@ export const reviewMessages = defineMessages({
     durationRange: (min, max) => `From ${min} to ${max} minutes.`,
     nurse: 'Nurse',
     chooseNurse: 'Choose a nurse',
+  },
+});
+
+export const freeTimeMessages = defineMessages({
+  vi: {
+    of: (nurse: string) => `Giờ trống của ${nurse}`,
+    any: 'Chọn nhanh',
+    none: 'Không còn giờ trống',
+    unknown: 'Chưa tải được lịch',
+  },
+  en: {
+    of: (nurse) => `${nurse}’s free times`,
+    any: 'Quick choices',
+    none: 'No free time left',
+    unknown: 'Her schedule did not load',
   },
 });

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { daysOf, joinLeave } from '#lib/people/leave/days';
-import { movePastClosure } from '#lib/people/leave/past-closure';
+import { movePastClosure } from '#lib/desk/changes/past-closure';
 import { expandPackage } from '#lib/sessions/package';
 import { addDays, dayOf } from '#lib/time/vietnam-time';
 

@@ -1,9 +1,9 @@
-import type { ClosedDays } from '#lib/sessions/package';
 import type { Api } from '#services/device/api/api';
 import { getCustomer } from '#types/contract/customers';
 import { listClosures } from '#types/contract/people/leave';
 import { getSession, listSessions } from '#types/contract/sessions/sessions';
 import type { Customer } from '#types/customer';
+import type { DayRange } from '#types/people/leave';
 import type { Session } from '#types/sessions/session';
 
 export interface Family {
@@ -17,7 +17,7 @@ export interface Visit extends Family {
 }
 
 export interface Closures {
-  closures: (ClosedDays & { name: string })[];
+  closures: (DayRange & { name: string })[];
 }
 
 export async function loadFamily(api: Api, customerId: string): Promise<Family> {

@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import { isAdultCare } from '#lib/customers/babies';
-import { isPlainMove, movePastClosure } from '#lib/people/leave/past-closure';
+import { isPlainMove, movePastClosure } from '#lib/desk/changes/past-closure';
 import { Api } from '#services/device/api/api';
 import { isRefusal } from '#services/device/api/api-failure';
 import type { CalendarVisit } from '#types/desk/calendar';

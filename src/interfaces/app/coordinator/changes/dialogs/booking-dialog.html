@@ -26,6 +26,14 @@
               />
             </div>
           }
+          @if (single()) {
+            <app-free-times
+              [controls]="form.controls"
+              [typed]="typed()"
+              [family]="loaded"
+              [nurse]="nurse()"
+            />
+          }
           <app-timing-fields
             [controls]="form.controls"
             [dayLabel]="single() ? undefined : t().firstDay"
@@ -55,15 +63,15 @@
       </app-two-panes>
     </form>
   }
-  @if (allPast()) {
-    <app-notice footer tone="amber">{{ t().allPast }}</app-notice>
+  @if (unpublishable(); as reason) {
+    <app-notice footer tone="amber">{{ reason }}</app-notice>
   }
   @if (filled() && !madeUp) {
     <app-review-submit
       footer
       [review]="review"
       [submission]="saving"
-      [blocked]="allPast() || (count === 0 && review.rows().length > 0)"
+      [blocked]="!!unpublishable() || (count === 0 && review.rows().length > 0)"
     >
       {{ count ? t().confirm[typed().staffing](count) : t().headings[kind] }}
     </app-review-submit>

@@ -24,7 +24,7 @@ import type { SendOptions } from '#interfaces/app/ui/saving/action';
 import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { type ChosenNurse, leavesVisitsToOffer, questionAbout } from '#lib/desk/changes/rows';
+import { type ChosenNurse, questionAbout } from '#lib/desk/changes/rows';
 import {
   adding,
   closuresSkipped,
@@ -50,7 +50,8 @@ import { onceLoaded } from '../once-loaded';
 import { injectReview } from '../review/review';
 import { ReviewList } from '../review/review-list';
 import { ReviewSubmit } from '../review/review-submit';
-import { TimingFields } from '../timing-fields';
+import { FreeTimes } from '../times/free-times';
+import { TimingFields } from '../times/timing-fields';
 import { TwoPanes } from './two-panes';
 
 export type BookingRequest =
@@ -68,6 +69,7 @@ type Loaded = Family & Closures & { session?: Session };
     ChipsField,
     Dialog,
     Form,
+    FreeTimes,
     LoadState,
     Notice,
     NurseField,
@@ -130,7 +132,7 @@ export class BookingDialog {
   protected readonly filled = onceLoaded(this.family.value, (loaded) => this.fill(loaded));
 
   private readonly plan = computed(() => TypedPackage.safeParse(this.typed()).data);
-  private readonly nurse = computed(() =>
+  protected readonly nurse = computed(() =>
     this.typed().staffing === 'assign' ? this.typed().nurse : null,
   );
   protected readonly single = computed(() => Number(this.typed().count) === 1);
@@ -146,15 +148,13 @@ export class BookingDialog {
       .map((closure) => closure.name)
       .join(', '),
   );
-  private readonly mayPublish = computed(() =>
-    leavesVisitsToOffer(this.review.included(), this.clock.now()),
-  );
-  protected readonly allPast = computed(
-    () =>
-      this.typed().staffing === 'offer' &&
-      this.review.included().some((row) => !row.nurseId) &&
-      !this.mayPublish(),
-  );
+  /** Why these visits cannot be published. */
+  protected readonly unpublishable = computed(() => {
+    const { included, mayPublish, overlapsItself } = this.review;
+    if (this.typed().staffing !== 'offer' || included().every((row) => row.nurseId)) return null;
+    if (!mayPublish()) return this.t().allPast;
+    return overlapsItself() ? this.words().overlapsItself : null;
+  });
 
   protected readonly saving = injectSubmission({
     form: this.form,
@@ -221,7 +221,7 @@ export class BookingDialog {
     const { staffing } = this.typed();
     const body = {
       visits: this.review.visits(),
-      publish: staffing === 'offer' && this.mayPublish(),
+      publish: staffing === 'offer' && this.review.mayPublish(),
     };
     await this.api.call(applyChange, { params: { id: this.question().customerId }, body }, options);
     return this.t().done[staffing](body.visits.length);

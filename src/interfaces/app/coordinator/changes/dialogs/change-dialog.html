@@ -13,6 +13,13 @@
       <app-two-panes>
         <div class="stack">
           @if (kind === 'move') {
+            <app-free-times
+              [controls]="form.controls"
+              [typed]="typed()"
+              [family]="loaded"
+              [nurse]="typed().nurse ?? loaded.session"
+              [moving]="inScope()"
+            />
             <app-move-fields
               [controls]="form.controls"
               [day]="typed().day"
@@ -61,13 +68,16 @@
   } @else if (loaded && filled()) {
     <app-notice tone="amber">{{ t().notScheduled }}</app-notice>
   }
+  @if (open && overlap(); as overlap) {
+    <app-notice footer tone="amber">{{ words()[overlap] }}</app-notice>
+  }
   @if (open) {
     <app-review-submit
       footer
       [review]="review"
       [submission]="saving"
       [danger]="kind === 'cancel'"
-      [blocked]="count === 0"
+      [blocked]="count === 0 || overlap() === 'overlapsItself'"
     >
       {{ count ? t().confirm[deed()](count) : t().nothingYet }}
     </app-review-submit>

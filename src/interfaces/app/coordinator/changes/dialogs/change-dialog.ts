@@ -26,7 +26,7 @@ import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { cancelling, updating } from '#lib/desk/changes/requests';
-import { type ChosenNurse, leavesVisitsToOffer, questionAbout } from '#lib/desk/changes/rows';
+import { type ChosenNurse, questionAbout } from '#lib/desk/changes/rows';
 import {
   type ChangeScope,
   distinctScopes,
@@ -37,7 +37,6 @@ import {
 import { weekdaysOf } from '#lib/desk/changes/shift';
 import { startOf, timingOf, TypedMove } from '#lib/desk/changes/typed-plan';
 import { Api } from '#services/device/api/api';
-import { Clock } from '#services/device/clock';
 import { reviewMessages } from '#shared/messages/coordinator/change-review';
 import { changeMessages } from '#shared/messages/coordinator/changes';
 import type { VisitChange } from '#types/sessions/change';
@@ -49,7 +48,8 @@ import { onceLoaded } from '../once-loaded';
 import { injectReview } from '../review/review';
 import { ReviewList } from '../review/review-list';
 import { ReviewSubmit } from '../review/review-submit';
-import { MoveFields } from './move-fields';
+import { FreeTimes } from '../times/free-times';
+import { MoveFields } from '../times/move-fields';
 import { VisitTitlePipe } from './visit-title-pipe';
 import { TwoPanes } from './two-panes';
 
@@ -70,6 +70,7 @@ type Loaded = Visit & Closures & { nurse: ChosenNurse | null };
     CheckboxField,
     Dialog,
     Form,
+    FreeTimes,
     LoadState,
     MoveFields,
     NotesField,
@@ -96,7 +97,6 @@ export class ChangeDialog {
 
   readonly dialog = inject<DialogRef<boolean>>(DialogRef);
   private readonly api = inject(Api);
-  private readonly clock = inject(Clock);
   private readonly toasts = inject(Toasts);
   private readonly nurseField = viewChild(NurseField);
   protected readonly t = injectMessages(changeMessages);
@@ -146,10 +146,14 @@ export class ChangeDialog {
     questionAbout(this.visit.value()?.customer.id ?? '', this.review.rows()),
   );
   protected readonly mayPublish = computed(
-    () =>
-      this.typed().nurse?.nurseId === null &&
-      leavesVisitsToOffer(this.review.included(), this.clock.now()),
+    () => this.typed().nurse?.nurseId === null && this.review.mayPublish(),
   );
+  /** Overlapping visits stop a new offer, and end one that is open. */
+  protected readonly overlap = computed((): 'withdrawsOffer' | 'overlapsItself' | null => {
+    if (!this.review.overlapsItself()) return null;
+    if (this.visit.value()?.customer.openOfferId) return 'withdrawsOffer';
+    return this.typed().publish && this.mayPublish() ? 'overlapsItself' : null;
+  });
   /** The main nurse whom this change could replace. */
   protected readonly outgoing = computed(() => {
     const [customer, { nurse }] = [this.visit.value()?.customer, this.typed()];
@@ -164,7 +168,9 @@ export class ChangeDialog {
     const moves = kind === 'move' && this.review.included().every((row) => row.moved);
     if (!nurse || moves) return 'move';
     if (nurse.nurseId) return 'reassign';
-    return publish && this.mayPublish() ? 'offer' : 'unassign';
+    return publish && this.mayPublish() && this.overlap() !== 'withdrawsOffer'
+      ? 'offer'
+      : 'unassign';
   });
 
   protected readonly saving = injectSubmission({
@@ -228,7 +234,7 @@ export class ChangeDialog {
       visits,
       reason,
       mainNurseId: handover && this.outgoing() ? nurse?.nurseId : undefined,
-      publish: publish && this.mayPublish(),
+      publish: publish && this.mayPublish() && !this.overlap(),
     };
     await this.api.call(applyChange, { params: { id: this.question().customerId }, body }, options);
     this.toasts.show(done);

@@ -4,6 +4,8 @@ import { injectLanguage } from '#interfaces/app/ui/text/messages';
 import {
   type ChangeRow,
   changesAnything,
+  leavesOverlapToOffer,
+  leavesVisitsToOffer,
   type Proposal,
   type RowEdit,
   rowsOf,
@@ -11,6 +13,7 @@ import {
 import { describeWarnings } from '#lib/desk/changes/warnings';
 import { Api } from '#services/device/api/api';
 import { isRefusal } from '#services/device/api/api-failure';
+import { Clock } from '#services/device/clock';
 import type { VisitChange, VisitCheck } from '#types/sessions/change';
 import { previewChange } from '#types/contract/sessions/changes';
 import type { Family } from '../family';
@@ -28,6 +31,10 @@ export interface Review {
   readonly clashing: Signal<ChangeRow[]>;
   /** The warnings of each visit that has any, in words. */
   readonly warnings: Signal<string[][]>;
+  /** Some of the rows are still to come and have no nurse. */
+  readonly mayPublish: Signal<boolean>;
+  /** The family's visits with no nurse would overlap, so no offer can hold them. */
+  readonly overlapsItself: Signal<boolean>;
   readonly preview: Loadable;
   /** The key of the row that is open for editing. */
   readonly editing: WritableSignal<string | null>;
@@ -41,11 +48,11 @@ export function injectReview(
   propose: () => Omit<Proposal, 'sessions'>,
 ): Review {
   const api = inject(Api);
+  const now = inject(Clock).now;
   const language = injectLanguage();
   const edits = signal(new Map<string, RowEdit>());
-  const rows = computed(() =>
-    rowsOf({ ...propose(), sessions: family.value()?.sessions ?? [] }, edits()),
-  );
+  const sessions = computed(() => family.value()?.sessions ?? []);
+  const rows = computed(() => rowsOf({ ...propose(), sessions: sessions() }, edits()));
   const included = computed(() => rows().filter(changesAnything), { equal: sameJson });
   const customerId = computed(() => family.value()?.customer.id);
 
@@ -84,6 +91,8 @@ export function injectReview(
         .map((check) => describeWarnings(check, language()))
         .filter((warnings) => warnings.length > 0),
     ),
+    mayPublish: computed(() => leavesVisitsToOffer(included(), now())),
+    overlapsItself: computed(() => leavesOverlapToOffer(included(), sessions(), now())),
     editing: signal(null),
     edit: (key, edit) => edits.update((all) => new Map(all).set(key, { ...all.get(key), ...edit })),
   };

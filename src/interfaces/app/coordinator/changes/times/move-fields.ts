@@ -2,9 +2,8 @@ import { ChangeDetectionStrategy, Component, computed, input } from '@angular/co
 import type { FormControl } from '@angular/forms';
 import { CheckboxField } from '#interfaces/app/ui/fields/checkbox-field';
 import { WeekdaysPipe } from '#interfaces/app/ui/text/date-pipes';
-import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { startOf } from '#lib/desk/changes/typed-plan';
-import { formatDay } from '#lib/text/format/dates';
 import { daysBetween } from '#lib/time/vietnam-time';
 import { changeMessages } from '#shared/messages/coordinator/changes';
 import { Day } from '#types/fields';
@@ -38,7 +37,6 @@ export class MoveFields {
   /** Those that the visits moving with it keep to, if there are any. */
   readonly weekdays = input.required<readonly number[] | null>();
 
-  private readonly language = injectLanguage();
   protected readonly t = injectMessages(changeMessages);
   private readonly firstDay = computed(() => startOf(this.session()).day);
   protected readonly shift = computed(() =>
@@ -47,7 +45,6 @@ export class MoveFields {
   protected readonly dayHint = computed(() => {
     const days = this.shift();
     if (days === 0) return undefined;
-    const distance = days < 0 ? this.t().earlier(-days) : this.t().later(days);
-    return `${formatDay(this.day(), this.language(), 'full')} · ${distance}`;
+    return days < 0 ? this.t().earlier(-days) : this.t().later(days);
   });
 }

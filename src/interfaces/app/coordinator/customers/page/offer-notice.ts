@@ -5,9 +5,11 @@ import { injectAction } from '#interfaces/app/ui/saving/action';
 import { failureText } from '#interfaces/app/ui/text/failure-text';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { visitsToCome } from '#lib/customers/schedule-text';
+import { leavesOverlapToOffer } from '#lib/desk/changes/rows';
 import { Api } from '#services/device/api/api';
 import { problemCodeOf } from '#services/device/api/api-failure';
 import { Clock } from '#services/device/clock';
+import { reviewMessages } from '#shared/messages/coordinator/change-review';
 import { customerPageMessages } from '#shared/messages/coordinator/customer-page';
 import { publishOffer, withdrawOffer } from '#types/contract/offers';
 import type { Family } from '../../changes/family';
@@ -27,12 +29,15 @@ import { VisitChanges } from '../../changes/visit-changes';
         [icon]="offerId ? 'megaphone' : 'help'"
         [heading]="(offerId ? t().onOffer : t().unassigned)(unassigned().length)"
       >
-        {{ offerId ? t().onOfferHint : t().unassignedHint }}
+        {{
+          offerId ? t().onOfferHint : overlapping() ? words().overlapsItself : t().unassignedHint
+        }}
         <button
           action
           type="button"
           class="button"
           [class.primary]="!offerId"
+          [disabled]="!offerId && overlapping()"
           [attr.aria-busy]="toggling.busy()"
           (click)="toggling.run(offerId)"
         >
@@ -55,8 +60,13 @@ export class OfferNotice {
   private readonly toasts = inject(Toasts);
   private readonly language = injectLanguage();
   protected readonly t = injectMessages(customerPageMessages);
+  protected readonly words = injectMessages(reviewMessages);
   protected readonly unassigned = computed(() =>
     visitsToCome(this.family().sessions, this.clock.now()).filter((visit) => !visit.nurseId),
+  );
+
+  protected readonly overlapping = computed(() =>
+    leavesOverlapToOffer([], this.family().sessions, this.clock.now()),
   );
 
   protected readonly toggling = injectAction(
@@ -68,8 +78,12 @@ export class OfferNotice {
       this.changed.emit();
     },
     (error) => {
-      const taken = problemCodeOf(error) === 'taken';
-      const text = taken ? this.t().justTaken : failureText(error, this.language());
+      const reasons = { taken: this.t().justTaken, overlap: this.words().overlapsItself };
+      const code = problemCodeOf(error);
+      const text =
+        code === 'taken' || code === 'overlap'
+          ? reasons[code]
+          : failureText(error, this.language());
       this.toasts.show(text, { failed: true });
       this.changed.emit();
     },

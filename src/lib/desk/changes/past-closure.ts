@@ -1,10 +1,10 @@
 import type { VisitChange, VisitCheck } from '#types/sessions/change';
 import type { DayRange } from '#types/people/leave';
 import type { Session } from '#types/sessions/session';
-import { startOnDay } from '../../desk/calendar/timeline';
-import { updating } from '../../desk/changes/requests';
-import { visitsInScope } from '../../desk/changes/scope';
-import { weekdaysOf } from '../../desk/changes/shift';
+import { startOnDay } from '../calendar/timeline';
+import { updating } from './requests';
+import { visitsInScope } from './scope';
+import { weekdaysOf } from './shift';
 import { isClosed } from '../../sessions/package';
 import { addDays, clockOf, dayOf, toIso, weekdayOf } from '../../time/vietnam-time';
 
