@@ -1,6 +1,6 @@
 import { DISTRICT_1, visit } from '#tests/support/company';
 import { at } from '#tests/support/server';
-import { button } from '../support/controls';
+import { button, radio } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
 const laneOf = (page, name) => page.getByRole('group', { name });
@@ -30,6 +30,17 @@ async function drag(page, block, lane, hours) {
   await page.mouse.up();
 }
 
+async function swipeRight(page, { x, y }, distance) {
+  const screen = await page.context().newCDPSession(page);
+  const touch = (type, ...touchPoints) =>
+    screen.send('Input.dispatchTouchEvent', { type, touchPoints });
+  await touch('touchStart', { x, y });
+  for (let moved = 30; moved <= distance; moved += 30)
+    await touch('touchMove', { x: x + moved, y });
+  // A finger that is lifted would leave the lanes gliding.
+  await touch('touchCancel');
+}
+
 test('a visit dragged to another nurse and hour is saved only after its preview', async ({
   company,
   open,
@@ -49,6 +60,28 @@ test('a visit dragged to another nurse and hour is saved only after its preview'
   await expect(page.getByRole('dialog')).toContainText(
     'Trùng giờ với ca 14:00–15:00 của Võ Kim Chi',
   );
+});
+
+test('on a tablet, a swipe from a visit scrolls the lanes, and taps move it', async ({
+  company,
+  open,
+}) => {
+  const { lan, saved } = await twoNurses(company);
+  const page = await open(company.coordinator, '/coordinator/calendar', { screen: 'tablet' });
+  const block = blockIn(laneOf(page, lan.fullName), '09:00');
+  await expect(block).toBeInViewport();
+  const { x, y } = await block.boundingBox();
+
+  await swipeRight(page, { x: x + 20, y: y + 20 }, 150);
+  await expect.poll(async () => (await block.boundingBox()).x).toBeGreaterThan(x + 100);
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+
+  await block.tap();
+  await button(page, 'Dời lịch').tap();
+  await radio(page, 'Hôm nay 10:30').tap();
+  await button(page, 'Dời 1 ca').tap();
+  await expect(blockIn(laneOf(page, lan.fullName), '10:30')).toBeVisible();
+  expect((await saved()).startAt).toBe(at('10:30'));
 });
 
 test('in the week, a visit dragged to another day keeps its time', async ({ company, open }) => {

@@ -61,7 +61,7 @@ const worstFirst: readonly AttentionKind[] = [
 type Ranked = Pick<AttentionItem, 'id' | 'kind' | 'at'>;
 
 /** Items sort by this text. Trouble that is days away waits behind all of today's. */
-export function rankOf({ id, kind, at }: Ranked, now: number): string {
+function rankOf({ id, kind, at }: Ranked, now: number): string {
   const canWait = kind !== 'urgent_alert' && Date.parse(at) >= now + STAFFING_HORIZON;
   return `${canWait ? 1 : 0}${String(worstFirst.indexOf(kind)).padStart(2, '0')} ${at} ${id}`;
 }

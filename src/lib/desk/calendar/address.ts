@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
-import { CalendarFilter } from '#types/desk/calendar';
+import { CalendarFilter, type CalendarQuery } from '#types/desk/calendar';
 import { Day } from '#types/fields';
 import type { DayRange } from '#types/people/leave';
-import { addDays } from '../../time/vietnam-time';
+import { holdsDay } from '../../people/leave/days';
+import { addDays, dayOf, toIso } from '../../time/vietnam-time';
 import { mondayOf } from '../../time/week';
 
 export const calendarViews = ['day', 'week', 'list'] as const;
@@ -29,4 +30,9 @@ export function daysShown(day: string, view: CalendarView): DayRange {
 
 export function isFiltered({ nurseId, district, service, state }: CalendarFilter): boolean {
   return Boolean(nurseId ?? district ?? service ?? state);
+}
+
+/** A list that holds the present opens there, unless one state is asked for, such as the missed. */
+export function listStart(query: CalendarQuery, now: number): string | undefined {
+  return !query.state && holdsDay(query, dayOf(now)) ? toIso(now) : undefined;
 }

@@ -41,13 +41,40 @@ export const todayMessages = defineMessages({
   },
 });
 
+export const firstStepMessages = defineMessages({
+  vi: {
+    nurses: {
+      heading: 'Bắt đầu với các điều dưỡng',
+      text: 'Mỗi người sẽ có một mã để đăng nhập. Ứng viên mới tự nộp hồ sơ trên ứng dụng.',
+    },
+    customers: {
+      heading: 'Đưa khách đang chăm sóc vào',
+      text: 'Dùng ngay tệp Excel bạn đang có, kèm số buổi còn lại và điều dưỡng phụ trách.',
+    },
+    import: 'Nhập từ Excel',
+    addOne: 'Thêm một người',
+  },
+  en: {
+    nurses: {
+      heading: 'Start with your nurses',
+      text: 'Each gets a code to sign in with. New applicants apply in the app by themselves.',
+    },
+    customers: {
+      heading: 'Bring in your customers',
+      text: 'Use the Excel file you already have, with their remaining sessions and their nurses.',
+    },
+    import: 'Import from Excel',
+    addOne: 'Add one',
+  },
+});
+
 /** The titles and details of the attention list's items. */
 export const attentionMessages = defineMessages({
   vi: {
     notedBy: (nurse: string, time: string) => `${nurse} ghi lúc ${time}`,
     heldReport: 'Báo cáo chờ duyệt',
     cancelledMeanwhile: 'Ca đã hủy trước khi báo cáo về',
-    missed: (customer: string, time: string) => `Lỡ ca ${time}: ${customer}`,
+    missed: (customer: string, time: string) => `Ca ${time} không thực hiện được: ${customer}`,
     delivered: (done: number, total: number) => `Đã làm ${done}/${total} buổi`,
     owed: (count: number) => `còn nợ ${count} ca bù`,
     late: (time: string) => `Ca ${time} chưa bắt đầu`,

@@ -16,13 +16,13 @@
       </app-empty>
     } @else {
       <app-work-totals [totals]="report.totals" />
-      <button class="button main phone-only" [appDownload]="timesheet">{{ t().download }}</button>
       @if (leftOpen(); as count) {
         <app-notice tone="amber" [heading]="t().leftOpen(count)">
           {{ t().leftOpenText }}
           <a routerLink="/coordinator/today">{{ t().openToday }}</a>
         </app-notice>
       }
+      <button class="button main phone-only" [appDownload]="timesheet">{{ t().download }}</button>
       <app-work-charts [report]="report" />
       <div class="details">
         <app-nurse-table [report]="report" />

@@ -18,7 +18,11 @@
             <h2 class="title numeric">
               {{ session.startAt | day: 'long' }} · {{ session | span }}
             </h2>
-            <app-session-badge [status]="session.status" />
+            @if (late()) {
+              <app-badge [tone]="lateLook.tone" [icon]="lateLook.icon">{{ late() }}</app-badge>
+            } @else {
+              <app-session-badge [status]="session.status" />
+            }
           </div>
           <div class="stack tight">
             <app-icon-line [icon]="serviceIcon(session.service)">

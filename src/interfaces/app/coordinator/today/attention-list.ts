@@ -1,6 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { NotificationsBanner } from '#interfaces/app/ui/notifications/notifications-banner';
 import { injectPageShown } from '#interfaces/app/ui/page/page-shown';
@@ -10,10 +9,11 @@ import { Attention } from '#services/device/attention/attention';
 import { actionMessages } from '#shared/messages/common/actions';
 import { todayMessages } from '#shared/messages/desk/today';
 import { AttentionCard } from './attention-card';
+import { QuietDay } from './quiet-day';
 
 @Component({
   selector: 'app-attention-list',
-  imports: [AttentionCard, EmptyState, Icon, LoadState, NotificationsBanner, RouterLink],
+  imports: [AttentionCard, QuietDay, Icon, LoadState, NotificationsBanner, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
@@ -28,7 +28,7 @@ import { AttentionCard } from './attention-card';
       }
     }
     @if (attention.value()?.total === 0) {
-      <app-empty icon="check" tone="green" [heading]="t().allClear" [text]="t().allClearHint" />
+      <app-quiet-day />
     }
     @if (attention.hasMore()) {
       <button type="button" class="button" (click)="attention.showMore()">

@@ -1,16 +1,26 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  linkedSignal,
+  untracked,
+} from '@angular/core';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { LoadMore } from '#interfaces/app/ui/loading/load-more';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
+import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { injectPagedList } from '#interfaces/app/ui/loading/paged-list';
 import { ClockPipe, DayPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { isFiltered } from '#lib/desk/calendar/address';
+import { isFiltered, listStart } from '#lib/desk/calendar/address';
 import { describeWork } from '#lib/desk/calendar/describe';
 import { groupBy } from '#lib/collections';
 import { shortName } from '#lib/text/names';
 import { dayOf, spanOf } from '#lib/time/vietnam-time';
 import { Api } from '#services/device/api/api';
+import { Clock } from '#services/device/clock';
 import { deskCalendarMessages } from '#shared/messages/desk/calendar';
 import type { CalendarQuery, CalendarVisit } from '#types/desk/calendar';
 import { listCalendarVisits } from '#types/contract/desk/calendar';
@@ -18,7 +28,7 @@ import { Desk, DESK_POLL } from '../desk';
 import { injectOpenVisit } from './open-visit';
 import { VisitBadge } from './visit-badge';
 
-/** Visits in order of time, under their days. */
+/** Visits in order of time, under their days. A list that holds the present opens there. */
 @Component({
   selector: 'app-visit-list',
   imports: [ClockPipe, DayPipe, EmptyState, LoadMore, LoadState, VisitBadge],
@@ -26,6 +36,11 @@ import { VisitBadge } from './visit-badge';
   host: { class: 'stack' },
   template: `
     <app-load-state [loader]="visits" />
+    @if (hidesEarlier()) {
+      <button type="button" class="button plain earlier" (click)="from.set(undefined)">
+        {{ t().earlierVisits }}
+      </button>
+    }
     @for (group of days(); track group[0]) {
       @if (days().length > 1 || group[0] !== query().lastDay) {
         <h2>{{ group[0] | day: 'long' }}</h2>
@@ -58,17 +73,21 @@ import { VisitBadge } from './visit-badge';
     <app-load-more [list]="visits" />
   `,
   styles: `
-    button {
+    .earlier {
+      margin-block: -10px;
+    }
+    .pressable {
       display: flex;
+      flex-wrap: wrap;
       align-items: center;
-      gap: 12px;
+      gap: 4px 12px;
       padding: 10px 14px;
       border: solid var(--line);
       border-width: 1px 0 0;
       background-color: transparent;
       text-align: start;
     }
-    button:first-child {
+    .pressable:first-child {
       border-width: 0;
     }
     .times {
@@ -76,6 +95,9 @@ import { VisitBadge } from './visit-badge';
       flex: none;
       flex-direction: column;
       gap: 2px;
+    }
+    .grow {
+      flex-basis: 9rem;
     }
     .spread {
       gap: 2px 8px;
@@ -91,15 +113,32 @@ export class VisitList {
 
   private readonly api = inject(Api);
   private readonly desk = inject(Desk);
+  private readonly now = inject(Clock).now;
   private readonly language = injectLanguage();
   protected readonly t = injectMessages(deskCalendarMessages);
   protected readonly open = injectOpenVisit();
   protected readonly spanOf = spanOf;
   protected readonly filtered = computed(() => isFiltered(this.query()));
-  protected readonly visits = injectPagedList((page) => {
+  /** It stands still while she reads, so that no row leaves from under her finger. */
+  protected readonly from = linkedSignal(() => listStart(this.query(), untracked(this.now)));
+  protected readonly visits = injectPagedList(async (page) => {
     this.desk.follow();
-    return this.api.call(listCalendarVisits, { query: { ...this.query(), ...page } });
+    const [query, from] = [{ ...this.query(), ...page }, this.from()];
+    const rest = await this.api.call(listCalendarVisits, { query: { ...query, from } });
+    const isAllOver = from && rest.items.length === 0;
+    return isAllOver ? this.api.call(listCalendarVisits, { query }) : rest;
   }, DESK_POLL);
+  private readonly earliest = injectLoader(async () => {
+    this.desk.follow();
+    if (!this.from()) return null;
+    const query = { ...this.query(), limit: 1 };
+    return (await this.api.call(listCalendarVisits, { query })).items[0];
+  });
+  protected readonly hidesEarlier = computed(() => {
+    const [earliest, from] = [this.earliest.value(), this.from()];
+    const first = this.visits.items()[0];
+    return from && earliest && first && first.id !== earliest.id;
+  });
   protected readonly days = computed(() => [
     ...groupBy(this.visits.items(), (visit) => dayOf(Date.parse(visit.startAt))),
   ]);

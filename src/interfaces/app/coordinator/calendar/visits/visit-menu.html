@@ -44,7 +44,7 @@
         </button>
       }
       <button type="button" class="button tone-red" (click)="dialog.close('cancel')">
-        <app-icon name="ban" /> {{ words().actions.cancel }}
+        <app-icon name="close" /> {{ words().actions.cancel }}
       </button>
     }
   </div>

@@ -22,6 +22,7 @@ import { actionMessages } from '#shared/messages/common/actions';
 import { termMessages } from '#shared/messages/common/terms';
 import { accessMessages } from '#shared/messages/staff/access';
 import { rosterMessages } from '#shared/messages/staff/roster';
+import { everyWeekday } from '#types/fields';
 import { addNurse, getNurse, updateNurse } from '#types/contract/people/nurses';
 import { NewNurse, type NurseProfile } from '#types/people/nurse';
 import type { Problem } from '#types/problem';
@@ -67,7 +68,7 @@ export class NurseFormPage {
     phone: '',
     districts: [[] as string[]],
     skills: [[] as ServiceType[]],
-    availableDays: [[0, 1, 2, 3, 4, 5, 6]],
+    availableDays: [[...everyWeekday]],
     contractDate: inject(Clock).today(),
     kits: [[] as Kit[]],
   });
