@@ -21,6 +21,8 @@ export const limits = {
 
   sessionsPerRequest: 400,
   sessionMinutes: { min: 5, max: 1_440 },
+  /** Tags in one request for the agenda, which must fit in its address. */
+  knownFamilies: 300,
   rangeDays: 100,
   years: { min: 1900, max: 2200 },
   otherBabies: 3,

@@ -47,6 +47,8 @@ function within(agenda: Agenda, now: number, reach: number): Agenda {
   return {
     ...agenda,
     window: { ...daysAround(now, reach), olderCustomers },
+    // No family is whole any more, so none may be taken as known.
+    families: [],
     sessions,
     customers,
     alerts: agenda.alerts.filter((alert) => customerIds.has(alert.customerId)),

@@ -29,6 +29,8 @@ export const Agenda = z.object({
   epoch: z.string(),
   window: AgendaWindow,
   profile: NurseProfile,
+  /** Each family concerned, with a tag that changes when its customer, sessions or alerts do. */
+  families: z.array(z.object({ id: Id, tag: z.string() })),
   /** Hers, and the other sessions of her customers, earliest first. */
   sessions: z.array(Session),
   customers: z.array(Customer),

@@ -1,3 +1,4 @@
+import * as z from 'zod/mini';
 import { Agenda } from '../agenda/agenda';
 import { operation } from './operation';
 
@@ -8,5 +9,9 @@ export const getAgenda = operation({
   roles: ['nurse'],
   // With no sessions or customers, it still tells her what became of her held reports.
   openToInactive: true,
+  query: z.object({
+    /** Tags from `families`, with commas: those customers, sessions and alerts are left out. */
+    known: z.optional(z.string()),
+  }),
   response: Agenda,
 });

@@ -1,5 +1,6 @@
 import { describe, expect, test } from 'vitest';
-import { AGENDA_CHARACTERS } from '#lib/agenda/window';
+import { knownFamilies, mergeAgenda } from '#lib/agenda/merge';
+import { AGENDA_CHARACTERS, fitAgenda } from '#lib/agenda/window';
 import { DAY, HOUR, toIso } from '#lib/time/vietnam-time';
 import { visit } from '#tests/support/company';
 import { company } from '#tests/support/fixture';
@@ -89,7 +90,8 @@ describe('what the phone is given', () => {
       .set({ missedReason: 'ă'.repeat(5000) })
       .execute();
 
-    const agenda = await lan.call('getAgenda');
+    const agenda = fitAgenda(await lan.call('getAgenda'), Date.parse(at('07:00')));
+    expect(knownFamilies(agenda)).toBe('');
     expect(JSON.stringify(agenda).length).toBeLessThanOrEqual(AGENDA_CHARACTERS);
     const promised = visits.filter(({ startAt }) => startAt < at(`${agenda.window.lastDay} 23:59`));
     expect(promised.length).toBeGreaterThan(100);
@@ -106,7 +108,7 @@ describe('what the phone is given', () => {
 });
 
 describe('refreshing', () => {
-  test('costs an empty 304 until something that she can see changes', async () => {
+  test('costs an empty 304 until something that she can see changes, and misses no change', async () => {
     const { db, coordinator, addNurse, addCustomer, doVisit, clock } = await company();
     const [lan, mai] = [await addNurse(), await addNurse()];
     const family = await addCustomer({
@@ -114,12 +116,16 @@ describe('refreshing', () => {
       visits: [visit('09:00'), visit('11:00'), visit('13:00')],
     });
     const [first, second, third] = family.sessions.map(({ id }) => ({ params: { id } }));
-    let etag = (await lan.attempt('getAgenda')).headers.get('etag');
+    await addCustomer({ nurse: lan, visits: [visit('15:00')] });
+    let [etag, held] = ['', undefined];
     async function refresh() {
-      const answer = await lan.attempt('getAgenda', { headers: { 'if-none-match': etag } });
+      const request = { query: { known: knownFamilies(held) }, headers: { 'if-none-match': etag } };
+      const answer = await lan.attempt('getAgenda', request);
       etag = answer.headers.get('etag');
+      if (answer.body) held = mergeAgenda(held, answer.body);
       return answer;
     }
+    await refresh();
     const only = (table) => db.selectFrom(table).select('id').executeTakeFirstOrThrow();
 
     await addCustomer({ nurse: mai, visits: [visit('09:00')] });
@@ -155,7 +161,22 @@ describe('refreshing', () => {
     for (const [name, change] of Object.entries(changes)) {
       await change();
       expect([name, (await refresh()).status, (await refresh()).status]).toEqual([name, 200, 304]);
+      expect(held).toEqual(await lan.call('getAgenda'));
     }
+  });
+
+  test('after a visit brings only that family again', async () => {
+    const { addNurse, addCustomer, doVisit } = await company();
+    const lan = await addNurse();
+    const visited = await addCustomer({ nurse: lan, visits: [visit('09:00'), visit('11:00')] });
+    await addCustomer({ nurse: lan, visits: [visit('15:00')] });
+    const known = knownFamilies(await lan.call('getAgenda'));
+    await doVisit(lan, visited.sessions[0]);
+
+    const answer = await lan.call('getAgenda', { query: { known } });
+    expect(answer.families).toHaveLength(2);
+    expect(idsOf(answer.customers)).toEqual([visited.id]);
+    expect(idsOf(answer.sessions)).toEqual(idsOf(visited.sessions));
   });
 
   test('tells the office when her phone last fetched a change', async () => {

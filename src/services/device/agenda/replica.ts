@@ -6,7 +6,9 @@ import {
   needsResending,
   resent,
 } from '#lib/agenda/commands';
+import { knownFamilies, mergeAgenda } from '#lib/agenda/merge';
 import { isSecondTap } from '#lib/agenda/second-tap';
+import { fitAgenda } from '#lib/agenda/window';
 import type { Agenda } from '#types/agenda/agenda';
 import type { Action, Command } from '#types/agenda/command';
 import { getAgenda } from '#types/contract/agenda';
@@ -147,9 +149,13 @@ export class Replica {
     if (this.closed) return false;
     const { api } = this.phone;
     const { token } = this.author;
-    const answer = await api.callIfChanged(getAgenda, this.cache.snapshot?.etag, {}, { token });
+    const { etag, value: held } = this.cache.snapshot ?? {};
+    const query = { known: knownFamilies(held) };
+    const answer = await api.callIfChanged(getAgenda, etag, { query }, { token });
     if (this.closed) return false;
-    await this.cache.take(answer);
+    await this.cache.take(
+      answer && { ...answer, value: fitAgenda(mergeAgenda(held, answer.value), this.phone.now()) },
+    );
     this.announce();
     const resending = await this.reviewSentCommands();
     if (!this.swept) {

@@ -1,4 +1,5 @@
-import { fitAgenda } from '#lib/agenda/window';
+import { inOrder } from '#lib/agenda/merge';
+import type { Days } from '#lib/agenda/window';
 import { distinct } from '#lib/collections';
 import { overlaps, spanOfDays } from '#lib/time/vietnam-time';
 import type { Agenda } from '#types/agenda/agenda';
@@ -10,40 +11,54 @@ import { useCase } from '../core/use-case';
 import { VERSION } from '../core/version';
 import { toCustomer } from '../customers/present';
 import { selectCustomers } from '../customers/read';
+import { withoutWaitingForDisk } from '../database/maintenance';
 import type { CustomerRow } from '../database/tables/customers';
 import type { SessionRow } from '../database/tables/sessions';
 import { nurseNameOfSession, presentSession } from '../sessions/present';
-import { loadOutline, type Outline } from './outline';
+import { type Family, loadOutline, type Outline } from './outline';
 
-export const getAgenda = useCase('getAgenda', async (context) => {
-  const { db, actor, now } = context;
-  // The tag is read first: if the rest is newer than it, the next request fetches again.
+const TAG_LENGTH = 12;
+
+export const getAgenda = useCase('getAgenda', async (context, { query }) => {
+  const { actor, now } = context;
+  // The tags are read first: if the rest is newer than they are, the next request fetches again.
   const outline = await loadOutline(context);
   context.revalidate(digest(JSON.stringify([VERSION, outline])));
 
-  const agenda = fitAgenda(await fillIn(context, outline), now);
-  await db.updateTable('nurses').set({ fetchedAt: now }).where('userId', '=', actor.id).execute();
-  return agenda;
+  const agenda = await fillIn(context, outline, new Set(query.known?.split(',')));
+  // If a power cut loses this, the office only sees a warning until her next fetch.
+  await withoutWaitingForDisk(context.db, (db) =>
+    db.updateTable('nurses').set({ fetchedAt: now }).where('userId', '=', actor.id).execute(),
+  );
+  return inOrder(agenda);
 });
 
-async function fillIn(context: Context, outline: Outline): Promise<Agenda> {
+/** With the days in it, each family is sent anew once a day, and a colleague's new name with it. */
+function tagOf(family: Family, { epoch, days, profile }: Outline): string {
+  return digest(JSON.stringify([VERSION, epoch, days, profile.fullName, family])).slice(
+    0,
+    TAG_LENGTH,
+  );
+}
+
+function visibleIdsOf(families: Family[]): string[] {
+  return families.filter((family) => family.visible).map((family) => family.id);
+}
+
+async function fillIn(context: Context, outline: Outline, known: Set<string>): Promise<Agenda> {
   const { db } = context;
   const { epoch, days, profile, leave, taken, reviews, reviewAlerts, families } = outline;
-  const ids = families.filter((family) => family.visible).map((family) => family.id);
-  const customers = await selectCustomers(db)
-    .where('id', 'in', ids)
-    .orderBy('createdAt', 'desc')
-    .execute();
-  const alerts = await selectAlerts(db)
-    .where('customerId', 'in', ids)
-    .orderBy('raisedAt')
-    .execute();
+  const changed = families.filter((family) => !known.has(tagOf(family, outline)));
+  const ids = visibleIdsOf(changed);
+  const customers = await selectCustomers(db).where('id', 'in', ids).execute();
+  const alerts = await selectAlerts(db).where('customerId', 'in', ids).execute();
   const alertIds = new Set(alerts.map((alert) => alert.id));
   return {
     epoch,
-    window: { ...days, olderCustomers: await hasOtherCustomers(context, ids) },
+    window: { ...days, olderCustomers: await hasOtherCustomers(context, visibleIdsOf(families)) },
     profile,
-    sessions: await loadSessions(context, outline, customers),
+    families: families.map((family) => ({ id: family.id, tag: tagOf(family, outline) })),
+    sessions: await loadSessions(context, days, changed, customers),
     customers: customers.map(toCustomer),
     alerts: [...alerts.map(toAlert), ...reviewAlerts.filter(({ id }) => !alertIds.has(id))],
     reviews,
@@ -56,7 +71,8 @@ async function fillIn(context: Context, outline: Outline): Promise<Agenda> {
 /** All those of the families that she may see, and her own with the families that she may not. */
 async function loadSessions(
   { db, actor }: Context,
-  { days, families }: Outline,
+  days: Days,
+  families: Family[],
   customers: CustomerRow[],
 ): Promise<Session[]> {
   const visible = new Map(customers.map((customer) => [customer.id, customer]));
@@ -75,7 +91,6 @@ async function loadSessions(
     nurseId === actor.id && overlaps({ start: startAt, end: endAt }, window);
   return rows
     .filter((row) => visible.has(row.customerId) || isHersInWindow(row))
-    .sort((a, b) => a.startAt - b.startAt)
     .map((row) => presentSession(row, visible.get(row.customerId) ?? null));
 }
 
@@ -95,6 +110,7 @@ async function loadErasedSessionIds(
   { families, erasedReviewIds }: Outline,
 ): Promise<string[]> {
   const erasedIds = families.filter(({ erasedAt }) => erasedAt !== null).map(({ id }) => id);
+  if (erasedIds.length === 0) return erasedReviewIds;
   const hers = await db
     .selectFrom('sessions')
     .select(['id', 'nurseId'])

@@ -1,18 +1,19 @@
-import { type Expression, sql } from 'kysely';
+import { sql } from 'kysely';
 import { type Days, daysAround } from '#lib/agenda/window';
 import { DAY, dayOf, MINUTE, spanOfDays, toIso } from '#lib/time/vietnam-time';
 import type { Agenda, TakenSession } from '#types/agenda/agenda';
 import { LONGEST_SESSION } from '../sessions/booking/calendars';
 import type { Context } from '../core/context';
-import { maySeeCustomer } from '../customers/access';
+import { isVisibleTo, type Viewer, viewerOf } from '../customers/access';
 import type { Flag } from '../database/columns';
+import { prepared, type Slots } from '../database/prepared';
 import { loadLeave } from '../people/leave/leave';
 import { readProfile } from '../people/nurses/profiles';
 import { loadReviews, type Reviews } from './reviews';
 
 const TAKEN_DAYS = 3;
 
-interface Family {
+export interface Family {
   id: string;
   revision: number;
   version: number;
@@ -44,38 +45,48 @@ export async function loadOutline(context: Context): Promise<Outline> {
   };
 }
 
-/** The families that she visits on those days, and those still in her care. */
-function familyIds(nurseId: string, { firstDay, lastDay }: Days): Expression<string> {
+/** The families that she visits in a span, and those still in her care. */
+const familiesOf = prepared(
+  (db, { after, before, ...viewer }: Slots<Viewer & { after: number; before: number }>) =>
+    db
+      .selectFrom('customers')
+      .select(['id', 'revision', 'version', 'erasedAt'])
+      .select(sql<Flag>`case when ${isVisibleTo(viewer)} then 1 else 0 end`.as('visible'))
+      .where(
+        'id',
+        'in',
+        sql<string>`(
+          select "customerId" from sessions
+          where "nurseId" = ${viewer.viewerId} and "startAt" > ${after} and "startAt" < ${before}
+          union
+          select id from customers
+          where "nurseId" = ${viewer.viewerId} and status in ('open', 'active')
+        )`,
+      )
+      .orderBy('id'),
+);
+
+function loadFamilies(context: Context, { firstDay, lastDay }: Days): Promise<Family[]> {
   const { start, end } = spanOfDays(firstDay, lastDay);
-  return sql`(
-    select "customerId" from sessions
-    where "nurseId" = ${nurseId} and "startAt" > ${start - LONGEST_SESSION} and "startAt" < ${end}
-    union
-    select id from customers where "nurseId" = ${nurseId} and status in ('open', 'active')
-  )`;
+  const wanted = { after: start - LONGEST_SESSION, before: end, ...viewerOf(context) };
+  return familiesOf(context.db, wanted).execute();
 }
 
-function loadFamilies(context: Context, days: Days): Promise<Family[]> {
-  return context.db
-    .selectFrom('customers')
-    .select(['id', 'revision', 'version', 'erasedAt'])
-    .select(sql<Flag>`case when ${maySeeCustomer(context)} then 1 else 0 end`.as('visible'))
-    .where('id', 'in', familyIds(context.actor.id, days))
-    .orderBy('id')
-    .execute();
-}
-
-async function loadTaken({ db, actor, now }: Context): Promise<TakenSession[]> {
-  const rows = await db
+const takenFrom = prepared((db, { nurseId, since }: Slots<{ nurseId: string; since: number }>) =>
+  db
     .selectFrom('sessions')
     .innerJoin('customers', 'customers.id', 'sessions.customerId')
     .select(['sessions.id', 'sessions.nurseId', 'sessions.service', 'district'])
     .select(['startAt', 'endAt', 'changedAt'])
-    .where('previousNurseId', '=', actor.id)
-    .where('changedAt', '>', spanOfDays(dayOf(now)).start - TAKEN_DAYS * DAY)
+    .where('previousNurseId', '=', nurseId)
+    .where('changedAt', '>', since)
     .orderBy('startAt')
-    .orderBy('sessions.id')
-    .execute();
+    .orderBy('sessions.id'),
+);
+
+async function loadTaken({ db, actor, now }: Context): Promise<TakenSession[]> {
+  const since = spanOfDays(dayOf(now)).start - TAKEN_DAYS * DAY;
+  const rows = await takenFrom(db, { nurseId: actor.id, since }).execute();
   return rows
     .filter((row) => row.nurseId !== actor.id)
     .map(({ id, service, district, startAt, endAt, changedAt }) => ({

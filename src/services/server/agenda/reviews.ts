@@ -1,9 +1,11 @@
+import { sql } from 'kysely';
 import { DAY, toIso } from '#lib/time/vietnam-time';
 import { limits } from '#shared/limits';
 import type { Alert } from '#types/sessions/alert';
 import type { Review } from '#types/sessions/held-report';
 import { selectAlerts, toAlert } from '../alerts/read';
 import type { Context } from '../core/context';
+import { prepared, type Slots } from '../database/prepared';
 
 const HELD_DAYS = 90;
 const DECIDED_DAYS = 14;
@@ -17,21 +19,32 @@ export interface Reviews {
   erasedReviewIds: string[];
 }
 
-export async function loadReviews({ db, actor, now }: Context): Promise<Reviews> {
-  const rows = await db
+interface Wanted {
+  nurseId: string;
+  heldSince: number;
+  decidedSince: number;
+}
+
+const reviewsOf = prepared((db, { nurseId, heldSince, decidedSince }: Slots<Wanted>) =>
+  db
     .selectFrom('heldReports')
     .leftJoin('customers', 'customers.id', 'heldReports.customerId')
     .select(['reportKey', 'sessionId', 'heldReports.status', 'heldAt', 'decidedAt'])
     .select(['declineReason', 'erasedAt'])
-    .where('heldReports.nurseId', '=', actor.id)
-    .where('heldAt', '>', now - HELD_DAYS * DAY)
-    .where((held) =>
-      held.or([held('decidedAt', 'is', null), held('decidedAt', '>', now - DECIDED_DAYS * DAY)]),
-    )
+    .where('heldReports.nurseId', '=', nurseId)
+    .where('heldAt', '>', heldSince)
+    .where((held) => held('decidedAt', 'is', null).or('decidedAt', '>', decidedSince))
     .orderBy('heldAt', 'desc')
     .orderBy('heldReports.id')
-    .limit(limits.pageSize.max)
-    .execute();
+    .limit(sql.lit(limits.pageSize.max)),
+);
+
+export async function loadReviews({ db, actor, now }: Context): Promise<Reviews> {
+  const rows = await reviewsOf(db, {
+    nurseId: actor.id,
+    heldSince: now - HELD_DAYS * DAY,
+    decidedSince: now - DECIDED_DAYS * DAY,
+  }).execute();
   if (rows.length === 0) return { reviews: [], reviewAlerts: [], erasedReviewIds: [] };
 
   const sessionIds = rows.map((row) => row.sessionId);

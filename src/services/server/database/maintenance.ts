@@ -13,6 +13,18 @@ export async function dropErasedCopies(db: Db): Promise<void> {
   if (!isPostgres(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }
 
+/** For a frequent write that may be lost: SQLite waits for the disk on the thread that serves. */
+export async function withoutWaitingForDisk(
+  db: Db,
+  write: (db: Db) => Promise<unknown>,
+): Promise<void> {
+  if (isPostgres(db)) return void (await write(db));
+  await db.connection().execute(async (connection) => {
+    await sql`pragma synchronous = normal`.execute(connection);
+    await write(connection).finally(() => sql`pragma synchronous = full`.execute(connection));
+  });
+}
+
 /** Whether no other process has the database open. On SQLite, it then stays that way. */
 export async function takeSoleUse(db: Db): Promise<boolean> {
   if (isPostgres(db)) {

@@ -1,6 +1,6 @@
 import { type Compilable, type CompiledQuery, type Expression, sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Db } from './database';
+import { type Db, isPostgres } from './database';
 import { Pipeline } from './dialects/pipeline';
 
 const FORMS_KEPT = 100;
@@ -29,16 +29,15 @@ class Placeholder {
 export function prepared<Values extends object, Row, Variant = void>(
   build: (db: Db, values: Slots<Values>, variant: Variant) => Compilable<Row>,
 ): (db: Db, values: Values, variant: Variant) => BoundQuery<Row> {
-  const formsByDialect = new WeakMap<object, LRUCache<string, CompiledQuery<Row>>>();
+  const forms = new LRUCache<string, CompiledQuery<Row>>({ max: FORMS_KEPT });
 
   return (db, values, variant) => {
-    const dialect = db.getExecutor().adapter;
-    const forms = formsByDialect.get(dialect) ?? new LRUCache({ max: FORMS_KEPT });
-    formsByDialect.set(dialect, forms);
-
-    const key = `${String(variant)}${formOf(values)}`;
-    const form = forms.get(key) ?? build(db, slotsFor(values), variant).compile();
-    forms.set(key, form);
+    const key = `${isPostgres(db)} ${String(variant)}${formOf(values)}`;
+    let form = forms.get(key);
+    if (!form) {
+      form = build(db, slotsFor(values), variant).compile();
+      forms.set(key, form);
+    }
 
     const parameters = form.parameters.map((parameter) => valueOf(parameter, values));
     const query = { sql: form.sql, query: form.query, queryId: form.queryId, parameters };
