@@ -1,16 +1,29 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
+import { dirname, resolve } from 'node:path';
 import { clockOf, dayOf } from '#lib/time/vietnam-time';
 import type { Summary } from '#services/server/operations/backup/archive';
 import { backUp } from '#services/server/operations/backup/backup';
 import { restore as restoreArchive } from '#services/server/operations/backup/restore';
 import { OperatorError } from '#services/server/core/operator-error';
 import { readSettings } from '#services/server/core/settings';
-import { databaseLocationOf } from '#services/server/database/database';
+import { type DatabaseLocation, databaseLocationOf } from '#services/server/database/database';
 import { plural } from '#shared/messages/define';
 import { withServices } from './with-services';
 
 function contentsOf({ rows, photos }: Summary): string {
   return `${plural(rows, 'record')} and ${plural(photos, 'photo')}`;
+}
+
+function refuseIfUnsuitable(file: string, location: DatabaseLocation): void {
+  const folder = dirname(file);
+  if (!existsSync(folder)) throw new OperatorError(`There is no folder ${folder}.`);
+  if (statSync(file, { throwIfNoEntry: false })?.isDirectory())
+    throw new OperatorError(`${file} is a folder. Name a file, such as backup.tar.gz.`);
+  if (
+    'sqliteFile' in location &&
+    ['', '-wal', '-shm'].some((end) => file === location.sqliteFile + end)
+  )
+    throw new OperatorError(`${file} is the database itself. Name the archive to write.`);
 }
 
 export async function backup(file: string): Promise<void> {
@@ -21,8 +34,16 @@ export async function backup(file: string): Promise<void> {
       `There is no database at ${location.sqliteFile}. Set DATA_DIR or DATABASE_URL.`,
     );
   }
+  refuseIfUnsuitable(resolve(file), location);
+
   await withServices(async (services) => {
-    console.log(`Backed up ${contentsOf(await backUp(services, file))} to ${file}.`);
+    const { missingPhotos, ...summary } = await backUp(services, file);
+    console.log(`Backed up ${contentsOf(summary)} to ${file}.`);
+    if (missingPhotos > 0) {
+      throw new OperatorError(
+        `It lacks ${plural(missingPhotos, 'photo')} that could not be found. Check DATA_DIR or S3_BUCKET_URL.`,
+      );
+    }
   });
 }
 

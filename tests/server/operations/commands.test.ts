@@ -1,7 +1,9 @@
-import { readdirSync } from 'node:fs';
+import { readdirSync, rmSync } from 'node:fs';
+import { join } from 'node:path';
 import { sql } from 'kysely';
 import { expect, onTestFinished, test } from 'vitest';
 import { clientFor } from '#tests/support/client';
+import { uploadPhoto } from '#tests/support/photos';
 import { runCommand, startProcess } from '#tests/support/processes/process';
 import {
   installation,
@@ -74,7 +76,27 @@ test('a database from a newer release is refused', async () => {
   });
 });
 
+test('`backup` never writes over the database, and fails if it cannot find the photos', async () => {
+  const { env, addNurse } = await runningCompany({ DATA_DIR: scratchFolder(), BACKUP_KEEP: '0' });
+  const nurse = await addNurse();
+  await nurse.call('updateProfile', { body: { photoUrl: await uploadPhoto(nurse) } });
+  rmSync(join(env.DATA_DIR, 'photos'), { recursive: true });
+
+  for (const [name, message] of [
+    ['nurse-scheduling.sqlite', 'is the database itself'],
+    ['absent/backup.tar.gz', 'There is no folder'],
+    ['.', 'is a folder'],
+    ['backup.tar.gz', 'lacks 1 photo'],
+  ]) {
+    expect(await runCommand(['backup', join(env.DATA_DIR, name)], env)).toMatchObject({
+      exitCode: 1,
+      stderr: expect.stringContaining(message),
+    });
+  }
+});
+
 test.each([
+  [['serve'], { DATA_DIR: 'package.json' }, 'Check DATA_DIR'],
   [['serve'], { PORT: 'eighty' }, 'PORT must be a whole number'],
   [['serve'], { DATABASE_URL: 'mysql://127.0.0.1/x' }, 'DATABASE_URL must start with postgres://'],
   [['serve'], { S3_BUCKET_URL: 'http://127.0.0.1/bucket' }, 'needs S3_ACCESS_KEY_ID'],

@@ -46,10 +46,24 @@ async function addTables(
   return { rows, photoIds: photos.map(({ id }) => id) };
 }
 
-async function addEverything(
-  { settings, clock, photoStore }: Services,
-  add: AddEntry,
-): Promise<Summary> {
+/** Those that a record still has. The others were being uploaded, or erased a moment ago. */
+async function countStillAttached(db: Db, photoIds: string[]): Promise<number> {
+  const attached = await db
+    .selectFrom('photos')
+    .select('id')
+    .where('id', 'in', photoIds)
+    .where('ownerKind', '<>', 'discarded')
+    .execute();
+  return attached.length;
+}
+
+export interface Backup extends Summary {
+  /** Records' photos that the store does not have, as when the settings name the wrong one. */
+  missingPhotos: number;
+}
+
+async function addEverything(services: Services, add: AddEntry): Promise<Backup> {
+  const { settings, clock, photoStore } = services;
   const manifest: Manifest = {
     archiveFormat: ARCHIVE_FORMAT,
     databaseFormat: DATABASE_FORMAT,
@@ -62,20 +76,19 @@ async function addEverything(
     () => db.destroy(),
   );
 
-  const summary = { rows, photos: 0 };
+  const absentIds = [];
   for (const id of photoIds) {
-    // Absent if its upload is still under way, or it was erased a moment ago.
     const jpeg = await photoStore.get(id);
-    if (!jpeg) continue;
-    await add(`photos/${id}.jpg`, jpeg);
-    summary.photos++;
+    if (jpeg) await add(`photos/${id}.jpg`, jpeg);
+    else absentIds.push(id);
   }
+  const summary: Summary = { rows, photos: photoIds.length - absentIds.length };
   await add('summary.json', summary);
-  return summary;
+  return { ...summary, missingPhotos: await countStillAttached(services.db, absentIds) };
 }
 
 /** Writes one archive of the records at one moment, with their photos. `file` appears only when whole. */
-export async function backUp(services: Services, file: string): Promise<Summary> {
+export async function backUp(services: Services, file: string): Promise<Backup> {
   const draft = `${file}.${randomUUID()}.partial`;
   const tar = pack();
   const add: AddEntry = (name, content) =>

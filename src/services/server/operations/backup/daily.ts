@@ -14,7 +14,9 @@ export const dailyBackup: Job = {
     if (BACKUP_KEEP === 0) return;
     const today = dayOf(services.clock());
     await mkdir(BACKUP_DIR, { recursive: true, mode: 0o700 });
-    await (await import('./backup')).backUp(services, join(BACKUP_DIR, `daily-${today}.tar.gz`));
+    const { backUp } = await import('./backup');
+    const { missingPhotos } = await backUp(services, join(BACKUP_DIR, `daily-${today}.tar.gz`));
+    if (missingPhotos > 0) services.log.warn({ missingPhotos }, 'backup lacks photos');
 
     // Only now, so that failing backups never use up the good ones.
     for (const name of await readdir(BACKUP_DIR)) {
