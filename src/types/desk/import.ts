@@ -53,7 +53,7 @@ export const requiredFields: Record<ImportKind, readonly ImportField[]> = {
 };
 
 /** What only a spreadsheet can get wrong. The rest are the forms' own codes. */
-export const sheetCodes = [
+const sheetCodes = [
   'no_rows',
   'undecodable',
   'open_quote',

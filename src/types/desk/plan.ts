@@ -33,7 +33,7 @@ export const Suggestion = z.object({
 });
 export type Suggestion = z.infer<typeof Suggestion>;
 
-export const unplacedReasons = [
+const unplacedReasons = [
   'visits_overlap',
   'no_nurse_in_district',
   'no_nurse_with_skills',
@@ -58,14 +58,13 @@ export const PlanRow = z.object({
 });
 export type PlanRow = z.infer<typeof PlanRow>;
 
-export const Assignment = z.extend(PlanRow, {
+const Assignment = z.extend(PlanRow, {
   nurseId: Id,
   nurseName: z.string(),
   familiarity: Familiarity,
   /** On top of her calendar and of her rows above this one. */
   addedKm: z.number(),
 });
-export type Assignment = z.infer<typeof Assignment>;
 
 /** A proposal. Making one changes nothing. */
 export const Plan = z.object({

@@ -10,7 +10,7 @@ export interface Proposal {
   unplaced: { job: Job; reason: UnplacedReason }[];
 }
 
-export function byFirstVisit(a: Job, b: Job): number {
+function byFirstVisit(a: Job, b: Job): number {
   return a.slots[0] && b.slots[0] ? byStart(a.slots[0], b.slots[0]) : 0;
 }
 

@@ -3,6 +3,7 @@ import type { NurseProfile } from '#types/people/nurse';
 import type { Familiarity } from '#types/desk/plan';
 import { distinct } from '../../collections';
 import type { Need } from '../../offers/matching';
+import { holdsDay } from '../../people/leave/days';
 import type { Point } from '../../places/ride';
 import type { Calendar, Slot } from '../../sessions/fit';
 import { dayOf, weekdayOf } from '../../time/vietnam-time';
@@ -71,7 +72,7 @@ export function toJob(family: Family, slots = family.slots): Job {
 export function worksThroughout({ availableDays, leave }: Nurse, { days, weekdays }: Job): boolean {
   return (
     weekdays.every((weekday) => availableDays.includes(weekday)) &&
-    !leave.some(({ firstDay, lastDay }) => days.some((day) => firstDay <= day && day <= lastDay))
+    !leave.some((range) => days.some((day) => holdsDay(range, day)))
   );
 }
 

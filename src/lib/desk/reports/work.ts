@@ -1,9 +1,10 @@
 import { fixedHolidays } from '#shared/holidays';
+import type { DayRange } from '#types/people/leave';
 import { type ServiceType, serviceTypes } from '#types/service';
 import type { SessionStatus } from '#types/sessions/session';
 import type { DayWork, ServiceWork, WorkTotals } from '#types/desk/work-report';
 import { LATE_AFTER } from '../attention/rules';
-import { type ClosedDays, isClosed } from '../../sessions/package';
+import { isClosed } from '../../sessions/package';
 import { HOUR, MINUTE } from '../../time/vietnam-time';
 
 const LATE_SYNC = 12 * HOUR;
@@ -19,7 +20,7 @@ export interface Worked {
   reportedAt: number | null;
 }
 
-export function isHoliday(day: string, closures: readonly ClosedDays[]): boolean {
+export function isHoliday(day: string, closures: readonly DayRange[]): boolean {
   return fixedHolidays.includes(day.slice(5)) || isClosed(day, closures);
 }
 

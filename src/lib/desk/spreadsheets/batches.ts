@@ -5,10 +5,10 @@ const BATCH_WEIGHT = 200;
 const CUSTOMER_WEIGHT = 5;
 
 function placeOf({ nurse, visits }: CustomerEntry): string {
-  return `${nurse?.userId} ${visits?.firstDay}`;
+  return `${visits?.firstDay} ${visits?.clock} ${nurse?.userId}`;
 }
 
-/** Short batches, nurse by nurse, so that each locks few calendars and sends her one push. */
+/** Short batches of visits at like times, which lie together in the indexes and so write few pages. */
 export function batchesOf(entries: readonly CustomerEntry[]): CustomerEntry[][] {
   const inOrder = entries
     .map((entry) => ({ entry, place: placeOf(entry) }))

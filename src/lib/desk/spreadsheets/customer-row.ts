@@ -1,5 +1,6 @@
 import { NewCustomer } from '#types/customer';
 import { ImportedPackage } from '#types/desk/import';
+import { everyWeekday } from '#types/fields';
 import type { ServiceType } from '#types/service';
 import { isAdultCare } from '../../customers/babies';
 import type { VisitPackage } from '../../sessions/package';
@@ -10,7 +11,7 @@ import { type Area, readArea, readWard } from './cells/places';
 import type { Roster, RosterNurse } from './cells/roster';
 import { readService, readSex } from './cells/terms';
 import { countsHours, readClock, readDuration } from './cells/times';
-import { everyDay, readWeekdays } from './cells/weekdays';
+import { readWeekdays } from './cells/weekdays';
 import { remembering } from './remembering';
 import type { Row } from './row';
 
@@ -76,7 +77,7 @@ function readPackage(
     count: row.read('count', readCount),
   };
   const durationMin = readLength(row, service) ?? USUAL_MINUTES;
-  const weekdays = row.read('weekdays', readers.weekdays) ?? everyDay;
+  const weekdays = row.read('weekdays', readers.weekdays) ?? everyWeekday;
   if (Object.values(needed).every((value) => value === undefined)) return undefined;
   for (const field of ['firstDay', 'clock', 'count'] as const) {
     if (needed[field] === undefined) row.refuse(field, 'incomplete_package');

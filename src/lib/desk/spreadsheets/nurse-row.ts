@@ -1,14 +1,22 @@
+import { everyWeekday } from '#types/fields';
 import { NewNurse } from '#types/people/nurse';
 import { readPhone } from './cells/numbers';
 import { readDistricts } from './cells/places';
 import { readKits, readSkills } from './cells/terms';
-import { everyDay, readWeekdays } from './cells/weekdays';
+import { readApiWeekdays, readWeekdays } from './cells/weekdays';
 import { remembering } from './remembering';
 import type { Row } from './row';
 
 export interface NurseEntry {
   row: Row;
   nurse: NewNurse;
+}
+
+/** A blank means every day, as after a contract, and "không" means none. */
+function readWorkingDays(row: Row): readonly number[] {
+  if (row.text('availableDays') === '') return everyWeekday;
+  const hasApiName = row.sheet.titleOf('availableDays') === 'availableDays';
+  return row.read('availableDays', hasApiName ? readApiWeekdays : readWeekdays) ?? [];
 }
 
 /** Reads rows into what the roster's form would send. */
@@ -20,11 +28,7 @@ export function nurseReader(served: readonly string[]): (row: Row) => NurseEntry
       phone: row.read('phone', readPhone),
       districts: row.read('districts', readAreas),
       skills: row.read('skills', readSkills),
-      // A blank means every day, as after a contract, and "không" means none.
-      availableDays:
-        row.text('availableDays') === ''
-          ? everyDay
-          : (row.read('availableDays', readWeekdays) ?? []),
+      availableDays: readWorkingDays(row),
       contractDate: row.day('contractDate'),
       kits: row.read('kits', readKits),
     });

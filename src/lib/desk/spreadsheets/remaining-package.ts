@@ -1,9 +1,10 @@
+import { everyWeekday } from '#types/fields';
+import type { DayRange } from '#types/people/leave';
 import type { ServiceType } from '#types/service';
 import type { SessionStatus } from '#types/sessions/session';
 import { distinct } from '../../collections';
-import { type ClosedDays, expandPackage, type VisitPackage } from '../../sessions/package';
+import { expandPackage, type VisitPackage } from '../../sessions/package';
 import { clockOf, dayOf, MINUTE, spanOf, timeAt, weekdayOf } from '../../time/vietnam-time';
-import { everyDay } from './cells/weekdays';
 
 interface Booked {
   service: ServiceType;
@@ -13,7 +14,7 @@ interface Booked {
 
 function givesExactly(
   plan: VisitPackage,
-  closures: readonly ClosedDays[],
+  closures: readonly DayRange[],
   visits: readonly Booked[],
 ): boolean {
   if (visits.length !== plan.count) return false;
@@ -28,7 +29,7 @@ function givesExactly(
 export function packageBehind(
   visits: readonly Booked[],
   service: ServiceType,
-  closures: readonly ClosedDays[],
+  closures: readonly DayRange[],
 ): VisitPackage | undefined {
   const [first] = visits;
   if (!first || visits.some((visit) => visit.service !== service)) return undefined;
@@ -40,7 +41,7 @@ export function packageBehind(
     count: visits.length,
   };
   const weekdaysSeen = distinct(visits.map((visit) => weekdayOf(dayOf(visit.startAt))));
-  return [everyDay, weekdaysSeen]
+  return [everyWeekday, weekdaysSeen]
     .map((weekdays) => ({ ...start, weekdays }))
     .find((plan) => givesExactly(plan, closures, visits));
 }
@@ -48,7 +49,7 @@ export function packageBehind(
 /** By its start date or, on that day itself, by the time of its first visit. */
 export function hasStarted(
   plan: VisitPackage,
-  closures: readonly ClosedDays[],
+  closures: readonly DayRange[],
   now: number,
 ): boolean {
   const today = dayOf(now);
@@ -59,7 +60,7 @@ export function hasStarted(
 /** What is still to come of a package that has started. */
 export function restOf(
   plan: VisitPackage,
-  closures: readonly ClosedDays[],
+  closures: readonly DayRange[],
   now: number,
 ): { firstDay: string; count: number } | undefined {
   const rest = expandPackage(plan, closures)
@@ -86,7 +87,7 @@ interface PackageHistory {
 export function hasPackage(
   { origin, sessions }: PackageHistory,
   plan: VisitPackage,
-  closures: readonly ClosedDays[],
+  closures: readonly DayRange[],
 ): boolean {
   const visits = sessions
     .filter(({ service }) => service === plan.service)

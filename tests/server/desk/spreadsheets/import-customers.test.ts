@@ -43,6 +43,20 @@ test('a preview changes nothing, and the commit books the package around a closu
   expect(await notices()).toMatchObject([{ news: 'assigned', nurseId: nurse.id, count: 3 }]);
 });
 
+test('a nurse gets one push for all her families, however many batches they take', async () => {
+  const { coordinator, addNurse, notices } = await company();
+  const nurse = await addNurse();
+  const rows = [16, 14, 12, 10, 8].map((hour) => ({
+    Giờ: `${hour}h`,
+    'Số buổi': '60',
+    'Điều dưỡng': 'Lan',
+  }));
+  await importAll(coordinator, fileOf(...rows));
+  expect(await notices()).toMatchObject([
+    { nurseId: nurse.id, count: 300, startAt: Date.parse(at('2027-01-07 08:00')) },
+  ]);
+});
+
 test('the preview finds the same problems as the commit, and a bad row leaves nothing behind', async () => {
   const { coordinator, addNurse, addCustomer } = await company();
   const nurse = await addNurse();

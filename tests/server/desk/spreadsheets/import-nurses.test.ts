@@ -38,6 +38,17 @@ test('new nurses sign in with the codes on the list, and a taken number promotes
   ]);
 });
 
+test('working days count from Sunday under the API’s name, and from “thứ 2” under any other', async () => {
+  const { coordinator } = await company();
+  const [headers, row] = nurseRows([{ 'Ngày làm việc': '2,3,4' }]);
+  const daysUnder = async (title) => {
+    const file = csvOf([headers.map((header) => header.replace('Ngày làm việc', title)), row]);
+    return (await coordinator.call('importNurses', { file })).sample[0].availableDays;
+  };
+  expect(await daysUnder('availableDays')).toEqual([2, 3, 4]);
+  expect(await daysUnder('Working days')).toEqual([1, 2, 3]);
+});
+
 test('importing again keeps the codes handed out, and renews only unused ones when asked', async () => {
   const { coordinator, anonymous } = await company();
   const file = csvOf(nurseRows([{}, { 'Họ tên': 'Đỗ Kiều Oanh' }]));

@@ -1,7 +1,6 @@
 import { everyDayWords, weekdayWords } from '#shared/spreadsheets/words';
+import { everyWeekday } from '#types/fields';
 import { keyOf, keysOf, plain, type Reading, Unreadable } from './cell';
-
-export const everyDay: readonly number[] = [0, 1, 2, 3, 4, 5, 6];
 
 const everyDayKeys = new Set(keysOf(everyDayWords));
 
@@ -9,7 +8,7 @@ const weekdayByKey = new Map<string, number>([
   ...weekdayWords.flatMap((words, weekday) =>
     keysOf(words).map((key): [string, number] => [key, weekday]),
   ),
-  ...everyDay.slice(1).map((weekday): [string, number] => [String(weekday + 1), weekday]),
+  ...everyWeekday.slice(1).map((weekday): [string, number] => [String(weekday + 1), weekday]),
 ]);
 
 /** Single days, and runs of them joined by dashes: `['2-7', 'cn']`. */
@@ -32,13 +31,21 @@ function daysOf(group: string): (number | undefined)[] {
   const days = group.split('-').map((key) => weekdayByKey.get(key));
   const [first, last] = days;
   if (days.length !== 2 || first === undefined || last === undefined) return days;
-  return everyDay.slice(0, ((last - first + 7) % 7) + 1).map((step) => (first + step) % 7);
+  return everyWeekday.slice(0, ((last - first + 7) % 7) + 1).map((step) => (first + step) % 7);
 }
 
 /** "T2-T7", "2, 4, 6", "Thứ Bảy và CN", "Mon–Fri" or "hằng ngày". 0 is Sunday. */
 export function readWeekdays(cell: string): Reading<number[]> {
-  if (everyDayKeys.has(keyOf(cell))) return [...everyDay];
+  if (everyDayKeys.has(keyOf(cell))) return [...everyWeekday];
   const days = groupsOf(cell).flatMap(daysOf);
   if (days.length === 0 || days.includes(undefined)) return new Unreadable('weekdays');
-  return everyDay.filter((weekday) => days.includes(weekday));
+  return everyWeekday.filter((weekday) => days.includes(weekday));
+}
+
+/** Under the API's own name for the column, "0,2,3" counts as the API does, from Sunday. */
+export function readApiWeekdays(cell: string): Reading<number[]> {
+  if (!/^\[?[\d ,;]+\]?$/.test(cell)) return readWeekdays(cell);
+  const days = cell.match(/\d+/g)?.map(Number) ?? [];
+  if (days.length === 0 || days.some((day) => day > 6)) return new Unreadable('weekdays');
+  return everyWeekday.filter((weekday) => days.includes(weekday));
 }

@@ -1,6 +1,7 @@
 import { groupBy } from '#lib/collections';
 import { isOnOffer } from '#lib/offers/matching';
 import { type Change, isCancelled, isReassigned, type Move } from '#lib/sessions/changes';
+import type { Notice } from '#types/push/notice';
 import type { Fit } from '#types/sessions/booking';
 import type { Work } from '../../core/context';
 import { record } from '../../core/history';
@@ -17,6 +18,8 @@ interface Options {
   reason?: string;
   /** Records work that has happened: it may overlap, its nurse may be inactive, nobody is told. */
   alreadyDone?: boolean;
+  /** Leaves the pushes to the caller, who merges those of many bookings and queues them. */
+  holdPushes?: boolean;
 }
 
 /**
@@ -28,8 +31,8 @@ export async function book(
   work: Work,
   schedule: Schedule,
   changes: readonly Change[],
-  { reason, alreadyDone = false }: Options = {},
-): Promise<{ moves: Move[]; fit: Fit }> {
+  { reason, alreadyDone = false, holdPushes = false }: Options = {},
+): Promise<{ moves: Move[]; fit: Fit; notices: Notice[] }> {
   const { moves, fit } = alreadyDone
     ? { moves: movesOf(schedule, changes), fit: { clashes: [], tightRides: [], daysOff: [] } }
     : await previewBooking(work, schedule, changes);
@@ -66,8 +69,9 @@ export async function book(
   }
 
   await record(work, ...historyOf(moves, reason));
-  await notify(work, ...noticesOf(moves.filter(isNews), work.now));
-  return { moves, fit };
+  const notices = noticesOf(moves.filter(isNews), work.now);
+  if (!holdPushes) await notify(work, ...notices);
+  return { moves, fit, notices };
 }
 
 function firstNurseIn(moves: readonly Move[]): string | null {

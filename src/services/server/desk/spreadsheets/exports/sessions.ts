@@ -3,12 +3,12 @@ import { isAdultCare } from '#lib/customers/babies';
 import { formatPhone } from '#lib/text/format/numbers';
 import { spanOfMonth } from '#lib/desk/reports/month';
 import { bookedMinutes, isHoliday, isLateSynced, minutesLate } from '#lib/desk/reports/work';
-import type { ClosedDays } from '#lib/sessions/package';
 import type { RosterNurse } from '#lib/desk/spreadsheets/cells/roster';
 import { clockOf, dayOf } from '#lib/time/vietnam-time';
 import { termMessages } from '#shared/messages/common/terms';
 import { columnMessages } from '#shared/messages/spreadsheets/columns';
 import { fileMessages } from '#shared/messages/spreadsheets/files';
+import type { DayRange } from '#types/people/leave';
 import type { Language } from '#types/people/account';
 import type { Outcome } from '#types/sessions/report';
 import type { Work } from '#services/server/core/context';
@@ -38,7 +38,7 @@ function momentOf(time: number | null): string | null {
   return time === null ? null : `${dayOf(time)} ${clockOf(time)}`;
 }
 
-function workColumns(language: Language, closures: readonly ClosedDays[]): Column<Visit>[] {
+function workColumns(language: Language, closures: readonly DayRange[]): Column<Visit>[] {
   const [titles, words, terms] = [
     columnMessages[language],
     fileMessages[language],

@@ -1,13 +1,15 @@
+import { groupBy } from '#lib/collections';
 import type { IssuedCode } from '#types/desk/import';
+import type { Notice } from '#types/push/notice';
 import type { Context } from '#services/server/core/context';
 import { Refusal } from '#services/server/core/refusal';
 import { inTransaction } from '#services/server/database/transaction';
+import { notify } from '#services/server/push/queue';
 import { letOthersIn } from '../pacing';
-import type { Entry, Importer } from './importer';
+import type { Entry, Importer, Outcome } from './importer';
 
-export interface Written {
+interface Written extends Outcome {
   created: number;
-  codes: IssuedCode[];
 }
 
 function writeBatch<Item extends Entry>(
@@ -21,7 +23,7 @@ function writeBatch<Item extends Entry>(
     await db.selectFrom('company').select('id').forNoKeyUpdate().execute();
     const known = await importer.findKnown(inBatch, batch);
     const fresh = batch.filter((entry) => !known.has(entry));
-    return { created: fresh.length, codes: await importer.write(inBatch, fresh) };
+    return { created: fresh.length, ...(await importer.write(inBatch, fresh)) };
   });
 }
 
@@ -44,19 +46,32 @@ async function writeOrSplit<Item extends Entry>(
   }
 }
 
+/** One push for each nurse, however many batches gave her visits. */
+function merged(notices: readonly Notice[]): Notice[] {
+  const visits = notices.filter((notice) => notice.kind === 'visits');
+  return [...groupBy(visits, ({ nurseId }) => nurseId).values()].map((hers) => ({
+    ...hers.reduce((first, next) => (next.startAt < first.startAt ? next : first)),
+    count: hers.reduce((sum, { count }) => sum + count, 0),
+  }));
+}
+
 /** Writes in short transactions. What was written before an interruption is skipped the next time. */
 export async function commit<Item extends Entry>(
   context: Context,
   importer: Importer<Item>,
   entries: readonly Item[],
-): Promise<Written> {
+): Promise<{ created: number; codes: IssuedCode[] }> {
   const written: Written[] = [];
-  for (const batch of importer.batches(entries)) {
-    written.push(...(await writeOrSplit(context, importer, batch)));
-    await letOthersIn();
+  try {
+    for (const batch of importer.batches(entries)) {
+      written.push(...(await writeOrSplit(context, importer, batch)));
+      await letOthersIn();
+    }
+  } finally {
+    await notify(context, ...merged(written.flatMap(({ notices = [] }) => notices)));
   }
   return {
     created: written.reduce((sum, { created }) => sum + created, 0),
-    codes: written.flatMap(({ codes }) => codes),
+    codes: written.flatMap(({ codes = [] }) => codes),
   };
 }

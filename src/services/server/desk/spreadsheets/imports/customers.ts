@@ -1,10 +1,11 @@
 import type { Change } from '#lib/sessions/changes';
-import { type ClosedDays, expandPackage } from '#lib/sessions/package';
+import { expandPackage } from '#lib/sessions/package';
 import { batchesOf } from '#lib/desk/spreadsheets/batches';
 import { Roster } from '#lib/desk/spreadsheets/cells/roster';
 import { type CustomerEntry, customerReader } from '#lib/desk/spreadsheets/customer-row';
 import { hasStarted, restOf } from '#lib/desk/spreadsheets/remaining-package';
 import { Repeats } from '#lib/desk/spreadsheets/repeats';
+import type { DayRange } from '#types/people/leave';
 import { ImportedPackage, type SampleRow } from '#types/desk/import';
 import { book } from '#services/server/sessions/booking/book';
 import { lockSchedule } from '#services/server/sessions/booking/schedule';
@@ -15,7 +16,7 @@ import { insertCustomer } from '#services/server/customers/write';
 import { loadClosures } from '#services/server/people/leave/closures';
 import { inSlices } from '../pacing';
 import { loadNurses, loadProvincesServed } from '../reference';
-import type { Importer } from './importer';
+import type { Importer, Outcome } from './importer';
 import { findKnownCustomers, identityOf, importedEvent } from './known-customers';
 import { refuseOverlaps } from './overlaps';
 
@@ -24,7 +25,7 @@ const ROWS_AT_ONCE = 200;
 async function check(
   work: Work,
   entries: readonly CustomerEntry[],
-  closures: readonly ClosedDays[],
+  closures: readonly DayRange[],
 ): Promise<void> {
   for await (const slice of inSlices(entries, ROWS_AT_ONCE)) {
     for (const { row, visits } of slice) {
@@ -42,7 +43,7 @@ async function check(
 function changesFor(
   customerId: string,
   { visits, nurse }: CustomerEntry,
-  closures: readonly ClosedDays[],
+  closures: readonly DayRange[],
 ): Change[] {
   const nurseId = nurse?.userId ?? null;
   if (!visits) return nurse ? [{ kind: 'main_nurse', customerId, nurseId }] : [];
@@ -54,8 +55,8 @@ function changesFor(
 async function write(
   context: Context,
   entries: readonly CustomerEntry[],
-  closures: readonly ClosedDays[],
-): Promise<[]> {
+  closures: readonly DayRange[],
+): Promise<Outcome> {
   const created = new Map<string, CustomerEntry>();
   for (const entry of entries) created.set(await insertCustomer(context, entry.customer), entry);
   await record(context, ...[...created].map(([id, entry]) => importedEvent(id, entry)));
@@ -64,12 +65,9 @@ async function write(
     customerIds: [...created.keys()],
     nurseIds: entries.map(({ nurse }) => nurse?.userId),
   });
-  await book(
-    context,
-    schedule,
-    [...created].flatMap(([id, entry]) => changesFor(id, entry, closures)),
-  );
-  return [];
+  const changes = [...created].flatMap(([id, entry]) => changesFor(id, entry, closures));
+  const { notices } = await book(context, schedule, changes, { holdPushes: true });
+  return { notices };
 }
 
 function refuse({ row }: CustomerEntry, { code, details }: Refusal): void {

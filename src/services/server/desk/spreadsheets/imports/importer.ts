@@ -1,11 +1,18 @@
 import type { Repeats } from '#lib/desk/spreadsheets/repeats';
 import type { Row } from '#lib/desk/spreadsheets/row';
 import type { IssuedCode, SampleRow } from '#types/desk/import';
+import type { Notice } from '#types/push/notice';
 import type { Context, Work } from '#services/server/core/context';
 import type { Refusal } from '#services/server/core/refusal';
 
 export interface Entry {
   row: Row;
+}
+
+export interface Outcome {
+  codes?: IssuedCode[];
+  /** Pushes that are still to be queued. */
+  notices?: Notice[];
 }
 
 /** What differs between importing customers and importing nurses. */
@@ -20,7 +27,7 @@ export interface Importer<Item extends Entry> {
   sampleOf(entry: Item): SampleRow;
   /** Each is one short transaction. */
   batches(entries: readonly Item[]): Item[][];
-  write(context: Context, entries: readonly Item[]): Promise<IssuedCode[]>;
+  write(context: Context, entries: readonly Item[]): Promise<Outcome>;
   /** Gives a problem to an entry that passed the check, and met a change made since. */
   refuse(entry: Item, refusal: Refusal): void;
 }

@@ -1,5 +1,4 @@
 import { distinct, groupBy } from '#lib/collections';
-import type { ClosedDays } from '#lib/sessions/package';
 import { plain } from '#lib/desk/spreadsheets/cells/cell';
 import type { CustomerEntry } from '#lib/desk/spreadsheets/customer-row';
 import {
@@ -7,6 +6,7 @@ import {
   type Origin,
   type PastSession,
 } from '#lib/desk/spreadsheets/remaining-package';
+import type { DayRange } from '#types/people/leave';
 import type { Work } from '#services/server/core/context';
 import type { HistoryEvent } from '#services/server/core/history';
 import { fromJson } from '#services/server/database/columns';
@@ -56,7 +56,7 @@ async function loadSessions(
 export async function findKnownCustomers(
   work: Work,
   entries: readonly CustomerEntry[],
-  closures: readonly ClosedDays[],
+  closures: readonly DayRange[],
 ): Promise<Set<CustomerEntry>> {
   const phones = entries.map(({ customer }) => customer.phone);
   const withPhone = await work.db

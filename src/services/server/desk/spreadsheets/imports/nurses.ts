@@ -9,7 +9,7 @@ import { inTransaction } from '#services/server/database/transaction';
 import { enrolNurse } from '#services/server/people/nurses/profiles';
 import { inSlices } from '../pacing';
 import { loadProvincesServed } from '../reference';
-import type { Importer } from './importer';
+import type { Importer, Outcome } from './importer';
 
 const BATCH_SIZE = 25;
 const LOOKED_UP_AT_ONCE = 500;
@@ -79,13 +79,13 @@ async function refuseTakenPhones({ db }: Work, entries: readonly NurseEntry[]): 
   }
 }
 
-async function enrolAll(work: Work, entries: readonly NurseEntry[]): Promise<IssuedCode[]> {
+async function enrolAll(work: Work, entries: readonly NurseEntry[]): Promise<Outcome> {
   const codes: IssuedCode[] = [];
   for (const { nurse } of entries) {
     const { signInCode } = await enrolNurse(work, nurse);
     codes.push({ fullName: nurse.fullName, phone: nurse.phone, signInCode });
   }
-  return codes;
+  return { codes };
 }
 
 export async function nurseImporter({ db }: Work): Promise<Importer<NurseEntry>> {

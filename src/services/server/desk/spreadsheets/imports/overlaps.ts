@@ -1,9 +1,10 @@
 import { groupBy } from '#lib/collections';
-import { type ClosedDays, expandPackage } from '#lib/sessions/package';
+import { expandPackage } from '#lib/sessions/package';
 import { isBusy } from '#lib/sessions/status';
 import type { CustomerEntry } from '#lib/desk/spreadsheets/customer-row';
 import { Diary } from '#lib/desk/spreadsheets/diary';
 import { type Span, spanOf, toIso } from '#lib/time/vietnam-time';
+import type { DayRange } from '#types/people/leave';
 import { LONGEST_SESSION } from '#services/server/sessions/booking/calendars';
 import type { Work } from '#services/server/core/context';
 import { inSlices } from '../pacing';
@@ -33,7 +34,7 @@ async function loadDiary({ db, now }: Work, nurseId: string): Promise<Diary<Visi
 export async function refuseOverlaps(
   work: Work,
   entries: readonly CustomerEntry[],
-  closures: readonly ClosedDays[],
+  closures: readonly DayRange[],
 ): Promise<void> {
   for (const [nurseId, hers] of groupBy(entries, ({ nurse }) => nurse?.userId)) {
     if (nurseId === undefined) continue;
@@ -47,7 +48,7 @@ export async function refuseOverlaps(
 function enter(
   diary: Diary<Visit>,
   { row, customer, visits }: CustomerEntry,
-  closures: readonly ClosedDays[],
+  closures: readonly DayRange[],
 ): void {
   const wanted = visits ? expandPackage(visits, closures).map(spanOf) : [];
   const other = diary.findClash(wanted);
