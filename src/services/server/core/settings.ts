@@ -9,13 +9,30 @@ function wholeNumber(min: number, max: number): z.ZodMiniType<number> {
 
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' });
 
+const proxy = z.union([
+  z.ipv4(),
+  z.ipv6(),
+  z.cidrv4(),
+  z.cidrv6(),
+  z.enum(['loopback', 'linklocal', 'uniquelocal']),
+]);
+
+const proxies = z
+  .string()
+  .check(
+    z.refine(
+      (list) => list.split(',').every((part) => proxy.safeParse(part.trim()).success),
+      'must list addresses or ranges, such as 127.0.0.1',
+    ),
+  );
+
 /** docs/settings.md describes each one. */
 const Environment = z
   .object({
     PORT: z._default(wholeNumber(0, 65_535), 8100),
     HOST: z._default(z.string(), '127.0.0.1'),
     PUBLIC_URL: z.optional(webAddress),
-    TRUST_PROXY: z.optional(z.string()),
+    TRUST_PROXY: z.optional(proxies),
     LOG_LEVEL: z._default(
       z.enum(
         ['debug', 'info', 'warn', 'error', 'silent'],

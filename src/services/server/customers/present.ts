@@ -5,7 +5,7 @@ import { fromJson } from '../database/columns';
 import type { CustomerRow } from '../database/tables/customers';
 
 export function toCustomer(row: CustomerRow & { nurseName: string | null }): Customer {
-  const { searchText, revision, ...customer } = row;
+  const { searchText, revision, visitsUntil, ...customer } = row;
   return {
     ...customer,
     otherBabies: fromJson(row.otherBabies),

@@ -26,6 +26,8 @@ export interface CustomerTables {
     openOfferId: string | null;
     visitsDone: Generated<number>;
     visitsTotal: Generated<number>;
+    /** When her last session ends, so that a search by district can pass over past families. */
+    visitsUntil: Generated<Moment>;
     searchText: string;
     consentAt: Moment | null;
     erasedAt: Moment | null;

@@ -1,8 +1,8 @@
 import { type RawBuilder, type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
 import { LATE_AFTER, stateOf } from '#lib/desk/attention/rules';
-import { MINUTE, toIso } from '#lib/time/vietnam-time';
+import { MINUTE, timeAt, toIso } from '#lib/time/vietnam-time';
 import {
-  type CalendarFilter,
+  type CalendarQuery,
   type CalendarVisit,
   NO_NURSE,
   type VisitState,
@@ -73,18 +73,25 @@ function inState(state: VisitState | undefined, now: number): Condition {
 }
 
 /** All of a filter but its state. */
-export function matchingInAnyState({ nurseId, district, service }: CalendarFilter): Condition {
+export function matchingInAnyState({
+  nurseId,
+  district,
+  service,
+  firstDay,
+}: CalendarQuery): Condition {
   const conditions = [sql`1 = 1`];
   if (nurseId === NO_NURSE) conditions.push(sql`sessions."nurseId" is null`);
   else if (nurseId) conditions.push(sql`sessions."nurseId" = ${nurseId}`);
   if (service) conditions.push(sql`sessions.service = ${service}`);
   if (district)
     conditions.push(
-      sql`sessions."customerId" in (select id from customers where district = ${district})`,
+      sql`sessions."customerId" in (
+      select id from customers where district = ${district} and "visitsUntil" > ${timeAt(firstDay)}
+    )`,
     );
   return sql`(${sql.join(conditions, sql` and `)})`;
 }
 
-export function matching(filter: CalendarFilter, now: number): Condition {
+export function matching(filter: CalendarQuery, now: number): Condition {
   return sql`(${inState(filter.state, now)} and ${matchingInAnyState(filter)})`;
 }

@@ -44,7 +44,10 @@ export async function saveSessions(
   }
 }
 
-type Settled = Pick<CustomerRow, 'nurseId' | 'status' | 'visitsDone' | 'visitsTotal' | 'revision'>;
+type Settled = Pick<
+  CustomerRow,
+  'nurseId' | 'status' | 'visitsDone' | 'visitsTotal' | 'visitsUntil' | 'revision'
+>;
 
 const saveSettled = prepared((db, { id, ...settled }: Slots<Settled & { id: string }>) =>
   db.updateTable('customers').set(settled).where('id', '=', id),
@@ -68,6 +71,7 @@ export async function settleCustomer(
       customer.status === 'cancelled' && !reopen ? customer.status : customerStatusOf(sessions),
     visitsDone: sessions.filter((session) => session.status === 'completed').length,
     visitsTotal: sessions.filter(isBought).length,
+    visitsUntil: sessions.reduce((latest, { endAt }) => Math.max(latest, endAt), 0),
     revision: customer.revision + 1,
   };
   await saveSettled(work.db, { id: customer.id, ...settled }).execute();

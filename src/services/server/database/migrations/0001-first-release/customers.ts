@@ -24,6 +24,7 @@ export async function createCustomerTables(db: Db): Promise<void> {
     openOfferId: 'text',
     visitsDone: 'integer not null default 0',
     visitsTotal: 'integer not null default 0',
+    visitsUntil: 'bigint not null default 0',
     searchText: 'text not null',
     consentAt: 'bigint',
     erasedAt: 'bigint',
@@ -36,6 +37,6 @@ export async function createCustomerTables(db: Db): Promise<void> {
   await createIndex(db, 'customers', ['createdAt', 'id', 'searchText']);
   await createIndex(db, 'customers', ['status', 'createdAt', 'id', 'searchText']);
   await createIndex(db, 'customers', ['nurseId', 'status']);
-  await createIndex(db, 'customers', ['district', 'id']);
+  await createIndex(db, 'customers', ['district', 'visitsUntil', 'id']);
   await createIndex(db, 'customers', ['phone']);
 }
