@@ -1,9 +1,10 @@
 import { defineConfig } from '@playwright/test';
-import { findChromium } from './scripts/test-tools.js';
+import { findChromium, testWorkers } from './scripts/test-tools.js';
 
 export default defineConfig({
   testDir: 'tests/browser',
   fullyParallel: true,
+  workers: testWorkers,
   forbidOnly: true,
   retries: 0,
   reporter: 'list',

@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import { defineConfig, type TestProjectInlineConfiguration } from 'vitest/config';
+import { testWorkers } from './scripts/test-tools.js';
 
 const serverTests = ['tests/server/**/*.test.ts'];
 /** These replace a module, so they cannot share the others' imports. */
@@ -21,6 +22,7 @@ export default defineConfig({
   test: {
     // Importing the server takes longer than most files' tests, and no test leaves state behind.
     isolate: false,
+    maxWorkers: testWorkers,
     setupFiles: ['tests/support/property-seed.ts'],
     // Generous, because a slow machine must not fail a test: speed is measured in bench/.
     testTimeout: 120_000,

@@ -1,7 +1,11 @@
 import { existsSync, readdirSync } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import { delimiter, join } from 'node:path';
 
 const pathFolders = (process.env.PATH ?? '').split(delimiter);
+
+/** Both test runners would leave a two-core machine half idle. The cap bounds memory and connections. */
+export const testWorkers = Math.min(availableParallelism(), 6);
 
 /** The browser that tests, benchmarks and screenshots drive. */
 export function findChromium() {

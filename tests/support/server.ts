@@ -10,6 +10,7 @@ import { isOutage } from '#services/server/core/outage';
 import { Refusal } from '#services/server/core/refusal';
 import { readSettings } from '#services/server/core/settings';
 import { connect } from '#services/server/database/database';
+import { isUniqueViolation } from '#services/server/database/errors';
 import { openServices } from '#services/server/open-services';
 import { clientFor } from './client';
 
@@ -65,7 +66,11 @@ export async function startServer({
   const app = await createServer(services, appFolder);
   // The log leaves out errors' messages, which a failing test needs.
   app.addHook('onError', async (_request, _reply, error) => {
-    const isExpected = error instanceof Refusal || error instanceof NotModified || isOutage(error);
+    const isExpected =
+      error instanceof Refusal ||
+      error instanceof NotModified ||
+      isOutage(error) ||
+      isUniqueViolation(error);
     if (!isExpected && !(error.statusCode < 500)) console.error(error);
   });
   const fetch = injectedFetch(app);

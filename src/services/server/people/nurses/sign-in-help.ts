@@ -3,7 +3,6 @@ import { endTokens } from '../accounts/tokens';
 import { record } from '../../core/history';
 import { Refusal } from '../../core/refusal';
 import { command, useCase } from '../../core/use-case';
-import { isUniqueViolation } from '../../database/errors';
 import { lockAccess, readAccess, selectAccess, toAccess } from './account-access';
 
 export const findAccount = useCase('findAccount', async (context, { query }) => {
@@ -37,11 +36,8 @@ export const changeSignInNumber = command('changeSignInNumber', {
   async run(context, { params: { id }, body: { phone } }) {
     const account = await lockAccess(context, id);
     if (account.phone === phone) return id;
-    try {
-      await context.db.updateTable('users').set({ phone }).where('id', '=', id).execute();
-    } catch (error) {
-      throw isUniqueViolation(error) ? new Refusal('duplicate') : error;
-    }
+    // A number that is taken breaks its unique index, which is answered as `duplicate`.
+    await context.db.updateTable('users').set({ phone }).where('id', '=', id).execute();
     await record(context, {
       action: 'sign_in_number_changed',
       subjectId: id,
