@@ -14,17 +14,14 @@ export interface VisitPackage {
   count: number;
 }
 
-/** Days on which the company is closed; both ends are included. */
-export type ClosedDays = DayRange;
-
-export function isClosed(day: string, closures: readonly ClosedDays[]): boolean {
+export function isClosed(day: string, closures: readonly DayRange[]): boolean {
   return closures.some((closure) => holdsDay(closure, day));
 }
 
 /** A package's visits: one on each chosen weekday from the first day on, skipping closures. */
 export function expandPackage(
   plan: VisitPackage,
-  closures: readonly ClosedDays[] = [],
+  closures: readonly DayRange[] = [],
 ): NewSession[] {
   const { service, durationMin } = plan;
   const sessions: NewSession[] = [];

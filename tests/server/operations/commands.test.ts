@@ -97,6 +97,7 @@ test('`backup` never writes over the database, and fails if it cannot find the p
 
 test.each([
   [['serve'], { DATA_DIR: 'package.json' }, 'Check DATA_DIR'],
+  [['serve'], { TRUST_PROXY: 'true' }, 'TRUST_PROXY must list'],
   [['serve'], { PORT: 'eighty' }, 'PORT must be a whole number'],
   [['serve'], { DATABASE_URL: 'mysql://127.0.0.1/x' }, 'DATABASE_URL must start with postgres://'],
   [['serve'], { S3_BUCKET_URL: 'http://127.0.0.1/bucket' }, 'needs S3_ACCESS_KEY_ID'],

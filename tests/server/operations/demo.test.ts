@@ -32,6 +32,14 @@ test.each(['00:01', '2027-01-10 13:40', '2027-02-28 23:58'])(
       .execute();
     expect(workedSick).toEqual([]);
 
+    const pastTheirEnd = await db
+      .selectFrom('sessions')
+      .innerJoin('customers', 'customers.id', 'sessions.customerId')
+      .select('sessions.id')
+      .where((row) => row('endAt', '>', row.fn.coalesce('visitsUntil', row.lit(0))))
+      .execute();
+    expect(pastTheirEnd).toEqual([]);
+
     const statusesOf = async (table) =>
       (await db.selectFrom(table).select('status').distinct().execute())
         .map(({ status }) => status)
