@@ -1,4 +1,5 @@
 // Vietnam keeps UTC+7 all year, so days are plain arithmetic, quick enough for any loop.
+// Showing a time and finding a week go through date-fns: see `zoned.ts`.
 // Moments are epoch milliseconds, days are `2027-01-31` and clock times are `09:30`.
 
 export const MINUTE = 60_000;

@@ -1,13 +1,13 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { startOfWeek } from 'date-fns/startOfWeek';
-import { addDays } from './vietnam-time';
+import { addDays, timeAt } from './vietnam-time';
+import { inVietnam } from './zoned';
 
 /** Weeks start on Monday in both languages. */
 export const weekdaysFromMonday = [1, 2, 3, 4, 5, 6, 0] as const;
 
-/** A day has no zone, so its noon on this device stands in for it. */
 export function mondayOf(day: string): string {
-  return lightFormat(startOfWeek(`${day}T12:00`, { weekStartsOn: 1 }), 'yyyy-MM-dd');
+  return lightFormat(startOfWeek(inVietnam(timeAt(day)), { weekStartsOn: 1 }), 'yyyy-MM-dd');
 }
 
 /** The seven days of the week that holds `day`. */

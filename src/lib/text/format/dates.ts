@@ -1,11 +1,11 @@
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { vi } from 'date-fns/locale/vi';
-import { parseISO } from 'date-fns/parseISO';
 import { calendarMessages } from '#shared/messages/common/calendar';
 import type { Language } from '#types/people/account';
-import { clockOf, dayOf, daysBetween, spanOf, timeAt } from '../../time/vietnam-time';
+import { dayOf, daysBetween, spanOf, timeAt } from '../../time/vietnam-time';
 import { weekdaysFromMonday } from '../../time/week';
+import { inVietnam } from '../../time/zoned';
 
 const locales = { vi, en: enUS };
 
@@ -23,21 +23,33 @@ function timeOf(when: When): number {
   return when.includes('T') ? Date.parse(when) : timeAt(when);
 }
 
+const texts = new Map<string, string>();
+const TEXTS_KEPT = 2_000;
+
+/** Remembered, because looking up the zone is slow and a calendar shows the same times many times. */
+function formatInVietnam(when: When, pattern: string, language: Language): string {
+  const key = `${when} ${pattern} ${language}`;
+  const known = texts.get(key);
+  if (known) return known;
+  if (texts.size >= TEXTS_KEPT) texts.clear();
+  const text = format(inVietnam(timeOf(when)), pattern, { locale: locales[language] });
+  texts.set(key, text);
+  return text;
+}
+
 /** "09:30" */
 export function formatClock(when: When): string {
-  return clockOf(timeOf(when));
+  return formatInVietnam(when, 'HH:mm', 'vi');
 }
 
 /** "09:30–10:15" */
 export function formatSpan(session: { startAt: string; durationMin: number }): string {
   const { start, end } = spanOf(session);
-  return `${clockOf(start)}–${clockOf(end)}`;
+  return `${formatClock(start)}–${formatClock(end)}`;
 }
 
 export function formatDay(when: When, language: Language, style: DayStyle = 'short'): string {
-  const pattern = calendarMessages[language].patterns[style];
-  // Vietnam's calendar day, as a date in whatever zone the device has: no pattern shows a time.
-  return format(parseISO(dayOf(timeOf(when))), pattern, { locale: locales[language] });
+  return formatInVietnam(when, calendarMessages[language].patterns[style], language);
 }
 
 /** "T5 07/01 · 09:30" */

@@ -1,5 +1,3 @@
-import { tz } from '@date-fns/tz';
-import { format } from 'date-fns';
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
@@ -10,6 +8,7 @@ import {
   formatSpan,
   formatWeekdays,
 } from '#lib/text/format/dates';
+import { clockOf, dayOf } from '#lib/time/vietnam-time';
 
 test.each([
   ['short', 'T6 08/01', 'Fri 8 Jan'],
@@ -21,12 +20,11 @@ test.each([
   expect(formatDay('2027-01-08', 'en', style)).toBe(en);
 });
 
-test('every moment since 1976 shows as the time zone database has it for Vietnam', () => {
+test('every moment since 1976 shows on the day and at the time that the rules count it', () => {
   fc.assert(
     fc.property(fc.integer({ min: Date.parse('1976-01-01'), max: 4e12 }), (time) => {
-      expect(formatDayTime(time, 'vi', 'date')).toBe(
-        format(time, 'dd/MM/yyyy · HH:mm', { in: tz('Asia/Ho_Chi_Minh') }),
-      );
+      const date = dayOf(time).split('-').reverse().join('/');
+      expect(formatDayTime(time, 'vi', 'date')).toBe(`${date} · ${clockOf(time)}`);
     }),
   );
   expect(formatDayTime('2027-01-10T17:30:00.000Z', 'vi')).toBe('T2 11/01 · 00:30');
