@@ -12,9 +12,9 @@ import { Sync } from '#services/device/agenda/sync';
 import { Clock } from '#services/device/clock';
 import { CompanyStore } from '#services/device/company-store';
 import { routes } from './app.routes';
-import { provideIonic } from './ionic';
-import { providePhoneApp } from './phone-app';
-import { provideWebApp } from './web-app';
+import { provideIonic } from './start/ionic';
+import { providePhoneApp } from './start/phone-app';
+import { provideWebApp } from './start/web-app';
 
 /** Reads only the device, so the app opens without waiting for the network. */
 function restoreDevice(): Promise<unknown> {

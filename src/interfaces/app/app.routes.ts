@@ -16,7 +16,8 @@ export const routes: Routes = [
   },
   {
     path: 'applicant',
-    canMatch: [allow((me) => me?.role === 'applicant')],
+    // A nurse who was rejected after her contract may apply again.
+    canMatch: [allow((me) => me?.role === 'applicant' || (me?.role === 'nurse' && !me.active))],
     loadChildren: () => import('./applicant/applicant.routes'),
   },
   {

@@ -36,7 +36,7 @@ test('a morning with no signal, a restart, a captive portal and a lost reply lan
     `POST /sessions/${first.id}/complete`,
     `POST /sessions/${first.id}/complete`,
     `POST /sessions/${second.id}/missed`,
-    'POST /photos',
+    `POST /photos?sessionId=${first.id}`,
     `PUT /sessions/${first.id}/photo`,
   ]);
   expect(await record(first)).toMatchObject({
@@ -95,7 +95,7 @@ test('a report saved during a slow upload does not wait for it', async () => {
   let finishUpload;
   const uploading = new Promise((begin) => {
     phone.network = (deliver, { path }) => {
-      if (path !== '/photos') return deliver();
+      if (!path.startsWith('/photos')) return deliver();
       begin();
       return new Promise((resolve) => (finishUpload = resolve)).then(deliver);
     };

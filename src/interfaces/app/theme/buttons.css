@@ -45,7 +45,7 @@
 .button.icon {
   flex: none;
   padding: 0;
-  font-size: 1.125rem;
+  font-size: min(1.125rem, 26px);
 }
 
 .button:disabled {

@@ -5,15 +5,11 @@ import { Api } from '../api/api';
 import { poll, quietly, USUAL_POLL_MS } from '../polling';
 import { Identity } from './identity';
 
-/** Words that say what signing out now would leave unsent, or null if nothing. */
-type SignOutWarning = () => string | null;
-
 /** Who is signed in. It is known at once from the device, and checked in the background. */
 @Injectable({ providedIn: 'root' })
 export class Account {
   private readonly identity = inject(Identity);
   private readonly api = inject(Api);
-  private readonly warnings: SignOutWarning[] = [];
 
   readonly me: Signal<Me | null> = this.identity.current;
   readonly id = computed(() => this.me()?.id);
@@ -52,13 +48,5 @@ export class Account {
   /** On sign-out, a 401 or deactivation: the moment for a store to forget what it holds. */
   onAccessEnded(listener: (accountId: string) => void): void {
     this.identity.accessEnded.subscribe(listener);
-  }
-
-  warnBeforeSignOut(warning: SignOutWarning): void {
-    this.warnings.push(warning);
-  }
-
-  signOutWarnings(): string[] {
-    return this.warnings.flatMap((warning) => warning() ?? []);
   }
 }

@@ -19,10 +19,6 @@ export class Drafts {
   private readonly account = inject(Account);
   private readonly clock = inject(Clock);
 
-  constructor() {
-    void this.removeAbandoned();
-  }
-
   async read<Value>(name: string): Promise<Value | null> {
     const key = this.keyOf(name);
     return key ? ((await this.storage.get<Draft<Value>>(key))?.value ?? null) : null;
@@ -59,11 +55,16 @@ export class Drafts {
     return accountId && `${PREFIX}${accountId}.${name}`;
   }
 
-  private async removeAbandoned(): Promise<void> {
+  /** Removes anyone's drafts that have lain for a month, and gives their keys. */
+  async removeAbandoned(): Promise<string[]> {
     const oldest = this.clock.time() - KEPT_DAYS * DAY;
+    const removed: string[] = [];
     for (const key of await this.storage.keys(PREFIX)) {
       const draft = await this.storage.get<Draft<unknown>>(key);
-      if (draft && draft.savedAt < oldest) await this.storage.remove(key);
+      if (!draft || draft.savedAt >= oldest) continue;
+      await this.storage.remove(key);
+      removed.push(key);
     }
+    return removed;
   }
 }

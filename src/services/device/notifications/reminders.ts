@@ -1,27 +1,29 @@
-import { computed, effect, inject, Injectable, Injector, signal } from '@angular/core';
+import { computed, effect, inject, Injectable, untracked } from '@angular/core';
 import { planReminders, type ReminderPlan } from '#lib/agenda/notifications/reminders';
 import { MINUTE } from '#lib/time/vietnam-time';
 import { Account } from '../account/account';
 import { LanguageChoice } from '../account/language-choice';
-import type { AgendaStore } from '../agenda/agenda-store';
+import { AgendaStore } from '../agenda/agenda-store';
 import { Clock } from '../clock';
+import { Lifecycle } from '../platform/lifecycle';
 import { DEVICE_NOTIFIER } from '../platform/notifier/device-notifier';
+import { poll } from '../polling';
 import { Notifications } from './notifications';
 import { oneAtATime } from './one-at-a-time';
 
 const NONE: ReminderPlan = { reminders: [], dueIds: [] };
+const HIDDEN_POLL_MS = 5 * MINUTE;
 
 /** Keeps the device's reminders in step with the nurse's agenda, and clears them for anyone else. */
 @Injectable({ providedIn: 'root' })
 export class Reminders {
   private readonly notifier = inject(DEVICE_NOTIFIER);
   private readonly notifications = inject(Notifications);
-  private readonly injector = inject(Injector);
   private readonly clock = inject(Clock);
   private readonly language = inject(LanguageChoice).current;
   private readonly me = inject(Account).me;
   private readonly isWorking = computed(() => this.me()?.role === 'nurse' && this.me()?.active);
-  private readonly agenda = signal<AgendaStore | null>(null);
+  private readonly agenda = inject(AgendaStore);
   private lastSet = '';
 
   private readonly reconcile = oneAtATime(async () => {
@@ -39,30 +41,31 @@ export class Reminders {
 
   constructor() {
     effect(() => {
-      if (this.isWorking()) void this.openAgenda();
-    });
-    effect(() => {
       // Each refresh tops them up, and makes good a try that failed.
-      this.agenda()?.checkedAt();
+      this.agenda.checkedAt();
       this.notifications.onTime();
       this.plan();
       void this.reconcile();
     });
+    this.followAgendaWhileHidden();
   }
 
   /** Null while the agenda is not known: what the phone holds is then the best there is. */
   private plan(): ReminderPlan | null {
     if (!this.isWorking()) return NONE;
-    const agenda = this.agenda();
-    if (agenda?.state() !== 'ready') return null;
+    if (this.agenda.state() !== 'ready') return null;
     // Android asks for the permission by itself if anything is scheduled without it.
     if (!this.notifications.allowed()) return null;
-    return planReminders(agenda.visits(), this.clock.time(), this.language());
+    return planReminders(this.agenda.visits(), this.clock.time(), this.language());
   }
 
-  /** Lazily, since only a nurse has an agenda. */
-  private async openAgenda(): Promise<void> {
-    const { AgendaStore } = await import('../agenda/agenda-store');
-    this.agenda.set(this.injector.get(AgendaStore));
+  /** Screens stop refreshing in the background, where a cancelled visit must not ring either. */
+  private followAgendaWhileHidden(): void {
+    const { visible } = inject(Lifecycle);
+    const refresh = async (): Promise<void> => {
+      if (!untracked(visible)) await this.agenda.refresh();
+    };
+    poll(refresh, { everyMs: HIDDEN_POLL_MS, whileHidden: true });
+    this.notifier.arrivals.subscribe(() => void refresh());
   }
 }

@@ -34,9 +34,10 @@ export class Delivery {
   }
 
   /** The photo's next state after uploading it. */
-  async upload({ key }: Command, file: Blob | null): Promise<Partial<QueuedPhoto>> {
+  async upload({ key, visit }: Command, file: Blob | null): Promise<Partial<QueuedPhoto>> {
     if (!file) return { stage: 'refused', kept: false };
-    const upload = this.api.upload(uploadPhoto, file, {}, this.keyed(`${key}-photo`));
+    const query = { sessionId: visit.id };
+    const upload = this.api.upload(uploadPhoto, file, { query }, this.keyed(`${key}-photo`));
     return (await refusalOf(upload)) ? { stage: 'refused' } : { url: (await upload).url };
   }
 
@@ -75,10 +76,10 @@ export class Delivery {
   }
 
   private hold(command: Exclude<Command, { kind: 'start' }>): Promise<unknown> {
-    const { id, startAt, startedAt } = command.visit;
+    const { id, customerId, startAt, startedAt } = command.visit;
     const report =
       command.kind === 'complete' ? command.outcome : { missedReason: command.missedReason };
-    const body = { ...report, occurredAt: command.occurredAt, startAt, startedAt };
+    const body = { ...report, occurredAt: command.occurredAt, customerId, startAt, startedAt };
     return this.api.call(holdReport, { params: { id }, body }, this.keyed(command.key));
   }
 

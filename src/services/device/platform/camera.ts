@@ -1,7 +1,14 @@
 import { Injectable } from '@angular/core';
-import { Camera as CameraPlugin, CameraErrorCode } from '@capacitor/camera';
+import {
+  Camera as CameraPlugin,
+  CameraErrorCode,
+  CameraResultType,
+  CameraSource,
+} from '@capacitor/camera';
 import { Capacitor } from '@capacitor/core';
+import { photoSides } from '#lib/photos/size';
 import { PhotoFailure, type PhotoFault } from '../photos/photo-failure';
+import { jpegFromBase64 } from './base64';
 
 export type PhotoSource = 'camera' | 'gallery';
 
@@ -12,14 +19,17 @@ const cancellations: unknown[] = [
   CameraErrorCode.TakePhotoCancelled,
   CameraErrorCode.ChooseMediaCancelled,
 ];
-/** The plugin's web part gives no codes. */
-const WEB_CANCELLATION = /^(?:User cancelled|No files? selected)/;
+/** The plugin's web part and `getPhoto` give words in place of codes. */
+const CANCELLATION = /^(?:User cancelled|No files? selected)/;
 
 const faults = new Map<unknown, PhotoFault>([
   [CameraErrorCode.CameraPermissionDenied, 'camera_denied'],
   [CameraErrorCode.GalleryPermissionDenied, 'gallery_denied'],
   [CameraErrorCode.NoCameraAvailable, 'no_camera'],
   [CameraErrorCode.InvalidImageData, 'image_damaged'],
+  ['User denied access to camera', 'camera_denied'],
+  ["Device doesn't have a camera available", 'no_camera'],
+  ['Unable to resolve camera activity', 'no_camera'],
 ]);
 
 @Injectable({ providedIn: 'root' })
@@ -27,24 +37,40 @@ export class Camera {
   /** The file as it was taken or chosen, or null if she backed out. It throws a `PhotoFailure`. */
   async pick(source: PhotoSource): Promise<Blob | null> {
     try {
-      return await readFile(await (source === 'camera' ? takePhoto() : choosePhoto()));
+      if (source === 'gallery') return await choosePhoto();
+      return await (Capacitor.getPlatform() === 'android' ? takePhotoOnAndroid() : takePhoto());
     } catch (error) {
       if (error instanceof PhotoFailure) throw error;
       const { code, message } = error as Error & { code?: string };
-      if (cancellations.includes(code) || WEB_CANCELLATION.test(message)) return null;
-      throw new PhotoFailure(faults.get(code) ?? 'failed');
+      if (cancellations.includes(code) || CANCELLATION.test(message)) return null;
+      throw new PhotoFailure(faults.get(code ?? message) ?? 'failed');
     }
   }
 }
 
-async function takePhoto(): Promise<string | undefined> {
+async function takePhoto(): Promise<Blob> {
   const webUseInput = !Capacitor.isNativePlatform() && !(await prepareWebCamera());
-  return (await CameraPlugin.takePhoto({ quality: QUALITY, webUseInput })).webPath;
+  return readFile((await CameraPlugin.takePhoto({ quality: QUALITY, webUseInput })).webPath);
 }
 
-async function choosePhoto(): Promise<string | undefined> {
+/**
+ * Android may close the app behind the camera, and only the older `getPhoto` hands its shot to the
+ * next start (see `InterruptedShot`). Asked for base64, it also deletes the camera's file.
+ */
+async function takePhotoOnAndroid(): Promise<Blob> {
+  const { base64String = '' } = await CameraPlugin.getPhoto({
+    source: CameraSource.Camera,
+    resultType: CameraResultType.Base64,
+    quality: QUALITY,
+    width: photoSides.degree,
+    height: photoSides.degree,
+  });
+  return jpegFromBase64(base64String);
+}
+
+async function choosePhoto(): Promise<Blob> {
   const { results } = await CameraPlugin.chooseFromGallery({ quality: QUALITY });
-  return results[0]?.webPath;
+  return readFile(results[0]?.webPath);
 }
 
 /** The web part gives no path for a file that is not an image. */

@@ -2,7 +2,7 @@ import { Injectable } from '@angular/core';
 import { Capacitor } from '@capacitor/core';
 import { Directory, Filesystem } from '@capacitor/filesystem';
 import { HOUR } from '#lib/time/vietnam-time';
-import { toBase64 } from './base64';
+import { jpegFromBase64, toBase64 } from './base64';
 
 const FOLDER = 'outbox';
 /** Private to the app, never purged by the system, and left out of cloud backups. */
@@ -21,9 +21,7 @@ export class QueuedFiles {
   async read(name: string): Promise<Blob | null> {
     if (!(await this.exists(name))) return null;
     const { data } = await Filesystem.readFile({ path: `${FOLDER}/${name}`, directory });
-    if (data instanceof Blob) return data;
-    const bytes = Uint8Array.from(atob(data), (character) => character.charCodeAt(0));
-    return new Blob([bytes], { type: 'image/jpeg' });
+    return data instanceof Blob ? data : jpegFromBase64(data);
   }
 
   async remove(name: string): Promise<void> {

@@ -14,7 +14,6 @@ export const actionMessages = defineMessages({
     confirm: 'Xác nhận',
     copy: 'Sao chép',
     copied: 'Đã sao chép',
-    delete: 'Xóa',
     directions: 'Chỉ đường',
     done: 'Xong',
     edit: 'Sửa',
@@ -25,7 +24,6 @@ export const actionMessages = defineMessages({
     saved: 'Đã lưu',
     search: 'Tìm kiếm',
     showMore: 'Xem thêm',
-    undo: 'Hoàn tác',
   },
   en: {
     add: 'Add',
@@ -39,7 +37,6 @@ export const actionMessages = defineMessages({
     confirm: 'Confirm',
     copy: 'Copy',
     copied: 'Copied',
-    delete: 'Delete',
     directions: 'Directions',
     done: 'Done',
     edit: 'Edit',
@@ -50,6 +47,5 @@ export const actionMessages = defineMessages({
     saved: 'Saved',
     search: 'Search',
     showMore: 'Show more',
-    undo: 'Undo',
   },
 });

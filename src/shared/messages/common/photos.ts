@@ -27,9 +27,9 @@ export const photoMessages = defineMessages({
     },
   },
   en: {
-    take: 'Take a photo',
+    take: 'Take photo',
     retake: 'Retake',
-    choose: 'Choose a photo',
+    choose: 'Pick photo',
     chooseOther: 'Change',
     remove: 'Remove the photo',
     enlarge: (name: string) => `Enlarge: ${name}`,

@@ -8,6 +8,7 @@ export const bannerMessages = defineMessages({
       coordinator: 'Bật thông báo để biết ngay khi có cảnh báo khẩn hoặc hồ sơ mới.',
     },
     allow: 'Bật thông báo',
+    turnOn: 'Bật',
     off: 'Thông báo đang tắt',
     noToken: 'Thiết bị này chưa nhận được thông báo từ công ty',
     noTokenHint: 'Trong lúc chờ, hãy mở ứng dụng thường xuyên để xem tin mới.',
@@ -19,12 +20,12 @@ export const bannerMessages = defineMessages({
   },
   en: {
     needs: {
-      nurse:
-        'Turn notifications on to be reminded 60 minutes before each session, and to hear of new customers at once.',
+      nurse: 'Get a reminder 60 minutes before each session, and news of new customers.',
       applicant: 'Turn notifications on to hear of your interview or a decision at once.',
       coordinator: 'Turn notifications on to hear of urgent alerts and new applications at once.',
     },
     allow: 'Turn on notifications',
+    turnOn: 'Turn on',
     off: 'Notifications are off',
     noToken: 'This device cannot receive the office’s notifications yet',
     noTokenHint: 'Meanwhile, open the app often to see what is new.',

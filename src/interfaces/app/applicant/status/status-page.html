@@ -1,5 +1,5 @@
 @let application = loader.value();
-<app-page [heading]="t().heading" [refresh]="loader">
+<app-page [heading]="t().heading" [back]="back()" [refresh]="loader">
   <a actions class="button plain icon" routerLink="/account" [attr.aria-label]="t().account">
     <app-icon name="person" />
   </a>

@@ -14,6 +14,7 @@ import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Photo } from '#interfaces/app/ui/photo/photo';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { mayEdit, stepNumberOf, steps } from '#lib/people/applications/steps';
+import { Account } from '#services/device/account/account';
 import { Drafts } from '#services/device/account/drafts';
 import { OwnApplication } from '#services/device/applications/own-application';
 import { CompanyStore } from '#services/device/company-store';
@@ -46,11 +47,15 @@ export class StatusPage {
   private readonly own = inject(OwnApplication);
   private readonly drafts = inject(Drafts);
 
+  private readonly me = inject(Account).me;
   protected readonly t = injectMessages(statusMessages);
   protected readonly terms = injectMessages(hiringMessages);
   protected readonly actions = injectMessages(actionMessages);
   protected readonly officePhone = inject(CompanyStore).officePhone;
   protected readonly mayEdit = mayEdit;
+  /** A former nurse comes here from her own first screen. */
+  protected readonly back = computed(() => (this.me()?.role === 'nurse' ? '/' : undefined));
+
   protected readonly loader = injectLoader(() => this.own.load(), { everyMs: USUAL_POLL_MS });
   protected readonly draft = injectLoader(() => this.drafts.read(draftNameFor(null)));
   protected readonly step = computed(() => {

@@ -51,7 +51,9 @@
         </div>
         <div>
           <dt>{{ t().kits }}</dt>
-          <dd>{{ profile.kits | kit }}</dd>
+          @for (kit of profile.kits; track kit) {
+            <dd>{{ kit | kit }}</dd>
+          }
         </div>
       </dl>
     </section>

@@ -20,7 +20,7 @@ const SEEN_KEY = 'cache.changesSeenAt';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (lines().length > 0) {
-      <app-notice tone="blue" icon="swap" [heading]="t().changes">
+      <app-notice compact tone="blue" icon="swap" [heading]="t().changes">
         <ul class="changes">
           @for (line of lines(); track $index) {
             <li>

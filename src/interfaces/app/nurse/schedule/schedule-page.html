@@ -1,11 +1,5 @@
-<app-page [heading]="heading()" [refresh]="refresh">
-  <app-segment
-    actions
-    [label]="t().view"
-    [choices]="views()"
-    [value]="shownView()"
-    (valueChange)="show(chosenDay(), $event)"
-  />
+<app-page [heading]="heading()" [refresh]="refresh" [showing]="showing()">
+  <app-view-switch actions [view]="shownView()" (viewChange)="show(chosenDay(), $event)" />
   @if (byWeek()) {
     <div toolbar class="stepper">
       <button

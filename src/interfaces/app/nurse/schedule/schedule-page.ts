@@ -4,10 +4,8 @@ import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { NotificationsBanner } from '#interfaces/app/ui/notifications/notifications-banner';
 import { Page } from '#interfaces/app/ui/page/page';
-import type { Choice } from '#interfaces/app/ui/parts/choice';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Notice } from '#interfaces/app/ui/parts/notice';
-import { Segment } from '#interfaces/app/ui/parts/segment';
 import { DayPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { formatDay, formatNearDay } from '#lib/text/format/dates';
@@ -27,11 +25,10 @@ import { VisitRow } from '../visits/visit-row';
 import { NextVisitCard } from './next-visit-card';
 import { OfficeChangesNotice } from './office-changes-notice';
 import { UrgentReports } from './urgent-reports';
+import { type View, ViewSwitch } from './view-switch';
 import { injectWeek } from './week';
 import { WeekDay } from './week-day';
 import { WeekStrip } from './week-strip';
-
-type View = 'day' | 'week';
 
 @Component({
   selector: 'app-schedule-page',
@@ -48,9 +45,9 @@ type View = 'day' | 'week';
     OfficeChangesNotice,
     Page,
     RouterLink,
-    Segment,
     SyncStatus,
     UrgentReports,
+    ViewSwitch,
     VisitRow,
     WeekDay,
     WeekStrip,
@@ -98,10 +95,9 @@ export class SchedulePage {
     return this.showsToday() ? earlier.filter(({ id }) => id !== this.next()?.id) : [];
   });
 
-  protected readonly views = computed((): Choice<View>[] => [
-    { value: 'day', label: this.t().day },
-    { value: 'week', label: this.t().week },
-  ]);
+  protected readonly showing = computed(() =>
+    [this.shownView(), this.chosenDay(), this.next()?.id].join(),
+  );
   protected readonly heading = computed(() => {
     const [day, language, t] = [this.chosenDay(), this.language(), this.t()];
     if (!this.byWeek()) return formatNearDay(day, this.today(), language);

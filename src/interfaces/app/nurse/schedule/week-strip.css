@@ -5,6 +5,7 @@
 }
 
 button {
+  position: relative;
   display: flex;
   flex-direction: column;
   align-items: center;

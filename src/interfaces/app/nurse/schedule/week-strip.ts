@@ -1,7 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import { sessionLook } from '#interfaces/app/ui/parts/tone';
-import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { formatDay } from '#lib/text/format/dates';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { weekdayOf } from '#lib/time/vietnam-time';
 import { Clock } from '#services/device/clock';
 import { calendarMessages } from '#shared/messages/common/calendar';
@@ -20,13 +19,13 @@ const MOST_DOTS = 4;
       <button
         type="button"
         class="pressable"
-        [attr.aria-label]="cell.label"
         [attr.aria-pressed]="cell.day === chosen()"
         [attr.aria-current]="cell.day === today() ? 'date' : null"
         (click)="picked.emit(cell.day)"
       >
         <span class="weekday">{{ cell.weekday }}</span>
         <span class="date numeric">{{ cell.date }}</span>
+        <span class="visually-hidden">, {{ cell.count }}</span>
         <span class="dots">
           @for (tone of cell.tones; track $index) {
             <span [class]="'tone-' + tone"></span>
@@ -42,7 +41,6 @@ export class WeekStrip {
   readonly chosen = input.required<string>();
   readonly picked = output<string>();
 
-  private readonly language = injectLanguage();
   private readonly calendar = injectMessages(calendarMessages);
 
   protected readonly t = injectMessages(scheduleMessages);
@@ -54,7 +52,7 @@ export class WeekStrip {
         day,
         weekday: this.calendar().shortWeekdays[weekdayOf(day)],
         date: Number(day.slice(-2)),
-        label: `${formatDay(day, this.language(), 'long')}, ${this.t().visits(standing.length)}`,
+        count: this.t().visits(standing.length),
         tones: standing.slice(-MOST_DOTS).map(({ status }) => sessionLook(status).tone),
       };
     }),

@@ -3,6 +3,7 @@
   [heading]="visit()?.customer?.motherName ?? t().title"
   [subheading]="babyLine()"
   [refresh]="refresh"
+  [showing]="visit()?.status"
 >
   @if (visit(); as visit) {
     @if (visit.conflict; as conflict) {
@@ -26,11 +27,9 @@
     }
 
     <section class="card stack">
-      <div class="spread">
-        <span class="cluster tight"
-          ><app-session-badge [status]="visit.status" /><app-sync-badge [visit]="visit"
-        /></span>
-        <app-visit-number [visit]="visit" />
+      <div class="cluster tight">
+        <app-session-badge [status]="visit.status" />
+        <app-sync-badge [visit]="visit" />
       </div>
       <div>
         <h2 class="title numeric">{{ visit | span }} · {{ visit.startAt | day: 'long' }}</h2>
@@ -41,9 +40,10 @@
           <p class="small muted">{{ t().movedFrom(visit.change?.previousStartAt | dayTime) }}</p>
         }
       </div>
-      <app-icon-line [icon]="serviceIcon(visit.service)">{{
-        visit.service | service
-      }}</app-icon-line>
+      <app-icon-line [icon]="serviceIcon(visit.service)"
+        ><span class="spread"
+          >{{ visit.service | service }} <app-visit-number [visit]="visit" /></span
+      ></app-icon-line>
       @if (!isHers()) {
         <app-icon-line icon="person">
           {{ visit.nurseName ? t().colleague(visit.nurseName) : t().unassigned }}

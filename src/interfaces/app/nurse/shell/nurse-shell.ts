@@ -1,11 +1,10 @@
-import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { TabBar, type Tab } from '#interfaces/app/ui/page/tab-bar';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { navigationMessages } from '#shared/messages/common/navigation';
 import { preloadOfflineScreens } from '../sync/preload';
-import { SignOutWarning } from '../sync/sign-out-warning';
-import { dropErasedVisitDrafts } from './erased-drafts';
+import { dropStaleVisitDrafts } from './stale-drafts';
 
 @Component({
   selector: 'app-nurse-shell',
@@ -30,9 +29,7 @@ export class NurseShell {
   ]);
 
   constructor() {
-    // It also starts the outbox, whichever of her screens opens first.
-    inject(SignOutWarning);
     preloadOfflineScreens();
-    dropErasedVisitDrafts();
+    dropStaleVisitDrafts();
   }
 }

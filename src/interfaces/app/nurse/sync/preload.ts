@@ -12,7 +12,9 @@ export function preloadOfflineScreens(): void {
       import('../sessions/session.routes'),
       import('../customers/customer.routes'),
       import('../offers/offer.routes'),
+      import('../profile/profile.routes'),
       import('./sync.routes'),
+      import('#interfaces/app/ui/overlays/confirm-dialog'),
     ]);
   }, AFTER_FIRST_SCREEN_MS);
 }

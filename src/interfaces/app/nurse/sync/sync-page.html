@@ -1,19 +1,14 @@
 <app-page [heading]="t().title" back="/nurse" [refresh]="refresher">
   @if (sync.state(); as state) {
-    <section class="card stack" role="status">
-      <div class="summary">
-        <app-disc
-          [icon]="unsent() ? 'cloud-upload' : 'cloud-done'"
-          [tone]="unsent() ? 'amber' : 'green'"
-        />
-        <div class="grow">
-          <p class="title">{{ unsent() ? t().waitingCount(unsent()) : t().allSent }}</p>
-          <p class="small muted">{{ freshness() }}</p>
-        </div>
+    <section class="card summary" role="status">
+      <app-disc
+        [icon]="unsent() ? 'cloud-upload' : 'cloud-done'"
+        [tone]="unsent() ? 'amber' : 'green'"
+      />
+      <div class="grow">
+        <p class="title">{{ unsent() ? t().waitingCount(unsent()) : t().allSent }}</p>
+        <p class="small muted">{{ unsent() ? progress() : freshness() }}</p>
       </div>
-      @if (unsent()) {
-        <p class="small">{{ progress() }}</p>
-      }
     </section>
 
     @if (state.unreadable) {

@@ -22,7 +22,18 @@ import { SyncItem } from './sync-item';
   imports: [DayPipe, Disc, Icon, IconLine, Notice, Page, Skeleton, SyncItem],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './sync-page.html',
-  styles: '.summary { display: flex; align-items: center; gap: 12px; }',
+  styles: `
+    .summary {
+      display: flex;
+      align-items: center;
+      gap: 12px;
+    }
+    details .list {
+      margin: 0 -16px -16px;
+      border-width: 1px 0 0;
+      border-radius: 0 0 var(--radius) var(--radius);
+    }
+  `,
 })
 export class SyncPage {
   private readonly outbox = inject(Outbox);

@@ -17,7 +17,8 @@ import type { SessionCustomer } from '#types/sessions/session';
       <a class="button plain" motorbike [appDirections]="customer()"></a>
     }
   `,
-  styles: '.columns { --min: 7rem; } .button { padding-inline: 8px; }',
+  styles:
+    '.columns { --min: 7rem; } .button { padding-inline: 8px; } .plain { margin-bottom: -10px; }',
 })
 export class ContactButtons {
   readonly customer = input.required<SessionCustomer>();

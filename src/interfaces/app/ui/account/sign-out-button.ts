@@ -1,6 +1,9 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { Account } from '#services/device/account/account';
+import { Leftovers } from '#services/device/outbox/leftovers';
+import { Outbox } from '#services/device/outbox/outbox';
 import { navigationMessages } from '#shared/messages/common/navigation';
+import { syncMessages } from '#shared/messages/nurse/sync';
 import { injectConfirm } from '../overlays/confirm';
 import { Icon } from '../parts/icon';
 import { injectMessages } from '../text/messages';
@@ -19,13 +22,20 @@ import { injectMessages } from '../text/messages';
 })
 export class SignOutButton {
   private readonly account = inject(Account);
+  private readonly unsentVisits = inject(Outbox).unsentVisits;
+  private readonly leftovers = inject(Leftovers);
+  private readonly syncWords = injectMessages(syncMessages);
   private readonly confirm = injectConfirm();
   protected readonly t = injectMessages(navigationMessages);
 
   protected async signOut(): Promise<void> {
-    const text = this.account.signOutWarnings().join('\n');
+    const unsent = this.unsentVisits();
+    const text = unsent > 0 ? this.syncWords().signOutWarning(unsent) : '';
     const { signOutQuestion: heading, signOut, signOutAnyway } = this.t();
     const confirm = text ? signOutAnyway : signOut;
-    if (await this.confirm({ heading, text, confirm, danger: true })) await this.account.signOut();
+    if (!(await this.confirm({ heading, text, confirm, danger: true }))) return;
+    const accountId = this.account.id();
+    await this.account.signOut();
+    if (accountId) await this.leftovers.dropSent(accountId);
   }
 }

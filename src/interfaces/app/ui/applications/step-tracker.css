@@ -3,7 +3,7 @@ ol.card {
 }
 
 li {
-  --mark: 1.5rem;
+  --mark: min(1.5rem, 32px);
   position: relative;
   display: flex;
   gap: 14px;
@@ -43,7 +43,7 @@ li.done::before {
   border: 2px solid var(--field-line);
   border-radius: 50%;
   color: var(--on-color);
-  font-size: 0.8rem;
+  font-size: calc(var(--mark) * 0.53);
 }
 
 :is(.done, [aria-current]) {

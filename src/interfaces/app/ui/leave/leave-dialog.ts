@@ -34,11 +34,6 @@ export interface NamedNurse {
     <app-dialog [heading]="t().report" [subheading]="nurse()?.fullName">
       <form [appForm]="saving">
         <app-chips-field [control]="form.controls.kind" [label]="t().kind" [choices]="kinds()" />
-        <app-day-range-fields
-          [first]="form.controls.firstDay"
-          [last]="form.controls.lastDay"
-          [min]="nurse() ? undefined : today()"
-        />
         <div class="cluster">
           @for (near of nearDays(); track near.day) {
             <button
@@ -51,6 +46,11 @@ export interface NamedNurse {
             </button>
           }
         </div>
+        <app-day-range-fields
+          [first]="form.controls.firstDay"
+          [last]="form.controls.lastDay"
+          [min]="nurse() ? undefined : today()"
+        />
         <app-text-field optional [control]="form.controls.note" [label]="t().note" />
       </form>
       <app-submit footer [submission]="saving">

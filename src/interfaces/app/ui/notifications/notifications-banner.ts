@@ -17,10 +17,16 @@ import { injectMessages } from '../text/messages';
   template: `
     @switch (notifications.obstacle()) {
       @case ('prompt') {
-        <app-notice icon="bell">
+        <app-notice compact icon="bell">
           {{ need() }}
-          <button action type="button" class="button" (click)="notifications.allow()">
-            {{ t().allow }}
+          <button
+            action
+            type="button"
+            class="button"
+            [attr.aria-label]="t().allow"
+            (click)="notifications.allow()"
+          >
+            {{ t().turnOn }}
           </button>
         </app-notice>
       }

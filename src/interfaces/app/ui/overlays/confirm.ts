@@ -1,5 +1,6 @@
 import { inject } from '@angular/core';
 import { Dialogs } from './dialogs';
+import { Toasts } from './toasts';
 
 export interface Question {
   heading: string;
@@ -14,8 +15,11 @@ export interface Question {
 /** `if (await this.confirm({ heading, confirm })) …` */
 export function injectConfirm(): (question: Question) => Promise<boolean> {
   const dialogs = inject(Dialogs);
+  const toasts = inject(Toasts);
   return async (question) => {
     const { ConfirmDialog } = await import('./confirm-dialog');
+    // An earlier message would lie over the question.
+    toasts.dismiss();
     return (await dialogs.open(ConfirmDialog, question)) === true;
   };
 }

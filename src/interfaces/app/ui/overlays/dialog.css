@@ -8,7 +8,10 @@ dialog {
   border: 0;
   border-radius: 24px 24px 0 0;
   background: var(--ground);
-  box-shadow: var(--shadow);
+  /* The ring sets it off from the backdrop in dark mode. */
+  box-shadow:
+    0 0 0 1px var(--line),
+    var(--shadow);
   color: var(--text);
   animation: rise 200ms ease-out;
 }
@@ -38,6 +41,19 @@ dialog::backdrop {
   align-items: center;
   gap: 8px;
   padding: 12px 8px 4px var(--gutter);
+}
+
+/* Neither a long heading nor a notice above the button may leave the body no room. */
+.top,
+.footer {
+  flex: none;
+  max-height: 40dvh;
+  overflow-y: auto;
+}
+
+/* It never scrolls away, so large text may not let it take the sheet. */
+h2.title {
+  font-size: min(var(--text-lg), 28px);
 }
 
 .toolbar {

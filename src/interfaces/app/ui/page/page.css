@@ -36,6 +36,12 @@ header {
   padding-top: var(--page-inset-top, var(--ion-safe-area-top, 0px));
 }
 
+/* An edge for the content to slide under. */
+header.over {
+  z-index: 1;
+  box-shadow: 0 1px var(--line);
+}
+
 .bar {
   display: flex;
   flex-wrap: wrap;
@@ -50,7 +56,7 @@ header {
 
 .lead {
   display: flex;
-  flex: 1 1 8rem;
+  flex: 1 1 min(8rem, 140px);
   align-items: center;
   gap: 2px;
   min-width: 0;
@@ -60,6 +66,10 @@ header {
 /* The title never scrolls away, so large text may not let it take the screen. */
 h1 {
   font-size: min(var(--text-xl), 34px);
+}
+
+.subheading {
+  font-size: min(var(--text-sm), 20px);
 }
 
 .back {
@@ -76,7 +86,7 @@ h1 {
   padding: 4px var(--gutter);
   background: var(--grey-soft);
   color: var(--grey);
-  font-size: var(--text-xs);
+  font-size: min(var(--text-xs), 20px);
   font-weight: 600;
   text-align: center;
 }

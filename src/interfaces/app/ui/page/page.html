@@ -1,4 +1,4 @@
-<header>
+<header [class.over]="scrolled()">
   <div class="column bar">
     <div class="lead">
       @if (back(); as back) {
@@ -15,7 +15,7 @@
       <div class="grow">
         <h1 tabindex="-1" [class.inner]="back()">{{ heading() }}</h1>
         @if (subheading()) {
-          <p class="small muted">{{ subheading() }}</p>
+          <p class="subheading muted">{{ subheading() }}</p>
         }
       </div>
     </div>
@@ -29,7 +29,7 @@
   </div>
 </header>
 
-<ion-content>
+<ion-content [scrollEvents]="true" (ionScroll)="scrolled.set($event.detail.scrollTop > 4)">
   @if (refresh()) {
     <ng-container>
       @defer (on timer(2s)) {

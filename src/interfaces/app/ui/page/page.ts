@@ -6,6 +6,8 @@ import {
   ElementRef,
   inject,
   input,
+  signal,
+  viewChild,
 } from '@angular/core';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonRefresher } from '@ionic/angular/ion-refresher';
@@ -40,6 +42,8 @@ export class Page {
   readonly width = input<'slim' | 'narrow' | 'wide' | 'full'>('narrow');
   /** What pulling down reloads. */
   readonly refresh = input<Reloadable>();
+  /** Names what a screen that changes in place is showing. Something new is shown from its top. */
+  readonly showing = input<string>();
 
   protected readonly navigation = inject(Navigation);
   protected readonly online = inject(Connectivity).online;
@@ -48,6 +52,9 @@ export class Page {
   /** What a phone reaches through More, a laptop has in its side menu. */
   protected readonly backOnPhoneOnly = computed(() => this.back()?.endsWith('/more'));
 
+  protected readonly scrolled = signal(false);
+
+  private readonly content = viewChild.required(IonContent);
   private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly shown = injectPageShown();
 
@@ -56,11 +63,22 @@ export class Page {
       if (this.shown() && this.heading()) document.title = this.heading();
     });
     injectPageEvent('ionViewDidEnter').subscribe(() => this.announce());
+    this.scrollUpForWhatIsNew();
   }
 
   protected async reload(refresher: EventTarget | null): Promise<void> {
     await quietly(Promise.resolve(this.refresh()?.reload()));
     await (refresher as HTMLIonRefresherElement).complete();
+  }
+
+  private scrollUpForWhatIsNew(): void {
+    let last: string | undefined;
+    effect(() => {
+      // A page that is covered cannot scroll, so it waits for its return.
+      if (!this.shown() || this.showing() === last) return;
+      if (last !== undefined) void this.content().scrollToTop();
+      last = this.showing();
+    });
   }
 
   /** Keyboards and screen readers start from the new page's heading. */

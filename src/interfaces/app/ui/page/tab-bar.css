@@ -10,6 +10,7 @@ ion-tab-button {
   --padding-start: 0;
   --padding-end: 0;
   --background-focused: var(--teal-soft);
+  flex-basis: auto;
   min-width: 0;
   letter-spacing: 0;
 }

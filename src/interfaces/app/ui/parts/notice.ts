@@ -1,4 +1,10 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import {
+  booleanAttribute,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  input,
+} from '@angular/core';
 import { Icon } from './icon';
 import type { IconName } from './icons';
 import type { Tone } from './tone';
@@ -14,7 +20,11 @@ const usualIcons: Partial<Record<Tone, IconName>> = {
   selector: 'app-notice',
   imports: [Icon],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { '[class]': '"tone-" + tone()', '[attr.role]': 'tone() === "red" ? "alert" : "status"' },
+  host: {
+    '[class.compact]': 'compact()',
+    '[class]': '"tone-" + tone()',
+    '[attr.role]': 'tone() === "red" ? "alert" : "status"',
+  },
   template: `
     <div class="message">
       <app-icon [name]="shownIcon()" />
@@ -49,6 +59,22 @@ const usualIcons: Partial<Record<Tone, IconName>> = {
       margin-top: 10px;
       --tone-soft: var(--surface);
     }
+    :host(.compact) {
+      display: flex;
+      flex-wrap: wrap;
+      align-items: center;
+      gap: 8px;
+      padding: 8px 8px 8px 14px;
+    }
+    :host(.compact) .message {
+      flex: 999 1 11rem;
+      padding-block: 4px;
+    }
+    :host(.compact) .actions {
+      flex: 1 1 auto;
+      grid-template-columns: auto;
+      margin: 0;
+    }
     .actions:empty {
       display: none;
     }
@@ -58,5 +84,7 @@ export class Notice {
   readonly tone = input<Tone>('teal');
   readonly icon = input<IconName>();
   readonly heading = input<string>();
+  /** Puts its one short button beside the text, where there is room. */
+  readonly compact = input(false, { transform: booleanAttribute });
   protected readonly shownIcon = computed(() => this.icon() ?? usualIcons[this.tone()] ?? 'info');
 }

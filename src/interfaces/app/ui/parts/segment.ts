@@ -1,8 +1,16 @@
-import { ChangeDetectionStrategy, Component, input, model } from '@angular/core';
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  ElementRef,
+  inject,
+  input,
+  model,
+} from '@angular/core';
 import type { Choice } from './choice';
 import { uniqueId } from './unique-id';
 
-/** Switches between views or filters. It scrolls sideways when the choices do not fit. */
+/** Switches between filters. Many choices scroll sideways when they do not fit. */
 @Component({
   selector: 'app-segment',
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -26,6 +34,7 @@ import { uniqueId } from './unique-id';
   `,
   styles: `
     :host {
+      position: relative;
       display: flex;
       flex: none;
       width: fit-content;
@@ -55,6 +64,14 @@ import { uniqueId } from './unique-id';
       font-weight: 600;
       white-space: nowrap;
     }
+    /* Two or three choices wrap their words rather than hide one. */
+    label:first-of-type:nth-last-of-type(-n + 3),
+    label:first-of-type:nth-last-of-type(-n + 3) ~ label {
+      flex-shrink: 1;
+      line-height: 1.1;
+      text-align: center;
+      white-space: normal;
+    }
     input {
       inset: -4px;
       width: calc(100% + 8px);
@@ -74,4 +91,15 @@ export class Segment<Value> {
   readonly choices = input.required<readonly Choice<Value>[]>();
   readonly value = model.required<Value>();
   protected readonly name = uniqueId('segment');
+
+  constructor() {
+    const strip = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+    // Not `scrollIntoView`, which would move the page too.
+    afterRenderEffect(() => {
+      const index = this.choices().findIndex(({ value }) => value === this.value());
+      const chosen = strip.querySelectorAll('label')[index];
+      if (chosen)
+        strip.scrollLeft = chosen.offsetLeft - (strip.clientWidth - chosen.offsetWidth) / 2;
+    });
+  }
 }

@@ -2,20 +2,25 @@ import {
   ChangeDetectionStrategy,
   Component,
   computed,
+  effect,
   inject,
   input,
   output,
   signal,
+  untracked,
 } from '@angular/core';
 import type { PhotoPurpose } from '#lib/photos/size';
+import { InterruptedShot } from '#services/device/platform/interrupted-shot';
 import { PhotoFailure, type PhotoFault } from '#services/device/photos/photo-failure';
 import { shrinkPhoto } from '#services/device/photos/shrink-photo';
 import { Camera, type PhotoSource } from '#services/device/platform/camera';
 import { fieldErrorMessages } from '#shared/messages/common/field-errors';
 import { photoMessages } from '#shared/messages/common/photos';
+import { Navigation } from '../page/navigation';
 import { Icon } from '../parts/icon';
 import { Notice } from '../parts/notice';
 import { DeniedNotice } from '../permissions/denied-notice';
+import { Form } from '../saving/form';
 import { injectMessages } from '../text/messages';
 import { Avatar } from './avatar';
 import { Photo } from './photo';
@@ -53,6 +58,9 @@ export class PhotoPicker {
   readonly picked = output<Blob | null>();
 
   private readonly camera = inject(Camera);
+  private readonly shot = inject(InterruptedShot);
+  private readonly address = inject(Navigation).path;
+  private readonly form = inject(Form);
   private readonly errorWords = injectMessages(fieldErrorMessages);
   protected readonly t = injectMessages(photoMessages);
   protected readonly shrinking = signal<PhotoSource | null>(null);
@@ -62,10 +70,25 @@ export class PhotoPicker {
     return fault ? { ...this.errorWords(), ...this.t().faults }[fault] : '';
   });
 
+  constructor() {
+    effect(() => {
+      const shot = this.shot.recovered();
+      // After the draft, which does not return to a form that has been changed.
+      if (shot?.address !== this.address() || !this.form.appForm().draft.opened()) return;
+      this.shot.recovered.set(null);
+      void untracked(() => this.take('camera', Promise.resolve(shot.file)));
+    });
+  }
+
   protected async pick(source: PhotoSource): Promise<void> {
+    if (source === 'camera') await this.shot.expectAt(this.address());
+    await this.take(source, this.camera.pick(source));
+  }
+
+  private async take(source: PhotoSource, picking: Promise<Blob | null>): Promise<void> {
     this.fault.set(null);
     try {
-      const file = await this.camera.pick(source);
+      const file = await picking;
       if (!file) return;
       this.shrinking.set(source);
       this.picked.emit(await shrinkPhoto(file, this.purpose()));

@@ -4,6 +4,8 @@ import type { AbstractControl } from '@angular/forms';
 import { Drafts } from '#services/device/account/drafts';
 
 export interface FormDraft {
+  /** The device has been asked for a draft, and any that it had is in the form. */
+  readonly opened: Signal<boolean>;
   /** The form holds what was typed on an earlier visit. */
   readonly restored: Signal<boolean>;
   /** The key under which this very request was sent before a restart, or else `key`, now kept. */
@@ -21,6 +23,7 @@ export function injectFormDraft<Value>(
   restore: (value: Value) => void = (value) => form.patchValue(value),
 ): FormDraft {
   const drafts = inject(Drafts);
+  const opened = signal(false);
   const restored = signal(false);
   const wantedName = computed(name);
   let openName: string | undefined;
@@ -31,6 +34,7 @@ export function injectFormDraft<Value>(
     const value = draftName ? await drafts.read<Value>(draftName) : null;
     if (draftName !== wantedName()) return;
     openName = draftName;
+    opened.set(draftName !== undefined);
     if (value === null || form.dirty) return;
     original = form.getRawValue() as Value;
     restore(value);
@@ -60,6 +64,7 @@ export function injectFormDraft<Value>(
   });
 
   return {
+    opened,
     restored,
     keyFor,
     forget,

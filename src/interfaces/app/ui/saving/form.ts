@@ -17,7 +17,7 @@ import type { Submission } from './submission';
   },
   template: `
     @if (appForm().draft.restored()) {
-      <app-notice tone="grey" icon="edit">
+      <app-notice compact tone="grey" icon="edit">
         {{ t().draftRestored }}
         <button action type="button" class="button" (click)="appForm().draft.discard()">
           {{ t().discardDraft }}

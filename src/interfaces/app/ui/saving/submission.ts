@@ -94,8 +94,13 @@ export function injectSubmission<
     await settings.done?.(result);
   }, fail);
 
+  // One validator for the whole form, since the contract's rules also relate fields to each other.
+  form.addValidators(() => {
+    const fields = check().errors;
+    return fields ? { fields } : null;
+  });
   form.valueChanges.pipe(takeUntilDestroyed()).subscribe(() => {
-    errors.show(check().errors ?? []);
+    errors.show((form.getError('fields') as FieldError[] | null) ?? []);
     failure.update((last) => (last?.error ? last : undefined));
   });
 

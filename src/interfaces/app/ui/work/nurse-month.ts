@@ -1,5 +1,12 @@
 import { NgTemplateOutlet } from '@angular/common';
-import { ChangeDetectionStrategy, Component, computed, input, signal } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  input,
+  linkedSignal,
+  signal,
+} from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { actionMessages } from '#shared/messages/common/actions';
 import { workMessages } from '#shared/messages/spreadsheets/work';
@@ -22,6 +29,7 @@ const groups = {
   open: ['scheduled', 'in_progress'],
 } satisfies Record<string, SessionStatus[]>;
 type Group = keyof typeof groups;
+const groupNames = Object.keys(groups) as Group[];
 
 const ROWS_AT_FIRST = 100;
 
@@ -53,11 +61,14 @@ export class NurseMonthView {
 
   protected readonly t = injectMessages(workMessages);
   protected readonly actions = injectMessages(actionMessages);
-  protected readonly group = signal<Group>('done');
+  private readonly firstGroup = computed(
+    () => groupNames.find((group) => this.sessionsIn(group).length > 0) ?? 'done',
+  );
+  protected readonly group = linkedSignal(this.firstGroup);
   protected readonly shown = signal(ROWS_AT_FIRST);
   protected readonly sessions = computed(() => this.sessionsIn(this.group()));
   protected readonly choices = computed(() =>
-    (Object.keys(groups) as Group[]).map((value) => ({ value, label: this.t()[value] })),
+    groupNames.map((value) => ({ value, label: this.t()[value] })),
   );
 
   protected showMore(): void {

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { workMessages } from '#shared/messages/spreadsheets/work';
 import type { ServiceWork } from '#types/desk/work-report';
 import { Disc } from '../parts/disc';
@@ -14,11 +14,11 @@ import { HoursPipe } from './work-pipes';
   selector: 'app-service-work',
   imports: [AmountPipe, Disc, HoursPipe, Row, ServicePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'stack' },
+  host: { class: 'stack', '[hidden]': 'done().length === 0' },
   template: `
     <h2>{{ t().byService }}</h2>
     <div class="list">
-      @for (work of services(); track work.service) {
+      @for (work of done(); track work.service) {
         <app-row
           [heading]="work.service | service: 'short'"
           [detail]="t().inHours(work.minutes | hours)"
@@ -35,4 +35,7 @@ export class ServiceWorkList {
 
   protected readonly t = injectMessages(workMessages);
   protected readonly iconOf = serviceIcon;
+  protected readonly done = computed(() =>
+    this.services().filter(({ completed }) => completed > 0),
+  );
 }

@@ -61,9 +61,11 @@ export class WebNotifier extends Notifier {
     await (await registration?.pushManager.getSubscription())?.unsubscribe();
   }
 
-  setReminders({ reminders, dueIds }: ReminderPlan): Promise<void> {
+  async setReminders({ reminders, dueIds }: ReminderPlan): Promise<void> {
     this.reminders = [...this.reminders.filter(({ id }) => dueIds.includes(id)), ...reminders];
-    return this.showDue();
+    // Fetched now, since there may be no signal when one falls due.
+    if (reminders.length > 0) await activeWorker().catch(() => undefined);
+    await this.showDue();
   }
 
   private async showDue(): Promise<void> {

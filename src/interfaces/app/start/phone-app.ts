@@ -6,7 +6,7 @@ import {
   runInInjectionContext,
 } from '@angular/core';
 
-/** Notifications, the status bar and the keyboard. They start once the account is restored. */
+/** The device's own parts, such as notifications. They start once the account is restored. */
 export function providePhoneApp(): Provider {
   return {
     provide: APP_BOOTSTRAP_LISTENER,
@@ -20,10 +20,6 @@ export function providePhoneApp(): Provider {
 
 /** Lazily, so that the first screen does not wait for their code. */
 async function start(injector: Injector): Promise<void> {
-  const [{ fitPhoneChrome }, { startNotifications }] = await Promise.all([
-    import('#services/device/platform/phone-chrome'),
-    import('./ui/notifications/start-notifications'),
-  ]);
-  fitPhoneChrome();
-  runInInjectionContext(injector, startNotifications);
+  const { startTheRest } = await import('./after-first-screen');
+  runInInjectionContext(injector, startTheRest);
 }

@@ -10,8 +10,8 @@ import { provideServiceWorker } from '@angular/service-worker';
 import { Lifecycle } from '#services/device/platform/lifecycle';
 import { needsServiceWorker, WebApp } from '#services/device/platform/web-app';
 import { webAppMessages } from '#shared/messages/common/web-app';
-import { Toasts } from './ui/overlays/toasts';
-import { injectMessages } from './ui/text/messages';
+import { Toasts } from '../ui/overlays/toasts';
+import { injectMessages } from '../ui/text/messages';
 
 /** Keeps the whole app in the browser, so that it opens with no signal. */
 export function provideWebApp(): EnvironmentProviders {

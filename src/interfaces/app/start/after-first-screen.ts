@@ -1,0 +1,15 @@
+import { inject } from '@angular/core';
+import { Leftovers } from '#services/device/outbox/leftovers';
+import { InterruptedShot } from '#services/device/platform/interrupted-shot';
+import { fitPhoneChrome } from '#services/device/platform/phone-chrome';
+import { startNotifications } from '../ui/notifications/start-notifications';
+import { Navigation } from '../ui/page/navigation';
+
+/** All that runs for as long as the app does, but that its first screen need not wait for. */
+export function startTheRest(): void {
+  const navigation = inject(Navigation);
+  fitPhoneChrome();
+  startNotifications();
+  inject(InterruptedShot).onRestart((address) => navigation.forward(address));
+  void inject(Leftovers).dropExpired();
+}
