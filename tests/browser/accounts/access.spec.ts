@@ -1,6 +1,6 @@
 import { visit } from '#tests/support/company';
 import { at } from '#tests/support/server';
-import { controlsOf, topDialog } from '../support/controls';
+import { button, heading, link, topDialog } from '../support/controls';
 import { expect, expectAccessible, tapsOn, test } from '../support/fixtures';
 
 const stored = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
@@ -58,10 +58,10 @@ test('signing out in one tab signs the other out', async ({ company, open }) => 
   const page = await open(company.coordinator, '/coordinator/account');
   const other = await page.context().newPage();
   await other.goto('/coordinator/nurses');
-  await expect(controlsOf(other).heading('Điều dưỡng')).toBeVisible();
+  await expect(heading(other, 'Điều dưỡng')).toBeVisible();
 
-  await controlsOf(page).button('Đăng xuất').click();
-  await controlsOf(topDialog(page)).button('Đăng xuất').click();
+  await button(page, 'Đăng xuất').click();
+  await button(topDialog(page), 'Đăng xuất').click();
   await expect(other).toHaveURL('/welcome');
 });
 
@@ -78,18 +78,17 @@ test('the app opens while the server is silent, and the server learns her langua
   const page = await open(nurse, '/account');
   await page.getByRole('radio', { name: 'English' }).check();
   await expect.poll(async () => (await nurse.call('getMe')).language).toBe('en');
-  await controlsOf(page).button('Back').click();
+  await button(page, 'Back').click();
   await expect(page.getByRole('tab', { name: 'Schedule' })).toBeVisible();
 });
 
 test('a coordinator has tabs on a phone and a side menu on a laptop', async ({ company, open }) => {
   const page = await open(company.coordinator, '/', { screen: 'phone' });
-  const { link, button } = controlsOf(page);
   await page.getByRole('tab', { name: 'Thêm' }).click();
-  await link('Cài đặt').click();
+  await link(page, 'Cài đặt').click();
   await expect(page).toHaveURL('/coordinator/settings');
   expect(await tapsOn(page)).toBe(2);
-  await button('Quay lại').click();
+  await button(page, 'Quay lại').click();
   await expect(page.getByRole('tab', { selected: true })).toHaveAccessibleName('Thêm');
   await expectAccessible(page);
 

@@ -1,8 +1,9 @@
 import { MINUTE } from '#lib/time/vietnam-time';
 import { alertMessages } from '#shared/messages/care/alerts';
 import { visit } from '#tests/support/company';
-import { box, button, link, shown, visitUnderWay } from '../nurse/steps';
+import { visitUnderWay } from '../nurse/steps';
 import { cutApi } from '../offline/steps';
+import { box, button, link, shown } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
 /** Runs in the page: counts the notes that are played, and lets the test hide the tab. */

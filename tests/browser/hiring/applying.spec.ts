@@ -1,7 +1,8 @@
 import { addApplication, move, transitions } from '#tests/support/applications';
 import { at } from '#tests/support/server';
+import { button, link } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
-import { button, chooseFile, currentStep, experienceField, fillAnswers, fillForm } from './steps';
+import { chooseFile, currentStep, experienceField, fillAnswers, fillForm } from './steps';
 import { jpeg } from '#tests/support/photos';
 
 const EXPERIENCE_MESSAGE = 'Cần ít nhất 1 năm kinh nghiệm chăm sóc mẹ và bé.';
@@ -87,4 +88,22 @@ test('her edit is saved until her interview is set; then it is refused with the 
   await expect(page.getByRole('alert')).toContainText('hồ sơ đã chuyển sang “Đã hẹn phỏng vấn”');
   await expect(statement).toHaveValue('Tôi rảnh các buổi sáng.');
   expect((await applicant.call('getMyApplication')).statement).toBe('Tôi có chứng chỉ tắm bé.');
+});
+
+test('a nurse who was rejected after her contract applies again from her first screen', async ({
+  company,
+  open,
+}) => {
+  const { applicant, application } = await addApplication(company, { status: 'contracted' });
+  await move(company, application, transitions.rejected);
+  const page = await open(applicant);
+
+  await link(page, 'Hồ sơ của bạn').click();
+  await link(page, 'Ứng tuyển lại').click();
+  await page.getByRole('checkbox', { name: /cam kết/ }).check();
+  await button(page, 'Nộp hồ sơ').click();
+  await expect(currentStep(page)).toContainText('Đăng ký thông tin');
+
+  await button(page, 'Quay lại').click();
+  await expect(page).toHaveURL('/nurse/inactive');
 });

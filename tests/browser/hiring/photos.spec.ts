@@ -2,8 +2,9 @@ import sharp from 'sharp';
 import { findChromium } from '../../../scripts/test-tools.js';
 import { addApplication } from '#tests/support/applications';
 import { fetchPhoto, jpeg, picture } from '#tests/support/photos';
+import { button } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
-import { button, chooseFile } from './steps';
+import { chooseFile } from './steps';
 
 // Chromium's own test camera.
 test.use({

@@ -1,7 +1,7 @@
 import { jpeg } from '#tests/support/photos';
+import { button } from '../support/controls';
 import { expect } from '../support/fixtures';
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
 export const currentStep = (page) => page.locator('[aria-current=step]:visible');
 export const experienceField = (page) => page.getByLabel('Kinh nghiệm chăm sóc mẹ và bé');
 

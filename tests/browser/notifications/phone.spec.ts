@@ -149,7 +149,7 @@ test('on a phone the status bar follows the theme, a refused camera offers setti
   company,
   open,
 }) => {
-  const phone = fakePhone('android', company.clock, { cameraError: 'OS-PLUG-CAMR-0003' });
+  const phone = fakePhone('android', company.clock);
   const page = await open(await company.addApplicant(), '/', { before: phone.install });
   await expect.poll(() => phone.statusBar).toBe('LIGHT');
   await page.emulateMedia({ colorScheme: 'dark' });
@@ -170,4 +170,21 @@ test('on a phone the status bar follows the theme, a refused camera offers setti
   await expect(page.locator('app-form-page')).toHaveCount(0);
   await back();
   await expect.poll(() => phone.opened).toEqual(['permissions', 'home']);
+});
+
+test('a visit that is cancelled while the app is in the background loses its reminder', async ({
+  company,
+  open,
+}) => {
+  const nurse = await company.addNurse();
+  const { sessions } = await company.addCustomer({ nurse, visits: [visit('09:00')] });
+  const phone = fakePhone('android', company.clock);
+  const page = await open(nurse, '/', { before: phone.install });
+  await expect.poll(() => phone.reminders.size).toBe(1);
+  await phone.emit('App.appStateChange', { isActive: false });
+
+  await company.coordinator.call('cancelSession', { params: sessions[0] });
+  await page.clock.fastForward('05:00');
+
+  await expect.poll(() => phone.reminders.size).toBe(0);
 });

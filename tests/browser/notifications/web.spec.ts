@@ -46,6 +46,14 @@ const shownOn = (page) =>
     return ((await registration?.getNotifications()) ?? []).map(({ title }) => title);
   });
 
+/** An answer that crossed a jump of the clocks would set the app's an hour wrong, so none is dated. */
+async function withoutServerClock(context) {
+  await context.route('**/api/**', async (route) => {
+    const response = await route.fetch();
+    await route.fulfill({ response, headers: { ...response.headers(), date: '' } });
+  });
+}
+
 test('a browser gets a token, shows a push and opens its screen on a click', async ({
   company,
   open,
@@ -93,10 +101,14 @@ test('an open page reminds her an hour before a visit, also with push off', asyn
 }) => {
   const nurse = await company.addNurse();
   await company.addCustomer({ nurse, visits: [visit('09:00'), visit('15:00')] });
-  const page = await open(nurse, '/', allowed);
-  await expect(page.getByRole('link', { name: /15:00/ })).toBeVisible();
-  // The reminders' code loads after the first screen, and sets nothing for the past.
-  await page.waitForLoadState('networkidle');
+  const page = await open(nurse, '/', { ...allowed, before: withoutServerClock });
+  // The worker that shows reminders is fetched once they are set.
+  const hasWorker = async () =>
+    !!(await navigator.serviceWorker.getRegistrations()).find(
+      ({ scope, active }) => scope.endsWith('/push/') && active,
+    );
+  await expect.poll(() => page.evaluate(hasWorker)).toBe(true);
+
   await setTime(at('07:59'));
   expect(await shownOn(page)).toEqual([]);
   await setTime(at('08:01'));

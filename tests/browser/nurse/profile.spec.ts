@@ -1,5 +1,5 @@
+import { box, button, link, shown } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
-import { box, button, link, shown } from './steps';
 
 test('she changes her phone, skills and days, and a failed save keeps them', async ({
   company,
@@ -12,7 +12,7 @@ test('she changes her phone, skills and days, and a failed save keeps them', asy
   await expectAccessible(page);
 
   await link(page, 'Sửa hồ sơ').click();
-  await box(page, 'Số điện thoại').fill('+84 91 234 5678');
+  await box(page, /Số điện thoại/).fill('+84 91 234 5678');
   await page.getByRole('checkbox', { name: 'Bơi thủy liệu' }).check();
   await page.getByRole('checkbox', { name: 'Chủ nhật' }).uncheck();
   await page.route('**/me/profile', (route) => route.fulfill({ status: 502 }), { times: 1 });

@@ -1,12 +1,5 @@
 import { visit } from '#tests/support/company';
 
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
-export const link = (page, name) => page.getByRole('link', { name });
-export const box = (page, name) => page.getByRole('textbox', { name });
-export const tab = (page, name) => page.getByRole('tab', { name, exact: true });
-/** Pages under Back stay in the document, hidden. */
-export const shown = (page, text) => page.getByText(text).filter({ visible: true });
-
 /** A nurse who has started the first of a family's two visits, at the tests' first moment. */
 export async function visitUnderWay(company, fields = {}) {
   const nurse = await company.addNurse();

@@ -1,12 +1,11 @@
 import { jpeg } from '#tests/support/photos';
+import { button, shown } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 import {
-  button,
   nurseWithVisits,
   openReport,
   openSync,
   pendingBadge,
-  shown,
   waitForRetry,
   waitUntilInstalled,
 } from './steps';

@@ -1,4 +1,5 @@
 import { visit } from '#tests/support/company';
+import { button, shown } from '../support/controls';
 import { expect } from '../support/fixtures';
 
 /** Lan, with a visit at each of those times. The day begins at 07:00. */
@@ -15,11 +16,7 @@ export async function nurseWithVisits(company, times = ['07:15']) {
   return { lan, sessions, record };
 }
 
-export const shown = (page, text) => page.getByText(text).filter({ visible: true });
-
 export const pendingBadge = (page) => shown(page, /^\s*Chờ đồng bộ\s*$/);
-
-export const button = (page, name) => page.getByRole('button', { name, exact: true });
 
 /** Until the service worker holds the whole app. */
 export async function waitUntilInstalled(page) {

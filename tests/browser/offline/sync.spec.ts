@@ -1,14 +1,13 @@
 import { DAY } from '#lib/time/vietnam-time';
+import { button, shown, topDialog } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 import {
-  button,
   completeNextVisit,
   cutApi,
   nurseWithVisits,
   openReport,
   openSync,
   pendingBadge,
-  shown,
   waitForRetry,
 } from './steps';
 
@@ -84,7 +83,7 @@ test('behind a Wi-Fi sign-in page the report waits, and goes by itself afterward
   await expect(shown(page, 'Đã gửi hết')).toBeVisible();
 });
 
-test('signing out warns of unsent work, which waits on the phone for her alone', async ({
+test('signing out warns of unsent work, which waits on the phone for her alone, and clears what was sent', async ({
   company,
   open,
 }) => {
@@ -92,7 +91,7 @@ test('signing out warns of unsent work, which waits on the phone for her alone',
   const page = await onSchedule(open, lan);
   const reconnect = await cutApi(page);
   await completeNextVisit(page);
-  await page.goto('/nurse/profile');
+  await page.goto('/account');
   await button(page, 'Đăng xuất').click();
   await expect(shown(page, 'Còn 1 ca chưa gửi')).toBeVisible();
   await page
@@ -120,6 +119,32 @@ test('signing out warns of unsent work, which waits on the phone for her alone',
 
   await signIn(await company.as(lan.id));
   expect(await record(sessions[0])).toMatchObject({ status: 'completed', nurseId: lan.id });
+
+  await page.goto('/account');
+  await button(page, 'Đăng xuất').click();
+  await button(topDialog(page), 'Đăng xuất').click();
+  await expect.poll(stored).not.toContain('Đặng Thị Huệ');
+});
+
+test('sent reports outlive a 401 by their week, even if no nurse signs in again', async ({
+  company,
+  open,
+  setTime,
+}) => {
+  const { lan } = await nurseWithVisits(company);
+  const page = await onSchedule(open, lan);
+  await completeNextVisit(page);
+  await openSync(page);
+  await expect(shown(page, 'Đã gửi hết')).toBeVisible();
+  await company.coordinator.call('signOutDevices', { params: { id: lan.id } });
+  await page.reload();
+  await expect(page).toHaveURL(/welcome/);
+  const stored = () => page.evaluate(() => JSON.stringify(localStorage));
+  expect(await stored()).toContain('Đặng Thị Huệ');
+
+  await setTime(company.clock.now() + 8 * DAY);
+  await page.reload();
+  await expect.poll(stored).not.toContain('Đặng Thị Huệ');
 });
 
 test('a second tab shows what the first has saved, and the visit lands once', async ({

@@ -15,16 +15,3 @@ export const heading = byRole('heading');
 export const shown = (scope, text) => scope.getByText(text).filter({ visible: true });
 
 export const topDialog = (page) => page.getByRole('dialog').last();
-
-/** Controls by their exact names, on the page in front or in the dialog on top of it. */
-export function controlsOf(scope) {
-  const byRole = (role) => (name) =>
-    scope.getByRole(role, { name, exact: typeof name === 'string' });
-  return {
-    button: byRole('button'),
-    link: byRole('link'),
-    box: byRole('textbox'),
-    checkbox: byRole('checkbox'),
-    heading: byRole('heading'),
-  };
-}

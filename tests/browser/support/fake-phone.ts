@@ -68,7 +68,10 @@ function otherPlugins(phone) {
   return {
     App: { minimizeApp: () => void phone.opened.push('home') },
     AppSettings: { open: ({ page }) => void phone.opened.push(page) },
-    Camera: { takePhoto: () => refusal('Couldn’t take photo.', phone.cameraError) },
+    Camera: {
+      takePhoto: () => refusal('Couldn’t take photo.', 'OS-PLUG-CAMR-0003'),
+      getPhoto: () => phone.camera?.() ?? refusal('User denied access to camera'),
+    },
     Keyboard: { setAccessoryBarVisible: () => undefined },
     StatusBar: { setStyle: ({ style }) => void (phone.statusBar = style) },
   };
@@ -133,6 +136,16 @@ export function fakePhone(platform, clock, settings = {}) {
         actionId: 'tap',
         notification,
       }),
+    /** Android closes the app behind its camera, and hands `getPhoto`'s shot to the next start. */
+    restartWithShot(jpeg) {
+      listening.clear();
+      return phone.emit('App.appRestoredResult', {
+        pluginId: 'Camera',
+        methodName: 'getPhoto',
+        success: true,
+        data: { format: 'jpeg', base64String: jpeg.toString('base64') },
+      });
+    },
     resume: () => phone.emit('App.appStateChange', { isActive: true }),
 
     async install(context) {

@@ -1,3 +1,7 @@
+import { navigationMessages } from '#shared/messages/common/navigation';
+import { leaveMessages } from '#shared/messages/desk/leave';
+import { hiringMessages } from '#shared/messages/hiring/terms';
+import { accountMessages } from '#shared/messages/welcome/accounts';
 import { at } from '#tests/support/server';
 import { stop } from './stops';
 
@@ -8,29 +12,34 @@ export function visitorStops() {
   return [stop('/welcome'), ...forms, stop('/privacy'), stop('/delete-account')];
 }
 
-export function applicantStops() {
-  return [stop('/applicant/status'), stop('/account')];
+export function applicantStops(_people, language) {
+  const dialogs = [
+    [accountMessages[language].account.changePassword],
+    [navigationMessages[language].signOut],
+  ];
+  return [stop('/applicant/status'), stop('/account', ...dialogs)];
 }
 
-export function newcomerStops() {
-  return [stop('/applicant/form')];
+export function newcomerStops(_people, language) {
+  return [stop('/applicant/form', [new RegExp(hiringMessages[language].district)])];
 }
 
-export async function nurseStops({ nurse }) {
+export async function nurseStops({ nurse }, language) {
   const { items } = await nurse.call('listSessions', {
     query: { from: at('00:00'), to: at('23:59') },
   });
   const done = items.find(({ status }) => status === 'completed');
   const [next, later] = items.filter(({ status }) => status === 'scheduled');
   await nurse.call('startSession', { params: next, body: {} });
-  return under('/nurse', [
-    ...['schedule', 'offers', 'customers', 'profile', 'profile/edit', 'leave', 'work', 'sync'],
+  const screens = under('/nurse', [
+    ...['schedule', 'offers', 'customers', 'profile', 'profile/edit', 'work', 'sync'],
     `customers/${next.customerId}`,
     `sessions/${next.id}`,
     `sessions/${next.id}/complete`,
     `sessions/${later.id}/problem`,
     `sessions/${done.id}/correct`,
   ]);
+  return [...screens, stop('/nurse/leave', [leaveMessages[language].report])];
 }
 
 export async function deactivatedStops({ coordinator, nurse }) {

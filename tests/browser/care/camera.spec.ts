@@ -1,0 +1,29 @@
+import { jpeg } from '#tests/support/photos';
+import { visitUnderWay } from '../nurse/steps';
+import { box, button } from '../support/controls';
+import { fakePhone } from '../support/fake-phone';
+import { expect, test } from '../support/fixtures';
+
+test('when Android closes the app behind the camera, it reopens on her form with its text and the shot', async ({
+  company,
+  open,
+}) => {
+  const { nurse, address, stored } = await visitUnderWay(company);
+  const phone = fakePhone('android', company.clock);
+  const cameraOpened = new Promise((resolve) => {
+    phone.camera = () => new Promise(() => resolve(true));
+  });
+  const page = await open(nurse, `${address}/complete`, { before: phone.install });
+  await box(page, 'Cân nặng').fill('3200');
+  await button(page, 'Chụp ảnh').click();
+  await cameraOpened;
+
+  await page.goto('about:blank');
+  await phone.restartWithShot(await jpeg(640, 480));
+  await page.goto('/');
+
+  await expect(button(page, /^Xem lớn/)).toBeVisible();
+  await expect(box(page, 'Cân nặng')).toHaveValue('3200');
+  await button(page, 'Lưu và hoàn thành').click();
+  await expect.poll(stored).toMatchObject({ babyWeightG: 3200, photoUrl: expect.any(String) });
+});
