@@ -16,7 +16,6 @@
     <link rel="manifest" href="manifest.webmanifest" />
     <link rel="apple-touch-icon" href="icons/apple-touch-icon.png" />
     <script src="browser-check.js" async></script>
-    <script src="warm-up.js" async></script>
   </head>
   <body>
     <app-root><img class="splash" src="icon.svg" alt="" width="72" height="72" /></app-root>

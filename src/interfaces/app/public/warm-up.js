@@ -1,6 +1,7 @@
-// A page's first use of a time zone loads the browser's tables, which takes a slow phone some 70 ms.
-// Here that happens while the app's code is still on its way, and not before its first screen.
+// The first use of a time zone loads the browser's tables, which takes a slow phone some 70 ms.
+// A worker shares them with its page, so here another core loads them while the app starts.
 new Intl.DateTimeFormat('en-US', {
   timeZone: 'Asia/Ho_Chi_Minh',
   timeZoneName: 'longOffset',
 }).format();
+close();

@@ -34,6 +34,11 @@ li.done::before {
   gap: 6px;
 }
 
+/* Level with its mark, which stops growing before the text does. */
+.name {
+  margin-top: calc((var(--mark) - 1lh) / 2);
+}
+
 .mark {
   display: grid;
   flex: none;
