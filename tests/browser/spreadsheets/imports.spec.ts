@@ -60,7 +60,7 @@ test('on a small phone, an unreadable file says why and an unknown column is map
   await chooseFile(page, csvOf([header.with(0, 'Người đặt'), row]));
   await expect(page.getByRole('alert')).toContainText('Tên mẹ: Không tìm thấy cột');
   await expectAccessible(page);
-  await page.getByRole('combobox', { name: 'Người đặt' }).selectOption('motherName');
+  await page.getByRole('combobox', { name: 'Người đặt' }).selectOption('Tên mẹ *');
   await button(page, 'Nhập 1 khách').click();
   await expect(figure(page, 'Đã nhập')).toHaveText('1');
   expect(await customers(company)).toMatchObject([{ motherName: 'Trần Thu Hà' }]);

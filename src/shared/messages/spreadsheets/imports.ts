@@ -112,7 +112,7 @@ export const importMessages = defineMessages({
     noNurse: 'Unassigned',
     visitsFrom: (count: number, when: string) => `${plural(count, 'session')} from ${when}`,
     mapping: 'Columns',
-    mapped: (count: number, all: number) => `${count} of ${all} columns`,
+    mapped: (count: number, all: number) => `${count} of ${all} read`,
     leftOut: 'Left out',
     totalRows: (numbers: string) => `Totals rows left out: ${numbers}.`,
     headerRow: 'Header row (0 for none)',

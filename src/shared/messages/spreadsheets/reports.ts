@@ -34,7 +34,6 @@ export const reportMessages = defineMessages({
     recorded: 'Tệp có dữ liệu cá nhân. Mỗi lần tải đều được ghi vào lịch sử.',
     history: 'Các lần tải trước',
     never: 'Chưa có lần tải nào.',
-    import: 'Nhập từ Excel',
   },
   en: {
     title: 'Reports',
@@ -69,6 +68,5 @@ export const reportMessages = defineMessages({
     recorded: 'These files hold personal data. Each download is recorded in the history.',
     history: 'Earlier downloads',
     never: 'Nothing has been downloaded yet.',
-    import: 'Import from Excel',
   },
 });

@@ -27,6 +27,8 @@ export const rosterMessages = defineMessages({
     kits: 'Dụng cụ đã nhận',
     unconfirmed: 'Chưa xác nhận hồ sơ',
     stale: 'Hồ sơ vừa được người khác sửa. Phần bạn nhập vẫn còn: hãy xem lại rồi bấm Lưu.',
+    herWeek: 'Lịch tuần',
+    herMonth: 'Bảng công',
     upcoming: (count: number) => `Ca sắp tới (${count})`,
     noUpcoming: 'Không có ca nào sắp tới.',
     toHandOver: (count: number) => `${count} ca cần bàn giao`,
@@ -67,6 +69,8 @@ export const rosterMessages = defineMessages({
     unconfirmed: 'Profile not confirmed',
     stale:
       'Someone has just edited this profile. Your changes are kept: check them and save again.',
+    herWeek: 'Her week',
+    herMonth: 'Timesheet',
     upcoming: (count: number) => `Sessions to come (${count})`,
     noUpcoming: 'No sessions to come.',
     toHandOver: (count: number) => `${plural(count, 'session')} to hand over`,

@@ -22,7 +22,7 @@ import type { HeldReport } from '#types/sessions/held-report';
       gap: 12px;
     }
     .facts {
-      --min: 7.5rem;
+      --min: max(7.5rem, 40%);
     }
     .differs dd {
       color: var(--amber);

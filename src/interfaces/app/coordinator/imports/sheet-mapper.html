@@ -12,24 +12,13 @@
   <div class="stack loose">
     <div class="card-grid">
       @for (column of columns(); track column.index) {
-        <label class="field tight">
-          <span class="field-label">{{ column.name }}</span>
-          <span class="small muted">{{ column.example || '–' }}</span>
-          <span class="field-box">
-            <select
-              #choice
-              [class.muted]="!column.field"
-              (change)="assign(column.index, choice.value)"
-            >
-              <option value="" [selected]="!column.field">{{ t().ignore }}</option>
-              @for (field of fields(); track field) {
-                <option [value]="field" [selected]="field === column.field">
-                  {{ titles()[field] }}{{ required().includes(field) ? ' *' : '' }}
-                </option>
-              }
-            </select>
-          </span>
-        </label>
+        <app-select-field
+          [control]="column.control"
+          [label]="column.name"
+          [hint]="column.example || '–'"
+          [choices]="choices()"
+          (change)="assign(column.index, column.control.value)"
+        />
       }
     </div>
     <label class="field header-row">

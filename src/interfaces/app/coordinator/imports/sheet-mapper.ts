@@ -6,6 +6,8 @@ import {
   linkedSignal,
   output,
 } from '@angular/core';
+import { FormControl } from '@angular/forms';
+import { SelectField } from '#interfaces/app/ui/fields/select-field';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { fieldAt, withColumn } from '#lib/desk/spreadsheets/column-map';
@@ -14,7 +16,7 @@ import { columnMessages } from '#shared/messages/spreadsheets/columns';
 import { importMessages } from '#shared/messages/spreadsheets/imports';
 import {
   type ColumnMap,
-  ImportField,
+  type ImportField,
   importFields,
   type ImportKind,
   requiredFields,
@@ -24,20 +26,15 @@ import {
 /** How one sheet's columns were understood, and the way to say otherwise. */
 @Component({
   selector: 'app-sheet-mapper',
-  imports: [Badge],
+  imports: [Badge, SelectField],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './sheet-mapper.html',
   styles: `
     .card-grid {
       --min: 13rem;
     }
-    .field > span:not(.field-box) {
-      overflow: hidden;
-      text-overflow: ellipsis;
-      white-space: nowrap;
-    }
-    .field-box:has(> .muted) {
-      border-style: dashed;
+    app-select-field {
+      overflow-wrap: anywhere;
     }
     .header-row {
       max-width: 16rem;
@@ -53,9 +50,15 @@ export class SheetMapper {
   readonly changed = output<ColumnMap | undefined>();
 
   protected readonly t = injectMessages(importMessages);
-  protected readonly titles = injectMessages(columnMessages);
-  protected readonly fields = computed(() => importFields[this.kind()]);
-  protected readonly required = computed(() => requiredFields[this.kind()]);
+  private readonly titles = injectMessages(columnMessages);
+  protected readonly choices = computed(() => {
+    const required: readonly ImportField[] = requiredFields[this.kind()];
+    const fields = importFields[this.kind()].map((value) => ({
+      value,
+      label: this.titles()[value] + (required.includes(value) ? ' *' : ''),
+    }));
+    return [{ value: null, label: this.t().ignore }, ...fields];
+  });
   /** A problem opens it, and mending the problem does not shut it under her hand. */
   protected readonly isOpen = linkedSignal<boolean, boolean>({
     source: this.hasProblems,
@@ -67,13 +70,15 @@ export class SheetMapper {
     this.sheet().headers.map((header) => ({
       ...header,
       name: header.title || this.t().column(columnLetter(header.index)),
-      field: fieldAt(this.map(), header.index),
+      control: new FormControl(fieldAt(this.map(), header.index) ?? null),
     })),
   );
-  protected readonly mapped = computed(() => this.columns().filter(({ field }) => field).length);
+  protected readonly mapped = computed(
+    () => this.columns().filter(({ control }) => control.value).length,
+  );
 
-  protected assign(index: number, field: string): void {
-    this.changed.emit(withColumn(this.map(), index, ImportField.safeParse(field).data));
+  protected assign(index: number, field: ImportField | null): void {
+    this.changed.emit(withColumn(this.map(), index, field ?? undefined));
   }
 
   protected moveHeader(box: HTMLInputElement): void {

@@ -11,9 +11,7 @@
   <app-load-state [loader]="report" />
   @if (report.value(); as report) {
     @if (report.nurses.length === 0) {
-      <app-empty icon="chart" [heading]="words().empty" [text]="words().emptyText">
-        <a class="button" routerLink="/coordinator/imports">{{ t().import }}</a>
-      </app-empty>
+      <app-empty icon="chart" [heading]="words().empty" [text]="words().emptyText" />
     } @else {
       <app-work-totals [totals]="report.totals" />
       @if (leftOpen(); as count) {

@@ -49,6 +49,7 @@ export class NewCoordinatorDialog {
   protected readonly form = inject(NonNullableFormBuilder).group({ fullName: '', phone: '' });
   protected readonly saving = injectSubmission({
     form: this.form,
+    draft: () => 'new-coordinator',
     schema: addCoordinator.body,
     send: (body, options) => this.api.call(addCoordinator, { body }, options),
     done: (added) => this.dialog.close(added),

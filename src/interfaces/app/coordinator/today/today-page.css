@@ -20,7 +20,7 @@ section {
 
 .caption {
   flex: none;
-  min-height: 44px;
+  min-height: var(--target);
 }
 
 .desk app-attention-list {

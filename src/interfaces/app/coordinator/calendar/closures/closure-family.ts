@@ -69,7 +69,6 @@ import { ClosureMoves } from './closure-moves';
       gap: 6px;
     }
     .chip {
-      min-height: 44px;
       border-color: var(--line);
       font-size: var(--text-sm);
     }

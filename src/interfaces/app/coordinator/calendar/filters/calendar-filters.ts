@@ -46,7 +46,6 @@ type FilterName = keyof CalendarFilter;
     }
     .chip {
       flex: none;
-      min-height: 44px;
       font-size: var(--text-sm);
     }
   `,

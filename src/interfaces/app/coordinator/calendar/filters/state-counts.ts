@@ -32,7 +32,7 @@ import { stateLook } from '../visits/visit-look';
       column-gap: 6px;
     }
     button {
-      min-height: 44px;
+      min-height: var(--target);
       padding: 0;
       border: 0;
       background: none;

@@ -48,15 +48,22 @@
               [hint]="t().mainNurseNow(outgoing)"
             />
           }
-          <details class="card" [open]="kind === 'cancel'">
-            <summary>{{ t().addReason }}</summary>
+          <ng-template #reason>
             <app-notes-field
               optional
               [control]="form.controls.reason"
               [label]="t().reason"
               [phrases]="t().reasons"
             />
-          </details>
+          </ng-template>
+          @if (kind === 'cancel') {
+            <ng-container [ngTemplateOutlet]="reason" />
+          } @else {
+            <details class="card">
+              <summary>{{ t().addReason }}</summary>
+              <ng-container [ngTemplateOutlet]="reason" />
+            </details>
+          }
         </div>
         <app-review-list
           [class.first]="kind === 'cancel' || !!request().startAt"

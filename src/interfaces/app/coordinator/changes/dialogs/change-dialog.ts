@@ -1,3 +1,4 @@
+import { NgTemplateOutlet } from '@angular/common';
 import {
   afterRenderEffect,
   ChangeDetectionStrategy,
@@ -73,6 +74,7 @@ type Loaded = Visit & Closures & { nurse: ChosenNurse | null };
     FreeTimes,
     LoadState,
     MoveFields,
+    NgTemplateOutlet,
     NotesField,
     Notice,
     NurseField,

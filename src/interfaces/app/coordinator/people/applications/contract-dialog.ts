@@ -46,6 +46,7 @@ export class ContractDialog extends TransitionDialog {
   protected readonly saving = injectSubmission({
     ...this.transition,
     form: this.form,
+    draft: () => `contract.${this.application().id}`,
     schema: ContractTransition,
     toInput: (typed) => ({ ...typed, status: 'contracted' }),
     done: ({ fullName }) => {

@@ -1,6 +1,8 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Avatar } from '#interfaces/app/ui/photo/avatar';
 import { DayPipe, WeekdaysPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
@@ -12,6 +14,8 @@ import type { NurseProfile } from '#types/people/nurse';
 @Component({
   selector: 'app-profile-card',
   imports: [
+    Icon,
+    RouterLink,
     Avatar,
     Badge,
     CallLink,
@@ -60,6 +64,18 @@ import type { NurseProfile } from '#types/people/nurse';
         <dd>{{ nurse().kits | kit }}</dd>
       </div>
     </dl>
+    <div class="columns">
+      <a
+        class="button outline"
+        routerLink="/coordinator/calendar"
+        [queryParams]="{ view: 'week', nurseId: nurse().userId }"
+      >
+        <app-icon name="calendar" /> {{ t().herWeek }}
+      </a>
+      <a class="button outline" [routerLink]="['/coordinator/reports', nurse().userId]">
+        <app-icon name="chart" /> {{ t().herMonth }}
+      </a>
+    </div>
   `,
   styles: `
     app-avatar {
@@ -70,6 +86,9 @@ import type { NurseProfile } from '#types/people/nurse';
     }
     dd::first-letter {
       text-transform: uppercase;
+    }
+    .columns .button {
+      padding-inline: 8px;
     }
     .whole {
       grid-column: 1 / -1;

@@ -43,7 +43,7 @@
 
 @container (min-width: 52rem) {
   :host {
-    grid-template-columns: var(--target) minmax(0, 3fr) minmax(0, 3fr) minmax(0, 4fr) minmax(0, 4fr);
+    grid-template-columns: var(--target) minmax(0, 4fr) minmax(0, 3fr) minmax(0, 4fr) minmax(0, 3fr);
     column-gap: 12px;
     padding-block: 8px;
   }
