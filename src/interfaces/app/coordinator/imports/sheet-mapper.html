@@ -1,13 +1,15 @@
 <details class="card" [open]="isOpen()">
   <summary>
-    <span class="grow strong">{{ t().mapping }}{{ isOnly() ? '' : ': ' + sheet().name }}</span>
-    @if (sheet().used) {
-      <app-badge [tone]="hasProblems() ? 'red' : 'teal'">{{
-        t().mapped(mapped(), columns().length)
-      }}</app-badge>
-    } @else {
-      <app-badge>{{ t().leftOut }}</app-badge>
-    }
+    <span class="grow spread">
+      <span class="strong">{{ t().mapping }}{{ isOnly() ? '' : ': ' + sheet().name }}</span>
+      @if (sheet().used) {
+        <app-badge [tone]="hasProblems() ? 'red' : 'teal'">{{
+          t().mapped(mapped(), columns().length)
+        }}</app-badge>
+      } @else {
+        <app-badge>{{ t().leftOut }}</app-badge>
+      }
+    </span>
   </summary>
   <div class="stack loose">
     <div class="card-grid">

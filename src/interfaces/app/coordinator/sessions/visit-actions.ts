@@ -37,7 +37,7 @@ const icons: Record<VisitAction, IconName> = {
       </button>
     }
   `,
-  styles: ':host { --min: max(8.5rem, 30%); } .button { padding-inline: 8px; }',
+  styles: ':host { --min: max(7.5rem, 30%); } .button { padding-inline: 8px; }',
 })
 export class VisitActions {
   readonly visit = input.required<Visit>();

@@ -72,7 +72,7 @@ interface Opened {
       padding: 4px 0 4px 12px;
     }
     .day > :last-child {
-      flex: 1 1 10rem;
+      flex: 1 1 13.5rem;
       min-width: 0;
       min-height: calc(var(--target) + 10px);
     }
