@@ -96,3 +96,10 @@ app-icon {
     display: none;
   }
 }
+
+/* In the flow, so that it scrolls with its block. */
+.visually-hidden {
+  position: static;
+  flex: none;
+  margin-inline-end: -1px;
+}

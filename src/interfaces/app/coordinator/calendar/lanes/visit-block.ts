@@ -22,7 +22,6 @@ import { Dragging } from './dragging';
     'aria-haspopup': 'dialog',
     '[class]': '"tone-" + look().tone',
     '[class.dragged]': 'dragging.current()?.visit?.id === visit().id',
-    '[attr.aria-label]': 'label()',
     '[title]': 'label()',
     '[draggable]': 'draggable()',
     '(click)': 'open(visit())',
@@ -32,7 +31,8 @@ import { Dragging } from './dragging';
     '(dragend)': 'dragging.end()',
   },
   template: `
-    <span class="words">
+    <span class="visually-hidden">{{ label() }}</span>
+    <span class="words" aria-hidden="true">
       <span class="when">
         <app-icon [name]="look().icon" />
         <span class="clock numeric">{{ clock() }}</span>
