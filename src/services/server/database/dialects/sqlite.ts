@@ -56,10 +56,12 @@ function withListsAsJson(parameters: readonly unknown[]): unknown[] {
 
 /** The driver builds a wide row's object at half the speed at which JavaScript copies a blank one. */
 function rowMakerOf(statement: BetterSqlite.Statement): (values: unknown) => object {
-  const names = statement
-    .raw()
-    .columns()
-    .map(({ name }) => name);
+  const names = statement.reader
+    ? statement
+        .raw()
+        .columns()
+        .map(({ name }) => name)
+    : [];
   const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
   return (values) => {
     const row = { ...blank };
@@ -69,7 +71,7 @@ function rowMakerOf(statement: BetterSqlite.Statement): (values: unknown) => obj
 }
 
 function forKysely(statement: BetterSqlite.Statement): SqliteStatement {
-  const toRow = statement.reader ? rowMakerOf(statement) : Object;
+  const toRow = rowMakerOf(statement);
   return {
     reader: statement.reader,
     all: (parameters) => statement.all(withListsAsJson(parameters)).map(toRow),
