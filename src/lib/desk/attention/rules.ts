@@ -10,7 +10,7 @@ export const STAFFING_HORIZON = 48 * HOUR;
 export const FETCH_HORIZON = 24 * HOUR;
 /** The most rows read for one kind. The rest of a longer backlog appear as those are dealt with. */
 export const MOST_ROWS = 1_000;
-const OVERRUN_AFTER = 30 * MINUTE;
+export const OVERRUN_AFTER = 30 * MINUTE;
 /** This long after its end, nobody is still on her way to a visit. */
 const GIVEN_UP_AFTER = 6 * HOUR;
 

@@ -91,6 +91,8 @@ export function sqliteDialect(file: string): Dialect {
   // A bulk insert otherwise writes its pages three times: to a journal file, the log and the database.
   database.pragma('temp_store = MEMORY');
   database.pragma('wal_autocheckpoint = 4000');
+  // 40 MB: the customers' search index stays in it beside the day's work.
+  database.pragma('cache_size = -40000');
   // Erased records must not linger in free pages.
   database.pragma('secure_delete = ON');
 

@@ -1,5 +1,11 @@
 import { sql } from 'kysely';
-import { judgeProgress, MOST_ROWS, STAFFING_HORIZON } from '#lib/desk/attention/rules';
+import {
+  judgeProgress,
+  LATE_AFTER,
+  MOST_ROWS,
+  OVERRUN_AFTER,
+  STAFFING_HORIZON,
+} from '#lib/desk/attention/rules';
 import { groupBy } from '#lib/collections';
 import { unfinishedStatuses } from '#lib/sessions/status';
 import { toIso } from '#lib/time/vietnam-time';
@@ -29,7 +35,12 @@ export async function overdueVisits({ db, now }: Work): Promise<AttentionItem[]>
       .select(['startedAt', 'customers.phone as customerPhone', isNurseOff.as('off')])
       .where('sessions.status', '=', status)
       .where('startAt', '<', now)
-      .$if(status === 'in_progress', (query) => query.where('endAt', '<', now))
+      // Visits that are on time must not crowd the overdue ones out of the rows read.
+      .where((visit) =>
+        status === 'in_progress'
+          ? visit('endAt', '<=', now - OVERRUN_AFTER)
+          : visit('startAt', '<=', now - LATE_AFTER).or('endAt', '<=', now),
+      )
       .orderBy('startAt', 'desc')
       .limit(MOST_ROWS)
       .execute();
