@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { MOST_ROWS } from '#lib/desk/attention/rules';
 import { addApplication, answers, move, transitions } from '#tests/support/applications';
 import { visit } from '#tests/support/company';
 import { company } from '#tests/support/fixture';
@@ -27,6 +28,25 @@ describe('visits whose time has come', () => {
     ]);
     await nurse.call('startSession', by(session));
     expect(await listed('late_start unfinished')).toEqual([]);
+  });
+
+  test('a late start is still listed when a thousand other visits have just come due', async () => {
+    const { db, addCustomer, nurse, listed } = await desk();
+    const { sessions } = await addCustomer({ visits: [visit('09:00'), visit('10:00')], nurse });
+    const due = await db
+      .selectFrom('sessions')
+      .selectAll()
+      .where('id', '=', sessions[1].id)
+      .executeTakeFirst();
+    const others = Array.from({ length: MOST_ROWS }, (_, index) => ({
+      ...due,
+      id: `due-${index}`,
+    }));
+    await db.insertInto('sessions').values(others).execute();
+
+    expect(await listed('late_start unfinished', '10:05')).toMatchObject([
+      { sessionId: sessions[0].id },
+    ]);
   });
 
   test('a visit left open is listed until it is completed', async () => {

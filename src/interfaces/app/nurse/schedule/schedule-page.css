@@ -10,3 +10,7 @@
   gap: 8px;
   margin-top: 6px;
 }
+
+.views {
+  min-height: var(--target);
+}

@@ -1,5 +1,10 @@
 <app-page [heading]="heading()" [refresh]="refresh" [showing]="showing()">
-  <app-view-switch actions [view]="shownView()" (viewChange)="show(chosenDay(), $event)" />
+  <div actions class="views">
+    <!-- Ionic's segment is slow to start, and her next visit must not wait for it. -->
+    @defer (on idle) {
+      <app-view-switch [view]="shownView()" (viewChange)="show(chosenDay(), $event)" />
+    }
+  </div>
   @if (byWeek()) {
     <div toolbar class="stepper">
       <button
