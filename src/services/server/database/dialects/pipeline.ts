@@ -1,5 +1,5 @@
 import type { CompiledQuery, DatabaseConnection, QueryResult } from 'kysely';
-import type { PendingQuery, ReservedSql, Row, Sql } from 'postgres';
+import type { PendingQuery, ReservedSql, Row, RowList, Sql } from 'postgres';
 
 /** Writes kept back for the next read; with more than this they are sent by themselves. */
 const MAX_KEPT_BACK = 100;
@@ -39,7 +39,9 @@ export class Pipeline implements DatabaseConnection {
   async end(sql: 'commit' | 'rollback'): Promise<void> {
     this.inTransaction = false;
     if (sql === 'rollback') this.unsent = [];
-    await this.executeTogether([{ sql, parameters: [] }]);
+    const [ending] = await this.send([{ sql, parameters: [] }]);
+    // After a statement has failed, PostgreSQL answers `commit` by rolling back, and calls it no error.
+    if (ending?.command !== sql.toUpperCase()) throw new Error('The transaction was rolled back.');
   }
 
   async executeQuery<Result>(query: CompiledQuery): Promise<QueryResult<Result>> {
@@ -53,12 +55,8 @@ export class Pipeline implements DatabaseConnection {
 
   /** Runs them in order, in one round trip, and gives the rows of each. */
   async executeTogether(statements: readonly Statement[]): Promise<unknown[][]> {
-    for (const statement of statements) this.add(statement);
-    const queries = this.unsent.splice(0);
-    const results =
-      queries.length === 1 ? await Promise.all(queries) : await this.connection.batch(queries);
     // The driver's arrays carry a description of their columns, which nothing here should keep.
-    return results.slice(-statements.length).map((rows) => [...rows]);
+    return (await this.send(statements)).map((rows) => [...rows]);
   }
 
   streamQuery(): never {
@@ -67,6 +65,14 @@ export class Pipeline implements DatabaseConnection {
 
   private get connection(): Pick<Sql, 'unsafe' | 'batch'> {
     return this.reserved ?? this.pool;
+  }
+
+  private async send(statements: readonly Statement[]): Promise<RowList<Row[]>[]> {
+    for (const statement of statements) this.add(statement);
+    const queries = this.unsent.splice(0);
+    const results =
+      queries.length === 1 ? await Promise.all(queries) : await this.connection.batch(queries);
+    return results.slice(-statements.length);
   }
 
   private add(statement: Statement): void {
