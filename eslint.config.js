@@ -1,3 +1,4 @@
+import { readdirSync } from 'node:fs';
 import js from '@eslint/js';
 import angular from 'angular-eslint';
 import { createTypeScriptImportResolver } from 'eslint-import-resolver-typescript';
@@ -27,6 +28,56 @@ const mayImport = {
     ]),
   ),
 };
+
+/** The server's nouns, lowest first. Each imports only those before it. */
+const serverNouns = [
+  'database',
+  'core',
+  'spreadsheets',
+  'accounts',
+  'company',
+  'customers',
+  'photos',
+  'nurses',
+  'applications',
+  'sessions',
+  'leave',
+  'offers',
+  'booking',
+  'care',
+  'held-reports',
+  'agenda',
+  'calendar',
+  'attention',
+  'planner',
+  'exports',
+  'imports',
+  'work',
+  'push',
+  'privacy',
+  'backup',
+  'demo',
+];
+
+const unordered = readdirSync(new URL('src/services/server', import.meta.url)).filter(
+  (name) => !name.endsWith('.ts') && !serverNouns.includes(name),
+);
+if (unordered.length > 0) throw new Error(`Give ${unordered.join(', ')} a place in serverNouns.`);
+
+const folderZones = Object.entries(mayImport).map(([folder, others]) => ({
+  target: `src/${folder}`,
+  from: 'src',
+  except: [folder, ...others],
+  message: `${folder} may import only ${others.join(', ')}.`,
+}));
+
+const nounZones = serverNouns.map((noun, index) => ({
+  target: `src/services/server/${noun}`,
+  from: 'src/services/server',
+  // The demo acts as users do, through the table of every use case.
+  except: [...serverNouns.slice(0, index + 1), ...(noun === 'demo' ? ['use-cases.ts'] : [])],
+  message: `${noun} may import only the nouns before it in serverNouns.`,
+}));
 
 const purePackages = ['zod/mini$', 'date-fns', '@date-fns/', 'pure-rand'];
 const devicePackages = [...purePackages, '@angular/', 'rxjs'];
@@ -73,26 +124,12 @@ export default defineConfig(
       '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }],
       '@typescript-eslint/unbound-method': ['error', { ignoreStatic: true }],
       'import-x/no-cycle': ['error', { ignoreExternal: true }],
-      'import-x/no-restricted-paths': [
-        'error',
-        {
-          zones: Object.entries(mayImport).map(([folder, others]) => ({
-            target: `src/${folder}`,
-            from: 'src',
-            except: [folder, ...others],
-            message: `${folder} may import only ${others.join(', ')}.`,
-          })),
-        },
-      ],
+      'import-x/no-restricted-paths': ['error', { zones: [...folderZones, ...nounZones] }],
       'no-restricted-syntax': [
         'error',
         {
           selector: 'ImportDeclaration[source.value=/^zod/] > ImportSpecifier[imported.name="z"]',
           message: "Write `import * as z from 'zod/mini'`: the named import costs 80 kB.",
-        },
-        {
-          selector: 'Identifier[name=/^num(Updated|Deleted|InsertedOrUpdated|Affected)Rows$/]',
-          message: 'A pipelined write has no row count: use `returning`.',
         },
       ],
     },

@@ -1,5 +1,5 @@
-import { build } from 'esbuild';
 import { rmSync } from 'node:fs';
+import { build } from 'esbuild';
 
 rmSync('dist/server', { recursive: true, force: true });
 

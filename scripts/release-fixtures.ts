@@ -4,10 +4,10 @@ import { cpSync, mkdirSync, mkdtempSync, readFileSync, rmSync, writeFileSync } f
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
-import { backUp } from '#services/server/operations/backup/backup';
+import { backUp } from '#services/server/backup/backup';
 import { readSettings } from '#services/server/core/settings';
 import { VERSION } from '#services/server/core/version';
-import { createDemo } from '#services/server/operations/demo/demo';
+import { createDemo } from '#services/server/demo/demo';
 import { openServices } from '#services/server/open-services';
 import { contentsOf } from '#tests/support/processes/contents';
 import { at } from '#tests/support/server';

@@ -1,7 +1,7 @@
-import { applicationFormMessages } from '#shared/messages/hiring/form';
-import { statusMessages } from '#shared/messages/hiring/status';
-import { hiringMessages } from '#shared/messages/hiring/terms';
-import { welcomeMessages } from '#shared/messages/welcome/welcome';
+import { welcomeMessages } from '#shared/messages/accounts/welcome';
+import { applicationFormMessages } from '#shared/messages/applications/form';
+import { statusMessages } from '#shared/messages/applications/status';
+import { hiringMessages } from '#shared/messages/applications/terms';
 import { shoot, type Studio, tap } from './studio';
 
 export async function applicantScreens({ open, language }: Studio): Promise<{ apply: Buffer[] }> {

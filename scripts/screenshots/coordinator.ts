@@ -1,12 +1,12 @@
 import type { Page } from '@playwright/test';
-import { reviewMessages } from '#shared/messages/hiring/review';
-import { reviewMessages as changeReviewMessages } from '#shared/messages/coordinator/change-review';
-import { customerPageMessages } from '#shared/messages/coordinator/customer-page';
-import { proposalMessages } from '#shared/messages/coordinator/proposal';
-import { leaveMessages } from '#shared/messages/desk/leave';
-import { todayMessages } from '#shared/messages/desk/today';
-import { importMessages } from '#shared/messages/spreadsheets/imports';
-import { workMessages } from '#shared/messages/spreadsheets/work';
+import { applicationDeskMessages } from '#shared/messages/applications/review';
+import { todayMessages } from '#shared/messages/attention/today';
+import { previewMessages as changeReviewMessages } from '#shared/messages/booking/preview';
+import { customerPageMessages } from '#shared/messages/customers/page';
+import { importMessages } from '#shared/messages/imports/imports';
+import { leaveMessages } from '#shared/messages/leave/leave';
+import { proposalMessages } from '#shared/messages/planner/proposal';
+import { workMessages } from '#shared/messages/work/work';
 import { needingAttention } from '#tests/support/sample-company';
 import { shoot, type Studio, tap } from './studio';
 
@@ -19,7 +19,7 @@ Trần Thu Hà,0900060004,12 Đường Số 1,Q.7,Chăm mẹ,20,11/01/2027,15h`;
 
 export async function coordinatorScreens(studio: Studio): Promise<Record<string, Buffer>> {
   const page = await studio.open('coordinator', '/coordinator/today');
-  await page.locator('app-visit-block').first().waitFor();
+  await page.locator('app-session-block').first().waitFor();
   const today = await shoot(page, todayMessages[studio.language].actions.acknowledge);
 
   // The fever's banner would stay on top of every other picture.
@@ -28,9 +28,14 @@ export async function coordinatorScreens(studio: Studio): Promise<Record<string,
   await coordinator.call('acknowledgeAlert', { params: alert, body: { note: 'Đã gọi gia đình.' } });
   await page.goto(`/coordinator/customers/${customer.id}`);
   await page.locator('canvas').first().waitFor();
-  const family = await shoot(page, customerPageMessages[studio.language].sendSchedule);
+  const booked = await shoot(page, customerPageMessages[studio.language].sendSchedule);
 
-  return { today, family, ...(await scheduling(page, studio)), ...(await office(page, studio)) };
+  return {
+    today,
+    family: booked,
+    ...(await scheduling(page, studio)),
+    ...(await office(page, studio)),
+  };
 }
 
 async function scheduling(
@@ -52,7 +57,7 @@ async function office(page: Page, { language, people }: Studio): Promise<Record<
   const { applicationId } = await needingAttention(people.coordinator, 'new_application');
   await page.goto(`/coordinator/applications/${applicationId}`);
   await page.locator('app-photo img').waitFor();
-  const application = await shoot(page, reviewMessages[language].progress);
+  const application = await shoot(page, applicationDeskMessages[language].progress);
 
   await page.goto('/coordinator/imports');
   await page

@@ -1,15 +1,15 @@
 import type { Page } from '@playwright/test';
+import type { Language } from '#types/accounts/account';
 import { alertMessages } from '#shared/messages/care/alerts';
-import { reportMessages } from '#shared/messages/care/report';
-import { navigationMessages } from '#shared/messages/common/navigation';
-import { leaveMessages } from '#shared/messages/desk/leave';
-import { nurseCustomerMessages } from '#shared/messages/nurse/customers';
-import { offerMessages } from '#shared/messages/nurse/offers';
-import { profileMessages } from '#shared/messages/nurse/profile';
-import { syncMessages } from '#shared/messages/nurse/sync';
-import { visitMessages } from '#shared/messages/nurse/visit';
-import { workMessages } from '#shared/messages/spreadsheets/work';
-import type { Language } from '#types/people/account';
+import { outcomeMessages } from '#shared/messages/care/outcome';
+import { navigationMessages } from '#shared/messages/core/navigation';
+import { nurseCustomerMessages } from '#shared/messages/customers/own-list';
+import { leaveMessages } from '#shared/messages/leave/leave';
+import { profileMessages } from '#shared/messages/nurses/profile';
+import { offerMessages } from '#shared/messages/offers/offers';
+import { syncMessages } from '#shared/messages/outbox/sync';
+import { sessionMessages } from '#shared/messages/sessions/own';
+import { workMessages } from '#shared/messages/work/work';
 import { shoot, type Studio, tap } from './studio';
 
 type Strips = Record<'customers' | 'profile' | 'visit', Buffer[]>;
@@ -19,7 +19,7 @@ export async function nurseScreens({ open, language }: Studio): Promise<Strips> 
   return {
     customers: await customerScreens(page, language),
     profile: await profileScreens(page, language),
-    visit: await visitScreens(page, language),
+    visit: await sessionScreens(page, language),
   };
 }
 
@@ -43,9 +43,9 @@ async function profileScreens(page: Page, language: Language): Promise<Buffer[]>
   return [profile, leave, await shoot(page, workMessages[language].byService)];
 }
 
-async function visitScreens(page: Page, language: Language): Promise<Buffer[]> {
-  const words = visitMessages[language];
-  const { readings } = reportMessages[language];
+async function sessionScreens(page: Page, language: Language): Promise<Buffer[]> {
+  const words = sessionMessages[language];
+  const { readings } = outcomeMessages[language];
   await page.goto('/nurse/schedule');
   const schedule = await shoot(page, words.start);
 

@@ -1,9 +1,9 @@
 import { resolve } from 'node:path';
 import { type Browser, chromium, type Page } from '@playwright/test';
+import type { Language } from '#types/accounts/account';
 import { openDevice } from '#tests/browser/support/device';
 import { SAMPLE_TIME, setUpSampleCompany } from '#tests/support/sample-company';
 import { startServer } from '#tests/support/server';
-import type { Language } from '#types/people/account';
 import { findChromium } from '../test-tools.js';
 
 type People = Awaited<ReturnType<typeof setUpSampleCompany>>;

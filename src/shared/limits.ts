@@ -22,7 +22,7 @@ export const limits = {
   sessionsPerRequest: 400,
   sessionMinutes: { min: 5, max: 1_440 },
   /** Tags in one request for the agenda, which must fit in its address. */
-  knownFamilies: 300,
+  knownCustomers: 300,
   rangeDays: 100,
   years: { min: 1900, max: 2200 },
   otherBabies: 3,
@@ -46,7 +46,7 @@ export const lifetimes = {
   substituteAccessDays: 7,
   unattachedPhotoDays: 30,
   offlineCacheDays: 14,
-  sentCommandDays: 7,
+  sentEntryDays: 7,
   correctionHours: 24,
   rejectedApplicationDays: 90,
 } as const;

@@ -1,11 +1,11 @@
 import { expect, onTestFinished, test } from 'vitest';
+import { getMe, setLanguage } from '#types/contract/accounts';
+import { addNurse, getNurse, listNurses } from '#types/contract/nurses';
+import { uploadPhoto } from '#types/contract/photos';
 import { ApiClient } from '#services/device/api/api-client';
 import { setUpCompany } from '#tests/support/company';
 import { jpeg } from '#tests/support/photos';
 import { startServer } from '#tests/support/server';
-import { getMe, setLanguage } from '#types/contract/people/accounts';
-import { addNurse, getNurse, listNurses } from '#types/contract/people/nurses';
-import { uploadPhoto } from '#types/contract/photos';
 
 async function connected() {
   const server = await startServer();

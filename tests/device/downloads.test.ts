@@ -1,5 +1,5 @@
-import '@angular/compiler';
 import { randomBytes } from 'node:crypto';
+import '@angular/compiler';
 import { beforeEach, expect, test, vi } from 'vitest';
 import { Downloads } from '#services/device/platform/downloads';
 

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import * as contract from '#types/contract/index';
 import { apiRoot } from '#types/contract/operation';
-import { Problem } from '#types/problem';
+import { Problem } from '#types/core/problem';
 
 export function urlOf(name, { params = {}, query = {} } = {}) {
   const path = contract[name].path.replace(/:(\w+)/g, (_, key) => encodeURIComponent(params[key]));

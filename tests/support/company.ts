@@ -1,5 +1,5 @@
-import { createCoordinator } from '#services/server/people/accounts/coordinators';
-import { createUser } from '#services/server/people/accounts/users';
+import { createCoordinator } from '#services/server/accounts/coordinators';
+import { createUser } from '#services/server/accounts/users';
 import { at } from './server';
 
 export const DISTRICT_1 = '760';
@@ -7,8 +7,8 @@ export const DISTRICT_3 = '770';
 export const DISTRICT_7 = '778';
 export const CU_CHI = '783';
 
-/** A visit for `addSessions`: `visit('09:00')` or `visit('2027-01-06 09:00', { durationMin: 45 })`. */
-export function visit(time, fields = {}) {
+/** A visit for `addSessions`: `newSession('09:00')` or `newSession('2027-01-06 09:00', { durationMin: 45 })`. */
+export function newSession(time, fields = {}) {
   return { startAt: at(time), durationMin: 60, service: 'newborn_bath', ...fields };
 }
 
@@ -57,8 +57,8 @@ export async function setUpCompany(server) {
       return { ...profile, ...(await server.as(profile.userId)) };
     },
 
-    /** A family in District 3, with `visits` given to `nurse` or, with `publish`, put on `offer`. */
-    async addCustomer({ visits = [], nurse, publish = false, ...fields } = {}) {
+    /** A family in District 3, with `sessions` given to `nurse` or, with `publish`, put on `offer`. */
+    async addCustomer({ sessions: wanted = [], nurse, publish = false, ...fields } = {}) {
       const customer = await coordinator.call('createCustomer', {
         body: {
           motherName: 'Trần Thu Hà',
@@ -70,15 +70,15 @@ export async function setUpCompany(server) {
         },
       });
       const params = { id: customer.id };
-      const body = { sessions: visits, nurseId: nurse?.id };
+      const body = { sessions: wanted, nurseId: nurse?.id };
       const sessions =
-        visits.length > 0 ? (await coordinator.call('addSessions', { params, body })).items : [];
+        wanted.length > 0 ? (await coordinator.call('addSessions', { params, body })).items : [];
       const offer = publish ? await coordinator.call('publishOffer', { params }) : undefined;
       return { ...customer, sessions, offer };
     },
 
     /** Moves the clock to a session's start, where its nurse starts and completes it. */
-    async doVisit(nurse, session, report = { motherNotes: 'Mẹ ổn' }) {
+    async doSession(nurse, session, report = { motherNotes: 'Mẹ ổn' }) {
       server.clock.set(session.startAt);
       await nurse.call('startSession', { params: { id: session.id } });
       return nurse.call('completeSession', { params: { id: session.id }, body: report });

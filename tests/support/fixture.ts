@@ -4,10 +4,10 @@ import { createDatabase } from './processes/postgres';
 import { startServer } from './server';
 
 /** `DATABASE_URL` for a new database in the `postgres` project; nothing in the `sqlite` one. */
-export async function databaseEnv() {
+export async function databaseEnv({ template = 'migrated' } = {}) {
   const postgresUrl = inject('postgresUrl');
   if (!postgresUrl) return {};
-  const database = await createDatabase(postgresUrl, { template: 'migrated' });
+  const database = await createDatabase(postgresUrl, { template });
   onTestFinished(database.drop);
   return { DATABASE_URL: database.url };
 }

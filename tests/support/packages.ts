@@ -1,4 +1,4 @@
-import { expandPackage } from '#lib/sessions/package';
+import { expandPackage } from '#lib/packages/expand';
 
 /** Visits for `addSessions`: an hour's bath at 09:00 on each day. */
 export function dailyBaths(firstDay, count, closures = []) {

@@ -14,13 +14,13 @@ function roadKm(a, b) {
   return 2 * 6371 * Math.asin(Math.sqrt(haversine)) * 1.35;
 }
 
-function brokenByVisit(nurse, { need, visit }) {
-  const day = dayOf(visit.start);
+function brokenBySession(nurse, { need, visit: session }) {
+  const day = dayOf(session.start);
   return [
     !nurse.active && 'inactive',
     !nurse.districts.includes(need.district) && 'district',
     need.skills.some((skill) => !nurse.skills.includes(skill)) && 'skill',
-    !nurse.availableDays.includes(inVietnam(visit.start).getUTCDay()) && 'weekday',
+    !nurse.availableDays.includes(inVietnam(session.start).getUTCDay()) && 'weekday',
     nurse.leave.some((leave) => leave.firstDay <= day && day <= leave.lastDay) && 'leave',
   ];
 }
@@ -41,24 +41,24 @@ function brokenByCalendar(nurse, added) {
 }
 
 /** Each nurse with the visits that `nurseOf`, a map from session id to nurse id, gives her. */
-function given({ nurses, families }, nurseOf) {
-  const visits = new Map(nurses.map((nurse) => [nurse.nurseId, []]));
-  for (const { need, slots } of families) {
-    for (const visit of slots) {
-      if (nurseOf.has(visit.sessionId))
-        visits.get(nurseOf.get(visit.sessionId)).push({ need, visit });
+function given({ nurses, demands }, nurseOf) {
+  const sessions = new Map(nurses.map((nurse) => [nurse.nurseId, []]));
+  for (const { need, slots } of demands) {
+    for (const session of slots) {
+      if (nurseOf.has(session.sessionId))
+        sessions.get(nurseOf.get(session.sessionId)).push({ need, visit: session });
     }
   }
-  return nurses.map((nurse) => [nurse, visits.get(nurse.nurseId)]);
+  return nurses.map((nurse) => [nurse, sessions.get(nurse.nurseId)]);
 }
 
 export function brokenRules(company, nurseOf) {
-  return given(company, nurseOf).flatMap(([nurse, visits]) =>
+  return given(company, nurseOf).flatMap(([nurse, sessions]) =>
     [
-      ...visits.flatMap((visit) => brokenByVisit(nurse, visit)),
+      ...sessions.flatMap((session) => brokenBySession(nurse, session)),
       ...brokenByCalendar(
         nurse,
-        visits.map(({ visit }) => visit),
+        sessions.map(({ visit: session }) => session),
       ),
     ]
       .filter(Boolean)
@@ -66,10 +66,10 @@ export function brokenRules(company, nurseOf) {
   );
 }
 
-function riddenKm(visits, ends) {
+function riddenKm(sessions, ends) {
   const days = new Map();
-  for (const visit of visits.toSorted((a, b) => a.start - b.start)) {
-    days.set(dayOf(visit.start), [...(days.get(dayOf(visit.start)) ?? []), visit.point]);
+  for (const session of sessions.toSorted((a, b) => a.start - b.start)) {
+    days.set(dayOf(session.start), [...(days.get(dayOf(session.start)) ?? []), session.point]);
   }
   const legs = [...days.values()].flatMap((points) => {
     const route = [...ends, ...points, ...ends];
@@ -80,9 +80,9 @@ function riddenKm(visits, ends) {
 
 /** How much further everyone rides: each day from her base and back, or only between visits. */
 export function addedKm(company, nurseOf, { fromBase = true } = {}) {
-  return given(company, nurseOf).reduce((sum, [{ base, slots }, visits]) => {
+  return given(company, nurseOf).reduce((sum, [{ base, slots }, sessions]) => {
     const ends = fromBase ? [base] : [];
-    const after = [...slots, ...visits.map(({ visit }) => visit)];
+    const after = [...slots, ...sessions.map(({ visit: session }) => session)];
     return sum + riddenKm(after, ends) - riddenKm(slots, ends);
   }, 0);
 }

@@ -1,4 +1,4 @@
-import { createDemo } from '#services/server/operations/demo/demo';
+import { createDemo } from '#services/server/demo/demo';
 import { at } from './server';
 
 /** A Tuesday morning, with visits done, under way and still to come. */

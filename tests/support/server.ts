@@ -1,10 +1,8 @@
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { NotModified } from '#interfaces/http/problems';
-import { createServer } from '#interfaces/http/server';
 import { timeAt } from '#lib/time/vietnam-time';
-import { issueToken } from '#services/server/people/accounts/tokens';
+import { issueToken } from '#services/server/accounts/tokens';
 import { createLog } from '#services/server/core/log';
 import { isOutage } from '#services/server/core/outage';
 import { Refusal } from '#services/server/core/refusal';
@@ -12,6 +10,8 @@ import { readSettings } from '#services/server/core/settings';
 import { connect } from '#services/server/database/database';
 import { isUniqueViolation } from '#services/server/database/errors';
 import { openServices } from '#services/server/open-services';
+import { NotModified } from '#interfaces/http/problems';
+import { createServer } from '#interfaces/http/server';
 import { clientFor } from './client';
 
 /** `at('2027-01-05 14:00')`: that time in Vietnam, in ISO 8601. A bare `14:00` is on the tests' first day. */

@@ -3,7 +3,7 @@ import { stringify } from 'csv-stringify/sync';
 import readXlsxFile from 'read-excel-file/node';
 import writeXlsxFile from 'write-excel-file/node';
 
-const family = {
+const customer = {
   'Tên mẹ': 'Trần Thu Hà',
   'Tên bé': 'Bông',
   'Ngày sinh bé': '28/12/2026',
@@ -41,7 +41,7 @@ function rowsOf(usual, changes) {
   return [Object.keys(usual), ...records.map(Object.values)];
 }
 
-export const customerRows = (changes) => rowsOf(family, changes);
+export const customerRows = (changes) => rowsOf(customer, changes);
 export const nurseRows = (changes) => rowsOf(nurse, changes);
 
 export function csvOf(rows, options = {}) {

@@ -1,16 +1,16 @@
 import {
+  type ApplicationConfig,
   inject,
   provideAppInitializer,
   provideBrowserGlobalErrorListeners,
   provideEnvironmentInitializer,
-  type ApplicationConfig,
 } from '@angular/core';
 import { provideRouter, withComponentInputBinding } from '@angular/router';
-import { Account } from '#services/device/account/account';
-import { LanguageChoice } from '#services/device/account/language-choice';
+import { Account } from '#services/device/accounts/account';
+import { LanguageChoice } from '#services/device/accounts/language-choice';
 import { Sync } from '#services/device/agenda/sync';
-import { Clock } from '#services/device/clock';
-import { CompanyStore } from '#services/device/company-store';
+import { CompanyStore } from '#services/device/company/company-store';
+import { Clock } from '#services/device/core/clock';
 import { routes } from './app.routes';
 import { provideIonic } from './start/ionic';
 import { providePhoneApp } from './start/phone-app';

@@ -1,9 +1,9 @@
 import { inject } from '@angular/core';
 import type { Routes } from '@angular/router';
-import { homeOf } from '#lib/people/accounts/home';
-import { Account } from '#services/device/account/account';
+import { homeOf } from '#lib/accounts/home';
+import { Account } from '#services/device/accounts/account';
 import nurseRoutes from './nurse/nurse.routes';
-import { allow } from './ui/account/access';
+import { allow } from './ui/accounts/access';
 
 const toHome = (): string => homeOf(inject(Account).me());
 
@@ -23,7 +23,7 @@ export const routes: Routes = [
   {
     path: 'nurse',
     canMatch: [allow((me) => me?.role === 'nurse')],
-    // Her schedule is in the first bundle: loaded apart, it comes as some seventy small files.
+    // The nurse's schedule is in the first bundle: loaded apart, it comes as some seventy small files.
     children: nurseRoutes,
   },
   {
@@ -34,12 +34,16 @@ export const routes: Routes = [
   {
     path: 'account',
     canMatch: [allow((me) => me !== null)],
-    loadChildren: () => import('./welcome/account/account.routes'),
+    loadComponent: async () => (await import('./ui/accounts/account-page')).AccountPage,
   },
-  { path: 'privacy', loadChildren: () => import('./welcome/privacy/privacy.routes') },
+  {
+    path: 'privacy',
+    loadComponent: async () => (await import('./welcome/privacy/privacy-page')).PrivacyPage,
+  },
   {
     path: 'delete-account',
-    loadChildren: () => import('./welcome/privacy/delete-account.routes'),
+    loadComponent: async () =>
+      (await import('./welcome/privacy/delete-account-page')).DeleteAccountPage,
   },
   { path: '**', redirectTo: toHome },
 ];

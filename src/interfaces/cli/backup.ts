@@ -1,13 +1,13 @@
 import { existsSync, statSync } from 'node:fs';
 import { dirname, resolve } from 'node:path';
+import { plural } from '#shared/messages/define';
 import { clockOf, dayOf } from '#lib/time/vietnam-time';
-import type { Summary } from '#services/server/operations/backup/archive';
-import { backUp } from '#services/server/operations/backup/backup';
-import { restore as restoreArchive } from '#services/server/operations/backup/restore';
+import type { Summary } from '#services/server/backup/archive';
+import { backUp } from '#services/server/backup/backup';
+import { restore as restoreArchive } from '#services/server/backup/restore';
 import { OperatorError } from '#services/server/core/operator-error';
 import { readSettings } from '#services/server/core/settings';
 import { type DatabaseLocation, databaseLocationOf } from '#services/server/database/database';
-import { plural } from '#shared/messages/define';
 import { withServices } from './with-services';
 
 function contentsOf({ rows, photos }: Summary): string {

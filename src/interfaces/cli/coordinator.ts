@@ -1,8 +1,8 @@
-import { createOrResetCoordinator } from '#services/server/people/accounts/coordinators';
+import { MobilePhone, Name } from '#types/core/fields';
+import { lifetimes, limits } from '#shared/limits';
+import { createOrResetCoordinator } from '#services/server/accounts/coordinators';
 import { OperatorError } from '#services/server/core/operator-error';
 import { inTransaction } from '#services/server/database/transaction';
-import { lifetimes, limits } from '#shared/limits';
-import { MobilePhone, Name } from '#types/fields';
 import { withServices } from './with-services';
 
 export async function coordinator(typedPhone: string, options: { name?: string }): Promise<void> {

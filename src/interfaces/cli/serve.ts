@@ -1,13 +1,13 @@
 import { existsSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { setFlagsFromString } from 'node:v8';
-import { createServer } from '#interfaces/http/server';
 import { issueSetupSecret } from '#services/server/company/set-up';
 import type { Services } from '#services/server/core/context';
 import type { Job } from '#services/server/core/job';
+import { startJobs } from '#services/server/core/job-runner';
 import { OperatorError } from '#services/server/core/operator-error';
-import { jobs } from '#services/server/operations/jobs/jobs';
-import { startJobs } from '#services/server/operations/jobs/runner';
+import { jobs } from '#services/server/jobs';
+import { createServer } from '#interfaces/http/server';
 
 /** Requests still running this long after a signal are cut off; they are safe to repeat. */
 const SHUTDOWN_GRACE_MS = 20_000;

@@ -1,7 +1,8 @@
 import { hash } from 'node:crypto';
 import type { FastifyReply } from 'fastify';
-import { Download } from '#services/server/core/use-case';
 import type { Operation } from '#types/contract/operation';
+import { Download } from '#services/server/core/use-case';
+import { trimmerOf } from './contract-fields';
 import { NotModified } from './problems';
 
 /** Gives the answer an ETag, and ends the request with 304 if the caller has it already. */
@@ -11,21 +12,24 @@ export function revalidate(reply: FastifyReply, tag: string): void {
   if (reply.request.headers['if-none-match'] === etag) throw new NotModified();
 }
 
-export function sendAnswer(
-  reply: FastifyReply,
+/** Makes the function that sends one operation's answers. */
+export function answerSender(
   operation: Operation,
-  answer: unknown,
-): FastifyReply {
-  if (answer === undefined) return reply.code(operation.status === 202 ? 202 : 204).send();
-  if (answer instanceof Download) return sendDownload(reply, answer);
+): (reply: FastifyReply, answer: unknown) => FastifyReply {
+  const trim = operation.response && trimmerOf(operation.response);
+  return (reply, answer) => {
+    if (answer instanceof Download) return sendDownload(reply, answer);
+    if (answer === undefined || !trim)
+      return reply.code(operation.status === 202 ? 202 : 204).send();
 
-  const body = Buffer.from(JSON.stringify(answer));
-  if (operation.method === 'GET' && !reply.hasHeader('etag'))
-    revalidate(reply, hash('sha1', body, 'base64url'));
-  return reply
-    .code(operation.status ?? 200)
-    .type('application/json; charset=utf-8')
-    .send(body);
+    const body = Buffer.from(JSON.stringify(trim(answer)));
+    if (operation.method === 'GET' && !reply.hasHeader('etag'))
+      revalidate(reply, hash('sha1', body, 'base64url'));
+    return reply
+      .code(operation.status ?? 200)
+      .type('application/json; charset=utf-8')
+      .send(body);
+  };
 }
 
 function sendDownload(

@@ -1,8 +1,8 @@
 import type { FastifyRequest } from 'fastify';
-import { validate } from '#lib/validation';
+import type { Operation } from '#types/contract/operation';
+import { validate } from '#lib/core/validation';
 import { invalid, Refusal } from '#services/server/core/refusal';
 import type { Upload } from '#services/server/core/use-case';
-import type { Operation } from '#types/contract/operation';
 
 /** A request's parts, checked against its operation. */
 export async function readInput(operation: Operation, request: FastifyRequest): Promise<object> {

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import * as contract from '#types/contract/index';
 import { apiRoot, type Operation } from '#types/contract/operation';
-import { Problem } from '#types/problem';
+import { Problem } from '#types/core/problem';
 import { VERSION } from '#services/server/core/version';
 
 function jsonSchemaOf(schema: z.ZodMiniType, io: 'input' | 'output'): z.core.JSONSchema.JSONSchema {

@@ -1,9 +1,9 @@
 import { STATUS_CODES } from 'node:http';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { type Problem, problemStatus } from '#types/core/problem';
 import { isOutage } from '#services/server/core/outage';
 import { Refusal } from '#services/server/core/refusal';
-import { isUniqueViolation } from '#services/server/database/errors';
-import { type Problem, problemStatus } from '#types/problem';
+import { isUniqueViolation, MigratedPast } from '#services/server/database/errors';
 
 /** Thrown by `context.revalidate` when the caller's copy is current. */
 export class NotModified extends Error {}
@@ -11,6 +11,7 @@ export class NotModified extends Error {}
 function refusalOf(error: FastifyError): Refusal {
   if (error instanceof Refusal) return error;
   if (isUniqueViolation(error)) return new Refusal('duplicate');
+  if (error instanceof MigratedPast) return new Refusal('unavailable', { detail: error.message });
   if (isOutage(error)) return new Refusal('unavailable', { retryAfterSeconds: 5 });
   const { statusCode = 500 } = error;
   if (statusCode === 413) return new Refusal('too_large');

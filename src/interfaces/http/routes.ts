@@ -1,15 +1,15 @@
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
-import { whyBarred } from '#services/server/people/accounts/access';
-import { RequestMeter } from '#services/server/people/accounts/request-meter';
-import { authenticator } from '#services/server/people/accounts/tokens';
+import * as contract from '#types/contract/index';
+import { apiRoot, type Operation } from '#types/contract/operation';
+import { whyBarred } from '#services/server/accounts/access';
+import { RequestMeter } from '#services/server/accounts/request-meter';
+import { authenticator } from '#services/server/accounts/tokens';
 import type { Actor, Context, Services } from '#services/server/core/context';
 import { findEarlierResult } from '#services/server/core/idempotency';
 import { Refusal } from '#services/server/core/refusal';
 import type { OperationName } from '#services/server/core/use-case';
 import { useCases } from '#services/server/use-cases';
-import * as contract from '#types/contract/index';
-import { apiRoot, type Operation } from '#types/contract/operation';
-import { revalidate, sendAnswer } from './answers';
+import { answerSender, revalidate } from './answers';
 import { readIdempotencyKey, readInput } from './input';
 
 declare module 'fastify' {
@@ -41,7 +41,7 @@ export function addRoutes(app: FastifyInstance, services: Services): void {
 
     const barred = whyBarred(contract[name], actor);
     if (!barred) return;
-    // What she did while she still could stays done, or her phone would send it on as refused.
+    // A write that succeeded before her deactivation still counts as done when a nurse's phone repeats it.
     const key = readIdempotencyKey(request);
     if (!key || !(await findEarlierResult(work.db, { userId: actor.id, key, operation: name })))
       throw new Refusal(barred);
@@ -50,6 +50,7 @@ export function addRoutes(app: FastifyInstance, services: Services): void {
 
   for (const [name, operation] of Object.entries(contract) as [OperationName, Operation][]) {
     const run = useCases[name] as (context: Context, input: object) => Promise<unknown>;
+    const sendAnswer = answerSender(operation);
     app.route({
       method: operation.method,
       url: apiRoot + operation.path,
@@ -59,7 +60,7 @@ export function addRoutes(app: FastifyInstance, services: Services): void {
       async handler(request, reply) {
         reply.header('cache-control', 'no-store');
         const input = await readInput(operation, request);
-        return sendAnswer(reply, operation, await run(contextOf(services, request, reply), input));
+        return sendAnswer(reply, await run(contextOf(services, request, reply), input));
       },
     });
   }

@@ -1,18 +1,18 @@
-import { limits } from '#shared/limits';
 import type { Agenda } from '#types/agenda/agenda';
+import { limits } from '#shared/limits';
 
 /** What a phone tells the server that it has, so that only changed families are sent. */
-export function knownFamilies(held: Agenda | undefined): string | undefined {
+export function knownCustomers(held: Agenda | undefined): string | undefined {
   return held?.families
-    .slice(0, limits.knownFamilies)
-    .map((family) => family.tag)
+    .slice(0, limits.knownCustomers)
+    .map((customer) => customer.tag)
     .join(',');
 }
 
 /** The whole agenda: an answer, with the unchanged families that it left out taken from `held`. */
 export function mergeAgenda(held: Agenda | undefined, answer: Agenda): Agenda {
   if (!held) return answer;
-  const known = new Set(knownFamilies(held)?.split(','));
+  const known = new Set(knownCustomers(held)?.split(','));
   const unchanged = new Set<string | null>(
     answer.families.filter(({ tag }) => known.has(tag)).map(({ id }) => id),
   );

@@ -1,7 +1,7 @@
-import type { AlertLevel, Finding } from '#types/sessions/alert';
-import type { Baby } from '#types/customer';
-import type { Outcome } from '#types/sessions/report';
-import { allReadings } from '../sessions/outcome';
+import type { AlertLevel, Finding } from '#types/care/alert';
+import type { Outcome } from '#types/care/outcome';
+import type { Baby } from '#types/customers/customer';
+import { allReadings } from './outcome';
 
 export const FEVER_FROM_C = 38;
 const WARM_FROM_C = 37.6;

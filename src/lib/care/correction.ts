@@ -1,7 +1,8 @@
-import { lifetimes } from '#shared/limits';
-import type { Role } from '#types/people/account';
-import type { Customer } from '#types/customer';
+import type { Role } from '#types/accounts/account';
+import type { Customer } from '#types/customers/customer';
 import type { Session } from '#types/sessions/session';
+import { lifetimes } from '#shared/limits';
+import { changesBetween } from '../core/changes';
 import { HOUR } from '../time/vietnam-time';
 
 /** A nurse's time runs from the report's arrival: until then there is nothing to correct. */
@@ -28,15 +29,13 @@ export function mayCorrect(
 }
 
 /** Only what was changed, with the values seen, so that two corrections clash only on one field. */
-export function changesToReport<Report extends object>(
-  opened: Report,
-  typed: Partial<Report>,
-  latest: Report = opened,
-): Partial<Report> & { seen: Partial<Report> } {
-  const changed = (Object.keys(typed) as (keyof Report)[]).filter(
-    (field) => JSON.stringify(typed[field]) !== JSON.stringify(opened[field]),
-  );
-  const pick = (report: Partial<Report>): Partial<Report> =>
-    Object.fromEntries(changed.map((field) => [field, report[field]])) as Partial<Report>;
+export function changesToOutcome<Item extends object>(
+  opened: Item,
+  typed: Partial<Item>,
+  latest: Item = opened,
+): Partial<Item> & { seen: Partial<Item> } {
+  const changed = Object.keys(changesBetween(opened, typed)) as (keyof Item)[];
+  const pick = (report: Partial<Item>): Partial<Item> =>
+    Object.fromEntries(changed.map((field) => [field, report[field]])) as Partial<Item>;
   return { ...pick(typed), seen: pick(latest) };
 }

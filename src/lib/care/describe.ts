@@ -1,8 +1,8 @@
+import type { Language } from '#types/accounts/account';
+import type { Alert, Finding } from '#types/care/alert';
+import type { DangerSign, Readings } from '#types/care/outcome';
+import type { Baby } from '#types/customers/customer';
 import { findingMessages } from '#shared/messages/care/findings';
-import type { Language } from '#types/people/account';
-import type { Alert, Finding } from '#types/sessions/alert';
-import type { Baby } from '#types/customer';
-import type { DangerSign, Readings } from '#types/sessions/report';
 import { formatNumber } from '../text/format/numbers';
 import { daysBetween } from '../time/vietnam-time';
 import type { BabyNames } from './subjects';

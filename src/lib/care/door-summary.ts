@@ -1,8 +1,8 @@
-import type { Baby } from '#types/customer';
-import type { Readings } from '#types/sessions/report';
+import type { Readings } from '#types/care/outcome';
+import type { Baby } from '#types/customers/customer';
 import type { Session } from '#types/sessions/session';
 import { isUnfinished } from '../sessions/status';
-import { completedVisits, measurementsOf, visitTime } from './measurements';
+import { completedSessions, measurementsOf, sessionTime } from './measurements';
 
 /** What a nurse wants to know before she rings the bell, whoever did the earlier visits. */
 export interface DoorSummary {
@@ -15,10 +15,12 @@ export interface DoorSummary {
 export function doorSummary(
   session: Session,
   babies: readonly Baby[],
-  familySessions: readonly Session[],
+  customerSessions: readonly Session[],
 ): DoorSummary {
-  const before = isUnfinished(session) ? Infinity : visitTime(session);
-  const earlier = completedVisits(familySessions).filter((other) => visitTime(other) < before);
+  const before = isUnfinished(session) ? Infinity : sessionTime(session);
+  const earlier = completedSessions(customerSessions).filter(
+    (other) => sessionTime(other) < before,
+  );
   return {
     lastReadings: babies.map((baby, index) => {
       const measurements = measurementsOf(baby, index, earlier);

@@ -1,4 +1,4 @@
-import type { Baby } from '#types/customer';
+import type { Baby } from '#types/customers/customer';
 import { dayOf, daysBetween } from '../time/vietnam-time';
 import { COLD_BELOW_C, FEVER_FROM_C } from './alerts';
 import { chartedPercentiles, weightAtZScore, zScoreOf } from './growth';

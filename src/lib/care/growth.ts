@@ -1,5 +1,5 @@
-import { type Lms, whoWeightForAge } from '#shared/growth/who-weight-for-age';
-import type { Sex } from '#types/customer';
+import type { Sex } from '#types/customers/customer';
+import { type Lms, whoWeightForAge } from '#shared/care/who-weight-for-age';
 
 /** The curves that WHO's own charts draw. */
 export const chartedPercentiles = [

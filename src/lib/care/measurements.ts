@@ -1,8 +1,8 @@
-import type { Baby } from '#types/customer';
-import type { Readings } from '#types/sessions/report';
+import type { Readings } from '#types/care/outcome';
+import type { Baby } from '#types/customers/customer';
 import type { Session } from '#types/sessions/session';
-import { allReadings } from '../sessions/outcome';
 import { dayOf, daysBetween } from '../time/vietnam-time';
+import { allReadings } from './outcome';
 
 /** One baby's readings at one visit. */
 export interface Measurement extends Readings {
@@ -15,15 +15,15 @@ export interface Measurement extends Readings {
 }
 
 /** When the work was done, which may be far from when it was planned. */
-export function visitTime(session: Pick<Session, 'startedAt' | 'startAt'>): number {
+export function sessionTime(session: Pick<Session, 'startedAt' | 'startAt'>): number {
   return Date.parse(session.startedAt ?? session.startAt);
 }
 
 /** Earliest first. */
-export function completedVisits(sessions: readonly Session[]): Session[] {
+export function completedSessions(sessions: readonly Session[]): Session[] {
   return sessions
     .filter((session) => session.status === 'completed')
-    .sort((a, b) => visitTime(a) - visitTime(b));
+    .sort((a, b) => sessionTime(a) - sessionTime(b));
 }
 
 /** The visits at which the baby at `index` was measured, earliest first. */
@@ -32,10 +32,10 @@ export function measurementsOf(
   index: number,
   sessions: readonly Session[],
 ): Measurement[] {
-  return completedVisits(sessions).flatMap((session) => {
+  return completedSessions(sessions).flatMap((session) => {
     const readings = allReadings(session)[index];
     if (!readings || (readings.babyWeightG === null && readings.babyTempC === null)) return [];
-    const time = visitTime(session);
+    const time = sessionTime(session);
     const ageDays = baby.babyBirthDate ? daysBetween(baby.babyBirthDate, dayOf(time)) : -1;
     return {
       ...readings,

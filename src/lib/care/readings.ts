@@ -1,5 +1,5 @@
+import type { FieldCode } from '#types/core/problem';
 import { limits } from '#shared/limits';
-import type { FieldCode } from '#types/problem';
 
 /** A typed reading is a value, nothing (null), or an error. It is never clamped or guessed. */
 export type Parsed =

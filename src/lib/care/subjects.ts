@@ -1,21 +1,24 @@
-import type { Baby, Customer } from '#types/customer';
-import { babySigns, type DangerSign, motherSigns } from '#types/sessions/report';
-import type { ServiceType } from '#types/service';
+import { babySigns, type DangerSign, motherSigns } from '#types/care/outcome';
+import type { Baby, Customer } from '#types/customers/customer';
+import type { ServiceType } from '#types/sessions/service';
 import { allBabies, babyOf, isAdultCare } from '../customers/babies';
 
-export type Family = Baby & Pick<Customer, 'otherBabies' | 'service'>;
+export type CareSubjects = Baby & Pick<Customer, 'otherBabies' | 'service'>;
 
 /** In the order of the readings. Empty for adult care. */
 export type BabyNames = readonly (string | null)[];
 
 /** The babies whom a visit may measure: none in adult care, and one if the family is unknown. */
-export function babiesInCare(family?: Family | null, service = family?.service): Baby[] {
+export function babiesInCare(customer?: CareSubjects | null, service = customer?.service): Baby[] {
   if (service && isAdultCare(service)) return [];
-  return family ? allBabies(family) : [babyOf({})];
+  return customer ? allBabies(customer) : [babyOf({})];
 }
 
-export function babyNamesOf(family?: Family | null, service?: ServiceType): (string | null)[] {
-  return babiesInCare(family, service).map((baby) => baby.babyName);
+export function babyNamesOf(
+  customer?: CareSubjects | null,
+  service?: ServiceType,
+): (string | null)[] {
+  return babiesInCare(customer, service).map((baby) => baby.babyName);
 }
 
 /** These visits are the mother's, so her notes come before the baby's readings. */

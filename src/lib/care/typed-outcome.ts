@@ -1,8 +1,8 @@
-import type { Language } from '#types/people/account';
-import type { FieldError } from '#types/problem';
-import type { DangerSign, Outcome, Readings } from '#types/sessions/report';
+import type { Language } from '#types/accounts/account';
+import type { DangerSign, Outcome, Readings } from '#types/care/outcome';
+import type { FieldError } from '#types/core/problem';
 import { formatNumber } from '../text/format/numbers';
-import { outcomeErrors, outcomeOf } from '../sessions/outcome';
+import { outcomeErrors, outcomeOf } from './outcome';
 import { parseTemperature, parseWeight } from './readings';
 
 export type TypedReadings = Record<keyof Readings, string>;

@@ -1,5 +1,5 @@
-import type { Baby, Customer } from '#types/customer';
-import type { ServiceType } from '#types/service';
+import type { Baby, Customer } from '#types/customers/customer';
+import type { ServiceType } from '#types/sessions/service';
 
 const adultServices: readonly ServiceType[] = ['hospital_patient', 'elderly_care', 'cancer_care'];
 

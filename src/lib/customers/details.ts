@@ -1,4 +1,4 @@
-import type { Customer, CustomerChanges, NewCustomer } from '#types/customer';
+import type { Customer, CustomerChanges, NewCustomer } from '#types/customers/customer';
 import { babyOf } from './babies';
 
 /** What a coordinator types about a customer. */

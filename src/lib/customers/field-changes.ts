@@ -1,20 +1,19 @@
+import type { Language } from '#types/accounts/account';
+import type { DangerSign } from '#types/care/outcome';
+import type { Sex } from '#types/customers/customer';
+import type { ServiceType } from '#types/sessions/service';
 import { findingMessages } from '#shared/messages/care/findings';
-import { termMessages } from '#shared/messages/common/terms';
+import { termMessages } from '#shared/messages/core/terms';
 import {
   changedFieldMessages,
   historyMessages,
   valueMessages,
-} from '#shared/messages/coordinator/customer-history';
-import type { Language } from '#types/people/account';
-import type { Sex } from '#types/customer';
-import type { DangerSign } from '#types/sessions/report';
-import type { ServiceType } from '#types/service';
+} from '#shared/messages/customers/history';
+import { wards } from '#shared/places/wards';
+import type { FieldChanges } from '../core/changes';
+import { districtName } from '../places/district-name';
 import { formatDay } from '../text/format/dates';
 import { formatNumber, formatPhone } from '../text/format/numbers';
-import { districtName } from '../places/district-name';
-
-/** Each field's value before and after. */
-export type FieldChanges = Record<string, readonly [unknown, unknown]>;
 
 type Format = (value: never, language: Language) => string;
 
@@ -23,6 +22,7 @@ const grams = (value: number, language: Language): string => `${formatNumber(val
 const formats: Record<string, Format> = {
   phone: formatPhone,
   district: districtName,
+  ward: (code: string) => wards.get(code)?.name ?? code,
   service: (service: ServiceType, language) => termMessages[language].services[service],
   babyBirthDate: (day: string, language) => formatDay(day, language, 'date'),
   babySex: (sex: Sex, language) => valueMessages[language].sexes[sex],

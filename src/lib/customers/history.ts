@@ -1,8 +1,8 @@
-import { type CustomerDeed, historyMessages } from '#shared/messages/coordinator/customer-history';
-import type { Language } from '#types/people/account';
-import type { HistoryAction, HistoryDetails } from '#types/history/history';
-import type { HistoryEntry } from '#types/history/history-entry';
-import { distinct } from '../collections';
+import type { Language } from '#types/accounts/account';
+import type { HistoryAction, HistoryDetails } from '#types/core/history';
+import type { HistoryEntry } from '#types/customers/history-entry';
+import { type CustomerDeed, historyMessages } from '#shared/messages/customers/history';
+import { distinct } from '../core/collections';
 import { formatDay, formatDayTime } from '../text/format/dates';
 import { shortName } from '../text/names';
 import { describeChanges } from './field-changes';
@@ -18,7 +18,7 @@ export interface HistoryEvent {
   lines: string[];
 }
 
-type Visits = NonNullable<HistoryDetails['sessions']>;
+type NotedSessions = NonNullable<HistoryDetails['sessions']>;
 
 const deedsInOrder: string[] = Object.keys(historyMessages.vi.deeds);
 
@@ -56,19 +56,21 @@ function isWorthTelling(entry: HistoryEntry, entries: readonly HistoryEntry[]): 
 function describeEntry(entry: HistoryEntry, language: Language, sessionId?: string): HistoryEvent {
   const words = historyMessages[language];
   const { id, at, action, actorName, details } = entry;
-  const visits = (details.sessions ?? [])
-    .filter((visit) => sessionId === undefined || visit.id === sessionId)
+  const sessions = (details.sessions ?? [])
+    .filter((session) => sessionId === undefined || session.id === sessionId)
     .sort((a, b) => a.startAt.localeCompare(b.startAt));
   const namesOf = (ids: (string | null | undefined)[]): string =>
     distinct(ids)
       .map((nurseId) => shortName(entry.nurseNames[nurseId] || words.removed))
       .join(', ');
-  const nurses = namesOf([details.nurseId, ...visits.map((visit) => visit.nurseId)]);
+  const nurses = namesOf([details.nurseId, ...sessions.map((session) => session.nurseId)]);
   const replaced = namesOf(
-    visits.map((visit) => (visit.previousNurseId === visit.nurseId ? null : visit.previousNurseId)),
+    sessions.map((session) =>
+      session.previousNurseId === session.nurseId ? null : session.previousNurseId,
+    ),
   );
   const moved = action === 'sessions_moved';
-  const subject = sessionId ? words.thisVisit : nameVisits(visits, moved, language);
+  const subject = sessionId ? words.thisSession : nameSessions(sessions, moved, language);
 
   return {
     id,
@@ -76,7 +78,7 @@ function describeEntry(entry: HistoryEntry, language: Language, sessionId?: stri
     actor: actorName === null ? words.system : actorName || words.removed,
     deed: words.deeds[action as CustomerDeed]?.(subject, nurses) ?? words.otherDeed,
     lines: [
-      ...(moved ? describeMoves(visits, language) : describeRange(visits, language)),
+      ...(moved ? describeMoves(sessions, language) : describeRange(sessions, language)),
       ...(replaced && !moved ? [words.instead(replaced)] : []),
       ...describeChanges(details.changes ?? {}, language),
       ...(details.reason ? [words.reason(details.reason)] : []),
@@ -84,26 +86,26 @@ function describeEntry(entry: HistoryEntry, language: Language, sessionId?: stri
   };
 }
 
-function nameVisits(visits: Visits, counted: boolean, language: Language): string {
+function nameSessions(sessions: NotedSessions, counted: boolean, language: Language): string {
   const words = historyMessages[language];
-  const [only] = visits;
-  if (!only || visits.length > 1 || counted) return words.visits(visits.length);
-  return words.oneVisit(formatDayTime(only.startAt, language));
+  const [only] = sessions;
+  if (!only || sessions.length > 1 || counted) return words.sessions(sessions.length);
+  return words.oneSession(formatDayTime(only.startAt, language));
 }
 
-function describeRange(visits: Visits, language: Language): string[] {
-  const [first, last] = [visits[0], visits.at(-1)];
+function describeRange(sessions: NotedSessions, language: Language): string[] {
+  const [first, last] = [sessions[0], sessions.at(-1)];
   if (!first || !last || first === last) return [];
-  const days = [first, last].map((visit) => formatDay(visit.startAt, language));
+  const days = [first, last].map((session) => formatDay(session.startAt, language));
   return [distinct(days).join(' – ')];
 }
 
-function describeMoves(visits: Visits, language: Language): string[] {
+function describeMoves(sessions: NotedSessions, language: Language): string[] {
   const words = historyMessages[language];
-  const lines = visits.slice(0, MOVES_LISTED).map(({ startAt, previousStartAt = startAt }) => {
+  const lines = sessions.slice(0, MOVES_LISTED).map(({ startAt, previousStartAt = startAt }) => {
     const [from, to] = [previousStartAt, startAt].map((time) => formatDayTime(time, language));
     return from === to ? `${to}: ${words.resized}` : `${from} → ${to}`;
   });
-  const rest = visits.length - MOVES_LISTED;
+  const rest = sessions.length - MOVES_LISTED;
   return rest > 0 ? [...lines, words.more(rest)] : lines;
 }

@@ -1,4 +1,4 @@
-import type { Customer } from '#types/customer';
+import type { Customer } from '#types/customers/customer';
 import { sortNameOf } from '../text/names';
 import { matchesSearch } from '../text/search';
 import { customerSearchText } from './search';

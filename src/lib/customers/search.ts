@@ -1,4 +1,4 @@
-import type { Customer } from '#types/customer';
+import type { Customer } from '#types/customers/customer';
 import { searchTextOf } from '../text/search';
 
 export function customerSearchText(

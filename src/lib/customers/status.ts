@@ -1,4 +1,4 @@
-import type { CustomerStatus } from '#types/customer';
+import type { CustomerStatus } from '#types/customers/customer';
 import type { SessionStatus } from '#types/sessions/session';
 import { isUnfinished } from '../sessions/status';
 

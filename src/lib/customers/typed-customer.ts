@@ -1,13 +1,13 @@
+import type { Language } from '#types/accounts/account';
+import type { FieldError } from '#types/core/problem';
+import type { Baby, Customer, NewCustomer, Sex } from '#types/customers/customer';
+import type { ServiceType } from '#types/sessions/service';
 import { limits } from '#shared/limits';
-import type { Language } from '#types/people/account';
-import type { Baby, Customer, NewCustomer, Sex } from '#types/customer';
-import type { FieldError } from '#types/problem';
-import type { ServiceType } from '#types/service';
 import { type Parsed, parseWeight } from '../care/readings';
+import { changesBetween, type FieldChanges } from '../core/changes';
 import { formatNumber } from '../text/format/numbers';
 import { babyOf, isAdultCare } from './babies';
 import { detailsOf } from './details';
-import type { FieldChanges } from './field-changes';
 import { formatPoint, readMapLink } from './map-link';
 
 export interface TypedBaby {
@@ -66,8 +66,18 @@ export function readCustomer(typed: TypedCustomer): NewCustomer {
       readBaby({ ...baby, babyBirthDate: baby.babyBirthDate || typed.babyBirthDate }),
     ),
   };
-  const family = { service, motherName, phone, address, district, ward, notes, offerNote, consent };
-  return { ...family, ...point, ...babies };
+  const customer = {
+    service,
+    motherName,
+    phone,
+    address,
+    district,
+    ward,
+    notes,
+    offerNote,
+    consent,
+  };
+  return { ...customer, ...point, ...babies };
 }
 
 export function typedCustomerErrors(typed: TypedCustomer): FieldError[] {
@@ -87,7 +97,7 @@ export function mergeTyped(
   typed: TypedCustomer,
   latest: TypedCustomer,
 ): TypedCustomer {
-  const hers = Object.entries(changesFrom(opened, typed)).map(([field, [, value]]) => [
+  const hers = Object.entries(changesBetween(opened, typed)).map(([field, [, value]]) => [
     field,
     value,
   ]);
@@ -104,16 +114,7 @@ export function customerChanges(before: Customer, after: Customer): FieldChanges
     ...detailsOf(customer),
     consent: customer.consentAt !== null,
   });
-  return changesFrom(factsOf(before), factsOf(after));
-}
-
-function changesFrom(before: object, after: object): FieldChanges {
-  const old = new Map(Object.entries(before));
-  return Object.fromEntries(
-    Object.entries(after)
-      .filter(([field, value]) => JSON.stringify(value) !== JSON.stringify(old.get(field)))
-      .map(([field, value]) => [field, [old.get(field), value] as const]),
-  );
+  return changesBetween(factsOf(before), factsOf(after));
 }
 
 function otherBabiesOf(typed: TypedCustomer): TypedBaby[] {

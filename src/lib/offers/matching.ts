@@ -1,6 +1,7 @@
-import type { NurseProfile } from '#types/people/nurse';
-import type { ServiceType } from '#types/service';
+import type { NurseProfile } from '#types/nurses/nurse';
+import type { ServiceType } from '#types/sessions/service';
 import type { SessionStatus } from '#types/sessions/session';
+import { overlapEachOther, spanOfRow } from '../sessions/overlap';
 
 interface Offerable {
   status: SessionStatus;
@@ -18,13 +19,8 @@ export function canBeOffered(
   sessions: readonly (Offerable & { startAt: number })[],
   now: number,
 ): boolean {
-  const visits = sessions
-    .filter((session) => isOnOffer(session, now))
-    .sort((a, b) => a.startAt - b.startAt);
-  return (
-    visits.length > 0 &&
-    visits.every((visit, index) => visit.endAt <= (visits[index + 1]?.startAt ?? Infinity))
-  );
+  const offered = sessions.filter((session) => isOnOffer(session, now));
+  return offered.length > 0 && !overlapEachOther(offered.map(spanOfRow));
 }
 
 export interface Need {
@@ -32,7 +28,7 @@ export interface Need {
   skills: readonly ServiceType[];
 }
 
-/** Her district, her own service and that of each session. */
+/** The customer's district, her own service and that of each session. */
 export function needOf(
   customer: { district: string; service: ServiceType },
   sessions: readonly { service: ServiceType }[],

@@ -1,7 +1,7 @@
-import { everyWeekday } from '#types/fields';
+import { everyWeekday } from '#types/core/fields';
 import type { NewSession } from '#types/sessions/session';
-import { distinct } from '../collections';
-import { startDayOf } from '../agenda/schedule/days';
+import { distinct } from '../core/collections';
+import { startDayOf } from '../sessions/days';
 import { clockOf, daysBetween, weekdayOf } from '../time/vietnam-time';
 
 const FEWEST_DAYS_FOR_A_PATTERN = 3;
@@ -18,17 +18,19 @@ export interface Rhythm {
 }
 
 /** The visits are in order. */
-export function rhythmOf(visits: readonly NewSession[]): Rhythm {
-  const days = distinct(visits.map(startDayOf));
+export function rhythmOf(sessions: readonly NewSession[]): Rhythm {
+  const days = distinct(sessions.map(startDayOf));
   const [firstDay = '', lastDay = firstDay] = [days[0], days.at(-1)];
-  const clocks = distinct(visits.map(({ startAt }) => clockOf(Date.parse(startAt))));
-  const [durationMin = null, otherDuration] = distinct(visits.map((visit) => visit.durationMin));
+  const clocks = distinct(sessions.map(({ startAt }) => clockOf(Date.parse(startAt))));
+  const [durationMin = null, otherDuration] = distinct(
+    sessions.map((session) => session.durationMin),
+  );
   const isDaily = daysBetween(firstDay, lastDay) + 1 === days.length;
   const weekdays = isDaily ? everyWeekday : distinct(days.map(weekdayOf));
   return {
     firstDay,
     lastDay,
-    clocks: clocks.length * days.length === visits.length ? clocks : [],
+    clocks: clocks.length * days.length === sessions.length ? clocks : [],
     weekdays: days.length >= FEWEST_DAYS_FOR_A_PATTERN ? weekdays : [],
     durationMin: otherDuration === undefined ? durationMin : null,
   };

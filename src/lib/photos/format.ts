@@ -1,4 +1,4 @@
-import type { FieldCode } from '#types/problem';
+import type { FieldCode } from '#types/core/problem';
 
 export type ImageFault = Extract<
   FieldCode,

@@ -1,6 +1,6 @@
+import type { Customer } from '#types/customers/customer';
 import { districts } from '#shared/places/districts';
 import { provinces } from '#shared/places/provinces';
-import type { Customer } from '#types/customer';
 import { fold } from '../text/search';
 
 export type Destination = Pick<Customer, 'address' | 'district' | 'lat' | 'lng'>;

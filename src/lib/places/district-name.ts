@@ -1,5 +1,5 @@
+import type { Language } from '#types/accounts/account';
 import { districts } from '#shared/places/districts';
-import type { Language } from '#types/people/account';
 
 /** "Quận 3" or "District 3"; "Bình Thạnh" in both languages. */
 export function districtName(code: string, language: Language): string {

@@ -1,10 +1,10 @@
 import {
+  type District,
   districtAliases,
   districts,
   HO_CHI_MINH_CITY,
-  type District,
 } from '#shared/places/districts';
-import { wards, type Ward } from '#shared/places/wards';
+import { type Ward, wards } from '#shared/places/wards';
 import { fold } from '../text/search';
 
 const MAX_WARD_MATCHES = 30;

@@ -1,6 +1,6 @@
+import type { Customer } from '#types/customers/customer';
 import { districtCentres } from '#shared/places/district-centres';
 import { wards } from '#shared/places/wards';
-import type { Customer } from '#types/customer';
 import type { Point } from './ride';
 
 export type Place = Pick<Customer, 'lat' | 'lng' | 'ward' | 'district'>;

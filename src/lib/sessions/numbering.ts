@@ -1,4 +1,4 @@
-import type { ServiceType } from '#types/service';
+import type { ServiceType } from '#types/sessions/service';
 import type { SessionStatus } from '#types/sessions/session';
 
 interface Countable {
@@ -9,7 +9,7 @@ interface Countable {
   makeUpFor: string | null;
 }
 
-export interface VisitNumber {
+export interface SessionNumber {
   number: number;
   total: number;
 }
@@ -25,7 +25,7 @@ export function isBought(session: Pick<Countable, 'status' | 'makeUpFor'>): bool
  */
 export function numberSessions<Session extends Countable>(
   sessions: readonly Session[],
-): Map<Session, VisitNumber> {
+): Map<Session, SessionNumber> {
   const byId = new Map(sessions.map((session) => [session.id, session]));
   const numbers = new Map<Session, number>();
   const totals = new Map<ServiceType, number>();

@@ -1,4 +1,4 @@
-import { normalizePhone } from '#types/fields';
+import { normalizePhone } from '#types/core/fields';
 
 /** Lower case without accents, so that "HUỆ", "hue" and decomposed "Huệ" are one word. */
 export function fold(text: string): string {

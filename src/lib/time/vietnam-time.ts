@@ -13,33 +13,14 @@ export interface Span {
   end: number;
 }
 
-const twoDigits = Array.from({ length: 60 }, (_, number) => String(number).padStart(2, '0'));
-const datesByDay = new Map<number, string>();
-const DATES_KEPT = 1_000;
-
-function utcDateOf(day: number): string {
-  const known = datesByDay.get(day);
-  if (known) return known;
-  if (datesByDay.size >= DATES_KEPT) datesByDay.clear();
-  const date = new Date(day * DAY).toISOString().slice(0, 10);
-  datesByDay.set(day, date);
-  return date;
-}
-
-/** `toISOString`, but asking it only once for each date: it was a sixth of a long answer's time. */
 export function toIso(time: number): string;
 export function toIso(time: number | null): string | null;
 export function toIso(time: number | null): string | null {
-  if (time === null) return null;
-  const day = Math.floor(time / DAY);
-  const part = (unit: number, count: number): number =>
-    Math.floor((time - day * DAY) / unit) % count;
-  const clock = `${twoDigits[part(HOUR, 24)]}:${twoDigits[part(MINUTE, 60)]}:${twoDigits[part(1_000, 60)]}`;
-  return `${utcDateOf(day)}T${clock}.${String(part(1, 1_000)).padStart(3, '0')}Z`;
+  return time === null ? null : new Date(time).toISOString();
 }
 
 export function dayOf(time: number): string {
-  return utcDateOf(Math.floor((time + OFFSET) / DAY));
+  return toIso(time + OFFSET).slice(0, 10);
 }
 
 export function clockOf(time: number): string {

@@ -2,11 +2,11 @@ import { mkdirSync } from 'node:fs';
 import { join } from 'node:path';
 import type { Services } from './core/context';
 import { createLog } from './core/log';
+import type { PhotoStore } from './core/photo-store';
 import type { Settings } from './core/settings';
 import { connect, databaseLocationOf } from './database/database';
 import { migrate } from './database/migrate';
 import { diskStore } from './photos/storage/disk-store';
-import type { PhotoStore } from './photos/storage/photo-store';
 import { s3Store } from './photos/storage/s3-store';
 import { openPush } from './push/open-push';
 

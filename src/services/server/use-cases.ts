@@ -1,45 +1,239 @@
-import * as accounts from './people/accounts/index';
-import * as agenda from './agenda/index';
-import * as alerts from './alerts/index';
-import * as applications from './people/applications/index';
-import * as attention from './desk/attention/index';
-import * as backup from './operations/backup/index';
-import * as calendar from './desk/calendar/index';
-import * as changes from './sessions/changes/index';
-import * as company from './company/index';
+import {
+  changePassword,
+  getMe,
+  redeemCode,
+  register,
+  setLanguage,
+  signIn,
+  signOut,
+} from './accounts/sign-in';
+import {
+  changeSignInNumber,
+  findAccount,
+  getAccount,
+  issueSignInCode,
+  releaseSignInNumber,
+  signOutDevices,
+} from './accounts/sign-in-help';
+import { addCoordinator, listCoordinators, removeCoordinator } from './accounts/staff';
+import { getAgenda } from './agenda/agenda';
+import { getMyApplication, submitApplication, updateMyApplication } from './applications/apply';
+import { countApplications, getApplication, listApplications } from './applications/review';
+import { moveApplication } from './applications/transitions';
+import { listAttention } from './attention/list';
+import { getBackupStatus } from './backup/daily';
+import { applyChange } from './booking/apply';
+import { claimOffer } from './booking/claim';
+import { assignCustomer, cancelCustomer, updateCustomer } from './booking/customers';
+import { previewChange } from './booking/preview';
+import { addSessions, assignSession, cancelSession, moveSession } from './booking/sessions';
+import { getCalendarSummary, listCalendarLanes, listCalendarVisits } from './calendar/read';
+import { acknowledgeAlert } from './care/acknowledge';
+import { listAlerts } from './care/alerts';
+import { correctReport } from './care/correct';
+import { recordSession } from './care/proxy';
+import { attachSessionPhoto, completeSession, missSession, startSession } from './care/taps';
+import { getCompany, getHealth, updateCompany } from './company/company';
+import { setUpCompany } from './company/set-up';
 import type { UseCases } from './core/use-case';
-import * as customers from './customers/index';
-import * as heldReports from './sessions/held-reports/index';
-import * as leave from './people/leave/index';
-import * as nurses from './people/nurses/index';
-import * as offers from './offers/index';
-import * as photos from './photos/index';
-import * as planner from './desk/planner/index';
-import * as privacy from './operations/privacy/index';
-import * as push from './push/index';
-import * as sessions from './sessions/index';
-import * as spreadsheets from './desk/spreadsheets/index';
+import { listCustomerHistory } from './customers/history';
+import { getCustomer, listCustomers } from './customers/read';
+import { createCustomer } from './customers/write';
+import { listExports } from './exports/history';
+import { exportRecords } from './exports/records';
+import { acceptHeldReport, declineHeldReport } from './held-reports/decide';
+import { attachHeldPhoto, holdReport } from './held-reports/hold';
+import { getHeldReport } from './held-reports/read';
+import { getBadRows } from './imports/bad-rows';
+import { getImportTemplate } from './imports/template';
+import { importCustomers, importNurses } from './imports/upload';
+import {
+  addClosure,
+  getClosure,
+  keepClosureVisits,
+  listClosureFamilies,
+  listClosures,
+  removeClosure,
+} from './leave/closures';
+import { addLeave, listLeave, removeLeave } from './leave/leave';
+import { deactivateNurse, reactivateNurse } from './nurses/activity';
+import {
+  addNurse,
+  getNurse,
+  getProfile,
+  listNurses,
+  updateNurse,
+  updateProfile,
+} from './nurses/roster';
+import { listOffers } from './offers/read';
+import { publishOffer, withdrawOffer } from './offers/write';
+import { getPhoto, uploadPhoto } from './photos/photos';
+import { acceptPlan } from './planner/accept';
+import { proposeCover, proposeFill } from './planner/propose';
+import { suggestNurses } from './planner/suggest';
+import {
+  deleteAccount,
+  dismissDeletionRequest,
+  eraseNurse,
+  getDeletionRequest,
+} from './privacy/erase-account';
+import { eraseFamily } from './privacy/erase-customer';
+import { exportFamily } from './privacy/export-customer';
+import { getPushSettings, setPushToken } from './push/devices';
+import { waiveMakeUp } from './sessions/make-ups';
+import { getSession, listHandover, listSessions } from './sessions/read';
+import { getMyMonth, getNurseMonth, getWorkReport } from './work/read';
 
 /** One for each operation of the contract: a missing one fails to compile. */
 export const useCases: UseCases = {
-  ...accounts,
-  ...agenda,
-  ...alerts,
-  ...applications,
-  ...attention,
-  ...backup,
-  ...calendar,
-  ...changes,
-  ...company,
-  ...customers,
-  ...heldReports,
-  ...leave,
-  ...nurses,
-  ...offers,
-  ...photos,
-  ...planner,
-  ...privacy,
-  ...push,
-  ...sessions,
-  ...spreadsheets,
+  // accounts
+  findAccount,
+  getAccount,
+  issueSignInCode,
+  signOutDevices,
+  changeSignInNumber,
+  releaseSignInNumber,
+  register,
+  signIn,
+  redeemCode,
+  signOut,
+  changePassword,
+  getMe,
+  setLanguage,
+  listCoordinators,
+  addCoordinator,
+  removeCoordinator,
+
+  // agenda
+  getAgenda,
+
+  // applications
+  getMyApplication,
+  submitApplication,
+  updateMyApplication,
+  listApplications,
+  countApplications,
+  getApplication,
+  moveApplication,
+
+  // attention
+  listAttention,
+
+  // backup
+  getBackupStatus,
+
+  // booking
+  applyChange,
+  claimOffer,
+  updateCustomer,
+  assignCustomer,
+  cancelCustomer,
+  previewChange,
+  addSessions,
+  assignSession,
+  moveSession,
+  cancelSession,
+
+  // calendar
+  getCalendarSummary,
+  listCalendarVisits,
+  listCalendarLanes,
+
+  // care
+  acknowledgeAlert,
+  listAlerts,
+  correctReport,
+  recordSession,
+  startSession,
+  completeSession,
+  missSession,
+  attachSessionPhoto,
+
+  // company
+  getHealth,
+  getCompany,
+  updateCompany,
+  setUpCompany,
+
+  // customers
+  listCustomerHistory,
+  getCustomer,
+  listCustomers,
+  createCustomer,
+
+  // exports
+  listExports,
+  exportRecords,
+
+  // held-reports
+  acceptHeldReport,
+  declineHeldReport,
+  holdReport,
+  attachHeldPhoto,
+  getHeldReport,
+
+  // imports
+  getBadRows,
+  getImportTemplate,
+  importCustomers,
+  importNurses,
+
+  // leave
+  getClosure,
+  listClosures,
+  addClosure,
+  removeClosure,
+  listClosureFamilies,
+  keepClosureVisits,
+  listLeave,
+  addLeave,
+  removeLeave,
+
+  // nurses
+  deactivateNurse,
+  reactivateNurse,
+  getProfile,
+  updateProfile,
+  addNurse,
+  listNurses,
+  getNurse,
+  updateNurse,
+
+  // offers
+  listOffers,
+  publishOffer,
+  withdrawOffer,
+
+  // photos
+  uploadPhoto,
+  getPhoto,
+
+  // planner
+  acceptPlan,
+  proposeFill,
+  proposeCover,
+  suggestNurses,
+
+  // privacy
+  deleteAccount,
+  getDeletionRequest,
+  dismissDeletionRequest,
+  eraseNurse,
+  eraseFamily,
+  exportFamily,
+
+  // push
+  getPushSettings,
+  setPushToken,
+
+  // sessions
+  waiveMakeUp,
+  getSession,
+  listSessions,
+  listHandover,
+
+  // work
+  getWorkReport,
+  getNurseMonth,
+  getMyMonth,
 };

@@ -1,4 +1,4 @@
-import type { Language } from '#types/people/account';
+import type { Language } from '#types/accounts/account';
 
 export type Messages<Texts> = Record<Language, Texts>;
 

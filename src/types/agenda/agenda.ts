@@ -1,10 +1,10 @@
 import * as z from 'zod/mini';
-import { Alert } from '../sessions/alert';
-import { Customer } from '../customer';
-import { Day, Id, Time } from '../fields';
-import { Review } from '../sessions/held-report';
-import { Leave } from '../people/leave';
-import { NurseProfile } from '../people/nurse';
+import { Alert } from '../care/alert';
+import { Day, Id, Time } from '../core/fields';
+import { Customer } from '../customers/customer';
+import { OwnHeldReport } from '../held-reports/held-report';
+import { Leave } from '../leave/leave';
+import { NurseProfile } from '../nurses/nurse';
 import { Session } from '../sessions/session';
 
 /** The days for which an agenda holds all of a nurse's sessions, both included. */
@@ -35,10 +35,10 @@ export const Agenda = z.object({
   sessions: z.array(Session),
   customers: z.array(Customer),
   alerts: z.array(Alert),
-  reviews: z.array(Review),
+  reviews: z.array(OwnHeldReport),
   leave: z.array(Leave),
   taken: z.array(TakenSession),
-  /** Her sessions with families that have been erased: the phone drops its copies of the reports. */
+  /** The nurse's sessions with customers that have been erased: the phone drops its copies of the reports. */
   erasedSessionIds: z.array(Id),
 });
 export type Agenda = z.infer<typeof Agenda>;

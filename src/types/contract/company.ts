@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
-import { SignedIn } from '../people/account';
-import { BackupStatus, Company, CompanyChanges, CompanySetup } from '../company';
+import { SignedIn } from '../accounts/account';
+import { Company, CompanyChanges, CompanySetup } from '../company/company';
 import { operation } from './operation';
 
 export const getHealth = operation({
@@ -36,12 +36,4 @@ export const updateCompany = operation({
   roles: ['coordinator'],
   body: CompanyChanges,
   response: Company,
-});
-
-export const getBackupStatus = operation({
-  summary: 'When the server last made its daily backup',
-  method: 'GET',
-  path: '/company/backup',
-  roles: ['coordinator'],
-  response: BackupStatus,
 });

@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
-import { Customer, CustomerChanges, CustomerStatus, NewCustomer } from '../customer';
-import { AnyPhone, ById, Id, text } from '../fields';
-import { HistoryEntry } from '../history/history-entry';
-import { pageFields, pageOf } from '../paging';
+import { AnyPhone, ById, Id, text } from '../core/fields';
+import { pageFields, pageOf } from '../core/paging';
+import { Customer, CustomerStatus, NewCustomer } from '../customers/customer';
+import { HistoryEntry } from '../customers/history-entry';
 import { operation } from './operation';
 
 export const createCustomer = operation({
@@ -36,35 +36,6 @@ export const getCustomer = operation({
   method: 'GET',
   path: '/customers/:id',
   roles: ['nurse', 'coordinator'],
-  params: ById,
-  response: Customer,
-});
-
-export const updateCustomer = operation({
-  summary: 'Change a customer',
-  method: 'PATCH',
-  path: '/customers/:id',
-  roles: ['coordinator'],
-  params: ById,
-  body: CustomerChanges,
-  response: Customer,
-});
-
-export const assignCustomer = operation({
-  summary: 'Make a nurse the main nurse, with all scheduled sessions',
-  method: 'POST',
-  path: '/customers/:id/assign',
-  roles: ['coordinator'],
-  params: ById,
-  body: z.object({ nurseId: Id }),
-  response: Customer,
-});
-
-export const cancelCustomer = operation({
-  summary: 'Cancel a customer, her scheduled sessions and her offer',
-  method: 'POST',
-  path: '/customers/:id/cancel',
-  roles: ['coordinator'],
   params: ById,
   response: Customer,
 });

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
-import { ById, SeenVersion } from '../fields';
-import { Offer } from '../offer';
-import { pageFields, pageOf } from '../paging';
+import { ById } from '../core/fields';
+import { pageFields, pageOf } from '../core/paging';
+import { Offer } from '../offers/offer';
 import { operation } from './operation';
 
 export const publishOffer = operation({
@@ -30,14 +30,4 @@ export const listOffers = operation({
   roles: ['nurse', 'coordinator'],
   query: z.object(pageFields),
   response: pageOf(Offer),
-});
-
-export const claimOffer = operation({
-  summary: 'Accept an offer; the first claim wins',
-  method: 'POST',
-  path: '/offers/:id/claim',
-  roles: ['nurse'],
-  params: ById,
-  body: z.object({ version: SeenVersion }),
-  response: Offer,
 });

@@ -1,5 +1,5 @@
 import type * as z from 'zod/mini';
-import type { Role } from '../people/account';
+import type { Role } from '../accounts/account';
 
 export const apiRoot = '/api/v1';
 

@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
-import { roles } from '../people/account';
-import { ById, Id } from '../fields';
+import { roles } from '../accounts/account';
+import { ById, Id } from '../core/fields';
 import { operation } from './operation';
 
 export const uploadPhoto = operation({

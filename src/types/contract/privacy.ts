@@ -1,7 +1,7 @@
 import * as z from 'zod/mini';
-import { Credentials } from '../people/account';
-import { Customer } from '../customer';
-import { ById, Time } from '../fields';
+import { Credentials } from '../accounts/account';
+import { ById, Time } from '../core/fields';
+import { Customer } from '../customers/customer';
 import { operation } from './operation';
 
 export const deleteAccount = operation({

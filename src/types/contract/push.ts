@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { roles } from '../people/account';
+import { roles } from '../accounts/account';
 import { PushSettings, PushToken } from '../push/push';
 import { operation } from './operation';
 

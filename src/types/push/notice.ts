@@ -1,6 +1,6 @@
-import type { ApplicationStatus } from '../people/application';
+import type { ApplicationStatus } from '../applications/application';
 
-export type VisitNews = 'assigned' | 'moved' | 'cancelled' | 'removed';
+export type SessionNews = 'assigned' | 'moved' | 'cancelled' | 'removed';
 
 /** Something to push. It holds ids and times only: a push never names a family. */
 export type Notice =
@@ -9,7 +9,7 @@ export type Notice =
   /** To one nurse, once for a whole package; `sessionId` and `startAt` are its first visit's. */
   | {
       kind: 'visits';
-      news: VisitNews;
+      news: SessionNews;
       nurseId: string;
       sessionId: string;
       startAt: number;

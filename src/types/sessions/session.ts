@@ -1,9 +1,9 @@
 import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
-import { Customer } from '../customer';
-import { Id, Time, within } from '../fields';
-import { Outcome } from './report';
-import { ServiceType } from '../service';
+import { Outcome } from '../care/outcome';
+import { Id, Time, within } from '../core/fields';
+import { Customer } from '../customers/customer';
+import { ServiceType } from './service';
 
 export const sessionStatuses = [
   'scheduled',

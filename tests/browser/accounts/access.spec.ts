@@ -1,13 +1,13 @@
-import { visit } from '#tests/support/company';
+import { newSession } from '#tests/support/company';
 import { at } from '#tests/support/server';
 import { button, heading, link, topDialog } from '../support/controls';
 import { expect, expectAccessible, tapsOn, test } from '../support/fixtures';
 
 const stored = (page) => page.evaluate(() => JSON.stringify({ ...localStorage }));
 
-async function nurseWithFamily(company, open) {
+async function nurseWithCustomer(company, open) {
   const nurse = await company.addNurse();
-  await company.addCustomer({ nurse, visits: [visit('09:00')] });
+  await company.addCustomer({ nurse, sessions: [newSession('09:00')] });
   const page = await open(nurse);
   await expect.poll(() => stored(page)).toContain('Trần Thu Hà');
   return { nurse, page };
@@ -28,7 +28,7 @@ test('a 401 returns to Welcome and clears her token and customers', async ({
   open,
   setTime,
 }) => {
-  const { nurse, page } = await nurseWithFamily(company, open);
+  const { nurse, page } = await nurseWithCustomer(company, open);
   await company.coordinator.call('signOutDevices', { params: { id: nurse.id } });
   await setTime(at('07:01'));
 
@@ -42,7 +42,7 @@ test('a deactivated nurse is told so and loses her customers, until she is react
   open,
   setTime,
 }) => {
-  const { nurse, page } = await nurseWithFamily(company, open);
+  const { nurse, page } = await nurseWithCustomer(company, open);
   await company.coordinator.call('deactivateNurse', { params: { id: nurse.id } });
   await setTime(at('07:01'));
   await expect(page.getByText('Bạn đã ngừng làm việc tại công ty')).toBeVisible();

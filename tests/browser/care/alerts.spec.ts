@@ -1,8 +1,8 @@
-import { MINUTE } from '#lib/time/vietnam-time';
 import { alertMessages } from '#shared/messages/care/alerts';
-import { visit } from '#tests/support/company';
-import { visitUnderWay } from '../nurse/steps';
-import { cutApi } from '../offline/steps';
+import { MINUTE } from '#lib/time/vietnam-time';
+import { newSession } from '#tests/support/company';
+import { sessionUnderWay } from '../agenda/steps';
+import { cutApi } from '../outbox/steps';
 import { box, button, link, shown } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
@@ -27,7 +27,7 @@ test('a nurse saves 38,5, a coordinator on another screen acknowledges it, and t
   open,
   setTime,
 }) => {
-  const { nurse, address } = await visitUnderWay(company);
+  const { nurse, address } = await sessionUnderWay(company);
   const phone = await open(nurse, `${address}/complete`);
   const desk = await open(company.coordinator, '/coordinator/more', {
     before: (context) => context.addInitScript(listenAndHide),
@@ -65,7 +65,7 @@ test('a fever in a visit that was given away meanwhile stays on her screens unti
 }) => {
   const { coordinator } = company;
   const [nurse, colleague] = [await company.addNurse(), await company.addNurse()];
-  const customer = await company.addCustomer({ nurse, visits: [visit('07:15')] });
+  const customer = await company.addCustomer({ nurse, sessions: [newSession('07:15')] });
   const phone = await open(nurse, `/nurse/sessions/${customer.sessions[0].id}`);
   await expect(button(phone, 'Bắt đầu')).toBeVisible();
   const reconnect = await cutApi(phone);
@@ -93,7 +93,7 @@ test('a coordinator who corrects a reading that was just corrected sees it first
   company,
   open,
 }) => {
-  const { nurse, customer, stored } = await visitUnderWay(company);
+  const { nurse, customer, stored } = await sessionUnderWay(company);
   const params = customer.sessions[0];
   await nurse.call('completeSession', { params, body: { babyTempC: 38.6 } });
   const desk = await open(company.coordinator, `/coordinator/sessions/${params.id}`);

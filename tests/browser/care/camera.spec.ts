@@ -1,5 +1,5 @@
 import { jpeg } from '#tests/support/photos';
-import { visitUnderWay } from '../nurse/steps';
+import { sessionUnderWay } from '../agenda/steps';
 import { box, button } from '../support/controls';
 import { fakePhone } from '../support/fake-phone';
 import { expect, test } from '../support/fixtures';
@@ -8,7 +8,7 @@ test('when Android closes the app behind the camera, it reopens on her form with
   company,
   open,
 }) => {
-  const { nurse, address, stored } = await visitUnderWay(company);
+  const { nurse, address, stored } = await sessionUnderWay(company);
   const phone = fakePhone('android', company.clock);
   const cameraOpened = new Promise((resolve) => {
     phone.camera = () => new Promise(() => resolve(true));

@@ -1,4 +1,4 @@
-import { visit } from '#tests/support/company';
+import { newSession } from '#tests/support/company';
 import { jpeg } from '#tests/support/photos';
 import { button } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
@@ -8,7 +8,7 @@ test('the list is searched without accents, and a reload keeps search and filter
   open,
 }) => {
   const nurse = await company.addNurse();
-  await company.addCustomer({ motherName: 'Đặng Thị Huệ', visits: [visit('09:00')], nurse });
+  await company.addCustomer({ motherName: 'Đặng Thị Huệ', sessions: [newSession('09:00')], nurse });
   await company.addCustomer({ motherName: 'Đặng Mỹ Huệ' });
   await company.addCustomer({ motherName: 'Lê Minh Anh' });
   const page = await open(company.coordinator, '/coordinator/customers');
@@ -70,15 +70,18 @@ test('a stale save keeps what was typed and takes in the colleague’s change', 
   company,
   open,
 }) => {
-  const family = await company.addCustomer({ service: 'elderly_care', motherName: 'Trần Văn Tín' });
-  const page = await open(company.coordinator, `/coordinator/customers/${family.id}`);
+  const customer = await company.addCustomer({
+    service: 'elderly_care',
+    motherName: 'Trần Văn Tín',
+  });
+  const page = await open(company.coordinator, `/coordinator/customers/${customer.id}`);
   await page.getByRole('link', { name: 'Sửa' }).click();
   await expect(page.getByLabel('Họ tên người bệnh')).toHaveValue('Trần Văn Tín');
   await expect(page.getByLabel('Tên bé')).toHaveCount(0);
   await page.getByLabel('Ghi chú chăm sóc').fill('Uống thuốc lúc 8 giờ');
 
   await company.coordinator.call('updateCustomer', {
-    params: family,
+    params: customer,
     body: { address: '9 Lê Lợi' },
   });
   await button(page, 'Lưu').click();
@@ -95,14 +98,14 @@ test('an erased family keeps her counts, and nothing of hers can be changed', as
   open,
 }) => {
   const nurse = await company.addNurse();
-  const family = await company.addCustomer({ visits: [visit('07:00')], nurse });
+  const customer = await company.addCustomer({ sessions: [newSession('07:00')], nurse });
   const { url: photoUrl } = await nurse.call('uploadPhoto', { file: await jpeg() });
-  await company.doVisit(nurse, family.sessions[0], { motherNotes: 'Mẹ ổn', photoUrl });
-  const page = await open(company.coordinator, `/coordinator/customers/${family.id}`);
+  await company.doSession(nurse, customer.sessions[0], { motherNotes: 'Mẹ ổn', photoUrl });
+  const page = await open(company.coordinator, `/coordinator/customers/${customer.id}`);
   const main = page.getByRole('main');
   await expect(page.getByRole('img', { name: 'Ảnh của ca' })).toBeVisible();
 
-  await company.coordinator.call('eraseFamily', { params: family });
+  await company.coordinator.call('eraseFamily', { params: customer });
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Khách đã xóa dữ liệu' })).toBeVisible();
   await expect(main).toContainText('1/1 buổi');

@@ -1,4 +1,4 @@
-import { CU_CHI, visit } from '#tests/support/company';
+import { CU_CHI, newSession } from '#tests/support/company';
 import { button } from '../support/controls';
 import { expect, expectAccessible, tapsOn, test } from '../support/fixtures';
 
@@ -12,10 +12,10 @@ const rowOf = (page, name) => page.getByRole('listitem').filter({ hasText: name 
 test('a sick nurse’s day is covered from Today within six taps', async ({ company, open }) => {
   const sick = await company.addNurse({ fullName: 'Lê Thanh Trúc' });
   const substitute = await company.addNurse({ fullName: 'Võ Hải Yến' });
-  const families = [];
+  const customers = [];
   for (const clock of ['08:00', '09:30', '11:00', '13:30', '15:00', '16:30']) {
-    const visits = [visit(clock), visit(`2027-01-06 ${clock}`)];
-    families.push(await company.addCustomer({ nurse: sick, visits }));
+    const sessions = [newSession(clock), newSession(`2027-01-06 ${clock}`)];
+    customers.push(await company.addCustomer({ nurse: sick, sessions }));
   }
   const page = await open(company.coordinator, '/coordinator/today', { screen: 'phone' });
 
@@ -28,8 +28,8 @@ test('a sick nurse’s day is covered from Today within six taps', async ({ comp
 
   await expect(page).toHaveURL('/coordinator/today');
   expect(await tapsOn(page)).toBeLessThanOrEqual(6);
-  for (const family of families) {
-    expect(await nurseIdsOf(company, family)).toEqual([substitute.id, sick.id]);
+  for (const customer of customers) {
+    expect(await nurseIdsOf(company, customer)).toEqual([substitute.id, sick.id]);
   }
 });
 
@@ -43,9 +43,12 @@ test('a proposal is edited, with a warning for an outsider, and then accepted', 
   await company.coordinator.call('deactivateNurse', { params: { id: gone.id } });
   const placed = await company.addCustomer({
     motherName: 'Thu Hà',
-    visits: [visit('09:00'), visit('2027-01-06 09:00')],
+    sessions: [newSession('09:00'), newSession('2027-01-06 09:00')],
   });
-  const rival = await company.addCustomer({ motherName: 'Mỹ Linh', visits: [visit('09:30')] });
+  const rival = await company.addCustomer({
+    motherName: 'Mỹ Linh',
+    sessions: [newSession('09:30')],
+  });
   const page = await open(company.coordinator, '/coordinator/planner/fill');
 
   await expect(rowOf(page, 'Mỹ Linh')).toContainText('đã được xếp cho khách khác');
@@ -72,14 +75,20 @@ test('a row that went stale is named, and the rest can still be accepted', async
   open,
 }) => {
   const lan = await company.addNurse();
-  const sound = await company.addCustomer({ motherName: 'Thu Hà', visits: [visit('09:00')] });
-  const stale = await company.addCustomer({ motherName: 'Mỹ Linh', visits: [visit('14:00')] });
+  const sound = await company.addCustomer({
+    motherName: 'Thu Hà',
+    sessions: [newSession('09:00')],
+  });
+  const stale = await company.addCustomer({
+    motherName: 'Mỹ Linh',
+    sessions: [newSession('14:00')],
+  });
   const page = await open(company.coordinator, '/coordinator/planner/fill', {
     screen: 'small',
     language: 'en',
   });
   await expect(button(page, 'Accept 2 sessions')).toBeVisible();
-  await company.addCustomer({ nurse: lan, visits: [visit('14:30')] });
+  await company.addCustomer({ nurse: lan, sessions: [newSession('14:30')] });
 
   await button(page, 'Accept 2 sessions').click();
   await expect(page.getByRole('alert').filter({ hasText: 'Nothing was saved' })).toContainText(

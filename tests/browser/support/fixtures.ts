@@ -1,5 +1,5 @@
 import { resolve } from 'node:path';
-import { test as base, expect } from '@playwright/test';
+import { expect, test as base } from '@playwright/test';
 import { setUpCompany } from '#tests/support/company';
 import { startServer } from '#tests/support/server';
 import { chromiumArgs } from './chromium';

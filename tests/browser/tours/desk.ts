@@ -1,17 +1,17 @@
+import { accessMessages } from '#shared/messages/accounts/access';
+import { applicationDeskMessages } from '#shared/messages/applications/review';
+import { previewMessages as changeMessages } from '#shared/messages/booking/preview';
+import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
 import { alertMessages } from '#shared/messages/care/alerts';
-import { reportMessages as careMessages } from '#shared/messages/care/report';
-import { reviewMessages as changeMessages } from '#shared/messages/coordinator/change-review';
-import { customerPageMessages } from '#shared/messages/coordinator/customer-page';
-import { heldReportMessages } from '#shared/messages/coordinator/held-reports';
-import { visitMessages } from '#shared/messages/coordinator/visit';
-import { deskCalendarMessages } from '#shared/messages/desk/calendar';
-import { closureMessages } from '#shared/messages/desk/closures';
-import { leaveMessages } from '#shared/messages/desk/leave';
-import { reviewMessages } from '#shared/messages/hiring/review';
-import { reportMessages } from '#shared/messages/spreadsheets/reports';
-import { accessMessages } from '#shared/messages/staff/access';
-import { rosterMessages } from '#shared/messages/staff/roster';
-import { settingsMessages } from '#shared/messages/staff/settings';
+import { outcomeMessages as careMessages } from '#shared/messages/care/outcome';
+import { settingsMessages } from '#shared/messages/company/settings';
+import { customerPageMessages } from '#shared/messages/customers/page';
+import { heldReportMessages } from '#shared/messages/held-reports/held-reports';
+import { closureMessages } from '#shared/messages/leave/closures';
+import { leaveMessages } from '#shared/messages/leave/leave';
+import { rosterMessages } from '#shared/messages/nurses/roster';
+import { deskSessionMessages } from '#shared/messages/sessions/desk';
+import { workSummaryMessages } from '#shared/messages/work/summary';
 import { needingAttention } from '#tests/support/sample-company';
 import { stop } from './stops';
 
@@ -20,14 +20,14 @@ const desk = (path, ...dialogs) => stop(`/coordinator/${path}`, ...dialogs);
 export async function todayStops({ coordinator, nurse }, language) {
   const { heldReportId } = await needingAttention(coordinator, 'held_report');
   const { leave } = await needingAttention(coordinator, 'nurse_on_leave');
-  const { visit } = await needingAttention(coordinator, 'late_start');
+  const { visit: session } = await needingAttention(coordinator, 'late_start');
   const { fullName } = await coordinator.call('getNurse', { params: nurse });
   const { filters } = deskCalendarMessages[language];
   const { report } = leaveMessages[language];
   return [
     desk('today', [alertMessages[language].handle], [report], [report, new RegExp(fullName)]),
     desk('calendar', [filters.district], [filters.service]),
-    desk(`calendar?view=week&nurseId=${visit.nurse.id}`, [new RegExp(visit.customerName)]),
+    desk(`calendar?view=week&nurseId=${session.nurse.id}`, [new RegExp(session.customerName)]),
     desk(`held-reports/${heldReportId}`, [heldReportMessages[language].decline]),
     desk('planner/fill'),
     desk(
@@ -41,8 +41,8 @@ export async function customerStops({ coordinator }, language) {
   const { customer, sessionId } = await needingAttention(coordinator, 'urgent_alert');
   const missed = await needingAttention(coordinator, 'missed');
   const late = await needingAttention(coordinator, 'late_start');
-  const family = customerPageMessages[language];
-  const { actions } = visitMessages[language];
+  const booked = customerPageMessages[language];
+  const { actions } = deskSessionMessages[language];
   const editRow = new RegExp(`^${changeMessages[language].edit('')}`);
   return [
     desk('customers'),
@@ -50,11 +50,11 @@ export async function customerStops({ coordinator }, language) {
     desk(`customers/${customer.id}/edit`),
     desk(
       `customers/${customer.id}`,
-      [family.extend, editRow],
-      [family.moveRest],
-      [family.handOver],
-      [family.sendSchedule],
-      [family.cancel],
+      [booked.extend, editRow],
+      [booked.moveRest],
+      [booked.handOver],
+      [booked.sendSchedule],
+      [booked.cancel],
     ),
     desk(`sessions/${sessionId}`, [careMessages[language].correct]),
     desk(`sessions/${missed.visit.id}`, [actions.makeUp], [actions.waive]),
@@ -67,7 +67,7 @@ export async function staffStops({ coordinator, nurse }, language) {
     const { items } = await coordinator.call('listApplications', { query: { status } });
     return `applications/${items[0].id}`;
   };
-  const { actions, reject } = reviewMessages[language];
+  const { actions, reject } = applicationDeskMessages[language];
   const { changeNumber } = accessMessages[language];
   return [
     desk('applications'),
@@ -85,7 +85,7 @@ export async function officeStops({ coordinator, nurse }, language) {
   const { name } = await coordinator.call('getMe');
   return [
     desk('imports'),
-    desk('reports', [reportMessages[language].moreFiles]),
+    desk('reports', [workSummaryMessages[language].moreFiles]),
     desk('reports/unassigned'),
     desk(`reports/${nurse.id}`),
     desk('closures', [closureMessages[language].add]),

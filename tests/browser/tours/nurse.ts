@@ -1,7 +1,7 @@
-import { navigationMessages } from '#shared/messages/common/navigation';
-import { leaveMessages } from '#shared/messages/desk/leave';
-import { hiringMessages } from '#shared/messages/hiring/terms';
-import { accountMessages } from '#shared/messages/welcome/accounts';
+import { accountMessages } from '#shared/messages/accounts/entry';
+import { hiringMessages } from '#shared/messages/applications/terms';
+import { navigationMessages } from '#shared/messages/core/navigation';
+import { leaveMessages } from '#shared/messages/leave/leave';
 import { at } from '#tests/support/server';
 import { stop } from './stops';
 

@@ -19,7 +19,7 @@ test('visits cancelled and reassigned while she was away are held, and their fev
   await reconnect();
 
   expect((await record(untouched)).status).toBe('completed');
-  expect(sessions.map(app.visit)).toMatchObject([
+  expect(sessions.map(app.session)).toMatchObject([
     { status: 'completed', sync: 'held', conflict: 'cancelled' },
     { status: 'completed', sync: 'held', conflict: 'taken' },
     { status: 'completed', sync: null, conflict: null },
@@ -31,7 +31,7 @@ test('visits cancelled and reassigned while she was away are held, and their fev
   await coordinator.call('acceptHeldReport', on(heldFor(cancelled)));
   await coordinator.call('declineHeldReport', on(heldFor(reassigned), { reason: 'Nhầm ca' }));
   await app.sync();
-  expect(app.entries()).toMatchObject([
+  expect(app.lines()).toMatchObject([
     { state: 'sent' },
     { state: 'declined', group: 'attention', declineReason: 'Nhầm ca' },
     { state: 'accepted' },
@@ -45,10 +45,10 @@ test('visits cancelled and reassigned while she was away are held, and their fev
 test('a fever typed offline is known not to have been told, until it has', async () => {
   const { app, sessions, work, record, reconnect, coordinator } = await dayWithNoSignal();
   await work(sessions[0], { babyTempC: 38.5, babyWeightG: 3200 });
-  expect(app.visit(sessions[0])).toMatchObject({ sync: 'pending', babyTempC: 38.5 });
+  expect(app.session(sessions[0])).toMatchObject({ sync: 'pending', babyTempC: 38.5 });
 
   await reconnect();
-  expect(app.visit(sessions[0]).sync).toBeNull();
+  expect(app.session(sessions[0]).sync).toBeNull();
   expect(await record(sessions[0])).toMatchObject({ babyTempC: 38.5, babyWeightG: 3200 });
   const { items } = await coordinator.call('listAttention');
   expect(items.map(({ kind }) => kind)).toContain('urgent_alert');
@@ -61,8 +61,8 @@ test('she can finish a visit that she learns, halfway through, has been given aw
   goTo('09:02');
   await app.start(session);
   await reconnect();
-  expect(app.visit(session)).toMatchObject({ status: 'in_progress', conflict: 'taken' });
-  expect(app.entries()).toMatchObject([{ state: 'start_refused' }]);
+  expect(app.session(session)).toMatchObject({ status: 'in_progress', conflict: 'taken' });
+  expect(app.lines()).toMatchObject([{ state: 'start_refused' }]);
 
   goTo('09:50');
   await app.complete(session);
@@ -78,8 +78,8 @@ test('a Start on a visit that had moved can be taken back, and the visit done at
   goTo('09:00');
   await app.start(session);
   await reconnect();
-  await app.replica.dismiss(app.entries()[0].id);
-  expect(app.visit(session)).toMatchObject({ status: 'scheduled', startAt: at('15:00') });
+  await app.replica.dismiss(app.lines()[0].id);
+  expect(app.session(session)).toMatchObject({ status: 'scheduled', startAt: at('15:00') });
 
   goTo('15:00');
   await app.start(session);
@@ -96,7 +96,7 @@ test('today’s "nobody home" does not mark tomorrow’s visit missed', async ()
   await app.miss(session);
   await reconnect();
   expect((await record(session)).status).toBe('scheduled');
-  expect(app.visit(session)).toMatchObject({ status: 'scheduled', sync: 'held' });
+  expect(app.session(session)).toMatchObject({ status: 'scheduled', sync: 'held' });
 });
 
 test('a copy that arrives late cannot apply a report that has been held meanwhile', async () => {
@@ -125,7 +125,7 @@ test('a nurse deactivated meanwhile still hands in her report and its photo', as
   await reconnect();
   expect(await rows('heldReports')).toMatchObject([{ photoId: expect.any(String) }]);
   expect(app.view().customers).toEqual([]);
-  expect(app.entries()).toMatchObject([{ state: 'held' }]);
+  expect(app.lines()).toMatchObject([{ state: 'held' }]);
 });
 
 test('a nurse deactivated in the middle of a visit can still finish it, for review', async () => {
@@ -135,7 +135,7 @@ test('a nurse deactivated in the middle of a visit can still finish it, for revi
   await reconnect();
   await coordinator.call('deactivateNurse', on(lan));
   await app.sync();
-  expect(app.visit(sessions[0])).toMatchObject({
+  expect(app.session(sessions[0])).toMatchObject({
     status: 'in_progress',
     customer: { address: '' },
   });
@@ -157,7 +157,7 @@ test('a clock that is a day behind sends the visit for review; one that is ahead
   await reconnect();
   expect(await rows('heldReports')).toMatchObject([{ sessionId: sessions[0].id }]);
   expect(await record(sessions[1])).toMatchObject({ completedAt: at('10:30') });
-  expect(app.entries().map(({ state }) => state)).toEqual(['sent', 'held']);
+  expect(app.lines().map(({ state }) => state)).toEqual(['sent', 'held']);
 });
 
 test('a clock put back during a visit does not end it before it began', async () => {

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { HOUR, toIso } from '#lib/time/vietnam-time';
-import { visit } from '#tests/support/company';
+import { newSession } from '#tests/support/company';
 import { dayWithNoSignal } from '#tests/support/phone/day';
 import { networks } from '#tests/support/phone/networks';
 import { jpeg } from '#tests/support/photos';
@@ -18,7 +18,7 @@ test('a morning with no signal, a restart, a captive portal and a lost reply lan
   await app.complete(first, { babyWeightG: 3200 }, await jpeg());
 
   const restarted = await phone.open(lan);
-  expect(restarted.visit(first)).toMatchObject({ status: 'completed', sync: 'pending' });
+  expect(restarted.session(first)).toMatchObject({ status: 'completed', sync: 'pending' });
   goTo('10:40');
   await restarted.miss(second);
 
@@ -48,7 +48,7 @@ test('a morning with no signal, a restart, a captive portal and a lost reply lan
   expect(await record(second)).toMatchObject({ status: 'missed', missedAt: at('10:40') });
   const actions = (await rows('history')).filter(({ action }) => action.startsWith('session_'));
   expect(actions).toHaveLength(4);
-  expect(restarted.entries().map(({ state }) => state)).toEqual(['sent', 'sent']);
+  expect(restarted.lines().map(({ state }) => state)).toEqual(['sent', 'sent']);
 });
 
 test.each(Object.keys(networks).filter((name) => !['good', 'duplicate'].includes(name)))(
@@ -60,7 +60,7 @@ test.each(Object.keys(networks).filter((name) => !['good', 'duplicate'].includes
     phone.network = (deliver, { init }) =>
       init.method === 'GET' ? deliver() : networks[name](deliver);
     expect(await app.sync()).not.toBeNull();
-    expect(app.visit(sessions[0]).sync).toBe('pending');
+    expect(app.session(sessions[0]).sync).toBe('pending');
 
     await reconnect();
     expect((await record(sessions[0])).status).toBe('missed');
@@ -71,10 +71,10 @@ test.each(Object.keys(networks).filter((name) => !['good', 'duplicate'].includes
 test('of 100 visits with photos, one refused photo costs only that photo', async () => {
   const day = await dayWithNoSignal([]);
   const { app, lan, rows, work, reconnect } = day;
-  const visits = Array.from({ length: 100 }, (_, index) =>
-    visit('09:00', { startAt: toIso(Date.parse(at('09:00')) + index * HOUR) }),
+  const wanted = Array.from({ length: 100 }, (_, index) =>
+    newSession('09:00', { startAt: toIso(Date.parse(at('09:00')) + index * HOUR) }),
   );
-  const { sessions } = await day.addCustomer({ nurse: lan, visits });
+  const { sessions } = await day.addCustomer({ nurse: lan, sessions: wanted });
   await reconnect();
   const photo = await jpeg();
   for (const [index, session] of sessions.entries())
@@ -84,7 +84,7 @@ test('of 100 visits with photos, one refused photo costs only that photo', async
   const records = await rows('sessions');
   expect(records.filter(({ status }) => status === 'completed')).toHaveLength(100);
   expect(records.filter(({ photoId }) => photoId)).toHaveLength(99);
-  expect(app.entries().filter(({ group }) => group !== 'done')).toMatchObject([
+  expect(app.lines().filter(({ group }) => group !== 'done')).toMatchObject([
     { sessionId: sessions[2].id, state: 'photo_refused', group: 'attention' },
   ]);
 });
@@ -106,7 +106,7 @@ test('a report saved during a slow upload does not wait for it', async () => {
   await work(sessions[1]);
   await app.replica.sync();
   expect((await record(sessions[1])).status).toBe('completed');
-  expect(app.visit(sessions[0])).toMatchObject({ sync: null, photoPending: true });
+  expect(app.session(sessions[0])).toMatchObject({ sync: null, photoPending: true });
   finishUpload();
   await firstSync;
   expect((await record(sessions[0])).photoUrl).not.toBeNull();
@@ -137,7 +137,7 @@ test('a visit stays done on screen between the server’s answer and the next ag
   phone.network = (deliver, { init }) => (init.method === 'GET' ? networks.none() : deliver());
   await app.sync();
   expect(app.view().customers).toMatchObject([{ status: 'finished', visitsDone: 1 }]);
-  expect(app.visit(sessions[0])).toMatchObject({ status: 'completed', sync: null });
+  expect(app.session(sessions[0])).toMatchObject({ status: 'completed', sync: null });
 });
 
 test('a second tap saves nothing more', async () => {
@@ -146,5 +146,5 @@ test('a second tap saves nothing more', async () => {
   await Promise.all([app.start(sessions[0]), app.start(sessions[0])]);
   await app.complete(sessions[0]);
   await app.complete(sessions[0]);
-  expect(app.replica.state.commands.map(({ kind }) => kind)).toEqual(['start', 'complete']);
+  expect(app.replica.state.entries.map(({ kind }) => kind)).toEqual(['start', 'complete']);
 });

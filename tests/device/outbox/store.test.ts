@@ -3,7 +3,7 @@ import { describe, expect, test } from 'vitest';
 import { DAY, HOUR } from '#lib/time/vietnam-time';
 import { StorageFull } from '#services/device/outbox/storage-full';
 import { dayWithNoSignal } from '#tests/support/phone/day';
-import { createDisk } from '#tests/support/phone/disk';
+import { diskFrom } from '#tests/support/phone/disk';
 import { networks } from '#tests/support/phone/networks';
 import { createPhone } from '#tests/support/phone/phone';
 import { jpeg } from '#tests/support/photos';
@@ -22,7 +22,7 @@ describe('a shared phone', () => {
     phone.writes.length = 0;
     const colleague = await phone.open(mai);
     await colleague.sync();
-    expect([colleague.entries(), colleague.view().visits, phone.writes]).toEqual([[], [], []]);
+    expect([colleague.lines(), colleague.view().sessions, phone.writes]).toEqual([[], [], []]);
 
     await (await phone.open(await day.as(lan.id))).sync();
     for (const session of sessions)
@@ -51,7 +51,7 @@ describe('a shared phone', () => {
 
     const completions = (await rows('history')).filter((row) => row.action === 'session_completed');
     expect([completions.length, await rows('heldReports')]).toEqual([2, []]);
-    expect((await phone.open(lan)).entries().map(({ state }) => state)).toEqual(['sent', 'sent']);
+    expect((await phone.open(lan)).lines().map(({ state }) => state)).toEqual(['sent', 'sent']);
   });
 });
 
@@ -79,7 +79,7 @@ describe('a full phone', () => {
     const { lan, phone, app, sessions, work, record, reconnect } = await dayWithNoSignal();
     phone.disk.room.characters = phone.disk.characters();
     await work(sessions[0]);
-    expect(app.visit(sessions[0]).status).toBe('completed');
+    expect(app.session(sessions[0]).status).toBe('completed');
     await reconnect(await phone.open(lan));
     expect((await record(sessions[0])).status).toBe('completed');
   });
@@ -89,10 +89,10 @@ describe('a full phone', () => {
     phone.disk.room.files = 1;
     await work(sessions[0], undefined, await jpeg());
     await expect(work(sessions[1], undefined, await jpeg())).rejects.toThrow(StorageFull);
-    expect(app.visit(sessions[1]).status).toBe('in_progress');
+    expect(app.session(sessions[1]).status).toBe('in_progress');
 
     const restarted = await phone.open(lan);
-    expect(restarted.visit(sessions[0])).toMatchObject({ sync: 'pending', photoPending: true });
+    expect(restarted.session(sessions[0])).toMatchObject({ sync: 'pending', photoPending: true });
   });
 });
 
@@ -118,7 +118,7 @@ describe('time passing', () => {
     const { phone, app, sessions, work, clock, reconnect } = await dayWithNoSignal();
     await work(sessions[0], undefined, await jpeg());
     await reconnect();
-    const kept = () => [app.replica.state.commands.length, phone.disk.files.size];
+    const kept = () => [app.replica.state.entries.length, phone.disk.files.size];
     clock.advance(7 * DAY);
     await app.sync();
     expect(kept()).toEqual([2, 1]);
@@ -159,16 +159,11 @@ describe('an app update', () => {
     const { nurseId, values, files } = JSON.parse(
       readFileSync('tests/fixtures/phone-store-1.json', 'utf8'),
     );
-    const mapValues = (object, change) =>
-      Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
-    const disk = createDisk(
-      mapValues(values, (value) => JSON.stringify(value)),
-      mapValues(files, (base64) => new Blob([Buffer.from(base64, 'base64')])),
-    );
+    const disk = diskFrom({ values, files });
     const server = await dayWithNoSignal([]);
     server.goTo('14:00');
     const app = await createPhone(server, disk).open({ id: nurseId, token: server.lan.token });
-    expect(app.view().visits).toMatchObject([
+    expect(app.view().sessions).toMatchObject([
       { status: 'completed', sync: null },
       { status: 'completed', sync: 'pending', photoPending: true, babyTempC: 38.5 },
       { status: 'missed', sync: 'pending' },

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
+import { DangerSign } from '#types/care/outcome';
 import { judgeOutcome, levelOf } from '#lib/care/alerts';
-import { outcomeOf } from '#lib/sessions/outcome';
-import { DangerSign } from '#types/sessions/report';
+import { outcomeOf } from '#lib/care/outcome';
 
 const judge = (report, babies = []) => judgeOutcome(outcomeOf(report), babies);
 

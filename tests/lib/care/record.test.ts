@@ -4,7 +4,7 @@ import { doorSummary } from '#lib/care/door-summary';
 import { growthChart } from '#lib/care/growth-chart';
 import { measurementsOf } from '#lib/care/measurements';
 import { babyOf } from '#lib/customers/babies';
-import { session, time } from '../agenda/schedule/samples';
+import { session, time } from '../agenda/samples';
 
 const done = (start, outcome) => session(start, { status: 'completed', ...outcome });
 const chartOf = (fields, sessions) =>

@@ -1,4 +1,5 @@
 import { describe, expect, test } from 'vitest';
+import { NewCustomer } from '#types/customers/customer';
 import { applyChanges, detailsOf } from '#lib/customers/details';
 import {
   mergeTyped,
@@ -6,7 +7,6 @@ import {
   typeCustomer,
   typedCustomerErrors,
 } from '#lib/customers/typed-customer';
-import { NewCustomer } from '#types/customer';
 
 const details = detailsOf({
   motherName: 'Trần Thu Hà',

@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { describeHistory } from '#lib/customers/history';
-import { scheduleText, visitsToCome } from '#lib/customers/schedule-text';
-import { session } from '../desk/changes/samples';
+import { scheduleText, sessionsToCome } from '#lib/customers/schedule-text';
+import { session } from '../booking/samples';
 
 const at = (time) => session(time).startAt;
 
@@ -21,9 +21,9 @@ describe('the schedule for Zalo', () => {
         nurseName: 'Đỗ Hải Yến',
       }),
     ];
-    const visits = visitsToCome(sessions, Date.parse(at('01-05 07:00')));
+    const wanted = sessionsToCome(sessions, Date.parse(at('01-05 07:00')));
 
-    expect(scheduleText({ motherName: 'Trần Thu Hà' }, visits, company, 'vi').split('\n')).toEqual([
+    expect(scheduleText({ motherName: 'Trần Thu Hà' }, wanted, company, 'vi').split('\n')).toEqual([
       'Mẹ Tròn Con Vuông',
       'Lịch chăm sóc của Trần Thu Hà',
       '',
@@ -55,7 +55,7 @@ describe('the history in words', () => {
       `${actor} ${deed}`,
       ...lines,
     ]);
-  const visits = ['06', '07', '08', '09'].map((day) => ({
+  const sessions = ['06', '07', '08', '09'].map((day) => ({
     id: day,
     startAt: at(`01-${day} 14:00`),
     previousStartAt: at(`01-${day} 09:00`),
@@ -64,7 +64,7 @@ describe('the history in words', () => {
   }));
 
   test('a change of many visits is summed up, or told for one of them', () => {
-    const moved = [entry('sessions_moved', { sessions: visits, reason: 'The family asked' })];
+    const moved = [entry('sessions_moved', { sessions, reason: 'The family asked' })];
 
     expect(told(moved)[0]).toEqual([
       'Thu Hương moved 4 sessions',
@@ -78,7 +78,7 @@ describe('the history in words', () => {
       'Thu Hương moved this session',
       'Sat 9 Jan · 09:00 → Sat 9 Jan · 14:00',
     ]);
-    expect(told([entry('sessions_assigned', { sessions: visits })])).toEqual([
+    expect(told([entry('sessions_assigned', { sessions })])).toEqual([
       ['Thu Hương assigned 4 sessions to Hải Yến', 'Wed 6 Jan – Sat 9 Jan', 'Before: Ngọc Lan'],
     ]);
   });
@@ -86,10 +86,10 @@ describe('the history in words', () => {
   test('one save reads in order, and a claim is one deed', () => {
     const claim = { at: at('01-05 08:00'), actorName: 'Hải Yến' };
     const entries = [
-      entry('sessions_assigned', { sessions: visits }, claim),
+      entry('sessions_assigned', { sessions }, claim),
       entry('offer_claimed', {}, claim),
       entry('main_nurse_changed', { nurseId: 'yen' }, claim),
-      entry('sessions_added', { sessions: [{ ...visits[0], nurseId: null }] }),
+      entry('sessions_added', { sessions: [{ ...sessions[0], nurseId: null }] }),
       entry('offer_published'),
     ];
 
@@ -111,6 +111,7 @@ describe('the history in words', () => {
 
     expect(told([entry('customer_edited', { changes })])[0].slice(1)).toEqual([
       'District: District 3 → District 1',
+      'Ward: Bàn Cờ → (blank)',
       'Other babies: (blank) → Gạo, Boy, 2,400 g',
       'Consent to keep the record: No → Yes',
       'Temperature: 38.5 °C → 36.5 °C',

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { rhythmOf } from '#lib/offers/rhythm';
-import { session, time } from '../agenda/schedule/samples';
+import { session, time } from '../agenda/samples';
 
 const on = (dates, clock) => dates.map((date) => session(time(clock, date)));
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { searchDistricts } from '#lib/places/district-search';
 import { districts, HO_CHI_MINH_CITY } from '#shared/places/districts';
+import { searchDistricts } from '#lib/places/district-search';
 
 const search = (query) => searchDistricts(query, [HO_CHI_MINH_CITY]);
 

@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { validate } from '#lib/validation';
-import { NewCustomer } from '#types/customer';
-import { AnyPhone, MobilePhone, Name } from '#types/fields';
+import { AnyPhone, MobilePhone, Name } from '#types/core/fields';
+import { NewCustomer } from '#types/customers/customer';
+import { validate } from '#lib/core/validation';
 
 test('a mobile number is the same however it is typed', () => {
   const gaps = fc.array(fc.constantFrom('', '', ' ', '.', '-', '\u00a0'), {

@@ -1,8 +1,8 @@
 import { describe, expect, test } from 'vitest';
-import { knownFamilies, mergeAgenda } from '#lib/agenda/merge';
+import { knownCustomers, mergeAgenda } from '#lib/agenda/merge';
 import { AGENDA_CHARACTERS, fitAgenda } from '#lib/agenda/window';
 import { DAY, HOUR, toIso } from '#lib/time/vietnam-time';
-import { visit } from '#tests/support/company';
+import { newSession } from '#tests/support/company';
 import { company } from '#tests/support/fixture';
 import { at } from '#tests/support/server';
 
@@ -12,8 +12,11 @@ describe('what the phone is given', () => {
   test('a nurse gets her own visits and families, and nobody else’s', async () => {
     const { addNurse, addCustomer } = await company();
     const [lan, mai] = [await addNurse(), await addNurse()];
-    const hers = await addCustomer({ nurse: lan, visits: [visit('10:30'), visit('09:00')] });
-    await addCustomer({ nurse: mai, visits: [visit('09:00')] });
+    const hers = await addCustomer({
+      nurse: lan,
+      sessions: [newSession('10:30'), newSession('09:00')],
+    });
+    await addCustomer({ nurse: mai, sessions: [newSession('09:00')] });
 
     const agenda = await lan.call('getAgenda');
     expect(idsOf(agenda.customers)).toEqual([hers.id]);
@@ -27,13 +30,17 @@ describe('what the phone is given', () => {
   });
 
   test('a substitute gets the family’s earlier readings and alerts, until a week after her visit', async () => {
-    const { coordinator, addNurse, addCustomer, doVisit, clock } = await company();
+    const { coordinator, addNurse, addCustomer, doSession, clock } = await company();
     const [lan, mai] = [await addNurse(), await addNurse()];
     const { sessions } = await addCustomer({
       nurse: lan,
-      visits: [visit('09:00'), visit('2027-01-06 09:00'), visit('2027-01-20 09:00')],
+      sessions: [
+        newSession('09:00'),
+        newSession('2027-01-06 09:00'),
+        newSession('2027-01-20 09:00'),
+      ],
     });
-    await doVisit(lan, sessions[0], { babyWeightG: 3200, babyTempC: 38.4 });
+    await doSession(lan, sessions[0], { babyWeightG: 3200, babyTempC: 38.4 });
     const params = { id: sessions[1].id };
     await coordinator.call('assignSession', { params, body: { nurseId: mai.id } });
 
@@ -41,7 +48,7 @@ describe('what the phone is given', () => {
     expect(before.sessions[0]).toMatchObject({ nurseId: lan.id, babyWeightG: 3200 });
     expect(before.alerts).toMatchObject([{ level: 'urgent', sessionId: sessions[0].id }]);
 
-    await doVisit(mai, sessions[1], { babyWeightG: 3250 });
+    await doSession(mai, sessions[1], { babyWeightG: 3250 });
     clock.advance(7 * DAY + HOUR);
     expect(await mai.call('getAgenda')).toMatchObject({
       customers: [],
@@ -53,7 +60,7 @@ describe('what the phone is given', () => {
   test('a visit that was taken from her is named, without its family', async () => {
     const { coordinator, addNurse, addCustomer } = await company();
     const [lan, mai] = [await addNurse(), await addNurse()];
-    const { sessions } = await addCustomer({ nurse: lan, visits: [visit('09:00')] });
+    const { sessions } = await addCustomer({ nurse: lan, sessions: [newSession('09:00')] });
     const params = { id: sessions[0].id };
     await coordinator.call('assignSession', { params, body: { nurseId: mai.id } });
 
@@ -64,11 +71,11 @@ describe('what the phone is given', () => {
   });
 
   test('families finished over two weeks ago are left out, and the agenda says so', async () => {
-    const { addNurse, addCustomer, doVisit, clock } = await company();
+    const { addNurse, addCustomer, doSession, clock } = await company();
     const lan = await addNurse();
-    const finished = await addCustomer({ nurse: lan, visits: [visit('09:00')] });
-    const forgotten = await addCustomer({ nurse: lan, visits: [visit('11:00')] });
-    await doVisit(lan, finished.sessions[0]);
+    const finished = await addCustomer({ nurse: lan, sessions: [newSession('09:00')] });
+    const forgotten = await addCustomer({ nurse: lan, sessions: [newSession('11:00')] });
+    await doSession(lan, finished.sessions[0]);
     clock.advance(17 * DAY);
 
     const agenda = await lan.call('getAgenda');
@@ -80,20 +87,22 @@ describe('what the phone is given', () => {
   test('an agenda too large for a phone gives up its farthest days', async () => {
     const { db, addNurse, addCustomer } = await company();
     const lan = await addNurse();
-    const visits = Array.from({ length: 400 }, (_, index) => ({
-      ...visit('09:00'),
+    const sessions = Array.from({ length: 400 }, (_, index) => ({
+      ...newSession('09:00'),
       startAt: toIso(Date.parse(at('09:00')) + index * 3 * HOUR),
     }));
-    await addCustomer({ nurse: lan, visits });
+    await addCustomer({ nurse: lan, sessions });
     await db
       .updateTable('sessions')
       .set({ missedReason: 'ă'.repeat(5000) })
       .execute();
 
     const agenda = fitAgenda(await lan.call('getAgenda'), Date.parse(at('07:00')));
-    expect(knownFamilies(agenda)).toBe('');
+    expect(knownCustomers(agenda)).toBe('');
     expect(JSON.stringify(agenda).length).toBeLessThanOrEqual(AGENDA_CHARACTERS);
-    const promised = visits.filter(({ startAt }) => startAt < at(`${agenda.window.lastDay} 23:59`));
+    const promised = sessions.filter(
+      ({ startAt }) => startAt < at(`${agenda.window.lastDay} 23:59`),
+    );
     expect(promised.length).toBeGreaterThan(100);
     expect(agenda.sessions).toHaveLength(promised.length);
   });
@@ -101,7 +110,7 @@ describe('what the phone is given', () => {
   test('a deactivated nurse gets no visits and no families', async () => {
     const { db, addNurse, addCustomer } = await company();
     const lan = await addNurse();
-    await addCustomer({ nurse: lan, visits: [visit('09:00')] });
+    await addCustomer({ nurse: lan, sessions: [newSession('09:00')] });
     await db.updateTable('nurses').set({ active: 0 }).execute();
     expect(await lan.call('getAgenda')).toMatchObject({ sessions: [], customers: [], taken: [] });
   });
@@ -109,17 +118,20 @@ describe('what the phone is given', () => {
 
 describe('refreshing', () => {
   test('costs an empty 304 until something that she can see changes, and misses no change', async () => {
-    const { db, coordinator, addNurse, addCustomer, doVisit, clock } = await company();
+    const { db, coordinator, addNurse, addCustomer, doSession, clock } = await company();
     const [lan, mai] = [await addNurse(), await addNurse()];
-    const family = await addCustomer({
+    const revision = await addCustomer({
       nurse: lan,
-      visits: [visit('09:00'), visit('11:00'), visit('13:00')],
+      sessions: [newSession('09:00'), newSession('11:00'), newSession('13:00')],
     });
-    const [first, second, third] = family.sessions.map(({ id }) => ({ params: { id } }));
-    await addCustomer({ nurse: lan, visits: [visit('15:00')] });
+    const [first, second, third] = revision.sessions.map(({ id }) => ({ params: { id } }));
+    await addCustomer({ nurse: lan, sessions: [newSession('15:00')] });
     let [etag, held] = ['', undefined];
     async function refresh() {
-      const request = { query: { known: knownFamilies(held) }, headers: { 'if-none-match': etag } };
+      const request = {
+        query: { known: knownCustomers(held) },
+        headers: { 'if-none-match': etag },
+      };
       const answer = await lan.attempt('getAgenda', request);
       etag = answer.headers.get('etag');
       if (answer.body) held = mergeAgenda(held, answer.body);
@@ -128,7 +140,7 @@ describe('refreshing', () => {
     await refresh();
     const only = (table) => db.selectFrom(table).select('id').executeTakeFirstOrThrow();
 
-    await addCustomer({ nurse: mai, visits: [visit('09:00')] });
+    await addCustomer({ nurse: mai, sessions: [newSession('09:00')] });
     expect(await refresh()).toMatchObject({ status: 304, body: undefined });
 
     const changes = {
@@ -137,8 +149,11 @@ describe('refreshing', () => {
         coordinator.call('assignSession', { ...second, body: { nurseId: mai.id } }),
       cancellation: () => coordinator.call('cancelSession', third),
       edit: () =>
-        coordinator.call('updateCustomer', { params: { id: family.id }, body: { notes: 'Lầu 3' } }),
-      report: () => doVisit(lan, family.sessions[0], { babyTempC: 39 }),
+        coordinator.call('updateCustomer', {
+          params: { id: revision.id },
+          body: { notes: 'Lầu 3' },
+        }),
+      report: () => doSession(lan, revision.sessions[0], { babyTempC: 39 }),
       acknowledgement: async () =>
         coordinator.call('acknowledgeAlert', {
           params: await only('alerts'),
@@ -166,12 +181,15 @@ describe('refreshing', () => {
   });
 
   test('after a visit brings only that family again', async () => {
-    const { addNurse, addCustomer, doVisit } = await company();
+    const { addNurse, addCustomer, doSession } = await company();
     const lan = await addNurse();
-    const visited = await addCustomer({ nurse: lan, visits: [visit('09:00'), visit('11:00')] });
-    await addCustomer({ nurse: lan, visits: [visit('15:00')] });
-    const known = knownFamilies(await lan.call('getAgenda'));
-    await doVisit(lan, visited.sessions[0]);
+    const visited = await addCustomer({
+      nurse: lan,
+      sessions: [newSession('09:00'), newSession('11:00')],
+    });
+    await addCustomer({ nurse: lan, sessions: [newSession('15:00')] });
+    const known = knownCustomers(await lan.call('getAgenda'));
+    await doSession(lan, visited.sessions[0]);
 
     const answer = await lan.call('getAgenda', { query: { known } });
     expect(answer.families).toHaveLength(2);
@@ -187,4 +205,20 @@ describe('refreshing', () => {
     const { fetchedAt } = await db.selectFrom('nurses').select('fetchedAt').executeTakeFirst();
     expect(toIso(fetchedAt)).toBe(at('08:15'));
   });
+});
+
+test('a colleague’s new name reaches a phone that already holds their shared customer', async () => {
+  const { coordinator, addNurse, addCustomer } = await company();
+  const [lan, mai] = [await addNurse(), await addNurse({ fullName: 'Lê Thị Mai' })];
+  const { sessions } = await addCustomer({
+    nurse: lan,
+    sessions: [newSession('09:00'), newSession('11:00')],
+  });
+  await coordinator.call('assignSession', { params: sessions[1], body: { nurseId: mai.id } });
+  const known = knownCustomers(await lan.call('getAgenda'));
+
+  await coordinator.call('updateNurse', { params: mai, body: { fullName: 'Lê Tuyết Mai' } });
+
+  const answer = await lan.call('getAgenda', { query: { known } });
+  expect(answer.sessions.map(({ nurseName }) => nurseName)).toEqual([lan.fullName, 'Lê Tuyết Mai']);
 });

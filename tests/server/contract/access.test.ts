@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { roles } from '#types/people/account';
+import { roles } from '#types/accounts/account';
 import * as contract from '#types/contract/index';
 import { CU_CHI } from '#tests/support/company';
 import { sampleWorld, validRequest } from './inputs';

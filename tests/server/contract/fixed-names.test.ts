@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import * as contract from '#types/contract/index';
-import { visit } from '#tests/support/company';
+import { newSession } from '#tests/support/company';
 import { company } from '#tests/support/fixture';
 import { at } from '#tests/support/server';
 
@@ -61,22 +61,22 @@ test.each([
   '2027-01-05T09:00:00.000000+07:00',
 ])('%s is read as nine in the morning', async (startAt) => {
   const { addCustomer } = await company();
-  const { sessions } = await addCustomer({ visits: [visit('00:00', { startAt })] });
+  const { sessions } = await addCustomer({ sessions: [newSession('00:00', { startAt })] });
   expect(sessions[0].startAt).toBe(at('09:00'));
 });
 
 test('a program may send null for notes and times that it does not have', async () => {
   const { addNurse, addCustomer } = await company();
   const nurse = await addNurse();
-  const family = await addCustomer({
+  const customer = await addCustomer({
     nurse,
-    visits: [visit('07:00')],
+    sessions: [newSession('07:00')],
     notes: null,
     offerNote: null,
   });
-  expect(family).toMatchObject({ notes: '', offerNote: '' });
+  expect(customer).toMatchObject({ notes: '', offerNote: '' });
 
   const body = { occurredAt: null, startAt: null };
-  const started = await nurse.call('startSession', { params: family.sessions[0], body });
+  const started = await nurse.call('startSession', { params: customer.sessions[0], body });
   expect(started.startedAt).toBe(at('07:00'));
 });

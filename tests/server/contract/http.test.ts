@@ -1,8 +1,8 @@
 import { expect, test } from 'vitest';
-import { MINUTE } from '#lib/time/vietnam-time';
-import { RequestMeter } from '#services/server/people/accounts/request-meter';
-import { limits } from '#shared/limits';
 import * as contract from '#types/contract/index';
+import { limits } from '#shared/limits';
+import { MINUTE } from '#lib/time/vietnam-time';
+import { RequestMeter } from '#services/server/accounts/request-meter';
 import { company } from '#tests/support/fixture';
 
 test('the OpenAPI document describes every operation', async () => {

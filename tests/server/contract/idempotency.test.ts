@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { DAY } from '#lib/time/vietnam-time';
-import { DISTRICT_3, visit } from '#tests/support/company';
+import { DISTRICT_3, newSession } from '#tests/support/company';
 import { company } from '#tests/support/fixture';
 
 const body = {
@@ -50,7 +50,7 @@ test('a key belongs to one account and one request', async () => {
 test('a refused request does not use its key up', async () => {
   const { addNurse, addCustomer, clock } = await company();
   const nurse = await addNurse();
-  const [session] = (await addCustomer({ nurse, visits: [visit('14:00')] })).sessions;
+  const [session] = (await addCustomer({ nurse, sessions: [newSession('14:00')] })).sessions;
   const start = () => nurse.attempt('startSession', { params: session, key: 'start' });
 
   expect((await start()).body.code).toBe('too_early');
@@ -61,7 +61,7 @@ test('a refused request does not use its key up', async () => {
 test('a repeat answers 204 once the record is no longer hers to see, or she is deactivated', async () => {
   const { coordinator, addNurse, addCustomer, clock, db } = await company();
   const nurse = await addNurse();
-  const [session] = (await addCustomer({ nurse, visits: [visit('07:00')] })).sessions;
+  const [session] = (await addCustomer({ nurse, sessions: [newSession('07:00')] })).sessions;
   const report = () =>
     nurse.attempt('missSession', {
       params: session,

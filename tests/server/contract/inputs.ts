@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import * as z from 'zod/mini';
 import { addDays } from '#lib/time/vietnam-time';
-import { createDemo } from '#services/server/operations/demo/demo';
 import { tableNames } from '#services/server/database/snapshot';
+import { createDemo } from '#services/server/demo/demo';
 import { emptyServer } from '#tests/support/fixture';
 import { at } from '#tests/support/server';
 

@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
-import { limits } from '#shared/limits';
 import * as contract from '#types/contract/index';
+import { limits } from '#shared/limits';
 import { company } from '#tests/support/fixture';
 import { sampleWorld, spoiledRequests } from './inputs';
 

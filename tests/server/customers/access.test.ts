@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { DAY, MINUTE } from '#lib/time/vietnam-time';
-import { visit } from '#tests/support/company';
+import { newSession } from '#tests/support/company';
 import { company } from '#tests/support/fixture';
 
 /** The list and the single record must always agree. */
@@ -11,51 +11,51 @@ async function sees(nurse, { id }) {
   return listed;
 }
 
-async function familyWithSubstitute() {
+async function customerWithSubstitute() {
   const world = await company();
   const [main, substitute] = [await world.addNurse(), await world.addNurse()];
-  const visits = [visit('09:00'), visit('2027-01-06 09:00')];
-  const family = await world.addCustomer({ visits, nurse: main });
-  const params = { id: family.sessions[0].id };
+  const sessions = [newSession('09:00'), newSession('2027-01-06 09:00')];
+  const customer = await world.addCustomer({ sessions, nurse: main });
+  const params = { id: customer.sessions[0].id };
   await world.coordinator.call('assignSession', { params, body: { nurseId: substitute.id } });
-  return { ...world, main, substitute, family, params };
+  return { ...world, main, substitute, customer, params };
 }
 
 describe('who sees a family', () => {
   test('her main nurse and her substitute do, and no other nurse', async () => {
-    const { main, substitute, family, addNurse } = await familyWithSubstitute();
+    const { main, substitute, customer, addNurse } = await customerWithSubstitute();
 
-    expect(await sees(main, family)).toBe(true);
-    expect(await sees(substitute, family)).toBe(true);
-    expect(await sees(await addNurse(), family)).toBe(false);
+    expect(await sees(main, customer)).toBe(true);
+    expect(await sees(substitute, customer)).toBe(true);
+    expect(await sees(await addNurse(), customer)).toBe(false);
   });
 
   test('a substitute does for seven days after her visit, the main nurse for good', async () => {
-    const { main, substitute, family, doVisit, clock } = await familyWithSubstitute();
-    await doVisit(substitute, family.sessions[0]);
+    const { main, substitute, customer, doSession, clock } = await customerWithSubstitute();
+    await doSession(substitute, customer.sessions[0]);
 
     clock.advance(7 * DAY - MINUTE);
-    expect(await sees(substitute, family)).toBe(true);
+    expect(await sees(substitute, customer)).toBe(true);
     clock.advance(MINUTE);
-    expect(await sees(substitute, family)).toBe(false);
-    expect(await sees(main, family)).toBe(true);
+    expect(await sees(substitute, customer)).toBe(false);
+    expect(await sees(main, customer)).toBe(true);
   });
 
   test('a substitute whose visit is cancelled no longer does', async () => {
-    const { coordinator, substitute, family, params } = await familyWithSubstitute();
+    const { coordinator, substitute, customer, params } = await customerWithSubstitute();
     await coordinator.call('cancelSession', { params });
 
-    expect(await sees(substitute, family)).toBe(false);
+    expect(await sees(substitute, customer)).toBe(false);
   });
 
   test('a nurse who is replaced before her first visit no longer does', async () => {
-    const { coordinator, main, substitute, family } = await familyWithSubstitute();
-    const customer = await coordinator.call('assignCustomer', {
-      params: { id: family.id },
+    const { coordinator, main, substitute, customer } = await customerWithSubstitute();
+    const reassigned = await coordinator.call('assignCustomer', {
+      params: { id: customer.id },
       body: { nurseId: substitute.id },
     });
 
-    expect(customer.nurseId).toBe(substitute.id);
-    expect(await sees(main, family)).toBe(false);
+    expect(reassigned.nurseId).toBe(substitute.id);
+    expect(await sees(main, customer)).toBe(false);
   });
 });

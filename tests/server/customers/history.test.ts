@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { visit } from '#tests/support/company';
+import { newSession } from '#tests/support/company';
 import { company } from '#tests/support/fixture';
 import { at } from '#tests/support/server';
 
@@ -8,7 +8,7 @@ test('the history names who changed what, newest first, for a family or for one 
   const [lan, yen] = [await addNurse(), await addNurse({ fullName: 'Đỗ Hải Yến' })];
   const colleague = await addCoordinator('Bùi Mai Chi');
   const { id, sessions } = await addCustomer({
-    visits: [visit('09:00'), visit('11:00')],
+    sessions: [newSession('09:00'), newSession('11:00')],
     nurse: lan,
   });
   const params = { id };

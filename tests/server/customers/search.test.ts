@@ -1,7 +1,7 @@
 import { describe, expect, test } from 'vitest';
 import { customerSearchText } from '#lib/customers/search';
 import { matchesSearch } from '#lib/text/search';
-import { visit } from '#tests/support/company';
+import { newSession } from '#tests/support/company';
 import { company } from '#tests/support/fixture';
 
 const names = async (person, query) =>
@@ -51,7 +51,11 @@ describe('searching customers', () => {
     const { coordinator, addCustomer, addNurse, clock } = await company();
     await addCustomer({ motherName: 'An', phone: '0912345678' });
     clock.advance(1);
-    await addCustomer({ motherName: 'Bình', visits: [visit('09:00')], nurse: await addNurse() });
+    await addCustomer({
+      motherName: 'Bình',
+      sessions: [newSession('09:00')],
+      nurse: await addNurse(),
+    });
     clock.advance(1);
     await addCustomer({ motherName: 'Chi' });
 

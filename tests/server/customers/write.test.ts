@@ -1,6 +1,6 @@
 import { describe, expect, test } from 'vitest';
 import { wards } from '#shared/places/wards';
-import { DISTRICT_1, DISTRICT_3, visit } from '#tests/support/company';
+import { DISTRICT_1, DISTRICT_3, newSession } from '#tests/support/company';
 import { company } from '#tests/support/fixture';
 
 const BA_DINH_IN_HANOI = '001';
@@ -15,10 +15,10 @@ const valid = {
 
 async function editable(fields) {
   const world = await company();
-  const family = await world.addCustomer(fields);
-  const params = { id: family.id };
+  const customer = await world.addCustomer(fields);
+  const params = { id: customer.id };
   const edit = (body) => world.coordinator.attempt('updateCustomer', { params, body });
-  return { ...world, family, params, edit };
+  return { ...world, customer, params, edit };
 }
 
 describe('creating a customer', () => {
@@ -68,18 +68,18 @@ describe('creating a customer', () => {
 
 describe('editing a customer', () => {
   test('the later of two coordinators’ saves is refused as stale', async () => {
-    const { edit, family } = await editable();
-    const { version } = family;
+    const { edit, customer } = await editable();
+    const { version } = customer;
     const saves = await Promise.all([edit({ notes: 'A', version }), edit({ notes: 'B', version })]);
 
     expect(saves.map((save) => save.body.code ?? save.status).sort()).toEqual([200, 'stale']);
   });
 
   test('booking her visits meanwhile does not make the form stale', async () => {
-    const { coordinator, edit, family, params } = await editable();
-    await coordinator.call('addSessions', { params, body: { sessions: [visit('09:00')] } });
+    const { coordinator, edit, customer, params } = await editable();
+    await coordinator.call('addSessions', { params, body: { sessions: [newSession('09:00')] } });
 
-    expect((await edit({ notes: 'Tầng 3', version: family.version })).status).toBe(200);
+    expect((await edit({ notes: 'Tầng 3', version: customer.version })).status).toBe(200);
   });
 
   test('a new address clears the coordinates unless new ones come with it', async () => {
@@ -100,7 +100,7 @@ describe('editing a customer', () => {
   test('a new district drops the ward and takes her offer to other nurses', async () => {
     const { edit, addNurse } = await editable({
       ward: wardOfDistrict3,
-      visits: [visit('09:00')],
+      sessions: [newSession('09:00')],
       publish: true,
     });
     const [near, far] = [await addNurse(), await addNurse({ districts: [DISTRICT_1] })];
@@ -113,14 +113,14 @@ describe('editing a customer', () => {
 
 describe('cancelling a customer', () => {
   test('her planned visits and offer go, work done stays, and no make-up is owed', async () => {
-    const { coordinator, addNurse, addCustomer, doVisit } = await company();
+    const { coordinator, addNurse, addCustomer, doSession } = await company();
     const nurse = await addNurse();
-    const visits = [visit('08:00'), visit('10:00'), visit('12:00')];
-    const { id, sessions } = await addCustomer({ visits, nurse });
+    const wanted = [newSession('08:00'), newSession('10:00'), newSession('12:00')];
+    const { id, sessions } = await addCustomer({ sessions: wanted, nurse });
     const params = { id };
-    await doVisit(nurse, sessions[0]);
+    await doSession(nurse, sessions[0]);
     await nurse.call('missSession', { params: sessions[1], body: { missedReason: 'Vắng nhà' } });
-    await coordinator.call('addSessions', { params, body: { sessions: [visit('15:00')] } });
+    await coordinator.call('addSessions', { params, body: { sessions: [newSession('15:00')] } });
     await coordinator.call('publishOffer', { params });
 
     const customer = await coordinator.call('cancelCustomer', { params });
@@ -141,14 +141,14 @@ describe('cancelling a customer', () => {
   test('she stays cancelled when a running visit ends, and new visits reopen her', async () => {
     const { coordinator, addNurse, addCustomer } = await company();
     const nurse = await addNurse();
-    const { id, sessions } = await addCustomer({ visits: [visit('07:00')], nurse });
+    const { id, sessions } = await addCustomer({ sessions: [newSession('07:00')], nurse });
     const params = { id };
     await nurse.call('startSession', { params: sessions[0] });
     await coordinator.call('cancelCustomer', { params });
     await nurse.call('completeSession', { params: sessions[0], body: { motherNotes: 'Mẹ ổn' } });
     expect((await coordinator.call('getCustomer', { params })).status).toBe('cancelled');
 
-    await coordinator.call('addSessions', { params, body: { sessions: [visit('15:00')] } });
+    await coordinator.call('addSessions', { params, body: { sessions: [newSession('15:00')] } });
     expect((await coordinator.call('getCustomer', { params })).status).toBe('active');
   });
 });

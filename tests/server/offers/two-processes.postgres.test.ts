@@ -4,7 +4,7 @@ import {
   installation,
   runningCompany,
   serve,
-  visitInDays,
+  sessionInDays,
 } from '#tests/support/processes/running-company';
 
 async function twoServers() {
@@ -20,7 +20,7 @@ test('two nurses on two servers claim one offer, and one wins', async () => {
   const { addNurse, addCustomer, onSecond } = await twoServers();
   const nurses = [await addNurse(), onSecond(await addNurse())];
   for (let round = 1; round <= 30; round++) {
-    const { offer } = await addCustomer({ visits: [visitInDays(round)], publish: true });
+    const { offer } = await addCustomer({ sessions: [sessionInDays(round)], publish: true });
     expect(
       await statusesOf(nurses.map((nurse) => nurse.attempt('claimOffer', { params: offer }))),
     ).toEqual([200, 'taken']);
@@ -31,10 +31,10 @@ test('one nurse on two servers claims two overlapping offers, and gets one', asy
   const { addNurse, addCustomer, onSecond } = await twoServers();
   const nurse = await addNurse();
   for (let round = 1; round <= 30; round++) {
-    const visits = [visitInDays(round)];
+    const sessions = [sessionInDays(round)];
     const [first, second] = [
-      await addCustomer({ visits, publish: true }),
-      await addCustomer({ visits, publish: true }),
+      await addCustomer({ sessions, publish: true }),
+      await addCustomer({ sessions, publish: true }),
     ];
     const claims = [
       nurse.attempt('claimOffer', { params: first.offer }),

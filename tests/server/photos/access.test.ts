@@ -2,7 +2,7 @@ import { describe, expect, test } from 'vitest';
 import { DAY } from '#lib/time/vietnam-time';
 import { attachPhoto, photoIdOf } from '#services/server/photos/attach';
 import { sweepPhotos } from '#services/server/photos/jobs';
-import { visit } from '#tests/support/company';
+import { newSession } from '#tests/support/company';
 import { company } from '#tests/support/fixture';
 import { fetchPhoto, uploadPhoto } from '#tests/support/photos';
 
@@ -34,18 +34,18 @@ describe('seeing a photo', () => {
   });
 
   test('a substitute sees the photo that she took until her access to the family ends', async () => {
-    const { coordinator, addNurse, addCustomer, addApplicant, doVisit, clock } = await company();
+    const { coordinator, addNurse, addCustomer, addApplicant, doSession, clock } = await company();
     const [main, substitute, stranger] = [await addNurse(), await addNurse(), await addNurse()];
     const { sessions } = await addCustomer({
       nurse: main,
-      visits: [visit('09:00'), visit('2027-01-20 09:00')],
+      sessions: [newSession('09:00'), newSession('2027-01-20 09:00')],
     });
     await coordinator.call('assignSession', {
       params: { id: sessions[0].id },
       body: { nurseId: substitute.id },
     });
     const photoUrl = await uploadPhoto(substitute);
-    await doVisit(substitute, sessions[0], { motherNotes: 'Mẹ ổn', photoUrl });
+    await doSession(substitute, sessions[0], { motherNotes: 'Mẹ ổn', photoUrl });
 
     const people = [coordinator, main, substitute, stranger, await addApplicant()];
     expect(await whoSees(photoUrl, ...people)).toEqual([true, true, true, false, false]);

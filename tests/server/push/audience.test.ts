@@ -1,10 +1,10 @@
 import { describe, expect, test } from 'vitest';
 import { addApplication, move, transitions } from '#tests/support/applications';
-import { DISTRICT_1, visit } from '#tests/support/company';
+import { DISTRICT_1, newSession } from '#tests/support/company';
 import { at } from '#tests/support/server';
 import { pushingCompany, tokensOf } from './pushing-company';
 
-const tenDays = Array.from({ length: 10 }, (_, day) => visit(`2027-01-${10 + day} 09:00`));
+const tenDays = Array.from({ length: 10 }, (_, day) => newSession(`2027-01-${10 + day} 09:00`));
 const shown = ({ token, notification, data }) => [
   token,
   notification.title,
@@ -25,7 +25,7 @@ describe('who hears of what', () => {
       address: '7 Kỳ Đồng',
       notes: 'Mã cửa 482113',
     };
-    await addCustomer({ ...secrets, visits: tenDays, publish: true });
+    await addCustomer({ ...secrets, sessions: tenDays, publish: true });
 
     const messages = await flush();
     const vietnamese = [
@@ -56,7 +56,7 @@ describe('who hears of what', () => {
   test('an offer that has been taken by then is not announced', async () => {
     const { addNurse, addNurseWithPhone, addCustomer, flush } = await pushingCompany();
     await addNurseWithPhone('slow');
-    const { offer } = await addCustomer({ visits: tenDays, publish: true });
+    const { offer } = await addCustomer({ sessions: tenDays, publish: true });
     await (await addNurse()).call('claimOffer', { params: offer });
     expect(await flush()).toEqual([]);
   });
@@ -64,7 +64,7 @@ describe('who hears of what', () => {
   test('a nurse hears once of a package, and of each visit moved, cancelled or given away', async () => {
     const { coordinator, addNurseWithPhone, addCustomer, flush } = await pushingCompany();
     const [nurse, colleague] = [await addNurseWithPhone('lan'), await addNurseWithPhone('mai')];
-    const { sessions } = await addCustomer({ nurse, visits: tenDays });
+    const { sessions } = await addCustomer({ nurse, sessions: tenDays });
     const [first, second, third] = sessions.map(({ id }) => ({ id }));
     const news = async () => (await flush()).map(shown);
 
@@ -118,17 +118,21 @@ describe('who hears of what', () => {
       addNurse,
       addNurseWithPhone,
       addCustomer,
-      doVisit,
+      doSession,
       flush,
       fcm,
     } = await pushingCompany();
     await withPhone(coordinator, 'office');
     for (let index = 0; index < 30; index++) await addNurseWithPhone(`nurse-${index}`);
-    for (let index = 0; index < 2; index++) await addCustomer({ visits: tenDays, publish: true });
+    for (let index = 0; index < 2; index++) await addCustomer({ sessions: tenDays, publish: true });
     const nurse = await addNurse();
-    await doVisit(nurse, (await addCustomer({ nurse, visits: [visit('09:00')] })).sessions[0], {
-      babyTempC: 38.5,
-    });
+    await doSession(
+      nurse,
+      (await addCustomer({ nurse, sessions: [newSession('09:00')] })).sessions[0],
+      {
+        babyTempC: 38.5,
+      },
+    );
 
     const arrivals = [];
     fcm.onMessage = ({ token }) => void arrivals.push(token);
@@ -142,14 +146,17 @@ describe('whose a device is', () => {
   test('it belongs to whoever signed in last, and what waited for the one before is dropped', async () => {
     const { addNurseWithPhone, addCustomer, flush, fcm, clock } = await pushingCompany();
     const before = await addNurseWithPhone('shared-phone');
-    await addCustomer({ nurse: before, visits: [visit('2027-01-10 09:00')] });
+    await addCustomer({ nurse: before, sessions: [newSession('2027-01-10 09:00')] });
     fcm.onMessage = () => 'INTERNAL';
     await flush();
 
     fcm.onMessage = () => undefined;
     const after = await addNurseWithPhone('shared-phone');
-    await addCustomer({ nurse: before, visits: [visit('2027-01-11 09:00')] });
-    const { sessions } = await addCustomer({ nurse: after, visits: [visit('2027-01-12 09:00')] });
+    await addCustomer({ nurse: before, sessions: [newSession('2027-01-11 09:00')] });
+    const { sessions } = await addCustomer({
+      nurse: after,
+      sessions: [newSession('2027-01-12 09:00')],
+    });
     clock.set(at('08:00'));
     expect(await flush()).toMatchObject([{ data: { link: `/nurse/sessions/${sessions[0].id}` } }]);
   });
@@ -159,7 +166,7 @@ describe('whose a device is', () => {
     await (await addNurseWithPhone('signed-out')).call('signOut');
     await withPhone(await addNurseWithPhone('old'), 'renewed');
     await withPhone(await addNurseWithPhone('withdrawn'), null);
-    await addCustomer({ visits: tenDays, publish: true });
+    await addCustomer({ sessions: tenDays, publish: true });
     expect(tokensOf(await flush())).toEqual(['renewed']);
   });
 });

@@ -1,7 +1,7 @@
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { DAY, MINUTE } from '#lib/time/vietnam-time';
 import { sendPushes } from '#services/server/push/jobs';
-import { visit } from '#tests/support/company';
+import { newSession } from '#tests/support/company';
 import { company } from '#tests/support/fixture';
 import { pushingCompany, tokensOf } from './pushing-company';
 
@@ -9,7 +9,8 @@ import { pushingCompany, tokensOf } from './pushing-company';
 async function offerFor(...tokens) {
   const office = await pushingCompany();
   for (const token of tokens) await office.addNurseWithPhone(token);
-  const publish = () => office.addCustomer({ visits: [visit('2027-02-01 09:00')], publish: true });
+  const publish = () =>
+    office.addCustomer({ sessions: [newSession('2027-02-01 09:00')], publish: true });
   await publish();
   return { ...office, publish };
 }
@@ -111,7 +112,7 @@ test('with push off the app is told so, and notices do not pile up', async () =>
   const { addNurse, addCustomer, services, notices } = await company();
   const nurse = await addNurse();
   expect(await nurse.call('getPushSettings')).toEqual({ enabled: false, web: null });
-  await addCustomer({ nurse, visits: [visit('09:00')] });
+  await addCustomer({ nurse, sessions: [newSession('09:00')] });
   expect(await notices()).toHaveLength(1);
   await sendPushes.run(services);
   expect(await notices()).toEqual([]);

@@ -1,4 +1,4 @@
-import { visit } from '../company';
+import { newSession } from '../company';
 import { company } from '../fixture';
 import { at } from '../server';
 import { networks } from './networks';
@@ -10,7 +10,9 @@ export async function dayWithNoSignal(times = ['09:00']) {
   const [lan, mai] = [await server.addNurse(), await server.addNurse({ fullName: 'Lê Thị Mai' })];
   const sessions = [];
   for (const time of times)
-    sessions.push(...(await server.addCustomer({ nurse: lan, visits: [visit(time)] })).sessions);
+    sessions.push(
+      ...(await server.addCustomer({ nurse: lan, sessions: [newSession(time)] })).sessions,
+    );
   const phone = createPhone(server);
   const app = await phone.open(lan);
   await app.sync();

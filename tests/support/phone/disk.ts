@@ -48,3 +48,13 @@ export function mount(disk, guard) {
     }),
   };
 }
+
+/** The disk that a fixture describes: values as JSON, and files in base 64. */
+export function diskFrom({ values, files }) {
+  const mapValues = (object, change) =>
+    Object.fromEntries(Object.entries(object).map(([key, value]) => [key, change(value)]));
+  return createDisk(
+    mapValues(values, (value) => JSON.stringify(value)),
+    mapValues(files, (base64) => new Blob([Buffer.from(base64, 'base64')])),
+  );
+}

@@ -1,5 +1,5 @@
-import { applyCommands } from '#lib/agenda/visits';
-import { syncList } from '#lib/agenda/sync-list';
+import { applyEntries } from '#lib/agenda/view';
+import { syncList } from '#lib/outbox/sync-list';
 import { Replica } from '#services/device/agenda/replica';
 import { ApiClient } from '#services/device/api/api-client';
 import { ApiFailure } from '#services/device/api/api-failure';
@@ -54,18 +54,18 @@ async function openApp(server, phone, nurse) {
   const replica = new Replica(device, nurse, () => undefined);
   await replica.load();
 
-  const view = () => applyCommands(replica.state.agenda, replica.state.commands, now());
-  const visit = (session) => view().visits.find(({ id }) => id === session.id);
+  const view = () => applyEntries(replica.state.agenda, replica.state.entries, now());
+  const shown = (session) => view().sessions.find(({ id }) => id === session.id);
   return {
     replica,
     view,
-    visit,
-    entries: () => syncList(replica.state.commands, replica.state.agenda?.reviews ?? []),
-    start: (session) => replica.save(visit(session), { kind: 'start' }),
+    session: shown,
+    lines: () => syncList(replica.state.entries, replica.state.agenda?.reviews ?? []),
+    start: (session) => replica.save(shown(session), { kind: 'start' }),
     complete: (session, outcome = { motherNotes: 'Mẹ ổn' }, photo = null) =>
-      replica.save(visit(session), { kind: 'complete', outcome }, photo && new Blob([photo])),
+      replica.save(shown(session), { kind: 'complete', outcome }, photo && new Blob([photo])),
     miss: (session, missedReason = 'Không ai ở nhà') =>
-      replica.save(visit(session), { kind: 'miss', missedReason }),
+      replica.save(shown(session), { kind: 'miss', missedReason }),
     kill: () => void (killed = true),
 
     /** One whole attempt. Gives the failure that stopped it, or null. */

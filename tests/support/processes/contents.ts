@@ -1,4 +1,4 @@
-import { readTable, inSnapshot, tableNames } from '#services/server/database/snapshot';
+import { inSnapshot, readTable, tableNames } from '#services/server/database/snapshot';
 
 /** Every row of every table, in an order that does not depend on the database. */
 export function contentsOf(db) {

@@ -2,7 +2,7 @@ import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { onTestFinished } from 'vitest';
-import { issueToken } from '#services/server/people/accounts/tokens';
+import { issueToken } from '#services/server/accounts/tokens';
 import { readSettings } from '#services/server/core/settings';
 import { openServices } from '#services/server/open-services';
 import { clientFor } from '../client';
@@ -59,7 +59,7 @@ export async function runningCompany(env, options) {
 }
 
 /** A visit some days from now, for tests on the real clock. */
-export function visitInDays(days) {
+export function sessionInDays(days) {
   return {
     startAt: new Date(Date.now() + days * 86_400_000).toISOString(),
     durationMin: 60,

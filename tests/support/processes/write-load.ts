@@ -1,6 +1,6 @@
-import { visitInDays } from './running-company';
+import { sessionInDays } from './running-company';
 
-const VISITS_PER_WRITE = 5;
+const SESSIONS_PER_WRITE = 5;
 
 /**
  * Four writers who each create customers and book them a package, until stopped or refused. It
@@ -22,7 +22,9 @@ export function startWriteLoad({ coordinator }, { maxWrites = 5_000 } = {}) {
       };
       const customer = await coordinator.call('createCustomer', { body });
       acknowledged.customers.push(customer.id);
-      const sessions = Array.from({ length: VISITS_PER_WRITE }, (_, day) => visitInDays(day + 1));
+      const sessions = Array.from({ length: SESSIONS_PER_WRITE }, (_, day) =>
+        sessionInDays(day + 1),
+      );
       await coordinator.call('addSessions', { params: customer, body: { sessions } });
       acknowledged.packages.push(customer.id);
       for (const { count, resolve } of waiting)
@@ -70,7 +72,7 @@ export async function damageIn(db, acknowledged) {
   const byId = new Map(customers.map((customer) => [customer.id, customer]));
   const isWhole = ({ sessions, visitsTotal, events }) =>
     sessions === visitsTotal &&
-    (sessions === 0 ? events === 1 : sessions === VISITS_PER_WRITE && events === 2);
+    (sessions === 0 ? events === 1 : sessions === SESSIONS_PER_WRITE && events === 2);
   return {
     lost: [
       ...acknowledged.customers.filter((id) => !byId.has(id)),

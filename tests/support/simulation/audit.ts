@@ -1,4 +1,4 @@
-import { hasUnsentWork } from '#lib/agenda/commands';
+import { hasUnsentWork } from '#lib/outbox/entries';
 
 const markOf = ({ motherNotes, missedReason }) => motherNotes ?? missedReason;
 
@@ -6,7 +6,7 @@ const markOf = ({ motherNotes, missedReason }) => motherNotes ?? missedReason;
 export async function audit(history) {
   const { server, office, nurse, reports, count } = history;
   const rows = (table) =>
-    server.db.selectFrom(table).selectAll().where('customerId', '=', office.family.id).execute();
+    server.db.selectFrom(table).selectAll().where('customerId', '=', office.customer.id).execute();
   const sessions = await rows('sessions');
   const held = await rows('heldReports');
   const alerts = await rows('alerts');
@@ -27,8 +27,8 @@ export async function audit(history) {
   }
   if (alerts.length !== fevers) breaches.push(`${fevers} fevers raised ${alerts.length} alerts`);
 
-  const { commands } = (await history.phone.open(nurse)).replica.state;
-  if (commands.some(hasUnsentWork)) breaches.push('the outbox is not empty');
+  const { entries } = (await history.phone.open(nurse)).replica.state;
+  if (entries.some(hasUnsentWork)) breaches.push('the outbox is not empty');
   return breaches.map((breach) => `seed ${history.seed}: ${breach}`);
 }
 

@@ -1,4 +1,4 @@
-import { Random } from '#lib/random';
+import { Random } from '#lib/core/random';
 import { isUnfinished, startOpensAt } from '#lib/sessions/status';
 import { DAY, HOUR, MINUTE } from '#lib/time/vietnam-time';
 import { networks } from '../phone/networks';
@@ -62,16 +62,16 @@ export class History {
   async work() {
     const { app, random, server } = this;
     if (!app.replica.state.agenda) return;
-    const hers = app.view().visits.filter(({ nurseId }) => nurseId === this.nurse.id);
-    const visit = hers.find(isUnfinished);
-    if (!visit) return;
-    server.clock.set(Math.max(server.clock.now(), startOpensAt(Date.parse(visit.startAt))));
-    if (visit.status === 'scheduled' && random.chance(0.8)) return app.start(visit);
+    const hers = app.view().sessions.filter(({ nurseId }) => nurseId === this.nurse.id);
+    const session = hers.find(isUnfinished);
+    if (!session) return;
+    server.clock.set(Math.max(server.clock.now(), startOpensAt(Date.parse(session.startAt))));
+    if (session.status === 'scheduled' && random.chance(0.8)) return app.start(session);
 
-    const completes = visit.status === 'in_progress' && random.chance(0.85);
+    const completes = session.status === 'in_progress' && random.chance(0.85);
     const report = {
       mark: `report ${this.seed}.${this.reports.length}`,
-      sessionId: visit.id,
+      sessionId: session.id,
       at: server.clock.now(),
       fever: completes && random.chance(0.3),
       photo: completes && random.chance(0.3),
@@ -80,8 +80,8 @@ export class History {
     this.reports.push(report);
     const outcome = { motherNotes: report.mark, babyTempC: report.fever ? 38.5 : 36.8 };
     await (completes
-      ? app.complete(visit, outcome, report.photo ? this.photo : null)
-      : app.miss(visit, report.mark));
+      ? app.complete(session, outcome, report.photo ? this.photo : null)
+      : app.miss(session, report.mark));
     report.saved = true;
   }
 

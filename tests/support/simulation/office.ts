@@ -1,5 +1,5 @@
 import { HOUR, toIso } from '#lib/time/vietnam-time';
-import { visit } from '../company';
+import { newSession } from '../company';
 
 const VISITS = 6;
 
@@ -10,16 +10,16 @@ export class Office {
 
   static async open(server, random, count) {
     const [nurse, colleague] = [await server.addNurse(), await server.addNurse()];
-    const visits = Array.from({ length: VISITS }, (_, index) =>
-      visit('09:00', { startAt: toIso(server.clock.now() + (1 + index * 1.5) * HOUR) }),
+    const sessions = Array.from({ length: VISITS }, (_, index) =>
+      newSession('09:00', { startAt: toIso(server.clock.now() + (1 + index * 1.5) * HOUR) }),
     );
-    const family = await server.addCustomer({ nurse, visits });
-    return Object.assign(new Office(), { server, random, count, nurse, colleague, family });
+    const customer = await server.addCustomer({ nurse, sessions });
+    return Object.assign(new Office(), { server, random, count, nurse, colleague, customer });
   }
 
   async act() {
     const { random } = this;
-    const session = random.pick(this.family.sessions);
+    const session = random.pick(this.customer.sessions);
     const action = random.pick(['cancel', 'move', 'move', 'reassign', 'reassign', 'review']);
     const chosen = random.chance(0.08) ? 'switchActive' : action;
     const { status } = await this[chosen](session);
@@ -48,7 +48,7 @@ export class Office {
   }
 
   switchActive() {
-    for (const { id } of this.family.sessions) this.touched.add(id);
+    for (const { id } of this.customer.sessions) this.touched.add(id);
     this.inactive = !this.inactive;
     const name = this.inactive ? 'deactivateNurse' : 'reactivateNurse';
     return this.server.coordinator.attempt(name, { params: { id: this.nurse.id } });

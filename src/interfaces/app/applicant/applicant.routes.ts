@@ -1,6 +1,6 @@
 import type { Routes } from '@angular/router';
-import { FormPage } from './form/form-page';
-import { StatusPage } from './status/status-page';
+import { FormPage } from './applications/form-page';
+import { StatusPage } from './applications/status-page';
 
 export default [
   { path: '', pathMatch: 'full', redirectTo: 'status' },

@@ -8,26 +8,41 @@ export default [
     component: CoordinatorShell,
     children: [
       { path: '', pathMatch: 'full', redirectTo: 'today' },
-      { path: 'today', loadChildren: () => import('./today/today.routes') },
-      { path: 'calendar', loadChildren: () => import('./calendar/calendar.routes') },
+      {
+        path: 'today',
+        loadComponent: async () => (await import('./attention/today-page')).TodayPage,
+      },
+      {
+        path: 'calendar',
+        loadComponent: async () => (await import('./calendar/calendar-page')).CalendarPage,
+      },
       { path: 'customers', loadChildren: () => import('./customers/customer.routes') },
-      { path: 'sessions', loadChildren: () => import('./sessions/session.routes') },
+      {
+        path: 'sessions/:id',
+        loadComponent: async () => (await import('./sessions/session-page')).SessionPage,
+      },
       {
         path: 'applications',
-        loadChildren: () => import('./people/applications/application.routes'),
+        loadChildren: () => import('./applications/application.routes'),
       },
-      { path: 'nurses', loadChildren: () => import('./people/nurses/nurse.routes') },
-      { path: 'held-reports', loadChildren: () => import('./held-reports/held-report.routes') },
+      { path: 'nurses', loadChildren: () => import('./nurses/nurse.routes') },
+      {
+        path: 'held-reports/:id',
+        loadComponent: async () => (await import('./held-reports/held-report-page')).HeldReportPage,
+      },
       { path: 'planner', loadChildren: () => import('./planner/planner.routes') },
-      { path: 'imports', loadChildren: () => import('./imports/import.routes') },
-      { path: 'reports', loadChildren: () => import('./reports/report.routes') },
-      { path: 'closures', loadChildren: () => import('./calendar/closures/closure.routes') },
-      { path: 'settings', loadChildren: () => import('./settings/settings.routes') },
+      {
+        path: 'imports',
+        loadComponent: async () => (await import('./imports/import-page')).ImportPage,
+      },
+      { path: 'reports', loadChildren: () => import('./work/work.routes') },
+      { path: 'closures', loadChildren: () => import('./leave/closure.routes') },
+      { path: 'settings', loadChildren: () => import('./company/settings.routes') },
       // Inside the shell, so that an urgent alert shows here too.
       {
         path: 'account',
         loadComponent: () =>
-          import('#interfaces/app/ui/account/account-page').then((page) => page.AccountPage),
+          import('#interfaces/app/ui/accounts/account-page').then((page) => page.AccountPage),
       },
       { path: 'more', component: MorePage },
     ],

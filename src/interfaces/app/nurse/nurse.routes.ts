@@ -1,6 +1,6 @@
 import type { Routes } from '@angular/router';
-import { allow } from '../ui/account/access';
-import scheduleRoutes from './schedule/schedule.routes';
+import { allow } from '../ui/accounts/access';
+import { SchedulePage } from './agenda/schedule-page';
 import { NurseShell } from './shell/nurse-shell';
 
 const active = [allow((me) => me?.active === true)];
@@ -11,8 +11,12 @@ export default [
     component: NurseShell,
     children: [
       { path: '', pathMatch: 'full', redirectTo: 'schedule' },
-      { path: 'schedule', canMatch: active, children: scheduleRoutes },
-      { path: 'offers', canMatch: active, loadChildren: () => import('./offers/offer.routes') },
+      { path: 'schedule', canMatch: active, component: SchedulePage },
+      {
+        path: 'offers',
+        canMatch: active,
+        loadComponent: async () => (await import('./offers/offers-page')).OffersPage,
+      },
       {
         path: 'customers',
         canMatch: active,
@@ -20,10 +24,18 @@ export default [
       },
       // Open to a nurse deactivated in mid-visit: she can still finish, and it goes for review.
       { path: 'sessions', loadChildren: () => import('./sessions/session.routes') },
-      { path: 'profile', canMatch: active, loadChildren: () => import('./profile/profile.routes') },
-      { path: 'leave', canMatch: active, loadChildren: () => import('./leave/leave.routes') },
-      { path: 'work', canMatch: active, loadChildren: () => import('./work/work.routes') },
-      { path: 'sync', loadChildren: () => import('./sync/sync.routes') },
+      { path: 'profile', canMatch: active, loadChildren: () => import('./nurses/profile.routes') },
+      {
+        path: 'leave',
+        canMatch: active,
+        loadComponent: async () => (await import('./leave/leave-page')).LeavePage,
+      },
+      {
+        path: 'work',
+        canMatch: active,
+        loadComponent: async () => (await import('./work/work-page')).WorkPage,
+      },
+      { path: 'sync', loadComponent: async () => (await import('./outbox/sync-page')).SyncPage },
       {
         path: 'inactive',
         canMatch: [allow((me) => me?.active === false)],

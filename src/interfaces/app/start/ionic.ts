@@ -1,7 +1,7 @@
 import {
+  type EnvironmentProviders,
   makeEnvironmentProviders,
   provideAppInitializer,
-  type EnvironmentProviders,
 } from '@angular/core';
 import { RouteReuseStrategy } from '@angular/router';
 import { provideComponentInputBinding } from '@ionic/angular/common';

@@ -7,9 +7,9 @@ import {
   untracked,
 } from '@angular/core';
 import { provideServiceWorker } from '@angular/service-worker';
+import { webAppMessages } from '#shared/messages/core/web-app';
 import { Lifecycle } from '#services/device/platform/lifecycle';
 import { needsServiceWorker, WebApp } from '#services/device/platform/web-app';
-import { webAppMessages } from '#shared/messages/common/web-app';
 import { Toasts } from '../ui/overlays/toasts';
 import { injectMessages } from '../ui/text/messages';
 
@@ -21,7 +21,7 @@ export function provideWebApp(): EnvironmentProviders {
   ]);
 }
 
-/** It never reloads by itself: she may be in the middle of a form. It asks again on each return. */
+/** It never reloads by itself: the user may be in the middle of a form. It asks again on each return. */
 function offerUpdates(): void {
   const webApp = inject(WebApp);
   const toasts = inject(Toasts);

@@ -1,6 +1,6 @@
 html {
   background: var(--ground);
-  font-family: var(--ion-font-family);
+  font-customer: var(--ion-font-customer);
   accent-color: var(--teal);
 }
 

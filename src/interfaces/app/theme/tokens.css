@@ -36,7 +36,7 @@
   --target: 48px;
   --main-target: 56px;
 
-  --ion-font-family: -apple-system, Roboto, 'Segoe UI', system-ui, sans-serif;
+  --ion-font-customer: -apple-system, Roboto, 'Segoe UI', system-ui, sans-serif;
   --ion-background-color: var(--ground);
   --ion-text-color: var(--text);
   --ion-color-primary: var(--teal);

@@ -1,8 +1,8 @@
 import type { Routes } from '@angular/router';
-import { CodePage } from './entry/code-page';
-import { RegisterPage } from './entry/register-page';
-import { SetUpPage } from './entry/set-up-page';
-import { SignInPage } from './entry/sign-in-page';
+import { CodePage } from './accounts/code-page';
+import { RegisterPage } from './accounts/register-page';
+import { SignInPage } from './accounts/sign-in-page';
+import { SetUpPage } from './company/set-up-page';
 import { WelcomePage } from './home/welcome-page';
 
 export default [

@@ -1,8 +1,8 @@
 import { format } from 'date-fns/format';
 import { enUS } from 'date-fns/locale/en-US';
 import { vi } from 'date-fns/locale/vi';
-import { calendarMessages } from '#shared/messages/common/calendar';
-import type { Language } from '#types/people/account';
+import type { Language } from '#types/accounts/account';
+import { calendarMessages } from '#shared/messages/time/calendar';
 import { dayOf, daysBetween, spanOf, timeAt } from '../../time/vietnam-time';
 import { weekdaysFromMonday } from '../../time/week';
 import { inVietnam } from '../../time/zoned';

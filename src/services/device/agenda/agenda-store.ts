@@ -1,33 +1,33 @@
 import { computed, inject, Injectable } from '@angular/core';
-import { applyCommands, type Visit } from '#lib/agenda/visits';
-import { groupBy } from '#lib/collections';
+import type { Customer } from '#types/customers/customer';
+import { type AgendaSession, applyEntries } from '#lib/agenda/view';
+import { groupBy } from '#lib/core/collections';
 import { HOUR } from '#lib/time/vietnam-time';
-import type { Customer } from '#types/customer';
-import { Clock } from '../clock';
+import { Clock } from '../core/clock';
 import { Sync } from './sync';
 
 /** `failed`: never fetched, and the server cannot be reached. `locked`: offline for too long. */
 export type AgendaState = 'loading' | 'ready' | 'failed' | 'locked';
 
-/** What a nurse's screens read: the last agenda with her commands on top. It never waits. */
+/** What a nurse's screens read: the last agenda with her entries on top. It never waits. */
 @Injectable({ providedIn: 'root' })
 export class AgendaStore {
   private readonly sync = inject(Sync);
   private readonly clock = inject(Clock);
   private readonly hour = computed(() => Math.floor(this.clock.now() / HOUR) * HOUR);
-  private readonly commands = computed(() => this.sync.state()?.commands ?? []);
+  private readonly entries = computed(() => this.sync.state()?.entries ?? []);
   private readonly snapshot = computed(() => this.sync.state()?.agenda ?? null);
   private readonly agenda = computed(() => (this.sync.state()?.locked ? null : this.snapshot()));
   private readonly view = computed(() => {
     const agenda = this.agenda();
     return agenda
-      ? applyCommands(agenda, this.commands(), this.hour())
-      : { visits: [], customers: [] };
+      ? applyEntries(agenda, this.entries(), this.hour())
+      : { sessions: [], customers: [] };
   });
-  private readonly visitsById = computed(() => byId(this.view().visits));
+  private readonly sessionsById = computed(() => byId(this.view().sessions));
   private readonly customersById = computed(() => byId(this.view().customers));
-  private readonly visitsByCustomer = computed(() =>
-    groupBy(this.view().visits, (visit) => visit.customerId),
+  private readonly sessionsByCustomer = computed(() =>
+    groupBy(this.view().sessions, (session) => session.customerId),
   );
 
   readonly state = computed<AgendaState>(() => {
@@ -39,18 +39,18 @@ export class AgendaStore {
   readonly checkedAt = computed(() => this.sync.state()?.checkedAt ?? null);
   readonly window = computed(() => this.agenda()?.window ?? null);
   readonly profile = computed(() => this.snapshot()?.profile ?? null);
-  /** Her own, earliest first. */
-  readonly visits = computed(() => {
+  /** The signed-in nurse's own, earliest first. */
+  readonly sessions = computed(() => {
     const nurseId = this.profile()?.userId;
-    return this.view().visits.filter((visit) => visit.nurseId === nurseId);
+    return this.view().sessions.filter((session) => session.nurseId === nurseId);
   });
   readonly customers = computed(() => this.view().customers);
   readonly alerts = computed(() => this.agenda()?.alerts ?? []);
   readonly leave = computed(() => this.snapshot()?.leave ?? []);
   readonly taken = computed(() => this.agenda()?.taken ?? []);
 
-  visit(id: string): Visit | undefined {
-    return this.visitsById().get(id);
+  session(id: string): AgendaSession | undefined {
+    return this.sessionsById().get(id);
   }
 
   customer(id: string): Customer | undefined {
@@ -58,8 +58,8 @@ export class AgendaStore {
   }
 
   /** The family's visits, whoever their nurse, earliest first. */
-  visitsOf(customerId: string): Visit[] {
-    return this.visitsByCustomer().get(customerId) ?? [];
+  sessionsOf(customerId: string): AgendaSession[] {
+    return this.sessionsByCustomer().get(customerId) ?? [];
   }
 
   /** Sends what waits, then fetches. It never rejects. */

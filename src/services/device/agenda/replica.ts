@@ -1,47 +1,47 @@
+import type { Agenda } from '#types/agenda/agenda';
+import { getAgenda } from '#types/contract/agenda';
+import type { Action, OutboxEntry } from '#types/outbox/entry';
+import type { Session } from '#types/sessions/session';
+import { knownCustomers, mergeAgenda } from '#lib/agenda/merge';
+import { fitAgenda } from '#lib/agenda/window';
 import {
-  commandFor,
   dismissed,
+  entryFor,
   hasUnsentWork,
   isExpired,
   needsResending,
   resent,
-} from '#lib/agenda/commands';
-import { knownFamilies, mergeAgenda } from '#lib/agenda/merge';
-import { isSecondTap } from '#lib/agenda/second-tap';
-import { fitAgenda } from '#lib/agenda/window';
-import type { Agenda } from '#types/agenda/agenda';
-import type { Action, Command } from '#types/agenda/command';
-import { getAgenda } from '#types/contract/agenda';
-import type { Session } from '#types/sessions/session';
+} from '#lib/outbox/entries';
+import { isSecondTap } from '#lib/outbox/second-tap';
 import { ApiFailure } from '../api/api-failure';
 import { newIdempotencyKey } from '../api/idempotency-key';
-import { CommandLog } from '../outbox/command-log';
+import { coalesced } from '../core/coalesced';
 import { Courier } from '../outbox/courier';
+import { EntryLog } from '../outbox/entry-log';
 import type { Author, Phone } from '../outbox/phone';
 import { StorageFull } from '../outbox/storage-full';
 import { sweep } from '../outbox/sweep';
-import { coalesced } from './coalesced';
 import { SnapshotCache } from './snapshot-cache';
 
 export interface ReplicaState {
   agenda: Agenda | null;
-  commands: readonly Command[];
-  /** Commands that only a later release can send. */
+  entries: readonly OutboxEntry[];
+  /** Entries that only a later release can send. */
   unreadable: number;
   checkedAt: number | null;
   locked: boolean;
 }
 
-/** One nurse's work on one phone, from her sign-in to her sign-out: her agenda and her commands. */
+/** One nurse's work on one phone, from her sign-in to her sign-out: her agenda and her entries. */
 export class Replica {
   private readonly cache: SnapshotCache;
-  private readonly log: CommandLog;
+  private readonly log: EntryLog;
   private readonly courier: Courier;
   private readonly saving = new Map<string, Promise<void>>();
   private swept = false;
   private closed = false;
 
-  /** Sends her commands and fetches the agenda. Rejects with the failure that stopped it. */
+  /** Sends the nurse's entries and fetches the agenda. Rejects with the failure that stopped it. */
   readonly sync = coalesced(() => this.exchange());
   readonly sendPhotos = coalesced(() => this.courier.sendPhotos());
 
@@ -51,7 +51,7 @@ export class Replica {
     private readonly onChange: (state: ReplicaState) => void,
   ) {
     this.cache = new SnapshotCache(phone, author.id);
-    this.log = new CommandLog(phone, author.id, () => this.announce());
+    this.log = new EntryLog(phone, author.id, () => this.announce());
     this.courier = new Courier(phone, author, this.log, {
       epoch: () => this.state.agenda?.epoch ?? null,
       closed: () => this.closed,
@@ -60,8 +60,8 @@ export class Replica {
 
   get state(): ReplicaState {
     const { snapshot, checkedAt, locked } = this.cache;
-    const { all: commands, unreadable } = this.log;
-    return { agenda: snapshot?.value ?? null, commands, unreadable, checkedAt, locked };
+    const { all: entries, unreadable } = this.log;
+    return { agenda: snapshot?.value ?? null, entries, unreadable, checkedAt, locked };
   }
 
   /** Reads the store: at the start, and when another tab has written to it. */
@@ -86,8 +86,10 @@ export class Replica {
   }
 
   photoOf(sessionId: string): Promise<Blob | null> {
-    const command = this.log.all.findLast(({ visit, photo }) => visit.id === sessionId && photo);
-    return command ? this.log.photoOf(command) : Promise.resolve(null);
+    const entry = this.log.all.findLast(
+      ({ visit: session, photo }) => session.id === sessionId && photo,
+    );
+    return entry ? this.log.photoOf(entry) : Promise.resolve(null);
   }
 
   retryPhoto(key: string): Promise<void> {
@@ -103,26 +105,26 @@ export class Replica {
   private async append(seen: Session, action: Action, photo?: Blob | null): Promise<void> {
     const time = this.phone.now();
     const tap = { session: seen, action, hasPhoto: !!photo, key: newIdempotencyKey(), time };
-    const { agenda, commands } = this.state;
-    const command = commandFor(tap, commands);
-    if (agenda && isSecondTap(command, agenda, commands)) return;
+    const { agenda, entries } = this.state;
+    const entry = entryFor(tap, entries);
+    if (agenda && isSecondTap(entry, agenda, entries)) return;
 
     const waysToMakeRoom = [
       () => undefined,
       () => this.log.dropSentPhotos(),
-      () => this.log.dropSentReports(),
+      () => this.log.dropSentOutcomes(),
       () => this.cache.evict(),
     ];
     let failure: unknown;
     for (const makeRoom of waysToMakeRoom) {
       try {
         await makeRoom();
-        return await this.log.add(command, photo);
+        return await this.log.add(entry, photo);
       } catch (error) {
         failure = error;
       }
     }
-    // Giving up the agenda did not help, so she may as well have it.
+    // Evicting the agenda made no room, so it is stored again.
     await this.cache.store();
     throw new StorageFull(failure);
   }
@@ -131,33 +133,33 @@ export class Replica {
     await this.cache.lockIfOld();
     this.announce();
     // A restore ends every token, and so clears the snapshot. Without one, learn first whether
-    // earlier commands must go again ahead of the new ones.
+    // earlier entries must go again ahead of the new ones.
     if (!this.cache.snapshot && this.log.all.length > 0)
       await this.fetch().catch(unlessServerError);
     try {
-      await this.courier.sendCommands();
+      await this.courier.sendEntries();
     } catch (error) {
       unlessServerError(error);
       await this.fetch();
       throw error;
     }
-    if (await this.fetch()) await this.courier.sendCommands();
+    if (await this.fetch()) await this.courier.sendEntries();
   }
 
-  /** True if the answer has put commands back in the queue. */
+  /** True if the answer has put entries back in the queue. */
   private async fetch(): Promise<boolean> {
     if (this.closed) return false;
     const { api } = this.phone;
     const { token } = this.author;
     const { etag, value: held } = this.cache.snapshot ?? {};
-    const query = { known: knownFamilies(held) };
+    const query = { known: knownCustomers(held) };
     const answer = await api.callIfChanged(getAgenda, etag, { query }, { token });
     if (this.closed) return false;
     await this.cache.take(
       answer && { ...answer, value: fitAgenda(mergeAgenda(held, answer.value), this.phone.now()) },
     );
     this.announce();
-    const resending = await this.reviewSentCommands();
+    const resending = await this.tidySentEntries();
     if (!this.swept) {
       this.swept = true;
       await sweep(this.phone, this.author.id);
@@ -166,21 +168,21 @@ export class Replica {
   }
 
   /** Runs only after an answer, when the phone's clock has just been set by the server's. */
-  private async reviewSentCommands(): Promise<boolean> {
-    const { agenda, commands } = this.state;
+  private async tidySentEntries(): Promise<boolean> {
+    const { agenda, entries } = this.state;
     if (!agenda) return false;
     const erased = new Set(agenda.erasedSessionIds);
     const now = this.phone.now();
     let resending = false;
     const reviewed = new Set(agenda.reviews.map((review) => review.reportKey));
-    for (const command of commands) {
-      if (erased.has(command.visit.id) && !hasUnsentWork(command)) {
-        await this.log.remove(command);
-      } else if (needsResending(command, agenda.epoch)) {
-        await this.log.update(command.key, resent);
+    for (const entry of entries) {
+      if (erased.has(entry.visit.id) && !hasUnsentWork(entry)) {
+        await this.log.remove(entry);
+      } else if (needsResending(entry, agenda.epoch)) {
+        await this.log.update(entry.key, resent);
         resending = true;
-      } else if (isExpired(command, now) && !reviewed.has(command.key)) {
-        await this.log.remove(command);
+      } else if (isExpired(entry, now) && !reviewed.has(entry.key)) {
+        await this.log.remove(entry);
       }
     }
     return resending;

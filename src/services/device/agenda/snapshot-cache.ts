@@ -1,11 +1,13 @@
-import { DAY } from '#lib/time/vietnam-time';
-import { lifetimes } from '#shared/limits';
 import type { Agenda } from '#types/agenda/agenda';
-import { STORE_FORMAT } from '#types/agenda/command';
+import { lifetimes } from '#shared/limits';
+import { DAY } from '#lib/time/vietnam-time';
 import type { Tagged } from '../api/api-client';
 import type { Phone } from '../outbox/phone';
 
 export const SNAPSHOT_PREFIX = 'cache.agenda.';
+
+/** Apart from the outbox's: raising this one costs a phone one fetch, and hides no unsent work. */
+const SNAPSHOT_FORMAT = 1;
 
 interface Snapshot extends Tagged<Agenda> {
   format: number;
@@ -42,8 +44,8 @@ export class SnapshotCache {
       storage.get<Snapshot>(this.snapshotKey),
       storage.get<Check>(this.checkKey),
     ]);
-    // Unlike a command, a snapshot in another format can simply be fetched again.
-    if (snapshot?.format !== STORE_FORMAT || !check) return;
+    // Unlike an entry, a snapshot in another format can simply be fetched again.
+    if (snapshot?.format !== SNAPSHOT_FORMAT || !check) return;
     this.snapshot = snapshot;
     this.stored = true;
     this.checkedAt = check.at;
@@ -54,7 +56,7 @@ export class SnapshotCache {
   /** Takes the server's answer: a new agenda, or null for "unchanged". */
   async take(answer: Tagged<Agenda> | null): Promise<void> {
     if (answer) {
-      this.snapshot = { ...answer, format: STORE_FORMAT };
+      this.snapshot = { ...answer, format: SNAPSHOT_FORMAT };
       this.stored = false;
     }
     this.checkedAt = this.phone.now();

@@ -1,16 +1,16 @@
 import { computed, effect, inject, Injectable, signal, untracked } from '@angular/core';
 import { Subscription, timer } from 'rxjs';
-import { hasUnsentWork } from '#lib/agenda/commands';
-import { retryDelay } from '#lib/agenda/retry';
-import { Account } from '../account/account';
+import { hasUnsentWork } from '#lib/outbox/entries';
+import { retryDelay } from '#lib/outbox/retry';
+import { Account } from '../accounts/account';
 import { Api } from '../api/api';
 import { ApiFailure } from '../api/api-failure';
-import { Clock } from '../clock';
-import { COMMANDS_PREFIX } from '../outbox/command-log';
+import { Clock } from '../core/clock';
+import { poll, quietly, USUAL_POLL_MS } from '../core/polling';
+import { OUTBOX_PREFIX } from '../outbox/entry-log';
 import type { Phone } from '../outbox/phone';
 import { DeviceStorage } from '../platform/device-storage';
 import { QueuedFiles } from '../platform/queued-files';
-import { poll, quietly, USUAL_POLL_MS } from '../polling';
 import { Replica, type ReplicaState } from './replica';
 import { SNAPSHOT_PREFIX } from './snapshot-cache';
 
@@ -27,7 +27,7 @@ export class Sync {
     storage: this.storage,
     files: inject(QueuedFiles),
     now: () => this.clock.time(),
-    // Plain HTTP has no Web Locks. Two tabs may then both send a command, which its key absorbs.
+    // Plain HTTP has no Web Locks. Two tabs may then both send an entry, which its key absorbs.
     exclusively: async (name, task) =>
       'locks' in navigator ? await navigator.locks.request(name, task) : task(),
   };
@@ -66,7 +66,7 @@ export class Sync {
     // At once, not at the effect's next run: the cache is being cleared.
     this.account.onAccessEnded(() => this.close());
     poll(() => this.pause.then(() => this.run()), { everyMs: USUAL_POLL_MS });
-    for (const prefix of [COMMANDS_PREFIX, SNAPSHOT_PREFIX])
+    for (const prefix of [OUTBOX_PREFIX, SNAPSHOT_PREFIX])
       this.storage.onChangeElsewhere(prefix, () => void this.current?.then((one) => one.load()));
   }
 
@@ -86,7 +86,7 @@ export class Sync {
   }
 
   private async sendPhotos(replica: Replica, synced: boolean): Promise<void> {
-    const due = replica.state.commands.some(({ photo }) => photo?.stage === 'waiting');
+    const due = replica.state.entries.some(({ photo }) => photo?.stage === 'waiting');
     const sent = !due || (await this.attempt(() => replica.sendPhotos().then(replica.sync)));
     if (!synced || !sent) return;
     this.failuresInARow = 0;
@@ -112,7 +112,7 @@ export class Sync {
     this.lastFailure.set(failure);
     this.pause = new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
     this.retry.unsubscribe();
-    if (!untracked(this.latest)?.commands.some(hasUnsentWork)) return;
+    if (!untracked(this.latest)?.entries.some(hasUnsentWork)) return;
     const retryAfterSeconds = failure.problem?.retryAfterSeconds;
     const delay = retryDelay(this.failuresInARow++, Math.random(), retryAfterSeconds);
     this.retry = timer(delay).subscribe(() => void this.run());

@@ -1,12 +1,12 @@
-import { limits } from '#shared/limits';
 import {
   apiRoot,
   type Operation,
   type RequestOf,
   type ResponseOf,
 } from '#types/contract/operation';
-import type { Page } from '#types/paging';
-import { exchange, type CallOptions, type Exchange, type TransportSettings } from './transport';
+import type { Page } from '#types/core/paging';
+import { limits } from '#shared/limits';
+import { type CallOptions, exchange, type Exchange, type TransportSettings } from './transport';
 
 const FILE_TIMEOUT_MS = 180_000;
 

@@ -1,4 +1,4 @@
-import type { Problem, ProblemCode } from '#types/problem';
+import type { Problem, ProblemCode } from '#types/core/problem';
 
 /**
  * - `refused`: the server read the request and said no; repeating it will not help.

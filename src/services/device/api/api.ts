@@ -1,7 +1,7 @@
 import { inject, Injectable, untracked } from '@angular/core';
-import { Identity } from '../account/identity';
-import { Clock } from '../clock';
-import { Connectivity } from '../connectivity';
+import { Identity } from '../accounts/identity';
+import { Clock } from '../core/clock';
+import { Connectivity } from '../core/connectivity';
 import { ApiClient } from './api-client';
 import { fetchWithProgress } from './fetch-with-progress';
 

@@ -1,4 +1,4 @@
-import type { Problem } from '#types/problem';
+import type { Problem } from '#types/core/problem';
 import { ApiFailure } from './api-failure';
 
 const TIMEOUT_MS = 30_000;

@@ -1,7 +1,7 @@
 import { inject, Injectable } from '@angular/core';
-import type { Application } from '#types/people/application';
-import { getMyApplication } from '#types/contract/people/applications';
-import { Account } from '../account/account';
+import type { Application } from '#types/applications/application';
+import { getMyApplication } from '#types/contract/applications';
+import { Account } from '../accounts/account';
 import { Api } from '../api/api';
 import { ApiFailure } from '../api/api-failure';
 import { DeviceStorage } from '../platform/device-storage';
@@ -19,7 +19,7 @@ export class OwnApplication {
   private readonly account = inject(Account);
   private readonly storage = inject(DeviceStorage);
 
-  /** Null if she has not applied. */
+  /** Null if the applicant has not applied. */
   async load(): Promise<Application | null> {
     try {
       return await this.fetch();

@@ -1,12 +1,12 @@
 import { computed, effect, inject, Injectable, signal, untracked } from '@angular/core';
+import type { AlertItem, AttentionPage } from '#types/attention/attention';
+import { listAttention } from '#types/contract/attention';
 import { limits } from '#shared/limits';
-import type { AlertItem, AttentionPage } from '#types/desk/attention';
-import { listAttention } from '#types/contract/desk/attention';
-import { Account } from '../account/account';
+import { Account } from '../accounts/account';
 import { Api } from '../api/api';
-import { ApiFailure } from '../api/api-failure';
 import type { Tagged } from '../api/api-client';
-import { poll } from '../polling';
+import { ApiFailure } from '../api/api-failure';
+import { poll } from '../core/polling';
 
 const POLL_MS = 5_000;
 const PAGE_SIZE = 20;

@@ -1,9 +1,15 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
+import type { Language } from '#types/accounts/account';
+import { getBadRows, importCustomers, importNurses } from '#types/contract/imports';
+import type {
+  ColumnMap,
+  ImportKind,
+  ImportResult,
+  IssuedCode,
+  Mapping,
+} from '#types/imports/import';
 import { limits } from '#shared/limits';
-import type { Language } from '#types/people/account';
-import { getBadRows, importCustomers, importNurses } from '#types/contract/desk/spreadsheets';
-import type { ColumnMap, ImportKind, ImportResult, IssuedCode, Mapping } from '#types/desk/import';
-import { Account } from '../account/account';
+import { Account } from '../accounts/account';
 import { Api } from '../api/api';
 import { ApiFailure } from '../api/api-failure';
 

@@ -1,21 +1,21 @@
-import { isUnsent } from '#lib/agenda/commands';
-import type { Command, QueuedPhoto } from '#types/agenda/command';
+import type { OutboxEntry, QueuedPhoto } from '#types/outbox/entry';
+import { isUnsent } from '#lib/outbox/entries';
 import { ApiFailure } from '../api/api-failure';
-import type { CommandLog } from './command-log';
 import { Delivery } from './delivery';
+import type { EntryLog } from './entry-log';
 import type { Author, Phone } from './phone';
 
-/** After this many server errors for one command, other visits' commands may overtake it. */
+/** After this many server errors for one entry, other visits' entries may overtake it. */
 const PATIENCE = 3;
 
 interface Circumstances {
   epoch(): string | null;
-  /** True once she has signed out. */
+  /** True once the nurse has signed out. */
   closed(): boolean;
 }
 
 /**
- * Carries a log's commands to the server. Reports and photos travel apart, so that a slow upload
+ * Carries a log's entries to the server. Reports and photos travel apart, so that a slow upload
  * never holds back a report. Each round throws the failure that cut it short.
  */
 export class Courier {
@@ -25,33 +25,33 @@ export class Courier {
   constructor(
     private readonly phone: Phone,
     private readonly author: Author,
-    private readonly log: CommandLog,
+    private readonly log: EntryLog,
     private readonly circumstances: Circumstances,
   ) {
     this.delivery = new Delivery(phone.api, author.token);
   }
 
-  sendCommands(): Promise<void> {
-    return this.round('commands', isUnsent, async (command) => {
+  sendEntries(): Promise<void> {
+    return this.round('commands', isUnsent, async (entry) => {
       const epoch = this.circumstances.epoch();
-      const result = await this.delivery.send(command);
-      await this.log.update(command.key, () => ({ ...result, epoch, sentAt: this.phone.now() }));
+      const result = await this.delivery.send(entry);
+      await this.log.update(entry.key, () => ({ ...result, epoch, sentAt: this.phone.now() }));
     });
   }
 
   sendPhotos(): Promise<void> {
-    return this.round('photos', hasPhotoDue, async (command) => {
-      let url = command.photo?.url;
+    return this.round('photos', hasPhotoDue, async (entry) => {
+      let url = entry.photo?.url;
       if (!url) {
-        const uploaded = await this.delivery.upload(command, await this.log.photoOf(command));
-        await this.notePhoto(command, uploaded);
+        const uploaded = await this.delivery.upload(entry, await this.log.photoOf(entry));
+        await this.notePhoto(entry, uploaded);
         url = uploaded.url;
       }
-      if (url) await this.notePhoto(command, await this.delivery.attach(command, url));
+      if (url) await this.notePhoto(entry, await this.delivery.attach(entry, url));
     });
   }
 
-  private notePhoto({ key }: Command, changes: Partial<QueuedPhoto>): Promise<void> {
+  private notePhoto({ key }: OutboxEntry, changes: Partial<QueuedPhoto>): Promise<void> {
     return this.log.update(key, ({ photo }) => ({
       photo: photo && { ...photo, ...changes },
       sentAt: this.phone.now(),
@@ -60,8 +60,8 @@ export class Courier {
 
   private async round(
     lane: string,
-    isDue: (command: Command) => boolean,
-    send: (command: Command) => Promise<void>,
+    isDue: (entry: OutboxEntry) => boolean,
+    send: (entry: OutboxEntry) => Promise<void>,
   ): Promise<void> {
     if (!this.log.all.some(isDue)) return;
     await this.phone.exclusively(`outbox.${this.author.id}.${lane}`, async () => {
@@ -69,8 +69,8 @@ export class Courier {
       await this.log.load();
       const tried = new Set<string>();
       const overtaken = new Map<string, ApiFailure>();
-      const isNext = (command: Command): boolean =>
-        isDue(command) && !tried.has(command.key) && !overtaken.has(command.visit.id);
+      const isNext = (entry: OutboxEntry): boolean =>
+        isDue(entry) && !tried.has(entry.key) && !overtaken.has(entry.visit.id);
 
       for (let next; (next = this.log.all.find(isNext)) && !this.circumstances.closed();) {
         tried.add(next.key);
@@ -85,7 +85,7 @@ export class Courier {
     });
   }
 
-  /** One command that the server always chokes on must not hold back a day's work. */
+  /** One entry that the server always chokes on must not hold back a day's work. */
   private mayBeOvertaken(attempt: string, error: unknown): error is ApiFailure {
     if (!(error instanceof ApiFailure) || !['internal', 'malformed'].includes(error.code ?? ''))
       return false;
@@ -95,6 +95,6 @@ export class Courier {
   }
 }
 
-function hasPhotoDue(command: Command): boolean {
-  return command.photo?.stage === 'waiting' && !isUnsent(command);
+function hasPhotoDue(entry: OutboxEntry): boolean {
+  return entry.photo?.stage === 'waiting' && !isUnsent(entry);
 }

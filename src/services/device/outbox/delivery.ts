@@ -1,17 +1,17 @@
-import type { Command, QueuedPhoto } from '#types/agenda/command';
-import { attachHeldPhoto, holdReport } from '#types/contract/sessions/held-reports';
-import { uploadPhoto } from '#types/contract/photos';
 import {
   attachSessionPhoto,
   completeSession,
   missSession,
   startSession,
-} from '#types/contract/sessions/sessions';
-import type { ProblemCode } from '#types/problem';
+} from '#types/contract/care';
+import { attachHeldPhoto, holdReport } from '#types/contract/held-reports';
+import { uploadPhoto } from '#types/contract/photos';
+import type { ProblemCode } from '#types/core/problem';
+import type { OutboxEntry, QueuedPhoto } from '#types/outbox/entry';
 import type { ApiClient } from '../api/api-client';
 import { ApiFailure } from '../api/api-failure';
 
-/** Sends one nurse's commands. Whatever means "try later", a 401 included, is thrown. */
+/** Sends one nurse's entries. Whatever means "try later", a 401 included, is thrown. */
 export class Delivery {
   constructor(
     private readonly api: ApiClient,
@@ -22,28 +22,34 @@ export class Delivery {
    * A report and its holding share one idempotency key, so the server takes at most one of them,
    * however late a copy of either arrives.
    */
-  async send(command: Command): Promise<Pick<Command, 'stage' | 'refusal'>> {
-    const refusal = await refusalOf(this.apply(command));
+  async send(entry: OutboxEntry): Promise<Pick<OutboxEntry, 'stage' | 'refusal'>> {
+    const refusal = await refusalOf(this.apply(entry));
     if (!refusal) return { stage: 'applied', refusal };
-    if (command.kind === 'start') return { stage: 'refused', refusal };
+    if (entry.kind === 'start') return { stage: 'refused', refusal };
 
-    const holdRefusal = await refusalOf(this.hold(command));
+    const holdRefusal = await refusalOf(this.hold(entry));
     if (!holdRefusal) return { stage: 'held', refusal };
     if (holdRefusal === 'key_reused') return { stage: 'applied', refusal: null };
     return { stage: 'stuck', refusal: holdRefusal };
   }
 
   /** The photo's next state after uploading it. */
-  async upload({ key, visit }: Command, file: Blob | null): Promise<Partial<QueuedPhoto>> {
+  async upload(
+    { key, visit: session }: OutboxEntry,
+    file: Blob | null,
+  ): Promise<Partial<QueuedPhoto>> {
     if (!file) return { stage: 'refused', kept: false };
-    const query = { sessionId: visit.id };
+    const query = { sessionId: session.id };
     const upload = this.api.upload(uploadPhoto, file, { query }, this.keyed(`${key}-photo`));
     return (await refusalOf(upload)) ? { stage: 'refused' } : { url: (await upload).url };
   }
 
   /** The photo's next state after attaching it to its report. */
-  async attach({ key, visit, stage }: Command, photoUrl: string): Promise<Partial<QueuedPhoto>> {
-    const params = { id: visit.id };
+  async attach(
+    { key, visit: session, stage }: OutboxEntry,
+    photoUrl: string,
+  ): Promise<Partial<QueuedPhoto>> {
+    const params = { id: session.id };
     const options = this.keyed(`${key}-attach`);
     const refusal = await refusalOf(
       stage === 'held'
@@ -53,34 +59,33 @@ export class Delivery {
     return { stage: refusal ? 'refused' : 'attached' };
   }
 
-  private apply(command: Command): Promise<unknown> {
-    const params = { id: command.visit.id };
-    const tap = { occurredAt: command.occurredAt, startAt: command.visit.startAt };
-    const options = this.keyed(command.key);
-    switch (command.kind) {
+  private apply(entry: OutboxEntry): Promise<unknown> {
+    const params = { id: entry.visit.id };
+    const tap = { occurredAt: entry.occurredAt, startAt: entry.visit.startAt };
+    const options = this.keyed(entry.key);
+    switch (entry.kind) {
       case 'start':
         return this.api.call(startSession, { params, body: tap }, options);
       case 'complete':
         return this.api.call(
           completeSession,
-          { params, body: { ...command.outcome, ...tap } },
+          { params, body: { ...entry.outcome, ...tap } },
           options,
         );
       case 'miss':
         return this.api.call(
           missSession,
-          { params, body: { missedReason: command.missedReason, ...tap } },
+          { params, body: { missedReason: entry.missedReason, ...tap } },
           options,
         );
     }
   }
 
-  private hold(command: Exclude<Command, { kind: 'start' }>): Promise<unknown> {
-    const { id, customerId, startAt, startedAt } = command.visit;
-    const report =
-      command.kind === 'complete' ? command.outcome : { missedReason: command.missedReason };
-    const body = { ...report, occurredAt: command.occurredAt, customerId, startAt, startedAt };
-    return this.api.call(holdReport, { params: { id }, body }, this.keyed(command.key));
+  private hold(entry: Exclude<OutboxEntry, { kind: 'start' }>): Promise<unknown> {
+    const { id, customerId, startAt, startedAt } = entry.visit;
+    const report = entry.kind === 'complete' ? entry.outcome : { missedReason: entry.missedReason };
+    const body = { ...report, occurredAt: entry.occurredAt, customerId, startAt, startedAt };
+    return this.api.call(holdReport, { params: { id }, body }, this.keyed(entry.key));
   }
 
   private keyed(idempotencyKey: string): { idempotencyKey: string; token: string } {

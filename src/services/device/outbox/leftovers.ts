@@ -1,13 +1,13 @@
 import { inject, Injectable, untracked } from '@angular/core';
-import { Account } from '../account/account';
-import { Drafts } from '../account/drafts';
-import { Clock } from '../clock';
+import { Account } from '../accounts/account';
+import { Drafts } from '../accounts/drafts';
+import { Clock } from '../core/clock';
 import { DeviceStorage } from '../platform/device-storage';
 import { QueuedFiles } from '../platform/queued-files';
-import { COMMANDS_PREFIX } from './command-log';
-import { dropSentVisits, sweep } from './sweep';
+import { OUTBOX_PREFIX } from './entry-log';
+import { dropSentSessions, sweep } from './sweep';
 
-/** What stays on the device after its author has signed out, and no sync of hers will tidy. */
+/** What stays on the device after a nurse has signed out, when no sync will tidy it. */
 @Injectable({ providedIn: 'root' })
 export class Leftovers {
   private readonly account = inject(Account);
@@ -21,12 +21,12 @@ export class Leftovers {
 
   /** Not after a 401: that is also how a restore of the server shows, which needs them sent again. */
   dropSent(nurseId: string): Promise<void> {
-    return dropSentVisits(this.phone, nurseId);
+    return dropSentSessions(this.phone, nurseId);
   }
 
   async dropExpired(): Promise<void> {
     const abandoned = await this.drafts.removeAbandoned();
-    const commands = await this.phone.storage.keys(COMMANDS_PREFIX);
-    if (abandoned.length + commands.length > 0) await sweep(this.phone, untracked(this.account.id));
+    const entries = await this.phone.storage.keys(OUTBOX_PREFIX);
+    if (abandoned.length + entries.length > 0) await sweep(this.phone, untracked(this.account.id));
   }
 }

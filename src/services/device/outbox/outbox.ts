@@ -1,9 +1,9 @@
 import { computed, inject, Injectable } from '@angular/core';
-import { countUnsentVisits } from '#lib/agenda/commands';
-import { syncList } from '#lib/agenda/sync-list';
-import type { Action } from '#types/agenda/command';
-import type { OutcomeInput } from '#types/sessions/report';
+import type { OutcomeInput } from '#types/care/outcome';
+import type { Action } from '#types/outbox/entry';
 import type { Session } from '#types/sessions/session';
+import { countUnsentSessions } from '#lib/outbox/entries';
+import { syncList } from '#lib/outbox/sync-list';
 import { Sync } from '../agenda/sync';
 
 /** On a slow phone, sending at once would delay the frame that shows the save. */
@@ -18,22 +18,22 @@ export class Outbox {
   private readonly sync = inject(Sync);
 
   /** Those that wait, and those sent in the last days. */
-  readonly commands = computed(() => this.sync.state()?.commands ?? []);
-  readonly entries = computed(() =>
-    syncList(this.commands(), this.sync.state()?.agenda?.reviews ?? []),
+  readonly entries = computed(() => this.sync.state()?.entries ?? []);
+  readonly lines = computed(() =>
+    syncList(this.entries(), this.sync.state()?.agenda?.reviews ?? []),
   );
-  readonly unsentVisits = computed(() => countUnsentVisits(this.commands()));
+  readonly unsentSessions = computed(() => countUnsentSessions(this.entries()));
 
-  start(visit: Session): Promise<void> {
-    return this.save(visit, { kind: 'start' });
+  start(session: Session): Promise<void> {
+    return this.save(session, { kind: 'start' });
   }
 
-  complete(visit: Session, outcome: OutcomeInput, photo?: Blob | null): Promise<void> {
-    return this.save(visit, { kind: 'complete', outcome }, photo);
+  complete(session: Session, outcome: OutcomeInput, photo?: Blob | null): Promise<void> {
+    return this.save(session, { kind: 'complete', outcome }, photo);
   }
 
-  reportProblem(visit: Session, missedReason: string): Promise<void> {
-    return this.save(visit, { kind: 'miss', missedReason });
+  reportProblem(session: Session, missedReason: string): Promise<void> {
+    return this.save(session, { kind: 'miss', missedReason });
   }
 
   /** The phone's own copy of a report's photo. */
@@ -41,17 +41,17 @@ export class Outbox {
     return (await this.sync.replica()).photoOf(sessionId);
   }
 
-  async retryPhoto(commandKey: string): Promise<void> {
-    await (await this.sync.replica()).retryPhoto(commandKey);
+  async retryPhoto(entryKey: string): Promise<void> {
+    await (await this.sync.replica()).retryPhoto(entryKey);
     await this.sync.run();
   }
 
-  async dismiss(commandKey: string): Promise<void> {
-    await (await this.sync.replica()).dismiss(commandKey);
+  async dismiss(entryKey: string): Promise<void> {
+    await (await this.sync.replica()).dismiss(entryKey);
   }
 
-  private async save(visit: Session, action: Action, photo?: Blob | null): Promise<void> {
-    await (await this.sync.replica()).save(visit, action, photo);
+  private async save(session: Session, action: Action, photo?: Blob | null): Promise<void> {
+    await (await this.sync.replica()).save(session, action, photo);
     setTimeout(() => void this.sync.run(), SEND_AFTER_MS);
   }
 }

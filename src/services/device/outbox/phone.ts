@@ -11,7 +11,7 @@ export interface FileStore {
   read(name: string): Promise<Blob | null>;
   write(name: string, file: Blob): Promise<void>;
   remove(name: string): Promise<void>;
-  /** Leaves out the files of the last hour, whose commands another tab may be about to save. */
+  /** Leaves out the files of the last hour, whose entries another tab may be about to save. */
   oldNames(): Promise<string[]>;
 }
 
@@ -25,7 +25,7 @@ export interface Phone {
   exclusively(name: string, task: () => Promise<void>): Promise<void>;
 }
 
-/** Whose work it is. Her token goes with each request, whoever has signed in by then. */
+/** The nurse whose work it is. Her token goes with each request, whoever has signed in by then. */
 export interface Author {
   id: string;
   token: string;

@@ -1,6 +1,6 @@
 import { inject, Injectable } from '@angular/core';
 import { uploadPhoto } from '#types/contract/photos';
-import { Account } from '../account/account';
+import { Account } from '../accounts/account';
 import { Api } from '../api/api';
 import type { CallOptions } from '../api/transport';
 

@@ -1,6 +1,6 @@
-import { formatFault, SIGNATURE_BYTES } from '#lib/photos/format';
-import { fitWithin, photoSides, type PhotoPurpose } from '#lib/photos/size';
 import { limits } from '#shared/limits';
+import { formatFault, SIGNATURE_BYTES } from '#lib/photos/format';
+import { fitWithin, type PhotoPurpose, photoSides } from '#lib/photos/size';
 import { PhotoFailure } from './photo-failure';
 
 const JPEG_QUALITY = 0.85;

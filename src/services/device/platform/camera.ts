@@ -34,7 +34,7 @@ const faults = new Map<unknown, PhotoFault>([
 
 @Injectable({ providedIn: 'root' })
 export class Camera {
-  /** The file as it was taken or chosen, or null if she backed out. It throws a `PhotoFailure`. */
+  /** The file as it was taken or chosen, or null if the user backed out. It throws a `PhotoFailure`. */
   async pick(source: PhotoSource): Promise<Blob | null> {
     try {
       if (source === 'gallery') return await choosePhoto();

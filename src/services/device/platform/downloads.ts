@@ -41,7 +41,7 @@ async function share(file: File): Promise<void> {
   try {
     await Share.share({ title: file.name, files: [uri] });
   } catch (error) {
-    // Both platforms reject with these words when she closes the sheet.
+    // Both platforms reject with these words when the user closes the sheet.
     if ((error as Error).message !== 'Share canceled') throw error;
   }
 }

@@ -20,7 +20,7 @@ export class InterruptedShot {
     await this.storage.set(KEY, address).catch(() => undefined);
   }
 
-  /** Calls back with the screen that she had left, also if she took no photo. */
+  /** Calls back with the screen that the user had left, also if she took no photo. */
   onRestart(reopen: (address: string) => unknown): void {
     // The plugin keeps the event until someone listens.
     void App.addListener('appRestoredResult', (result) => void this.recover(result, reopen));

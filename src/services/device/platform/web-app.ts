@@ -3,7 +3,7 @@ import { SwUpdate } from '@angular/service-worker';
 import { Capacitor } from '@capacitor/core';
 import { filter, merge } from 'rxjs';
 import { HOUR } from '#lib/time/vietnam-time';
-import { poll } from '../polling';
+import { poll } from '../core/polling';
 
 interface InstallPrompt extends Event {
   prompt(): Promise<unknown>;

@@ -1,10 +1,10 @@
 import { inject, Injectable } from '@angular/core';
-import { getMyMonth } from '#types/contract/desk/spreadsheets';
-import type { NurseMonth } from '#types/desk/work-report';
-import { Account } from '../account/account';
+import { getMyMonth } from '#types/contract/work';
+import type { NurseMonth } from '#types/work/work-summary';
+import { Account } from '../accounts/account';
 import { Api } from '../api/api';
 import { ApiFailure } from '../api/api-failure';
-import { Clock } from '../clock';
+import { Clock } from '../core/clock';
 import { DeviceStorage } from '../platform/device-storage';
 
 export interface OwnMonth extends NurseMonth {

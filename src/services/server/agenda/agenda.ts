@@ -1,21 +1,21 @@
-import { inOrder } from '#lib/agenda/merge';
-import type { Days } from '#lib/agenda/window';
-import { distinct } from '#lib/collections';
-import { overlaps, spanOfDays } from '#lib/time/vietnam-time';
 import type { Agenda } from '#types/agenda/agenda';
 import type { Session } from '#types/sessions/session';
-import { selectAlerts, toAlert } from '../alerts/read';
+import { inOrder } from '#lib/agenda/merge';
+import type { Days } from '#lib/agenda/window';
+import { distinct } from '#lib/core/collections';
+import { overlaps, spanOfDays } from '#lib/time/vietnam-time';
+import { selectAlerts, toAlert } from '../care/alerts';
 import type { Context } from '../core/context';
 import { digest } from '../core/secrets';
 import { useCase } from '../core/use-case';
 import { VERSION } from '../core/version';
 import { toCustomer } from '../customers/present';
 import { selectCustomers } from '../customers/read';
-import { withoutWaitingForDisk } from '../database/maintenance';
+import { writeInPassing } from '../database/maintenance';
 import type { CustomerRow } from '../database/tables/customers';
 import type { SessionRow } from '../database/tables/sessions';
 import { nurseNameOfSession, presentSession } from '../sessions/present';
-import { type Family, loadOutline, type Outline } from './outline';
+import { type CustomerRevision, loadOutline, type Outline } from './outline';
 
 const TAG_LENGTH = 12;
 
@@ -26,41 +26,46 @@ export const getAgenda = useCase('getAgenda', async (context, { query }) => {
   context.revalidate(digest(JSON.stringify([VERSION, outline])));
 
   const agenda = await fillIn(context, outline, new Set(query.known?.split(',')));
-  // If a power cut loses this, the office only sees a warning until her next fetch.
-  await withoutWaitingForDisk(context.db, (db) =>
+  // If a power cut loses this, the office only sees a warning until the nurse's next fetch.
+  await writeInPassing(context.db, (db) =>
     db.updateTable('nurses').set({ fetchedAt: now }).where('userId', '=', actor.id).execute(),
   );
   return inOrder(agenda);
 });
 
-/** With the days in it, each family is sent anew once a day, and a colleague's new name with it. */
-function tagOf(family: Family, { epoch, days, profile }: Outline): string {
-  return digest(JSON.stringify([VERSION, epoch, days, profile.fullName, family])).slice(
-    0,
-    TAG_LENGTH,
-  );
+function tagOf(revision: CustomerRevision, { epoch, days }: Outline): string {
+  return digest(JSON.stringify([VERSION, epoch, days, revision])).slice(0, TAG_LENGTH);
 }
 
-function visibleIdsOf(families: Family[]): string[] {
-  return families.filter((family) => family.visible).map((family) => family.id);
+function visibleIdsOf(revisions: CustomerRevision[]): string[] {
+  return revisions.filter((revision) => revision.visible).map((revision) => revision.id);
 }
 
 async function fillIn(context: Context, outline: Outline, known: Set<string>): Promise<Agenda> {
   const { db } = context;
-  const { epoch, days, profile, leave, taken, reviews, reviewAlerts, families } = outline;
-  const changed = families.filter((family) => !known.has(tagOf(family, outline)));
+  const {
+    epoch,
+    days,
+    profile,
+    leave,
+    taken,
+    reviews,
+    heldReportAlerts,
+    customers: revisions,
+  } = outline;
+  const changed = revisions.filter((revision) => !known.has(tagOf(revision, outline)));
   const ids = visibleIdsOf(changed);
   const customers = await selectCustomers(db).where('id', 'in', ids).execute();
   const alerts = await selectAlerts(db).where('customerId', 'in', ids).execute();
   const alertIds = new Set(alerts.map((alert) => alert.id));
   return {
     epoch,
-    window: { ...days, olderCustomers: await hasOtherCustomers(context, visibleIdsOf(families)) },
+    window: { ...days, olderCustomers: await hasOtherCustomers(context, visibleIdsOf(revisions)) },
     profile,
-    families: families.map((family) => ({ id: family.id, tag: tagOf(family, outline) })),
+    families: revisions.map((revision) => ({ id: revision.id, tag: tagOf(revision, outline) })),
     sessions: await loadSessions(context, days, changed, customers),
     customers: customers.map(toCustomer),
-    alerts: [...alerts.map(toAlert), ...reviewAlerts.filter(({ id }) => !alertIds.has(id))],
+    alerts: [...alerts.map(toAlert), ...heldReportAlerts.filter(({ id }) => !alertIds.has(id))],
     reviews,
     leave,
     taken,
@@ -68,11 +73,11 @@ async function fillIn(context: Context, outline: Outline, known: Set<string>): P
   };
 }
 
-/** All those of the families that she may see, and her own with the families that she may not. */
+/** Every session of the customers that the nurse may see, and only her own of the other customers. */
 async function loadSessions(
   { db, actor }: Context,
   days: Days,
-  families: Family[],
+  revisions: CustomerRevision[],
   customers: CustomerRow[],
 ): Promise<Session[]> {
   const visible = new Map(customers.map((customer) => [customer.id, customer]));
@@ -84,7 +89,7 @@ async function loadSessions(
     .where(
       'customerId',
       'in',
-      families.map((family) => family.id),
+      revisions.map((revision) => revision.id),
     )
     .execute();
   const isHersInWindow = ({ nurseId, startAt, endAt }: SessionRow): boolean =>
@@ -107,10 +112,10 @@ async function hasOtherCustomers({ db, actor }: Context, ids: string[]): Promise
 
 async function loadErasedSessionIds(
   { db, actor }: Context,
-  { families, erasedReviewIds }: Outline,
+  { customers: revisions, erasedHeldSessionIds }: Outline,
 ): Promise<string[]> {
-  const erasedIds = families.filter(({ erasedAt }) => erasedAt !== null).map(({ id }) => id);
-  if (erasedIds.length === 0) return erasedReviewIds;
+  const erasedIds = revisions.filter(({ erasedAt }) => erasedAt !== null).map(({ id }) => id);
+  if (erasedIds.length === 0) return erasedHeldSessionIds;
   const hers = await db
     .selectFrom('sessions')
     .select(['id', 'nurseId'])
@@ -118,6 +123,6 @@ async function loadErasedSessionIds(
     .execute();
   return distinct([
     ...hers.filter(({ nurseId }) => nurseId === actor.id).map(({ id }) => id),
-    ...erasedReviewIds,
+    ...erasedHeldSessionIds,
   ]);
 }

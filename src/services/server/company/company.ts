@@ -1,8 +1,9 @@
+import type { Company } from '#types/company/company';
 import { provinces } from '#shared/places/provinces';
-import type { Company } from '#types/company';
-import { hasCoordinator } from '../people/accounts/users';
+import { changesBetween } from '#lib/core/changes';
+import { hasCoordinator } from '../accounts/users';
 import type { PublicContext } from '../core/context';
-import { changesBetween, record } from '../core/history';
+import { record } from '../core/history';
 import { invalid, refuseIfStale } from '../core/refusal';
 import { command, useCase } from '../core/use-case';
 import { fromJson, toJson } from '../database/columns';

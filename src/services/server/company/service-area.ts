@@ -10,11 +10,15 @@ export async function refuseIfNotServed(
   codes: readonly string[],
 ): Promise<void> {
   if (codes.length === 0) return;
-  const company = await db.selectFrom('company').select('provinces').executeTakeFirstOrThrow();
-  const served = fromJson(company.provinces);
+  const served = await loadProvincesServed(db);
   for (const code of codes) {
     const district = districts.get(code);
     if (!district) throw invalid(field, 'district');
     if (!served.includes(district.province)) throw invalid(field, 'district_not_served');
   }
+}
+
+export async function loadProvincesServed(db: Db): Promise<string[]> {
+  const company = await db.selectFrom('company').select('provinces').executeTakeFirstOrThrow();
+  return fromJson(company.provinces);
 }

@@ -1,6 +1,6 @@
-import { createCoordinator } from '../people/accounts/coordinators';
-import { hashPassword } from '../people/accounts/passwords';
-import { hasCoordinator, signInAs } from '../people/accounts/users';
+import { createCoordinator } from '../accounts/coordinators';
+import { hashPassword } from '../accounts/passwords';
+import { hasCoordinator, signInAs } from '../accounts/users';
 import { Refusal } from '../core/refusal';
 import { digest, newSecret } from '../core/secrets';
 import { useCase } from '../core/use-case';

@@ -1,9 +1,9 @@
 import type { Logger } from 'pino';
-import type { Language, Role } from '#types/people/account';
-import type { Company } from '#types/company';
+import type { Language, Role } from '#types/accounts/account';
+import type { Company } from '#types/company/company';
 import type { Db } from '../database/database';
-import type { PhotoStore } from '../photos/storage/photo-store';
-import type { Push } from '../push/open-push';
+import type { PhotoStore } from './photo-store';
+import type { Push } from './push-sender';
 import type { Settings } from './settings';
 
 /** What one server process holds. None of it is state that another process would need. */

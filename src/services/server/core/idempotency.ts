@@ -1,6 +1,4 @@
 import type { Db } from '../database/database';
-import { prepared, type Slots } from '../database/prepared';
-import type { Tables } from '../database/tables';
 import type { Context, Work } from './context';
 import { Refusal } from './refusal';
 import { digest } from './secrets';
@@ -21,17 +19,16 @@ export function intentOf(context: Context, operation: string, input: object): In
   return { userId: actor.id, key: idempotencyKey, operation, requestHash };
 }
 
-const insertKey = prepared((db, row: Slots<Tables['idempotencyKeys']>) =>
-  db.insertInto('idempotencyKeys').values(row),
-);
-
 /** A key that is taken, also by a twin that commits meanwhile, fails the transaction. */
 export async function rememberResult(
   { db, now }: Work,
   intent: Intent,
   resultId: string,
 ): Promise<void> {
-  await insertKey(db, { resultId, createdAt: now, ...intent }).execute();
+  await db
+    .insertInto('idempotencyKeys')
+    .values({ resultId, createdAt: now, ...intent })
+    .execute();
 }
 
 /** Without a `requestHash`, any request for the same operation counts as the same. */

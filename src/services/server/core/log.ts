@@ -1,11 +1,19 @@
 import { destination, type DestinationStream, type Logger, pino } from 'pino';
+import { MigratedPast } from '../database/errors';
 
 /** An error's kind and place, without its message: a database's can quote a name or a phone. */
 function describe(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
   const frames = error.stack?.split('\n').filter((line) => /^\s+at /.test(line));
   const { code, syscall } = error as NodeJS.ErrnoException;
-  return { type: error.constructor.name, code, syscall, stack: frames?.map((line) => line.trim()) };
+  const message = error instanceof MigratedPast ? error.message : undefined;
+  return {
+    type: error.constructor.name,
+    message,
+    code,
+    syscall,
+    stack: frames?.map((line) => line.trim()),
+  };
 }
 
 /** Standard output, written at most a second late and at exit, rather than once for each request. */

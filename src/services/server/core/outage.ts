@@ -1,4 +1,4 @@
-import { isDatabaseDown } from '../database/errors';
+import { isDatabaseDown, MigratedPast } from '../database/errors';
 
 /** Something that the server depends on has failed for now. */
 export class Outage extends Error {
@@ -16,5 +16,10 @@ const DISK_OR_NETWORK = /^(?:ENOSPC|EDQUOT|EFBIG|EPIPE|ECONN|ETIMEDOUT|EAI_AGAIN
 export function isOutage(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
   const { code = '' } = error as NodeJS.ErrnoException;
-  return error instanceof Outage || DISK_OR_NETWORK.test(code) || isDatabaseDown(error);
+  return (
+    error instanceof Outage ||
+    error instanceof MigratedPast ||
+    DISK_OR_NETWORK.test(code) ||
+    isDatabaseDown(error)
+  );
 }

@@ -1,7 +1,6 @@
 import { type SelectQueryBuilder, sql, type SqlBool } from 'kysely';
+import type { Page, PageQuery } from '#types/core/paging';
 import { limits } from '#shared/limits';
-import type { Page, PageQuery } from '#types/paging';
-import type { Slots } from '../database/prepared';
 import { invalid } from './refusal';
 
 export interface Order {
@@ -13,41 +12,25 @@ export interface Order {
   descending?: boolean;
 }
 
-/** The last row of the page before, if there was one. */
-export interface Position {
-  afterValue?: number | string;
-  afterId?: string;
-}
-
 /** One page, found by the last row of the one before: as quick at the end as at the start. */
 export async function paginate<Database, Table extends keyof Database, Row>(
   query: SelectQueryBuilder<Database, Table, Row>,
   order: Order,
   { limit = limits.pageSize.usual, cursor }: PageQuery,
 ): Promise<Page<Row>> {
-  const rows = await selectPage(query, order, positionOf(cursor, order), limit).execute();
-  return toPage(rows as Row[], order, limit);
-}
-
-/** It selects one row more than the page holds, to tell whether another follows. */
-export function selectPage<Database, Table extends keyof Database, Row>(
-  query: SelectQueryBuilder<Database, Table, Row>,
-  order: Order,
-  { afterValue, afterId }: Slots<Position>,
-  limit: number,
-): SelectQueryBuilder<Database, Table, Row> {
   const [by, id] = [sql.ref(order.by), sql.ref(order.id)];
   const direction = order.descending ? 'desc' : 'asc';
-  const beyond = sql.raw(order.descending ? '<' : '>');
-  if (afterId)
-    query = query.where(sql<SqlBool>`(${by}, ${id}) ${beyond} (${afterValue}, ${afterId})`);
-  return query
+  if (cursor) {
+    const last = decode(cursor, order);
+    const beyond = sql.raw(order.descending ? '<' : '>');
+    query = query.where(sql<SqlBool>`(${by}, ${id}) ${beyond} (${last.value}, ${last.id})`);
+  }
+  // One row more than the page holds tells whether another follows.
+  const rows = (await query
     .orderBy(by, direction)
     .orderBy(id, direction)
-    .limit(sql.lit(limit + 1));
-}
-
-export function toPage<Row>(rows: Row[], order: Order, limit: number): Page<Row> {
+    .limit(sql.lit(limit + 1))
+    .execute()) as Row[];
   const items = rows.slice(0, limit);
   return { items, nextCursor: rows.length > limit ? encode(items.at(-1), order) : null };
 }
@@ -62,10 +45,9 @@ function encode(row: unknown, order: Order): string {
   return Buffer.from(`${valueOf(order.id)} ${valueOf(order.by)}`).toString('base64url');
 }
 
-export function positionOf(cursor: string | undefined, order: Order): Position {
-  if (!cursor) return {};
+function decode(cursor: string, order: Order): { value: number | string; id: string } {
   const pattern = order.type === 'number' ? /^([\w-]+) (-?\d{1,15})$/ : /^([\w-]+) ([^\0]*)$/;
   const [, id, value] = pattern.exec(Buffer.from(cursor, 'base64url').toString()) ?? [];
   if (id === undefined || value === undefined) throw invalid('cursor', 'invalid');
-  return { afterValue: order.type === 'number' ? Number(value) : value, afterId: id };
+  return { value: order.type === 'number' ? Number(value) : value, id };
 }

@@ -1,4 +1,4 @@
-import type { FieldCode, FieldError, ProblemCode, ProblemDetails } from '#types/problem';
+import type { FieldCode, FieldError, ProblemCode, ProblemDetails } from '#types/core/problem';
 
 /** The server's "no". It rolls the transaction back and is answered as a problem document. */
 export class Refusal extends Error {
@@ -18,7 +18,7 @@ export function refuseIfInvalid(errors: FieldError[]): void {
   if (errors.length > 0) throw new Refusal('invalid', { errors });
 }
 
-/** What is absent and what is not hers to see get the same answer. */
+/** A record that the caller may not see gets the same answer as one that does not exist. */
 export function found<Value>(value: Value | null | undefined): Value {
   if (value == null) throw new Refusal('not_found');
   return value;

@@ -1,7 +1,8 @@
 import type { Readable } from 'node:stream';
-import type * as contract from '#types/contract/index';
+import * as contract from '#types/contract/index';
 import type { InputOf, ResponseOf } from '#types/contract/operation';
 import { isUniqueViolation } from '../database/errors';
+import { refuseIfMigratedPast } from '../database/migrate';
 import { inTransaction } from '../database/transaction';
 import type { Context, PublicContext } from './context';
 import { findEarlierResult, type Intent, intentOf, rememberResult } from './idempotency';
@@ -44,10 +45,14 @@ export type UseCases = { [Name in OperationName]: UseCase<Name> };
 
 /** A read, or a write that manages its own transactions. The name gives the types. */
 export function useCase<Name extends OperationName>(
-  _name: Name,
+  name: Name,
   run: (context: ContextFor<Name>, input: Input<Name>) => Promise<Answer<Name>>,
 ): UseCase<Name> {
-  return run;
+  if (contract[name].method === 'GET') return run;
+  return async (context, input) => {
+    await refuseIfMigratedPast(context.db);
+    return run(context, input);
+  };
 }
 
 interface Command<Name extends OperationName, Prepared> {
@@ -74,6 +79,7 @@ export function command<Name extends OperationName, Prepared = undefined>(
     intent: Intent | null,
   ): ReturnType<typeof run> {
     try {
+      if (prepare) await refuseIfMigratedPast(context.db);
       const prepared = (await prepare?.(context, input)) as Prepared;
       return await inTransaction(context.db, async (db) => {
         const result = await run({ ...context, db }, input, prepared);

@@ -1,6 +1,6 @@
-import { distinct } from '#lib/collections';
+import type { HistoryDetails } from '#types/core/history';
+import { distinct } from '#lib/core/collections';
 import { toIso } from '#lib/time/vietnam-time';
-import type { HistoryDetails } from '#types/history/history';
 import { mapPage, paginate } from '../core/paging';
 import { useCase } from '../core/use-case';
 import { fromJson } from '../database/columns';

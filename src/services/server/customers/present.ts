@@ -1,13 +1,12 @@
+import type { Baby, Customer } from '#types/customers/customer';
 import { allBabies } from '#lib/customers/babies';
 import { toIso } from '#lib/time/vietnam-time';
-import type { Baby, Customer } from '#types/customer';
 import { fromJson } from '../database/columns';
 import type { CustomerRow } from '../database/tables/customers';
 
 export function toCustomer(row: CustomerRow & { nurseName: string | null }): Customer {
-  const { searchText, revision, visitsUntil, ...customer } = row;
   return {
-    ...customer,
+    ...row,
     otherBabies: fromJson(row.otherBabies),
     consentAt: toIso(row.consentAt),
     erasedAt: toIso(row.erasedAt),

@@ -1,5 +1,5 @@
 import type { SelectQueryBuilder } from 'kysely';
-import type { Customer } from '#types/customer';
+import type { Customer } from '#types/customers/customer';
 import type { Context } from '../core/context';
 import { mapPage, paginate } from '../core/paging';
 import { found } from '../core/refusal';
@@ -8,7 +8,7 @@ import { searchIn } from '../database/columns';
 import type { Db } from '../database/database';
 import type { Tables } from '../database/tables';
 import type { CustomerRow } from '../database/tables/customers';
-import { customerIdsOf, maySeeCustomer, viewerOf } from './access';
+import { customerIdsOf, maySeeCustomer } from './access';
 import { toCustomer } from './present';
 
 /** Rows for `toCustomer`. The caller scopes them. */
@@ -39,7 +39,9 @@ export const getCustomer = useCase('getCustomer', (context, { params }) =>
 export const listCustomers = useCase('listCustomers', async (context, { query }) => {
   let customers = selectCustomers(context.db);
   if (context.actor.role === 'nurse')
-    customers = customers.where('id', 'in', customerIdsOf(viewerOf(context)));
+    customers = customers
+      .where('id', 'in', customerIdsOf(context.actor.id))
+      .where(maySeeCustomer(context));
   if (query.q) customers = customers.where(searchIn('searchText', query.q));
   if (query.status) customers = customers.where('status', '=', query.status);
   if (query.phone) customers = customers.where('phone', '=', query.phone);

@@ -1,6 +1,5 @@
 import { join } from 'node:path';
 import { Kysely, PostgresAdapter } from 'kysely';
-import type { Settings } from '../core/settings';
 import { postgresDialect } from './dialects/postgres';
 import { sqliteDialect } from './dialects/sqlite';
 import type { Tables } from './tables';
@@ -10,7 +9,13 @@ export type Db = Kysely<Tables>;
 
 export type DatabaseLocation = { postgresUrl: string } | { sqliteFile: string };
 
-export function databaseLocationOf({ DATABASE_URL, DATA_DIR }: Settings): DatabaseLocation {
+export function databaseLocationOf({
+  DATABASE_URL,
+  DATA_DIR,
+}: {
+  DATABASE_URL?: string;
+  DATA_DIR: string;
+}): DatabaseLocation {
   return DATABASE_URL
     ? { postgresUrl: DATABASE_URL }
     : { sqliteFile: join(DATA_DIR, 'nurse-scheduling.sqlite') };

@@ -1,7 +1,8 @@
 import { sql } from 'kysely';
 import { type Db, isPostgres } from './database';
-import { isDatabaseDown } from './errors';
 import { APPLICATION_NAME } from './dialects/postgres';
+import { isDatabaseDown } from './errors';
+import { isMigratedPast } from './migrate';
 
 /** Lets the query planner see how large each table has become. */
 export async function refreshStatistics(db: Db): Promise<void> {
@@ -13,11 +14,9 @@ export async function dropErasedCopies(db: Db): Promise<void> {
   if (!isPostgres(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }
 
-/** For a frequent write that may be lost: SQLite waits for the disk on the thread that serves. */
-export async function withoutWaitingForDisk(
-  db: Db,
-  write: (db: Db) => Promise<unknown>,
-): Promise<void> {
+/** For a note that a read leaves, which may be lost: SQLite waits for the disk on the thread that serves. */
+export async function writeInPassing(db: Db, write: (db: Db) => Promise<unknown>): Promise<void> {
+  if (await isMigratedPast(db)) return;
   if (isPostgres(db)) return void (await write(db));
   await db.connection().execute(async (connection) => {
     await sql`pragma synchronous = normal`.execute(connection);

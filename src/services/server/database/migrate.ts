@@ -1,6 +1,6 @@
 import { type Migration, Migrator } from 'kysely';
-import { OperatorError } from '../core/operator-error';
 import type { Db } from './database';
+import { MigratedPast } from './errors';
 import * as firstRelease from './migrations/0001-first-release/index';
 
 /** In order. A released migration never changes: a later one follows it. */
@@ -17,10 +17,19 @@ export async function migrate(db: Db): Promise<void> {
   });
   const { error } = await migrator.migrateToLatest();
   if (!(error instanceof Error)) return;
-  if (/previously executed migration .* is missing/.test(error.message)) {
-    throw new OperatorError(
-      'This database was written by a newer release. Install that release or a later one.',
-    );
-  }
+  if (/previously executed migration .* is missing/.test(error.message)) throw new MigratedPast();
   throw error;
+}
+
+export async function isMigratedPast(db: Db): Promise<boolean> {
+  const { format } = await db
+    .withTables<{ kysely_migration: { name: string } }>()
+    .selectFrom('kysely_migration')
+    .select((migrations) => migrations.fn.countAll<number>().as('format'))
+    .executeTakeFirstOrThrow();
+  return format > DATABASE_FORMAT;
+}
+
+export async function refuseIfMigratedPast(db: Db): Promise<void> {
+  if (await isMigratedPast(db)) throw new MigratedPast();
 }

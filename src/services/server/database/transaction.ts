@@ -1,5 +1,6 @@
 import type { Db } from './database';
-import { isDeadlock } from './errors';
+import { isDeadlock, isOutdatedStatement } from './errors';
+import { refuseIfMigratedPast } from './migrate';
 
 const MAX_ATTEMPTS = 10;
 
@@ -13,9 +14,15 @@ export async function inTransaction<Result>(
 ): Promise<Result> {
   for (let attempt = 1; ; attempt++) {
     try {
-      return await db.transaction().execute(work);
+      return await db.transaction().execute(async (transaction) => {
+        const result = await work(transaction);
+        // Last, because a migration may commit while the work waits for one of its locks.
+        await refuseIfMigratedPast(transaction);
+        return result;
+      });
     } catch (error) {
-      const worthRepeating = error instanceof StartAgain || isDeadlock(error);
+      const worthRepeating =
+        error instanceof StartAgain || isDeadlock(error) || isOutdatedStatement(error);
       if (!worthRepeating || attempt === MAX_ATTEMPTS) throw error;
     }
   }

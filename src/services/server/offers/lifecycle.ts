@@ -1,26 +1,26 @@
 import { canBeOffered, isOnOffer } from '#lib/offers/matching';
-import type { Schedule, ScheduledSession } from '../sessions/booking/schedule';
 import type { Work } from '../core/context';
 import { record } from '../core/history';
 import { newId } from '../core/ids';
+import { notify } from '../core/notices';
 import { found, Refusal } from '../core/refusal';
 import type { CustomerRow } from '../database/tables/customers';
-import { notify } from '../push/queue';
+import type { Schedule, ScheduledSession } from '../sessions/schedule';
 
 // Each takes a customer from `lockSchedule`, and keeps her `openOfferId` true.
 
-/** Publishes her unassigned sessions. If they are on offer already, that offer stands. */
+/** Publishes the customer's unassigned sessions. If they are on offer already, that offer stands. */
 export async function openOffer(
   work: Work,
   schedule: Schedule,
   customerId: string,
 ): Promise<string> {
   const customer = found(schedule.customers.get(customerId));
-  const visits = schedule.sessions.filter(
+  const sessions = schedule.sessions.filter(
     (session) => session.customerId === customerId && isOnOffer(session, work.now),
   );
-  if (visits.length === 0) throw new Refusal('wrong_status');
-  if (!canBeOffered(visits, work.now)) throw new Refusal('overlap');
+  if (sessions.length === 0) throw new Refusal('wrong_status');
+  if (!canBeOffered(sessions, work.now)) throw new Refusal('overlap');
   if (customer.openOfferId) return customer.openOfferId;
 
   const id = newId();
@@ -49,7 +49,7 @@ export async function reviseOffer(
   if (announce) await notify(work, { kind: 'offer', offerId: openOfferId });
 }
 
-/** After a change to her sessions: the offer goes if it can no longer stand, or else is revised. */
+/** After a change to the customer's sessions: the offer goes if it can no longer stand, or else is revised. */
 export async function followWithOffer(
   work: Work,
   customer: CustomerRow,

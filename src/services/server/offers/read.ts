@@ -1,13 +1,12 @@
 import type { SelectQueryBuilder } from 'kysely';
-import { groupBy } from '#lib/collections';
+import type { Fit } from '#types/booking/fit';
+import type { NurseProfile } from '#types/nurses/nurse';
+import type { Offer } from '#types/offers/offer';
+import { assessFit } from '#lib/booking/fit';
+import { groupBy } from '#lib/core/collections';
 import { isOnOffer, mismatches, needOf } from '#lib/offers/matching';
-import { assessFit } from '#lib/sessions/fit';
 import { isUnfinished } from '#lib/sessions/status';
 import { MINUTE, toIso } from '#lib/time/vietnam-time';
-import type { Fit } from '#types/sessions/booking';
-import type { NurseProfile } from '#types/people/nurse';
-import type { Offer } from '#types/offer';
-import { loadCalendars, slotOf, spanAround } from '../sessions/booking/calendars';
 import type { Context, Work } from '../core/context';
 import { paginate } from '../core/paging';
 import { found } from '../core/refusal';
@@ -17,10 +16,11 @@ import type { Db } from '../database/database';
 import type { Tables } from '../database/tables';
 import type { CustomerRow } from '../database/tables/customers';
 import type { OfferRow, SessionRow } from '../database/tables/sessions';
-import { readProfile } from '../people/nurses/profiles';
+import { readProfile } from '../nurses/profiles';
+import { loadCalendars, slotOf, spanAround } from '../sessions/calendars';
 
 const placeAndNeed = ['service', 'offerNote', 'district', 'ward', 'lat', 'lng'] as const;
-const visitColumns = [
+const sessionColumns = [
   'id',
   'customerId',
   'nurseId',
@@ -30,14 +30,14 @@ const visitColumns = [
   'endAt',
 ] as const;
 
-type OfferedFamily = OfferRow & Pick<CustomerRow, (typeof placeAndNeed)[number]>;
-export type OfferedVisits = OfferedFamily & {
-  visits: Pick<SessionRow, (typeof visitColumns)[number]>[];
+type OfferedCustomer = OfferRow & Pick<CustomerRow, (typeof placeAndNeed)[number]>;
+export type OfferWithSessions = OfferedCustomer & {
+  sessions: Pick<SessionRow, (typeof sessionColumns)[number]>[];
 };
 
 export function selectOffers(
   db: Db,
-): SelectQueryBuilder<Tables, 'offers' | 'customers', OfferedFamily> {
+): SelectQueryBuilder<Tables, 'offers' | 'customers', OfferedCustomer> {
   return db
     .selectFrom('offers')
     .innerJoin('customers', 'customers.id', 'offers.customerId')
@@ -46,13 +46,13 @@ export function selectOffers(
 }
 
 /** Adds what each offer covers; for a claimed one, what its winner has still to do. */
-export async function withVisits(
+export async function withSessions(
   { db, now }: Work,
-  offers: OfferedFamily[],
-): Promise<OfferedVisits[]> {
+  offers: OfferedCustomer[],
+): Promise<OfferWithSessions[]> {
   const sessions = await db
     .selectFrom('sessions')
-    .select(visitColumns)
+    .select(sessionColumns)
     .where(
       'customerId',
       'in',
@@ -65,7 +65,7 @@ export async function withVisits(
   );
   return offers.map((offer) => ({
     ...offer,
-    visits: (byCustomer.get(offer.customerId) ?? []).filter((session) =>
+    sessions: (byCustomer.get(offer.customerId) ?? []).filter((session) =>
       offer.claimedBy
         ? session.nurseId === offer.claimedBy && isUnfinished(session)
         : isOnOffer(session, now),
@@ -73,27 +73,27 @@ export async function withVisits(
   }));
 }
 
-function matchesNurse(offer: OfferedVisits, nurse: NurseProfile): boolean {
-  return mismatches(nurse, needOf(offer, offer.visits)).length === 0;
+function matchesNurse(offer: OfferWithSessions, nurse: NurseProfile): boolean {
+  return mismatches(nurse, needOf(offer, offer.sessions)).length === 0;
 }
 
 async function present(
   { db }: Work,
-  offers: OfferedVisits[],
+  offers: OfferWithSessions[],
   nurse: NurseProfile | null,
 ): Promise<Offer[]> {
-  const visits = offers.flatMap((offer) => offer.visits);
-  if (!nurse || visits.length === 0) return offers.map((offer) => toOffer(offer, null));
+  const sessions = offers.flatMap((offer) => offer.sessions);
+  if (!nurse || sessions.length === 0) return offers.map((offer) => toOffer(offer, null));
 
   const row = { userId: nurse.userId, availableDays: toJson(nurse.availableDays) };
-  const calendar = found((await loadCalendars(db, [row], spanAround(visits))).get(nurse.userId));
+  const calendar = found((await loadCalendars(db, [row], spanAround(sessions))).get(nurse.userId));
   return offers.map((offer) => {
-    const offered = new Set(offer.visits.map((visit) => visit.id));
+    const offered = new Set(offer.sessions.map((session) => session.id));
     const slots = calendar.slots.filter((slot) => !offered.has(slot.sessionId));
     return toOffer(
       offer,
       assessFit(
-        offer.visits.map((visit) => slotOf(visit, offer)),
+        offer.sessions.map((session) => slotOf(session, offer)),
         { ...calendar, slots },
       ),
     );
@@ -101,7 +101,7 @@ async function present(
 }
 
 /** Field by field, so that nothing private can slip into an offer. */
-function toOffer(offer: OfferedVisits, fit: Fit | null): Offer {
+function toOffer(offer: OfferWithSessions, fit: Fit | null): Offer {
   return {
     id: offer.id,
     customerId: offer.customerId,
@@ -111,7 +111,7 @@ function toOffer(offer: OfferedVisits, fit: Fit | null): Offer {
     service: offer.service,
     district: offer.district,
     offerNote: offer.offerNote,
-    sessions: offer.visits.map(({ service, startAt, endAt }) => ({
+    sessions: offer.sessions.map(({ service, startAt, endAt }) => ({
       service,
       startAt: toIso(startAt),
       durationMin: (endAt - startAt) / MINUTE,
@@ -128,7 +128,7 @@ function askingNurse(context: Context): Promise<NurseProfile> | null {
 
 /** The answer to a write, whose own checks have let the actor at this offer. */
 export async function readOffer(context: Context, id: string): Promise<Offer> {
-  const offers = await withVisits(
+  const offers = await withSessions(
     context,
     await selectOffers(context.db).where('offers.id', '=', id).execute(),
   );
@@ -148,8 +148,8 @@ export const listOffers = useCase('listOffers', async (context, { query }) => {
     descending: true,
   } as const;
   const { items, nextCursor } = await paginate(open, newestFirst, query);
-  const offers = (await withVisits(context, items)).filter(
-    (offer) => offer.visits.length > 0 && (!nurse || matchesNurse(offer, nurse)),
+  const offers = (await withSessions(context, items)).filter(
+    (offer) => offer.sessions.length > 0 && (!nurse || matchesNurse(offer, nurse)),
   );
   return { items: await present(context, offers, nurse), nextCursor };
 });

@@ -24,7 +24,7 @@ export async function earmarkPhoto(
   if (!photo) return;
 
   // A session that a restore lost is known only by its held report.
-  const familyIds = db
+  const customerIds = db
     .selectFrom('sessions')
     .select('customerId')
     .where('id', '=', sessionId)
@@ -33,7 +33,7 @@ export async function earmarkPhoto(
   const erased = await db
     .selectFrom('customers')
     .select('id')
-    .where('id', 'in', familyIds)
+    .where('id', 'in', customerIds)
     .where('erasedAt', 'is not', null)
     .executeTakeFirst();
   if (!erased) return;

@@ -1,5 +1,5 @@
-import { DAY, HOUR } from '#lib/time/vietnam-time';
 import { lifetimes } from '#shared/limits';
+import { DAY, HOUR } from '#lib/time/vietnam-time';
 import type { Job } from '../core/job';
 import { deleteDiscardedPhotos, discardPhotos } from './discard';
 

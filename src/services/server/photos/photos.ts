@@ -1,6 +1,6 @@
-import { DAY, MINUTE } from '#lib/time/vietnam-time';
 import { limits } from '#shared/limits';
-import { addToCounter, refuseIfOver } from '../people/accounts/counters';
+import { DAY, MINUTE } from '#lib/time/vietnam-time';
+import { addToCounter, refuseIfOver } from '../core/counters';
 import { found, Refusal } from '../core/refusal';
 import { command, Download, useCase } from '../core/use-case';
 import { maySeePhoto } from './access';

@@ -1,6 +1,6 @@
+import { limits } from '#shared/limits';
 import { formatFault } from '#lib/photos/format';
 import { photoSides } from '#lib/photos/size';
-import { limits } from '#shared/limits';
 import { invalid } from '../core/refusal';
 
 const JPEG_QUALITY = 82;

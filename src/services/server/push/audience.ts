@@ -1,9 +1,9 @@
-import type { News } from '#lib/agenda/notifications/announce';
-import { mismatches, needOf } from '#lib/offers/matching';
 import type { Notice } from '#types/push/notice';
+import { mismatches, needOf } from '#lib/offers/matching';
+import type { News } from '#lib/push/announce';
 import type { Work } from '../core/context';
 import { fromJson } from '../database/columns';
-import { selectOffers, withVisits } from '../offers/read';
+import { selectOffers, withSessions } from '../offers/read';
 
 export interface Audience {
   news: News;
@@ -30,12 +30,12 @@ async function offerAudience(work: Work, offerId: string): Promise<Audience | nu
     .where('offers.id', '=', offerId)
     .where('offers.status', '=', 'open')
     .execute();
-  const [offer] = await withVisits(work, open);
-  const startAt = offer?.visits[0]?.startAt;
+  const [offer] = await withSessions(work, open);
+  const startAt = offer?.sessions[0]?.startAt;
   if (!offer || startAt === undefined) return null;
 
-  const { service, district, visits } = offer;
-  const need = needOf(offer, visits);
+  const { service, district, sessions } = offer;
+  const need = needOf(offer, sessions);
   const nurses = await work.db
     .selectFrom('nurses')
     .select(['userId', 'districts', 'skills'])
@@ -46,7 +46,7 @@ async function offerAudience(work: Work, offerId: string): Promise<Audience | nu
     return mismatches(nurse, need).length === 0;
   });
   return {
-    news: { kind: 'offer', service, district, startAt, count: visits.length },
+    news: { kind: 'offer', service, district, startAt, count: sessions.length },
     userIds: matching.map((nurse) => nurse.userId),
   };
 }

@@ -1,12 +1,12 @@
 import type { SelectQueryBuilder } from 'kysely';
-import { pushRetryDelay } from '#lib/agenda/notifications/delivery';
+import { pushRetryDelay } from '#lib/push/delivery';
 import { MINUTE } from '#lib/time/vietnam-time';
 import type { Services, Work } from '../core/context';
+import type { PushSender, SendResult } from '../core/push-sender';
 import { fromJson } from '../database/columns';
 import type { Tables } from '../database/tables';
 import type { DeliveryRow } from '../database/tables/push';
 import { inTransaction } from '../database/transaction';
-import type { PushSender, SendResult } from './fcm';
 
 const SENDS_AT_ONCE = 50;
 /** Longer than one send can take with all of the library's own retries. */

@@ -1,7 +1,7 @@
-import { chunked, groupBy } from '#lib/collections';
-import { announce } from '#lib/agenda/notifications/announce';
-import { pushLifetimes } from '#lib/agenda/notifications/delivery';
 import type { Notice } from '#types/push/notice';
+import { chunked, groupBy } from '#lib/core/collections';
+import { announce } from '#lib/push/announce';
+import { pushLifetimes } from '#lib/push/delivery';
 import type { Services, Work } from '../core/context';
 import { newId } from '../core/ids';
 import { fromJson, ROWS_PER_INSERT, toFlag, toJson } from '../database/columns';

@@ -1,22 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { Agent } from 'node:https';
 import type { Messaging, TokenMessage } from 'firebase-admin/messaging';
-import type { Announcement } from '#types/push/push';
+import type { OutgoingPush, PushSender } from '../core/push-sender';
 
 const SILENCE_MS = 15_000;
-
-export interface OutgoingPush extends Announcement {
-  token: string;
-  /** A push that has to be sent twice replaces itself on the phone. */
-  tag: string;
-  ttlMs: number;
-}
-
-/** `refused` will fail the same way each time; `failed` may pass later. */
-export type SendResult =
-  { outcome: 'sent' } | { outcome: 'unregistered' | 'refused' | 'failed'; code: string };
-
-export type PushSender = (push: OutgoingPush) => Promise<SendResult>;
 
 const lastingFailures: Record<string, 'unregistered' | 'refused'> = {
   'messaging/registration-token-not-registered': 'unregistered',

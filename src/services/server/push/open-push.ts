@@ -3,13 +3,9 @@ import { readFileSync } from 'node:fs';
 import * as z from 'zod/mini';
 import { WebPushSettings } from '#types/push/push';
 import { OperatorError } from '../core/operator-error';
+import type { Push } from '../core/push-sender';
 import type { Settings } from '../core/settings';
-import { fcmSender, type PushSender } from './fcm';
-
-export interface Push {
-  send: PushSender;
-  web: WebPushSettings | null;
-}
+import { fcmSender } from './fcm';
 
 const ServiceAccountFile = z.object({
   project_id: z.string().check(z.minLength(1)),

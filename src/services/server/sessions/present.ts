@@ -1,7 +1,7 @@
 import { sql } from 'kysely';
-import { outcomeOf } from '#lib/sessions/outcome';
-import { MINUTE, toIso } from '#lib/time/vietnam-time';
 import type { Session, SessionCustomer } from '#types/sessions/session';
+import { outcomeOf } from '#lib/care/outcome';
+import { MINUTE, toIso } from '#lib/time/vietnam-time';
 import { type Flag, fromJson } from '../database/columns';
 import type { SessionRow } from '../database/tables/sessions';
 import { photoUrlOf } from '../photos/attach';
@@ -21,20 +21,20 @@ export function toSession(row: SessionView): Session {
 }
 
 /** Without the family, to which her access has ended, a nurse sees only time, service and status. */
-export function presentSession(row: NamedSession, family: SessionCustomer | null): Session {
+export function presentSession(row: NamedSession, customer: SessionCustomer | null): Session {
   const { changeKind, changedAt } = row;
-  const outcome = family && row.outcome ? fromJson(row.outcome) : blankOutcome;
+  const outcome = customer && row.outcome ? fromJson(row.outcome) : blankOutcome;
   return {
     id: row.id,
     customerId: row.customerId,
-    customer: family && {
-      motherName: family.motherName,
-      babyName: family.babyName,
-      phone: family.phone,
-      address: family.address,
-      district: family.district,
-      lat: family.lat,
-      lng: family.lng,
+    customer: customer && {
+      motherName: customer.motherName,
+      babyName: customer.babyName,
+      phone: customer.phone,
+      address: customer.address,
+      district: customer.district,
+      lat: customer.lat,
+      lng: customer.lng,
     },
     nurseId: row.nurseId,
     nurseName: row.nurseName,
@@ -62,7 +62,7 @@ export function presentSession(row: NamedSession, family: SessionCustomer | null
     issues: outcome.issues,
     dangerSigns: outcome.dangerSigns,
     tempOutOfRange: outcome.tempOutOfRange,
-    photoUrl: family && photoUrlOf(row.photoId),
-    missedReason: family && row.missedReason,
+    photoUrl: customer && photoUrlOf(row.photoId),
+    missedReason: customer && row.missedReason,
   };
 }

@@ -1,4 +1,4 @@
-import type { DangerSign } from '#types/sessions/report';
+import type { DangerSign } from '#types/care/outcome';
 import { defineMessages, plural } from '../define';
 
 const viSigns: Record<DangerSign, string> = {

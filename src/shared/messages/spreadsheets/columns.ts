@@ -1,4 +1,4 @@
-import type { ImportField } from '#types/desk/import';
+import type { ImportField } from '#types/imports/import';
 import { defineMessages } from '../define';
 
 /** The headers that templates and exports write, and that an import looks for first. */

@@ -19,7 +19,7 @@
     justify-content: space-between;
   }
 
-  .listing app-visit-list {
+  .listing app-session-list {
     max-width: 56rem;
   }
 }

@@ -40,7 +40,7 @@
     @if (showsLanes()) {
       <app-lanes [query]="query()" [unassignedCount]="summary.value()?.unassigned" />
     } @else {
-      <app-visit-list [query]="query()" />
+      <app-session-list [query]="query()" />
     }
   </div>
 </app-page>

@@ -1,31 +1,26 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
-import { ActivatedRoute, RouterLink, Router } from '@angular/router';
+import { ActivatedRoute, Router, RouterLink } from '@angular/router';
+import type { CalendarQuery } from '#types/calendar/calendar';
+import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
+import { closureMessages } from '#shared/messages/leave/closures';
+import { type CalendarAddress, calendarViews, daysShown, readAddress } from '#lib/calendar/address';
+import { describeDays } from '#lib/leave/describe';
+import { formatDay } from '#lib/text/format/dates';
+import { Clock } from '#services/device/core/clock';
 import { Page } from '#interfaces/app/ui/page/page';
 import { choicesOf } from '#interfaces/app/ui/parts/choice';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Segment } from '#interfaces/app/ui/parts/segment';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import {
-  type CalendarAddress,
-  calendarViews,
-  daysShown,
-  readAddress,
-} from '#lib/desk/calendar/address';
-import { formatDay } from '#lib/text/format/dates';
-import { describeDays } from '#lib/people/leave/describe';
-import { Clock } from '#services/device/clock';
-import { deskCalendarMessages } from '#shared/messages/desk/calendar';
-import { closureMessages } from '#shared/messages/desk/closures';
-import type { CalendarQuery } from '#types/desk/calendar';
 import { ClosureNotices } from './closure-notices';
 import { Desk, injectRoomForLanes } from './desk';
 import { CalendarFilters } from './filters/calendar-filters';
 import { DayStepper } from './filters/day-stepper';
 import { StateCounts } from './filters/state-counts';
 import { Lanes } from './lanes/lanes';
+import { SessionList } from './sessions/session-list';
 import { injectSummary } from './summary';
-import { VisitList } from './visits/visit-list';
 
 @Component({
   selector: 'app-calendar-page',
@@ -39,7 +34,7 @@ import { VisitList } from './visits/visit-list';
     RouterLink,
     Segment,
     StateCounts,
-    VisitList,
+    SessionList,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './calendar-page.html',

@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import type { Closure } from '#types/leave/leave';
+import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
 import { DaysPipe } from '#interfaces/app/ui/leave/days-pipe';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { deskCalendarMessages } from '#shared/messages/desk/calendar';
-import type { Closure } from '#types/people/leave';
 
 @Component({
   selector: 'app-closure-notices',

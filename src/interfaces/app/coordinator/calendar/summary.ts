@@ -1,8 +1,8 @@
 import { inject, type Signal } from '@angular/core';
-import { injectLoader, type Loader } from '#interfaces/app/ui/loading/loader';
+import type { CalendarQuery, CalendarSummary } from '#types/calendar/calendar';
+import { getCalendarSummary } from '#types/contract/calendar';
 import { Api } from '#services/device/api/api';
-import type { CalendarQuery, CalendarSummary } from '#types/desk/calendar';
-import { getCalendarSummary } from '#types/contract/desk/calendar';
+import { injectLoader, type Loader } from '#interfaces/app/ui/loading/loader';
 import { Desk, DESK_POLL } from './desk';
 
 export function injectSummary(query: Signal<CalendarQuery>): Loader<CalendarSummary> {

@@ -1,5 +1,12 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { ActivatedRoute, Router, RouterLink } from '@angular/router';
+import { listCustomers } from '#types/contract/customers';
+import { CustomerStatus, customerStatuses } from '#types/customers/customer';
+import { limits } from '#shared/limits';
+import { actionMessages } from '#shared/messages/core/actions';
+import { termMessages } from '#shared/messages/core/terms';
+import { customerListMessages } from '#shared/messages/customers/page';
+import { Api } from '#services/device/api/api';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { LoadMore } from '#interfaces/app/ui/loading/load-more';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
@@ -10,13 +17,6 @@ import { Icon } from '#interfaces/app/ui/parts/icon';
 import { SearchBox } from '#interfaces/app/ui/parts/search-box';
 import { Segment } from '#interfaces/app/ui/parts/segment';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { Api } from '#services/device/api/api';
-import { limits } from '#shared/limits';
-import { actionMessages } from '#shared/messages/common/actions';
-import { termMessages } from '#shared/messages/common/terms';
-import { customerListMessages } from '#shared/messages/coordinator/customer-page';
-import { listCustomers } from '#types/contract/customers';
-import { CustomerStatus, customerStatuses } from '#types/customer';
 import { CustomerRow } from './customer-row';
 
 /** The search and the filter live in the address, so Back, reload and links keep them. */

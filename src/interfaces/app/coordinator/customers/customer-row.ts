@@ -1,16 +1,16 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import type { Customer } from '#types/customers/customer';
+import { customerListMessages } from '#shared/messages/customers/page';
+import { describeBaby } from '#lib/care/describe';
+import { babyNamesOf } from '#lib/care/subjects';
+import { shortName } from '#lib/text/names';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import { CustomerBadge } from '#interfaces/app/ui/parts/status-badges';
 import { serviceIcon } from '#interfaces/app/ui/parts/tone';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 import { DistrictPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
-import { describeBaby } from '#lib/care/describe';
-import { babyNamesOf } from '#lib/care/subjects';
-import { shortName } from '#lib/text/names';
-import { customerListMessages } from '#shared/messages/coordinator/customer-page';
-import type { Customer } from '#types/customer';
 import { Progress } from './progress';
 
 /** Three lines on a phone, and the columns of a table on a laptop. */
@@ -19,19 +19,19 @@ import { Progress } from './progress';
   imports: [CustomerBadge, Disc, DistrictPipe, PhonePipe, Progress, RouterLink, ServicePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    @let family = customer();
-    <a class="pressable" [routerLink]="['/coordinator/customers', family.id]">
+    @let customer = this.customer();
+    <a class="pressable" [routerLink]="['/coordinator/customers', customer.id]">
       <app-disc class="laptop-only" [icon]="icon()" />
       <span class="who">
-        <span class="name">{{ family.erasedAt ? t().erased : family.motherName }}</span>
-        <span class="small muted laptop-only">{{ family.phone | phone }}{{ babies() }}</span>
+        <span class="name">{{ customer.erasedAt ? t().erased : customer.motherName }}</span>
+        <span class="small muted laptop-only">{{ customer.phone | phone }}{{ babies() }}</span>
       </span>
       <span class="what small muted">
-        {{ family.service | service: 'short' }} · {{ family.district | district }}
+        {{ customer.service | service: 'short' }} · {{ customer.district | district }}
       </span>
-      <span class="nurse small" [class.muted]="!family.nurseName">{{ staffing() }}</span>
-      <app-progress class="small muted" [customer]="family" />
-      <app-customer-badge [status]="family.status" />
+      <span class="nurse small" [class.muted]="!customer.nurseName">{{ staffing() }}</span>
+      <app-progress class="small muted" [customer]="customer" />
+      <app-customer-badge [status]="customer.status" />
     </a>
   `,
   styleUrl: './customer-row.css',

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import type { Customer } from '#types/customers/customer';
+import { customerListMessages } from '#shared/messages/customers/page';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { customerListMessages } from '#shared/messages/coordinator/customer-page';
-import type { Customer } from '#types/customer';
 
 /** "4/10 buổi" over a bar, which `--bar: none` hides. */
 @Component({
@@ -13,7 +13,7 @@ import type { Customer } from '#types/customer';
       <span class="numeric">{{ t().progress(done, total) }}</span>
       <span class="bar"><span [style.width.%]="(100 * done) / total"></span></span>
     } @else {
-      {{ t().noVisits }}
+      {{ t().noSessions }}
     }
   `,
   styles: `

@@ -60,7 +60,7 @@
           <dd>{{ session.startAt | dayTime }}</dd>
         </div>
         <div>
-          <dt>{{ t().family }}</dt>
+          <dt>{{ t().customer }}</dt>
           <dd>{{ session.customer?.motherName }}</dd>
         </div>
         <div>

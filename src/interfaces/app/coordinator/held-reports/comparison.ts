@@ -1,14 +1,14 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import type { HeldReport } from '#types/held-reports/held-report';
+import { heldReportMessages } from '#shared/messages/held-reports/held-reports';
 import { OutcomeView } from '#interfaces/app/ui/care/outcome-view';
 import { CallLink } from '#interfaces/app/ui/parts/call-link';
 import { SessionBadge } from '#interfaces/app/ui/parts/status-badges';
-import { Photo } from '#interfaces/app/ui/photo/photo';
+import { Photo } from '#interfaces/app/ui/photos/photo';
 import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
-import { heldReportMessages } from '#shared/messages/coordinator/held-reports';
-import type { HeldReport } from '#types/sessions/held-report';
 
 /** A held report beside its session's present state, with the differences marked. The choice goes inside. */
 @Component({

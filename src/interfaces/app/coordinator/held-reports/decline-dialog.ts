@@ -1,5 +1,8 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { NonNullableFormBuilder } from '@angular/forms';
+import { declineHeldReport } from '#types/contract/held-reports';
+import { heldReportMessages } from '#shared/messages/held-reports/held-reports';
+import { Api } from '#services/device/api/api';
 import { NotesField } from '#interfaces/app/ui/fields/notes-field';
 import { Dialog } from '#interfaces/app/ui/overlays/dialog';
 import { DialogRef } from '#interfaces/app/ui/overlays/dialogs';
@@ -8,9 +11,6 @@ import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { Api } from '#services/device/api/api';
-import { heldReportMessages } from '#shared/messages/coordinator/held-reports';
-import { declineHeldReport } from '#types/contract/sessions/held-reports';
 
 @Component({
   selector: 'app-decline-dialog',

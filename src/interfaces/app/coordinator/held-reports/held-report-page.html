@@ -1,46 +1,46 @@
-@let review = held.value();
+@let heldReport = held.value();
 <app-page
   [heading]="t().title"
-  [subheading]="review?.family?.motherName"
+  [subheading]="heldReport?.family?.motherName"
   back="/coordinator/today"
   width="wide"
   [refresh]="held"
 >
   <app-load-state [loader]="held" />
-  @if (review) {
-    @let decider = review.decidedByName ?? '';
-    @let decidedAt = review.decidedAt ?? review.heldAt | dayTime;
-    @if (review.status === 'accepted') {
+  @if (heldReport) {
+    @let decider = heldReport.decidedByName ?? '';
+    @let decidedAt = heldReport.decidedAt ?? heldReport.heldAt | dayTime;
+    @if (heldReport.status === 'accepted') {
       <app-notice tone="green" [heading]="t().accepted(decider, decidedAt)">
-        <a [routerLink]="['/coordinator/sessions', review.recordedSessionId]">
+        <a [routerLink]="['/coordinator/sessions', heldReport.recordedSessionId]">
           {{ t().openRecorded }}
         </a>
       </app-notice>
-    } @else if (review.status === 'declined') {
+    } @else if (heldReport.status === 'declined') {
       <app-notice tone="grey" icon="ban" [heading]="t().declined(decider, decidedAt)">
-        <span class="typed">{{ review.declineReason }}</span>
+        <span class="typed">{{ heldReport.declineReason }}</span>
       </app-notice>
-    } @else if (review.session && review.placements.length === 0) {
+    } @else if (heldReport.session && heldReport.placements.length === 0) {
       <app-notice tone="amber" [heading]="t().erased" />
-    } @else if (!review.session) {
+    } @else if (!heldReport.session) {
       <app-notice tone="amber" [heading]="t().situations.unknown">
         {{ t().bookAgain }}
         <a
           action
           class="button"
-          [routerLink]="'/coordinator/customers/' + (review.family?.id ?? '')"
+          [routerLink]="'/coordinator/customers/' + (heldReport.family?.id ?? '')"
         >
-          {{ review.family ? t().openFamily : t().findFamily }}
+          {{ heldReport.family ? t().openCustomer : t().findCustomer }}
         </a>
       </app-notice>
     } @else {
-      <app-notice tone="amber" [heading]="t().situations[situationOf(review)]" />
+      <app-notice tone="amber" [heading]="t().situations[situationOf(heldReport)]" />
     }
 
-    <app-comparison [held]="review">
+    <app-comparison [held]="heldReport">
       @if (ways().length > 0) {
         <fieldset #choices>
-          <legend class="strong">{{ review.session ? t().decision : t().whichVisit }}</legend>
+          <legend class="strong">{{ heldReport.session ? t().decision : t().whichSession }}</legend>
           <div class="list">
             @for (way of ways(); track way.key) {
               <label appRow [heading]="way.heading" [detail]="way.detail">
@@ -59,9 +59,9 @@
     </app-comparison>
   }
 
-  @if (review) {
+  @if (heldReport) {
     <div footer class="columns">
-      @if (review.status === 'held') {
+      @if (heldReport.status === 'held') {
         <button type="button" class="button outline tone-red" (click)="decline()">
           {{ t().decline }}
         </button>

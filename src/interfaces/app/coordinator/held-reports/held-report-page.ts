@@ -9,6 +9,13 @@ import {
   viewChild,
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { acceptHeldReport, getHeldReport } from '#types/contract/held-reports';
+import { Placement } from '#types/held-reports/held-report';
+import { heldReportMessages } from '#shared/messages/held-reports/held-reports';
+import { situationOf } from '#lib/held-reports/situation';
+import { formatDayTime } from '#lib/text/format/dates';
+import { Api } from '#services/device/api/api';
+import { isRefusal } from '#services/device/api/api-failure';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
@@ -21,13 +28,6 @@ import { injectAction } from '#interfaces/app/ui/saving/action';
 import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { failureText } from '#interfaces/app/ui/text/failure-text';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { situationOf } from '#lib/sessions/held-reports/situation';
-import { formatDayTime } from '#lib/text/format/dates';
-import { Api } from '#services/device/api/api';
-import { isRefusal } from '#services/device/api/api-failure';
-import { heldReportMessages } from '#shared/messages/coordinator/held-reports';
-import { acceptHeldReport, getHeldReport } from '#types/contract/sessions/held-reports';
-import { Placement } from '#types/sessions/held-report';
 import { Comparison } from './comparison';
 import { DeclineDialog } from './decline-dialog';
 
@@ -90,7 +90,7 @@ export class HeldReportPage {
   private readonly keys = computed(() => this.ways().map(({ key }) => key), {
     equal: (a, b) => a.join() === b.join(),
   });
-  /** Where there are several ways, none is chosen for her. Nor is a visit that is only a guess. */
+  /** Where there are several ways, none is chosen for the nurse. Nor is a visit that is only a guess. */
   protected readonly chosen = linkedSignal((): string | undefined => {
     const [only, ...others] = this.keys();
     return others.length === 0 ? Placement.safeParse(only).data : undefined;

@@ -1,15 +1,15 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import type { IssuedCode } from '#types/imports/import';
+import { accessMessages } from '#shared/messages/accounts/access';
+import { importMessages } from '#shared/messages/imports/imports';
+import { formatPhone } from '#lib/text/format/numbers';
+import { formatSignInCode } from '#lib/text/format/sign-in-code';
 import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
 import { Row } from '#interfaces/app/ui/parts/row';
 import { DownloadButton } from '#interfaces/app/ui/saving/download-button';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
-import { formatPhone } from '#lib/text/format/numbers';
-import { formatSignInCode } from '#lib/text/format/sign-in-code';
-import { importMessages } from '#shared/messages/spreadsheets/imports';
-import { accessMessages } from '#shared/messages/staff/access';
-import type { IssuedCode } from '#types/desk/import';
-import { CodeDialog } from '../people/accounts/code-dialog';
+import { CodeDialog } from '../accounts/code-dialog';
 
 /** Enough to hand out one by one; the file has them all. */
 const MOST_SHOWN = 300;
@@ -51,7 +51,7 @@ const MOST_SHOWN = 300;
       margin-block: 8px;
     }
     code {
-      font-family: ui-monospace, 'Roboto Mono', monospace;
+      font-customer: ui-monospace, 'Roboto Mono', monospace;
     }
   `,
 })

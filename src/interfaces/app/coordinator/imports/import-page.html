@@ -40,7 +40,7 @@
     @if (job.codes.length > 0) {
       <app-code-list [codes]="job.codes" />
     }
-    <app-import-review [job]="job" />
+    <app-import-preview [job]="job" />
   }
 
   @if (job && job.preview && (job.preview.created > 0 || job.stage === 'finished')) {

@@ -7,24 +7,24 @@ import {
   linkedSignal,
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { ImportKind, importKinds } from '#types/imports/import';
+import { actionMessages } from '#shared/messages/core/actions';
+import { fieldErrorMessages } from '#shared/messages/core/field-errors';
+import { importMessages } from '#shared/messages/imports/imports';
+import { ApiFailure, isRefusal } from '#services/device/api/api-failure';
+import { ImportRun } from '#services/device/imports/import-run';
 import { injectConfirm } from '#interfaces/app/ui/overlays/confirm';
 import { Page } from '#interfaces/app/ui/page/page';
-import { Disc } from '#interfaces/app/ui/parts/disc';
 import { choicesOf } from '#interfaces/app/ui/parts/choice';
+import { Disc } from '#interfaces/app/ui/parts/disc';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { Row } from '#interfaces/app/ui/parts/row';
 import { Segment } from '#interfaces/app/ui/parts/segment';
 import { failureText } from '#interfaces/app/ui/text/failure-text';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { AmountPipe } from '#interfaces/app/ui/text/number-pipes';
-import { ApiFailure, isRefusal } from '#services/device/api/api-failure';
-import { ImportRun } from '#services/device/imports/import-run';
-import { actionMessages } from '#shared/messages/common/actions';
-import { fieldErrorMessages } from '#shared/messages/common/field-errors';
-import { importMessages } from '#shared/messages/spreadsheets/imports';
-import { ImportKind, importKinds } from '#types/desk/import';
 import { CodeList } from './code-list';
-import { ImportReview } from './import-review';
+import { ImportPreview } from './import-preview';
 import { SourcePicker } from './source-picker';
 
 @Component({
@@ -33,7 +33,7 @@ import { SourcePicker } from './source-picker';
     AmountPipe,
     CodeList,
     Disc,
-    ImportReview,
+    ImportPreview,
     Notice,
     Page,
     RouterLink,

@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, inject, input, signal } from '@angular/core';
+import type { ImportProblem } from '#types/imports/import';
+import { actionMessages } from '#shared/messages/core/actions';
+import { importMessages } from '#shared/messages/imports/imports';
+import { explain } from '#lib/imports/explain';
+import { ImportRun } from '#services/device/imports/import-run';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { DownloadButton } from '#interfaces/app/ui/saving/download-button';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { explain } from '#lib/desk/spreadsheets/explain';
-import { ImportRun } from '#services/device/imports/import-run';
-import { actionMessages } from '#shared/messages/common/actions';
-import { importMessages } from '#shared/messages/spreadsheets/imports';
-import type { ImportProblem } from '#types/desk/import';
 
 const ROWS_AT_FIRST = 10;
 

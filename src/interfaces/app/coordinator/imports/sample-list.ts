@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import type { SampleRow } from '#types/imports/import';
+import { importMessages } from '#shared/messages/imports/imports';
 import { DayPipe, DurationPipe, WeekdaysPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { AmountPipe, PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 import { DistrictPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
-import { importMessages } from '#shared/messages/spreadsheets/imports';
-import type { SampleRow } from '#types/desk/import';
 
 /** The first good rows in the app's own words, with weekdays, so that a misread date stands out. */
 @Component({
@@ -38,15 +38,15 @@ import type { SampleRow } from '#types/desk/import';
             <p>{{ days | weekdays }}</p>
           } @else {
             <p>
-              @if (row.visits; as visits) {
-                <span>{{ t().visitsFrom(visits.count, visits.firstDay | day: 'full') }}</span>
+              @if (row.visits; as sessions) {
+                <span>{{ t().sessionsFrom(sessions.count, sessions.firstDay | day: 'full') }}</span>
                 <span class="small muted">
-                  {{ visits.clock }} · {{ visits.durationMin | duration }} ·
-                  {{ visits.weekdays | weekdays }} ·
+                  {{ sessions.clock }} · {{ sessions.durationMin | duration }} ·
+                  {{ sessions.weekdays | weekdays }} ·
                   {{ row.nurseName ?? t().noNurse }}
                 </span>
               } @else {
-                <span>{{ t().noVisits }}</span>
+                <span>{{ t().noSessions }}</span>
                 <span class="small muted">{{ row.nurseName ?? t().noNurse }}</span>
               }
             </p>

@@ -7,13 +7,6 @@ import {
   output,
 } from '@angular/core';
 import { FormControl } from '@angular/forms';
-import { SelectField } from '#interfaces/app/ui/fields/select-field';
-import { Badge } from '#interfaces/app/ui/parts/badge';
-import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { fieldAt, withColumn } from '#lib/desk/spreadsheets/column-map';
-import { columnLetter } from '#lib/desk/spreadsheets/table';
-import { columnMessages } from '#shared/messages/spreadsheets/columns';
-import { importMessages } from '#shared/messages/spreadsheets/imports';
 import {
   type ColumnMap,
   type ImportField,
@@ -21,7 +14,14 @@ import {
   type ImportKind,
   requiredFields,
   type SheetLayout,
-} from '#types/desk/import';
+} from '#types/imports/import';
+import { importMessages } from '#shared/messages/imports/imports';
+import { columnMessages } from '#shared/messages/spreadsheets/columns';
+import { fieldAt, withColumn } from '#lib/imports/column-map';
+import { columnLetter } from '#lib/spreadsheets/table';
+import { SelectField } from '#interfaces/app/ui/fields/select-field';
+import { Badge } from '#interfaces/app/ui/parts/badge';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
 
 /** How one sheet's columns were understood, and the way to say otherwise. */
 @Component({
@@ -59,7 +59,7 @@ export class SheetMapper {
     }));
     return [{ value: null, label: this.t().ignore }, ...fields];
   });
-  /** A problem opens it, and mending the problem does not shut it under her hand. */
+  /** A problem opens it, and mending the problem does not shut it under the nurse's hand. */
   protected readonly isOpen = linkedSignal<boolean, boolean>({
     source: this.hasProblems,
     computation: (hasProblems, before) => hasProblems || (before?.value ?? false),

@@ -7,15 +7,15 @@ import {
   output,
   signal,
 } from '@angular/core';
+import { getImportTemplate } from '#types/contract/imports';
+import { type ImportKind, requiredFields, templateFields } from '#types/imports/import';
+import { importMessages } from '#shared/messages/imports/imports';
+import { columnMessages } from '#shared/messages/spreadsheets/columns';
+import { Api } from '#services/device/api/api';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import { DownloadButton } from '#interfaces/app/ui/saving/download-button';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { Api } from '#services/device/api/api';
-import { columnMessages } from '#shared/messages/spreadsheets/columns';
-import { importMessages } from '#shared/messages/spreadsheets/imports';
-import { getImportTemplate } from '#types/contract/desk/spreadsheets';
-import { type ImportKind, requiredFields, templateFields } from '#types/desk/import';
 
 /** A file, chosen or dropped, or pasted cells, beside what the columns should be. */
 @Component({

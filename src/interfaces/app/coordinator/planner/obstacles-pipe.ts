@@ -1,9 +1,9 @@
 import { Pipe, type PipeTransform } from '@angular/core';
-import { LanguagePipe } from '#interfaces/app/ui/text/language-pipe';
+import type { Language } from '#types/accounts/account';
+import type { Suggestion } from '#types/planner/plan';
+import { nursePickerMessages } from '#shared/messages/planner/nurse-picker';
 import { formatDay, formatDayTime } from '#lib/text/format/dates';
-import { nursePickerMessages } from '#shared/messages/coordinator/nurse-picker';
-import type { Language } from '#types/people/account';
-import type { Suggestion } from '#types/desk/plan';
+import { LanguagePipe } from '#interfaces/app/ui/text/language-pipe';
 
 /** "Trùng giờ T3 05/01 · 09:00; Ngoài khu vực" */
 export function obstaclesText(obstacles: Suggestion['obstacles'], language: Language): string {

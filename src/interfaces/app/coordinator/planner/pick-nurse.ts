@@ -1,6 +1,6 @@
 import { inject } from '@angular/core';
+import type { Suggestion } from '#types/planner/plan';
 import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
-import type { Suggestion } from '#types/desk/plan';
 import type { NurseQuestion, PickerOptions } from './picker/nurse-picker';
 
 /**

@@ -1,10 +1,10 @@
 import { inject } from '@angular/core';
-import { Drafts } from '#services/device/account/drafts';
-import { Api } from '#services/device/api/api';
-import { poll, quietly, USUAL_POLL_MS } from '#services/device/polling';
 import { getCustomer } from '#types/contract/customers';
 import { getDeletionRequest } from '#types/contract/privacy';
-import { getSession } from '#types/contract/sessions/sessions';
+import { getSession } from '#types/contract/sessions';
+import { Drafts } from '#services/device/accounts/drafts';
+import { Api } from '#services/device/api/api';
+import { poll, quietly, USUAL_POLL_MS } from '#services/device/core/polling';
 
 /** The drafts that copy a stored record, each named with its kind and id. */
 const RECORD_DRAFT = /^(customer|nurse|record|correction)[ .]([\da-f-]{36})/;

@@ -1,14 +1,14 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { dismissDeletionRequest, eraseNurse, getDeletionRequest } from '#types/contract/privacy';
+import type { NurseProfile } from '#types/nurses/nurse';
+import { erasureMessages } from '#shared/messages/privacy/erasure';
+import { Api } from '#services/device/api/api';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { injectConfirm } from '#interfaces/app/ui/overlays/confirm';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { injectAction } from '#interfaces/app/ui/saving/action';
 import { DayPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { Api } from '#services/device/api/api';
-import { erasureMessages } from '#shared/messages/coordinator/erasure';
-import { dismissDeletionRequest, eraseNurse, getDeletionRequest } from '#types/contract/privacy';
-import type { NurseProfile } from '#types/people/nurse';
 
 /** Shows once a nurse has asked for her account to be deleted, or has been deactivated. */
 @Component({

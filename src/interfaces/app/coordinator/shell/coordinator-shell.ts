@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { TabBar } from '#interfaces/app/ui/page/tab-bar';
-import { UrgentBanner } from '../alerts/urgent-banner';
+import { UrgentBanner } from '../care/urgent-banner';
 import { dropErasedDrafts } from '../privacy/erased-drafts';
 import { injectPlaces } from './places';
 import { SideMenu } from './side-menu';

@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { SignOutButton } from '#interfaces/app/ui/account/sign-out-button';
+import { navigationMessages } from '#shared/messages/core/navigation';
+import { Account } from '#services/device/accounts/account';
+import { SignOutButton } from '#interfaces/app/ui/accounts/sign-out-button';
 import { Page } from '#interfaces/app/ui/page/page';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import { Row } from '#interfaces/app/ui/parts/row';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { Account } from '#services/device/account/account';
-import { navigationMessages } from '#shared/messages/common/navigation';
 import { injectPlaces } from './places';
 
 @Component({

@@ -1,8 +1,8 @@
 import { computed, inject, type Signal } from '@angular/core';
+import { navigationMessages } from '#shared/messages/core/navigation';
+import { Attention } from '#services/device/attention/attention';
 import type { Tab } from '#interfaces/app/ui/page/tab-bar';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { Attention } from '#services/device/attention/attention';
-import { navigationMessages } from '#shared/messages/common/navigation';
 
 export interface Places {
   /** A phone's tabs. */

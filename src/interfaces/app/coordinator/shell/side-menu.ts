@@ -1,13 +1,13 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { navigationMessages } from '#shared/messages/core/navigation';
+import { Account } from '#services/device/accounts/account';
+import { CompanyStore } from '#services/device/company/company-store';
 import { Navigation } from '#interfaces/app/ui/page/navigation';
 import type { Tab } from '#interfaces/app/ui/page/tab-bar';
-import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Disc } from '#interfaces/app/ui/parts/disc';
+import { Icon } from '#interfaces/app/ui/parts/icon';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { Account } from '#services/device/account/account';
-import { CompanyStore } from '#services/device/company-store';
-import { navigationMessages } from '#shared/messages/common/navigation';
 import { placeOf } from './places';
 
 @Component({

@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { actionMessages } from '#shared/messages/core/actions';
+import { stateMessages } from '#shared/messages/core/states';
+import { sessionMessages } from '#shared/messages/sessions/own';
+import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { Skeleton } from '#interfaces/app/ui/loading/skeleton';
 import { injectAction } from '#interfaces/app/ui/saving/action';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { AgendaStore } from '#services/device/agenda/agenda-store';
-import { actionMessages } from '#shared/messages/common/actions';
-import { stateMessages } from '#shared/messages/common/states';
-import { visitMessages } from '#shared/messages/nurse/visit';
 
 /** Stands in for a screen until the phone has an agenda to show. */
 @Component({
@@ -40,7 +40,7 @@ import { visitMessages } from '#shared/messages/nurse/visit';
 })
 export class AgendaGate {
   protected readonly agenda = inject(AgendaStore);
-  protected readonly t = injectMessages(visitMessages);
+  protected readonly t = injectMessages(sessionMessages);
   protected readonly states = injectMessages(stateMessages);
   protected readonly actions = injectMessages(actionMessages);
   protected readonly retry = injectAction(() => this.agenda.refresh());

@@ -1,20 +1,20 @@
 import { computed, inject, type Signal } from '@angular/core';
-import { injectLoader, type Loadable } from '#interfaces/app/ui/loading/loader';
-import type { Reloadable } from '#interfaces/app/ui/page/page';
-import type { Visit } from '#lib/agenda/visits';
+import type { Alert } from '#types/care/alert';
+import { listAlerts } from '#types/contract/care';
+import { getCustomer } from '#types/contract/customers';
+import { getSession, listSessions } from '#types/contract/sessions';
+import type { Customer } from '#types/customers/customer';
+import type { Session } from '#types/sessions/session';
+import type { AgendaSession } from '#lib/agenda/view';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { Api } from '#services/device/api/api';
-import type { Alert } from '#types/sessions/alert';
-import { listAlerts } from '#types/contract/sessions/alerts';
-import { getCustomer } from '#types/contract/customers';
-import { getSession, listSessions } from '#types/contract/sessions/sessions';
-import type { Customer } from '#types/customer';
-import type { Session } from '#types/sessions/session';
+import { injectLoader, type Loadable } from '#interfaces/app/ui/loading/loader';
+import type { Reloadable } from '#interfaces/app/ui/page/page';
 
 // The phone's store answers at once and offline. Only what it does not hold, such as a family that
 // finished months ago, is asked of the server.
 
-export function asVisit(session: Session): Visit {
+export function asSession(session: Session): AgendaSession {
   return { ...session, sync: null, declineReason: null, photoPending: false, conflict: null };
 }
 
@@ -41,28 +41,28 @@ function injectStoredOrFetched<Value>(
   return { value, fallback };
 }
 
-export function injectVisit(id: () => string): Found<Visit> {
+export function injectSession(id: () => string): Found<AgendaSession> {
   const agenda = inject(AgendaStore);
   const api = inject(Api);
   return injectStoredOrFetched(
-    () => agenda.visit(id()),
+    () => agenda.session(id()),
     async () => {
       const session = await api.call(getSession, { params: { id: id() } });
       // A push can open a visit before the store has heard of it.
       void agenda.refresh();
-      return asVisit(session);
+      return asSession(session);
     },
   );
 }
 
-export interface FamilyRecord {
+export interface CustomerRecord {
   customer: Customer;
   /** Every nurse's, earliest first. */
-  visits: Visit[];
+  sessions: AgendaSession[];
   alerts: Alert[];
 }
 
-export function injectFamily(customerId: () => string | undefined): Found<FamilyRecord> {
+export function injectCustomer(customerId: () => string | undefined): Found<CustomerRecord> {
   const agenda = inject(AgendaStore);
   const api = inject(Api);
   const wanted = computed(customerId);
@@ -71,7 +71,7 @@ export function injectFamily(customerId: () => string | undefined): Found<Family
     const customer = agenda.customer(wanted() ?? '');
     if (!customer) return undefined;
     const alerts = agenda.alerts().filter((alert) => alert.customerId === customer.id);
-    return { customer, visits: agenda.visitsOf(customer.id), alerts };
+    return { customer, sessions: agenda.sessionsOf(customer.id), alerts };
   });
 
   return injectStoredOrFetched(stored, async () => {
@@ -82,6 +82,6 @@ export function injectFamily(customerId: () => string | undefined): Found<Family
       api.all(listSessions, { query: { customerId: id } }),
       api.all(listAlerts, { params: { id } }),
     ]);
-    return { customer, visits: sessions.map(asVisit), alerts };
+    return { customer, sessions: sessions.map(asSession), alerts };
   });
 }

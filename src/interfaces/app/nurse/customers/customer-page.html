@@ -41,19 +41,19 @@
 
     @if (customer.notes || customer.offerNote) {
       <section class="card stack">
-        <h2>{{ visitWords().officeNotes }}</h2>
+        <h2>{{ sessionWords().officeNotes }}</h2>
         @for (note of [customer.offerNote, customer.notes]; track $index) {
           <p class="typed" [hidden]="!note">{{ note }}</p>
         }
       </section>
     }
 
-    <app-growth [family]="customer" [sessions]="record.visits" />
+    <app-growth [customer]="customer" [sessions]="record.sessions" />
 
     <app-answered-alerts [alerts]="record.alerts" [babyNames]="babyNames()" />
 
     <h2>{{ t().sessions }}</h2>
-    <app-family-visits [record]="record" />
+    <app-customer-sessions [record]="record" />
   } @else if (agenda.state() === 'ready') {
     <app-load-state [loader]="found.fallback" />
   } @else {

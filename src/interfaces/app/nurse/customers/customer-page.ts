@@ -1,4 +1,15 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import type { Baby } from '#types/customers/customer';
+import { nurseCustomerMessages } from '#shared/messages/customers/own-list';
+import { sessionMessages } from '#shared/messages/sessions/own';
+import { describeAge, describeBaby } from '#lib/care/describe';
+import { babiesInCare, babyNamesOf } from '#lib/care/subjects';
+import { isCurrent } from '#lib/customers/own-list';
+import { formatDay } from '#lib/text/format/dates';
+import { formatNumber } from '#lib/text/format/numbers';
+import { Account } from '#services/device/accounts/account';
+import { AgendaStore } from '#services/device/agenda/agenda-store';
+import { Clock } from '#services/device/core/clock';
 import { AlertNotice } from '#interfaces/app/ui/care/alert-notice';
 import { AnsweredAlerts } from '#interfaces/app/ui/care/answered-alerts';
 import { Growth } from '#interfaces/app/ui/care/growth/growth';
@@ -12,21 +23,10 @@ import { AddressPipe } from '#interfaces/app/ui/text/address-pipe';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
-import { describeAge, describeBaby } from '#lib/care/describe';
-import { babiesInCare, babyNamesOf } from '#lib/care/subjects';
-import { isCurrent } from '#lib/customers/own-list';
-import { formatDay } from '#lib/text/format/dates';
-import { formatNumber } from '#lib/text/format/numbers';
-import { Account } from '#services/device/account/account';
-import { AgendaStore } from '#services/device/agenda/agenda-store';
-import { Clock } from '#services/device/clock';
-import { visitMessages } from '#shared/messages/nurse/visit';
-import { nurseCustomerMessages } from '#shared/messages/nurse/customers';
-import type { Baby } from '#types/customer';
 import { AgendaGate } from '../agenda/agenda-gate';
-import { injectAgendaRefresh, injectFamily } from '../agenda/records';
-import { ContactButtons } from '../visits/contact-buttons';
-import { FamilyVisits } from './family-visits';
+import { injectAgendaRefresh, injectCustomer } from '../agenda/records';
+import { ContactButtons } from '../sessions/contact-buttons';
+import { CustomerSessions } from './customer-sessions';
 
 @Component({
   selector: 'app-customer-page',
@@ -37,7 +37,7 @@ import { FamilyVisits } from './family-visits';
     AnsweredAlerts,
     ContactButtons,
     CustomerBadge,
-    FamilyVisits,
+    CustomerSessions,
     Growth,
     IconLine,
     LoadState,
@@ -57,12 +57,12 @@ export class CustomerPage {
   private readonly language = injectLanguage();
 
   protected readonly t = injectMessages(nurseCustomerMessages);
-  protected readonly visitWords = injectMessages(visitMessages);
+  protected readonly sessionWords = injectMessages(sessionMessages);
   protected readonly agenda = inject(AgendaStore);
   protected readonly refresh = injectAgendaRefresh();
   protected readonly isCurrent = isCurrent;
   protected readonly serviceIcon = serviceIcon;
-  protected readonly found = injectFamily(this.id);
+  protected readonly found = injectCustomer(this.id);
   protected readonly customer = computed(() => this.found.value()?.customer);
   protected readonly babyNames = computed(() => babyNamesOf(this.customer()));
   protected readonly mainNurse = computed(() =>

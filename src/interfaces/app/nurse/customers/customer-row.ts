@@ -1,42 +1,42 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import type { Customer } from '#types/customers/customer';
+import { termMessages } from '#shared/messages/core/terms';
+import { nurseCustomerMessages } from '#shared/messages/customers/own-list';
+import { nextSession } from '#lib/agenda/next-session';
+import { describeBabies } from '#lib/care/describe';
+import { babiesInCare } from '#lib/care/subjects';
+import { isCurrent } from '#lib/customers/own-list';
+import { districtName } from '#lib/places/district-name';
+import { formatClock, formatNearDay } from '#lib/text/format/dates';
+import { Account } from '#services/device/accounts/account';
+import { AgendaStore } from '#services/device/agenda/agenda-store';
+import { Clock } from '#services/device/core/clock';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import { Row } from '#interfaces/app/ui/parts/row';
 import { CustomerBadge } from '#interfaces/app/ui/parts/status-badges';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { describeBabies } from '#lib/care/describe';
-import { babiesInCare } from '#lib/care/subjects';
-import { isCurrent } from '#lib/customers/own-list';
-import { formatClock, formatNearDay } from '#lib/text/format/dates';
-import { districtName } from '#lib/places/district-name';
-import { nextVisit } from '#lib/agenda/schedule/next-visit';
-import { Account } from '#services/device/account/account';
-import { AgendaStore } from '#services/device/agenda/agenda-store';
-import { Clock } from '#services/device/clock';
-import { termMessages } from '#shared/messages/common/terms';
-import { nurseCustomerMessages } from '#shared/messages/nurse/customers';
-import type { Customer } from '#types/customer';
 
 @Component({
   selector: 'app-customer-row',
   imports: [CustomerBadge, Disc, RouterLink, Row],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    @let family = customer();
+    @let record = customer();
     <a
       appRow
-      [routerLink]="['/nurse/customers', family.id]"
-      [heading]="family.motherName"
+      [routerLink]="['/nurse/customers', record.id]"
+      [heading]="record.motherName"
       [detail]="detail()"
     >
-      <app-disc start [name]="family.motherName" [tone]="isCurrent(family) ? 'teal' : 'grey'" />
-      @if (isCurrent(family)) {
+      <app-disc start [name]="record.motherName" [tone]="isCurrent(record) ? 'teal' : 'grey'" />
+      @if (isCurrent(record)) {
         <span class="small spread">
           <span class="toned">{{ next() }}</span>
-          <span class="muted numeric">{{ t().done(family.visitsDone, family.visitsTotal) }}</span>
+          <span class="muted numeric">{{ t().done(record.visitsDone, record.visitsTotal) }}</span>
         </span>
       } @else {
-        <app-customer-badge class="status" [status]="family.status" />
+        <app-customer-badge class="status" [status]="record.status" />
       }
     </a>
   `,
@@ -54,9 +54,9 @@ export class CustomerRow {
   protected readonly t = injectMessages(nurseCustomerMessages);
   protected readonly isCurrent = isCurrent;
   protected readonly next = computed(() => {
-    const visits = this.agenda.visitsOf(this.customer().id);
-    const hers = visits.filter(({ nurseId }) => nurseId === this.account.id());
-    const startAt = nextVisit(hers, this.clock.now())?.startAt;
+    const sessions = this.agenda.sessionsOf(this.customer().id);
+    const hers = sessions.filter(({ nurseId }) => nurseId === this.account.id());
+    const startAt = nextSession(hers, this.clock.now())?.startAt;
     if (!startAt) return '';
     return `${formatNearDay(startAt, this.clock.today(), this.language())} · ${formatClock(startAt)}`;
   });

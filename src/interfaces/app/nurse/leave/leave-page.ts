@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
+import { leaveMessages } from '#shared/messages/leave/leave';
 import { LeaveList } from '#interfaces/app/ui/leave/leave-list';
 import { Page } from '#interfaces/app/ui/page/page';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { leaveMessages } from '#shared/messages/desk/leave';
 
 @Component({
   selector: 'app-leave-page',

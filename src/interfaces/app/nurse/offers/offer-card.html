@@ -1,6 +1,6 @@
 <div class="spread">
   <h2 class="title">{{ offer().service | service }}</h2>
-  <app-badge>{{ t().visits(offer().sessions.length) }}</app-badge>
+  <app-badge>{{ t().sessions(offer().sessions.length) }}</app-badge>
 </div>
 @if (otherServices().length > 0) {
   <app-icon-line icon="add">{{ t().with(otherServices() | service) }}</app-icon-line>

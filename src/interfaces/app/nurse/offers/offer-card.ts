@@ -1,14 +1,14 @@
 import { ChangeDetectionStrategy, Component, computed, input, output, signal } from '@angular/core';
+import type { Offer } from '#types/offers/offer';
+import { offerMessages } from '#shared/messages/offers/offers';
+import { distinct } from '#lib/core/collections';
+import { rhythmOf } from '#lib/offers/rhythm';
+import { formatClock, formatDay, formatDuration, formatWeekdays } from '#lib/text/format/dates';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { IconLine } from '#interfaces/app/ui/parts/icon-line';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { DistrictPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
-import { distinct } from '#lib/collections';
-import { formatClock, formatDay, formatDuration, formatWeekdays } from '#lib/text/format/dates';
-import { rhythmOf } from '#lib/offers/rhythm';
-import { offerMessages } from '#shared/messages/nurse/offers';
-import type { Offer } from '#types/offer';
 import { OfferFit } from './offer-fit';
 import { OfferTimes } from './offer-times';
 
@@ -50,7 +50,9 @@ export class OfferCard {
   protected readonly unfolded = signal(false);
   protected readonly otherServices = computed(() => {
     const { service, sessions } = this.offer();
-    return distinct(sessions.map((visit) => visit.service)).filter((other) => other !== service);
+    return distinct(sessions.map((session) => session.service)).filter(
+      (other) => other !== service,
+    );
   });
   /** "Từ T5 07/01 · 15:30 · hằng ngày" */
   protected readonly when = computed(() => {

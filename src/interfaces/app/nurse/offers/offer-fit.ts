@@ -1,13 +1,13 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import type { Fit } from '#types/booking/fit';
+import { offerMessages } from '#shared/messages/offers/offers';
+import { distinct } from '#lib/core/collections';
+import { startDayOf } from '#lib/sessions/days';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import type { Look } from '#interfaces/app/ui/parts/tone';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { distinct } from '#lib/collections';
-import { startDayOf } from '#lib/agenda/schedule/days';
-import { offerMessages } from '#shared/messages/nurse/offers';
-import type { Fit } from '#types/sessions/booking';
 
-/** How an offer suits her calendar. Only an overlap stops her from accepting. */
+/** How an offer suits the nurse's calendar. Only an overlap stops her from accepting. */
 @Component({
   selector: 'app-offer-fit',
   imports: [Badge],

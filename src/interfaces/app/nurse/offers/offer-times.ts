@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import type { Offer } from '#types/offers/offer';
+import type { NewSession } from '#types/sessions/session';
+import { offerMessages } from '#shared/messages/offers/offers';
+import { startDayOf } from '#lib/sessions/days';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { DayPipe, SpanPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
-import { startDayOf } from '#lib/agenda/schedule/days';
-import { offerMessages } from '#shared/messages/nurse/offers';
-import type { Offer } from '#types/offer';
-import type { NewSession } from '#types/sessions/session';
 
 /** Every visit of an offer, with what speaks against each. */
 @Component({
@@ -15,15 +15,15 @@ import type { NewSession } from '#types/sessions/session';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <ol class="small numeric">
-      @for (visit of offer().sessions; track $index) {
+      @for (session of offer().sessions; track $index) {
         <li class="spread">
           <span>
-            {{ visit.startAt | day }} · {{ visit | span }}
-            @if (visit.service !== offer().service) {
-              · {{ visit.service | service: 'short' }}
+            {{ session.startAt | day }} · {{ session | span }}
+            @if (session.service !== offer().service) {
+              · {{ session.service | service: 'short' }}
             }
           </span>
-          @if (markOf(visit); as mark) {
+          @if (markOf(session); as mark) {
             <app-badge [tone]="mark === 'clash' ? 'red' : 'amber'">{{ t().marks[mark] }}</app-badge>
           }
         </li>
@@ -36,11 +36,11 @@ export class OfferTimes {
   readonly offer = input.required<Offer>();
   protected readonly t = injectMessages(offerMessages);
 
-  protected markOf(visit: NewSession): 'clash' | 'tightRide' | 'dayOff' | null {
+  protected markOf(session: NewSession): 'clash' | 'tightRide' | 'dayOff' | null {
     const { fit } = this.offer();
-    const isThis = ({ startAt }: { startAt: string }): boolean => startAt === visit.startAt;
+    const isThis = ({ startAt }: { startAt: string }): boolean => startAt === session.startAt;
     if (fit?.clashes.some(isThis)) return 'clash';
-    if (fit?.daysOff.some(({ day }) => day === startDayOf(visit))) return 'dayOff';
+    if (fit?.daysOff.some(({ day }) => day === startDayOf(session))) return 'dayOff';
     return fit?.tightRides.some(isThis) ? 'tightRide' : null;
   }
 }

@@ -1,5 +1,16 @@
 import { ChangeDetectionStrategy, Component, inject, linkedSignal, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { claimOffer } from '#types/contract/booking';
+import { listOffers } from '#types/contract/offers';
+import type { Offer } from '#types/offers/offer';
+import { navigationMessages } from '#shared/messages/core/navigation';
+import { offerMessages } from '#shared/messages/offers/offers';
+import { formatClock, formatDayTime } from '#lib/text/format/dates';
+import { AgendaStore } from '#services/device/agenda/agenda-store';
+import { Api } from '#services/device/api/api';
+import { ApiFailure } from '#services/device/api/api-failure';
+import { Connectivity } from '#services/device/core/connectivity';
+import { USUAL_POLL_MS } from '#services/device/core/polling';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
@@ -10,17 +21,7 @@ import { Notice } from '#interfaces/app/ui/parts/notice';
 import { injectAction } from '#interfaces/app/ui/saving/action';
 import { failureText } from '#interfaces/app/ui/text/failure-text';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { formatClock, formatDayTime } from '#lib/text/format/dates';
-import { AgendaStore } from '#services/device/agenda/agenda-store';
-import { Api } from '#services/device/api/api';
-import { ApiFailure } from '#services/device/api/api-failure';
-import { Connectivity } from '#services/device/connectivity';
-import { USUAL_POLL_MS } from '#services/device/polling';
-import { navigationMessages } from '#shared/messages/common/navigation';
-import { offerMessages } from '#shared/messages/nurse/offers';
-import { claimOffer, listOffers } from '#types/contract/offers';
-import type { Offer } from '#types/offer';
-import { ConfirmProfileNotice } from '../profile/confirm-profile-notice';
+import { ConfirmProfileNotice } from '../nurses/confirm-profile-notice';
 import { OfferCard } from './offer-card';
 
 interface Refused {
@@ -62,7 +63,7 @@ export class OffersPage {
   private readonly navigation = inject(Navigation);
   private readonly toasts = inject(Toasts);
   private readonly language = injectLanguage();
-  /** The place that each offer was first shown in: a new one must not slide under her thumb. */
+  /** The place that each offer was first shown in: a new one must not slide under the nurse's thumb. */
   private readonly places = new Map<string, number>();
 
   protected readonly t = injectMessages(offerMessages);

@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { sessionMessages } from '#shared/messages/sessions/own';
 import { describeBaby, describeReadings } from '#lib/care/describe';
 import type { DoorSummary } from '#lib/care/door-summary';
-import { visitTime } from '#lib/care/measurements';
+import { sessionTime } from '#lib/care/measurements';
 import type { BabyNames } from '#lib/care/subjects';
 import { formatDay } from '#lib/text/format/dates';
 import { shortName } from '#lib/text/names';
-import { visitMessages } from '#shared/messages/nurse/visit';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 
 /** The office's notes, and what the last visits found, whoever did them. */
 @Component({
@@ -32,7 +32,7 @@ export class DoorCard {
 
   private readonly language = injectLanguage();
 
-  protected readonly t = injectMessages(visitMessages);
+  protected readonly t = injectMessages(sessionMessages);
   protected readonly facts = computed(() => {
     const [t, language] = [this.t(), this.language()];
     const { lastReadings, lastNoted } = this.summary();
@@ -41,7 +41,7 @@ export class DoorCard {
       value: describeReadings(last, language),
     }));
     const notes = (lastNoted ? [lastNoted] : []).map((last) => ({
-      name: t.lastNotes(formatDay(visitTime(last), language), shortName(last.nurseName ?? '')),
+      name: t.lastNotes(formatDay(sessionTime(last), language), shortName(last.nurseName ?? '')),
       value: [last.motherNotes, last.issues].filter(Boolean).join('\n'),
     }));
     const office = { name: t.officeNotes, value: this.officeNotes() };

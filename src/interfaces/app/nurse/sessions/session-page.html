@@ -1,55 +1,55 @@
 <app-page
   back="/nurse/schedule"
-  [heading]="visit()?.customer?.motherName ?? t().title"
+  [heading]="session()?.customer?.motherName ?? t().title"
   [subheading]="babyLine()"
   [refresh]="refresh"
-  [showing]="visit()?.status"
+  [showing]="session()?.status"
 >
-  @if (visit(); as visit) {
-    @if (visit.conflict; as conflict) {
+  @if (session(); as session) {
+    @if (session.conflict; as conflict) {
       <app-notice tone="amber" [heading]="t().conflicts[conflict]">{{
         t().conflictHint
       }}</app-notice>
     }
-    @if (visit.sync === 'declined') {
-      <app-notice tone="amber" [heading]="t().declined">{{ visit.declineReason }}</app-notice>
+    @if (session.sync === 'declined') {
+      <app-notice tone="amber" [heading]="t().declined">{{ session.declineReason }}</app-notice>
     }
     @if (isOpen()) {
-      @for (alert of familyAlerts(); track alert.id) {
+      @for (alert of customerAlerts(); track alert.id) {
         <app-alert-notice [alert]="alert" [babyNames]="babyNames()" />
       }
     } @else {
-      <app-visit-alert
-        [visit]="visit"
+      <app-session-alert
+        [session]="session"
         [customer]="customer()"
-        [alerts]="family()?.alerts ?? agenda.alerts()"
+        [alerts]="record()?.alerts ?? agenda.alerts()"
       />
     }
 
     <section class="card stack">
       <div class="cluster tight">
-        <app-session-badge [status]="visit.status" />
-        <app-sync-badge [visit]="visit" />
+        <app-session-badge [status]="session.status" />
+        <app-sync-badge [session]="session" />
       </div>
       <div>
-        <h2 class="title numeric">{{ visit | span }} · {{ visit.startAt | day: 'long' }}</h2>
+        <h2 class="title numeric">{{ session | span }} · {{ session.startAt | day: 'long' }}</h2>
         @if (nightEnd(); as end) {
           <p class="small muted">{{ t().overnight(end | day: 'long') }}</p>
         }
-        @if (isOpen() && visit.change?.kind === 'moved') {
-          <p class="small muted">{{ t().movedFrom(visit.change?.previousStartAt | dayTime) }}</p>
+        @if (isOpen() && session.change?.kind === 'moved') {
+          <p class="small muted">{{ t().movedFrom(session.change?.previousStartAt | dayTime) }}</p>
         }
       </div>
-      <app-icon-line [icon]="serviceIcon(visit.service)"
+      <app-icon-line [icon]="serviceIcon(session.service)"
         ><span class="spread"
-          >{{ visit.service | service }} <app-visit-number [visit]="visit" /></span
+          >{{ session.service | service }} <app-session-number [session]="session" /></span
       ></app-icon-line>
       @if (!isHers()) {
         <app-icon-line icon="person">
-          {{ visit.nurseName ? t().colleague(visit.nurseName) : t().unassigned }}
+          {{ session.nurseName ? t().colleague(session.nurseName) : t().unassigned }}
         </app-icon-line>
       }
-      @if (visit.customer; as customer) {
+      @if (session.customer; as customer) {
         @if (customer.address) {
           <app-icon-line icon="location">{{ customer | address }}</app-icon-line>
           <app-icon-line icon="phone"
@@ -70,17 +70,17 @@
           [officeNotes]="customer()?.notes ?? ''"
         />
       }
-    } @else if (visit.customer && visit.status !== 'cancelled') {
+    } @else if (session.customer && session.status !== 'cancelled') {
       <section class="card stack">
         <div class="spread">
           <h2>{{ t().report }}</h2>
-          <span class="small muted">{{ visit.completedAt ?? visit.missedAt | dayTime }}</span>
+          <span class="small muted">{{ session.completedAt ?? session.missedAt | dayTime }}</span>
         </div>
-        <app-outcome [report]="visit" [service]="visit.service" [babyNames]="babyNames()" />
-        @if (visit.sync === 'pending') {
+        <app-outcome [report]="session" [service]="session.service" [babyNames]="babyNames()" />
+        @if (session.sync === 'pending') {
           <p class="small muted">{{ t().correctAfterSync }}</p>
         }
-        @if (visit.photoUrl ?? ownPhoto(); as photo) {
+        @if (session.photoUrl ?? ownPhoto(); as photo) {
           <app-photo [src]="photo" [label]="words().photo" />
         }
       </section>
@@ -114,7 +114,7 @@
     <app-agenda-gate />
   }
 
-  @if (isOpen() && isHers() && visit(); as visit) {
-    <app-visit-action footer [visit]="visit" />
+  @if (isOpen() && isHers() && session(); as session) {
+    <app-session-action footer [session]="session" />
   }
 </app-page>

@@ -1,5 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { correctableUntil } from '#lib/care/correction';
+import { describeBabies } from '#lib/care/describe';
+import { isOvernight, startDayOf } from '#lib/sessions/days';
+import { isUnfinished } from '#lib/sessions/status';
+import { DAY, spanOf } from '#lib/time/vietnam-time';
+import { Outbox } from '#services/device/outbox/outbox';
 import { AlertNotice } from '#interfaces/app/ui/care/alert-notice';
 import { OutcomeView } from '#interfaces/app/ui/care/outcome-view';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
@@ -11,26 +17,20 @@ import { Notice } from '#interfaces/app/ui/parts/notice';
 import { Row } from '#interfaces/app/ui/parts/row';
 import { SessionBadge } from '#interfaces/app/ui/parts/status-badges';
 import { serviceIcon } from '#interfaces/app/ui/parts/tone';
-import { Photo } from '#interfaces/app/ui/photo/photo';
+import { Photo } from '#interfaces/app/ui/photos/photo';
 import { AddressPipe } from '#interfaces/app/ui/text/address-pipe';
 import { DayPipe, DayTimePipe, SpanPipe } from '#interfaces/app/ui/text/date-pipes';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
-import { correctableUntil } from '#lib/care/correction';
-import { describeBabies } from '#lib/care/describe';
-import { isOvernight, startDayOf } from '#lib/agenda/schedule/days';
-import { isUnfinished } from '#lib/sessions/status';
-import { DAY, spanOf } from '#lib/time/vietnam-time';
-import { Outbox } from '#services/device/outbox/outbox';
 import { AgendaGate } from '../agenda/agenda-gate';
 import { injectAgendaRefresh } from '../agenda/records';
-import { SyncBadge } from '../sync/sync-badge';
-import { ContactButtons } from '../visits/contact-buttons';
-import { VisitAlert } from '../visits/visit-alert';
-import { VisitAction } from '../visits/visit-action';
-import { VisitNumberBadge } from '../visits/visit-number';
+import { SessionAlert } from '../care/session-alert';
+import { SyncBadge } from '../outbox/sync-badge';
+import { ContactButtons } from './contact-buttons';
 import { DoorCard } from './door-card';
-import { VisitScreen } from './visit-screen';
+import { SessionAction } from './session-action';
+import { SessionNumberBadge } from './session-number';
+import { SessionScreen } from './session-screen';
 
 /** An answered alert is still worth knowing at the next visits. */
 const ALERT_MATTERS_FOR = 3 * DAY;
@@ -59,39 +59,39 @@ const ALERT_MATTERS_FOR = 3 * DAY;
     SessionBadge,
     SpanPipe,
     SyncBadge,
-    VisitAction,
-    VisitAlert,
-    VisitNumberBadge,
+    SessionAction,
+    SessionAlert,
+    SessionNumberBadge,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './session-page.html',
 })
-export class SessionPage extends VisitScreen {
+export class SessionPage extends SessionScreen {
   private readonly outbox = inject(Outbox);
-  private readonly hasPendingPhoto = computed(() => this.visit()?.photoPending);
+  private readonly hasPendingPhoto = computed(() => this.session()?.photoPending);
 
   protected readonly refresh = injectAgendaRefresh();
   protected readonly serviceIcon = serviceIcon;
   protected readonly babyNames = computed(() => this.babies().map((baby) => baby.babyName));
   protected readonly isOpen = computed(() => {
-    const visit = this.visit();
-    return visit !== undefined && isUnfinished(visit);
+    const session = this.session();
+    return session !== undefined && isUnfinished(session);
   });
   protected readonly babyLine = computed(() => {
-    const visit = this.visit();
-    return visit && describeBabies(this.babies(), startDayOf(visit), this.language());
+    const session = this.session();
+    return session && describeBabies(this.babies(), startDayOf(session), this.language());
   });
   protected readonly nightEnd = computed(() => {
-    const visit = this.visit();
-    return visit && isOvernight(visit) ? spanOf(visit).end : null;
+    const session = this.session();
+    return session && isOvernight(session) ? spanOf(session).end : null;
   });
   protected readonly correctableUntil = computed(() => {
-    const reportedAt = this.visit()?.reportedAt;
+    const reportedAt = this.session()?.reportedAt;
     return reportedAt && this.mayCorrect() ? correctableUntil(reportedAt) : null;
   });
-  protected readonly familyAlerts = computed(() => {
+  protected readonly customerAlerts = computed(() => {
     const since = this.clock.now() - ALERT_MATTERS_FOR;
-    return (this.family()?.alerts ?? []).filter(
+    return (this.record()?.alerts ?? []).filter(
       ({ acknowledgedAt, correctedAt, raisedAt }) =>
         !correctedAt && (!acknowledgedAt || Date.parse(raisedAt) > since),
     );

@@ -1,10 +1,10 @@
 import type { Routes } from '@angular/router';
-import { CompletePage } from './complete-page';
-import { CorrectionPage } from './correction-page';
-import { ProblemPage } from './problem-page';
+import { CompletePage } from '../care/complete-page';
+import { CorrectionPage } from '../care/correction-page';
+import { ProblemPage } from '../care/problem-page';
 import { SessionPage } from './session-page';
 
-// One chunk: once a visit has opened, losing the signal cannot keep her from reporting it.
+// One chunk: once a visit has opened, losing the signal cannot keep the nurse's from reporting it.
 export default [
   { path: ':id', component: SessionPage },
   { path: ':id/complete', component: CompletePage },

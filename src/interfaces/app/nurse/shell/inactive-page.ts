@@ -1,18 +1,18 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { SignOutButton } from '#interfaces/app/ui/account/sign-out-button';
+import { statusMessages } from '#shared/messages/applications/status';
+import { actionMessages } from '#shared/messages/core/actions';
+import { navigationMessages } from '#shared/messages/core/navigation';
+import { inactiveMessages } from '#shared/messages/nurses/inactive';
+import { Account } from '#services/device/accounts/account';
+import { CompanyStore } from '#services/device/company/company-store';
+import { SignOutButton } from '#interfaces/app/ui/accounts/sign-out-button';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { Page } from '#interfaces/app/ui/page/page';
 import { CallLink } from '#interfaces/app/ui/parts/call-link';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import { Row } from '#interfaces/app/ui/parts/row';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { Account } from '#services/device/account/account';
-import { CompanyStore } from '#services/device/company-store';
-import { actionMessages } from '#shared/messages/common/actions';
-import { navigationMessages } from '#shared/messages/common/navigation';
-import { statusMessages } from '#shared/messages/hiring/status';
-import { inactiveMessages } from '#shared/messages/nurse/inactive';
 
 @Component({
   selector: 'app-inactive-page',
@@ -47,7 +47,7 @@ export class InactivePage {
   protected readonly names = injectMessages(navigationMessages);
   protected readonly officePhone = inject(CompanyStore).officePhone;
 
-  /** One that was rejected, or that she has made since. */
+  /** One that was rejected, or that the nurse has made since. */
   protected readonly hasApplication = computed(() => {
     const status = this.me()?.applicationStatus;
     return !!status && status !== 'contracted';

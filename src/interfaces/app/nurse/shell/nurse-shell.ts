@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
 import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
-import { TabBar, type Tab } from '#interfaces/app/ui/page/tab-bar';
+import { navigationMessages } from '#shared/messages/core/navigation';
+import { type Tab, TabBar } from '#interfaces/app/ui/page/tab-bar';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { navigationMessages } from '#shared/messages/common/navigation';
-import { preloadOfflineScreens } from '../sync/preload';
-import { dropStaleVisitDrafts } from './stale-drafts';
+import { preloadOfflineScreens } from '../outbox/preload';
+import { dropStaleSessionDrafts } from './stale-drafts';
 
 @Component({
   selector: 'app-nurse-shell',
@@ -30,6 +30,6 @@ export class NurseShell {
 
   constructor() {
     preloadOfflineScreens();
-    dropStaleVisitDrafts();
+    dropStaleSessionDrafts();
   }
 }

@@ -1,22 +1,22 @@
 import { effect, inject, untracked } from '@angular/core';
-import { distinct } from '#lib/collections';
+import { getSession } from '#types/contract/sessions';
+import { distinct } from '#lib/core/collections';
 import { isUnfinished } from '#lib/sessions/status';
-import { Drafts } from '#services/device/account/drafts';
+import { Drafts } from '#services/device/accounts/drafts';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { Sync } from '#services/device/agenda/sync';
 import { Api } from '#services/device/api/api';
 import { problemCodeOf } from '#services/device/api/api-failure';
 import { QueuedFiles } from '#services/device/platform/queued-files';
-import { getSession } from '#types/contract/sessions/sessions';
 
 /** The drafts of a visit's forms, each named with its form and the session's id. */
-const VISIT_DRAFT = /^(?:report|problem|correction)\.([^.]+)/;
+const SESSION_DRAFT = /^(?:report|problem|correction)\.([^.]+)/;
 
 /**
  * At each refresh, drops the notes and photos of forms that she can no longer send: those about an
  * erased family, and those whose visit has left the agenda and is over.
  */
-export function dropStaleVisitDrafts(): void {
+export function dropStaleSessionDrafts(): void {
   const agenda = inject(AgendaStore);
   const api = inject(Api);
   const drafts = inject(Drafts);
@@ -25,7 +25,7 @@ export function dropStaleVisitDrafts(): void {
 
   async function isStale(id: string): Promise<boolean> {
     if (sync.state()?.agenda?.erasedSessionIds.includes(id)) return true;
-    if (agenda.state() !== 'ready' || agenda.visit(id)) return false;
+    if (agenda.state() !== 'ready' || agenda.session(id)) return false;
     return api.call(getSession, { params: { id } }).then(
       (session) => !isUnfinished(session),
       (error: unknown) => problemCodeOf(error) === 'not_found',
@@ -33,7 +33,7 @@ export function dropStaleVisitDrafts(): void {
   }
 
   async function drop(): Promise<void> {
-    const ids = (await drafts.names()).flatMap((name) => VISIT_DRAFT.exec(name)?.[1] ?? []);
+    const ids = (await drafts.names()).flatMap((name) => SESSION_DRAFT.exec(name)?.[1] ?? []);
     for (const id of distinct(ids)) {
       if (!(await isStale(id))) continue;
       for (const key of await drafts.removeAbout([id])) await files.remove(key);

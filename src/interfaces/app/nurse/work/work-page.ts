@@ -1,5 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { workMessages } from '#shared/messages/work/work';
+import { uncountedSessions } from '#lib/work/uncounted';
+import { Outbox } from '#services/device/outbox/outbox';
+import { OwnWork } from '#services/device/work/own-work';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { Page } from '#interfaces/app/ui/page/page';
@@ -10,10 +14,6 @@ import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 import { injectChosenMonth } from '#interfaces/app/ui/work/chosen-month';
 import { MonthPicker } from '#interfaces/app/ui/work/month-picker';
 import { NurseMonthView } from '#interfaces/app/ui/work/nurse-month';
-import { uncountedVisits } from '#lib/desk/reports/uncounted';
-import { Outbox } from '#services/device/outbox/outbox';
-import { OwnWork } from '#services/device/work/own-work';
-import { workMessages } from '#shared/messages/spreadsheets/work';
 
 @Component({
   selector: 'app-work-page',
@@ -35,8 +35,8 @@ import { workMessages } from '#shared/messages/spreadsheets/work';
         <app-notice tone="amber" [icon]="group.icon" [heading]="group.heading">
           <p>{{ group.text }}</p>
           <ul class="numeric">
-            @for (visit of group.visits; track $index) {
-              <li>{{ visit.startAt | dayTime }} · {{ visit.service | service: 'short' }}</li>
+            @for (session of group.sessions; track $index) {
+              <li>{{ session.startAt | dayTime }} · {{ session.service | service: 'short' }}</li>
             }
           </ul>
           <a action class="button" routerLink="/nurse/sync">{{ t().openSync }}</a>
@@ -63,15 +63,15 @@ export class WorkPage {
 
   protected readonly work = injectLoader(() => {
     // Read so that a report's arrival at the server brings new totals.
-    this.outbox.unsentVisits();
+    this.outbox.unsentSessions();
     return this.ownWork.load(this.chosenMonth());
   });
 
   protected readonly apart = computed(() => {
     const t = this.t();
     const counted = this.work.value()?.sessions ?? [];
-    const { unsynced, inReview } = uncountedVisits(
-      this.outbox.entries(),
+    const { unsynced, inReview } = uncountedSessions(
+      this.outbox.lines(),
       this.chosenMonth(),
       counted,
     );
@@ -80,15 +80,15 @@ export class WorkPage {
         icon: 'cloud-upload',
         heading: t.unsynced(unsynced.length),
         text: t.unsyncedText,
-        visits: unsynced,
+        sessions: unsynced,
       },
       {
         icon: 'hourglass',
         heading: t.inReview(inReview.length),
         text: t.inReviewText,
-        visits: inReview,
+        sessions: inReview,
       },
     ] as const;
-    return groups.filter(({ visits }) => visits.length > 0);
+    return groups.filter(({ sessions }) => sessions.length > 0);
   });
 }

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { ageOn } from '#lib/people/applications/requirements';
-import { Clock } from '#services/device/clock';
-import { hiringMessages } from '#shared/messages/hiring/terms';
-import type { Application } from '#types/people/application';
+import type { Application } from '#types/applications/application';
+import { hiringMessages } from '#shared/messages/applications/terms';
+import { ageOn } from '#lib/applications/requirements';
+import { Clock } from '#services/device/core/clock';
 import { DayPipe } from '../text/date-pipes';
 import { injectMessages } from '../text/messages';
 import { AmountPipe, PhonePipe } from '../text/number-pipes';

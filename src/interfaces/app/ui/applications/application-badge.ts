@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { termMessages } from '#shared/messages/common/terms';
-import { hiringMessages } from '#shared/messages/hiring/terms';
-import type { ApplicationStatus } from '#types/people/application';
+import type { ApplicationStatus } from '#types/applications/application';
+import { hiringMessages } from '#shared/messages/applications/terms';
+import { termMessages } from '#shared/messages/core/terms';
 import { Badge } from '../parts/badge';
 import type { Look } from '../parts/tone';
 import { injectMessages } from '../text/messages';

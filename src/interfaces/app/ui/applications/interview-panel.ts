@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { callLinkIn } from '#lib/people/applications/interview';
+import type { Application } from '#types/applications/application';
+import { hiringMessages } from '#shared/messages/applications/terms';
+import { callLinkIn } from '#lib/applications/interview';
 import { ExternalLinks } from '#services/device/platform/external-links';
-import { hiringMessages } from '#shared/messages/hiring/terms';
-import type { Application } from '#types/people/application';
 import { Icon } from '../parts/icon';
 import { IconLine } from '../parts/icon-line';
 import { DayTimePipe } from '../text/date-pipes';

@@ -1,8 +1,8 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { NgTemplateOutlet } from '@angular/common';
-import { stepNumberOf, steps } from '#lib/people/applications/steps';
-import { hiringMessages } from '#shared/messages/hiring/terms';
-import type { Application } from '#types/people/application';
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import type { Application } from '#types/applications/application';
+import { hiringMessages } from '#shared/messages/applications/terms';
+import { stepNumberOf, steps } from '#lib/applications/steps';
 import { Icon } from '../parts/icon';
 import { DayPipe } from '../text/date-pipes';
 import { injectMessages } from '../text/messages';
@@ -44,7 +44,7 @@ import { injectMessages } from '../text/messages';
   styleUrl: './step-tracker.css',
 })
 export class StepTracker {
-  /** Null before she has applied. */
+  /** Null before the applicant has applied. */
   readonly application = input.required<Application | null>();
 
   protected readonly t = injectMessages(hiringMessages);

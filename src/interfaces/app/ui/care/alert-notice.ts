@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import type { Alert } from '#types/care/alert';
+import { alertMessages } from '#shared/messages/care/alerts';
 import { describeAlert } from '#lib/care/describe';
 import type { BabyNames } from '#lib/care/subjects';
-import { alertMessages } from '#shared/messages/care/alerts';
-import type { Alert } from '#types/sessions/alert';
 import { Notice } from '../parts/notice';
 import type { Tone } from '../parts/tone';
 import { DayTimePipe } from '../text/date-pipes';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import type { BabyNames } from '#lib/care/subjects';
+import type { Alert } from '#types/care/alert';
 import { alertMessages } from '#shared/messages/care/alerts';
-import type { Alert } from '#types/sessions/alert';
+import type { BabyNames } from '#lib/care/subjects';
 import { injectMessages } from '../text/messages';
 import { AlertNotice } from './alert-notice';
 

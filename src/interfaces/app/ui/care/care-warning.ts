@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import type { Finding } from '#types/care/alert';
+import { alertMessages } from '#shared/messages/care/alerts';
+import { outcomeMessages } from '#shared/messages/care/outcome';
 import { levelOf } from '#lib/care/alerts';
 import { describeFinding, urgentFirst } from '#lib/care/describe';
 import type { BabyNames } from '#lib/care/subjects';
-import { Account } from '#services/device/account/account';
-import { CompanyStore } from '#services/device/company-store';
-import { alertMessages } from '#shared/messages/care/alerts';
-import { reportMessages } from '#shared/messages/care/report';
-import type { Finding } from '#types/sessions/alert';
+import { Account } from '#services/device/accounts/account';
+import { CompanyStore } from '#services/device/company/company-store';
 import { CallLink } from '../parts/call-link';
 import { Notice } from '../parts/notice';
 import { injectLanguage, injectMessages } from '../text/messages';
@@ -70,7 +70,7 @@ export class CareWarning {
 
   private readonly account = inject(Account);
   private readonly language = injectLanguage();
-  protected readonly t = injectMessages(reportMessages);
+  protected readonly t = injectMessages(outcomeMessages);
   protected readonly alertWords = injectMessages(alertMessages);
   protected readonly officePhone = inject(CompanyStore).officePhone;
   protected readonly isNurse = computed(() => this.account.me()?.role === 'nurse');

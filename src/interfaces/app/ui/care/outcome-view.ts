@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { describeBaby, describeFinding, describeReadings } from '#lib/care/describe';
+import type { Outcome } from '#types/care/outcome';
+import type { ServiceType } from '#types/sessions/service';
+import { outcomeMessages } from '#shared/messages/care/outcome';
 import { judgeOutcome } from '#lib/care/alerts';
+import { describeBaby, describeFinding, describeReadings } from '#lib/care/describe';
+import { allReadings } from '#lib/care/outcome';
 import type { BabyNames } from '#lib/care/subjects';
 import { isAdultCare } from '#lib/customers/babies';
-import { allReadings } from '#lib/sessions/outcome';
-import { reportMessages } from '#shared/messages/care/report';
-import type { Outcome } from '#types/sessions/report';
-import type { ServiceType } from '#types/service';
 import { injectLanguage, injectMessages } from '../text/messages';
 
 interface Fact {
@@ -45,7 +45,7 @@ export class OutcomeView {
   readonly babyNames = input<BabyNames>([null]);
 
   private readonly language = injectLanguage();
-  private readonly t = injectMessages(reportMessages);
+  private readonly t = injectMessages(outcomeMessages);
 
   protected readonly facts = computed((): Fact[] => {
     const [report, service, language, t] = [

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { toggled } from '#lib/toggled';
+import { toggled } from '#lib/core/toggled';
 import type { Choice } from '../parts/choice';
 import { Icon } from '../parts/icon';
 import { Field } from './field';

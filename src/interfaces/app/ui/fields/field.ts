@@ -5,15 +5,15 @@ import {
   effect,
   input,
   signal,
-  untracked,
   type Signal,
+  untracked,
 } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import type { AbstractControl, FormControl } from '@angular/forms';
 import { map } from 'rxjs';
-import { fieldErrorMessages } from '#shared/messages/common/field-errors';
-import { formMessages } from '#shared/messages/common/forms';
-import type { FieldCode } from '#types/problem';
+import type { FieldCode } from '#types/core/problem';
+import { fieldErrorMessages } from '#shared/messages/core/field-errors';
+import { formMessages } from '#shared/messages/core/forms';
 import { uniqueId } from '../parts/unique-id';
 import { injectMessages } from '../text/messages';
 

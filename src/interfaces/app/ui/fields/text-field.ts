@@ -8,8 +8,8 @@ import {
   signal,
   viewChild,
 } from '@angular/core';
+import { Day } from '#types/core/fields';
 import { formatDay } from '#lib/text/format/dates';
-import { Day } from '#types/fields';
 import { Icon } from '../parts/icon';
 import { injectLanguage } from '../text/messages';
 import { Field } from './field';

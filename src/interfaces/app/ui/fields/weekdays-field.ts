@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
+import { calendarMessages } from '#shared/messages/time/calendar';
+import { toggled } from '#lib/core/toggled';
 import { weekdaysFromMonday } from '#lib/time/week';
-import { toggled } from '#lib/toggled';
-import { calendarMessages } from '#shared/messages/common/calendar';
 import { injectMessages } from '../text/messages';
 import { Field } from './field';
 import { FieldNote } from './field-note';

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, effect, input } from '@angular/core';
 import type { FormControl } from '@angular/forms';
 import { pairwise, startWith } from 'rxjs';
-import { leaveMessages } from '#shared/messages/desk/leave';
+import { leaveMessages } from '#shared/messages/leave/leave';
 import { TextField } from '../fields/text-field';
 import { injectMessages } from '../text/messages';
 

@@ -1,6 +1,6 @@
 import { Pipe, type PipeTransform } from '@angular/core';
-import { describeDays } from '#lib/people/leave/describe';
-import type { DayRange } from '#types/people/leave';
+import type { DayRange } from '#types/leave/leave';
+import { describeDays } from '#lib/leave/describe';
 import { LanguagePipe } from '../text/language-pipe';
 
 @Pipe({ name: 'days', pure: false })

@@ -1,13 +1,13 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { NonNullableFormBuilder } from '@angular/forms';
-import { leaveErrors } from '#lib/people/leave/days';
+import { addLeave } from '#types/contract/leave';
+import { leaveKinds, type LeaveWithSessions, NewLeave } from '#types/leave/leave';
+import { leaveMessages } from '#shared/messages/leave/leave';
+import { calendarMessages } from '#shared/messages/time/calendar';
+import { leaveErrors } from '#lib/leave/days';
 import { addDays } from '#lib/time/vietnam-time';
 import { Api } from '#services/device/api/api';
-import { Clock } from '#services/device/clock';
-import { calendarMessages } from '#shared/messages/common/calendar';
-import { leaveMessages } from '#shared/messages/desk/leave';
-import { addLeave } from '#types/contract/people/leave';
-import { leaveKinds, type LeaveWithVisits, NewLeave } from '#types/people/leave';
+import { Clock } from '#services/device/core/clock';
 import { ChipsField } from '../fields/chips-field';
 import { injectFormValue } from '../fields/field';
 import { TextField } from '../fields/text-field';
@@ -60,10 +60,10 @@ export interface NamedNurse {
   `,
 })
 export class LeaveDialog {
-  /** Left out when she reports her own. */
+  /** Left out when the nurse reports her own. */
   readonly nurse = input<NamedNurse>();
 
-  readonly dialog = inject<DialogRef<LeaveWithVisits>>(DialogRef);
+  readonly dialog = inject<DialogRef<LeaveWithSessions>>(DialogRef);
   private readonly api = inject(Api);
   private readonly calendar = injectMessages(calendarMessages);
   protected readonly today = inject(Clock).today;

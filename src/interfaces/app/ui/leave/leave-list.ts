@@ -1,13 +1,13 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
-import { dayCount } from '#lib/people/leave/days';
-import { describeDays } from '#lib/people/leave/describe';
+import { listLeave, removeLeave } from '#types/contract/leave';
+import type { Leave } from '#types/leave/leave';
+import { actionMessages } from '#shared/messages/core/actions';
+import { leaveMessages } from '#shared/messages/leave/leave';
+import { dayCount } from '#lib/leave/days';
+import { describeDays } from '#lib/leave/describe';
 import { Api } from '#services/device/api/api';
-import { CompanyStore } from '#services/device/company-store';
-import { USUAL_POLL_MS } from '#services/device/polling';
-import { actionMessages } from '#shared/messages/common/actions';
-import { leaveMessages } from '#shared/messages/desk/leave';
-import { listLeave, removeLeave } from '#types/contract/people/leave';
-import type { Leave } from '#types/people/leave';
+import { CompanyStore } from '#services/device/company/company-store';
+import { USUAL_POLL_MS } from '#services/device/core/polling';
 import { EmptyState } from '../loading/empty-state';
 import { LoadState } from '../loading/load-state';
 import { injectLoader } from '../loading/loader';
@@ -32,7 +32,7 @@ import { coverAddress, injectRecordLeave } from './record-leave';
   styles: '.top { display: flex; gap: 12px; }',
 })
 export class LeaveList {
-  /** Left out when she looks at her own. */
+  /** Left out when the nurse looks at her own. */
   readonly nurse = input<NamedNurse>();
 
   private readonly api = inject(Api);

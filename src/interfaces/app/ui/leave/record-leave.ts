@@ -1,6 +1,6 @@
 import { inject } from '@angular/core';
-import { leaveMessages } from '#shared/messages/desk/leave';
-import type { Leave } from '#types/people/leave';
+import type { Leave } from '#types/leave/leave';
+import { leaveMessages } from '#shared/messages/leave/leave';
 import { Dialogs } from '../overlays/dialogs';
 import { Toasts } from '../overlays/toasts';
 import { Navigation } from '../page/navigation';
@@ -27,9 +27,9 @@ export function injectRecordLeave(): (nurse?: NamedNurse) => Promise<boolean> {
     const { LeaveDialog } = await import('./leave-dialog');
     const leave = await dialogs.open(LeaveDialog, { nurse });
     if (!leave) return false;
-    if (leave.affectedVisits === 0) toasts.show(t().savedNoVisits);
+    if (leave.affectedVisits === 0) toasts.show(t().savedNoSessions);
     else if (nurse) await navigation.forward(coverAddress(leave));
-    else toasts.show(t().sentWithVisits(leave.affectedVisits));
+    else toasts.show(t().sentWithSessions(leave.affectedVisits));
     return true;
   };
 }

@@ -6,7 +6,7 @@ import {
   inject,
   input,
 } from '@angular/core';
-import { actionMessages } from '#shared/messages/common/actions';
+import { actionMessages } from '#shared/messages/core/actions';
 import { injectMessages } from '../text/messages';
 import type { PagedList } from './paged-list';
 

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { actionMessages } from '#shared/messages/core/actions';
+import { stateMessages } from '#shared/messages/core/states';
 import { ApiFailure, problemCodeOf } from '#services/device/api/api-failure';
-import { actionMessages } from '#shared/messages/common/actions';
-import { stateMessages } from '#shared/messages/common/states';
 import { Notice } from '../parts/notice';
 import { failureText } from '../text/failure-text';
 import { injectLanguage, injectMessages } from '../text/messages';

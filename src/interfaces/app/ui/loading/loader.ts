@@ -1,6 +1,6 @@
-import { effect, signal, untracked, type Signal } from '@angular/core';
+import { effect, signal, type Signal, untracked } from '@angular/core';
 import { ApiFailure, isRefusal } from '#services/device/api/api-failure';
-import { poll, type PollOptions } from '#services/device/polling';
+import { poll, type PollOptions } from '#services/device/core/polling';
 import { injectPageShown } from '../page/page-shown';
 
 /** What `app-load-state` needs to know. */

@@ -1,7 +1,7 @@
-import { computed, signal, untracked, type Signal } from '@angular/core';
-import { quietly, type PollOptions } from '#services/device/polling';
+import { computed, signal, type Signal, untracked } from '@angular/core';
+import type { Page, PageQuery } from '#types/core/paging';
 import { limits } from '#shared/limits';
-import type { Page, PageQuery } from '#types/paging';
+import { type PollOptions, quietly } from '#services/device/core/polling';
 import { injectLoader, type Loader } from './loader';
 
 const PAGE_SIZE = 40;

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { stateMessages } from '#shared/messages/common/states';
+import { stateMessages } from '#shared/messages/core/states';
 import { injectMessages } from '../text/messages';
 
 @Component({

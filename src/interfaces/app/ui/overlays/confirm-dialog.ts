@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
-import { actionMessages } from '#shared/messages/common/actions';
+import { actionMessages } from '#shared/messages/core/actions';
 import { injectMessages } from '../text/messages';
 import { Dialog } from './dialog';
 import { DialogRef } from './dialogs';

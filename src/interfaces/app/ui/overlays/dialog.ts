@@ -10,7 +10,7 @@ import {
   viewChild,
 } from '@angular/core';
 import { Platform } from '@ionic/angular/platform';
-import { actionMessages } from '#shared/messages/common/actions';
+import { actionMessages } from '#shared/messages/core/actions';
 import { Icon } from '../parts/icon';
 import { uniqueId } from '../parts/unique-id';
 import { injectMessages } from '../text/messages';

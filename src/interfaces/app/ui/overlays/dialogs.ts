@@ -3,10 +3,10 @@ import {
   computed,
   createComponent,
   inject,
-  signal,
   Injectable,
   Injector,
   type InputSignalWithTransform,
+  signal,
   type Type,
 } from '@angular/core';
 import { NavigationStart, Router } from '@angular/router';

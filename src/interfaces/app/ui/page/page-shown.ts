@@ -1,4 +1,4 @@
-import { ElementRef, inject, signal, untracked, type Signal } from '@angular/core';
+import { ElementRef, inject, signal, type Signal, untracked } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { filter, fromEvent, type Observable } from 'rxjs';
 

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { IonTabBar } from '@ionic/angular/ion-tab-bar';
 import { IonTabButton } from '@ionic/angular/ion-tab-button';
-import { navigationMessages } from '#shared/messages/common/navigation';
+import { navigationMessages } from '#shared/messages/core/navigation';
 import { Icon } from '../parts/icon';
 import type { IconName } from '../parts/icons';
 import { injectMessages } from '../text/messages';

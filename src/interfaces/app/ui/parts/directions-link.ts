@@ -6,13 +6,13 @@ import {
   inject,
   input,
 } from '@angular/core';
+import { actionMessages } from '#shared/messages/core/actions';
 import {
   appleDirectionsUrl,
-  motorbikeDirectionsUrl,
   type Destination,
+  motorbikeDirectionsUrl,
 } from '#lib/places/directions';
 import { ExternalLinks } from '#services/device/platform/external-links';
-import { actionMessages } from '#shared/messages/common/actions';
 import { injectMessages } from '../text/messages';
 import { Icon } from './icon';
 

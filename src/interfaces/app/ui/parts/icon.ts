@@ -6,7 +6,7 @@ import {
   inject,
   input,
 } from '@angular/core';
-import { icons, type IconName } from './icons';
+import { type IconName, icons } from './icons';
 
 /** Decoration only: the words beside it, or the button's `aria-label`, carry the meaning. */
 @Component({

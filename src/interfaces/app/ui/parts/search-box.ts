@@ -12,7 +12,7 @@ import {
   viewChild,
 } from '@angular/core';
 import { limits } from '#shared/limits';
-import { actionMessages } from '#shared/messages/common/actions';
+import { actionMessages } from '#shared/messages/core/actions';
 import { injectMessages } from '../text/messages';
 import { Icon } from './icon';
 

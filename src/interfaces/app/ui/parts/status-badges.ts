@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { termMessages } from '#shared/messages/common/terms';
-import type { CustomerStatus } from '#types/customer';
+import type { CustomerStatus } from '#types/customers/customer';
 import type { SessionStatus } from '#types/sessions/session';
+import { termMessages } from '#shared/messages/core/terms';
 import { injectMessages } from '../text/messages';
 import { Badge } from './badge';
 import { customerLook, sessionLook } from './tone';

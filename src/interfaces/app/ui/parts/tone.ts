@@ -1,5 +1,5 @@
-import type { CustomerStatus } from '#types/customer';
-import type { ServiceType } from '#types/service';
+import type { CustomerStatus } from '#types/customers/customer';
+import type { ServiceType } from '#types/sessions/service';
 import type { SessionStatus } from '#types/sessions/session';
 import type { IconName } from './icons';
 

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { permissionMessages } from '#shared/messages/core/permissions';
 import { AppSettings, type SettingsPage } from '#services/device/platform/app-settings';
-import { permissionMessages } from '#shared/messages/common/permissions';
 import { Icon } from '../parts/icon';
 import type { IconName } from '../parts/icons';
 import { Notice } from '../parts/notice';

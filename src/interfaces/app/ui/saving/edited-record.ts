@@ -1,4 +1,4 @@
-import { computed, effect, signal, untracked, type Signal } from '@angular/core';
+import { computed, effect, signal, type Signal, untracked } from '@angular/core';
 import type { FormGroup } from '@angular/forms';
 import type { Loader } from '../loading/loader';
 

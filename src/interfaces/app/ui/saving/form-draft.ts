@@ -1,7 +1,7 @@
 import { computed, effect, inject, signal, type Signal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import type { AbstractControl } from '@angular/forms';
-import { Drafts } from '#services/device/account/drafts';
+import { Drafts } from '#services/device/accounts/drafts';
 
 export interface FormDraft {
   /** The device has been asked for a draft, and any that it had is in the form. */

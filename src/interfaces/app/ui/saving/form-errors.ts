@@ -1,5 +1,5 @@
-import { FormArray, FormGroup, type AbstractControl } from '@angular/forms';
-import type { FieldError } from '#types/problem';
+import { type AbstractControl, FormArray, FormGroup } from '@angular/forms';
+import type { FieldError } from '#types/core/problem';
 
 /** Puts field errors on a form's controls, as `{ code }`, where the fields show them. */
 export class FormErrors {

@@ -1,5 +1,5 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import { formMessages } from '#shared/messages/common/forms';
+import { formMessages } from '#shared/messages/core/forms';
 import { Notice } from '../parts/notice';
 import { injectMessages } from '../text/messages';
 import type { Submission } from './submission';

@@ -2,15 +2,15 @@ import { afterNextRender, computed, inject, Injector, signal, type Signal } from
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import type { AbstractControl } from '@angular/forms';
 import type * as z from 'zod/mini';
-import { validate, type Validated } from '#lib/validation';
+import type { FieldError, Problem } from '#types/core/problem';
+import { fieldErrorMessages } from '#shared/messages/core/field-errors';
+import { validate, type Validated } from '#lib/core/validation';
 import { ApiFailure, isRefusal } from '#services/device/api/api-failure';
-import { fieldErrorMessages } from '#shared/messages/common/field-errors';
-import type { FieldError, Problem } from '#types/problem';
 import { uniqueId } from '../parts/unique-id';
 import { failureText } from '../text/failure-text';
 import { injectLanguage } from '../text/messages';
 import { injectAction, type SendOptions } from './action';
-import { injectFormDraft, type FormDraft } from './form-draft';
+import { type FormDraft, injectFormDraft } from './form-draft';
 import { FormErrors } from './form-errors';
 
 type ValueOf<Form extends AbstractControl> = ReturnType<Form['getRawValue']>;

@@ -1,5 +1,5 @@
 import { booleanAttribute, ChangeDetectionStrategy, Component, input } from '@angular/core';
-import { actionMessages } from '#shared/messages/common/actions';
+import { actionMessages } from '#shared/messages/core/actions';
 import { Icon } from '../parts/icon';
 import type { IconName } from '../parts/icons';
 import { Notice } from '../parts/notice';

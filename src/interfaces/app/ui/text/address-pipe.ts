@@ -1,8 +1,8 @@
 import { Pipe, type PipeTransform } from '@angular/core';
+import type { Language } from '#types/accounts/account';
+import type { Customer } from '#types/customers/customer';
 import { districtName } from '#lib/places/district-name';
 import { fold } from '#lib/text/search';
-import type { Language } from '#types/people/account';
-import type { Customer } from '#types/customer';
 import { LanguagePipe } from './language-pipe';
 
 type Home = Pick<Customer, 'address' | 'district'>;

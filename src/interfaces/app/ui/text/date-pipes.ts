@@ -1,12 +1,12 @@
 import { Pipe, type PipeTransform } from '@angular/core';
 import {
+  type DayStyle,
   formatClock,
   formatDay,
   formatDayTime,
   formatDuration,
   formatSpan,
   formatWeekdays,
-  type DayStyle,
   type When,
 } from '#lib/text/format/dates';
 import { LanguagePipe } from './language-pipe';

@@ -1,8 +1,8 @@
+import type { Language } from '#types/accounts/account';
+import { problemMessages } from '#shared/messages/core/problems';
+import { stateMessages } from '#shared/messages/core/states';
 import { ApiFailure } from '#services/device/api/api-failure';
 import { StorageFull } from '#services/device/outbox/storage-full';
-import { problemMessages } from '#shared/messages/common/problems';
-import { stateMessages } from '#shared/messages/common/states';
-import type { Language } from '#types/people/account';
 
 /** Any error in words for the user, also a code that only a newer server knows. */
 export function failureText(error: unknown, language: Language): string {

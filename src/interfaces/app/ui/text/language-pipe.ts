@@ -1,5 +1,5 @@
 import type { PipeTransform } from '@angular/core';
-import type { Language } from '#types/people/account';
+import type { Language } from '#types/accounts/account';
 import { injectLanguage } from './messages';
 
 /**

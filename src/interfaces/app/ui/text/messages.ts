@@ -1,7 +1,7 @@
 import { computed, inject, type Signal } from '@angular/core';
-import { LanguageChoice } from '#services/device/account/language-choice';
+import type { Language } from '#types/accounts/account';
 import type { Messages } from '#shared/messages/define';
-import type { Language } from '#types/people/account';
+import { LanguageChoice } from '#services/device/accounts/language-choice';
 
 export function injectLanguage(): Signal<Language> {
   return inject(LanguageChoice).current;

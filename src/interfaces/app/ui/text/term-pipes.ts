@@ -1,8 +1,8 @@
 import { Pipe, type PipeTransform } from '@angular/core';
+import type { Language } from '#types/accounts/account';
+import type { Kit, ServiceType } from '#types/sessions/service';
+import { termMessages } from '#shared/messages/core/terms';
 import { districtName } from '#lib/places/district-name';
-import { termMessages } from '#shared/messages/common/terms';
-import type { Language } from '#types/people/account';
-import type { Kit, ServiceType } from '#types/service';
 import { LanguagePipe } from './language-pipe';
 
 type OneOrMany<Value> = Value | readonly Value[];

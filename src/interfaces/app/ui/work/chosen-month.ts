@@ -1,7 +1,7 @@
 import { computed, inject, type Signal } from '@angular/core';
-import { monthOf } from '#lib/desk/reports/month';
-import { Clock } from '#services/device/clock';
-import { Month } from '#types/desk/work-report';
+import { Month } from '#types/work/work-summary';
+import { monthOf } from '#lib/time/month';
+import { Clock } from '#services/device/core/clock';
 
 /** The month that the address names, or this one. */
 export function injectChosenMonth(inAddress: Signal<string | undefined>): Signal<string> {

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { Router } from '@angular/router';
-import { addMonths, monthOf } from '#lib/desk/reports/month';
-import { Clock } from '#services/device/clock';
-import { workMessages } from '#shared/messages/spreadsheets/work';
+import { workMessages } from '#shared/messages/work/work';
+import { addMonths, monthOf } from '#lib/time/month';
+import { Clock } from '#services/device/core/clock';
 import { Icon } from '../parts/icon';
 import { DayPipe } from '../text/date-pipes';
 import { injectMessages } from '../text/messages';

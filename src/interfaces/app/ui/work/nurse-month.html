@@ -5,7 +5,7 @@
   <app-service-work [services]="work().services" />
   <section class="stack">
     <div class="spread" style="row-gap: 8px">
-      <h2>{{ t().sessions }}</h2>
+      <h2>{{ t().eachSession }}</h2>
       <app-segment [label]="t().which" [choices]="choices()" [(value)]="group" />
     </div>
     <div class="list">

@@ -8,10 +8,10 @@ import {
   signal,
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { actionMessages } from '#shared/messages/common/actions';
-import { workMessages } from '#shared/messages/spreadsheets/work';
 import type { SessionStatus } from '#types/sessions/session';
-import type { NurseMonth, WorkSession } from '#types/desk/work-report';
+import type { NurseMonth, WorkSession } from '#types/work/work-summary';
+import { actionMessages } from '#shared/messages/core/actions';
+import { workMessages } from '#shared/messages/work/work';
 import { EmptyState } from '../loading/empty-state';
 import { Badge } from '../parts/badge';
 import { Row } from '../parts/row';

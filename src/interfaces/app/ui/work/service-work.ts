@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { workMessages } from '#shared/messages/spreadsheets/work';
-import type { ServiceWork } from '#types/desk/work-report';
+import type { ServiceWork } from '#types/work/work-summary';
+import { workMessages } from '#shared/messages/work/work';
 import { Disc } from '../parts/disc';
 import { Row } from '../parts/row';
 import { serviceIcon } from '../parts/tone';
@@ -24,7 +24,7 @@ import { HoursPipe } from './work-pipes';
           [detail]="t().inHours(work.minutes | hours)"
         >
           <app-disc start [icon]="iconOf(work.service)" />
-          <span end class="strong numeric">{{ t().visits(work.completed | amount) }}</span>
+          <span end class="strong numeric">{{ t().sessions(work.completed | amount) }}</span>
         </app-row>
       }
     </div>

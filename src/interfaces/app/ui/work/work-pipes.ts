@@ -1,8 +1,8 @@
 import { Pipe, type PipeTransform } from '@angular/core';
+import type { Language } from '#types/accounts/account';
+import type { WorkTotals } from '#types/work/work-summary';
 import { formatNumber } from '#lib/text/format/numbers';
-import { hoursOf, onTimePercent } from '#lib/desk/reports/work';
-import type { Language } from '#types/people/account';
-import type { WorkTotals } from '#types/desk/work-report';
+import { hoursOf, onTimePercent } from '#lib/work/totals';
 import { LanguagePipe } from '../text/language-pipe';
 
 /** Minutes as "13,75". */

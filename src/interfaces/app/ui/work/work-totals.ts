@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import { workMessages } from '#shared/messages/spreadsheets/work';
-import type { WorkTotals } from '#types/desk/work-report';
+import type { WorkTotals } from '#types/work/work-summary';
+import { workMessages } from '#shared/messages/work/work';
 import { injectMessages } from '../text/messages';
 import { AmountPipe } from '../text/number-pipes';
 import { Figure } from './figure';

@@ -1,5 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { serviceTypes } from '#types/sessions/service';
+import { welcomeMessages } from '#shared/messages/accounts/welcome';
+import { navigationMessages } from '#shared/messages/core/navigation';
+import { termMessages } from '#shared/messages/core/terms';
+import { LanguageChoice } from '#services/device/accounts/language-choice';
+import { CompanyStore } from '#services/device/company/company-store';
 import { Page } from '#interfaces/app/ui/page/page';
 import { CallLink } from '#interfaces/app/ui/parts/call-link';
 import { Disc } from '#interfaces/app/ui/parts/disc';
@@ -8,12 +14,6 @@ import { Notice } from '#interfaces/app/ui/parts/notice';
 import { serviceIcon } from '#interfaces/app/ui/parts/tone';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
-import { LanguageChoice } from '#services/device/account/language-choice';
-import { CompanyStore } from '#services/device/company-store';
-import { navigationMessages } from '#shared/messages/common/navigation';
-import { termMessages } from '#shared/messages/common/terms';
-import { welcomeMessages } from '#shared/messages/welcome/welcome';
-import { serviceTypes } from '#types/service';
 import { DemoAccounts } from './demo-accounts';
 
 @Component({

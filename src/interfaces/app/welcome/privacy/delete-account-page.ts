@@ -1,6 +1,12 @@
 import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
 import { NonNullableFormBuilder } from '@angular/forms';
 import { RouterLink } from '@angular/router';
+import { Credentials } from '#types/accounts/account';
+import { deleteAccount } from '#types/contract/privacy';
+import { deletionMessages } from '#shared/messages/privacy/deletion';
+import { Account } from '#services/device/accounts/account';
+import { Drafts } from '#services/device/accounts/drafts';
+import { Api } from '#services/device/api/api';
 import { TextField } from '#interfaces/app/ui/fields/text-field';
 import { injectConfirm } from '#interfaces/app/ui/overlays/confirm';
 import { Toasts } from '#interfaces/app/ui/overlays/toasts';
@@ -10,12 +16,6 @@ import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { Account } from '#services/device/account/account';
-import { Drafts } from '#services/device/account/drafts';
-import { Api } from '#services/device/api/api';
-import { deletionMessages } from '#shared/messages/account/deletion';
-import { Credentials } from '#types/people/account';
-import { deleteAccount } from '#types/contract/privacy';
 
 /** Works signed in or not: the app stores ask for a plain web page that does this too. */
 @Component({

@@ -1,14 +1,14 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { deletionMessages } from '#shared/messages/privacy/deletion';
+import { privacyMessages } from '#shared/messages/privacy/notice';
+import { CompanyStore } from '#services/device/company/company-store';
+import { LanguageSwitch } from '#interfaces/app/ui/accounts/language-switch';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
-import { LanguageSwitch } from '#interfaces/app/ui/account/language-switch';
 import { Page } from '#interfaces/app/ui/page/page';
 import { CallLink } from '#interfaces/app/ui/parts/call-link';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { CompanyStore } from '#services/device/company-store';
-import { deletionMessages } from '#shared/messages/account/deletion';
-import { privacyMessages } from '#shared/messages/account/privacy';
 
 @Component({
   selector: 'app-privacy-page',

@@ -1,6 +1,6 @@
 import { Subject } from 'rxjs';
-import type { ReminderPlan } from '#lib/agenda/notifications/reminders';
 import type { Channel, PushSettings } from '#types/push/push';
+import type { ReminderPlan } from '#lib/agenda/reminders';
 
 export type NotificationPermission = 'granted' | 'prompt' | 'denied' | 'unsupported';
 

@@ -1,7 +1,7 @@
 import { FirebaseMessaging } from '@capacitor-firebase/messaging';
 import { LocalNotifications } from '@capacitor/local-notifications';
-import { outdatedIds, type ReminderPlan } from '#lib/agenda/notifications/reminders';
 import { type Channel, channels, type PushSettings } from '#types/push/push';
+import { outdatedIds, type ReminderPlan } from '#lib/agenda/reminders';
 import { linkIn, type NotificationPermission, Notifier } from './notifier';
 
 /** Sounds, and slides over whatever is on screen. */

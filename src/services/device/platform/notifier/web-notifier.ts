@@ -1,5 +1,5 @@
-import type { Reminder, ReminderPlan } from '#lib/agenda/notifications/reminders';
 import type { PushSettings } from '#types/push/push';
+import type { Reminder, ReminderPlan } from '#lib/agenda/reminders';
 import { linkIn, type NotificationPermission, Notifier } from './notifier';
 
 /** A scope of its own, beside that of the worker that keeps the app offline. */

@@ -11,7 +11,7 @@ import {
 } from 'kysely';
 import postgres from 'postgres';
 import { listComparisonOf } from './list-comparison';
-import { Pipeline } from './pipeline';
+import { type Pool, PostgresConnection } from './postgres-connection';
 
 /** With a suffix for each process, it shows a restore that a server is still running. */
 export const APPLICATION_NAME = 'nurse-scheduling';
@@ -36,7 +36,9 @@ class Adapter extends PostgresAdapter {
     db: Kysely<unknown>,
     options: MigrationLockOptions,
   ): Promise<void> {
-    await db.getExecutor().provideConnection((pipeline) => (pipeline as Pipeline).reserve());
+    await db
+      .getExecutor()
+      .provideConnection((connection) => (connection as PostgresConnection).reserve());
     await super.acquireMigrationLock(db, options);
   }
 }
@@ -61,22 +63,24 @@ function openPool(url: string): postgres.Sql {
   });
 }
 
-function driverFor(pool: postgres.Sql): Driver {
+function driverFor(pool: Pool): Driver {
   return {
     init: () => Promise.resolve(),
-    acquireConnection: () => Promise.resolve(new Pipeline(pool)),
-    beginTransaction: (pipeline: Pipeline, { isolationLevel, accessMode = '' }) =>
-      pipeline.begin(`${isolationLevel ? `isolation level ${isolationLevel}` : ''} ${accessMode}`),
-    commitTransaction: (pipeline: Pipeline) => pipeline.end('commit'),
-    rollbackTransaction: (pipeline: Pipeline) => pipeline.end('rollback'),
-    releaseConnection: (pipeline: Pipeline) => Promise.resolve(pipeline.release()),
-    destroy: () => pool.end(),
+    acquireConnection: () => Promise.resolve(new PostgresConnection(pool)),
+    beginTransaction: (connection: PostgresConnection, { isolationLevel, accessMode = '' }) =>
+      connection.begin(
+        `${isolationLevel ? `isolation level ${isolationLevel}` : ''} ${accessMode}`,
+      ),
+    commitTransaction: (connection: PostgresConnection) => connection.end('commit'),
+    rollbackTransaction: (connection: PostgresConnection) => connection.end('rollback'),
+    releaseConnection: (connection: PostgresConnection) => Promise.resolve(connection.release()),
+    destroy: () => pool.sql.end(),
   };
 }
 
 export function postgresDialect(url: string): Dialect {
   return {
-    createDriver: () => driverFor(openPool(url)),
+    createDriver: () => driverFor({ sql: openPool(url), generation: 0 }),
     createAdapter: () => new Adapter(),
     createQueryCompiler: () => new Compiler(),
     createIntrospector: (db) => new PostgresIntrospector(db),

@@ -54,31 +54,12 @@ function withListsAsJson(parameters: readonly unknown[]): unknown[] {
   return parameters.map((value) => (Array.isArray(value) ? JSON.stringify(value) : value));
 }
 
-/** The driver builds a wide row's object at half the speed at which JavaScript copies a blank one. */
-function rowMakerOf(statement: BetterSqlite.Statement): (values: unknown) => object {
-  const names = statement.reader
-    ? statement
-        .raw()
-        .columns()
-        .map(({ name }) => name)
-    : [];
-  const blank: Record<string, unknown> = Object.fromEntries(names.map((name) => [name, null]));
-  return (values) => {
-    const row = { ...blank };
-    names.forEach((name, index) => (row[name] = (values as unknown[])[index]));
-    return row;
-  };
-}
-
 function forKysely(statement: BetterSqlite.Statement): SqliteStatement {
-  const toRow = rowMakerOf(statement);
   return {
     reader: statement.reader,
-    all: (parameters) => statement.all(withListsAsJson(parameters)).map(toRow),
+    all: (parameters) => statement.all(withListsAsJson(parameters)),
     run: (parameters) => statement.run(withListsAsJson(parameters)),
-    *iterate(parameters) {
-      for (const values of statement.iterate(withListsAsJson(parameters))) yield toRow(values);
-    },
+    iterate: (parameters) => statement.iterate(withListsAsJson(parameters)),
   };
 }
 

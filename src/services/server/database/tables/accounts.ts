@@ -1,6 +1,6 @@
 import type { Generated } from 'kysely';
-import type { Language, Role } from '#types/people/account';
-import type { HistoryAction, HistoryDetails } from '#types/history/history';
+import type { Language, Role } from '#types/accounts/account';
+import type { HistoryAction, HistoryDetails } from '#types/core/history';
 import type { Json, Moment } from '../columns';
 
 export interface AccountTables {

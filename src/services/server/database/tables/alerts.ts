@@ -1,5 +1,5 @@
 import type { Selectable } from 'kysely';
-import type { AlertLevel, Finding } from '#types/sessions/alert';
+import type { AlertLevel, Finding } from '#types/care/alert';
 import type { Json, Moment } from '../columns';
 
 export interface AlertTables {

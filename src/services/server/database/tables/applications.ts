@@ -1,6 +1,10 @@
 import type { Generated, Selectable } from 'kysely';
-import type { ApplicationStatus, InterviewMode, Qualification } from '#types/people/application';
-import type { ServiceType } from '#types/service';
+import type {
+  ApplicationStatus,
+  InterviewMode,
+  Qualification,
+} from '#types/applications/application';
+import type { ServiceType } from '#types/sessions/service';
 import type { Json, Moment } from '../columns';
 
 export interface ApplicationTables {

@@ -8,7 +8,7 @@ export interface CompanyTables {
     officePhone: string;
     provinces: Json<string[]>;
     rejectedApplicationDays: number;
-    /** Changes at each restore, which tells phones to send their recent commands again. */
+    /** Changes at each restore, which tells phones to send their recent entries again. */
     epoch: string;
     version: number;
   };

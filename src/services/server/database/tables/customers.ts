@@ -1,6 +1,6 @@
-import type { Generated, Selectable } from 'kysely';
-import type { Baby, CustomerStatus, Sex } from '#types/customer';
-import type { ServiceType } from '#types/service';
+import type { ColumnType, Generated, Selectable } from 'kysely';
+import type { Baby, CustomerStatus, Sex } from '#types/customers/customer';
+import type { ServiceType } from '#types/sessions/service';
 import type { Json, Moment } from '../columns';
 
 export interface CustomerTables {
@@ -35,8 +35,8 @@ export interface CustomerTables {
     createdAt: Moment;
     /** Rises when her form is saved, to catch two coordinators editing at once. */
     version: Generated<number>;
-    /** Rises at any change to her, her sessions or her alerts, so phones know when to fetch. */
-    revision: Generated<number>;
+    /** Rises each time that `lockingCustomers` locks the row, so that phones know when to fetch. */
+    revision: ColumnType<number, never, never>;
   };
 }
 

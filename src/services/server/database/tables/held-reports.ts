@@ -1,5 +1,5 @@
 import type { Selectable } from 'kysely';
-import type { HeldReportStatus, RefusedReport } from '#types/sessions/held-report';
+import type { HeldReportStatus, RefusedReport } from '#types/held-reports/held-report';
 import type { Json, Moment } from '../columns';
 
 export interface HeldReportTables {

@@ -1,9 +1,9 @@
-import type { LeaveKind } from '#types/people/leave';
+import type { LeaveKind } from '#types/leave/leave';
 import type { Moment } from '../columns';
 
 /** Ranges of days include both ends. */
 export interface LeaveTables {
-  /** Other days get another id, so the ids alone tell a phone that her leave has changed. */
+  /** Changing the days gives a new id, so the ids alone tell a phone that leave has changed. */
   leave: {
     id: string;
     nurseId: string;

@@ -1,5 +1,5 @@
 import type { Generated, Selectable } from 'kysely';
-import type { Kit, ServiceType } from '#types/service';
+import type { Kit, ServiceType } from '#types/sessions/service';
 import type { Flag, Json, Moment } from '../columns';
 
 export interface NurseTables {
@@ -17,7 +17,7 @@ export interface NurseTables {
     confirmed: Flag;
     searchText: string;
     sortName: string;
-    /** When her phone last fetched a changed agenda. */
+    /** When the nurse's phone last fetched a changed agenda. */
     fetchedAt: Moment | null;
     version: Generated<number>;
   };

@@ -1,7 +1,7 @@
 import type { Generated, Selectable } from 'kysely';
-import type { OfferStatus } from '#types/offer';
-import type { Outcome } from '#types/sessions/report';
-import type { ServiceType } from '#types/service';
+import type { Outcome } from '#types/care/outcome';
+import type { OfferStatus } from '#types/offers/offer';
+import type { ServiceType } from '#types/sessions/service';
 import type { MakeUp, SessionChange, SessionStatus } from '#types/sessions/session';
 import type { Json, Moment } from '../columns';
 
@@ -25,7 +25,7 @@ export interface SessionTables {
     previousStartAt: Moment | null;
     previousNurseId: string | null;
     startedAt: Moment | null;
-    /** When she tapped Complete or Report problem. */
+    /** When the nurse tapped Complete or Report problem. */
     endedAt: Moment | null;
     /** When that report reached the server. */
     reportedAt: Moment | null;

@@ -1,6 +1,6 @@
 import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import type { PhotoStore } from './photo-store';
+import type { PhotoStore } from '../../core/photo-store';
 
 export function diskStore(folder: string): PhotoStore {
   // Two letters of the id spread a million photos over 256 folders.

@@ -1,6 +1,6 @@
 import { AwsClient } from 'aws4fetch';
 import { Outage } from '../../core/outage';
-import type { PhotoStore } from './photo-store';
+import type { PhotoStore } from '../../core/photo-store';
 
 const TIMEOUT_MS = 20_000;
 

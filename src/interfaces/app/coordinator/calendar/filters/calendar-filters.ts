@@ -1,18 +1,18 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { type CalendarFilter, NO_NURSE, sessionStates } from '#types/calendar/calendar';
+import { getNurse } from '#types/contract/nurses';
+import { serviceTypes } from '#types/sessions/service';
+import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
+import { termMessages } from '#shared/messages/core/terms';
+import { districtName } from '#lib/places/district-name';
+import { shortName } from '#lib/text/names';
+import { Api } from '#services/device/api/api';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { serviceIcon } from '#interfaces/app/ui/parts/tone';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { districtName } from '#lib/places/district-name';
-import { shortName } from '#lib/text/names';
-import { Api } from '#services/device/api/api';
-import { termMessages } from '#shared/messages/common/terms';
-import { deskCalendarMessages } from '#shared/messages/desk/calendar';
-import { type CalendarFilter, NO_NURSE, visitStates } from '#types/desk/calendar';
-import { getNurse } from '#types/contract/people/nurses';
-import { serviceTypes } from '#types/service';
-import { stateLook } from '../visits/visit-look';
+import { stateLook } from '../sessions/session-look';
 import { ChoiceDialog } from './choice-dialog';
 import { NurseChooser } from './nurse-chooser';
 
@@ -100,7 +100,7 @@ export class CalendarFilters {
         return (await dialogs.open(NurseChooser, { heading, others }))?.id;
       }
       case 'district': {
-        const { DistrictPicker } = await import('#interfaces/app/ui/districts/district-picker');
+        const { DistrictPicker } = await import('#interfaces/app/ui/places/district-picker');
         return (await dialogs.open(DistrictPicker, { heading, codes: [] }))?.district.code;
       }
       case 'service': {
@@ -115,7 +115,7 @@ export class CalendarFilters {
       }
       case 'state': {
         const { states } = this.t();
-        const options = visitStates.map((value) => ({
+        const options = sessionStates.map((value) => ({
           value,
           label: states[value],
           ...stateLook(value),

@@ -1,11 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, model } from '@angular/core';
+import { Day } from '#types/core/fields';
+import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
+import { calendarMessages } from '#shared/messages/time/calendar';
+import { addDays } from '#lib/time/vietnam-time';
+import { Clock } from '#services/device/core/clock';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { addDays } from '#lib/time/vietnam-time';
-import { Clock } from '#services/device/clock';
-import { calendarMessages } from '#shared/messages/common/calendar';
-import { deskCalendarMessages } from '#shared/messages/desk/calendar';
-import { Day } from '#types/fields';
 
 /** Back, today, forward, or any day from the platform's picker. */
 @Component({

@@ -1,4 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, input, signal } from '@angular/core';
+import { listNurses } from '#types/contract/nurses';
+import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
+import { Api } from '#services/device/api/api';
 import type { NamedNurse } from '#interfaces/app/ui/leave/leave-dialog';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { LoadMore } from '#interfaces/app/ui/loading/load-more';
@@ -11,9 +14,6 @@ import { Row } from '#interfaces/app/ui/parts/row';
 import { SearchBox } from '#interfaces/app/ui/parts/search-box';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
-import { Api } from '#services/device/api/api';
-import { deskCalendarMessages } from '#shared/messages/desk/calendar';
-import { listNurses } from '#types/contract/people/nurses';
 
 /** Finds a nurse by name. To find one for a visit, the planner's picker is the tool. */
 @Component({

@@ -1,9 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, input, model } from '@angular/core';
-import { AmountPipe } from '#interfaces/app/ui/text/number-pipes';
+import { type CalendarSummary, type SessionState, sessionStates } from '#types/calendar/calendar';
+import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { deskCalendarMessages } from '#shared/messages/desk/calendar';
-import { type CalendarSummary, type VisitState, visitStates } from '#types/desk/calendar';
-import { stateLook } from '../visits/visit-look';
+import { AmountPipe } from '#interfaces/app/ui/text/number-pipes';
+import { stateLook } from '../sessions/session-look';
 
 /** "9 completed, 3 in progress…": the legend of the colours, and a filter when tapped. */
 @Component({
@@ -20,7 +20,7 @@ import { stateLook } from '../visits/visit-look';
         (click)="state.set(count.state === state() ? undefined : count.state)"
       >
         <span class="pressable"
-          >{{ count.visits | amount }} {{ t().states[count.state].toLowerCase() }}</span
+          >{{ count.sessions | amount }} {{ t().states[count.state].toLowerCase() }}</span
         >
       </button>
     }
@@ -54,12 +54,16 @@ import { stateLook } from '../visits/visit-look';
 })
 export class StateCounts {
   readonly counts = input<CalendarSummary['counts']>();
-  readonly state = model<VisitState>();
+  readonly state = model<SessionState>();
 
   protected readonly t = injectMessages(deskCalendarMessages);
   protected readonly shown = computed(() =>
-    visitStates
-      .map((state) => ({ state, visits: this.counts()?.[state] ?? 0, tone: stateLook(state).tone }))
-      .filter(({ state, visits }) => visits > 0 || state === this.state()),
+    sessionStates
+      .map((state) => ({
+        state,
+        sessions: this.counts()?.[state] ?? 0,
+        tone: stateLook(state).tone,
+      }))
+      .filter(({ state, sessions }) => sessions > 0 || state === this.state()),
   );
 }

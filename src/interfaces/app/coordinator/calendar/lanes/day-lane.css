@@ -17,7 +17,7 @@
   min-height: calc(var(--stack) * 1.75rem + 2 * var(--inset));
 }
 
-app-more-visits {
+app-more-sessions {
   position: sticky;
   right: 8px;
   margin-left: auto;

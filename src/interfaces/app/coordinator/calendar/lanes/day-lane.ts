@@ -7,17 +7,17 @@ import {
   input,
   signal,
 } from '@angular/core';
+import type { BriefSession, Lane } from '#types/calendar/calendar';
+import { hourOf, layOut, startAfterDrag, wouldClash } from '#lib/calendar/timeline';
 import { ClockPipe } from '#interfaces/app/ui/text/date-pipes';
-import { hourOf, layOut, startAfterDrag, wouldClash } from '#lib/desk/calendar/timeline';
-import type { CalendarVisit, Lane } from '#types/desk/calendar';
 import { type Dragged, Dragging } from './dragging';
-import { MoreVisits } from './more-visits';
-import { VisitBlock } from './visit-block';
+import { MoreSessions } from './more-sessions';
+import { SessionBlock } from './session-block';
 
 /** One day of one lane, from midnight to midnight. */
 @Component({
   selector: 'app-day-lane',
-  imports: [ClockPipe, MoreVisits, VisitBlock],
+  imports: [ClockPipe, MoreSessions, SessionBlock],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: {
     '[style.--stack]': 'stack()',
@@ -27,8 +27,8 @@ import { VisitBlock } from './visit-block';
     '(drop)': 'drop($event)',
   },
   template: `
-    @for (block of blocks(); track block.visit.id) {
-      <app-visit-block
+    @for (block of blocks(); track block.session.id) {
+      <app-session-block
         class="placed timed"
         [class.open-start]="block.openStart"
         [class.open-end]="block.openEnd"
@@ -36,20 +36,20 @@ import { VisitBlock } from './visit-block';
         [style.--hours]="block.hours"
         [style.--track]="block.track"
         [style.--tracks]="min(block.tracks, stack())"
-        [visit]="block.visit"
+        [session]="block.session"
         [day]="day()"
       />
     }
     @if (all().length - blocks().length; as more) {
-      <app-more-visits [count]="more" [day]="day()" [lane]="lane()" />
+      <app-more-sessions [count]="more" [day]="day()" [lane]="lane()" />
     }
     @if (dragging.current(); as dragged) {
       @if (landing(); as start) {
         <span
           class="placed landing numeric"
-          [class.tone-red]="lane() && wouldClash(dragged.visit, start, visits())"
+          [class.tone-red]="lane() && wouldClash(dragged.session, start, sessions())"
           [style.--from]="hourOf(start, day())"
-          [style.--hours]="dragged.visit.durationMin / 60"
+          [style.--hours]="dragged.session.durationMin / 60"
         >
           {{ start | clock }}
         </span>
@@ -62,7 +62,7 @@ export class DayLane {
   readonly day = input.required<string>();
   /** Null for the visits with no nurse. */
   readonly lane = input.required<Lane | null>();
-  readonly visits = input.required<CalendarVisit[]>();
+  readonly sessions = input.required<BriefSession[]>();
   /** Visits that would stack higher are left to the list. */
   readonly mostTracks = input(Infinity);
 
@@ -72,7 +72,7 @@ export class DayLane {
   protected readonly wouldClash = wouldClash;
   protected readonly min = Math.min;
   protected readonly landing = signal<number | null>(null);
-  protected readonly all = computed(() => layOut(this.visits(), this.day()));
+  protected readonly all = computed(() => layOut(this.sessions(), this.day()));
   protected readonly blocks = computed(() =>
     this.all().filter((block) => block.track < this.mostTracks()),
   );
@@ -88,12 +88,13 @@ export class DayLane {
   protected async drop(event: DragEvent): Promise<void> {
     const dragged = this.dragging.offer(this.lane(), event);
     this.landing.set(null);
-    if (dragged) await this.dragging.drop(dragged.visit, this.lane(), this.startAt(dragged, event));
+    if (dragged)
+      await this.dragging.drop(dragged.session, this.lane(), this.startAt(dragged, event));
   }
 
-  private startAt({ visit, grip }: Dragged, { clientX }: DragEvent): number {
+  private startAt({ session, grip }: Dragged, { clientX }: DragEvent): number {
     const { left, width } = this.host.getBoundingClientRect();
-    const start = Date.parse(visit.startAt);
+    const start = Date.parse(session.startAt);
     const hour = ((clientX - grip - left) / width) * 24;
     return startAfterDrag(start, hour - hourOf(start, this.day()));
   }

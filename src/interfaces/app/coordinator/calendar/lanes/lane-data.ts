@@ -1,15 +1,15 @@
 import { computed, inject, type Signal } from '@angular/core';
-import { injectLoader, type Loader } from '#interfaces/app/ui/loading/loader';
-import { type Rows, rowsToFetch } from '#lib/desk/calendar/window';
-import { Api } from '#services/device/api/api';
-import { limits } from '#shared/limits';
 import {
+  type BriefSession,
   type CalendarQuery,
-  type CalendarVisit,
   type LanePage,
   NO_NURSE,
-} from '#types/desk/calendar';
-import { listCalendarLanes, listCalendarVisits } from '#types/contract/desk/calendar';
+} from '#types/calendar/calendar';
+import { listCalendarLanes, listCalendarVisits } from '#types/contract/calendar';
+import { limits } from '#shared/limits';
+import { type Rows, rowsToFetch } from '#lib/calendar/window';
+import { Api } from '#services/device/api/api';
+import { injectLoader, type Loader } from '#interfaces/app/ui/loading/loader';
 import { Desk, DESK_POLL } from '../desk';
 
 /** Each answer keeps its question, so the last one is drawn truthfully while the next one loads. */
@@ -39,7 +39,7 @@ export function injectLaneWindow(
 }
 
 /** Null while the calendar shows one nurse only. */
-export function injectUnassigned(query: Signal<CalendarQuery>): Loader<CalendarVisit[] | null> {
+export function injectUnassigned(query: Signal<CalendarQuery>): Loader<BriefSession[] | null> {
   const api = inject(Api);
   const desk = inject(Desk);
   return injectLoader(async () => {

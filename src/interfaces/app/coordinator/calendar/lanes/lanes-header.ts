@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
-import { ClockPipe, DayPipe } from '#interfaces/app/ui/text/date-pipes';
 import { HOUR, timeAt } from '#lib/time/vietnam-time';
-import { Clock } from '#services/device/clock';
+import { Clock } from '#services/device/core/clock';
+import { ClockPipe, DayPipe } from '#interfaces/app/ui/text/date-pipes';
 
 /** The hours of one day, or the days of a week. */
 @Component({

@@ -23,7 +23,7 @@
         <div #corner class="name"></div>
         <app-lanes-header [days]="days()" />
       </div>
-      @if (unassigned.value(); as visits) {
+      @if (unassigned.value(); as sessions) {
         <div class="row unassigned" role="group" [attr.aria-label]="t().noNurse">
           <a
             class="name pressable"
@@ -32,10 +32,10 @@
           >
             <span class="strong">{{ t().noNurse }}</span>
             @if (unassignedCount(); as count) {
-              <span class="muted">{{ t().visits(count) }}</span>
+              <span class="muted">{{ t().sessions(count) }}</span>
             }
           </a>
-          <ng-container *ngTemplateOutlet="cells; context: { lane: null, visits }" />
+          <ng-container *ngTemplateOutlet="cells; context: { lane: null, sessions }" />
         </div>
       }
     </div>
@@ -66,7 +66,7 @@
                 <span class="absence">{{ row.absence }}</span>
               }
             </button>
-            <ng-container *ngTemplateOutlet="cells; context: { lane, visits: lane.visits }" />
+            <ng-container *ngTemplateOutlet="cells; context: { lane, sessions: lane.visits }" />
           </div>
         } @else {
           <div class="row"><div class="name waiting"></div></div>
@@ -78,25 +78,25 @@
     <app-empty
       class="note"
       icon="calendar"
-      [heading]="t().noVisits"
-      [text]="filtered() ? t().noMatchHint : t().noVisitsHint"
+      [heading]="t().noSessions"
+      [text]="filtered() ? t().noMatchHint : t().noSessionsHint"
     />
   } @else if (!lanes.value() && !lanes.failure()) {
     <div class="note stack"><app-load-state [loader]="lanes" /></div>
   }
 </div>
 
-<ng-template #cells let-lane="lane" let-visits="visits">
+<ng-template #cells let-lane="lane" let-sessions="sessions">
   @if (isWeek()) {
     @for (day of days(); track $index) {
-      <app-week-cell [day]="day" [lane]="lane" [visits]="visits" [roomy]="alone()" />
+      <app-week-cell [day]="day" [lane]="lane" [sessions]="sessions" [roomy]="alone()" />
     }
   } @else {
     <app-day-lane
       [class.grows]="!lane"
       [day]="firstDay()"
       [lane]="lane"
-      [visits]="visits"
+      [sessions]="sessions"
       [mostTracks]="alone() ? 30 : 3"
     />
   }

@@ -13,18 +13,18 @@ import {
   viewChild,
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { type CalendarQuery, NO_NURSE } from '#types/calendar/calendar';
+import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
+import { isFiltered } from '#lib/calendar/address';
+import { describeAbsence } from '#lib/calendar/describe';
+import { firstHourShown, hourOf } from '#lib/calendar/timeline';
+import { type Rows, rowsToDraw } from '#lib/calendar/window';
+import { daysOf } from '#lib/leave/days';
+import { shortName } from '#lib/text/names';
+import { Clock } from '#services/device/core/clock';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { isFiltered } from '#lib/desk/calendar/address';
-import { describeAbsence } from '#lib/desk/calendar/describe';
-import { firstHourShown, hourOf } from '#lib/desk/calendar/timeline';
-import { type Rows, rowsToDraw } from '#lib/desk/calendar/window';
-import { daysOf } from '#lib/people/leave/days';
-import { shortName } from '#lib/text/names';
-import { Clock } from '#services/device/clock';
-import { deskCalendarMessages } from '#shared/messages/desk/calendar';
-import { type CalendarQuery, NO_NURSE } from '#types/desk/calendar';
 import { DayLane } from './day-lane';
 import { injectLaneWindow, injectUnassigned } from './lane-data';
 import { LanesHeader } from './lanes-header';
@@ -83,7 +83,7 @@ export class Lanes {
     const { items = [], offset = 0 } = this.lanes.value() ?? {};
     return rowsToDraw(this.inSight(), this.total()).map((index) => {
       const lane = items[index - offset];
-      // In a week, each day says for itself whether she is off.
+      // In a week, each day says for itself whether the nurse is off.
       const absence =
         lane && !this.isWeek() && describeAbsence(lane, this.firstDay(), this.language());
       return { index, lane, absence };

@@ -1,15 +1,15 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import type { Lane } from '#types/calendar/calendar';
+import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
+import { leaveMessages } from '#shared/messages/leave/leave';
+import { deskSessionMessages } from '#shared/messages/sessions/desk';
 import { Dialog } from '#interfaces/app/ui/overlays/dialog';
 import { DialogRef } from '#interfaces/app/ui/overlays/dialogs';
 import { CallLink } from '#interfaces/app/ui/parts/call-link';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
-import { visitMessages } from '#shared/messages/coordinator/visit';
-import { deskCalendarMessages } from '#shared/messages/desk/calendar';
-import { leaveMessages } from '#shared/messages/desk/leave';
-import type { Lane } from '#types/desk/calendar';
 
 @Component({
   selector: 'app-nurse-menu',
@@ -47,6 +47,6 @@ export class NurseMenu {
 
   readonly dialog = inject<DialogRef<'leave'>>(DialogRef);
   protected readonly t = injectMessages(deskCalendarMessages);
-  protected readonly words = injectMessages(visitMessages);
+  protected readonly words = injectMessages(deskSessionMessages);
   protected readonly leave = injectMessages(leaveMessages);
 }

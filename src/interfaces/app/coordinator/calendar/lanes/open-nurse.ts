@@ -1,7 +1,7 @@
 import { inject } from '@angular/core';
+import type { Lane } from '#types/calendar/calendar';
 import { injectRecordLeave } from '#interfaces/app/ui/leave/record-leave';
 import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
-import type { Lane } from '#types/desk/calendar';
 import { Desk } from '../desk';
 import { NurseMenu } from './nurse-menu';
 

@@ -1,18 +1,18 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
+import type { BriefSession, Lane } from '#types/calendar/calendar';
+import { describeAbsence } from '#lib/calendar/describe';
+import { sessionsOn, startOnDay } from '#lib/calendar/timeline';
 import { injectLanguage } from '#interfaces/app/ui/text/messages';
-import { describeAbsence } from '#lib/desk/calendar/describe';
-import { startOnDay, visitsOn } from '#lib/desk/calendar/timeline';
-import type { CalendarVisit, Lane } from '#types/desk/calendar';
 import { Dragging } from './dragging';
-import { MoreVisits } from './more-visits';
-import { VisitBlock } from './visit-block';
+import { MoreSessions } from './more-sessions';
+import { SessionBlock } from './session-block';
 
 const PLACES = { crowded: 6, roomy: 16 };
 
 /** One day of one lane, in the week. A visit dropped here keeps its time of day. */
 @Component({
   selector: 'app-week-cell',
-  imports: [MoreVisits, VisitBlock],
+  imports: [MoreSessions, SessionBlock],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: {
     '[class.absent]': 'absence()',
@@ -27,11 +27,11 @@ const PLACES = { crowded: 6, roomy: 16 };
     @if (absence(); as absence) {
       <span class="absence">{{ absence }}</span>
     }
-    @for (visit of shown(); track visit.id) {
-      <app-visit-block [visit]="visit" [day]="day()" />
+    @for (session of shown(); track session.id) {
+      <app-session-block [session]="session" [day]="day()" />
     }
     @if (all().length - shown().length; as more) {
-      <app-more-visits [count]="more" [day]="day()" [lane]="lane()" />
+      <app-more-sessions [count]="more" [day]="day()" [lane]="lane()" />
     }
   `,
   styleUrl: './week-cell.css',
@@ -40,7 +40,7 @@ export class WeekCell {
   readonly day = input.required<string>();
   /** Null for the visits with no nurse. */
   readonly lane = input.required<Lane | null>();
-  readonly visits = input.required<CalendarVisit[]>();
+  readonly sessions = input.required<BriefSession[]>();
   /** The lane has the calendar to itself. */
   readonly roomy = input(false);
 
@@ -51,7 +51,7 @@ export class WeekCell {
     const lane = this.lane();
     return lane && describeAbsence(lane, this.day(), this.language());
   });
-  protected readonly all = computed(() => visitsOn(this.visits(), this.day()));
+  protected readonly all = computed(() => sessionsOn(this.sessions(), this.day()));
   protected readonly shown = computed(() => {
     // The reason for an absence takes a line of two places, and "+3" takes one.
     const places = this.roomy() ? PLACES.roomy : PLACES.crowded - (this.absence() ? 2 : 0);
@@ -63,13 +63,13 @@ export class WeekCell {
   }
 
   protected async drop(event: DragEvent): Promise<void> {
-    const visit = this.dragging.offer(this.lane(), event)?.visit;
+    const session = this.dragging.offer(this.lane(), event)?.session;
     this.hovered.set(false);
-    if (visit)
+    if (session)
       await this.dragging.drop(
-        visit,
+        session,
         this.lane(),
-        startOnDay(Date.parse(visit.startAt), this.day()),
+        startOnDay(Date.parse(session.startAt), this.day()),
       );
   }
 }

@@ -1,13 +1,13 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { Sex } from '#types/customers/customer';
+import { limits } from '#shared/limits';
+import { customerFormMessages } from '#shared/messages/customers/form';
+import { changedFieldMessages, valueMessages } from '#shared/messages/customers/history';
+import { formatNumber } from '#lib/text/format/numbers';
 import { ChipsField } from '#interfaces/app/ui/fields/chips-field';
 import { TextField } from '#interfaces/app/ui/fields/text-field';
 import { choicesOf } from '#interfaces/app/ui/parts/choice';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { formatNumber } from '#lib/text/format/numbers';
-import { limits } from '#shared/limits';
-import { customerFormMessages } from '#shared/messages/coordinator/customer-form';
-import { changedFieldMessages, valueMessages } from '#shared/messages/coordinator/customer-history';
-import { Sex } from '#types/customer';
 import type { BabyControls } from './customer-controls';
 
 @Component({

@@ -1,9 +1,9 @@
 import { FormArray, FormControl, FormGroup } from '@angular/forms';
-import { textControl } from '#interfaces/app/ui/care/form/outcome-controls';
-import type { TypedBaby, TypedCustomer } from '#lib/customers/typed-customer';
+import type { Customer, Sex } from '#types/customers/customer';
+import type { ServiceType } from '#types/sessions/service';
 import { limits } from '#shared/limits';
-import type { Customer, Sex } from '#types/customer';
-import type { ServiceType } from '#types/service';
+import type { TypedBaby, TypedCustomer } from '#lib/customers/typed-customer';
+import { textControl } from '#interfaces/app/ui/care/form/outcome-controls';
 
 type ControlsOf<Value> = { [Name in keyof Value]: FormControl<Value[Name]> };
 

@@ -1,13 +1,13 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { listCustomers } from '#types/contract/customers';
+import { AnyPhone } from '#types/core/fields';
+import { termMessages } from '#shared/messages/core/terms';
+import { customerFormMessages } from '#shared/messages/customers/form';
+import { Api } from '#services/device/api/api';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { Api } from '#services/device/api/api';
-import { termMessages } from '#shared/messages/common/terms';
-import { customerFormMessages } from '#shared/messages/coordinator/customer-form';
-import { listCustomers } from '#types/contract/customers';
-import { AnyPhone } from '#types/fields';
 
 const MOST_LISTED = 4;
 

@@ -1,16 +1,16 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
-import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import type { Baby, Customer } from '#types/customers/customer';
+import { customerFormMessages } from '#shared/messages/customers/form';
+import { changedFieldMessages, valueMessages } from '#shared/messages/customers/history';
+import { customerPageMessages } from '#shared/messages/customers/page';
 import { describeAge, describeBaby } from '#lib/care/describe';
 import { babiesInCare, babyNamesOf } from '#lib/care/subjects';
 import { isAdultCare } from '#lib/customers/babies';
 import { formatPoint } from '#lib/customers/map-link';
 import { formatDay } from '#lib/text/format/dates';
 import { formatNumber } from '#lib/text/format/numbers';
-import { Clock } from '#services/device/clock';
-import { customerFormMessages } from '#shared/messages/coordinator/customer-form';
-import { changedFieldMessages, valueMessages } from '#shared/messages/coordinator/customer-history';
-import { customerPageMessages } from '#shared/messages/coordinator/customer-page';
-import type { Baby, Customer } from '#types/customer';
+import { Clock } from '#services/device/core/clock';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 
 @Component({
   selector: 'app-customer-details',

@@ -9,16 +9,16 @@ import {
 } from '@angular/core';
 import { takeUntilDestroyed, toObservable } from '@angular/core/rxjs-interop';
 import { skip } from 'rxjs';
+import { listCustomerHistory } from '#types/contract/customers';
+import { actionMessages } from '#shared/messages/core/actions';
+import { historyMessages } from '#shared/messages/customers/history';
+import { describeHistory } from '#lib/customers/history';
+import { Api } from '#services/device/api/api';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectPagedList } from '#interfaces/app/ui/loading/paged-list';
 import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { describeHistory } from '#lib/customers/history';
-import { Api } from '#services/device/api/api';
-import { actionMessages } from '#shared/messages/common/actions';
-import { historyMessages } from '#shared/messages/coordinator/customer-history';
-import { listCustomerHistory } from '#types/contract/customers';
-import type { Family } from '../../changes/family';
+import type { CustomerSchedule } from '../../booking/customer-schedule';
 
 const SHOWN_AT_FIRST = 6;
 
@@ -61,8 +61,8 @@ const SHOWN_AT_FIRST = 6;
   styles: ':host { margin-top: 8px; } li { padding: 10px 14px; }',
 })
 export class CustomerHistory {
-  /** Each time she is loaded again, so is her history. */
-  readonly family = input.required<Family>();
+  /** Each time the nurse is loaded again, so is her history. */
+  readonly schedule = input.required<CustomerSchedule>();
   readonly sessionId = input<string>();
 
   private readonly api = inject(Api);
@@ -72,7 +72,7 @@ export class CustomerHistory {
   protected readonly shown = signal(SHOWN_AT_FIRST);
   protected readonly history = injectPagedList((page) =>
     this.api.call(listCustomerHistory, {
-      params: { id: untracked(this.family).customer.id },
+      params: { id: untracked(this.schedule).customer.id },
       query: { sessionId: this.sessionId(), ...page },
     }),
   );
@@ -81,7 +81,7 @@ export class CustomerHistory {
   );
 
   constructor() {
-    toObservable(this.family)
+    toObservable(this.schedule)
       .pipe(skip(1), takeUntilDestroyed())
       .subscribe(() => void this.history.reload());
   }

@@ -1,30 +1,30 @@
-@let loaded = family.value();
+@let loaded = schedule.value();
 
-<app-page width="wide" back="/coordinator/customers" [heading]="heading()" [refresh]="family">
+<app-page width="wide" back="/coordinator/customers" [heading]="heading()" [refresh]="schedule">
   @if (loaded && !loaded.customer.erasedAt) {
     <a actions class="button" [routerLink]="['/coordinator/customers', id(), 'edit']">
       <app-icon name="edit" /> {{ actions().edit }}
     </a>
   }
-  <app-load-state [loader]="family" />
+  <app-load-state [loader]="schedule" />
   @if (loaded) {
     @let customer = loaded.customer;
     <div class="panes">
       <div class="stack">
-        <app-customer-alerts [customer]="customer" (acknowledged)="family.reload()" />
+        <app-customer-alerts [customer]="customer" (acknowledged)="schedule.reload()" />
         <app-customer-summary [customer]="customer" />
-        <app-offer-notice [family]="loaded" (changed)="family.reload()" />
-        <app-customer-visits [family]="loaded" (changed)="family.reload()" />
+        <app-offer-notice [schedule]="loaded" (changed)="schedule.reload()" />
+        <app-customer-sessions [schedule]="loaded" (changed)="schedule.reload()" />
       </div>
       <div class="stack">
         @if (!customer.erasedAt) {
           <app-customer-details [customer]="customer" />
           @if (customer.visitsDone > 0) {
-            <app-growth [family]="customer" [sessions]="loaded.sessions" />
+            <app-growth [customer]="customer" [sessions]="loaded.sessions" />
           }
         }
-        <app-customer-history [family]="loaded" />
-        <app-family-privacy [customer]="customer" (erased)="family.reload()" />
+        <app-customer-history [schedule]="loaded" />
+        <app-customer-privacy [customer]="customer" (erased)="schedule.reload()" />
         @if (!customer.erasedAt && (customer.status === 'open' || customer.status === 'active')) {
           <button
             type="button"

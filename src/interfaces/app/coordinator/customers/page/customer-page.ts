@@ -1,6 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
 import { take } from 'rxjs';
+import { cancelCustomer } from '#types/contract/booking';
+import { actionMessages } from '#shared/messages/core/actions';
+import { customerListMessages, customerPageMessages } from '#shared/messages/customers/page';
+import { Api } from '#services/device/api/api';
 import { Growth } from '#interfaces/app/ui/care/growth/growth';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
@@ -11,21 +15,18 @@ import { injectPageEvent } from '#interfaces/app/ui/page/page-shown';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { injectAction } from '#interfaces/app/ui/saving/action';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { Api } from '#services/device/api/api';
-import { actionMessages } from '#shared/messages/common/actions';
 import {
-  customerListMessages,
-  customerPageMessages,
-} from '#shared/messages/coordinator/customer-page';
-import { cancelCustomer } from '#types/contract/customers';
-import { CustomerAlerts } from '../../alerts/customer-alerts';
-import { type Family, loadFamily, REFRESH_MS } from '../../changes/family';
-import { VisitChanges } from '../../changes/visit-changes';
-import { FamilyPrivacy } from '../../privacy/family-privacy';
+  type CustomerSchedule,
+  loadCustomerSchedule,
+  REFRESH_MS,
+} from '../../booking/customer-schedule';
+import { SessionChanges } from '../../booking/session-changes';
+import { CustomerAlerts } from '../../care/customer-alerts';
+import { CustomerPrivacy } from '../../privacy/customer-privacy';
 import { CustomerDetails } from './customer-details';
 import { CustomerHistory } from './customer-history';
+import { CustomerSessions } from './customer-sessions';
 import { CustomerSummary } from './customer-summary';
-import { CustomerVisits } from './customer-visits';
 import { OfferNotice } from './offer-notice';
 
 @Component({
@@ -35,8 +36,8 @@ import { OfferNotice } from './offer-notice';
     CustomerDetails,
     CustomerHistory,
     CustomerSummary,
-    CustomerVisits,
-    FamilyPrivacy,
+    CustomerSessions,
+    CustomerPrivacy,
     Growth,
     Icon,
     LoadState,
@@ -53,7 +54,7 @@ export class CustomerPage {
   readonly book = input<string>();
 
   private readonly api = inject(Api);
-  private readonly changes = inject(VisitChanges);
+  private readonly changes = inject(SessionChanges);
   private readonly router = inject(Router);
   private readonly toasts = inject(Toasts);
   private readonly confirm = injectConfirm();
@@ -61,11 +62,11 @@ export class CustomerPage {
   protected readonly t = injectMessages(customerPageMessages);
   protected readonly actions = injectMessages(actionMessages);
 
-  protected readonly family = injectLoader(() => loadFamily(this.api, this.id()), {
+  protected readonly schedule = injectLoader(() => loadCustomerSchedule(this.api, this.id()), {
     everyMs: REFRESH_MS,
   });
   protected readonly heading = computed(() => {
-    const customer = this.family.value()?.customer;
+    const customer = this.schedule.value()?.customer;
     return customer?.erasedAt
       ? this.listWords().erased
       : (customer?.motherName ?? this.t().heading);
@@ -82,7 +83,7 @@ export class CustomerPage {
       .subscribe(() => void this.bookIfAsked());
   }
 
-  protected async cancel({ customer, sessions }: Family): Promise<void> {
+  protected async cancel({ customer, sessions }: CustomerSchedule): Promise<void> {
     const confirmed = await this.confirm({
       heading: this.t().cancelQuestion(customer.motherName),
       text: this.t().cancelText(sessions.filter(({ status }) => status === 'scheduled').length),
@@ -91,13 +92,13 @@ export class CustomerPage {
     });
     if (!confirmed) return;
     await this.cancelling.run(customer.id);
-    await this.family.reload();
+    await this.schedule.reload();
   }
 
   private async bookIfAsked(): Promise<void> {
     if (!this.book()) return;
     // A reload after booking must not propose a second package.
     await this.router.navigate(['/coordinator/customers', this.id()], { replaceUrl: true });
-    if (await this.changes.book(this.id())) await this.family.reload();
+    if (await this.changes.book(this.id())) await this.schedule.reload();
   }
 }

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import type { Customer } from '#types/customers/customer';
+import { customerPageMessages } from '#shared/messages/customers/page';
 import { CallLink } from '#interfaces/app/ui/parts/call-link';
 import { DirectionsLink } from '#interfaces/app/ui/parts/directions-link';
 import { IconLine } from '#interfaces/app/ui/parts/icon-line';
@@ -8,8 +10,6 @@ import { AddressPipe } from '#interfaces/app/ui/text/address-pipe';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
-import { customerPageMessages } from '#shared/messages/coordinator/customer-page';
-import type { Customer } from '#types/customer';
 import { Progress } from '../progress';
 
 @Component({
@@ -28,29 +28,29 @@ import { Progress } from '../progress';
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'card stack' },
   template: `
-    @let family = customer();
+    @let schedule = customer();
     <div class="spread">
-      <h2>{{ family.service | service }}</h2>
-      <app-customer-badge [status]="family.status" />
+      <h2>{{ schedule.service | service }}</h2>
+      <app-customer-badge [status]="schedule.status" />
     </div>
-    @if (family.visitsTotal > 0) {
-      <app-progress class="title" [customer]="family" />
+    @if (schedule.visitsTotal > 0) {
+      <app-progress class="title" [customer]="schedule" />
     }
     <div class="stack tight">
-      @if (family.nurseId) {
+      @if (schedule.nurseId) {
         <app-icon-line icon="person">
           {{ t().mainNurse }}:
-          <a [routerLink]="['/coordinator/nurses', family.nurseId]">{{ family.nurseName }}</a>
+          <a [routerLink]="['/coordinator/nurses', schedule.nurseId]">{{ schedule.nurseName }}</a>
         </app-icon-line>
       }
       <app-icon-line icon="location">
-        <span class="typed">{{ family | address }}</span>
+        <span class="typed">{{ schedule | address }}</span>
       </app-icon-line>
     </div>
-    @if (!family.erasedAt) {
+    @if (!schedule.erasedAt) {
       <div class="columns">
-        <a class="button numeric" [appCall]="family.phone">{{ family.phone | phone }}</a>
-        <a class="button" [appDirections]="family"></a>
+        <a class="button numeric" [appCall]="schedule.phone">{{ schedule.phone | phone }}</a>
+        <a class="button" [appDirections]="schedule"></a>
       </div>
     }
   `,

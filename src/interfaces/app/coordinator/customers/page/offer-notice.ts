@@ -1,19 +1,19 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { publishOffer, withdrawOffer } from '#types/contract/offers';
+import { previewMessages } from '#shared/messages/booking/preview';
+import { customerPageMessages } from '#shared/messages/customers/page';
+import { leavesOverlapToOffer } from '#lib/booking/rows';
+import { sessionsToCome } from '#lib/customers/schedule-text';
+import { Api } from '#services/device/api/api';
+import { problemCodeOf } from '#services/device/api/api-failure';
+import { Clock } from '#services/device/core/clock';
 import { Toasts } from '#interfaces/app/ui/overlays/toasts';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { injectAction } from '#interfaces/app/ui/saving/action';
 import { failureText } from '#interfaces/app/ui/text/failure-text';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { visitsToCome } from '#lib/customers/schedule-text';
-import { leavesOverlapToOffer } from '#lib/desk/changes/rows';
-import { Api } from '#services/device/api/api';
-import { problemCodeOf } from '#services/device/api/api-failure';
-import { Clock } from '#services/device/clock';
-import { reviewMessages } from '#shared/messages/coordinator/change-review';
-import { customerPageMessages } from '#shared/messages/coordinator/customer-page';
-import { publishOffer, withdrawOffer } from '#types/contract/offers';
-import type { Family } from '../../changes/family';
-import { VisitChanges } from '../../changes/visit-changes';
+import type { CustomerSchedule } from '../../booking/customer-schedule';
+import { SessionChanges } from '../../booking/session-changes';
 
 /** Shows while visits to come have no nurse: publish them, withdraw the offer, or assign them. */
 @Component({
@@ -22,7 +22,7 @@ import { VisitChanges } from '../../changes/visit-changes';
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { '[hidden]': 'unassigned().length === 0' },
   template: `
-    @let offerId = family().customer.openOfferId;
+    @let offerId = schedule().customer.openOfferId;
     @if (unassigned()[0]; as first) {
       <app-notice
         [tone]="offerId ? 'blue' : 'amber'"
@@ -51,27 +51,29 @@ import { VisitChanges } from '../../changes/visit-changes';
   `,
 })
 export class OfferNotice {
-  readonly family = input.required<Family>();
+  readonly schedule = input.required<CustomerSchedule>();
   readonly changed = output();
 
   private readonly api = inject(Api);
-  private readonly changes = inject(VisitChanges);
+  private readonly changes = inject(SessionChanges);
   private readonly clock = inject(Clock);
   private readonly toasts = inject(Toasts);
   private readonly language = injectLanguage();
   protected readonly t = injectMessages(customerPageMessages);
-  protected readonly words = injectMessages(reviewMessages);
+  protected readonly words = injectMessages(previewMessages);
   protected readonly unassigned = computed(() =>
-    visitsToCome(this.family().sessions, this.clock.now()).filter((visit) => !visit.nurseId),
+    sessionsToCome(this.schedule().sessions, this.clock.now()).filter(
+      (session) => !session.nurseId,
+    ),
   );
 
   protected readonly overlapping = computed(() =>
-    leavesOverlapToOffer([], this.family().sessions, this.clock.now()),
+    leavesOverlapToOffer([], this.schedule().sessions, this.clock.now()),
   );
 
   protected readonly toggling = injectAction(
     async (offerId: string | null, options) => {
-      const params = { id: offerId ?? this.family().customer.id };
+      const params = { id: offerId ?? this.schedule().customer.id };
       if (offerId) await this.api.call(withdrawOffer, { params }, options);
       else await this.api.call(publishOffer, { params }, options);
       this.toasts.show(offerId ? this.t().withdrawn : this.t().published);

@@ -1,4 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
+import type { Language } from '#types/accounts/account';
+import type { Customer } from '#types/customers/customer';
+import type { Session } from '#types/sessions/session';
+import { actionMessages } from '#shared/messages/core/actions';
+import { scheduleTextMessages } from '#shared/messages/customers/page';
+import { scheduleText } from '#lib/customers/schedule-text';
+import { CompanyStore } from '#services/device/company/company-store';
 import { Dialog } from '#interfaces/app/ui/overlays/dialog';
 import { DialogRef } from '#interfaces/app/ui/overlays/dialogs';
 import { Toasts } from '#interfaces/app/ui/overlays/toasts';
@@ -7,13 +14,6 @@ import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { Segment } from '#interfaces/app/ui/parts/segment';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { scheduleText } from '#lib/customers/schedule-text';
-import { CompanyStore } from '#services/device/company-store';
-import { actionMessages } from '#shared/messages/common/actions';
-import { scheduleTextMessages } from '#shared/messages/coordinator/customer-page';
-import type { Language } from '#types/people/account';
-import type { Customer } from '#types/customer';
-import type { Session } from '#types/sessions/session';
 
 @Component({
   selector: 'app-schedule-text-dialog',
@@ -35,7 +35,7 @@ import type { Session } from '#types/sessions/session';
 })
 export class ScheduleTextDialog {
   readonly customer = input.required<Customer>();
-  readonly visits = input.required<Session[]>();
+  readonly sessions = input.required<Session[]>();
 
   readonly dialog = inject(DialogRef);
   private readonly company = inject(CompanyStore).company;
@@ -50,7 +50,7 @@ export class ScheduleTextDialog {
   protected readonly language = signal<Language>('vi');
   protected readonly refused = signal(false);
   protected readonly text = computed(() =>
-    scheduleText(this.customer(), this.visits(), this.company(), this.language()),
+    scheduleText(this.customer(), this.sessions(), this.company(), this.language()),
   );
 
   /** Browsers have no clipboard for a page served over plain HTTP, as in an office network. */

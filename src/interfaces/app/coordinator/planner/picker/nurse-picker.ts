@@ -7,6 +7,14 @@ import {
   linkedSignal,
   signal,
 } from '@angular/core';
+import type { RequestOf } from '#types/contract/operation';
+import { suggestNurses } from '#types/contract/planner';
+import type { Suggestion } from '#types/planner/plan';
+import { actionMessages } from '#shared/messages/core/actions';
+import { nursePickerMessages } from '#shared/messages/planner/nurse-picker';
+import { fits, mayBeChosen } from '#lib/planner/choice';
+import { fold, matchesSearch } from '#lib/text/search';
+import { Api } from '#services/device/api/api';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
@@ -17,14 +25,6 @@ import { Notice } from '#interfaces/app/ui/parts/notice';
 import { SearchBox } from '#interfaces/app/ui/parts/search-box';
 import { injectAction } from '#interfaces/app/ui/saving/action';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { fits, mayBeChosen } from '#lib/desk/planner/choice';
-import { fold, matchesSearch } from '#lib/text/search';
-import { Api } from '#services/device/api/api';
-import { actionMessages } from '#shared/messages/common/actions';
-import { nursePickerMessages } from '#shared/messages/coordinator/nurse-picker';
-import type { RequestOf } from '#types/contract/operation';
-import { suggestNurses } from '#types/contract/desk/planner';
-import type { Suggestion } from '#types/desk/plan';
 import { obstaclesText } from '../obstacles-pipe';
 import { SuggestionRow } from './suggestion-row';
 

@@ -1,12 +1,12 @@
 import { ChangeDetectionStrategy, Component, computed, input, output } from '@angular/core';
+import type { Suggestion } from '#types/planner/plan';
+import { nursePickerMessages } from '#shared/messages/planner/nurse-picker';
+import { fits, mayBeChosen } from '#lib/planner/choice';
+import { formatNumber } from '#lib/text/format/numbers';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import { Row } from '#interfaces/app/ui/parts/row';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { formatNumber } from '#lib/text/format/numbers';
-import { fits, mayBeChosen } from '#lib/desk/planner/choice';
-import { nursePickerMessages } from '#shared/messages/coordinator/nurse-picker';
-import type { Suggestion } from '#types/desk/plan';
 import { ObstaclesPipe } from '../obstacles-pipe';
 
 @Component({

@@ -1,15 +1,15 @@
 import { inject } from '@angular/core';
+import type { RequestOf } from '#types/contract/operation';
+import { acceptPlan } from '#types/contract/planner';
+import { proposalMessages } from '#shared/messages/planner/proposal';
+import { includedIn } from '#lib/planner/draft';
+import { Api } from '#services/device/api/api';
+import { ApiFailure } from '#services/device/api/api-failure';
 import { Toasts } from '#interfaces/app/ui/overlays/toasts';
 import { Navigation } from '#interfaces/app/ui/page/navigation';
 import { injectAction } from '#interfaces/app/ui/saving/action';
 import { failureText } from '#interfaces/app/ui/text/failure-text';
 import { injectLanguage } from '#interfaces/app/ui/text/messages';
-import { includedIn } from '#lib/desk/planner/draft';
-import { Api } from '#services/device/api/api';
-import { ApiFailure } from '#services/device/api/api-failure';
-import { proposalMessages } from '#shared/messages/coordinator/proposal';
-import type { RequestOf } from '#types/contract/operation';
-import { acceptPlan } from '#types/contract/desk/planner';
 import type { Draft } from './draft';
 
 type Body = RequestOf<typeof acceptPlan>['body'];
@@ -26,10 +26,10 @@ export function injectAccept(
 
   const action = injectAction<Body>(
     async (body, options) => {
-      const { covered, visits } = draft.totals();
+      const { covered, sessions } = draft.totals();
       await api.call(acceptPlan, { body }, options);
       toasts.show(proposalMessages[language()].accepted(covered));
-      if (covered < visits) void draft.proposeAgain();
+      if (covered < sessions) void draft.proposeAgain();
       else await navigation.back('/coordinator/today');
     },
     (error) => {
@@ -40,14 +40,16 @@ export function injectAccept(
   );
 
   function toBody(): Body {
-    const assignments = includedIn(draft.rows()).map(({ customerId, choice, stamp, visits }) => ({
-      customerId,
-      nurseId: choice.nurseId,
-      stamp,
-      obstacles: choice.obstacles.map(({ code }) => code),
-      // Fill's rows are all of a customer's unassigned visits, and naming them may not fit a request.
-      sessionIds: draft.absence() ? visits.map((visit) => visit.sessionId) : undefined,
-    }));
+    const assignments = includedIn(draft.rows()).map(
+      ({ customerId, choice, stamp, visits: sessions }) => ({
+        customerId,
+        nurseId: choice.nurseId,
+        stamp,
+        obstacles: choice.obstacles.map(({ code }) => code),
+        // Fill's rows are all of a customer's unassigned visits, and naming them may not fit a request.
+        sessionIds: draft.absence() ? sessions.map((session) => session.sessionId) : undefined,
+      }),
+    );
     return { assignments, handOverFrom: handOverFrom() };
   }
 

@@ -1,17 +1,11 @@
 import { computed, inject, linkedSignal, type Signal } from '@angular/core';
-import { injectLoader, type Loader } from '#interfaces/app/ui/loading/loader';
-import {
-  type DraftRow,
-  toDraft,
-  totalsOf,
-  type Totals,
-  withRefusal,
-} from '#lib/desk/planner/draft';
-import { Api } from '#services/device/api/api';
 import type { RequestOf } from '#types/contract/operation';
-import { proposeCover, proposeFill } from '#types/contract/desk/planner';
-import type { CoverPlan, Plan } from '#types/desk/plan';
-import type { Problem } from '#types/problem';
+import { proposeCover, proposeFill } from '#types/contract/planner';
+import type { Problem } from '#types/core/problem';
+import type { CoverPlan, Plan } from '#types/planner/plan';
+import { type DraftRow, toDraft, type Totals, totalsOf, withRefusal } from '#lib/planner/draft';
+import { Api } from '#services/device/api/api';
+import { injectLoader, type Loader } from '#interfaces/app/ui/loading/loader';
 
 export type Absence = RequestOf<typeof proposeCover>['body'];
 type AnyPlan = Plan & Partial<CoverPlan>;

@@ -7,6 +7,11 @@ import {
   signal,
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { proposalMessages } from '#shared/messages/planner/proposal';
+import { distinct } from '#lib/core/collections';
+import { besideOtherRows, type DraftRow } from '#lib/planner/draft';
+import { formatDay } from '#lib/text/format/dates';
+import { matchesSearch, searchTextOf } from '#lib/text/search';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectConfirm } from '#interfaces/app/ui/overlays/confirm';
@@ -15,11 +20,6 @@ import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { SearchBox } from '#interfaces/app/ui/parts/search-box';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-import { distinct } from '#lib/collections';
-import { formatDay } from '#lib/text/format/dates';
-import { besideOtherRows, type DraftRow } from '#lib/desk/planner/draft';
-import { matchesSearch, searchTextOf } from '#lib/text/search';
-import { proposalMessages } from '#shared/messages/coordinator/proposal';
 import { injectPickNurse } from '../pick-nurse';
 import { injectAccept } from './accept';
 import { Draft } from './draft';
@@ -101,7 +101,7 @@ export class ProposalPage {
 
   protected async changeNurse(row: DraftRow): Promise<void> {
     const choice = await this.pickNurse(
-      { sessionIds: row.visits.map((visit) => visit.sessionId) },
+      { sessionIds: row.visits.map((session) => session.sessionId) },
       {
         subheading: row.customerName,
         chosenId: row.choice?.nurseId,

@@ -6,9 +6,9 @@ import {
   linkedSignal,
   output,
 } from '@angular/core';
+import { actionMessages } from '#shared/messages/core/actions';
+import type { DraftRow } from '#lib/planner/draft';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import type { DraftRow } from '#lib/desk/planner/draft';
-import { actionMessages } from '#shared/messages/common/actions';
 import { ProposalRow } from './proposal-row';
 
 /** A part of a proposal. A long one is drawn a stretch at a time. */

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { proposalMessages } from '#shared/messages/planner/proposal';
+import type { Totals } from '#lib/planner/draft';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { AmountPipe } from '#interfaces/app/ui/text/number-pipes';
-import type { Totals } from '#lib/desk/planner/draft';
-import { proposalMessages } from '#shared/messages/coordinator/proposal';
 
 @Component({
   selector: 'app-proposal-totals',
@@ -11,9 +11,9 @@ import { proposalMessages } from '#shared/messages/coordinator/proposal';
   host: { class: 'card spread' },
   template: `
     <dl aria-live="polite">
-      <div [class]="totals().covered === totals().visits ? 'tone-green' : 'tone-amber'">
+      <div [class]="totals().covered === totals().sessions ? 'tone-green' : 'tone-amber'">
         <dt>{{ t().covered }}</dt>
-        <dd class="toned">{{ totals().covered | amount }}/{{ totals().visits | amount }}</dd>
+        <dd class="toned">{{ totals().covered | amount }}/{{ totals().sessions | amount }}</dd>
       </div>
       <div>
         <dt>{{ t().km }}</dt>

@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { interval, map } from 'rxjs';
+import { FILL_SECONDS } from '#types/planner/plan';
+import { proposalMessages } from '#shared/messages/planner/proposal';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { proposalMessages } from '#shared/messages/coordinator/proposal';
-import { FILL_SECONDS } from '#types/desk/plan';
 
 const TICKS_A_SECOND = 10;
 

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
-import { babyNamesOf, type Family } from '#lib/care/subjects';
-import { reportMessages } from '#shared/messages/care/report';
+import { outcomeMessages } from '#shared/messages/care/outcome';
+import { babyNamesOf, type CareSubjects } from '#lib/care/subjects';
 import { NotesField } from '../../fields/notes-field';
 import { injectMessages } from '../../text/messages';
 import { OutcomeView } from '../outcome-view';
@@ -22,7 +22,11 @@ import { OutcomeFields } from './outcome-fields';
           [phrases]="t().missedPhrases"
         />
       } @else {
-        <app-outcome-fields [controls]="controls" [service]="session.service" [family]="family()" />
+        <app-outcome-fields
+          [controls]="controls"
+          [service]="session.service"
+          [customer]="customer()"
+        />
       }
       <app-notes-field
         [control]="controls.reason"
@@ -33,7 +37,7 @@ import { OutcomeFields } from './outcome-fields';
     }
     @if (correction().latest(); as latest) {
       <section class="panel stack tone-amber">
-        <h3>{{ t().presentReport }}</h3>
+        <h3>{{ t().presentOutcome }}</h3>
         <app-outcome [report]="latest" [service]="latest.service" [babyNames]="babyNames()" />
       </section>
     }
@@ -42,10 +46,10 @@ import { OutcomeFields } from './outcome-fields';
 })
 export class CorrectionFields {
   readonly correction = input.required<CorrectionForm>();
-  readonly family = input<Family | null>();
+  readonly customer = input<CareSubjects | null>();
 
-  protected readonly t = injectMessages(reportMessages);
+  protected readonly t = injectMessages(outcomeMessages);
   protected readonly babyNames = computed(() =>
-    babyNamesOf(this.family(), this.correction().opened()?.service),
+    babyNamesOf(this.customer(), this.correction().opened()?.service),
   );
 }

@@ -1,19 +1,19 @@
 import { computed, effect, inject, signal, type Signal, untracked } from '@angular/core';
 import { FormControl, FormGroup } from '@angular/forms';
-import { changesToReport } from '#lib/care/correction';
-import { readOutcome, typedOutcomeErrors, typeOutcome } from '#lib/care/typed-outcome';
-import { outcomeOf } from '#lib/sessions/outcome';
-import { Api } from '#services/device/api/api';
-import { quietly } from '#services/device/polling';
-import { reportMessages } from '#shared/messages/care/report';
-import { correctReport } from '#types/contract/sessions/alerts';
-import { getSession } from '#types/contract/sessions/sessions';
-import { Correction } from '#types/sessions/correction';
+import { Correction } from '#types/care/correction';
+import { correctReport } from '#types/contract/care';
+import { getSession } from '#types/contract/sessions';
 import type { Session } from '#types/sessions/session';
+import { outcomeMessages } from '#shared/messages/care/outcome';
+import { changesToOutcome } from '#lib/care/correction';
+import { outcomeOf } from '#lib/care/outcome';
+import { readOutcome, typedOutcomeErrors, typeOutcome } from '#lib/care/typed-outcome';
+import { Api } from '#services/device/api/api';
+import { quietly } from '#services/device/core/polling';
 import { Toasts } from '../../overlays/toasts';
 import { injectSubmission, type Submission } from '../../saving/submission';
 import { injectLanguage, injectMessages } from '../../text/messages';
-import { type OutcomeControls, outcomeControls, textControl } from './outcome-controls';
+import { outcomeControls, type OutcomeControls, textControl } from './outcome-controls';
 
 export interface CorrectionForm {
   controls: OutcomeControls & Record<'missedReason' | 'reason', FormControl<string>>;
@@ -32,7 +32,7 @@ export function injectCorrection(
   const api = inject(Api);
   const toasts = inject(Toasts);
   const language = injectLanguage();
-  const t = injectMessages(reportMessages);
+  const t = injectMessages(outcomeMessages);
   const opened = signal<Session | undefined>(undefined);
   const latest = signal<Session | undefined>(undefined);
   const params = computed(() => ({ id: opened()?.id ?? '' }));
@@ -65,7 +65,7 @@ export function injectCorrection(
     draft: () => opened() && `correction.${params().id}`,
     check: (typed) => (isMissed() ? [] : typedOutcomeErrors(typed)),
     toInput({ reason, missedReason, firstSeen, ...typed }) {
-      const changes = changesToReport<Partial<Session>>(
+      const changes = changesToOutcome<Partial<Session>>(
         firstSeen,
         isMissed() ? { missedReason } : readOutcome(typed),
         latest(),

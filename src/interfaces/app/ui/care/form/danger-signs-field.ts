@@ -6,11 +6,11 @@ import {
   input,
   type TemplateRef,
 } from '@angular/core';
-import { signGroupsFor } from '#lib/care/subjects';
-import { toggled } from '#lib/toggled';
+import type { DangerSign } from '#types/care/outcome';
+import type { ServiceType } from '#types/sessions/service';
 import { findingMessages } from '#shared/messages/care/findings';
-import type { DangerSign } from '#types/sessions/report';
-import type { ServiceType } from '#types/service';
+import { signGroupsFor } from '#lib/care/subjects';
+import { toggled } from '#lib/core/toggled';
 import { Field } from '../../fields/field';
 import { injectMessages } from '../../text/messages';
 

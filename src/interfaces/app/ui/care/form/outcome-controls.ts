@@ -1,7 +1,7 @@
 import { FormArray, FormControl, FormGroup } from '@angular/forms';
-import type { TypedReadings } from '#lib/care/typed-outcome';
+import type { DangerSign } from '#types/care/outcome';
 import { limits } from '#shared/limits';
-import type { DangerSign } from '#types/sessions/report';
+import type { TypedReadings } from '#lib/care/typed-outcome';
 
 export type ReadingControls = Record<keyof TypedReadings, FormControl<string>>;
 

@@ -10,9 +10,14 @@ import {
 } from '@angular/core';
 import { toObservable, toSignal } from '@angular/core/rxjs-interop';
 import { switchMap } from 'rxjs';
+import type { Readings } from '#types/care/outcome';
+import type { ServiceType } from '#types/sessions/service';
+import { alertMessages } from '#shared/messages/care/alerts';
+import { findingMessages } from '#shared/messages/care/findings';
+import { outcomeMessages } from '#shared/messages/care/outcome';
 import { judgeOutcome } from '#lib/care/alerts';
 import { describeBaby, urgentFirst } from '#lib/care/describe';
-import { babiesInCare, type Family, isMotherCare } from '#lib/care/subjects';
+import { babiesInCare, type CareSubjects, isMotherCare } from '#lib/care/subjects';
 import {
   readingNames,
   readingParsers,
@@ -21,12 +26,7 @@ import {
   type TypedOutcome,
 } from '#lib/care/typed-outcome';
 import { isAdultCare } from '#lib/customers/babies';
-import { Connectivity } from '#services/device/connectivity';
-import { alertMessages } from '#shared/messages/care/alerts';
-import { findingMessages } from '#shared/messages/care/findings';
-import { reportMessages } from '#shared/messages/care/report';
-import type { Readings } from '#types/sessions/report';
-import type { ServiceType } from '#types/service';
+import { Connectivity } from '#services/device/core/connectivity';
 import { CheckboxField } from '../../fields/checkbox-field';
 import { NotesField } from '../../fields/notes-field';
 import { TextField } from '../../fields/text-field';
@@ -67,7 +67,7 @@ export class OutcomeFields {
   readonly controls = input.required<OutcomeControls>();
   readonly service = input.required<ServiceType>();
   /** The customer. Without her there is one baby, with no name. */
-  readonly family = input<Family | null>();
+  readonly customer = input<CareSubjects | null>();
   readonly lastReadings = input<readonly Readings[]>([]);
 
   private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
@@ -76,9 +76,9 @@ export class OutcomeFields {
   private readonly lastEvent = toSignal(
     toObservable(this.form).pipe(switchMap((form) => form.events)),
   );
-  private readonly babies = computed(() => babiesInCare(this.family(), this.service()));
+  private readonly babies = computed(() => babiesInCare(this.customer(), this.service()));
 
-  protected readonly t = injectMessages(reportMessages);
+  protected readonly t = injectMessages(outcomeMessages);
   protected readonly alertWords = injectMessages(alertMessages);
   protected readonly findingWords = injectMessages(findingMessages);
   protected readonly online = inject(Connectivity).online;

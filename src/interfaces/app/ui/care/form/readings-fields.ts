@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
+import type { Readings } from '#types/care/outcome';
+import { outcomeMessages } from '#shared/messages/care/outcome';
 import { readingNames, readingUnits } from '#lib/care/typed-outcome';
-import { reportMessages } from '#shared/messages/care/report';
-import type { Readings } from '#types/sessions/report';
 import { TextField } from '../../fields/text-field';
 import { Icon } from '../../parts/icon';
 import { injectMessages } from '../../text/messages';
@@ -51,7 +51,7 @@ export class ReadingsFields {
   readonly outOfRange = input.required<readonly (keyof Readings)[]>();
   readonly moved = output<keyof Readings>();
 
-  protected readonly t = injectMessages(reportMessages);
+  protected readonly t = injectMessages(outcomeMessages);
   protected readonly names = readingNames;
   protected readonly units = readingUnits;
 }

@@ -1,8 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import type { Baby } from '#types/customers/customer';
+import { growthMessages } from '#shared/messages/care/growth';
 import { growthChart, zScoreAt } from '#lib/care/growth-chart';
 import type { Measurement } from '#lib/care/measurements';
-import { growthMessages } from '#shared/messages/care/growth';
-import type { Baby } from '#types/customer';
 import { Badge } from '../../parts/badge';
 import { Icon } from '../../parts/icon';
 import { DayPipe } from '../../text/date-pipes';

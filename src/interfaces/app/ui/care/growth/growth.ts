@@ -1,10 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import type { Session } from '#types/sessions/session';
+import { growthMessages } from '#shared/messages/care/growth';
+import { stateMessages } from '#shared/messages/core/states';
 import { describeBaby } from '#lib/care/describe';
 import { measurementsOf } from '#lib/care/measurements';
-import { babiesInCare, babyNamesOf, type Family } from '#lib/care/subjects';
-import { growthMessages } from '#shared/messages/care/growth';
-import { stateMessages } from '#shared/messages/common/states';
-import type { Session } from '#types/sessions/session';
+import { babiesInCare, babyNamesOf, type CareSubjects } from '#lib/care/subjects';
 import { Skeleton } from '../../loading/skeleton';
 import { injectLanguage, injectMessages } from '../../text/messages';
 import { BabyGrowth } from './baby-growth';
@@ -35,7 +35,7 @@ import { BabyGrowth } from './baby-growth';
   `,
 })
 export class Growth {
-  readonly family = input.required<Family>();
+  readonly customer = input.required<CareSubjects>();
   /** All the family's sessions, whoever did them. */
   readonly sessions = input.required<readonly Session[]>();
 
@@ -43,9 +43,9 @@ export class Growth {
   protected readonly t = injectMessages(growthMessages);
   protected readonly states = injectMessages(stateMessages);
   protected readonly cards = computed(() =>
-    babiesInCare(this.family()).map((baby, index) => ({
+    babiesInCare(this.customer()).map((baby, index) => ({
       baby,
-      heading: this.t().heading(describeBaby(babyNamesOf(this.family()), index, this.language())),
+      heading: this.t().heading(describeBaby(babyNamesOf(this.customer()), index, this.language())),
       measurements: measurementsOf(baby, index, this.sessions()),
     })),
   );

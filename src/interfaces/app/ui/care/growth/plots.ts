@@ -1,11 +1,11 @@
 import uPlot from 'uplot';
+import type { Language } from '#types/accounts/account';
 import { COLD_BELOW_C, FEVER_FROM_C } from '#lib/care/alerts';
 import { chartedPercentiles } from '#lib/care/growth';
 import type { GrowthChart } from '#lib/care/growth-chart';
 import { formatDay } from '#lib/text/format/dates';
 import { formatNumber } from '#lib/text/format/numbers';
 import { addDays } from '#lib/time/vietnam-time';
-import type { Language } from '#types/people/account';
 
 export interface Plot {
   options: Omit<uPlot.Options, 'width'>;

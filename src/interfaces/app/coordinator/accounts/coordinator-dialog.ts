@@ -1,0 +1,54 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import type { AccountAccess } from '#types/accounts/access';
+import { removeCoordinator } from '#types/contract/accounts';
+import { settingsMessages } from '#shared/messages/company/settings';
+import { Api } from '#services/device/api/api';
+import { injectConfirm } from '#interfaces/app/ui/overlays/confirm';
+import { Dialog } from '#interfaces/app/ui/overlays/dialog';
+import { DialogRef } from '#interfaces/app/ui/overlays/dialogs';
+import { Toasts } from '#interfaces/app/ui/overlays/toasts';
+import { injectAction } from '#interfaces/app/ui/saving/action';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { AccessPanel } from './access-panel';
+
+@Component({
+  selector: 'app-coordinator-dialog',
+  imports: [AccessPanel, Dialog],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-dialog [heading]="name()">
+      <app-access-panel [accountId]="coordinator().id" />
+      <button
+        type="button"
+        class="button outline tone-red"
+        [attr.aria-busy]="removing.busy()"
+        (click)="remove()"
+      >
+        {{ t().remove }}
+      </button>
+    </app-dialog>
+  `,
+})
+export class CoordinatorDialog {
+  readonly coordinator = input.required<AccountAccess>();
+
+  private readonly dialog = inject(DialogRef);
+  private readonly api = inject(Api);
+  private readonly toasts = inject(Toasts);
+  private readonly confirm = injectConfirm();
+  protected readonly t = injectMessages(settingsMessages);
+  protected readonly name = computed(() => this.coordinator().name ?? '');
+
+  protected readonly removing = injectAction(async (id: string, options) => {
+    await this.api.call(removeCoordinator, { params: { id } }, options);
+    this.toasts.show(this.t().removed);
+    this.dialog.close();
+  });
+
+  protected async remove(): Promise<void> {
+    const t = this.t();
+    const heading = t.removeQuestion(this.name());
+    if (await this.confirm({ heading, text: t.removeText, confirm: t.remove, danger: true }))
+      await this.removing.run(this.coordinator().id);
+  }
+}

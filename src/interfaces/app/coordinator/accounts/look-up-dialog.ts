@@ -1,0 +1,75 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  inject,
+  input,
+  type OnInit,
+  signal,
+} from '@angular/core';
+import { NonNullableFormBuilder } from '@angular/forms';
+import type { AccountAccess } from '#types/accounts/access';
+import { findAccount } from '#types/contract/accounts';
+import { accessMessages } from '#shared/messages/accounts/access';
+import { termMessages } from '#shared/messages/core/terms';
+import { Api } from '#services/device/api/api';
+import { TextField } from '#interfaces/app/ui/fields/text-field';
+import { Dialog } from '#interfaces/app/ui/overlays/dialog';
+import { Disc } from '#interfaces/app/ui/parts/disc';
+import { Notice } from '#interfaces/app/ui/parts/notice';
+import { Row } from '#interfaces/app/ui/parts/row';
+import { Form } from '#interfaces/app/ui/saving/form';
+import { injectSubmission } from '#interfaces/app/ui/saving/submission';
+import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { AccessPanel } from './access-panel';
+
+/** Finds who signs in with a number, whatever the nurse's role. */
+@Component({
+  selector: 'app-look-up-dialog',
+  imports: [AccessPanel, Dialog, Disc, Form, Notice, Row, SubmitButton, TextField],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-dialog [heading]="t().lookUp">
+      @if (holder(); as holder) {
+        <app-row
+          class="card"
+          [heading]="holder.name ?? terms().roles[holder.role]"
+          [detail]="holder.name && terms().roles[holder.role]"
+        >
+          <app-disc start icon="person" />
+        </app-row>
+        <app-access-panel [accountId]="holder.id" />
+      } @else {
+        <form [appForm]="finding">
+          <app-text-field kind="phone" [control]="form.controls.phone" [label]="t().number" />
+          @if (holder() === null) {
+            <app-notice tone="grey">{{ t().nobody }}</app-notice>
+          }
+          <app-submit icon="search" [submission]="finding">{{ t().find }}</app-submit>
+        </form>
+      }
+    </app-dialog>
+  `,
+})
+export class LookUpDialog implements OnInit {
+  /** Looked up at once, if given. */
+  readonly phone = input('');
+
+  private readonly api = inject(Api);
+  protected readonly t = injectMessages(accessMessages);
+  protected readonly terms = injectMessages(termMessages);
+  protected readonly holder = signal<AccountAccess | null | undefined>(undefined);
+
+  protected readonly form = inject(NonNullableFormBuilder).group({ phone: '' });
+  protected readonly finding = injectSubmission({
+    form: this.form,
+    schema: findAccount.query,
+    send: (query) => this.api.call(findAccount, { query }),
+    done: ({ items }) => this.holder.set(items[0] ?? null),
+  });
+
+  ngOnInit(): void {
+    this.form.setValue({ phone: this.phone() });
+    if (this.phone()) void this.finding.submit();
+  }
+}

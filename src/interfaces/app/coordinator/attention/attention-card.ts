@@ -1,0 +1,127 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { Router, RouterLink } from '@angular/router';
+import type { AttentionItem, AttentionKind } from '#types/attention/attention';
+import { describeItem } from '#lib/attention/describe';
+import { Clock } from '#services/device/core/clock';
+import { Disc } from '#interfaces/app/ui/parts/disc';
+import type { Look } from '#interfaces/app/ui/parts/tone';
+import { injectLanguage } from '#interfaces/app/ui/text/messages';
+import { injectNextActions } from './next-actions';
+
+const looks: Record<AttentionKind, Look> = {
+  urgent_alert: { tone: 'red', icon: 'warning' },
+  watch_alert: { tone: 'amber', icon: 'thermometer' },
+  nurse_on_leave: { tone: 'amber', icon: 'medkit' },
+  nurse_inactive: { tone: 'amber', icon: 'person' },
+  late_start: { tone: 'red', icon: 'hourglass' },
+  unassigned: { tone: 'blue', icon: 'sparkles' },
+  closure: { tone: 'amber', icon: 'office' },
+  held_report: { tone: 'blue', icon: 'compare' },
+  missed: { tone: 'red', icon: 'alert' },
+  unfetched_change: { tone: 'amber', icon: 'phone' },
+  unfinished: { tone: 'amber', icon: 'time' },
+  new_application: { tone: 'green', icon: 'document' },
+  deletion_request: { tone: 'grey', icon: 'trash' },
+};
+
+@Component({
+  selector: 'app-attention-card',
+  imports: [Disc, RouterLink],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: {
+    role: 'article',
+    class: 'card stack',
+    '[class.featured]': 'urgent()',
+    '[class.tone-red]': 'urgent()',
+    '[attr.aria-label]': 'words().title',
+  },
+  template: `
+    <div class="top">
+      <app-disc [icon]="look().icon" [tone]="look().tone" />
+      <div class="grow">
+        <h3>
+          @if (subject(); as subject) {
+            <a [routerLink]="subject">{{ words().title }}</a>
+          } @else {
+            {{ words().title }}
+          }
+        </h3>
+        <p class="small muted" [title]="words().detail">{{ words().detail }}</p>
+      </div>
+    </div>
+    <div class="columns">
+      @for (action of actions(); track action.label) {
+        @if (action.phone) {
+          <a class="button" [href]="'tel:' + action.phone">{{ action.label }}</a>
+        } @else if (action.url) {
+          <a class="button" [routerLink]="action.url">{{ action.label }}</a>
+        } @else {
+          <button type="button" class="button" [class.primary]="urgent()" (click)="action.run?.()">
+            {{ action.label }}
+          </button>
+        }
+      }
+    </div>
+  `,
+  styles: `
+    :host {
+      gap: 10px;
+      padding: 12px;
+    }
+    .top {
+      display: flex;
+      align-items: center;
+      gap: 10px;
+    }
+    .grow {
+      overflow-wrap: anywhere;
+    }
+    h3 a {
+      color: inherit;
+      text-decoration: none;
+    }
+    h3 a:hover {
+      text-decoration: underline;
+    }
+    p {
+      display: -webkit-box;
+      margin-top: 2px;
+      overflow: hidden;
+      -webkit-box-orient: vertical;
+      -webkit-line-clamp: 3;
+    }
+    .button {
+      padding-inline: 8px;
+    }
+    @media (pointer: fine) and (min-width: 992px) {
+      .button {
+        min-height: 40px;
+      }
+    }
+  `,
+})
+export class AttentionCard {
+  readonly item = input.required<AttentionItem>();
+
+  private readonly router = inject(Router);
+  private readonly language = injectLanguage();
+  private readonly now = inject(Clock).now;
+  private readonly actionsOf = injectNextActions();
+  protected readonly urgent = computed(() => this.item().kind === 'urgent_alert');
+  protected readonly look = computed(
+    (): Look => looks[this.item().kind] ?? { tone: 'grey', icon: 'help' },
+  );
+  protected readonly words = computed(() => describeItem(this.item(), this.now(), this.language()));
+  protected readonly actions = computed(() =>
+    this.actionsOf(this.item()).map((action) => ({
+      ...action,
+      url: action.address && this.router.parseUrl(action.address),
+    })),
+  );
+  /** The title of an item about one visit opens that visit. */
+  protected readonly subject = computed(() => {
+    const item = this.item();
+    const isOneSession = 'visit' in item || ('alert' in item && item.customer !== null);
+    return isOneSession ? `/coordinator/sessions/${item.sessionId}` : null;
+  });
+}

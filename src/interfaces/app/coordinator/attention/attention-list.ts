@@ -1,0 +1,57 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { todayMessages } from '#shared/messages/attention/today';
+import { actionMessages } from '#shared/messages/core/actions';
+import { Attention } from '#services/device/attention/attention';
+import { LoadState } from '#interfaces/app/ui/loading/load-state';
+import { injectPageShown } from '#interfaces/app/ui/page/page-shown';
+import { Icon } from '#interfaces/app/ui/parts/icon';
+import { NotificationsBanner } from '#interfaces/app/ui/push/notifications-banner';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { AttentionCard } from './attention-card';
+import { QuietDay } from './quiet-day';
+
+@Component({
+  selector: 'app-attention-list',
+  imports: [AttentionCard, QuietDay, Icon, LoadState, NotificationsBanner, RouterLink],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'stack' },
+  template: `
+    <app-notifications-banner />
+    <app-load-state [loader]="attention" />
+    @for (item of attention.items(); track item.id) {
+      <app-attention-card [item]="item" />
+      @if (item === fillAfter()) {
+        <a class="button plain" routerLink="/coordinator/planner/fill"
+          ><app-icon name="sparkles" /> {{ t().fillAll }}</a
+        >
+      }
+    }
+    @if (attention.value()?.total === 0) {
+      <app-quiet-day />
+    }
+    @if (attention.hasMore()) {
+      <button type="button" class="button" (click)="attention.showMore()">
+        {{ actions().showMore }}
+      </button>
+    }
+  `,
+  styles: ':host { gap: 8px; } :host > * { flex: none; }',
+})
+export class AttentionList {
+  protected readonly attention = inject(Attention);
+  protected readonly t = injectMessages(todayMessages);
+  protected readonly actions = injectMessages(actionMessages);
+  /** Several families with no nurse are quicker to plan together. */
+  protected readonly fillAfter = computed(() => {
+    const customers = this.attention.items().filter((item) => item.kind === 'unassigned');
+    return customers.length > 1 ? customers.at(-1) : undefined;
+  });
+
+  constructor() {
+    // What was dealt with on another screen must be gone on arrival, and not at the next poll.
+    const refresh = (): void => void this.attention.reload();
+    injectPageShown(refresh);
+    if (this.attention.value()) refresh();
+  }
+}

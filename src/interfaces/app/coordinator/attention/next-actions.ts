@@ -1,0 +1,97 @@
+import { inject } from '@angular/core';
+import type { AttentionItem } from '#types/attention/attention';
+import type { NurseContact } from '#types/calendar/calendar';
+import { todayMessages } from '#shared/messages/attention/today';
+import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
+import { actionMessages } from '#shared/messages/core/actions';
+import { leaveMessages } from '#shared/messages/leave/leave';
+import { deskSessionMessages } from '#shared/messages/sessions/desk';
+import { dayOf } from '#lib/time/vietnam-time';
+import { coverAddress } from '#interfaces/app/ui/leave/record-leave';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { SessionChanges } from '../booking/session-changes';
+import { Desk } from '../calendar/desk';
+import { injectAcknowledge } from '../care/acknowledge';
+
+/** A button on a card: it rings someone, leads somewhere or opens a dialog. */
+export interface NextAction {
+  label: string;
+  phone?: string;
+  address?: string;
+  run?: () => Promise<unknown>;
+}
+
+/** What to do about an item. The last action is the one that deals with it. */
+export function injectNextActions(): (item: AttentionItem) => NextAction[] {
+  const changes = inject(SessionChanges);
+  const desk = inject(Desk);
+  const acknowledge = injectAcknowledge();
+  const today = injectMessages(todayMessages);
+  const calendar = injectMessages(deskCalendarMessages);
+  const session = injectMessages(deskSessionMessages);
+  const leave = injectMessages(leaveMessages);
+  const common = injectMessages(actionMessages);
+
+  const link = (label: string, path: string): NextAction => ({
+    label,
+    address: `/coordinator/${path}`,
+  });
+  const call = (nurse: NurseContact | null): NextAction[] =>
+    nurse ? [{ label: session().callNurse, phone: nurse.phone }] : [];
+  const change = (label: string, open: () => Promise<boolean>): NextAction => ({
+    label,
+    run: () => desk.refreshAfter(open()),
+  });
+  const herWeek = ({ nurse, at }: { nurse: NurseContact; at: string }): NextAction =>
+    link(
+      today().actions.seeSessions,
+      `calendar?view=week&nurseId=${nurse.id}&day=${dayOf(Date.parse(at))}`,
+    );
+
+  return (item) => {
+    const t = { ...calendar(), ...session().actions, ...today().actions };
+    switch (item.kind) {
+      case 'urgent_alert':
+      case 'watch_alert':
+        return [...call(item.nurse), { label: t.acknowledge, run: () => acknowledge(item) }];
+      case 'held_report':
+        return [...call(item.nurse), link(t.review, `held-reports/${item.heldReportId}`)];
+      case 'missed':
+        return [
+          change(t.waive, () => changes.waive(item.visit.id)),
+          change(t.makeUp, () => changes.makeUp(item.visit.id)),
+        ];
+      case 'late_start':
+        return [...call(item.visit.nurse), link(t.openSession, `sessions/${item.visit.id}`)];
+      case 'unfinished':
+        return item.visit.nurse && !item.nurseOff
+          ? [...call(item.visit.nurse), change(t.record, () => changes.record(item.visit.id))]
+          : [
+              { label: t.callCustomer, phone: item.customerPhone },
+              change(t.move, () => changes.move(item.visit.id)),
+            ];
+      case 'unassigned':
+        return [
+          link(t.openCustomer, `customers/${item.visit.customerId}`),
+          change(t.suggest, () => changes.reassign(item.visit.id, 'unassigned')),
+        ];
+      case 'nurse_on_leave':
+        return [herWeek(item), { label: leave().findCover, address: coverAddress(item.leave) }];
+      case 'nurse_inactive':
+        return [herWeek(item), link(leave().findCover, `planner/cover?nurseId=${item.nurse.id}`)];
+      case 'closure':
+        return [link(t.review, `closures/${item.closure.id}`)];
+      case 'unfetched_change':
+        return [herWeek(item), ...call(item.nurse)];
+      case 'new_application':
+        return [
+          { label: common().call, phone: item.phone },
+          link(t.openApplication, `applications/${item.applicationId}`),
+        ];
+      case 'deletion_request':
+        return [...call(item.nurse), link(t.openNurse, `nurses/${item.nurse.id}`)];
+      default:
+        return [];
+    }
+  };
+}

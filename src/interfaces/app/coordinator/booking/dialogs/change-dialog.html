@@ -1,0 +1,96 @@
+@let kind = request().kind;
+@let loaded = session.value();
+@let open = filled() && loaded?.session?.status === 'scheduled';
+@let count = preview.included().length;
+
+<app-dialog
+  size="wide"
+  [heading]="t().headings[kind]"
+  [subheading]="loaded?.session | sessionTitle"
+>
+  <app-load-state [loader]="session" [skeletons]="2" />
+  @if (loaded && open) {
+    @if (scopes().length > 1) {
+      <app-segment [label]="t().appliesTo" [choices]="scopes()" [(value)]="scope" />
+    }
+    <form [appForm]="saving">
+      <app-two-panes>
+        <div class="stack">
+          @if (kind === 'move') {
+            <app-free-times
+              [controls]="form.controls"
+              [typed]="typed()"
+              [schedule]="loaded"
+              [nurse]="typed().nurse ?? loaded.session"
+              [moving]="inScope()"
+            />
+            <app-move-fields
+              [controls]="form.controls"
+              [day]="typed().day"
+              [session]="loaded.session"
+              [weekdays]="inScope().length > 1 ? weekdays() : null"
+            />
+          }
+          @if (kind === 'move' || kind === 'reassign') {
+            <app-nurse-field
+              [control]="form.controls.nurse"
+              [label]="words().nurse"
+              [placeholder]="kind === 'move' ? t().sameNurse : undefined"
+              [question]="question()"
+              [exceptId]="kind === 'reassign' ? soleNurseId() : null"
+              [allowClash]="preview.rows().length > 1"
+            />
+          }
+          @if (mayPublish() && !loaded.customer.openOfferId) {
+            <app-checkbox-field [control]="form.controls.publish" [label]="t().publish" />
+          }
+          @if (outgoing(); as outgoing) {
+            @let incoming = typed().nurse?.nurseName;
+            <app-checkbox-field
+              [control]="form.controls.handover"
+              [label]="incoming ? t().handOver(incoming) : t().release"
+              [hint]="t().mainNurseNow(outgoing)"
+            />
+          }
+          <ng-template #reason>
+            <app-notes-field
+              optional
+              [control]="form.controls.reason"
+              [label]="t().reason"
+              [phrases]="t().reasons"
+            />
+          </ng-template>
+          @if (kind === 'cancel') {
+            <ng-container [ngTemplateOutlet]="reason" />
+          } @else {
+            <details class="card">
+              <summary>{{ t().addReason }}</summary>
+              <ng-container [ngTemplateOutlet]="reason" />
+            </details>
+          }
+        </div>
+        <app-preview-list
+          [class.first]="kind === 'cancel' || !!request().startAt"
+          [preview]="preview"
+          [customerId]="loaded.customer.id"
+        />
+      </app-two-panes>
+    </form>
+  } @else if (loaded && filled()) {
+    <app-notice tone="amber">{{ t().notScheduled }}</app-notice>
+  }
+  @if (open && overlap(); as overlap) {
+    <app-notice footer tone="amber">{{ words()[overlap] }}</app-notice>
+  }
+  @if (open) {
+    <app-preview-submit
+      footer
+      [preview]="preview"
+      [submission]="saving"
+      [danger]="kind === 'cancel'"
+      [blocked]="count === 0 || overlap() === 'overlapsItself'"
+    >
+      {{ count ? t().confirm[deed()](count) : t().nothingYet }}
+    </app-preview-submit>
+  }
+</app-dialog>

@@ -1,0 +1,250 @@
+import { NgTemplateOutlet } from '@angular/common';
+import {
+  afterRenderEffect,
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  inject,
+  input,
+  linkedSignal,
+  untracked,
+  viewChild,
+} from '@angular/core';
+import { FormControl, NonNullableFormBuilder } from '@angular/forms';
+import type { SessionEdit } from '#types/booking/change';
+import { applyChange } from '#types/contract/booking';
+import { getNurse } from '#types/contract/nurses';
+import { changeMessages } from '#shared/messages/booking/changes';
+import { previewMessages } from '#shared/messages/booking/preview';
+import { cancelling, updating } from '#lib/booking/requests';
+import { type ChosenNurse, questionAbout } from '#lib/booking/rows';
+import {
+  type ChangeScope,
+  distinctScopes,
+  isHandover,
+  packagesOf,
+  sessionsInScope,
+} from '#lib/booking/scope';
+import { weekdaysOf } from '#lib/packages/shift';
+import { startOf, timingOf, TypedMove } from '#lib/packages/typed-package';
+import { Api } from '#services/device/api/api';
+import { CheckboxField } from '#interfaces/app/ui/fields/checkbox-field';
+import { injectFormValue } from '#interfaces/app/ui/fields/field';
+import { NotesField } from '#interfaces/app/ui/fields/notes-field';
+import { LoadState } from '#interfaces/app/ui/loading/load-state';
+import { injectLoader } from '#interfaces/app/ui/loading/loader';
+import { Dialog } from '#interfaces/app/ui/overlays/dialog';
+import { DialogRef } from '#interfaces/app/ui/overlays/dialogs';
+import { Toasts } from '#interfaces/app/ui/overlays/toasts';
+import { Notice } from '#interfaces/app/ui/parts/notice';
+import { Segment } from '#interfaces/app/ui/parts/segment';
+import type { SendOptions } from '#interfaces/app/ui/saving/action';
+import { Form } from '#interfaces/app/ui/saving/form';
+import { injectSubmission } from '#interfaces/app/ui/saving/submission';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import {
+  type Closures,
+  loadSessionInSchedule,
+  type SessionInSchedule,
+  withClosures,
+} from '../customer-schedule';
+import { NurseField } from '../nurse-field';
+import { onceLoaded } from '../once-loaded';
+import { injectPreview } from '../preview/preview';
+import { PreviewList } from '../preview/preview-list';
+import { PreviewSubmit } from '../preview/preview-submit';
+import { FreeTimes } from '../times/free-times';
+import { MoveFields } from '../times/move-fields';
+import { SessionTitlePipe } from './session-title-pipe';
+import { TwoPanes } from './two-panes';
+
+export interface ChangeRequest {
+  kind: 'move' | 'reassign' | 'offer' | 'cancel';
+  sessionId: string;
+  scope?: ChangeScope;
+  startAt?: string;
+  nurseId?: string | null;
+}
+
+type Loaded = SessionInSchedule & Closures & { nurse: ChosenNurse | null };
+
+/** Moves, reassigns, offers again or cancels one visit, the remaining ones or a package. */
+@Component({
+  selector: 'app-change-dialog',
+  imports: [
+    CheckboxField,
+    Dialog,
+    Form,
+    FreeTimes,
+    LoadState,
+    MoveFields,
+    NgTemplateOutlet,
+    NotesField,
+    Notice,
+    NurseField,
+    PreviewList,
+    PreviewSubmit,
+    TwoPanes,
+    Segment,
+    SessionTitlePipe,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './change-dialog.html',
+  styles: `
+    @media (max-width: 767.98px) {
+      .first {
+        order: -1;
+      }
+    }
+  `,
+})
+export class ChangeDialog {
+  readonly request = input.required<ChangeRequest>();
+
+  readonly dialog = inject<DialogRef<boolean>>(DialogRef);
+  private readonly api = inject(Api);
+  private readonly toasts = inject(Toasts);
+  private readonly nurseField = viewChild(NurseField);
+  protected readonly t = injectMessages(changeMessages);
+  protected readonly words = injectMessages(previewMessages);
+
+  protected readonly form = inject(NonNullableFormBuilder).group({
+    day: '',
+    clock: '',
+    durationMin: '',
+    keepWeekdays: true,
+    nurse: new FormControl<ChosenNurse | null>(null),
+    handover: false,
+    publish: true,
+    reason: '',
+  });
+  protected readonly typed = injectFormValue(this.form);
+  protected readonly session = injectLoader(() => this.load(this.request()));
+  protected readonly filled = onceLoaded(this.session.value, (loaded) => this.fill(loaded));
+
+  protected readonly scope = linkedSignal(() => this.request().scope ?? 'one');
+  protected readonly scopes = computed(() => {
+    const session = this.session.value();
+    const scopes = session ? distinctScopes(session.sessions, session.session, this.scope()) : [];
+    return scopes.map(({ scope, count }) => ({
+      value: scope,
+      label: this.t().scopes[scope](count),
+    }));
+  });
+  protected readonly inScope = computed(() => {
+    const session = this.session.value();
+    return session ? sessionsInScope(session.sessions, session.session, this.scope()) : [];
+  });
+  protected readonly soleNurseId = computed(() => {
+    const [first, ...others] = this.inScope().map((session) => session.nurseId);
+    return others.every((nurseId) => nurseId === first) ? first : null;
+  });
+  protected readonly weekdays = computed(() => {
+    const { sessions = [], closures = [] } = this.session.value() ?? {};
+    return weekdaysOf(packagesOf(this.inScope(), sessions), closures);
+  });
+
+  protected readonly preview = injectPreview(this.session, () => ({
+    changes: this.propose(),
+    nurse: this.typed().nurse,
+  }));
+  protected readonly question = computed(() =>
+    questionAbout(this.session.value()?.customer.id ?? '', this.preview.rows()),
+  );
+  protected readonly mayPublish = computed(
+    () => this.typed().nurse?.nurseId === null && this.preview.mayPublish(),
+  );
+  /** Overlapping visits stop a new offer, and end one that is open. */
+  protected readonly overlap = computed((): 'withdrawsOffer' | 'overlapsItself' | null => {
+    if (!this.preview.overlapsItself()) return null;
+    if (this.session.value()?.customer.openOfferId) return 'withdrawsOffer';
+    return this.typed().publish && this.mayPublish() ? 'overlapsItself' : null;
+  });
+  /** The main nurse whom this change could replace. */
+  protected readonly outgoing = computed(() => {
+    const [customer, { nurse }] = [this.session.value()?.customer, this.typed()];
+    return nurse && nurse.nurseId !== customer?.nurseId ? customer?.nurseName : null;
+  });
+
+  /** What the change amounts to, for the button and the toast. */
+  protected readonly deed = computed(() => {
+    const { nurse, publish } = this.typed();
+    const { kind } = this.request();
+    if (kind === 'cancel') return 'cancel';
+    const moves = kind === 'move' && this.preview.included().every((row) => row.moved);
+    if (!nurse || moves) return 'move';
+    if (nurse.nurseId) return 'reassign';
+    return publish && this.mayPublish() && this.overlap() !== 'withdrawsOffer'
+      ? 'offer'
+      : 'unassign';
+  });
+
+  protected readonly saving = injectSubmission({
+    form: this.form,
+    schema: TypedMove,
+    send: ({ reason }, options) => this.send(reason, options),
+    explain: ({ code }) => {
+      void this.session.reload();
+      void this.preview.loader.reload();
+      return code === 'stale' || code === 'wrong_status' ? this.t().outdated : undefined;
+    },
+  });
+
+  constructor() {
+    const usuallyHandsOver = computed(() => {
+      const { customer, sessions = [] } = this.session.value() ?? {};
+      return isHandover(customer?.nurseId ?? null, sessions, this.question().sessionIds ?? []);
+    });
+    effect(() => {
+      const handover = usuallyHandsOver();
+      untracked(() => this.form.patchValue({ handover }));
+    });
+    afterRenderEffect(() => {
+      const field = this.nurseField();
+      if (this.request().kind === 'reassign') untracked(() => void field?.pick());
+    });
+  }
+
+  private async load({ sessionId, nurseId }: ChangeRequest): Promise<Loaded> {
+    const [session, profile] = await Promise.all([
+      withClosures(this.api, loadSessionInSchedule(this.api, sessionId)),
+      nurseId ? this.api.call(getNurse, { params: { id: nurseId } }) : null,
+    ]);
+    const isNew = nurseId !== undefined && nurseId !== session.session.nurseId;
+    const wanted = isNew || this.request().kind === 'offer';
+    const nurse = { nurseId: nurseId ?? null, nurseName: profile?.fullName ?? null };
+    return { ...session, nurse: wanted ? nurse : null };
+  }
+
+  private fill({ session, nurse }: Loaded): void {
+    const { startAt = session.startAt } = this.request();
+    this.form.patchValue({ ...timingOf(session), ...startOf({ startAt }), nurse });
+  }
+
+  private propose(): SessionEdit[] {
+    const [session, { kind }] = [this.session.value(), this.request()];
+    if (kind === 'cancel') return cancelling(this.inScope());
+    // Where no time is asked for, one that a colleague has set meanwhile must stand.
+    const timing = kind !== 'move' && session ? timingOf(session.session) : {};
+    const move = TypedMove.safeParse({ ...this.typed(), ...timing, reason: '' }).data;
+    if (!session || !move) return [];
+    const target = { ...move, weekdays: this.weekdays(), nurseId: this.typed().nurse?.nurseId };
+    return updating(this.inScope(), session.session, target, session.closures);
+  }
+
+  private async send(reason: string | null, options: SendOptions): Promise<void> {
+    const { nurse, handover, publish } = this.typed();
+    const sessions = this.preview.sessions();
+    const done = this.t().done[this.deed()](sessions.length);
+    const body = {
+      visits: sessions,
+      reason,
+      mainNurseId: handover && this.outgoing() ? nurse?.nurseId : undefined,
+      publish: publish && this.mayPublish() && !this.overlap(),
+    };
+    await this.api.call(applyChange, { params: { id: this.question().customerId }, body }, options);
+    this.toasts.show(done);
+    this.dialog.close(true);
+  }
+}

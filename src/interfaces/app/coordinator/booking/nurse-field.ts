@@ -1,0 +1,56 @@
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { previewMessages } from '#shared/messages/booking/preview';
+import type { ChosenNurse } from '#lib/booking/rows';
+import { Field } from '#interfaces/app/ui/fields/field';
+import { FieldNote } from '#interfaces/app/ui/fields/field-note';
+import { PickerBox } from '#interfaces/app/ui/fields/picker-box';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { injectPickNurse } from '../planner/pick-nurse';
+import type { NurseQuestion } from '../planner/picker/nurse-picker';
+
+/** A nurse for some visits, from the planner's picker. */
+@Component({
+  selector: 'app-nurse-field',
+  imports: [FieldNote, PickerBox],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <span class="field-label" [id]="id + '-label'">{{ label() }}</span>
+    <button
+      appPickerBox
+      icon="person"
+      [id]="id"
+      [text]="name()"
+      [placeholder]="placeholder() ?? t().chooseNurse"
+      [class.invalid]="error()"
+      [attr.aria-labelledby]="id + '-label ' + id"
+      [attr.aria-describedby]="noteId"
+      (click)="pick()"
+    ></button>
+    <app-field-note [id]="noteId" [error]="error()" [hint]="hint()" />
+  `,
+})
+export class NurseField extends Field<ChosenNurse | null> {
+  readonly question = input.required<NurseQuestion>();
+  readonly placeholder = input<string>();
+  /** Where a clash can still be resolved in the preview, or does not matter. */
+  readonly allowClash = input(false);
+  /** The nurse who is being replaced, and so is not listed. */
+  readonly exceptId = input<string | null>();
+
+  private readonly pickNurse = injectPickNurse();
+  protected override readonly chosen = true;
+  protected readonly t = injectMessages(previewMessages);
+  protected readonly name = computed(() => {
+    const nurse = this.value();
+    return nurse && (nurse.nurseName ?? this.t().nobody);
+  });
+
+  async pick(): Promise<void> {
+    const nurse = await this.pickNurse(this.question(), {
+      chosenId: this.value()?.nurseId,
+      exceptId: this.exceptId(),
+      allowClash: this.allowClash(),
+    });
+    if (nurse) this.change({ nurseId: nurse.nurseId, nurseName: nurse.nurseName });
+  }
+}

@@ -1,0 +1,99 @@
+import { computed, inject, signal, type Signal, type WritableSignal } from '@angular/core';
+import type { SessionCheck, SessionEdit } from '#types/booking/change';
+import { previewChange } from '#types/contract/booking';
+import {
+  type ChangeRow,
+  changesAnything,
+  leavesOverlapToOffer,
+  leavesSessionsToOffer,
+  type Proposal,
+  type RowEdit,
+  rowsOf,
+} from '#lib/booking/rows';
+import { describeWarnings } from '#lib/booking/warnings';
+import { Api } from '#services/device/api/api';
+import { isRefusal } from '#services/device/api/api-failure';
+import { Clock } from '#services/device/core/clock';
+import { injectLoader, type Loadable } from '#interfaces/app/ui/loading/loader';
+import { injectLanguage } from '#interfaces/app/ui/text/messages';
+import type { CustomerSchedule } from '../customer-schedule';
+
+/** What a form proposes, with the coordinator's edits to single visits and the server's checks. */
+export interface ChangePreview {
+  readonly rows: Signal<ChangeRow[]>;
+  /** Those that will be sent. */
+  readonly included: Signal<ChangeRow[]>;
+  readonly sessions: Signal<SessionEdit[]>;
+  /** By the rows' keys. */
+  readonly checks: Signal<ReadonlyMap<string, SessionCheck>>;
+  /** The checks are those of the rows on screen. */
+  readonly checked: Signal<boolean>;
+  readonly clashing: Signal<ChangeRow[]>;
+  /** The warnings of each visit that has any, in words. */
+  readonly warnings: Signal<string[][]>;
+  /** Some of the rows are still to come and have no nurse. */
+  readonly mayPublish: Signal<boolean>;
+  /** The family's visits with no nurse would overlap, so no offer can hold them. */
+  readonly overlapsItself: Signal<boolean>;
+  readonly loader: Loadable;
+  /** The key of the row that is open for editing. */
+  readonly editing: WritableSignal<string | null>;
+  edit(key: string, edit: RowEdit): void;
+}
+
+const sameJson = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
+
+export function injectPreview(
+  schedule: { value: Signal<CustomerSchedule | undefined>; reload(): Promise<void> },
+  propose: () => Omit<Proposal, 'sessions'>,
+): ChangePreview {
+  const api = inject(Api);
+  const now = inject(Clock).now;
+  const language = injectLanguage();
+  const edits = signal(new Map<string, RowEdit>());
+  const sessions = computed(() => schedule.value()?.sessions ?? []);
+  const rows = computed(() => rowsOf({ ...propose(), sessions: sessions() }, edits()));
+  const included = computed(() => rows().filter(changesAnything), { equal: sameJson });
+  const customerId = computed(() => schedule.value()?.customer.id);
+
+  const loader = injectLoader(async () => {
+    const [id, asked] = [customerId(), included()];
+    const checks = id && asked.length > 0 ? await check(id, asked) : [];
+    return { asked, checks };
+  });
+
+  async function check(id: string, asked: ChangeRow[]): Promise<SessionCheck[]> {
+    const body = { visits: asked.map((row) => row.change) };
+    try {
+      return (await api.call(previewChange, { params: { id }, body })).checks;
+    } catch (error) {
+      // Usually a colleague has changed one of the visits; the fresh ones are then checked.
+      if (isRefusal(error)) void schedule.reload();
+      throw error;
+    }
+  }
+
+  const checks = computed(() => {
+    const { asked = [], checks = [] } = loader.value() ?? {};
+    return new Map(checks.map((check, index) => [asked[index]?.key ?? '', check]));
+  });
+
+  return {
+    rows,
+    included,
+    checks,
+    loader,
+    sessions: computed(() => included().map((row) => row.change)),
+    checked: computed(() => loader.value()?.asked === included()),
+    clashing: computed(() => included().filter((row) => checks().get(row.key)?.clash)),
+    warnings: computed(() =>
+      [...checks().values()]
+        .map((check) => describeWarnings(check, language()))
+        .filter((warnings) => warnings.length > 0),
+    ),
+    mayPublish: computed(() => leavesSessionsToOffer(included(), now())),
+    overlapsItself: computed(() => leavesOverlapToOffer(included(), sessions(), now())),
+    editing: signal(null),
+    edit: (key, edit) => edits.update((all) => new Map(all).set(key, { ...all.get(key), ...edit })),
+  };
+}

@@ -1,0 +1,43 @@
+import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import type { FormControl } from '@angular/forms';
+import { limits } from '#shared/limits';
+import { previewMessages } from '#shared/messages/booking/preview';
+import { TextField } from '#interfaces/app/ui/fields/text-field';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+
+export type Timing = Record<'day' | 'clock' | 'durationMin', string>;
+export type TimingControls = Record<keyof Timing, FormControl<string>>;
+
+/** A visit's day, start and length. */
+@Component({
+  selector: 'app-timing-fields',
+  imports: [TextField],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'stack' },
+  template: `
+    <app-text-field
+      kind="date"
+      [control]="controls().day"
+      [label]="dayLabel() ?? t().day"
+      [hint]="dayHint()"
+    />
+    <div class="columns">
+      <app-text-field kind="time" [control]="controls().clock" [label]="t().clock" />
+      <app-text-field
+        kind="integer"
+        [control]="controls().durationMin"
+        [label]="t().duration"
+        [unit]="t().minutes"
+        [errors]="{ out_of_range: t().durationRange(range.min, range.max) }"
+      />
+    </div>
+  `,
+})
+export class TimingFields {
+  readonly controls = input.required<TimingControls>();
+  readonly dayLabel = input<string>();
+  readonly dayHint = input<string>();
+
+  protected readonly t = injectMessages(previewMessages);
+  protected readonly range = limits.sessionMinutes;
+}

@@ -1,4 +1,0 @@
-import type { Routes } from '@angular/router';
-import { CalendarPage } from './calendar-page';
-
-export default [{ path: '', component: CalendarPage }] satisfies Routes;

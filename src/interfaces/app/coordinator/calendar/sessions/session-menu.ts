@@ -1,0 +1,46 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import type { BriefSession } from '#types/calendar/calendar';
+import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
+import { deskSessionMessages } from '#shared/messages/sessions/desk';
+import { Dialog } from '#interfaces/app/ui/overlays/dialog';
+import { DialogRef } from '#interfaces/app/ui/overlays/dialogs';
+import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { Icon } from '#interfaces/app/ui/parts/icon';
+import { IconLine } from '#interfaces/app/ui/parts/icon-line';
+import { DayPipe, SpanPipe } from '#interfaces/app/ui/text/date-pipes';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { DistrictPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
+import { SessionBadge } from './session-badge';
+import { isChangeable } from './session-look';
+
+export type SessionAction = 'move' | 'reassign' | 'offerAgain' | 'cancel' | 'record';
+
+/** All that dragging a visit can do, and more, for a finger or a keyboard. */
+@Component({
+  selector: 'app-session-menu',
+  imports: [
+    CallLink,
+    DayPipe,
+    Dialog,
+    DistrictPipe,
+    Icon,
+    IconLine,
+    RouterLink,
+    ServicePipe,
+    SpanPipe,
+    SessionBadge,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './session-menu.html',
+  styles:
+    '.columns { --min: max(9rem, 40%); } .button { justify-content: start; text-align: start; }',
+})
+export class SessionMenu {
+  readonly session = input.required<BriefSession>();
+
+  readonly dialog = inject<DialogRef<SessionAction>>(DialogRef);
+  protected readonly t = injectMessages(deskCalendarMessages);
+  protected readonly words = injectMessages(deskSessionMessages);
+  protected readonly changeable = computed(() => isChangeable(this.session()));
+}

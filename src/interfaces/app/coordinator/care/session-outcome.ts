@@ -1,0 +1,64 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { outcomeMessages } from '#shared/messages/care/outcome';
+import { deskSessionMessages } from '#shared/messages/sessions/desk';
+import { babyNamesOf } from '#lib/care/subjects';
+import { OutcomeView } from '#interfaces/app/ui/care/outcome-view';
+import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
+import { Badge } from '#interfaces/app/ui/parts/badge';
+import { Icon } from '#interfaces/app/ui/parts/icon';
+import { Photo } from '#interfaces/app/ui/photos/photo';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import type { SessionInSchedule } from '../booking/customer-schedule';
+import { CustomerAlerts } from './customer-alerts';
+
+/** A closed visit's report, with its alerts and the way to correct it. */
+@Component({
+  selector: 'app-session-outcome',
+  imports: [Badge, CustomerAlerts, Icon, OutcomeView, Photo],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'stack' },
+  template: `
+    @let session = loaded().session;
+    <app-customer-alerts
+      [customer]="loaded().customer"
+      [sessionId]="session.id"
+      (acknowledged)="changed.emit()"
+    />
+    <section class="card stack">
+      <div class="spread">
+        <h2>{{ t().report }}</h2>
+        @if (session.makeUp; as makeUp) {
+          <app-badge [tone]="makeUp === 'owed' ? 'amber' : 'grey'">
+            {{ t().makeUps[makeUp] }}
+          </app-badge>
+        }
+      </div>
+      <app-outcome [report]="session" [service]="session.service" [babyNames]="babyNames()" />
+      @if (session.photoUrl; as url) {
+        <app-photo [src]="url" [label]="t().photo" />
+      }
+      @if (!loaded().customer.erasedAt) {
+        <button type="button" class="button" (click)="correct()">
+          <app-icon name="edit" /> {{ words().correct }}
+        </button>
+      }
+    </section>
+  `,
+})
+export class SessionOutcome {
+  readonly loaded = input.required<SessionInSchedule>();
+  readonly changed = output();
+
+  private readonly dialogs = inject(Dialogs);
+  protected readonly t = injectMessages(deskSessionMessages);
+  protected readonly words = injectMessages(outcomeMessages);
+  protected readonly babyNames = computed(() =>
+    babyNamesOf(this.loaded().customer, this.loaded().session.service),
+  );
+
+  protected async correct(): Promise<void> {
+    const { session, customer } = this.loaded();
+    const { CorrectionDialog } = await import('./correction-dialog');
+    if (await this.dialogs.open(CorrectionDialog, { session, customer })) this.changed.emit();
+  }
+}

@@ -1,0 +1,109 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { NonNullableFormBuilder } from '@angular/forms';
+import { getCompany, updateCompany } from '#types/contract/company';
+import { settingsMessages } from '#shared/messages/company/settings';
+import { actionMessages } from '#shared/messages/core/actions';
+import { HO_CHI_MINH_CITY } from '#shared/places/districts';
+import { provinces } from '#shared/places/provinces';
+import { Api } from '#services/device/api/api';
+import { CompanyStore } from '#services/device/company/company-store';
+import { ChipsField } from '#interfaces/app/ui/fields/chips-field';
+import { TextField } from '#interfaces/app/ui/fields/text-field';
+import { LoadState } from '#interfaces/app/ui/loading/load-state';
+import { injectLoader } from '#interfaces/app/ui/loading/loader';
+import { Toasts } from '#interfaces/app/ui/overlays/toasts';
+import { Navigation } from '#interfaces/app/ui/page/navigation';
+import { Page } from '#interfaces/app/ui/page/page';
+import { injectEditedRecord } from '#interfaces/app/ui/saving/edited-record';
+import { Form } from '#interfaces/app/ui/saving/form';
+import { injectSubmission } from '#interfaces/app/ui/saving/submission';
+import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+
+const provinceChoices = [...provinces]
+  .map(([value, label]) => ({ value, label }))
+  .sort(
+    (a, b) =>
+      Number(b.value === HO_CHI_MINH_CITY) - Number(a.value === HO_CHI_MINH_CITY) ||
+      a.label.localeCompare(b.label, 'vi'),
+  );
+
+@Component({
+  selector: 'app-company-page',
+  imports: [ChipsField, Form, LoadState, Page, SubmitButton, TextField],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-page back="/coordinator/settings" [heading]="t().editCompany">
+      <app-load-state [loader]="company" />
+      @if (company.value()) {
+        <form [appForm]="saving">
+          <app-text-field kind="name" [control]="form.controls.name" [label]="t().name" />
+          <app-text-field
+            kind="phone"
+            [control]="form.controls.officePhone"
+            [label]="t().officePhone"
+            [hint]="t().officePhoneHint"
+          />
+          <app-text-field
+            kind="integer"
+            [control]="form.controls.rejectedApplicationDays"
+            [label]="t().retention"
+            [unit]="t().dayUnit"
+            [errors]="{ invalid: t().retentionRange, out_of_range: t().retentionRange }"
+          />
+          <app-chips-field
+            [control]="form.controls.provinces"
+            [label]="t().provinces"
+            [hint]="t().provincesHint"
+            [choices]="provinceChoices"
+          />
+        </form>
+      }
+      <app-submit footer icon="check" [submission]="saving" [disabled]="!company.value()" />
+    </app-page>
+  `,
+})
+export class CompanyPage {
+  private readonly api = inject(Api);
+  private readonly store = inject(CompanyStore);
+  private readonly toasts = inject(Toasts);
+  private readonly navigation = inject(Navigation);
+  private readonly actions = injectMessages(actionMessages);
+  protected readonly t = injectMessages(settingsMessages);
+  protected readonly provinceChoices = provinceChoices;
+
+  protected readonly form = inject(NonNullableFormBuilder).group({
+    name: '',
+    officePhone: '',
+    rejectedApplicationDays: '',
+    provinces: [[] as string[]],
+  });
+  protected readonly company = injectLoader(() => this.api.call(getCompany));
+  private readonly edited = injectEditedRecord(this.form, this.company, (company) => ({
+    ...company,
+    rejectedApplicationDays: String(company.rejectedApplicationDays),
+  }));
+
+  protected readonly saving = injectSubmission({
+    form: this.form,
+    schema: updateCompany.body,
+    toInput: ({ rejectedApplicationDays: days, ...value }) => ({
+      ...value,
+      // Digits only: read as a decimal, "1.000" days would become one.
+      rejectedApplicationDays: /^\s*\d+\s*$/.test(days) ? Number(days) : days,
+      version: this.edited.version(),
+    }),
+    draft: () => this.edited.draftName('company'),
+    send: (body, options) => this.api.call(updateCompany, { body }, options),
+    done: async (company) => {
+      await this.store.set(company);
+      this.toasts.show(this.actions().saved);
+      await this.navigation.back('/coordinator/settings');
+    },
+    explain: ({ code }) => {
+      if (code !== 'stale') return undefined;
+      void this.edited.catchUp();
+      return this.t().stale;
+    },
+  });
+}

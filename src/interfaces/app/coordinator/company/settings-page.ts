@@ -1,0 +1,48 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { accessMessages } from '#shared/messages/accounts/access';
+import { settingsMessages } from '#shared/messages/company/settings';
+import { actionMessages } from '#shared/messages/core/actions';
+import { closureMessages } from '#shared/messages/leave/closures';
+import { provinces } from '#shared/places/provinces';
+import { CompanyStore } from '#services/device/company/company-store';
+import { quietly } from '#services/device/core/polling';
+import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
+import { Page } from '#interfaces/app/ui/page/page';
+import { Disc } from '#interfaces/app/ui/parts/disc';
+import { Icon } from '#interfaces/app/ui/parts/icon';
+import { Row } from '#interfaces/app/ui/parts/row';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
+import { CoordinatorList } from '../accounts/coordinator-list';
+import { LookUpDialog } from '../accounts/look-up-dialog';
+import { BackupCard } from '../backup/backup-card';
+
+@Component({
+  selector: 'app-settings-page',
+  imports: [BackupCard, CoordinatorList, Disc, Icon, Page, PhonePipe, RouterLink, Row],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './settings-page.html',
+})
+export class SettingsPage {
+  private readonly dialogs = inject(Dialogs);
+  private readonly store = inject(CompanyStore);
+  protected readonly t = injectMessages(settingsMessages);
+  protected readonly actions = injectMessages(actionMessages);
+  protected readonly access = injectMessages(accessMessages);
+  protected readonly closures = injectMessages(closureMessages);
+  protected readonly company = this.store.company;
+  protected readonly provinceNames = computed(() =>
+    this.company()
+      ?.provinces.map((code) => provinces.get(code))
+      .join(', '),
+  );
+
+  constructor() {
+    void quietly(this.store.refresh());
+  }
+
+  protected async lookUp(): Promise<void> {
+    await this.dialogs.open(LookUpDialog);
+  }
+}

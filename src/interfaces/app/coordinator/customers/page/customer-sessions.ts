@@ -1,0 +1,79 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  output,
+  signal,
+} from '@angular/core';
+import { customerPageMessages } from '#shared/messages/customers/page';
+import { sessionsToCome } from '#lib/customers/schedule-text';
+import { isBought } from '#lib/sessions/numbering';
+import { Clock } from '#services/device/core/clock';
+import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
+import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
+import { Icon } from '#interfaces/app/ui/parts/icon';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import type { CustomerSchedule } from '../../booking/customer-schedule';
+import { SessionChanges } from '../../booking/session-changes';
+import { ScheduleTextDialog } from './schedule-text-dialog';
+import { SessionRow } from './session-row';
+
+const RECENT_SHOWN = 3;
+
+/** A family's visits, under the changes that concern all that remain. */
+@Component({
+  selector: 'app-customer-sessions',
+  imports: [EmptyState, Icon, SessionRow],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { class: 'stack' },
+  templateUrl: './customer-sessions.html',
+  styles: `
+    :host {
+      margin-top: 4px;
+    }
+    .columns .button {
+      gap: 6px;
+      padding-inline: 6px;
+    }
+  `,
+})
+export class CustomerSessions {
+  readonly schedule = input.required<CustomerSchedule>();
+  readonly changed = output();
+
+  private readonly clock = inject(Clock);
+  private readonly dialogs = inject(Dialogs);
+  protected readonly changes = inject(SessionChanges);
+  protected readonly t = injectMessages(customerPageMessages);
+
+  protected readonly kept = computed(() =>
+    this.schedule().sessions.filter((session) => session.status !== 'cancelled'),
+  );
+  protected readonly unfolded = signal(false);
+  /** Early visits that went well, so that a long package opens on what is still to do. */
+  protected readonly folded = computed(() => {
+    const firstOpen = this.kept().findIndex((session) => session.status !== 'completed');
+    const count = (firstOpen < 0 ? this.kept().length : firstOpen) - RECENT_SHOWN;
+    return this.unfolded() || count < 2 ? 0 : count;
+  });
+  protected readonly cancelled = computed(() =>
+    this.schedule().sessions.filter((session) => session.status === 'cancelled'),
+  );
+  protected readonly toCome = computed(() => sessionsToCome(this.kept(), this.clock.now()));
+  protected readonly next = computed(() =>
+    this.toCome().find((session) => session.status === 'scheduled'),
+  );
+  protected readonly lastBought = computed(() => this.kept().findLast(isBought));
+
+  protected async reloadAfter(change: Promise<boolean>): Promise<void> {
+    await change;
+    this.changed.emit();
+  }
+
+  protected showText(): void {
+    const { customer } = this.schedule();
+    void this.dialogs.open(ScheduleTextDialog, { customer, sessions: this.toCome() });
+  }
+}

@@ -1,0 +1,95 @@
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import type { Customer } from '#types/customers/customer';
+import type { Session } from '#types/sessions/session';
+import { termMessages } from '#shared/messages/core/terms';
+import { customerPageMessages } from '#shared/messages/customers/page';
+import { deskSessionMessages } from '#shared/messages/sessions/desk';
+import { babyNamesOf } from '#lib/care/subjects';
+import { shortName } from '#lib/text/names';
+import { OutcomeView } from '#interfaces/app/ui/care/outcome-view';
+import { Badge } from '#interfaces/app/ui/parts/badge';
+import { Row } from '#interfaces/app/ui/parts/row';
+import { SessionBadge } from '#interfaces/app/ui/parts/status-badges';
+import { Photo } from '#interfaces/app/ui/photos/photo';
+import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+
+/** One of a family's visits, with its outcome and photo once it has them. */
+@Component({
+  selector: 'app-session-row',
+  imports: [Badge, DayTimePipe, OutcomeView, Photo, RouterLink, Row, SessionBadge],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @let session = this.session();
+    <a
+      appRow
+      class="numeric"
+      [heading]="session.startAt | dayTime"
+      [detail]="detail()"
+      [routerLink]="['/coordinator/sessions', session.id]"
+    >
+      <app-session-badge end [status]="session.status" />
+    </a>
+    @if (session.reportedAt && !customer().erasedAt) {
+      <div class="report small">
+        <app-outcome
+          class="grow"
+          [report]="session"
+          [service]="session.service"
+          [babyNames]="babyNames()"
+        />
+        @if (session.makeUp; as makeUp) {
+          <app-badge [tone]="makeUp === 'owed' ? 'amber' : 'grey'">
+            {{ words().makeUps[makeUp] }}
+          </app-badge>
+        }
+        @if (session.photoUrl; as url) {
+          <div class="photo">
+            @defer (on viewport) {
+              <app-photo [src]="url" [label]="words().photo" />
+            } @placeholder {
+              <div></div>
+            }
+          </div>
+        }
+      </div>
+    }
+  `,
+  styles: `
+    .report {
+      display: flex;
+      align-items: start;
+      gap: 12px;
+      padding: 0 14px 12px;
+      --min: 7.5rem;
+    }
+    .photo {
+      flex: none;
+      width: 96px;
+      min-height: var(--photo-height);
+      --photo-height: 72px;
+    }
+  `,
+})
+export class SessionRow {
+  readonly session = input.required<Session>();
+  readonly customer = input.required<Customer>();
+
+  private readonly t = injectMessages(customerPageMessages);
+  private readonly terms = injectMessages(termMessages);
+  protected readonly words = injectMessages(deskSessionMessages);
+  protected readonly babyNames = computed(() =>
+    babyNamesOf(this.customer(), this.session().service),
+  );
+  protected readonly detail = computed(() => {
+    const { number, makeUpFor, service, nurseName } = this.session();
+    return [
+      number > 0 && (makeUpFor ? this.t().makeUp : this.t().sessionNumber(number)),
+      service !== this.customer().service && this.terms().shortServices[service],
+      nurseName ? shortName(nurseName) : this.words().noNurse,
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  });
+}

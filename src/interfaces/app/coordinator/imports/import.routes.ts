@@ -1,4 +1,0 @@
-import type { Routes } from '@angular/router';
-import { ImportPage } from './import-page';
-
-export default [{ path: '', component: ImportPage }] satisfies Routes;

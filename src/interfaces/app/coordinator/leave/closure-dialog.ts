@@ -1,0 +1,63 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { NonNullableFormBuilder } from '@angular/forms';
+import { addClosure } from '#types/contract/leave';
+import { type ClosureWithSessions, NewClosure } from '#types/leave/leave';
+import { closureMessages } from '#shared/messages/leave/closures';
+import { closureErrors } from '#lib/leave/days';
+import { Api } from '#services/device/api/api';
+import { Clock } from '#services/device/core/clock';
+import { TextField } from '#interfaces/app/ui/fields/text-field';
+import { DayRangeFields } from '#interfaces/app/ui/leave/day-range-fields';
+import { Dialog } from '#interfaces/app/ui/overlays/dialog';
+import { DialogRef } from '#interfaces/app/ui/overlays/dialogs';
+import { Form } from '#interfaces/app/ui/saving/form';
+import { injectSubmission } from '#interfaces/app/ui/saving/submission';
+import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+
+@Component({
+  selector: 'app-closure-dialog',
+  imports: [DayRangeFields, Dialog, Form, SubmitButton, TextField],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-dialog [heading]="t().add">
+      <form [appForm]="saving">
+        <app-text-field [control]="form.controls.name" [label]="t().name">
+          <div class="cluster">
+            @for (name of t().usualNames; track name) {
+              <button type="button" class="chip" (click)="form.controls.name.setValue(name)">
+                {{ name }}
+              </button>
+            }
+          </div>
+        </app-text-field>
+        <app-day-range-fields
+          [first]="form.controls.firstDay"
+          [last]="form.controls.lastDay"
+          [min]="today()"
+        />
+      </form>
+      <app-submit footer icon="check" [submission]="saving" />
+    </app-dialog>
+  `,
+})
+export class ClosureDialog {
+  readonly dialog = inject<DialogRef<ClosureWithSessions>>(DialogRef);
+  private readonly api = inject(Api);
+  protected readonly today = inject(Clock).today;
+  protected readonly t = injectMessages(closureMessages);
+  protected readonly form = inject(NonNullableFormBuilder).group({
+    name: '',
+    firstDay: '',
+    lastDay: '',
+  });
+  protected readonly saving = injectSubmission({
+    form: this.form,
+    schema: NewClosure,
+    draft: () => 'closure',
+    check: (days) => (days.firstDay && days.lastDay ? closureErrors(days, this.today()) : []),
+    send: (body, options) => this.api.call(addClosure, { body }, options),
+    done: (closure) => this.dialog.close(closure),
+    explain: ({ code }) => (code === 'duplicate' ? this.t().overlaps : undefined),
+  });
+}

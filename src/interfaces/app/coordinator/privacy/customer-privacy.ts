@@ -1,0 +1,85 @@
+import { ChangeDetectionStrategy, Component, inject, input, output, signal } from '@angular/core';
+import { eraseFamily, exportFamily } from '#types/contract/privacy';
+import type { Customer } from '#types/customers/customer';
+import { erasureMessages } from '#shared/messages/privacy/erasure';
+import { Api } from '#services/device/api/api';
+import { ApiFailure } from '#services/device/api/api-failure';
+import { injectConfirm } from '#interfaces/app/ui/overlays/confirm';
+import { Icon } from '#interfaces/app/ui/parts/icon';
+import { Notice } from '#interfaces/app/ui/parts/notice';
+import { injectAction } from '#interfaces/app/ui/saving/action';
+import { DownloadButton } from '#interfaces/app/ui/saving/download-button';
+import { DayPipe } from '#interfaces/app/ui/text/date-pipes';
+import { failureText } from '#interfaces/app/ui/text/failure-text';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+
+@Component({
+  selector: 'app-customer-privacy',
+  imports: [DayPipe, DownloadButton, Icon, Notice],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @if (customer().erasedAt; as erasedAt) {
+      <app-notice tone="grey" icon="shield">{{ t().erased(erasedAt | day: 'date') }}</app-notice>
+    } @else {
+      <details class="card">
+        <summary>{{ t().heading }}</summary>
+        <div class="stack">
+          <p class="small muted">{{ t().customer.hint }}</p>
+          @if (failure(); as failure) {
+            <app-notice tone="red">{{ failure }}</app-notice>
+          }
+          <div class="columns">
+            <button type="button" class="button" [appDownload]="download">
+              {{ t().customer.export }}
+            </button>
+            <button
+              type="button"
+              class="button tone-red"
+              [attr.aria-busy]="erasure.busy()"
+              (click)="erase()"
+            >
+              <app-icon name="trash" /> {{ t().erase }}
+            </button>
+          </div>
+        </div>
+      </details>
+    }
+  `,
+})
+export class CustomerPrivacy {
+  readonly customer = input.required<Customer>();
+  readonly erased = output<Customer>();
+
+  private readonly api = inject(Api);
+  private readonly confirm = injectConfirm();
+  private readonly language = injectLanguage();
+  protected readonly t = injectMessages(erasureMessages);
+  protected readonly failure = signal<string | undefined>(undefined);
+
+  protected readonly download = (): Promise<File> =>
+    this.api.download(exportFamily, { params: { id: this.customer().id } });
+  protected readonly erasure = injectAction<string>(
+    async (id, options) =>
+      this.erased.emit(await this.api.call(eraseFamily, { params: { id } }, options)),
+    (error) => {
+      const isBlocked = error instanceof ApiFailure && error.code === 'wrong_status';
+      this.failure.set(isBlocked ? this.t().customer.blocked : failureText(error, this.language()));
+    },
+  );
+
+  protected async erase(): Promise<void> {
+    const { id, motherName } = this.customer();
+    const { customer, erase } = this.t();
+    this.failure.set(undefined);
+    if (
+      await this.confirm({
+        heading: customer.question(motherName),
+        text: customer.warning,
+        confirm: erase,
+        danger: true,
+      })
+    ) {
+      await this.erasure.run(id);
+    }
+  }
+}

@@ -1,0 +1,99 @@
+@let loaded = schedule.value();
+
+<app-page
+  width="wide"
+  [heading]="heading()"
+  [subheading]="loaded?.customer?.motherName"
+  [back]="loaded ? '/coordinator/customers/' + loaded.customer.id : '/coordinator/calendar'"
+  [refresh]="schedule"
+>
+  <app-load-state [loader]="schedule" />
+  @if (loaded) {
+    @let session = loaded.session;
+    @let customer = loaded.customer;
+    <div class="panes">
+      <div class="stack">
+        <section class="card stack">
+          <div class="spread">
+            <h2 class="title numeric">
+              {{ session.startAt | day: 'long' }} · {{ session | span }}
+            </h2>
+            @if (late()) {
+              <app-badge [tone]="lateLook.tone" [icon]="lateLook.icon">{{ late() }}</app-badge>
+            } @else {
+              <app-session-badge [status]="session.status" />
+            }
+          </div>
+          <div class="stack tight">
+            <app-icon-line [icon]="serviceIcon(session.service)">
+              {{ session.service | service }} · {{ session.durationMin | duration }}
+            </app-icon-line>
+            <app-icon-line icon="location">
+              <span class="typed">{{ customer | address }}</span>
+            </app-icon-line>
+            @if (session.startedAt) {
+              <app-icon-line icon="play">
+                {{ t().started(session.startedAt | clock) }}
+                @if (session.completedAt) {
+                  · {{ t().ended(session.completedAt | clock) }}
+                }
+              </app-icon-line>
+            }
+            @if (counterpart(); as other) {
+              <app-icon-line icon="repeat">
+                {{ other.id === session.makeUpFor ? t().makesUpFor : t().madeUpBy }}
+                <a [routerLink]="['..', other.id]">{{ other.startAt | dayTime }}</a>
+              </app-icon-line>
+            }
+          </div>
+          <app-session-actions [session]="loaded" (changed)="schedule.reload()" />
+        </section>
+
+        <div class="list">
+          <div class="person">
+            <a
+              appRow
+              [heading]="customer.motherName"
+              [detail]="t().customer"
+              [routerLink]="['/coordinator/customers', customer.id]"
+            >
+              <app-disc start [name]="customer.motherName" />
+            </a>
+            <a class="button icon" [appCall]="customer.phone">
+              <span class="visually-hidden">{{ t().callCustomer }}</span>
+            </a>
+          </div>
+          @if (loaded.nurse; as nurse) {
+            <div class="person">
+              <a
+                appRow
+                [heading]="nurse.fullName"
+                [detail]="nurse.userId === customer.nurseId ? t().mainNurse : t().substitute"
+                [routerLink]="['/coordinator/nurses', nurse.userId]"
+              >
+                <app-disc start tone="blue" [name]="nurse.fullName" />
+              </a>
+              <a class="button icon" [appCall]="nurse.phone">
+                <span class="visually-hidden">{{ t().callNurse }}</span>
+              </a>
+            </div>
+          } @else {
+            <app-row [heading]="t().noNurse" [detail]="customer.openOfferId ? t().onOffer : null">
+              <app-disc start tone="grey" icon="help" />
+            </app-row>
+          }
+        </div>
+      </div>
+
+      <div class="stack">
+        @if (session.reportedAt) {
+          <app-session-outcome [loaded]="loaded" (changed)="schedule.reload()" />
+        }
+        @if (!customer.erasedAt) {
+          <app-customer-details [customer]="customer" />
+        }
+        <app-customer-history [schedule]="loaded" [sessionId]="session.id" />
+      </div>
+    </div>
+  }
+</app-page>

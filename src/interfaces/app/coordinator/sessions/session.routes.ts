@@ -1,4 +1,0 @@
-import type { Routes } from '@angular/router';
-import { VisitPage } from './visit-page';
-
-export default [{ path: ':id', component: VisitPage }] satisfies Routes;

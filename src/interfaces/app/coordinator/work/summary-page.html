@@ -1,0 +1,31 @@
+<app-page back="/coordinator/more" width="wide" [heading]="t().title" [refresh]="summary">
+  <app-month-picker actions class="laptop-only" [month]="chosenMonth()" />
+  <button actions type="button" class="button outline" (click)="openExports()">
+    {{ t().moreFiles }}
+  </button>
+  <button actions class="button primary laptop-only" [appDownload]="timesheet">
+    {{ t().download }}
+  </button>
+  <app-month-picker toolbar class="phone-only" [month]="chosenMonth()" />
+
+  <app-load-state [loader]="summary" />
+  @if (summary.value(); as summary) {
+    @if (summary.nurses.length === 0) {
+      <app-empty icon="chart" [heading]="words().empty" [text]="words().emptyText" />
+    } @else {
+      <app-work-totals [totals]="summary.totals" />
+      @if (leftOpen(); as count) {
+        <app-notice tone="amber" [heading]="t().leftOpen(count)">
+          {{ t().leftOpenText }}
+          <a routerLink="/coordinator/today">{{ t().openToday }}</a>
+        </app-notice>
+      }
+      <button class="button main phone-only" [appDownload]="timesheet">{{ t().download }}</button>
+      <app-work-charts [summary]="summary" />
+      <div class="details">
+        <app-nurse-table [summary]="summary" />
+        <app-service-work [services]="summary.services" />
+      </div>
+    }
+  }
+</app-page>

@@ -1,0 +1,93 @@
+<app-page [heading]="heading()" [refresh]="refresh" [showing]="showing()">
+  <div actions class="views">
+    <!-- Ionic's segment is slow to start, and her next session must not wait for it. -->
+    @defer (on idle) {
+      <app-view-switch [view]="shownView()" (viewChange)="show(chosenDay(), $event)" />
+    }
+  </div>
+  @if (byWeek()) {
+    <div toolbar class="stepper">
+      <button
+        type="button"
+        class="button outline icon"
+        [attr.aria-label]="t().previousWeek"
+        (click)="show(step(-1))"
+      >
+        <app-icon name="back" />
+      </button>
+      <p class="strong">
+        {{ week.days()[0]?.day | day: 'dayMonth' }} – {{ week.days()[6]?.day | day: 'date' }}
+      </p>
+      <button
+        type="button"
+        class="button outline icon"
+        [attr.aria-label]="t().nextWeek"
+        (click)="show(step(1))"
+      >
+        <app-icon name="forward" />
+      </button>
+    </div>
+  } @else {
+    <app-week-strip toolbar [days]="week.days()" [chosen]="chosenDay()" (picked)="show($event)" />
+  }
+
+  <app-agenda-gate />
+  @if (agenda.state() === 'ready') {
+    <app-urgent-outcomes />
+    <app-confirm-profile />
+    @if (next(); as session) {
+      <app-next-session [session]="session" />
+    }
+    <app-sync-status />
+    <app-office-changes />
+    <app-notifications-banner />
+
+    @if (needsServer() && !week.fetched.value()) {
+      @if (week.fetched.failure()) {
+        <app-notice tone="grey" icon="offline">{{ t().outsideCache }}</app-notice>
+      }
+      <app-load-state [loader]="week.fetched" />
+    } @else if (byWeek()) {
+      @for (shown of shownDays(); track shown.day) {
+        <app-week-day [shown]="shown" [folded]="showsToday() && shown.day < today()" />
+      }
+    } @else {
+      @if (shownDays()[0]?.onLeave) {
+        <app-notice tone="grey" icon="moon">{{ t().onLeave }}</app-notice>
+      }
+      @for (session of daySessions(); track session.id) {
+        <app-session-row [session]="session" [day]="chosenDay()" />
+      }
+      @if (shownDays()[0]?.sessions?.length === 0) {
+        <app-empty
+          icon="calendar"
+          [heading]="t().noSessions(heading())"
+          [text]="t().noSessionsHint"
+        >
+          <a class="button" routerLink="/nurse/offers">{{ t().seeOffers }}</a>
+        </app-empty>
+      }
+      <div class="stepper">
+        <button type="button" class="button plain" (click)="show(step(-1))">
+          <app-icon name="back" /> {{ step(-1) | day }}
+        </button>
+        <button type="button" class="button plain" (click)="show(step(1))">
+          {{ step(1) | day }} <app-icon name="forward" />
+        </button>
+      </div>
+    }
+    @if (!showsToday()) {
+      <button type="button" class="button" (click)="show(today())">{{ t().backToToday }}</button>
+    }
+
+    @if (unreported().length > 0) {
+      <section class="stack day tone-amber">
+        <h2 class="toned">{{ t().unreported(unreported().length) }}</h2>
+        @for (session of unreported(); track session.id) {
+          <p class="small muted">{{ session.startAt | day: 'long' }}</p>
+          <app-session-row [session]="session" [day]="startDayOf(session)" />
+        }
+      </section>
+    }
+  }
+</app-page>

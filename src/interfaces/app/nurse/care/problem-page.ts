@@ -1,0 +1,61 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { FormGroup } from '@angular/forms';
+import { MissedOutcome } from '#types/care/outcome';
+import { alertMessages } from '#shared/messages/care/alerts';
+import { isUnfinished } from '#lib/sessions/status';
+import { CompanyStore } from '#services/device/company/company-store';
+import { Outbox } from '#services/device/outbox/outbox';
+import { textControl } from '#interfaces/app/ui/care/form/outcome-controls';
+import { NotesField } from '#interfaces/app/ui/fields/notes-field';
+import { Page } from '#interfaces/app/ui/page/page';
+import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { Form } from '#interfaces/app/ui/saving/form';
+import { injectSubmission } from '#interfaces/app/ui/saving/submission';
+import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { SessionScreen } from '../sessions/session-screen';
+import { FormClosed } from './form-closed';
+
+@Component({
+  selector: 'app-problem-page',
+  imports: [CallLink, Form, FormClosed, NotesField, Page, SubmitButton],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-page [heading]="t().reportProblem" [subheading]="caption()" [back]="address()">
+      @if (open()) {
+        <form [appForm]="saving">
+          <app-notes-field
+            [control]="form.controls.missedReason"
+            [label]="words().missedReason"
+            [phrases]="words().missedPhrases"
+            [hint]="t().problemHint"
+          />
+          <a class="button" [appCall]="officePhone()">{{ alertWords().callCoordinator }}</a>
+        </form>
+      } @else {
+        <app-form-closed [found]="found" />
+      }
+      @if (open()) {
+        <app-submit footer danger [submission]="saving">{{ t().sendProblem }}</app-submit>
+      }
+    </app-page>
+  `,
+})
+export class ProblemPage extends SessionScreen {
+  private readonly outbox = inject(Outbox);
+
+  protected readonly alertWords = injectMessages(alertMessages);
+  protected readonly officePhone = inject(CompanyStore).officePhone;
+  protected readonly open = this.sessionForForm(isUnfinished);
+  protected readonly form = new FormGroup({ missedReason: textControl() });
+  protected readonly saving = injectSubmission({
+    form: this.form,
+    schema: MissedOutcome,
+    draft: () => `problem.${this.id()}`,
+    send: async ({ missedReason }) => {
+      const session = this.open();
+      if (session) await this.outbox.reportProblem(session, missedReason);
+    },
+    done: () => this.returnToSchedule(this.t().problemSent),
+  });
+}

@@ -1,0 +1,54 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { alertMessages } from '#shared/messages/care/alerts';
+import { levelOf } from '#lib/care/alerts';
+import { describeFindings } from '#lib/care/describe';
+import { sessionWarning } from '#lib/care/session-warning';
+import { babyNamesOf } from '#lib/care/subjects';
+import { DAY } from '#lib/time/vietnam-time';
+import { AgendaStore } from '#services/device/agenda/agenda-store';
+import { CompanyStore } from '#services/device/company/company-store';
+import { Clock } from '#services/device/core/clock';
+import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { Notice } from '#interfaces/app/ui/parts/notice';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+
+/** Her urgent reports of the last day that no coordinator has acknowledged yet. */
+@Component({
+  selector: 'app-urgent-outcomes',
+  imports: [CallLink, Notice, RouterLink],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @for (outcome of outcomes(); track outcome.session.id) {
+      <app-notice tone="red" [heading]="outcome.words">
+        <a [routerLink]="['/nurse/sessions', outcome.session.id]">{{
+          outcome.session.customer?.motherName
+        }}</a>
+        · {{ outcome.session.sync === 'pending' ? t().unsent : t().waiting }}
+        <a action class="button primary" [appCall]="officePhone()">{{ t().callCoordinator }}</a>
+      </app-notice>
+    }
+  `,
+  styles: ':host { display: contents; } a:not(.button) { color: inherit; }',
+})
+export class UrgentOutcomes {
+  private readonly agenda = inject(AgendaStore);
+  private readonly clock = inject(Clock);
+  private readonly language = injectLanguage();
+
+  protected readonly t = injectMessages(alertMessages);
+  protected readonly officePhone = inject(CompanyStore).officePhone;
+  protected readonly outcomes = computed(() => {
+    const since = this.clock.now() - DAY;
+    return this.agenda.sessions().flatMap((session) => {
+      if (!session.completedAt || Date.parse(session.completedAt) < since) return [];
+      const customer = this.agenda.customer(session.customerId);
+      // Without the family, the phone learns that an alert was seen only for a held report.
+      if (!customer && !session.sync) return [];
+      const { open } = sessionWarning(session, customer, this.agenda.alerts());
+      if (levelOf(open) !== 'urgent') return [];
+      const names = babyNamesOf(customer, session.service);
+      return { session, words: describeFindings(open, names, this.language()) };
+    });
+  });
+}

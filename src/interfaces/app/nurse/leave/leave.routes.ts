@@ -1,4 +1,0 @@
-import type { Routes } from '@angular/router';
-import { LeavePage } from './leave-page';
-
-export default [{ path: '', component: LeavePage }] satisfies Routes;

@@ -1,0 +1,26 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { profileMessages } from '#shared/messages/nurses/profile';
+import { AgendaStore } from '#services/device/agenda/agenda-store';
+import { Notice } from '#interfaces/app/ui/parts/notice';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+
+/** A contract fills the profile from the application, with one district and all seven days. */
+@Component({
+  selector: 'app-confirm-profile',
+  imports: [Notice, RouterLink],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    @if (profile()?.confirmed === false) {
+      <app-notice icon="sparkles" [heading]="t().welcome">
+        {{ t().confirmHint }}
+        <a action class="button primary" routerLink="/nurse/profile/edit">{{ t().check }}</a>
+      </app-notice>
+    }
+  `,
+  styles: ':host { display: contents; }',
+})
+export class ConfirmProfileNotice {
+  protected readonly t = injectMessages(profileMessages);
+  protected readonly profile = inject(AgendaStore).profile;
+}

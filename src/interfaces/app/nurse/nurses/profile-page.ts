@@ -1,0 +1,70 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { actionMessages } from '#shared/messages/core/actions';
+import { navigationMessages } from '#shared/messages/core/navigation';
+import { profileMessages } from '#shared/messages/nurses/profile';
+import { AgendaStore } from '#services/device/agenda/agenda-store';
+import { CompanyStore } from '#services/device/company/company-store';
+import { Outbox } from '#services/device/outbox/outbox';
+import { SignOutButton } from '#interfaces/app/ui/accounts/sign-out-button';
+import { Page } from '#interfaces/app/ui/page/page';
+import { Badge } from '#interfaces/app/ui/parts/badge';
+import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { Disc } from '#interfaces/app/ui/parts/disc';
+import { Icon } from '#interfaces/app/ui/parts/icon';
+import { Row } from '#interfaces/app/ui/parts/row';
+import { Avatar } from '#interfaces/app/ui/photos/avatar';
+import { DayPipe, WeekdaysPipe } from '#interfaces/app/ui/text/date-pipes';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
+import { DistrictPipe, KitPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
+import { AgendaGate } from '../agenda/agenda-gate';
+import { injectAgendaRefresh } from '../agenda/records';
+import { ConfirmProfileNotice } from './confirm-profile-notice';
+
+@Component({
+  selector: 'app-profile-page',
+  imports: [
+    AgendaGate,
+    Avatar,
+    Badge,
+    CallLink,
+    ConfirmProfileNotice,
+    DayPipe,
+    Disc,
+    DistrictPipe,
+    Icon,
+    KitPipe,
+    Page,
+    PhonePipe,
+    RouterLink,
+    Row,
+    ServicePipe,
+    SignOutButton,
+    WeekdaysPipe,
+  ],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './profile-page.html',
+  styles: `
+    .who {
+      display: flex;
+      align-items: center;
+      gap: 14px;
+    }
+    .who > app-avatar {
+      font-size: 26px;
+    }
+    dd::first-letter {
+      text-transform: uppercase;
+    }
+  `,
+})
+export class ProfilePage {
+  protected readonly t = injectMessages(profileMessages);
+  protected readonly names = injectMessages(navigationMessages);
+  protected readonly actions = injectMessages(actionMessages);
+  protected readonly profile = inject(AgendaStore).profile;
+  protected readonly unsentSessions = inject(Outbox).unsentSessions;
+  protected readonly officePhone = inject(CompanyStore).officePhone;
+  protected readonly refresh = injectAgendaRefresh();
+}

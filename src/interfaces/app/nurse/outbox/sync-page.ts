@@ -1,0 +1,56 @@
+import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { webAppMessages } from '#shared/messages/core/web-app';
+import { syncMessages } from '#shared/messages/outbox/sync';
+import { groupBy } from '#lib/core/collections';
+import { AgendaStore } from '#services/device/agenda/agenda-store';
+import { Sync } from '#services/device/agenda/sync';
+import { Outbox } from '#services/device/outbox/outbox';
+import { WebApp } from '#services/device/platform/web-app';
+import { Skeleton } from '#interfaces/app/ui/loading/skeleton';
+import { Page } from '#interfaces/app/ui/page/page';
+import { Disc } from '#interfaces/app/ui/parts/disc';
+import { Icon } from '#interfaces/app/ui/parts/icon';
+import { IconLine } from '#interfaces/app/ui/parts/icon-line';
+import { Notice } from '#interfaces/app/ui/parts/notice';
+import { DayPipe } from '#interfaces/app/ui/text/date-pipes';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { injectFreshness } from './freshness';
+import { SyncItem } from './sync-item';
+
+@Component({
+  selector: 'app-sync-page',
+  imports: [DayPipe, Disc, Icon, IconLine, Notice, Page, Skeleton, SyncItem],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './sync-page.html',
+  styles: `
+    .summary {
+      display: flex;
+      align-items: center;
+      gap: 12px;
+    }
+    details .list {
+      margin: 0 -16px -16px;
+      border-width: 1px 0 0;
+      border-radius: 0 0 var(--radius) var(--radius);
+    }
+  `,
+})
+export class SyncPage {
+  private readonly outbox = inject(Outbox);
+  protected readonly sync = inject(Sync);
+  protected readonly agenda = inject(AgendaStore);
+  protected readonly webApp = inject(WebApp);
+  protected readonly t = injectMessages(syncMessages);
+  protected readonly webWords = injectMessages(webAppMessages);
+  protected readonly freshness = injectFreshness();
+  protected readonly unsent = this.outbox.unsentSessions;
+  protected readonly groups = computed(() => groupBy(this.outbox.lines(), ({ group }) => group));
+  protected readonly openGroups = ['attention', 'waiting', 'review'] as const;
+  protected readonly refresher = { reload: (): Promise<void> => this.sync.run() };
+
+  protected readonly progress = computed(() => {
+    const failure = this.sync.failure();
+    if (!failure) return this.t().sending;
+    return failure.kind === 'offline' ? this.t().safeHere : this.t().noAnswer;
+  });
+}

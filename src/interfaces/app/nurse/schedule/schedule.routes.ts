@@ -1,4 +1,0 @@
-import type { Routes } from '@angular/router';
-import { SchedulePage } from './schedule-page';
-
-export default [{ path: '', component: SchedulePage }] satisfies Routes;

@@ -1,0 +1,44 @@
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { RouterLink } from '@angular/router';
+import { sessionMessages } from '#shared/messages/sessions/own';
+import type { AgendaSession } from '#lib/agenda/view';
+import { isOvernight, startDayOf } from '#lib/sessions/days';
+import { formatDay, formatDayTime } from '#lib/text/format/dates';
+import { spanOf } from '#lib/time/vietnam-time';
+import { sessionLook } from '#interfaces/app/ui/parts/tone';
+import { ClockPipe } from '#interfaces/app/ui/text/date-pipes';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { DistrictPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
+import { SessionBadges } from './session-badges';
+
+/** One visit in a day's list. Its edge has the colour of its status. */
+@Component({
+  selector: 'app-session-row',
+  imports: [ClockPipe, DistrictPipe, RouterLink, ServicePipe, SessionBadges],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './session-row.html',
+  styleUrl: './session-row.css',
+})
+export class BriefSessionRow {
+  readonly session = input.required<AgendaSession>();
+  /** The day under which it is listed. */
+  readonly day = input.required<string>();
+
+  private readonly language = injectLanguage();
+
+  protected readonly t = injectMessages(sessionMessages);
+  protected readonly end = computed(() => spanOf(this.session()).end);
+  protected readonly isAhead = computed(() => this.session().status === 'scheduled');
+  protected readonly tone = computed(() => sessionLook(this.session().status).tone);
+  protected readonly remark = computed(() => {
+    const [session, language, t] = [this.session(), this.language(), this.t()];
+    const wasMoved = this.isAhead() && session.change?.kind === 'moved';
+    if (startDayOf(session) < this.day())
+      return t.sinceYesterday(formatDay(session.startAt, language));
+    if (isOvernight(session)) return t.overnight(formatDay(this.end(), language));
+    const movedFrom = wasMoved ? session.change?.previousStartAt : null;
+    return movedFrom && movedFrom !== session.startAt
+      ? t.movedFrom(formatDayTime(movedFrom, language))
+      : '';
+  });
+}

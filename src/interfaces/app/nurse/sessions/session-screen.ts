@@ -1,0 +1,85 @@
+import { computed, Directive, inject, input, linkedSignal, type Signal } from '@angular/core';
+import { outcomeMessages } from '#shared/messages/care/outcome';
+import { sessionMessages } from '#shared/messages/sessions/own';
+import type { AgendaSession } from '#lib/agenda/view';
+import { mayCorrect } from '#lib/care/correction';
+import { doorSummary } from '#lib/care/door-summary';
+import { babiesInCare } from '#lib/care/subjects';
+import { formatClock } from '#lib/text/format/dates';
+import { Account } from '#services/device/accounts/account';
+import { AgendaStore } from '#services/device/agenda/agenda-store';
+import { Clock } from '#services/device/core/clock';
+import { Toasts } from '#interfaces/app/ui/overlays/toasts';
+import { Navigation } from '#interfaces/app/ui/page/navigation';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { injectCustomer, injectSession } from '../agenda/records';
+
+/** What the screens of one visit share: the visit of the address, and its family. */
+@Directive()
+export abstract class SessionScreen {
+  readonly id = input.required<string>();
+
+  private readonly account = inject(Account);
+  private readonly toasts = inject(Toasts);
+
+  protected readonly t = injectMessages(sessionMessages);
+  protected readonly words = injectMessages(outcomeMessages);
+  protected readonly language = injectLanguage();
+  protected readonly agenda = inject(AgendaStore);
+  protected readonly clock = inject(Clock);
+  protected readonly navigation = inject(Navigation);
+  protected readonly found = injectSession(this.id);
+  protected readonly session = this.found.value;
+  protected readonly record = injectCustomer(() =>
+    this.session()?.customer ? this.session()?.customerId : undefined,
+  ).value;
+  protected readonly customer = computed(() => this.record()?.customer);
+  protected readonly address = computed(() => `/nurse/sessions/${this.id()}`);
+  protected readonly isHers = computed(() => this.session()?.nurseId === this.account.id());
+  protected readonly babies = computed(() =>
+    babiesInCare(this.customer(), this.session()?.service),
+  );
+  protected readonly summary = computed(() => {
+    const session = this.session();
+    return session && doorSummary(session, this.babies(), this.record()?.sessions ?? []);
+  });
+  protected readonly mayCorrect = computed(() => {
+    const [me, session, customer] = [this.account.me(), this.session(), this.customer()];
+    if (!me || !session || !customer || session.sync) return false;
+    return mayCorrect(me, session, customer, this.clock.now());
+  });
+  /** "Trần Thu Hà · Buổi 4/10 · bắt đầu 09:28" */
+  protected readonly caption = computed(() => {
+    const [session, t] = [this.session(), this.t()];
+    return [
+      session?.customer?.motherName,
+      session?.number && t.number(session.number, session.total),
+      session?.startedAt && t.startedAt(formatClock(session.startedAt)),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  });
+
+  /** The confirmation is drawn first: bringing Schedule back takes a slow phone several frames. */
+  protected async returnToSchedule(confirmation: string): Promise<void> {
+    this.toasts.show(confirmation);
+    await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+    await this.navigation.root('/nurse/schedule', { replaceUrl: true });
+  }
+
+  /**
+   * The visit for a form that `opens` allows. It stays once it is shown, whatever the office does
+   * meanwhile: what the nurse has typed must still be sent.
+   */
+  protected sessionForForm(
+    opens: (session: AgendaSession) => boolean,
+  ): Signal<AgendaSession | undefined> {
+    return linkedSignal<AgendaSession | undefined, AgendaSession | undefined>({
+      source: () => {
+        const session = this.session();
+        return session && this.isHers() && opens(session) ? session : undefined;
+      },
+      computation: (session, previous) => session ?? previous?.value,
+    });
+  }
+}

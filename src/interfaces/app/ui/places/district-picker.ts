@@ -1,0 +1,85 @@
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  linkedSignal,
+  signal,
+} from '@angular/core';
+import { formMessages } from '#shared/messages/core/forms';
+import { districts, HO_CHI_MINH_CITY } from '#shared/places/districts';
+import { provinces } from '#shared/places/provinces';
+import { toggled } from '#lib/core/toggled';
+import { districtName } from '#lib/places/district-name';
+import { type DistrictMatch, searchDistricts } from '#lib/places/district-search';
+import { CompanyStore } from '#services/device/company/company-store';
+import { EmptyState } from '../loading/empty-state';
+import { Dialog } from '../overlays/dialog';
+import { DialogRef } from '../overlays/dialogs';
+import { Icon } from '../parts/icon';
+import { Row } from '../parts/row';
+import { SearchBox } from '../parts/search-box';
+import { injectLanguage, injectMessages } from '../text/messages';
+
+@Component({
+  selector: 'app-district-picker',
+  imports: [Dialog, EmptyState, Icon, Row, SearchBox],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  templateUrl: './district-picker.html',
+})
+export class DistrictPicker {
+  readonly heading = input.required<string>();
+  readonly codes = input.required<string[]>();
+  /** Given for a choice of several: each tick counts at once, however the picker is closed. */
+  readonly onChange = input<(codes: string[]) => void>();
+
+  readonly dialog = inject<DialogRef<DistrictMatch>>(DialogRef);
+  private readonly language = injectLanguage();
+  private readonly company = inject(CompanyStore).company;
+  protected readonly t = injectMessages(formMessages);
+  protected readonly query = signal('');
+  protected readonly ticked = linkedSignal(() => this.codes());
+
+  /** A district chosen earlier stays on the list, so it can be unticked once no longer served. */
+  private readonly provinceCodes = computed(() => [
+    ...new Set([
+      ...(this.company()?.provinces ?? [HO_CHI_MINH_CITY]),
+      ...this.codes().flatMap((code) => districts.get(code)?.province ?? []),
+    ]),
+  ]);
+
+  protected readonly rows = computed(() =>
+    searchDistricts(this.query(), this.provinceCodes()).map((match) => ({
+      match,
+      code: match.district.code,
+      name: districtName(match.district.code, this.language()),
+      detail: this.detailOf(match),
+    })),
+  );
+
+  protected choose(match: DistrictMatch | undefined): void {
+    if (!match) return;
+    if (this.onChange()) this.tick(toggled(this.ticked(), match.district.code));
+    else this.dialog.close(match);
+  }
+
+  protected tickAll(): void {
+    this.tick(this.rows().map((row) => row.code));
+  }
+
+  protected tick(codes: string[]): void {
+    this.ticked.set(codes);
+    this.onChange()?.(codes);
+  }
+
+  private detailOf({ district, ward, alias }: DistrictMatch): string {
+    return [
+      ward && this.t().ward(ward.name),
+      alias && this.t().formerly(alias),
+      this.provinceCodes().length > 1 && provinces.get(district.province),
+    ]
+      .filter(Boolean)
+      .join(' · ');
+  }
+}

@@ -1,0 +1,84 @@
+import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { NonNullableFormBuilder } from '@angular/forms';
+import { RouterLink } from '@angular/router';
+import type * as z from 'zod/mini';
+import type { SignedIn } from '#types/accounts/account';
+import { register, signIn } from '#types/contract/accounts';
+import { accountMessages } from '#shared/messages/accounts/entry';
+import { Account } from '#services/device/accounts/account';
+import { Api } from '#services/device/api/api';
+import { problemCodeOf } from '#services/device/api/api-failure';
+import { CheckboxField } from '#interfaces/app/ui/fields/checkbox-field';
+import { TextField } from '#interfaces/app/ui/fields/text-field';
+import { Page } from '#interfaces/app/ui/page/page';
+import { Form } from '#interfaces/app/ui/saving/form';
+import { injectSubmission } from '#interfaces/app/ui/saving/submission';
+import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+
+@Component({
+  selector: 'app-register-page',
+  imports: [CheckboxField, Form, Page, RouterLink, SubmitButton, TextField],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-page back="/welcome" width="slim" [heading]="t().register.title">
+      <p class="muted">{{ t().register.lead }}</p>
+      <form [appForm]="saving">
+        <app-text-field
+          kind="phone"
+          autocomplete="username"
+          [control]="form.controls.phone"
+          [label]="t().phone"
+          [hint]="t().register.phoneHint"
+        />
+        <app-text-field
+          kind="new-password"
+          [control]="form.controls.password"
+          [label]="t().password"
+          [hint]="t().passwordHint"
+        />
+        <div class="card stack tight">
+          <app-checkbox-field [control]="form.controls.consent" [label]="t().register.consent" />
+          <a class="button plain" routerLink="/privacy">{{ t().register.notice }}</a>
+        </div>
+        <app-submit [submission]="saving">{{ t().register.title }}</app-submit>
+      </form>
+      @if (saving.problem()?.code === 'duplicate') {
+        <a class="button" routerLink="/welcome/sign-in">{{ t().signIn }}</a>
+      }
+    </app-page>
+  `,
+  styles: '.card { padding-bottom: 4px; }',
+})
+export class RegisterPage {
+  private readonly api = inject(Api);
+  private readonly account = inject(Account);
+  private readonly language = injectLanguage();
+  protected readonly t = injectMessages(accountMessages);
+
+  protected readonly form = inject(NonNullableFormBuilder).group({
+    phone: '',
+    password: '',
+    consent: false,
+  });
+  protected readonly saving = injectSubmission({
+    form: this.form,
+    schema: register.body,
+    send: (body) => this.register({ ...body, language: this.language() }),
+    done: (signedIn) => this.account.enter(signedIn),
+    explain: ({ code }) => (code === 'duplicate' ? this.t().register.taken : undefined),
+  });
+
+  /** After a lost reply the number is taken by the applicant's own first try, which her password opens. */
+  private async register(body: z.output<typeof register.body>): Promise<SignedIn> {
+    try {
+      return await this.api.call(register, { body });
+    } catch (error) {
+      if (problemCodeOf(error) !== 'duplicate') throw error;
+      const { phone, password } = body;
+      return this.api.call(signIn, { body: { phone, password } }).catch(() => {
+        throw error;
+      });
+    }
+  }
+}

@@ -1,0 +1,77 @@
+import type { AttentionItem, AttentionKind } from '#types/attention/attention';
+import type { SessionState } from '#types/calendar/calendar';
+import type { SessionStatus } from '#types/sessions/session';
+import { HOUR, MINUTE } from '../time/vietnam-time';
+
+export const LATE_AFTER = 15 * MINUTE;
+/** How far ahead a visit with nobody to do it is pressing. */
+export const STAFFING_HORIZON = 48 * HOUR;
+/** How far ahead a change must have reached the nurse's phone. */
+export const FETCH_HORIZON = 24 * HOUR;
+/** The most rows read for one kind. The rest of a longer backlog appear as those are dealt with. */
+export const MOST_ROWS = 1_000;
+export const OVERRUN_AFTER = 30 * MINUTE;
+/** This long after its end, nobody is still on her way to a visit. */
+const GIVEN_UP_AFTER = 6 * HOUR;
+
+interface Timed {
+  status: SessionStatus;
+  nurseId: string | null;
+  startAt: number;
+}
+
+export function stateOf({ status, nurseId, startAt }: Timed, now: number): SessionState {
+  const late = status === 'scheduled' && nurseId !== null && startAt + LATE_AFTER <= now;
+  return late ? 'late' : status;
+}
+
+/** What is wrong with a visit whose time has come, if anything. */
+export function judgeProgress(
+  session: Timed & { endAt: number; startedAt: number | null },
+  now: number,
+): 'late_start' | 'unfinished' | null {
+  const { status, nurseId, startAt, endAt, startedAt } = session;
+  if (status === 'in_progress') {
+    // A visit that started late is given its full length.
+    const delay = Math.max(0, (startedAt ?? startAt) - startAt);
+    return endAt + delay + OVERRUN_AFTER <= now ? 'unfinished' : null;
+  }
+  if (status !== 'scheduled') return null;
+  if (endAt + (nurseId === null ? 0 : GIVEN_UP_AFTER) <= now) return 'unfinished';
+  return stateOf(session, now) === 'late' ? 'late_start' : null;
+}
+
+/** A baby's health, then families who are or will be left waiting, then the records. */
+const worstFirst: readonly AttentionKind[] = [
+  'urgent_alert',
+  'nurse_on_leave',
+  'nurse_inactive',
+  'late_start',
+  'unassigned',
+  'watch_alert',
+  'closure',
+  'held_report',
+  'missed',
+  'unfetched_change',
+  'unfinished',
+  'new_application',
+  'deletion_request',
+];
+
+type Ranked = Pick<AttentionItem, 'id' | 'kind' | 'at'>;
+
+/** Items sort by this text. Trouble that is days away waits behind all of today's. */
+function rankOf({ id, kind, at }: Ranked, now: number): string {
+  const canWait = kind !== 'urgent_alert' && Date.parse(at) >= now + STAFFING_HORIZON;
+  return `${canWait ? 1 : 0}${String(worstFirst.indexOf(kind)).padStart(2, '0')} ${at} ${id}`;
+}
+
+/** The items in order, each with its rank; within a kind, the earliest comes first. */
+export function rankItems<Item extends Ranked>(
+  items: readonly Item[],
+  now: number,
+): { rank: string; item: Item }[] {
+  return items
+    .map((item) => ({ rank: rankOf(item, now), item }))
+    .sort((a, b) => (a.rank < b.rank ? -1 : 1));
+}

@@ -1,0 +1,56 @@
+import type { Outcome } from '#types/care/outcome';
+import type { Placement, SalvagedReport } from '#types/held-reports/held-report';
+import type { SessionStatus } from '#types/sessions/session';
+import { outcomeOf } from '../care/outcome';
+import { startOpensAt } from '../sessions/status';
+import type { Span } from '../time/vietnam-time';
+
+/** The ways to accept a nurse's report. None of them overwrites what someone has recorded. */
+export function placementsFor(
+  session: { status: SessionStatus; nurseId: string | null },
+  nurseId: string,
+): Placement[] {
+  switch (session.status) {
+    case 'cancelled':
+      return ['replace'];
+    case 'scheduled':
+      return ['replace', 'extra'];
+    case 'in_progress':
+      return session.nurseId === nurseId ? ['replace'] : ['extra'];
+    case 'completed':
+    case 'missed':
+      return ['extra'];
+  }
+}
+
+export interface SessionTimes {
+  /** The visit's place in the calendar: where the nurse saw it. */
+  slot: Span;
+  startedAt: number | undefined;
+  endedAt: number;
+}
+
+/** The nurse's own times where they are possible. Where her clock was wrong, the planned ones. */
+export function timesFor(report: SalvagedReport, planned: Span, heldAt: number): SessionTimes {
+  const start = report.startAt ? Date.parse(report.startAt) : planned.start;
+  const slot = { start, end: start + planned.end - planned.start };
+  function possible(time: string | null): number | undefined {
+    const moment = Date.parse(time ?? '');
+    const earliest = report.status === 'missed' ? -Infinity : startOpensAt(start);
+    return moment >= earliest && moment <= heldAt ? moment : undefined;
+  }
+
+  const endedAt = possible(report.occurredAt) ?? Math.min(slot.end, heldAt);
+  const startedAt = possible(report.startedAt) ?? (report.status === 'missed' ? undefined : start);
+  return { slot, startedAt: startedAt && Math.min(startedAt, endedAt), endedAt };
+}
+
+const units: Record<string, string> = { babyWeightG: 'g', babyTempC: '°C' };
+
+/** A reading that no record may hold is kept in `issues`, as on the nurse's form. */
+export function outcomeFor(report: SalvagedReport): Outcome {
+  const readings = report.invalidValues.flatMap(({ field, value }) =>
+    units[field] ? `${value} ${units[field]}` : [],
+  );
+  return outcomeOf({ ...report, issues: [report.issues ?? '', ...readings].join('\n') });
+}

@@ -1,0 +1,66 @@
+import type { FieldError } from '#types/core/problem';
+import type { DayRange, Leave } from '#types/leave/leave';
+import { limits } from '#shared/limits';
+import { addDays, daysBetween } from '../time/vietnam-time';
+
+/** Long enough for maternity leave, short enough to catch a mistyped year. */
+const LONGEST_LEAVE_DAYS = 366;
+
+export function dayCount({ firstDay, lastDay }: DayRange): number {
+  return daysBetween(firstDay, lastDay) + 1;
+}
+
+export function daysOf(range: DayRange): string[] {
+  return Array.from({ length: dayCount(range) }, (_, index) => addDays(range.firstDay, index));
+}
+
+export function holdsDay({ firstDay, lastDay }: DayRange, day: string): boolean {
+  return firstDay <= day && day <= lastDay;
+}
+
+export function rangeErrors(range: DayRange, maxDays: number = limits.rangeDays): FieldError[] {
+  if (range.lastDay < range.firstDay) return [{ field: 'lastDay', code: 'range_order' }];
+  return dayCount(range) > maxDays ? [{ field: 'lastDay', code: 'range_too_long' }] : [];
+}
+
+/** Only a coordinator may record days that have passed. */
+export function leaveErrors(leave: DayRange, today: string, byNurse: boolean): FieldError[] {
+  if (byNurse && leave.firstDay < today) return [{ field: 'firstDay', code: 'in_past' }];
+  return rangeErrors(leave, LONGEST_LEAVE_DAYS);
+}
+
+export function closureErrors(closure: DayRange, today: string): FieldError[] {
+  return closure.lastDay < today ? [{ field: 'lastDay', code: 'in_past' }] : rangeErrors(closure);
+}
+
+/**
+ * A nurse who is sick one more day, or whose leave both she and the office record, has one leave
+ * and not two: it takes in those of its kind that it overlaps or adjoins.
+ */
+export function joinLeave(
+  added: Leave,
+  others: readonly Leave[],
+): { joined: Leave; replaced: Leave[] } {
+  const replaced = others.filter(
+    (other) =>
+      other.kind === added.kind &&
+      other.firstDay <= addDays(added.lastDay, 1) &&
+      added.firstDay <= addDays(other.lastDay, 1),
+  );
+  const joined = replaced.reduce(
+    (leave, other) => ({
+      ...leave,
+      firstDay: other.firstDay < leave.firstDay ? other.firstDay : leave.firstDay,
+      lastDay: other.lastDay > leave.lastDay ? other.lastDay : leave.lastDay,
+    }),
+    added,
+  );
+  const notes = new Set([...replaced, added].flatMap(({ note }) => note?.split('\n') ?? []));
+  return { joined: { ...joined, note: [...notes].join('\n') || null }, replaced };
+}
+
+/** The days of a leave that have passed, if any. */
+export function daysTaken({ firstDay, lastDay }: DayRange, today: string): DayRange | null {
+  if (firstDay >= today) return null;
+  return { firstDay, lastDay: lastDay < today ? lastDay : addDays(today, -1) };
+}

@@ -1,0 +1,95 @@
+import type { Problem } from '#types/core/problem';
+import type { Plan, PlanRow, Suggestion, UnplacedReason } from '#types/planner/plan';
+import type { Slot } from '../booking/fit';
+import { distinct, groupBy } from '../core/collections';
+import { spanOf, toIso } from '../time/vietnam-time';
+import { byStart, obstacleIn } from './route';
+
+// A proposal while the coordinator edits it.
+
+export type Choice = Omit<Suggestion, 'visitsADay'>;
+
+export interface DraftRow extends PlanRow {
+  index: number;
+  choice: Choice | null;
+  /** Why the planner left it over, if it did. */
+  reason: UnplacedReason | null;
+  /** Whether accepting books it. */
+  included: boolean;
+  /** The server said that it no longer holds. */
+  stale: boolean;
+}
+
+export function toDraft({ assignments, unplaced }: Plan): DraftRow[] {
+  return [
+    ...unplaced.map((row) => ({ ...row, choice: null })),
+    ...assignments.map(({ nurseId, nurseName, familiarity, addedKm, ...row }) => ({
+      ...row,
+      reason: null,
+      choice: { nurseId, nurseName, familiarity, addedKm, obstacles: [] },
+    })),
+  ].map((row, index) => ({ ...row, index, included: row.choice !== null, stale: false }));
+}
+
+export function includedIn(rows: readonly DraftRow[]): (DraftRow & { choice: Choice })[] {
+  return rows.filter((row): row is DraftRow & { choice: Choice } => row.included && !!row.choice);
+}
+
+export interface Totals {
+  sessions: number;
+  covered: number;
+  nurses: number;
+  km: number;
+  /** A nurse who was chosen despite a warning has no estimate. */
+  kmIsComplete: boolean;
+}
+
+export function totalsOf(rows: readonly DraftRow[]): Totals {
+  const included = includedIn(rows);
+  return {
+    sessions: rows.flatMap((row) => row.visits).length,
+    covered: included.flatMap((row) => row.visits).length,
+    nurses: distinct(included.map((row) => row.choice.nurseId)).length,
+    km: included.reduce((sum, row) => sum + (row.choice.addedKm ?? 0), 0),
+    kmIsComplete: included.every((row) => row.choice.addedKm !== null),
+  };
+}
+
+function slotsOf({ customerId, point, visits: sessions }: PlanRow): Slot[] {
+  return sessions.map((session) => ({
+    ...spanOf(session),
+    sessionId: session.sessionId,
+    customerId,
+    point,
+  }));
+}
+
+/** Adds to a suggestion for `row` the obstacles in the other rows, which the server cannot see. */
+export function besideOtherRows(
+  row: DraftRow,
+  rows: readonly DraftRow[],
+): (suggestion: Suggestion) => Suggestion {
+  const others = includedIn(rows).filter((other) => other.index !== row.index);
+  const rowsOf = groupBy(others, (other) => other.choice.nurseId);
+  const wanted = slotsOf(row);
+  return (suggestion) => {
+    const route = (rowsOf.get(suggestion.nurseId) ?? []).flatMap(slotsOf).sort(byStart);
+    const added = (['overlap', 'ride'] as const).flatMap((code) => {
+      const stopped = wanted.find((slot) => obstacleIn(route, slot) === code);
+      const isKnown = suggestion.obstacles.some((obstacle) => obstacle.code === code);
+      return stopped && !isKnown ? { code, at: toIso(stopped.start) } : [];
+    });
+    return { ...suggestion, obstacles: [...suggestion.obstacles, ...added] };
+  };
+}
+
+/** Marks and leaves out the rows that a refusal names, so that the rest can still be accepted. */
+export function withRefusal(rows: readonly DraftRow[], problem: Problem): DraftRow[] {
+  const staleIds = new Set(problem.staleIds);
+  const clashing = new Set(problem.clashes?.map((clash) => clash.sessionId));
+  const isNamed = ({ customerId, visits: sessions }: DraftRow): boolean =>
+    staleIds.has(customerId) || sessions.some((session) => clashing.has(session.sessionId));
+  return rows.map((row) =>
+    row.included && isNamed(row) ? { ...row, included: false, stale: true } : row,
+  );
+}

@@ -1,0 +1,60 @@
+import type { Language } from '#types/accounts/account';
+import type { Notice } from '#types/push/notice';
+import type { Announcement } from '#types/push/push';
+import type { ServiceType } from '#types/sessions/service';
+import { termMessages } from '#shared/messages/core/terms';
+import { announcementMessages } from '#shared/messages/push/announcements';
+import { districtName } from '../places/district-name';
+import { formatDayTime } from '../text/format/dates';
+
+/** A notice with all that its text needs. An offer's is looked up when it is sent. */
+export type News =
+  | Exclude<Notice, { kind: 'offer' }>
+  | { kind: 'offer'; service: ServiceType; district: string; startAt: number; count: number };
+
+export function announce(news: News, language: Language): Announcement {
+  const words = announcementMessages[language];
+  switch (news.kind) {
+    case 'offer': {
+      const first = formatDayTime(news.startAt, language);
+      const when = news.count > 1 ? words.series(news.count, first) : first;
+      return {
+        title: words.offer(termMessages[language].services[news.service]),
+        body: `${districtName(news.district, language)} · ${when}`,
+        link: '/nurse/offers',
+        channel: 'offers',
+      };
+    }
+    case 'visits': {
+      const first = formatDayTime(news.startAt, language, 'long');
+      return {
+        title: words.sessions[news.news](news.count),
+        body: news.count > 1 ? words.firstOfThem(first) : first,
+        // A nurse cannot open a session after it is reassigned.
+        link: news.news === 'removed' ? '/nurse/schedule' : `/nurse/sessions/${news.sessionId}`,
+        channel: 'schedule',
+      };
+    }
+    case 'application_step':
+      return {
+        title: words.application,
+        body: words.steps[news.status],
+        link: '/applicant/status',
+        channel: 'applications',
+      };
+    case 'new_application':
+      return {
+        title: words.newApplication,
+        body: words.openApplication,
+        link: `/coordinator/applications/${news.applicationId}`,
+        channel: 'applications',
+      };
+    case 'urgent_alert':
+      return {
+        title: words.urgentAlert,
+        body: words.openAlert,
+        link: '/coordinator/today',
+        channel: 'alerts',
+      };
+  }
+}

@@ -1,0 +1,16 @@
+import { dayOf, spanOf } from '../time/vietnam-time';
+
+interface Timed {
+  startAt: string;
+  durationMin: number;
+}
+
+/** Ending at midnight is not yet the next day. */
+export function isOvernight(session: Timed): boolean {
+  const { start, end } = spanOf(session);
+  return dayOf(start) !== dayOf(end - 1);
+}
+
+export function startDayOf(session: Pick<Timed, 'startAt'>): string {
+  return dayOf(Date.parse(session.startAt));
+}

@@ -1,0 +1,78 @@
+import type { ImportProblem } from '#types/imports/import';
+import { noneWords } from '#shared/imports/words';
+import { fold } from '../../text/search';
+
+export type Hints = Pick<ImportProblem, 'names' | 'otherRow' | 'at' | 'remaining'>;
+
+/** Why a cell gives no value. */
+export class Unreadable {
+  constructor(
+    readonly code: ImportProblem['code'],
+    readonly hints: Hints = {},
+  ) {}
+}
+
+export type Reading<Value> = Value | Unreadable;
+
+/** Lower case, without accents or invisible marks, with plain dashes and single spaces. */
+export function plain(cell: string): string {
+  // Most cells are numbers, dates and times, which need none of the slow steps.
+  if (/^[!-~]*$/.test(cell)) return cell.toLowerCase();
+  return fold(cell.normalize('NFKC'))
+    .replaceAll('ð', 'd')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\p{Pd}−]/gu, '-')
+    .replace(/\s+/g, ' ')
+    .trim();
+}
+
+/** Letters and digits alone, so that "Q.3", "q 3" and "Q3" are one key. */
+export function keyOf(cell: string): string {
+  return plain(cell).replace(/[^a-z0-9]/g, '');
+}
+
+/** The keys of a list with commas between. */
+export function keysOf(words: string): string[] {
+  return words.split(',').map(keyOf);
+}
+
+/** A key that tells "Thúy" from "Thủy", but not "Thuỷ" from "Thủy", which differ only in style. */
+export function spellingOf(name: string): string {
+  const words =
+    name
+      .toLowerCase()
+      .normalize('NFD')
+      .match(/[\p{L}\p{M}\d]+/gu) ?? [];
+  return words
+    .map((word) => fold(word) + (word.match(/[\p{M}đ]/gu) ?? []).sort().join(''))
+    .join(' ');
+}
+
+export function hasAccents(text: string): boolean {
+  return fold(text) !== text.toLowerCase();
+}
+
+export function isBlank(cell: string): boolean {
+  return !/[^\s\p{Cf}]/u.test(cell);
+}
+
+const noneKeys = new Set(keysOf(noneWords));
+
+/** "-", "không" and the like, in a column that holds no free text. */
+export function saysNone(cell: string): boolean {
+  const text = plain(cell);
+  return /^(?:[- ]*|n\/a)$/.test(text) || noneKeys.has(keyOf(text));
+}
+
+/** "Q1, Q3 và Q5": each item read, or the first that cannot be. */
+export function readList<Item>(
+  cell: string,
+  readItem: (item: string) => Reading<Item>,
+): Reading<Item[]> {
+  const items = cell
+    .normalize()
+    .split(/[,;/|+&\r\n]|\s(?:và|va|and)\s/i)
+    .filter((item) => !isBlank(item))
+    .map(readItem);
+  return items.find((item) => item instanceof Unreadable) ?? (items as Item[]);
+}

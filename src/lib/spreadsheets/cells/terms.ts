@@ -1,0 +1,48 @@
+import type { Sex } from '#types/customers/customer';
+import { type Kit, kits, type ServiceType, serviceTypes } from '#types/sessions/service';
+import { allWords, kitWords, serviceWords, sexWords } from '#shared/imports/words';
+import { termMessages } from '#shared/messages/core/terms';
+import { keyOf, keysOf, plain, type Reading, readList, Unreadable } from './cell';
+
+const { vi, en } = termMessages;
+const allKeys = new Set(keysOf(allWords));
+
+/** "Bộ dụng cụ tắm bé" and "Tắm bé tại nhà" say no more than "tắm bé". */
+function termKey(text: string): string {
+  return keyOf(plain(text).replace(/^(?:bo |goi )?(?:dung cu )?| (?:tai nha|at home|kit)$/g, ''));
+}
+
+/** Finds a value by its code or by any of its names. */
+function termReader<Value extends string>(
+  code: Unreadable['code'],
+  ...names: Record<Value, string>[]
+): (cell: string) => Reading<Value> {
+  const entries = names.flatMap((table) => Object.entries(table) as [Value, string][]);
+  const byKey = new Map(
+    entries.flatMap(([value, words]) =>
+      [value, ...words.split(',')].map((word) => [termKey(word), value] as const),
+    ),
+  );
+  return (cell) => byKey.get(termKey(cell)) ?? new Unreadable(code);
+}
+
+export const readService = termReader<ServiceType>(
+  'service',
+  vi.services,
+  vi.shortServices,
+  en.services,
+  en.shortServices,
+  serviceWords,
+);
+
+const readKit = termReader<Kit>('kit', vi.kits, en.kits, kitWords);
+
+export const readSex = termReader<Sex>('invalid', sexWords);
+
+export function readSkills(cell: string): Reading<ServiceType[]> {
+  return allKeys.has(keyOf(cell)) ? [...serviceTypes] : readList(cell, readService);
+}
+
+export function readKits(cell: string): Reading<Kit[]> {
+  return allKeys.has(keyOf(cell)) ? [...kits] : readList(cell, readKit);
+}

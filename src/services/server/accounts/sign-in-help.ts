@@ -1,0 +1,70 @@
+import { record } from '../core/history';
+import { Refusal } from '../core/refusal';
+import { command, useCase } from '../core/use-case';
+import { lockAccess, readAccess, selectAccess, toAccess } from './account-access';
+import { issueCode } from './codes';
+import { endTokens } from './tokens';
+
+export const findAccount = useCase('findAccount', async (context, { query }) => {
+  const rows = await selectAccess(context).where('phone', '=', query.phone).execute();
+  return { items: rows.map(toAccess), nextCursor: null };
+});
+
+export const getAccount = useCase('getAccount', (context, { params }) =>
+  readAccess(context, params.id),
+);
+
+export const issueSignInCode = command('issueSignInCode', {
+  run: async (context, { params: { id } }) => ({
+    id,
+    answer: { signInCode: await issueCode(context, id) },
+  }),
+  answer: () => Promise.resolve({ signInCode: null }),
+});
+
+export const signOutDevices = command('signOutDevices', {
+  async run(context, { params: { id } }) {
+    await readAccess(context, id);
+    await endTokens(context, id, context.actor.tokenHash);
+    await record(context, { action: 'devices_signed_out', subjectId: id });
+    return id;
+  },
+  answer: readAccess,
+});
+
+export const changeSignInNumber = command('changeSignInNumber', {
+  async run(context, { params: { id }, body: { phone } }) {
+    const account = await lockAccess(context, id);
+    if (account.phone === phone) return id;
+    // A number that is taken breaks its unique index, which is answered as `duplicate`.
+    await context.db.updateTable('users').set({ phone }).where('id', '=', id).execute();
+    await record(context, {
+      action: 'sign_in_number_changed',
+      subjectId: id,
+      changes: { phone: [account.phone, phone] },
+    });
+    return id;
+  },
+  answer: readAccess,
+});
+
+export const releaseSignInNumber = command('releaseSignInNumber', {
+  async run(context, { params: { id } }) {
+    const account = await lockAccess(context, id);
+    // A coordinator without a number could be the last one, with no way back in.
+    if (account.role === 'coordinator') throw new Refusal('wrong_status');
+    await context.db
+      .updateTable('users')
+      .set({ phone: null, passwordHash: null, codeHash: null, codeExpiresAt: null })
+      .where('id', '=', id)
+      .execute();
+    await endTokens(context, id);
+    await record(context, {
+      action: 'sign_in_number_changed',
+      subjectId: id,
+      changes: { phone: [account.phone, null] },
+    });
+    return id;
+  },
+  answer: readAccess,
+});

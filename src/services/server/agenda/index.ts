@@ -1,1 +1,0 @@
-export { getAgenda } from './agenda';

@@ -1,3 +1,0 @@
-export { acknowledgeAlert } from './acknowledge';
-export { correctReport } from './correct';
-export { listAlerts } from './read';

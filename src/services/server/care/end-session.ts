@@ -1,0 +1,62 @@
+import type { Outcome } from '#types/care/outcome';
+import { isOnOffer } from '#lib/offers/matching';
+import { toIso } from '#lib/time/vietnam-time';
+import type { Work } from '../core/context';
+import { record } from '../core/history';
+import { found } from '../core/refusal';
+import { toJson } from '../database/columns';
+import { followWithOffer } from '../offers/lifecycle';
+import type { Schedule, ScheduledSession } from '../sessions/schedule';
+import { saveSessions, settleCustomer } from '../sessions/settle';
+
+export type Ending = {
+  /** Who is credited with it. */
+  nurseId: string | null;
+  startedAt?: number;
+  endedAt: number;
+  photoId?: string | null;
+  /** Why someone other than the nurse recorded it. */
+  reason?: string;
+} & ({ status: 'completed'; outcome: Outcome } | { status: 'missed'; missedReason: string });
+
+/**
+ * Closes a session of a locked schedule: for its nurse, on her behalf, or from a held report.
+ * The caller has decided that it may, and raises any alert.
+ */
+export async function endSession(
+  work: Work,
+  schedule: Schedule,
+  session: ScheduledSession,
+  ending: Ending,
+): Promise<void> {
+  const { status, nurseId, startedAt, endedAt, photoId, reason } = ending;
+  const customer = found(schedule.customers.get(session.customerId));
+  const wasOnOffer = isOnOffer(session, work.now);
+  await work.db
+    .updateTable('sessions')
+    .set({
+      status,
+      nurseId,
+      startedAt,
+      endedAt,
+      photoId,
+      reportedAt: work.now,
+      outcome: ending.status === 'completed' ? toJson(ending.outcome) : undefined,
+      missedReason: ending.status === 'missed' ? ending.missedReason : undefined,
+    })
+    .where('id', '=', session.id)
+    .execute();
+  Object.assign(session, { status, nurseId, startedAt: startedAt ?? session.startedAt });
+
+  // A cancelled visit that was done after all takes a number again.
+  await saveSessions(work, schedule, []);
+  const sessions = schedule.sessions.filter(({ customerId }) => customerId === customer.id);
+  await followWithOffer(work, customer, sessions, wasOnOffer);
+  await settleCustomer(work, customer, sessions);
+  await record(work, {
+    action: `session_${status}`,
+    subjectId: customer.id,
+    sessions: [{ id: session.id, startAt: toIso(session.startAt), nurseId }],
+    reason,
+  });
+}

@@ -1,2 +1,0 @@
-export { getCompany, getHealth, updateCompany } from './company';
-export { setUpCompany } from './set-up';

@@ -1,3 +1,0 @@
-export { listCustomerHistory } from './history';
-export { getCustomer, listCustomers } from './read';
-export { assignCustomer, cancelCustomer, createCustomer, updateCustomer } from './write';

@@ -1,1 +1,0 @@
-export { listAttention } from './list';

@@ -1,1 +1,0 @@
-export { getCalendarSummary, listCalendarLanes, listCalendarVisits } from './read';

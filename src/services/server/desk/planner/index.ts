@@ -1,3 +1,0 @@
-export * from './accept';
-export * from './propose';
-export * from './suggest';

@@ -1,0 +1,149 @@
+import type { Language } from '#types/accounts/account';
+import type { Outcome } from '#types/care/outcome';
+import type { DayRange } from '#types/leave/leave';
+import { termMessages } from '#shared/messages/core/terms';
+import { columnMessages } from '#shared/messages/spreadsheets/columns';
+import { fileMessages } from '#shared/messages/spreadsheets/files';
+import { describeBaby, describeFinding, describeReadings } from '#lib/care/describe';
+import { isAdultCare } from '#lib/customers/babies';
+import type { RosterNurse } from '#lib/spreadsheets/cells/roster';
+import { formatPhone } from '#lib/text/format/numbers';
+import { spanOfMonth } from '#lib/time/month';
+import { clockOf, dayOf } from '#lib/time/vietnam-time';
+import {
+  bookedMinutes,
+  isHoliday,
+  isLateSynced,
+  minutesLate,
+  workedColumns,
+} from '#lib/work/totals';
+import type { Work } from '../core/context';
+import { fromJson } from '../database/columns';
+import type { SessionRow } from '../database/tables/sessions';
+import { loadClosures } from '../leave/closures';
+import { loadNurses } from '../nurses/directory';
+import { type Column, type OutputSheet, sheetOf } from '../spreadsheets/output';
+import { allPages } from './pages';
+
+type ExportedSession = Pick<SessionRow, (typeof workedColumns)[number] | 'id' | 'missedReason'> & {
+  motherName: string | null;
+  phone: string | null;
+  nurse: RosterNurse | undefined;
+  outcome: Outcome | undefined;
+};
+
+interface Scope {
+  /** Every session that there has been, unless given. */
+  month?: string;
+  /** The monthly report goes to the accountant, who has no need of health data. */
+  withCare: boolean;
+}
+
+function momentOf(time: number | null): string | null {
+  return time === null ? null : `${dayOf(time)} ${clockOf(time)}`;
+}
+
+function workColumns(language: Language, closures: readonly DayRange[]): Column<ExportedSession>[] {
+  const [titles, words, terms] = [
+    columnMessages[language],
+    fileMessages[language],
+    termMessages[language],
+  ];
+  const mark = (isSo: boolean): string => (isSo ? words.yes : '');
+  return [
+    { title: words.day, type: 'day', value: (session) => dayOf(session.startAt) },
+    { title: titles.clock, width: 7, value: (session) => clockOf(session.startAt) },
+    { title: titles.nurse, width: 26, value: ({ nurse }) => nurse?.fullName },
+    { title: words.nursePhone, value: ({ nurse }) => nurse && formatPhone(nurse.phone) },
+    { title: words.customer, width: 26, value: (session) => session.motherName },
+    { title: titles.service, value: (session) => terms.shortServices[session.service] },
+    { title: words.status, width: 21, value: (session) => terms.sessionStatuses[session.status] },
+    { title: words.minutes, type: 'number', value: bookedMinutes },
+    { title: words.startedAt, type: 'moment', value: (session) => momentOf(session.startedAt) },
+    { title: words.endedAt, type: 'moment', value: (session) => momentOf(session.endedAt) },
+    { title: words.reportedAt, type: 'moment', value: (session) => momentOf(session.reportedAt) },
+    { title: words.lateMin, type: 'number', value: minutesLate },
+    { title: words.lateSynced, width: 8, value: (session) => mark(isLateSynced(session)) },
+    {
+      title: words.holiday,
+      width: 8,
+      value: (session) => mark(isHoliday(dayOf(session.startAt), closures)),
+    },
+  ];
+}
+
+function describeTwins({ otherBabies }: Outcome, language: Language): string {
+  return otherBabies
+    .flatMap((readings, index) => {
+      const measured = describeReadings(readings, language);
+      return measured ? `${describeBaby([], index + 1, language)}: ${measured}` : [];
+    })
+    .join('; ');
+}
+
+function describeSigns(
+  { outcome, service }: ExportedSession,
+  language: Language,
+): string | undefined {
+  const babies = isAdultCare(service) ? [] : [null];
+  return outcome?.dangerSigns
+    .map((sign) =>
+      describeFinding({ level: 'urgent', kind: 'danger_sign', sign }, babies, language),
+    )
+    .join('; ');
+}
+
+function careColumns(language: Language): Column<ExportedSession>[] {
+  const words = fileMessages[language];
+  return [
+    { title: words.customerPhone, value: ({ phone }) => phone && formatPhone(phone) },
+    { title: words.weight, type: 'number', value: ({ outcome }) => outcome?.babyWeightG },
+    { title: words.temperature, type: 'number', value: ({ outcome }) => outcome?.babyTempC },
+    {
+      title: words.otherBabies,
+      value: ({ outcome }) => outcome && describeTwins(outcome, language),
+    },
+    { title: words.dangerSigns, width: 36, value: (session) => describeSigns(session, language) },
+    { title: words.missedReason, value: (session) => session.missedReason },
+    { title: words.careNotes, width: 36, value: ({ outcome }) => outcome?.motherNotes },
+    { title: words.issues, width: 36, value: ({ outcome }) => outcome?.issues },
+    { title: words.sessionId, width: 38, value: (session) => session.id },
+  ];
+}
+
+async function* sessions(
+  { db }: Work,
+  { month, withCare }: Scope,
+): AsyncGenerator<ExportedSession[], void> {
+  const nurses = await loadNurses(db);
+  const { start, end } = month ? spanOfMonth(month) : { start: undefined, end: undefined };
+  let sessions = db
+    .selectFrom('sessions')
+    // With an inner join, SQLite starts from the customers and sorts every session for one page.
+    .leftJoin('customers', 'customers.id', 'sessions.customerId')
+    .select(workedColumns.map((column) => `sessions.${column}` as const))
+    .select(['sessions.id', 'missedReason', 'motherName', 'phone'])
+    .$if(withCare, (query) => query.select('outcome'));
+  if (end !== undefined) sessions = sessions.where('startAt', '<', end);
+  const order = { by: 'sessions.startAt', type: 'number', id: 'sessions.id' } as const;
+  for await (const page of allPages(sessions, order, start)) {
+    yield page.map((session) => ({
+      ...session,
+      nurse: nurses.get(session.nurseId ?? ''),
+      outcome: session.outcome ? fromJson(session.outcome) : undefined,
+    }));
+  }
+}
+
+/** One row a session, earliest first. */
+export async function sessionSheet(
+  work: Work,
+  language: Language,
+  scope: Scope,
+): Promise<OutputSheet> {
+  const columns = [
+    ...workColumns(language, await loadClosures(work.db, '')),
+    ...(scope.withCare ? careColumns(language) : []),
+  ];
+  return sheetOf(fileMessages[language].sheets.sessions, columns, sessions(work, scope));
+}

@@ -1,0 +1,138 @@
+import { Id, PhotoUrl } from '#types/core/fields';
+import type { RefusedReport } from '#types/held-reports/held-report';
+import { distinct } from '#lib/core/collections';
+import { salvage, withoutWords } from '#lib/held-reports/salvage';
+import { raiseAlert } from '../care/raise';
+import type { Context } from '../core/context';
+import { record } from '../core/history';
+import { newId } from '../core/ids';
+import { found, Refusal } from '../core/refusal';
+import { command } from '../core/use-case';
+import { toJson } from '../database/columns';
+import type { CustomerRow } from '../database/tables/customers';
+import type { HeldReportRow } from '../database/tables/held-reports';
+import { attachPhoto, photoIdOf } from '../photos/attach';
+import { discardPhotos } from '../photos/discard';
+import { earmarkPhoto } from '../photos/earmark';
+import { lockSchedule } from '../sessions/schedule';
+import { passPhotoToSession } from './photo';
+
+/** The family of any session, whoever its nurse is; for an unknown one, the family named with it. */
+async function lockCustomer(
+  context: Context,
+  sessionId: string,
+  customerId: string | null | undefined,
+): Promise<CustomerRow | undefined> {
+  const { sessions, customers } = await lockSchedule(context, {
+    sessionIds: [sessionId],
+    customerIds: distinct([customerId]),
+    nurseIds: [context.actor.id],
+  });
+  return customers.get(sessions.find(({ id }) => id === sessionId)?.customerId ?? customerId ?? '');
+}
+
+async function findHerReport(
+  context: Context,
+  sessionId: string,
+  reportKey: string | undefined,
+): Promise<HeldReportRow> {
+  const reports = await herReports(context, sessionId);
+  return found(reports.find((held) => reportKey === undefined || held.reportKey === reportKey));
+}
+
+function photoUrlIn({ photoUrl }: RefusedReport): string | undefined {
+  return PhotoUrl.safeParse(photoUrl).data;
+}
+
+function herReports({ db, actor }: Context, sessionId: string): Promise<HeldReportRow[]> {
+  return db
+    .selectFrom('heldReports')
+    .selectAll()
+    .where('sessionId', '=', sessionId)
+    .where('nurseId', '=', actor.id)
+    .orderBy('heldAt', 'desc')
+    .execute();
+}
+
+/** A photo that cannot be attached is no reason to lose its report. */
+async function attachIfHers(
+  context: Context,
+  report: RefusedReport,
+  id: string,
+): Promise<string | null> {
+  const url = photoUrlIn(report);
+  if (!url) return null;
+  return attachPhoto(context, url, { kind: 'held_report', id }).catch((error: unknown) => {
+    if (error instanceof Refusal) return null;
+    throw error;
+  });
+}
+
+export const holdReport = command('holdReport', {
+  async prepare(context, { params, body }) {
+    const photoUrl = photoUrlIn(body);
+    if (photoUrl) await earmarkPhoto(context, photoUrl, params.id);
+  },
+  async run(context, { params: { id: sessionId }, body }) {
+    const { db, actor, now, idempotencyKey: reportKey = null } = context;
+    const customer = await lockCustomer(context, sessionId, Id.safeParse(body.customerId).data);
+    const erased = customer?.erasedAt != null;
+    const report = toJson(erased ? withoutWords(body) : body);
+    const twin = (await herReports(context, sessionId)).find(
+      (held) => held.report === report && held.reportKey === reportKey,
+    );
+    if (twin) return twin.id;
+
+    const id = newId();
+    const nurseId = actor.id;
+    const photoId = erased ? null : await attachIfHers(context, body, id);
+    await db
+      .insertInto('heldReports')
+      .values({
+        id,
+        sessionId,
+        customerId: customer?.id,
+        nurseId,
+        reportKey,
+        report,
+        photoId,
+        status: 'held',
+        heldAt: now,
+      })
+      .execute();
+    const outcome = salvage(body);
+    await raiseAlert(context, { sessionId, nurseId, customer, heldReportId: id, outcome });
+
+    await record(context, { action: 'report_held', subjectId: customer?.id ?? nurseId, nurseId });
+    return id;
+  },
+});
+
+export const attachHeldPhoto = command('attachHeldPhoto', {
+  prepare: (context, { params, body }) => earmarkPhoto(context, body.photoUrl, params.id),
+  async run(context, { params, body: { photoUrl, reportKey } }) {
+    const { customerId } = await findHerReport(context, params.id, reportKey);
+    const customer = await lockCustomer(context, params.id, customerId);
+    // Read again: it may have been decided while we waited for the locks.
+    const held = await findHerReport(context, params.id, reportKey);
+    if (customer?.erasedAt != null || (held.status === 'declined' && !customer)) {
+      await discardPhotos(context.db)
+        .where('id', '=', photoIdOf(photoUrl))
+        .where('uploaderId', '=', context.actor.id)
+        .where('ownerId', 'is', null)
+        .execute();
+      return held.id;
+    }
+    // A late photo completes a report; it never replaces the one that the report has.
+    if (held.photoId) throw new Refusal('duplicate');
+
+    const photoId = await attachPhoto(context, photoUrl, { kind: 'held_report', id: held.id });
+    await context.db
+      .updateTable('heldReports')
+      .set({ photoId })
+      .where('id', '=', held.id)
+      .execute();
+    if (held.recordedSessionId) await passPhotoToSession(context, photoId, held.recordedSessionId);
+    return held.id;
+  },
+});

@@ -1,0 +1,18 @@
+import { dailyBackup } from './backup/daily';
+import { repeatUrgentAlerts } from './care/jobs';
+import { dropExpiredRecords } from './core/housekeeping';
+import type { Job } from './core/job';
+import { withdrawLapsedOffers } from './offers/jobs';
+import { sweepPhotos } from './photos/jobs';
+import { eraseRejectedApplications } from './privacy/retention';
+import { sendPushes } from './push/jobs';
+
+export const jobs: readonly Job[] = [
+  repeatUrgentAlerts,
+  sendPushes,
+  sweepPhotos,
+  dropExpiredRecords,
+  withdrawLapsedOffers,
+  eraseRejectedApplications,
+  dailyBackup,
+];

@@ -1,0 +1,44 @@
+import { mapPage, paginate } from '../core/paging';
+import { command, useCase } from '../core/use-case';
+import { searchIn, toFlag } from '../database/columns';
+import { editProfile, enrolNurse, readProfile, toProfile } from './profiles';
+
+export const getProfile = useCase('getProfile', (context) =>
+  readProfile(context, context.actor.id),
+);
+
+export const updateProfile = command('updateProfile', {
+  run: (context, { body }) => editProfile(context, context.actor.id, body),
+  answer: readProfile,
+});
+
+export const addNurse = command('addNurse', {
+  async run(context, { body }) {
+    const { userId, signInCode } = await enrolNurse(context, body);
+    return { id: userId, answer: { ...(await readProfile(context, userId)), signInCode } };
+  },
+  answer: async (context, id) => ({ ...(await readProfile(context, id)), signInCode: null }),
+});
+
+export const listNurses = useCase('listNurses', async ({ db }, { query }) => {
+  let nurses = db
+    .selectFrom('nurses')
+    .innerJoin('users', 'users.id', 'nurses.userId')
+    .selectAll('nurses')
+    .where('removedAt', 'is', null);
+  if (query.q) nurses = nurses.where(searchIn('searchText', query.q));
+  if (query.active) nurses = nurses.where('active', '=', toFlag(query.active === 'true'));
+  return mapPage(
+    await paginate(nurses, { by: 'sortName', type: 'text', id: 'userId' }, query),
+    toProfile,
+  );
+});
+
+export const getNurse = useCase('getNurse', (context, { params }) =>
+  readProfile(context, params.id),
+);
+
+export const updateNurse = command('updateNurse', {
+  run: (context, { params, body }) => editProfile(context, params.id, body),
+  answer: readProfile,
+});

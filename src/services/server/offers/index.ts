@@ -1,2 +1,0 @@
-export { listOffers } from './read';
-export * from './write';

@@ -1,1 +1,0 @@
-export { getBackupStatus } from './daily';

@@ -1,3 +1,0 @@
-export * from './erase-account';
-export * from './erase-family';
-export * from './export-family';

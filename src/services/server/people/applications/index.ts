@@ -1,3 +1,0 @@
-export * from './apply';
-export * from './review';
-export * from './transitions';

@@ -1,9 +1,0 @@
-export {
-  addClosure,
-  getClosure,
-  keepClosureVisits,
-  listClosures,
-  listClosureFamilies,
-  removeClosure,
-} from './closures';
-export { addLeave, listLeave, removeLeave } from './leave';

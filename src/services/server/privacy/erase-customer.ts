@@ -1,0 +1,82 @@
+import { detailsOf } from '#lib/customers/details';
+import { isUnfinished } from '#lib/sessions/status';
+import type { Work } from '../core/context';
+import { record } from '../core/history';
+import { found, Refusal } from '../core/refusal';
+import { command } from '../core/use-case';
+import { readCustomer } from '../customers/read';
+import { customerColumns } from '../customers/write';
+import { toJson } from '../database/columns';
+import { discardPhotos } from '../photos/discard';
+import { lockSchedule } from '../sessions/schedule';
+import { blankHistoryOf, ERASED_NAME, finishErasure } from './erasure';
+
+async function eraseOutcomes(
+  { db }: Work,
+  customerId: string,
+  sessionIds: string[],
+): Promise<void> {
+  await db
+    .updateTable('sessions')
+    .set({ outcome: null, missedReason: null, photoId: null })
+    .where('customerId', '=', customerId)
+    .execute();
+  await db.deleteFrom('alerts').where('customerId', '=', customerId).execute();
+  // Their rows stay, empty: through them a nurse's phone learns to drop its copies.
+  const held = await db
+    .updateTable('heldReports')
+    .set({ report: toJson({}), photoId: null, declineReason: null })
+    .where('customerId', '=', customerId)
+    .returning(['id', 'sessionId'])
+    .execute();
+  await discardPhotos(db)
+    .where('ownerId', 'in', [...sessionIds, ...held.map(({ id }) => id)])
+    .execute();
+  await discardPhotos(db)
+    .where('ownerId', 'is', null)
+    .where('sessionId', 'in', [...sessionIds, ...held.map(({ sessionId }) => sessionId)])
+    .execute();
+}
+
+/** The nurse's district, service and visits' times and statuses stay, so that reports still add up. */
+export const eraseFamily = command('eraseFamily', {
+  async run(context, { params: { id } }) {
+    const { db, now } = context;
+    const { customers, sessions } = await lockSchedule(context, { customerIds: [id] });
+    const { district, service, status, version } = found(customers.get(id));
+    const undecided = await db
+      .selectFrom('heldReports')
+      .select('id')
+      .where('customerId', '=', id)
+      .where('status', '=', 'held')
+      .executeTakeFirst();
+    if (undecided || sessions.some(isUnfinished)) throw new Refusal('wrong_status');
+
+    await db
+      .updateTable('customers')
+      .set({
+        ...customerColumns(
+          detailsOf({ motherName: ERASED_NAME, phone: '', address: '', district, service }),
+        ),
+        status: status === 'open' ? 'cancelled' : status,
+        nurseId: null,
+        consentAt: null,
+        erasedAt: now,
+        version: version + 1,
+      })
+      .where('id', '=', id)
+      .execute();
+    await eraseOutcomes(
+      context,
+      id,
+      sessions.map((session) => session.id),
+    );
+    await blankHistoryOf(context, id);
+    await record(context, { action: 'customer_erased', subjectId: id });
+    return id;
+  },
+  async answer(context, id) {
+    await finishErasure(context.services);
+    return readCustomer(context, id);
+  },
+});

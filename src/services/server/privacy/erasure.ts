@@ -1,0 +1,24 @@
+import type { Services, Work } from '../core/context';
+import { toJson } from '../database/columns';
+import { dropErasedCopies } from '../database/maintenance';
+import { deleteDiscardedPhotos } from '../photos/discard';
+
+/** Stands where a name was, in either language. */
+export const ERASED_NAME = '—';
+
+/** Keeps who did what and when, and drops the values and reasons. */
+export async function blankHistoryOf({ db }: Work, subjectId: string): Promise<void> {
+  await db
+    .updateTable('history')
+    .set({ details: toJson({}) })
+    .where('subjectId', '=', subjectId)
+    .execute();
+}
+
+/** After an erasure's commit. If the photo store is down, the hourly sweep finishes the work. */
+export async function finishErasure(services: Services): Promise<void> {
+  await dropErasedCopies(services.db);
+  await deleteDiscardedPhotos(services).catch((err: unknown) =>
+    services.log.warn({ err }, 'erased photos wait for the sweep'),
+  );
+}

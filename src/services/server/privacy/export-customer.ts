@@ -1,0 +1,97 @@
+import { Customer } from '#types/customers/customer';
+import { dayOf, toIso } from '#lib/time/vietnam-time';
+import type { Context } from '../core/context';
+import { record } from '../core/history';
+import { Download, useCase } from '../core/use-case';
+import { readCustomer } from '../customers/read';
+import { fromJson } from '../database/columns';
+import { inTransaction } from '../database/transaction';
+import { toSession } from '../sessions/present';
+import { selectSessions } from '../sessions/read';
+
+async function recordsOf(
+  context: Context,
+  id: string,
+): Promise<{ records: object; photoIds: (string | null)[] }> {
+  const { db } = context;
+  const customer = await readCustomer(context, id);
+  const sessions = await selectSessions(context)
+    .where('customerId', '=', id)
+    .orderBy('startAt')
+    .execute();
+  const alerts = await db
+    .selectFrom('alerts')
+    .selectAll()
+    .where('customerId', '=', id)
+    .orderBy('raisedAt')
+    .execute();
+  const held = await db
+    .selectFrom('heldReports')
+    .selectAll()
+    .where('customerId', '=', id)
+    .orderBy('heldAt')
+    .execute();
+  const offers = await db
+    .selectFrom('offers')
+    .select(['status', 'createdAt', 'claimedAt'])
+    .where('customerId', '=', id)
+    .orderBy('createdAt')
+    .execute();
+  const history = await db
+    .selectFrom('history')
+    .selectAll()
+    .where('subjectId', '=', id)
+    .orderBy('at')
+    .execute();
+  const records = {
+    customer: Customer.parse(customer),
+    sessions: sessions.map(toSession),
+    alerts: alerts.map(({ sessionId, level, findings, raisedAt, acknowledgementNote }) => ({
+      sessionId,
+      level,
+      findings: fromJson(findings),
+      raisedAt: toIso(raisedAt),
+      acknowledgementNote,
+    })),
+    heldReports: held.map(({ sessionId, status, report, heldAt, declineReason }) => ({
+      sessionId,
+      status,
+      report: fromJson(report),
+      heldAt: toIso(heldAt),
+      declineReason,
+    })),
+    offers: offers.map(({ status, createdAt, claimedAt }) => ({
+      status,
+      createdAt: toIso(createdAt),
+      claimedAt: toIso(claimedAt),
+    })),
+    history: history.map(({ at, action, details }) => ({
+      at: toIso(at),
+      action,
+      ...fromJson(details),
+    })),
+  };
+  return { records, photoIds: [...sessions, ...held].map(({ photoId }) => photoId) };
+}
+
+export const exportFamily = useCase('exportFamily', async (context, { params: { id } }) => {
+  const { records, photoIds } = await recordsOf(context, id);
+  const files: Record<string, Buffer> = {
+    'family.json': Buffer.from(JSON.stringify(records, null, 2)),
+  };
+  for (const photoId of photoIds) {
+    const jpeg = photoId && (await context.services.photoStore.get(photoId));
+    if (jpeg) files[`photos/${photoId}.jpg`] = jpeg;
+  }
+  await inTransaction(context.db, (db) =>
+    record({ ...context, db }, { action: 'customer_exported', subjectId: id }),
+  );
+
+  const { zipSync } = await import('fflate');
+  // Stored as they are: nearly all the bytes are JPEG, which does not shrink.
+  return new Download(
+    'application/zip',
+    Buffer.from(zipSync(files, { level: 0 })),
+    `family-${dayOf(context.now)}.zip`,
+  );
+});

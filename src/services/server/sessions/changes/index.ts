@@ -1,4 +1,0 @@
-export { applyChange } from './apply';
-export { waiveMakeUp } from './make-ups';
-export { previewChange } from './preview';
-export { recordSession } from './record';

@@ -1,3 +1,0 @@
-export * from './plan';
-export { getSession, listSessions } from './read';
-export * from './visit';

@@ -1,0 +1,50 @@
+import type { ImportField } from '#types/imports/import';
+
+/**
+ * Other headers that people write, with commas between. Each line yields to the one before, and
+ * all to the template's own, so "Họ tên" is the mother only in a sheet without "Tên mẹ".
+ */
+export const otherHeaders: Partial<Record<ImportField, readonly string[]>> = {
+  motherName: [
+    'họ tên mẹ, họ và tên mẹ, mẹ, sản phụ, tên sản phụ, mother name, mother',
+    'tên khách, tên khách hàng, họ tên khách hàng, khách hàng, tên KH, customer, customer name',
+    'bệnh nhân, tên bệnh nhân, patient, patient name, client, client name',
+    'họ tên, họ và tên, tên, name, full name',
+  ],
+  babyName: ['họ tên bé, tên em bé, tên con, bé, baby name, baby, child name'],
+  babyBirthDate: [
+    'ngày sinh của bé, ngày bé sinh, NS bé, baby birth date, baby DOB, baby date of birth',
+    'ngày sinh, birth date, date of birth, DOB, birthday',
+  ],
+  phone: [
+    'SĐT, số ĐT, ĐT, điện thoại, phone number, phone no, telephone, tel',
+    'SĐT mẹ, SĐT khách, số điện thoại mẹ, SĐT liên hệ, di động, mobile, mobile number',
+  ],
+  address: ['địa chỉ nhà, địa chỉ khách, Đ/C, home address, street address'],
+  district: ['quận/huyện, quận/huyện cũ, huyện', 'khu vực, area', 'phường, phường/xã, ward'],
+  service: ['loại dịch vụ, tên dịch vụ, DV, service type', 'gói dịch vụ, gói, package'],
+  notes: ['lưu ý, note, comments, comment, remarks'],
+  firstDay: ['ngày BĐ, từ ngày, first day, first visit, starting date', 'bắt đầu, start'],
+  clock: ['giờ bắt đầu, giờ hẹn, giờ làm, giờ tắm, start time, hour', 'khung giờ'],
+  count: [
+    'số ca, số lần, number of sessions, no of sessions, session count, visits, number of visits',
+    'số buổi còn lại, buổi còn lại, remaining sessions, sessions left, remaining visits',
+  ],
+  durationMin: ['số phút, phút, minutes, duration minutes, length'],
+  weekdays: [
+    'các thứ, thứ trong tuần, ngày trong tuần, weekday, days of week, days of the week, days',
+  ],
+  nurse: [
+    'tên điều dưỡng, điều dưỡng phụ trách, điều dưỡng viên, ĐD, nurse name, assigned nurse',
+    'nhân viên, người phụ trách, y tá, hộ sinh',
+  ],
+  fullName: ['họ và tên, tên điều dưỡng, điều dưỡng, nurse name, nurse', 'tên, nhân viên, name'],
+  districts: [
+    'khu vực làm việc, khu vực phục vụ, địa bàn, area, areas',
+    'quận, quận/huyện, district',
+  ],
+  skills: ['chuyên môn, skill', 'dịch vụ, services'],
+  availableDays: ['ngày làm, lịch làm việc, work days, available days, availability', 'thứ, days'],
+  contractDate: ['ngày hợp đồng, ngày ký HĐ, ngày ký, contract signed, contract', 'ngày vào làm'],
+  kits: ['bộ dụng cụ, dụng cụ đã nhận, kit, equipment'],
+};

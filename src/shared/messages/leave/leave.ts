@@ -1,0 +1,56 @@
+import { defineMessages, plural } from '../define';
+
+export const leaveMessages = defineMessages({
+  vi: {
+    daysOff: 'Ngày nghỉ',
+    report: 'Báo nghỉ',
+    whoIsOff: 'Ai nghỉ?',
+    kind: 'Lý do',
+    kinds: { sick: 'Nghỉ ốm', personal: 'Nghỉ việc riêng' },
+    firstDay: 'Từ ngày',
+    lastDay: 'Đến hết ngày',
+    note: 'Ghi chú',
+    send: 'Gửi cho điều phối viên',
+    saveAndCover: 'Lưu và tìm người thay',
+    findCover: 'Tìm người thay',
+    days: (count: number) => `${count} ngày`,
+    uncovered: (count: number) => `${count} ca chưa có người thay`,
+    savedNoSessions: 'Đã ghi ngày nghỉ. Không có ca nào cần người thay.',
+    sentWithSessions: (count: number) =>
+      `Đã báo nghỉ. Điều phối viên sẽ tìm người thay cho ${count} ca.`,
+    stillHers:
+      'Các ca vẫn nằm trong lịch của bạn cho đến khi có người thay. Nếu sắp đến giờ ca, hãy gọi công ty.',
+    none: 'Chưa có ngày nghỉ nào sắp tới',
+    noneHint: 'Hãy báo sớm để điều phối viên kịp tìm người thay.',
+    takeBack: 'Đi làm lại',
+    takeBackQuestion: (days: string) => `Bỏ ngày nghỉ ${days}?`,
+    takeBackText: 'Những ca đã giao cho người khác sẽ không tự trả lại.',
+    takeBackConfirm: 'Bỏ ngày nghỉ',
+  },
+  en: {
+    daysOff: 'Days off',
+    report: 'Report leave',
+    whoIsOff: 'Who is off?',
+    kind: 'Reason',
+    kinds: { sick: 'Sick leave', personal: 'Personal leave' },
+    firstDay: 'First day',
+    lastDay: 'Last day',
+    note: 'Note',
+    send: 'Tell the office',
+    saveAndCover: 'Save and find cover',
+    findCover: 'Find cover',
+    days: (count) => plural(count, 'day'),
+    uncovered: (count) => `${plural(count, 'session')} without cover`,
+    savedNoSessions: 'Leave recorded. No session needs cover.',
+    sentWithSessions: (count) =>
+      `Leave reported. The office will find cover for ${plural(count, 'session')}.`,
+    stillHers:
+      'Sessions stay on your schedule until someone takes them over. If one starts soon, call the office.',
+    none: 'No days off ahead',
+    noneHint: 'Report them early, so that the office has time to find cover.',
+    takeBack: 'Take back',
+    takeBackQuestion: (days) => `Take back the leave on ${days}?`,
+    takeBackText: 'Sessions that were given to others do not return by themselves.',
+    takeBackConfirm: 'Take back the leave',
+  },
+});

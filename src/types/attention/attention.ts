@@ -1,0 +1,98 @@
+import * as z from 'zod/mini';
+import { BriefSession, NurseContact } from '../calendar/calendar';
+import { Alert } from '../care/alert';
+import { Id, Time } from '../core/fields';
+import { Closure, Leave } from '../leave/leave';
+import { SessionStatus } from '../sessions/session';
+
+const item = {
+  /** The same for as long as the item is listed. */
+  id: z.string(),
+  /** When it happened or, for what lies ahead, when its first visit starts. */
+  at: Time,
+  /** The session that it is about, or the first of several. */
+  sessionId: z.nullable(Id),
+};
+
+const CustomerContact = z.object({ id: Id, motherName: z.string(), phone: z.string() });
+
+export const AlertItem = z.object({
+  ...item,
+  kind: z.enum(['urgent_alert', 'watch_alert']),
+  alert: Alert,
+  nurse: NurseContact,
+  /** Null when a held report names no known session. */
+  customer: z.nullable(z.extend(CustomerContact, { babyNames: z.array(z.nullable(z.string())) })),
+});
+export type AlertItem = z.infer<typeof AlertItem>;
+
+export const AttentionItem = z.discriminatedUnion('kind', [
+  AlertItem,
+  z.object({
+    ...item,
+    kind: z.literal('held_report'),
+    heldReportId: Id,
+    nurse: NurseContact,
+    customerName: z.nullable(z.string()),
+    sessionStatus: z.nullable(SessionStatus),
+  }),
+  z.object({
+    ...item,
+    kind: z.literal('missed'),
+    visit: BriefSession,
+    missedReason: z.nullable(z.string()),
+    visitsDone: z.int(),
+    visitsTotal: z.int(),
+    makeUpsOwed: z.int(),
+  }),
+  z.object({
+    ...item,
+    kind: z.enum(['late_start', 'unfinished']),
+    visit: BriefSession,
+    customerPhone: z.string(),
+    /** It was never started, and its nurse was on leave or has left. */
+    nurseOff: z.boolean(),
+  }),
+  z.object({
+    ...item,
+    kind: z.literal('unassigned'),
+    visit: BriefSession,
+    /** The family's visits with no nurse in the next 48 hours. */
+    visits: z.int(),
+    offered: z.boolean(),
+  }),
+  z.object({
+    ...item,
+    kind: z.literal('nurse_on_leave'),
+    nurse: NurseContact,
+    leave: Leave,
+    visits: z.int(),
+  }),
+  z.object({ ...item, kind: z.literal('nurse_inactive'), nurse: NurseContact, visits: z.int() }),
+  z.object({ ...item, kind: z.literal('closure'), closure: Closure, visits: z.int() }),
+  z.object({
+    ...item,
+    kind: z.literal('unfetched_change'),
+    nurse: NurseContact,
+    visits: z.int(),
+    fetchedAt: z.nullable(Time),
+  }),
+  z.object({
+    ...item,
+    kind: z.literal('new_application'),
+    applicationId: Id,
+    fullName: z.string(),
+    phone: z.string(),
+    district: z.string(),
+  }),
+  z.object({ ...item, kind: z.literal('deletion_request'), nurse: NurseContact }),
+]);
+export type AttentionItem = z.infer<typeof AttentionItem>;
+export type AttentionKind = AttentionItem['kind'];
+
+export const AttentionPage = z.object({
+  items: z.array(AttentionItem),
+  nextCursor: z.nullable(z.string()),
+  total: z.int(),
+});
+export type AttentionPage = z.infer<typeof AttentionPage>;

@@ -1,0 +1,111 @@
+import * as z from 'zod/mini';
+import { limits } from '#shared/limits';
+import { ScheduleChange, SessionCheck } from '../booking/change';
+import { ById, Id, SeenVersion, Time } from '../core/fields';
+import { pageOf } from '../core/paging';
+import { Customer, CustomerChanges } from '../customers/customer';
+import { Offer } from '../offers/offer';
+import { Duration, NewSession, Session } from '../sessions/session';
+import { operation } from './operation';
+
+export const previewChange = operation({
+  summary: 'Check changes to a customer’s visits, one answer for each; nothing is saved',
+  method: 'POST',
+  path: '/customers/:id/changes/preview',
+  roles: ['coordinator'],
+  params: ById,
+  body: ScheduleChange,
+  response: z.object({ checks: z.array(SessionCheck) }),
+});
+
+export const applyChange = operation({
+  summary: 'Add, move, reassign and cancel a customer’s visits, all or none',
+  method: 'POST',
+  path: '/customers/:id/changes',
+  roles: ['coordinator'],
+  params: ById,
+  body: ScheduleChange,
+  response: Customer,
+});
+
+export const updateCustomer = operation({
+  summary: 'Change a customer',
+  method: 'PATCH',
+  path: '/customers/:id',
+  roles: ['coordinator'],
+  params: ById,
+  body: CustomerChanges,
+  response: Customer,
+});
+
+export const assignCustomer = operation({
+  summary: 'Make a nurse the main nurse, with all scheduled sessions',
+  method: 'POST',
+  path: '/customers/:id/assign',
+  roles: ['coordinator'],
+  params: ById,
+  body: z.object({ nurseId: Id }),
+  response: Customer,
+});
+
+export const cancelCustomer = operation({
+  summary: 'Cancel a customer, her scheduled sessions and her offer',
+  method: 'POST',
+  path: '/customers/:id/cancel',
+  roles: ['coordinator'],
+  params: ById,
+  response: Customer,
+});
+
+export const claimOffer = operation({
+  summary: 'Accept an offer; the first claim wins',
+  method: 'POST',
+  path: '/offers/:id/claim',
+  roles: ['nurse'],
+  params: ById,
+  body: z.object({ version: SeenVersion }),
+  response: Offer,
+});
+
+export const addSessions = operation({
+  summary: 'Book sessions for a customer, all or none; unassigned without `nurseId`',
+  method: 'POST',
+  path: '/customers/:id/sessions',
+  roles: ['coordinator'],
+  params: ById,
+  body: z.object({
+    sessions: z.array(NewSession).check(z.minLength(1), z.maxLength(limits.sessionsPerRequest)),
+    nurseId: z.optional(z.nullable(Id)),
+  }),
+  status: 201,
+  response: pageOf(Session),
+});
+
+export const assignSession = operation({
+  summary: 'Give one scheduled session to a nurse',
+  method: 'POST',
+  path: '/sessions/:id/assign',
+  roles: ['coordinator'],
+  params: ById,
+  body: z.object({ nurseId: Id }),
+  response: Session,
+});
+
+export const moveSession = operation({
+  summary: 'Change a scheduled session’s time or length',
+  method: 'PATCH',
+  path: '/sessions/:id',
+  roles: ['coordinator'],
+  params: ById,
+  body: z.partial(z.object({ startAt: Time, durationMin: Duration })),
+  response: Session,
+});
+
+export const cancelSession = operation({
+  summary: 'Cancel a scheduled session',
+  method: 'POST',
+  path: '/sessions/:id/cancel',
+  roles: ['coordinator'],
+  params: ById,
+  response: Session,
+});

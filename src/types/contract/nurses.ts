@@ -1,0 +1,85 @@
+import * as z from 'zod/mini';
+import { limits } from '#shared/limits';
+import { SignInCode } from '../accounts/account';
+import { ById, text } from '../core/fields';
+import { pageFields, pageOf } from '../core/paging';
+import { NewNurse, NurseChanges, NurseProfile, ProfileChanges } from '../nurses/nurse';
+import { operation } from './operation';
+
+export const getProfile = operation({
+  summary: 'The nurse’s own profile',
+  method: 'GET',
+  path: '/me/profile',
+  roles: ['nurse'],
+  openToInactive: true,
+  response: NurseProfile,
+});
+
+export const updateProfile = operation({
+  summary: 'Change her photo, phone, districts, skills or days; this also confirms the profile',
+  method: 'PATCH',
+  path: '/me/profile',
+  roles: ['nurse'],
+  body: ProfileChanges,
+  response: NurseProfile,
+});
+
+export const addNurse = operation({
+  summary: 'Add a nurse directly, with a one-time code for her first sign-in',
+  method: 'POST',
+  path: '/nurses',
+  roles: ['coordinator'],
+  body: NewNurse,
+  status: 201,
+  response: z.extend(NurseProfile, { signInCode: SignInCode }),
+});
+
+export const listNurses = operation({
+  summary: 'The roster, by given name',
+  method: 'GET',
+  path: '/nurses',
+  roles: ['coordinator'],
+  query: z.object({
+    q: z.optional(text(limits.nameLength)),
+    active: z.optional(z.enum(['true', 'false'])),
+    ...pageFields,
+  }),
+  response: pageOf(NurseProfile),
+});
+
+export const getNurse = operation({
+  summary: 'One nurse',
+  method: 'GET',
+  path: '/nurses/:id',
+  roles: ['coordinator'],
+  params: ById,
+  response: NurseProfile,
+});
+
+export const updateNurse = operation({
+  summary: 'Change a nurse’s profile',
+  method: 'PATCH',
+  path: '/nurses/:id',
+  roles: ['coordinator'],
+  params: ById,
+  body: NurseChanges,
+  response: NurseProfile,
+});
+
+export const deactivateNurse = operation({
+  summary: 'End a nurse’s access to customers at once; her sessions wait for handover',
+  method: 'POST',
+  path: '/nurses/:id/deactivate',
+  roles: ['coordinator'],
+  params: ById,
+  response: NurseProfile,
+});
+
+export const reactivateNurse = operation({
+  summary: 'Let a deactivated nurse work again',
+  method: 'POST',
+  path: '/nurses/:id/reactivate',
+  roles: ['coordinator'],
+  params: ById,
+  response: NurseProfile,
+});

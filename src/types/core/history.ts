@@ -1,0 +1,74 @@
+import * as z from 'zod/mini';
+import { Id, Time } from './fields';
+
+export const HistoryAction = z.enum([
+  'customer_created',
+  'customer_edited',
+  'customer_cancelled',
+  'customer_exported',
+  'customer_erased',
+  'main_nurse_changed',
+  'offer_published',
+  'offer_withdrawn',
+  'offer_claimed',
+  'sessions_added',
+  'sessions_moved',
+  'sessions_assigned',
+  'sessions_unassigned',
+  'sessions_cancelled',
+  'session_started',
+  'session_completed',
+  'session_missed',
+  'session_photo_attached',
+  'make_up_waived',
+  'report_corrected',
+  'report_held',
+  'held_report_accepted',
+  'held_report_declined',
+  'alert_acknowledged',
+  'application_submitted',
+  'application_edited',
+  'application_moved',
+  'nurse_added',
+  'nurse_edited',
+  'nurse_deactivated',
+  'nurse_reactivated',
+  'leave_added',
+  'leave_removed',
+  'coordinator_added',
+  'coordinator_removed',
+  'code_issued',
+  'devices_signed_out',
+  'sign_in_number_changed',
+  'deletion_requested',
+  'deletion_dismissed',
+  'account_deleted',
+  'company_edited',
+  'closure_added',
+  'closure_removed',
+  'imported',
+  'exported',
+]);
+export type HistoryAction = z.infer<typeof HistoryAction>;
+
+export const HistoryDetails = z.partial(
+  z.object({
+    /** The sessions concerned, as they were left. */
+    sessions: z.array(
+      z.object({
+        id: Id,
+        startAt: Time,
+        nurseId: z.nullable(Id),
+        previousStartAt: z.optional(Time),
+        previousNurseId: z.optional(z.nullable(Id)),
+      }),
+    ),
+    /** Each changed field's value before and after. */
+    changes: z.record(z.string(), z.tuple([z.unknown(), z.unknown()])),
+    nurseId: z.nullable(Id),
+    reason: z.string(),
+    /** Anything else worth keeping, such as an export's kind and size. */
+    facts: z.record(z.string(), z.union([z.string(), z.number()])),
+  }),
+);
+export type HistoryDetails = z.infer<typeof HistoryDetails>;

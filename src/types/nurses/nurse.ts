@@ -1,0 +1,51 @@
+import * as z from 'zod/mini';
+import {
+  Day,
+  DistrictCode,
+  Id,
+  MobilePhone,
+  Name,
+  PhotoUrl,
+  SeenVersion,
+  setOf,
+  Weekday,
+} from '../core/fields';
+import { Kit, ServiceType } from '../sessions/service';
+
+export const NurseProfile = z.object({
+  userId: Id,
+  fullName: z.string(),
+  photoUrl: z.nullable(z.string()),
+  phone: z.string(),
+  districts: z.array(z.string()),
+  skills: z.array(ServiceType),
+  availableDays: z.array(Weekday),
+  contractDate: Day,
+  kits: z.array(Kit),
+  active: z.boolean(),
+  /** False from the contract until the nurse has checked her districts, skills and days. */
+  confirmed: z.boolean(),
+  version: z.int(),
+});
+export type NurseProfile = z.infer<typeof NurseProfile>;
+
+export const Kits = setOf(Kit).check(z.minLength(1, 'kit_required'));
+
+const ownFields = {
+  phone: MobilePhone,
+  districts: setOf(DistrictCode).check(z.minLength(1)),
+  skills: setOf(ServiceType).check(z.minLength(1)),
+  availableDays: setOf(Weekday),
+};
+
+export const NewNurse = z.object({ ...ownFields, fullName: Name, contractDate: Day, kits: Kits });
+export type NewNurse = z.infer<typeof NewNurse>;
+
+/** What a nurse may change herself. */
+export const ProfileChanges = z.partial(
+  z.object({ ...ownFields, photoUrl: z.nullable(PhotoUrl), version: SeenVersion }),
+);
+
+/** What a coordinator may change. */
+export const NurseChanges = z.partial(z.extend(ProfileChanges, NewNurse.shape));
+export type NurseChanges = z.infer<typeof NurseChanges>;

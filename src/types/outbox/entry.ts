@@ -1,0 +1,54 @@
+import type { OutcomeInput } from '../care/outcome';
+import type { ProblemCode } from '../core/problem';
+import type { Session } from '../sessions/session';
+
+/** The format of a stored entry. A release that raises it must still send the earlier ones. */
+export const OUTBOX_FORMAT = 1;
+
+/** Enough of a session to show a report after the session has left the agenda. */
+export type SeenSession = Pick<
+  Session,
+  'id' | 'customerId' | 'service' | 'startAt' | 'durationMin' | 'number' | 'total' | 'startedAt'
+> & { name: string };
+
+export type Action =
+  | { kind: 'start' }
+  | { kind: 'complete'; outcome: OutcomeInput }
+  | { kind: 'miss'; missedReason: string };
+
+/**
+ * - `waiting`: on the phone only.
+ * - `applied`: in the session's record.
+ * - `held`: refused, and with the coordinators for review.
+ * - `refused`: a refused Start. Its time goes on with the report that follows.
+ * - `stuck`: the server would not even hold it. It is tried again, and blocks nothing.
+ */
+export type Stage = 'waiting' | 'applied' | 'held' | 'refused' | 'stuck';
+
+export interface QueuedPhoto {
+  /** `abandoned`: refused, and the nurse has chosen to do without it. */
+  stage: 'waiting' | 'attached' | 'refused' | 'abandoned';
+  /** Known once it is uploaded. */
+  url: string | null;
+  /** False once the phone has given up its copy to make room. */
+  kept: boolean;
+}
+
+/** A nurse's tap on Start, Complete or Report problem, as her phone keeps it. */
+export type OutboxEntry = Action & {
+  format: typeof OUTBOX_FORMAT;
+  /** Its idempotency key. */
+  key: string;
+  /** Entries are sent in this order, which no clock can upset. */
+  order: number;
+  visit: SeenSession;
+  occurredAt: string;
+  stage: Stage;
+  refusal: ProblemCode | null;
+  photo: QueuedPhoto | null;
+  /** When the server answered, and the epoch that the phone knew then. */
+  sentAt: number | null;
+  epoch: string | null;
+  /** The nurse has read that it was declined, or has taken back a refused Start. */
+  dismissed: boolean;
+};

@@ -1,0 +1,100 @@
+import { expect, test } from 'vitest';
+import { leftOutOfBackups } from '#services/server/backup/backup';
+import { connect } from '#services/server/database/database';
+import { newSession } from '#tests/support/company';
+import { company } from '#tests/support/fixture';
+
+// A new table that refers to a customer or a nurse fails here, until export, erasure and backup
+// handle it or it is listed below with the reason why they need not.
+
+const CUSTOMER_LINK = /^(?:\w*[cC]ustomerId|\w*[sS]essionId|\w*[pP]ackageId|subjectId|ownerId)$/;
+const NURSE_LINK = /^(?:\w*[nN]urseId|userId|uploaderId|actorId|claimedBy|subjectId|ownerId)$/;
+
+const notExported = {
+  keptVisits: 'two ids',
+  photos: 'the files are exported, by the ids on their records',
+};
+const notErasedWithCustomer = {
+  keptVisits: 'two ids',
+  offers: 'ids, times and a status',
+};
+const notErasedWithNurse = {
+  alerts: 'part of a customer’s record',
+  heldReports: 'part of a customer’s record',
+  offers: 'part of a customer’s record',
+  sessions: 'part of a customer’s record',
+};
+const notBackedUp = { tokens: 'a restore must sign everyone out' };
+
+async function tablesLinkedBy(db, link) {
+  const tables = await db.introspection.getTables();
+  return tables
+    .filter(({ columns }) => columns.some(({ name }) => link.test(name)))
+    .map(({ name }) => name);
+}
+
+/** A company with one finished customer, which notes the SQL of each statement. */
+async function watchedCompany() {
+  const statements = [];
+  const db = connect({ sqliteFile: ':memory:' });
+  const watched = db.withPlugin({
+    transformQuery({ node, queryId }) {
+      statements.push(db.getExecutor().compileQuery(node, queryId).sql);
+      return node;
+    },
+    transformResult: async ({ result }) => result,
+  });
+  const server = await company({ services: { db: watched } });
+  const nurse = await server.addNurse();
+  const customer = await server.addCustomer({ nurse, sessions: [newSession('09:00')] });
+  await server.doSession(nurse, customer.sessions[0]);
+  await server.coordinator.call('deactivateNurse', { params: nurse });
+
+  async function missedBy(operation, params, link, verb) {
+    statements.length = 0;
+    await server.coordinator.call(operation, { params });
+    const isHandled = (table) =>
+      statements.some((text) => new RegExp(`(?:${verb}) "${table}"`).test(text));
+    return (await tablesLinkedBy(db, link)).filter((table) => !isHandled(table)).sort();
+  }
+  return { db, nurse, customer, missedBy };
+}
+
+const namesIn = (reasons) => Object.keys(reasons).sort();
+const ERASING = '^update|^delete from';
+
+test('a customer’s export reads every table that refers to her', async () => {
+  const { customer, missedBy } = await watchedCompany();
+
+  expect(await missedBy('exportFamily', customer, CUSTOMER_LINK, 'from|join')).toEqual(
+    namesIn(notExported),
+  );
+});
+
+test('a customer’s erasure reaches every table that refers to her', async () => {
+  const { customer, missedBy } = await watchedCompany();
+
+  expect(await missedBy('eraseFamily', customer, CUSTOMER_LINK, ERASING)).toEqual(
+    namesIn(notErasedWithCustomer),
+  );
+});
+
+test('a nurse’s erasure reaches every table that refers to her', async () => {
+  const { nurse, missedBy } = await watchedCompany();
+
+  expect(await missedBy('eraseNurse', nurse, NURSE_LINK, ERASING)).toEqual(
+    namesIn(notErasedWithNurse),
+  );
+});
+
+test('a backup leaves out no table that refers to a customer or a nurse', async () => {
+  const { db } = await watchedCompany();
+  const linked = [
+    ...(await tablesLinkedBy(db, CUSTOMER_LINK)),
+    ...(await tablesLinkedBy(db, NURSE_LINK)),
+  ];
+
+  expect(leftOutOfBackups.filter((table) => linked.includes(table)).sort()).toEqual(
+    namesIn(notBackedUp),
+  );
+});
