@@ -125,7 +125,7 @@ test('a problem needs a reason, and marks the visit missed', async ({ company, o
   const { sessions } = await company.addCustomer({ nurse, sessions: [newSession('07:00')] });
   const page = await open(nurse, `/nurse/sessions/${sessions[0].id}`);
 
-  await link(page, 'Báo sự cố').click();
+  await link(page, 'Không làm được ca').click();
   await button(page, 'Báo không thực hiện được').click();
   await expect(page.getByRole('alert')).toContainText('Hãy điền mục này.');
   await button(page, 'Không ai ở nhà').click();

@@ -41,7 +41,7 @@ test('a new customer with ten visits is published within twelve taps of Today', 
   await button(page, 'Thu hồi').click();
   await expect(page.getByText('10 ca chưa có người')).toBeVisible();
   expect((await nurse.call('listOffers')).items).toEqual([]);
-  await button(page, 'Giao ca').click();
+  await button(page, 'Phân công').click();
   await button(page, /Ngọc Lan/).click();
   await button(page, 'Giao 10 ca').click();
   await expect(page.getByRole('link', { name: nurse.fullName })).toBeVisible();
@@ -103,7 +103,7 @@ test('a missed last visit is made up, which reopens the family', async ({ compan
   await company.doSession(nurse, done, { babyWeightG: 3240, motherNotes: 'Mẹ ổn' });
   const page = await open(company.coordinator, `/coordinator/sessions/${missed.id}`);
 
-  await button(page, 'Ghi thay').click();
+  await button(page, 'Ghi kết quả').click();
   await button(page, 'Khách vắng nhà').click();
   await expectAccessible(page);
   await button(page, 'Ghi nhận').click();
@@ -112,11 +112,11 @@ test('a missed last visit is made up, which reopens the family', async ({ compan
   await button(page, 'Xếp ca bù').click();
   await button(page, 'Giao 1 ca').click();
   await page.getByRole('link', { name: 'T4 06/01 · 09:00' }).click();
-  await expect(page.getByRole('heading', { name: 'Ca bù buổi 2/2' })).toBeVisible();
+  await expect(page.getByRole('heading', { name: 'Bù cho ca 2/2' })).toBeVisible();
 
   await page.goto(`/coordinator/customers/${customer.id}`);
   const main = page.getByRole('main');
-  await expect(main).toContainText('1/2 buổi');
+  await expect(main).toContainText('1/2 ca');
   await expect(main).toContainText('Đang chăm sóc');
   await expect(main).toContainText('3.240 g');
   await expect(main).toContainText(
@@ -158,7 +158,7 @@ test('without a connection a booking waits, and a lost reply books it only once'
   await expect(topDialog(page).getByRole('listitem')).toHaveText([/T5 07\/01 · 15:00–16:00/]);
 
   await page.route('**/changes/preview', (route) => route.abort());
-  await page.getByLabel('Số buổi').fill('3');
+  await page.getByLabel('Số ca').fill('3');
   await expect(button(page, 'Thử lại')).toBeVisible();
   await page.unrouteAll();
   await page.route(
@@ -169,7 +169,7 @@ test('without a connection a booking waits, and a lost reply books it only once'
     },
     { times: 1 },
   );
-  await page.getByLabel('Số buổi').fill('2');
+  await page.getByLabel('Số ca').fill('2');
   await button(page, 'Đăng 2 ca').click();
   await button(page, 'Thử lại').click();
 

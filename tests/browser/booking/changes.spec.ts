@@ -151,7 +151,7 @@ test('a visit is recorded as done for a nurse whose phone was flat', async ({ co
   const { lan, customer } = await twoNurses(company, [newSession('05:00')]);
   const page = await open(company.coordinator, `/coordinator/sessions/${customer.sessions[0].id}`);
 
-  await button(page, 'Ghi thay').click();
+  await button(page, 'Ghi kết quả').click();
   await button(page, 'Điện thoại hết pin').click();
   await page.getByLabel('Thân nhiệt').fill('36,8');
   await button(page, 'Ghi nhận').click();

@@ -49,7 +49,7 @@ test('a nurse saves 38,5, a coordinator on another screen acknowledges it, and t
   await button(banner, 'Xử lý').click();
   await button(desk, 'Đã gọi gia đình').click();
   await expectAccessible(desk);
-  await button(desk, 'Đã xử lý').click();
+  await button(desk, 'Lưu và đóng cảnh báo').click();
   await expect(banner).toBeHidden();
 
   await setTime(company.clock.now() + MINUTE);

@@ -209,7 +209,7 @@ test('at the door a substitute sees the number, age, last readings, notes, open 
   await link(page, /07:00–08:00/).click();
 
   await expect(page.getByRole('heading', { name: 'Trước khi vào nhà' })).toBeVisible();
-  for (const fact of ['Buổi 2/2', '10 ngày tuổi', '3.190 g · 37,8 °C', 'Rốn hơi ướt', 'hơi ấm'])
+  for (const fact of ['Ca 2/2', '10 ngày tuổi', '3.190 g · 37,8 °C', 'Rốn hơi ướt', 'hơi ấm'])
     await expect(shown(page, fact).last()).toBeVisible();
   await link(page, 'Hồ sơ khách hàng').click();
   await expect(page.getByRole('img', { name: 'Biểu đồ cân nặng' }).locator('canvas')).toBeVisible();

@@ -108,7 +108,7 @@ test('an erased family keeps her counts, and nothing of hers can be changed', as
   await company.coordinator.call('eraseFamily', { params: customer });
   await page.reload();
   await expect(page.getByRole('heading', { name: 'Khách đã xóa dữ liệu' })).toBeVisible();
-  await expect(main).toContainText('1/1 buổi');
+  await expect(main).toContainText('1/1 ca');
   await expect(main).toContainText('đã xóa dữ liệu cá nhân của khách');
   await expect(main.getByRole('button', { name: /Thêm ca|Gia hạn|Hủy khách/ })).toHaveCount(0);
   await expect(page.getByRole('link', { name: 'Sửa' })).toHaveCount(0);

@@ -26,7 +26,7 @@ test('the office closes the month: totals, files, and a nurse’s line down to e
   const page = await open(company.coordinator, '/coordinator/reports?month=2027-02');
   await expect(page.getByText('Tháng này chưa có ca nào')).toBeVisible();
   await button(page, 'Tháng trước').click();
-  await expect(figure(page, 'Giờ làm')).toHaveText('0,75');
+  await expect(figure(page, 'Giờ làm')).toHaveText('45 phút');
   await expect(page.getByText('T3 05/01: 1 hoàn thành, 1 chưa làm')).toBeAttached();
   await expectAccessible(page);
 
@@ -66,7 +66,7 @@ test('a nurse sees a visit that has not synced apart from her totals, and then w
   await page.route('**/api/v1/me/work*', (route) => route.abort());
   await page.reload();
   await expect(page.getByText('Đây là số liệu lúc')).toBeVisible();
-  await expect(figure(page, 'Giờ làm')).toHaveText('0,75');
+  await expect(figure(page, 'Giờ làm')).toHaveText('45 phút');
 
   await page.unrouteAll();
   await page.clock.fastForward('02:00');

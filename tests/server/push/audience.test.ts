@@ -30,7 +30,7 @@ describe('who hears of what', () => {
     const messages = await flush();
     const vietnamese = [
       'Khách mới: Tắm bé tại nhà',
-      'Quận 3 · 10 buổi, từ CN 10/01 · 09:00',
+      'Quận 3 · 10 ca, từ CN 10/01 · 09:00',
       '/nurse/offers',
     ];
     expect(messages.map(shown)).toEqual([

@@ -12,7 +12,7 @@ export const todayMessages = defineMessages({
     addCustomer: 'Thêm khách',
     fillAll: 'Xếp lịch cho mọi ca chưa có người',
     actions: {
-      acknowledge: 'Đã xử lý',
+      acknowledge: 'Xử lý',
       callCustomer: 'Gọi gia đình',
       review: 'Xem và quyết định',
       suggest: 'Gợi ý điều dưỡng',
@@ -31,7 +31,7 @@ export const todayMessages = defineMessages({
     addCustomer: 'Add customer',
     fillAll: 'Plan all sessions with no nurse',
     actions: {
-      acknowledge: 'Acknowledge',
+      acknowledge: 'Respond',
       callCustomer: 'Call family',
       review: 'Review',
       suggest: 'Suggest a nurse',
@@ -49,7 +49,7 @@ export const firstStepMessages = defineMessages({
     },
     customers: {
       heading: 'Đưa khách đang chăm sóc vào',
-      text: 'Dùng ngay tệp Excel bạn đang có, kèm số buổi còn lại và điều dưỡng phụ trách.',
+      text: 'Dùng ngay tệp Excel bạn đang có, kèm số ca còn lại và điều dưỡng phụ trách.',
     },
     import: 'Nhập từ Excel',
     addOne: 'Thêm một người',
@@ -75,7 +75,7 @@ export const attentionMessages = defineMessages({
     heldReport: 'Báo cáo chờ duyệt',
     cancelledMeanwhile: 'Ca đã hủy trước khi báo cáo về',
     missed: (customer: string, time: string) => `Ca ${time} không thực hiện được: ${customer}`,
-    delivered: (done: number, total: number) => `Đã làm ${done}/${total} buổi`,
+    delivered: (done: number, total: number) => `Đã làm ${done}/${total} ca`,
     owed: (count: number) => `còn nợ ${count} ca bù`,
     late: (time: string) => `Ca ${time} chưa bắt đầu`,
     lateBy: (duration: string) => `trễ ${duration}`,

@@ -18,7 +18,7 @@ export const changeMessages = defineMessages({
   vi: {
     headings: {
       move: 'Dời lịch',
-      reassign: 'Giao ca',
+      reassign: 'Phân công',
       offer: 'Gỡ điều dưỡng và đăng lại',
       cancel: 'Hủy ca',
     },
@@ -107,13 +107,13 @@ export const bookingMessages = defineMessages({
   vi: {
     headings: { book: 'Đặt lịch', extend: 'Gia hạn gói', makeUp: 'Xếp ca bù' },
     service: 'Dịch vụ',
-    count: 'Số buổi',
-    countRange: (max: number) => `Từ 1 đến ${max} buổi.`,
+    count: 'Số ca',
+    countRange: (max: number) => `Từ 1 đến ${max} ca.`,
     firstDay: 'Ngày đầu',
     weekdays: 'Các ngày trong tuần',
     skipped: (names: string) => `Đã bỏ qua ngày công ty nghỉ: ${names}.`,
     staffing: 'Ai sẽ làm',
-    staffings: { offer: 'Đăng ca', assign: 'Giao ca', later: 'Để sau' },
+    staffings: { offer: 'Đăng ca', assign: 'Phân công', later: 'Để sau' },
     staffingHints: {
       offer: 'Các điều dưỡng đúng khu vực và kỹ năng sẽ thấy. Ai nhận trước được ca.',
       assign: '',
@@ -183,10 +183,10 @@ export const waiverMessages = defineMessages({
 
 export const recordMessages = defineMessages({
   vi: {
-    heading: 'Ghi nhận thay điều dưỡng',
+    heading: 'Ghi kết quả giúp điều dưỡng',
     result: 'Kết quả',
     doneBy: 'Người đã làm',
-    reason: { completed: 'Vì sao ghi thay', missed: 'Vì sao không thực hiện được' },
+    reason: { completed: 'Vì sao điều dưỡng không tự ghi', missed: 'Vì sao không thực hiện được' },
     reasons: {
       completed: ['Điện thoại hết pin', 'Điều dưỡng quên bấm', 'Điều dưỡng báo qua điện thoại'],
       missed: ['Khách vắng nhà', 'Khách báo nghỉ', 'Bé nhập viện', 'Điều dưỡng không đến'],

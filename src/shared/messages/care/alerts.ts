@@ -10,7 +10,7 @@ export const alertMessages = defineMessages({
     urgent: 'Cảnh báo khẩn',
     urgentCount: (count: number) => `(${count}) Cảnh báo khẩn`,
     more: (count: number) => `Còn ${count} cảnh báo khác`,
-    acknowledge: 'Đã xử lý',
+    acknowledge: 'Lưu và đóng cảnh báo',
     handle: 'Xử lý',
     answered: (count: number) => `Cảnh báo đã xử lý (${count})`,
     heading: 'Xử lý cảnh báo',

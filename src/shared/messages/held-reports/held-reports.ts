@@ -48,7 +48,7 @@ export const heldReportMessages = defineMessages({
       },
       extra: {
         heading: 'Ghi thành một ca thêm',
-        detail: 'Ca hiện tại giữ nguyên. Liệu trình của khách có thêm một buổi.',
+        detail: 'Ca hiện tại giữ nguyên. Liệu trình của khách có thêm một ca.',
       },
     },
     accept: 'Duyệt',

@@ -17,7 +17,7 @@ export const closureMessages = defineMessages({
     moveAll: 'Dời tất cả qua kỳ nghỉ',
     moveAllQuestion: 'Dời tất cả qua kỳ nghỉ?',
     moveAllText:
-      'Các buổi còn lại của mỗi gia đình lùi lại sau kỳ nghỉ, giữ nguyên giờ và điều dưỡng. Gia đình bị trùng giờ hoặc có điều cần lưu ý, và các ca chăm sóc người bệnh, người cao tuổi sẽ ở lại đây để bạn quyết định.',
+      'Các ca còn lại của mỗi gia đình lùi lại sau kỳ nghỉ, giữ nguyên giờ và điều dưỡng. Gia đình bị trùng giờ hoặc có điều cần lưu ý, và các ca chăm sóc người bệnh, người cao tuổi sẽ ở lại đây để bạn quyết định.',
     moved: (count: number, total: number) => `Đã dời ${count}/${total} gia đình`,
     keep: 'Vẫn làm',
     keepQuestion: (count: number, name: string) => `Vẫn làm ${count} ca của ${name} trong kỳ nghỉ?`,

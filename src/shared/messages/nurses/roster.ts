@@ -6,7 +6,7 @@ export const rosterMessages = defineMessages({
     add: 'Thêm điều dưỡng',
     search: 'Tên hoặc số điện thoại',
     filter: 'Tình trạng',
-    active: 'Đang làm',
+    active: 'Đang hợp tác',
     inactive: 'Đã ngừng',
     none: 'Chưa có điều dưỡng nào',
     noneText: 'Thêm từng người, nhập từ Excel, hoặc ký hợp đồng với một ứng viên.',

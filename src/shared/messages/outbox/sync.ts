@@ -18,7 +18,7 @@ export const syncMessages = defineMessages({
     safeHere: 'Báo cáo đã lưu trên máy này và sẽ tự gửi khi có mạng.',
     sending: 'Đang gửi…',
     noAnswer: 'Máy chủ chưa trả lời. Báo cáo vẫn nằm trên máy này; ứng dụng sẽ tự thử lại.',
-    worksOffline: 'Không có mạng, bạn vẫn bắt đầu, hoàn thành và báo sự cố được.',
+    worksOffline: 'Không có mạng, bạn vẫn bắt đầu, hoàn thành và báo ca không làm được như thường.',
     window: (firstDay: string, lastDay: string) =>
       `Máy này giữ lịch từ ${firstDay} đến ${lastDay}. Các ngày khác và khách cũ hơn cần có mạng.`,
     needsUpdate: 'Có báo cáo được lưu bằng bản ứng dụng mới hơn. Hãy cập nhật ứng dụng để gửi.',
@@ -28,7 +28,7 @@ export const syncMessages = defineMessages({
       review: 'Đã gửi, chờ duyệt',
       done: 'Đã gửi gần đây',
     },
-    kinds: { start: 'Bắt đầu', complete: 'Hoàn thành', miss: 'Báo sự cố' },
+    kinds: { start: 'Bắt đầu', complete: 'Hoàn thành', miss: 'Không làm được ca' },
     otherPhone: 'Báo cáo gửi từ máy khác',
     states: {
       stuck: 'Chưa gửi được',

@@ -9,7 +9,8 @@ export const nursePickerMessages = defineMessages({
     others: (count: number) => `Chưa phù hợp (${count})`,
     best: 'Phù hợp nhất',
     current: 'Đang chọn',
-    addedKm: (km: string) => `Đi thêm ${km} km`,
+    addedKm: (km: string, several: boolean) =>
+      `Đi thêm ${km} km${several ? ' cho tất cả các ca' : ''}`,
     load: (sessions: string) => `đã có ${sessions} ca/ngày`,
     free: 'chưa có ca khác',
     familiarity: {
@@ -42,7 +43,7 @@ export const nursePickerMessages = defineMessages({
     others: (count) => `Does not fit (${count})`,
     best: 'Best fit',
     current: 'Chosen now',
-    addedKm: (km) => `Rides ${km} km more`,
+    addedKm: (km, several) => `Rides ${km} km more${several ? ' over all the sessions' : ''}`,
     load: (sessions) => `${sessions} booked a day`,
     free: 'no other sessions',
     familiarity: { main_nurse: 'Main nurse', visited: 'Knows the family', none: '' },

@@ -10,7 +10,7 @@ export const announcementMessages = defineMessages({
       cancelled: (count: number) => `${count} ca của bạn đã bị hủy`,
       removed: (count: number) => `Bạn không còn phụ trách ${count} ca`,
     },
-    series: (count: number, first: string) => `${count} buổi, từ ${first}`,
+    series: (count: number, first: string) => `${count} ca, từ ${first}`,
     firstOfThem: (time: string) => `Ca sớm nhất: ${time}`,
     application: 'Hồ sơ của bạn',
     steps: {

@@ -3,8 +3,8 @@ import { defineMessages } from '../define';
 export const deskSessionMessages = defineMessages({
   vi: {
     heading: 'Chi tiết ca',
-    numbered: (number: number, total: number) => `Buổi ${number}/${total}`,
-    makeUp: (number: number, total: number) => `Ca bù buổi ${number}/${total}`,
+    numbered: (number: number, total: number) => `Ca ${number}/${total}`,
+    makeUp: (number: number, total: number) => `Bù cho ca ${number}/${total}`,
     started: (clock: string) => `Bắt đầu ${clock}`,
     ended: (clock: string) => `xong ${clock}`,
     makesUpFor: 'Bù cho ca',
@@ -19,12 +19,12 @@ export const deskSessionMessages = defineMessages({
     callNurse: 'Gọi điều dưỡng',
     report: 'Báo cáo',
     photo: 'Ảnh của ca',
-    assign: 'Giao ca',
+    assign: 'Phân công',
     actions: {
       move: 'Dời lịch',
       reassign: 'Đổi người',
       offerAgain: 'Đăng lại',
-      record: 'Ghi thay',
+      record: 'Ghi kết quả',
       extend: 'Gia hạn gói',
       cancel: 'Hủy ca',
       makeUp: 'Xếp ca bù',

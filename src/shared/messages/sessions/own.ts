@@ -5,7 +5,7 @@ import { defineMessages } from '../define';
 export const sessionMessages = defineMessages({
   vi: {
     title: 'Chi tiết ca',
-    number: (number: number, total: number) => `Buổi ${number}/${total}`,
+    number: (number: number, total: number) => `Ca ${number}/${total}`,
     makeUp: 'Ca bù',
     formerCustomer: 'Khách cũ',
     accessEnded: 'Bạn không còn phụ trách khách này nên thông tin đã được ẩn.',
@@ -17,7 +17,7 @@ export const sessionMessages = defineMessages({
     start: 'Bắt đầu',
     startOpens: (when: string) => `Bắt đầu được từ ${when}`,
     complete: 'Hoàn thành',
-    reportProblem: 'Báo sự cố',
+    reportProblem: 'Không làm được ca',
     startedAt: (clock: string) => `bắt đầu ${clock}`,
     conflicts: {
       cancelled: 'Công ty đã hủy ca này.',
@@ -37,9 +37,10 @@ export const sessionMessages = defineMessages({
     completeTitle: 'Hoàn thành ca',
     saveAndComplete: 'Lưu và hoàn thành',
     completed: 'Đã hoàn thành ca',
-    problemHint: 'Ca sẽ được ghi là không thực hiện được, và điều phối viên sẽ thấy lý do.',
+    problemHint:
+      'Ca sẽ kết thúc, được ghi là không thực hiện được, và điều phối viên sẽ thấy lý do.',
     sendProblem: 'Báo không thực hiện được',
-    problemSent: 'Đã ghi nhận sự cố',
+    problemSent: 'Đã ghi là không thực hiện được',
     formClosed: 'Lúc này không ghi được báo cáo cho ca này',
     openSession: 'Mở ca',
     alertRaised: 'Cảnh báo',
@@ -81,7 +82,8 @@ export const sessionMessages = defineMessages({
     completeTitle: 'Complete the session',
     saveAndComplete: 'Save and complete',
     completed: 'Session completed',
-    problemHint: 'The session will be marked as missed, and the coordinator will see why.',
+    problemHint:
+      'This ends the session. It will be marked as missed, and the coordinator will see why.',
     sendProblem: 'Mark as missed',
     problemSent: 'Problem reported',
     formClosed: 'This report cannot be written now',

@@ -3,7 +3,7 @@ import type { Customer } from '#types/customers/customer';
 import { customerListMessages } from '#shared/messages/customers/page';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 
-/** "4/10 buổi" over a bar, which `--bar: none` hides. */
+/** "4/10 ca" over a bar, which `--bar: none` hides. */
 @Component({
   selector: 'app-progress',
   changeDetection: ChangeDetectionStrategy.OnPush,

@@ -44,7 +44,7 @@
               </span>
             </th>
             <td class="end strong">{{ nurse.completed | amount }}</td>
-            <td class="end">{{ nurse.minutes | hours }}</td>
+            <td class="end">{{ nurse.minutes | duration }}</td>
             <td class="end laptop-only">{{ nurse | onTime }}</td>
             @for (name of counts; track name) {
               <td class="end laptop-only" [class.muted]="nurse[name] === 0">

@@ -8,10 +8,11 @@ import { matchesSearch, searchTextOf } from '#lib/text/search';
 import { onTimePercent } from '#lib/work/totals';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { SearchBox } from '#interfaces/app/ui/parts/search-box';
+import { DurationPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { AmountPipe } from '#interfaces/app/ui/text/number-pipes';
 import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
-import { HoursPipe, OnTimePipe } from '#interfaces/app/ui/work/work-pipes';
+import { OnTimePipe } from '#interfaces/app/ui/work/on-time-pipe';
 
 const ROWS_AT_FIRST = 50;
 
@@ -27,7 +28,7 @@ function figureOf(nurse: NurseWork, column: Column): number {
 /** A line for each nurse, by name or by any figure. A phone shows the two that are paid. */
 @Component({
   selector: 'app-nurse-table',
-  imports: [AmountPipe, HoursPipe, Icon, OnTimePipe, RouterLink, SearchBox, ServicePipe],
+  imports: [AmountPipe, DurationPipe, Icon, OnTimePipe, RouterLink, SearchBox, ServicePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   templateUrl: './nurse-table.html',

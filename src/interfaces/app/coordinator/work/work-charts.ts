@@ -3,8 +3,7 @@ import type { DayWork, WorkSummary } from '#types/work/work-summary';
 import { workSummaryMessages } from '#shared/messages/work/summary';
 import { workMessages } from '#shared/messages/work/work';
 import { LATE_AFTER } from '#lib/attention/rules';
-import { formatDay } from '#lib/text/format/dates';
-import { formatNumber } from '#lib/text/format/numbers';
+import { formatDay, formatDuration } from '#lib/text/format/dates';
 import { shortName } from '#lib/text/names';
 import { MINUTE, weekdayOf } from '#lib/time/vietnam-time';
 import { spreadOver } from '#lib/work/chart';
@@ -74,19 +73,15 @@ export class WorkCharts {
   protected readonly loads = computed(() =>
     spreadOver(this.ranked(), MOST_BARS).map(({ nurseName, minutes }, index, all): Bar => ({
       values: [hoursOf(minutes)],
-      text: `${nurseName}: ${this.inHours(minutes)}`,
+      text: `${nurseName}: ${formatDuration(minutes, this.language())}`,
       tick: index === 0 || index === all.length - 1 ? shortName(nurseName ?? '') : undefined,
     })),
   );
 
   protected readonly average = computed(() => {
     const minutes = this.summary().totals.minutes / Math.max(1, this.ranked().length);
-    return this.t().average(this.inHours(Math.round(minutes / 6) * 6));
+    return this.t().average(formatDuration(minutes, this.language()));
   });
-
-  private inHours(minutes: number): string {
-    return this.words().inHours(formatNumber(hoursOf(minutes), this.language()));
-  }
 
   private barOfDay({ day, isHoliday }: DayWork, values: number[], text: string): Bar {
     const name =

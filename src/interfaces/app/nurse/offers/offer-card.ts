@@ -65,7 +65,7 @@ export class OfferCard {
       clocks.length > 0 && weekdays.length > 0 && formatWeekdays(weekdays, language),
     );
   });
-  /** "45 phút mỗi buổi · đến T7 16/01" */
+  /** "45 phút mỗi ca · đến T7 16/01" */
   protected readonly length = computed(() => {
     const { firstDay, lastDay, durationMin } = this.rhythm();
     const [language, t] = [this.language(), this.t()];

@@ -48,7 +48,7 @@ export abstract class SessionScreen {
     if (!me || !session || !customer || session.sync) return false;
     return mayCorrect(me, session, customer, this.clock.now());
   });
-  /** "Trần Thu Hà · Buổi 4/10 · bắt đầu 09:28" */
+  /** "Trần Thu Hà · Ca 4/10 · bắt đầu 09:28" */
   protected readonly caption = computed(() => {
     const [session, t] = [this.session(), this.t()];
     return [

@@ -18,7 +18,7 @@ import { ChangeDetectionStrategy, Component, input } from '@angular/core';
       padding: 12px 14px;
     }
     .value {
-      font-size: 1.75rem;
+      font-size: 1.375rem;
       font-weight: 700;
       line-height: 1.2;
     }

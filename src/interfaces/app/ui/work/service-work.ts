@@ -4,25 +4,22 @@ import { workMessages } from '#shared/messages/work/work';
 import { Disc } from '../parts/disc';
 import { Row } from '../parts/row';
 import { serviceIcon } from '../parts/tone';
+import { DurationPipe } from '../text/date-pipes';
 import { injectMessages } from '../text/messages';
 import { AmountPipe } from '../text/number-pipes';
 import { ServicePipe } from '../text/term-pipes';
-import { HoursPipe } from './work-pipes';
 
 /** Completed visits and hours of each service. */
 @Component({
   selector: 'app-service-work',
-  imports: [AmountPipe, Disc, HoursPipe, Row, ServicePipe],
+  imports: [AmountPipe, Disc, DurationPipe, Row, ServicePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack', '[hidden]': 'done().length === 0' },
   template: `
     <h2>{{ t().byService }}</h2>
     <div class="list">
       @for (work of done(); track work.service) {
-        <app-row
-          [heading]="work.service | service: 'short'"
-          [detail]="t().inHours(work.minutes | hours)"
-        >
+        <app-row [heading]="work.service | service: 'short'" [detail]="work.minutes | duration">
           <app-disc start [icon]="iconOf(work.service)" />
           <span end class="strong numeric">{{ t().sessions(work.completed | amount) }}</span>
         </app-row>

@@ -1,21 +1,22 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import type { WorkTotals } from '#types/work/work-summary';
 import { workMessages } from '#shared/messages/work/work';
+import { DurationPipe } from '../text/date-pipes';
 import { injectMessages } from '../text/messages';
 import { AmountPipe } from '../text/number-pipes';
 import { Figure } from './figure';
-import { HoursPipe, OnTimePipe } from './work-pipes';
+import { OnTimePipe } from './on-time-pipe';
 
 /** What is paid, in large figures, and the rest beneath. */
 @Component({
   selector: 'app-work-totals',
-  imports: [AmountPipe, Figure, HoursPipe, OnTimePipe],
+  imports: [AmountPipe, DurationPipe, Figure, OnTimePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let work = totals();
     <div class="columns">
       <app-figure class="tone-teal" [label]="t().completed" [value]="work.completed | amount" />
-      <app-figure [label]="t().hours" [value]="work.minutes | hours" />
+      <app-figure [label]="t().hours" [value]="work.minutes | duration" />
     </div>
     <dl class="card facts numeric">
       <div>

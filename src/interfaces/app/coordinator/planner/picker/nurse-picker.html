@@ -23,6 +23,7 @@
         @for (nurse of group.nurses.slice(0, shown()[group.name]); track nurse.nurseId) {
           <app-suggestion-row
             [nurse]="nurse"
+            [several]="several()"
             [disabled]="!mayChoose(nurse)"
             [best]="nurse === best()"
             [current]="nurse.nurseId === options().chosenId"

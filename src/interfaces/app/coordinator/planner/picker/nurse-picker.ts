@@ -64,6 +64,9 @@ export class NursePicker {
   protected readonly query = signal('');
   protected readonly nurses = injectLoader(() => this.ask(this.question()));
   protected readonly best = computed(() => this.nurses.value()?.find(fits));
+  protected readonly several = computed(
+    () => (this.question().sessions ?? this.question().sessionIds)?.length !== 1,
+  );
 
   protected readonly matching = computed(() =>
     (this.nurses.value() ?? []).filter((nurse) =>

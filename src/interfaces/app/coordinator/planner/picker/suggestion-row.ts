@@ -53,6 +53,8 @@ import { ObstaclesPipe } from '../obstacles-pipe';
 })
 export class SuggestionRow {
   readonly nurse = input.required<Suggestion>();
+  /** Whether the added distance covers more than one session. */
+  readonly several = input.required<boolean>();
   readonly disabled = input(false);
   readonly best = input(false);
   readonly current = input(false);
@@ -71,6 +73,6 @@ export class SuggestionRow {
     if (addedKm === null || !fits(this.nurse())) return null;
     const [t, language] = [this.t(), this.language()];
     const load = visitsADay ? t.load(formatNumber(visitsADay, language)) : t.free;
-    return `${t.addedKm(formatNumber(addedKm, language))} · ${load}`;
+    return `${t.addedKm(formatNumber(addedKm, language), this.several())} · ${load}`;
   });
 }

@@ -38,7 +38,9 @@
       <app-badge tone="amber" icon="alert">{{ choice.obstacles | obstacles }}</app-badge>
     }
     @if (choice.addedKm !== null) {
-      <app-badge icon="bike">+{{ choice.addedKm | amount }} km</app-badge>
+      <app-badge icon="bike">{{
+        t().addedKm(choice.addedKm | amount, row().visits.length)
+      }}</app-badge>
     }
     @if (picker().familiarity[choice.familiarity]; as familiarity) {
       <app-badge tone="green" icon="heart">{{ familiarity }}</app-badge>
