@@ -15,10 +15,8 @@ export function trimmerOf(schema: z.core.$ZodType): Trim {
   switch (def.type) {
     case 'object':
       return objectTrimmer(def.shape);
-    case 'array': {
-      const trim = trimmerOf(def.element);
-      return (items) => (items as unknown[]).map(trim);
-    }
+    case 'array':
+      return arrayTrimmer(trimmerOf(def.element));
     case 'nullable':
     case 'optional': {
       const trim = trimmerOf(def.innerType);
@@ -33,14 +31,30 @@ export function trimmerOf(schema: z.core.$ZodType): Trim {
   }
 }
 
+/** Nearly every answer has nothing to drop, and copying it would cost a tenth of a read's time. */
 function objectTrimmer(shape: z.core.$ZodShape): Trim {
-  const fields = Object.entries(shape).map(([name, schema]) => ({ name, trim: trimmerOf(schema) }));
-  // Copies of one blank share its layout, which is what makes them quick to fill and to send.
-  const blank: Fields = Object.fromEntries(fields.map(({ name }) => [name, undefined]));
+  const names = new Set(Object.keys(shape));
+  const nested = Object.entries(shape)
+    .map(([name, schema]) => ({ name, trim: trimmerOf(schema) }))
+    .filter(({ trim }) => trim !== asItIs);
   return (value) => {
-    const trimmed = { ...blank };
-    for (const { name, trim } of fields) trimmed[name] = trim((value as Fields)[name]);
-    return trimmed;
+    let fields = value as Fields;
+    if (!Object.keys(fields).every((name) => names.has(name)))
+      fields = Object.fromEntries(Object.entries(fields).filter(([name]) => names.has(name)));
+    for (const { name, trim } of nested) {
+      const trimmed = trim(fields[name]);
+      if (trimmed !== fields[name]) fields = { ...fields, [name]: trimmed };
+    }
+    return fields;
+  };
+}
+
+function arrayTrimmer(trim: Trim): Trim {
+  if (trim === asItIs) return trim;
+  return (value) => {
+    const items = value as unknown[];
+    const trimmed = items.map(trim);
+    return trimmed.every((item, index) => item === items[index]) ? items : trimmed;
   };
 }
 
