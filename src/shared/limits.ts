@@ -30,6 +30,9 @@ export const limits = {
   birthWeightG: { min: 300, max: 7_000 },
   babyTempC: { min: 34, max: 42 },
 
+  /** One nurse's held reports. An urgent finding on a session that was hers is taken beyond it. */
+  undecidedReports: 100,
+
   planCustomers: 5_000,
   plansAtOnce: 4,
 

@@ -63,10 +63,14 @@ type Ranked = Pick<AttentionItem, 'id' | 'kind' | 'at'>;
 /** Items sort by this text. Trouble that is days away waits behind all of today's. */
 function rankOf({ id, kind, at }: Ranked, now: number): string {
   const canWait = kind !== 'urgent_alert' && Date.parse(at) >= now + STAFFING_HORIZON;
-  return `${canWait ? 1 : 0}${String(worstFirst.indexOf(kind)).padStart(2, '0')} ${at} ${id}`;
+  const when = kind === 'urgent_alert' ? Number.MAX_SAFE_INTEGER - Date.parse(at) : at;
+  return `${canWait ? 1 : 0}${String(worstFirst.indexOf(kind)).padStart(2, '0')} ${when} ${id}`;
 }
 
-/** The items in order, each with its rank; within a kind, the earliest comes first. */
+/**
+ * The items in order, each with its rank. Within a kind the earliest comes first, but the newest
+ * urgent alert does, so that no backlog pushes it off the first page.
+ */
 export function rankItems<Item extends Ranked>(
   items: readonly Item[],
   now: number,

@@ -27,7 +27,7 @@ export class Delivery {
     if (!refusal) return { stage: 'applied', refusal };
     if (entry.kind === 'start') return { stage: 'refused', refusal };
 
-    const holdRefusal = await refusalOf(this.hold(entry));
+    const holdRefusal = await refusalOf(this.hold(entry)).catch(waitIfBacklogged);
     if (!holdRefusal) return { stage: 'held', refusal };
     if (holdRefusal === 'key_reused') return { stage: 'applied', refusal: null };
     return { stage: 'stuck', refusal: holdRefusal };
@@ -91,6 +91,13 @@ export class Delivery {
   private keyed(idempotencyKey: string): { idempotencyKey: string; token: string } {
     return { idempotencyKey, token: this.token };
   }
+}
+
+/** The office must decide some of her reports first. An urgent one behind this must not wait too. */
+function waitIfBacklogged(error: unknown): ProblemCode {
+  const problem = error instanceof ApiFailure ? error.problem : undefined;
+  if (problem?.code === 'too_many_requests' && problem.errors) return problem.code;
+  throw error;
 }
 
 /** The code of a refusal for good, or null on success. */

@@ -23,7 +23,7 @@ export async function loadOwnHeldReports({ db, actor, now }: Context): Promise<O
     .selectFrom('heldReports')
     .leftJoin('customers', 'customers.id', 'heldReports.customerId')
     .select(['reportKey', 'sessionId', 'heldReports.status', 'heldAt', 'decidedAt'])
-    .select(['declineReason', 'erasedAt'])
+    .select(['heldReports.id', 'declineReason', 'erasedAt'])
     .where('heldReports.nurseId', '=', actor.id)
     .where('heldAt', '>', now - HELD_DAYS * DAY)
     .where((held) => held('decidedAt', 'is', null).or('decidedAt', '>', now - DECIDED_DAYS * DAY))
@@ -36,13 +36,17 @@ export async function loadOwnHeldReports({ db, actor, now }: Context): Promise<O
   const sessionIds = rows.map((row) => row.sessionId);
   const alerts = await selectAlerts(db)
     .where('sessionId', 'in', sessionIds)
-    .where('nurseId', '=', actor.id)
+    .where(
+      'heldReportId',
+      'in',
+      rows.map((row) => row.id),
+    )
     .where('level', '=', 'urgent')
     .orderBy('id')
     .execute();
   return {
     reviews: rows
-      .map(({ erasedAt, ...row }) => ({
+      .map(({ id, erasedAt, ...row }) => ({
         ...row,
         heldAt: toIso(row.heldAt),
         decidedAt: toIso(row.decidedAt),
@@ -51,6 +55,7 @@ export async function loadOwnHeldReports({ db, actor, now }: Context): Promise<O
     heldReportAlerts: alerts.map(toAlert).map((alert) => ({
       ...alert,
       customerId: null,
+      acknowledgementNote: null,
       // A weight-loss finding would reveal the birth weight to a nurse with no access.
       findings: alert.findings.filter((finding) => finding.level === 'urgent'),
     })),

@@ -12,9 +12,9 @@ export async function openAlerts({ db }: Work): Promise<AttentionItem[]> {
     .innerJoin('nurses', 'nurses.userId', 'alerts.nurseId')
     .select(['fullName', 'nurses.phone'])
     .where('acknowledgedAt', 'is', null)
-    // `urgent` sorts before `watch`, so a backlog of notes never hides a sick baby.
+    // Urgent before watch, and new before old, so that no backlog hides a sick baby.
     .orderBy('level')
-    .orderBy('raisedAt')
+    .orderBy('raisedAt', 'desc')
     .limit(MOST_ROWS)
     .execute();
   const customers = await db

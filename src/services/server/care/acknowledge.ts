@@ -5,12 +5,15 @@ import { lockSchedule } from '../sessions/schedule';
 import { selectAlerts, toAlert } from './alerts';
 
 export const acknowledgeAlert = command('acknowledgeAlert', {
-  async run(context, { params: { id }, body: { note } }) {
+  async run(context, { params: { id }, body }) {
     const { db, actor, now } = context;
     const { customerId, nurseId } = found(
       await selectAlerts(db).where('id', '=', id).executeTakeFirst(),
     );
-    if (customerId) await lockSchedule(context, { customerIds: [customerId] });
+    const schedule = customerId ? await lockSchedule(context, { customerIds: [customerId] }) : null;
+    // Words about an erased family would outlive its erasure.
+    const note =
+      schedule?.customers.get(customerId ?? '')?.erasedAt == null ? body.note : undefined;
 
     const acknowledged = await db
       .updateTable('alerts')

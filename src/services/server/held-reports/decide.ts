@@ -34,9 +34,10 @@ async function lockUndecided(
   chosenSessionId?: string,
 ): Promise<{ held: HeldReportRow; schedule: Schedule }> {
   const query = context.db.selectFrom('heldReports').selectAll().where('id', '=', id);
-  const { sessionId, nurseId } = found(await query.executeTakeFirst());
+  const { sessionId, customerId, nurseId } = found(await query.executeTakeFirst());
   const schedule = await lockSchedule(context, {
     sessionIds: distinct([sessionId, chosenSessionId]),
+    customerIds: distinct([customerId]),
     nurseIds: [nurseId],
   });
   const held = await query.executeTakeFirstOrThrow();
@@ -156,8 +157,10 @@ export const acceptHeldReport = command('acceptHeldReport', {
 
 export const declineHeldReport = command('declineHeldReport', {
   async run(context, { params, body }) {
-    const { held } = await lockUndecided(context, params.id);
-    const declined = { status: 'declined', declineReason: body.reason } as const;
+    const { held, schedule } = await lockUndecided(context, params.id);
+    // Words about an erased family would outlive its erasure.
+    const erased = schedule.customers.get(held.customerId ?? '')?.erasedAt != null;
+    const declined = { status: 'declined', declineReason: erased ? null : body.reason } as const;
     if (held.customerId) return decide(context, held, declined);
 
     // No family's erasure could ever find this one's notes and photo.

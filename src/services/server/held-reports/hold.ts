@@ -1,8 +1,9 @@
 import { Id, PhotoUrl } from '#types/core/fields';
 import type { RefusedReport } from '#types/held-reports/held-report';
+import { levelOf } from '#lib/care/alerts';
 import { distinct } from '#lib/core/collections';
 import { salvage, withoutWords } from '#lib/held-reports/salvage';
-import { raiseAlert } from '../care/raise';
+import { findingsIn, raiseAlert } from '../care/raise';
 import type { Context } from '../core/context';
 import { record } from '../core/history';
 import { newId } from '../core/ids';
@@ -16,6 +17,7 @@ import { discardPhotos } from '../photos/discard';
 import { earmarkPhoto } from '../photos/earmark';
 import { lockSchedule } from '../sessions/schedule';
 import { passPhotoToSession } from './photo';
+import { refuseIfBacklogged, wasHers } from './standing';
 
 /** The family of any session, whoever its nurse is; for an unknown one, the family named with it. */
 async function lockCustomer(
@@ -85,6 +87,10 @@ export const holdReport = command('holdReport', {
 
     const id = newId();
     const nurseId = actor.id;
+    const judged = { sessionId, nurseId, customer, heldReportId: id, outcome: salvage(body) };
+    const hers = await wasHers(context, sessionId);
+    if (!hers || levelOf(findingsIn(judged)) !== 'urgent') await refuseIfBacklogged(context);
+
     const photoId = erased ? null : await attachIfHers(context, body, id);
     await db
       .insertInto('heldReports')
@@ -100,8 +106,8 @@ export const holdReport = command('holdReport', {
         heldAt: now,
       })
       .execute();
-    const outcome = salvage(body);
-    await raiseAlert(context, { sessionId, nurseId, customer, heldReportId: id, outcome });
+    // An active nurse may name a session that a restore has lost. One who has left rings no phone so.
+    if (hers || actor.active) await raiseAlert(context, judged);
 
     await record(context, { action: 'report_held', subjectId: customer?.id ?? nurseId, nurseId });
     return id;
