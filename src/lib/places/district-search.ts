@@ -4,6 +4,7 @@ import {
   districts,
   HO_CHI_MINH_CITY,
 } from '#shared/places/districts';
+import { formerWards } from '#shared/places/former-wards';
 import { type Ward, wards } from '#shared/places/wards';
 import { fold } from '../text/search';
 
@@ -16,7 +17,7 @@ export interface DistrictMatch {
   district: District;
   /** The ward whose name matched. */
   ward?: Ward;
-  /** The older name that matched, such as "Quận 2". */
+  /** The older name that matched, such as "Quận 2" or the former ward "Thảo Điền". */
   alias?: string;
 }
 
@@ -35,7 +36,8 @@ export function searchDistricts(query: string, provinces: readonly string[]): Di
     const alias = districtAliases[district.code]?.find((name) => matches(name, words));
     return alias ? [{ district, alias }] : [];
   });
-  return [...byOwnName, ...searchWards(words, served)];
+  const found = [...byOwnName, ...searchWards(words, served)];
+  return [...found, ...searchFormerWards(words, served, found)];
 }
 
 /** Province by province. Numbered districts come first, and those that joined the city last. */
@@ -57,12 +59,30 @@ function searchWards(words: string[], served: District[]): DistrictMatch[] {
     .slice(0, MAX_WARD_MATCHES);
 }
 
+/** Leaves out a former ward whose name lives on in the same district. */
+function searchFormerWards(
+  words: string[],
+  served: District[],
+  found: DistrictMatch[],
+): DistrictMatch[] {
+  return formerWards
+    .filter(({ name }) => matches(name, words))
+    .flatMap(({ name, district: code }) => {
+      const district = served.find((candidate) => candidate.code === code);
+      const livesOn = found.some(
+        (match) => match.district === district && fold(match.ward?.name ?? '') === fold(name),
+      );
+      return district && !livesOn ? [{ district, alias: name }] : [];
+    })
+    .slice(0, MAX_WARD_MATCHES);
+}
+
 /** "Q.3", "q3" and "District 3" all mean Quận 3; a leading "Phường" or "Huyện" says nothing. */
 function wordsOf(query: string): string[] {
   return fold(query)
     .trim()
     .replace(/^(?:q|quan|district)\.?\s*0?(?=\d)/, 'quan ')
-    .replace(/^(?:(?:phuong|xa|huyen|quan)\s+|(?:p|q|tp)[.\s]\s*)(?=\p{L})/u, '')
+    .replace(/^(?:(?:phuong|xa|thi tran|huyen|quan)\s+|(?:p|q|tp)[.\s]\s*)(?=\p{L})/u, '')
     .split(/[\s,.]+/)
     .filter(Boolean);
 }

@@ -10,13 +10,13 @@ import {
   Time,
 } from '../core/fields';
 
-/** A mobile, a landline, or a 1800 or 1900 hotline. */
+/** Any number that a customer may have, or a 1800 or 1900 hotline. */
 const OfficePhone = z
   .string()
   .check(
     z.overwrite(normalizePhone),
     z.minLength(1),
-    z.regex(/^(?:0\d{9,10}|1[89]00\d{4,6})$/, 'phone'),
+    z.regex(/^(?:0\d{9,10}|1[89]00\d{4,6}|\+[1-9]\d{7,14})$/, 'phone'),
   );
 
 /** What anyone may know, signed in or not. */

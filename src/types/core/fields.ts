@@ -60,17 +60,27 @@ export function setOf<Item extends z.ZodMiniType>(item: Item): z.ZodMiniArray<It
 
 export const Name = requiredText(limits.nameLength);
 
-/** "+84 91 234 5678", "84912345678" and "091.234.5678" all become "0912345678". */
+/**
+ * The one reader of phone numbers. "+84 91 234 5678", "84912345678" and "091.234.5678" all become
+ * "0912345678", and "0082 10-5550-0123" becomes "+821055500123".
+ */
 export function normalizePhone(typed: string): string {
-  return typed.replace(/[\s.()\-\p{Cf}]/gu, '').replace(/^(?:\+84|0084|84(?=\d{9,10}$))0?/, '0');
+  return typed
+    .normalize('NFKC')
+    .replace(/(?<=\d\s*)\(0\)|[\s.,'’()\p{Pd}−\p{Cf}]/gu, '')
+    .replace(/^tel:/i, '')
+    .replace(/^00(?=[1-9])/, '+')
+    .replace(/^(?:\+84|84(?=\d{9,10}$))0?/, '0');
 }
 
 const TypedPhone = z.string().check(z.overwrite(normalizePhone), z.minLength(1));
 
 export const MobilePhone = TypedPhone.check(z.regex(/^0[35789]\d{8}$/, 'mobile_phone'));
 
-/** A mobile or a landline. */
-export const AnyPhone = TypedPhone.check(z.regex(/^0(?:[35789]\d{8}|2\d{9})$/, 'phone'));
+/** A customer's number: a mobile, a landline, or a foreign one with its country code (E.164). */
+export const AnyPhone = TypedPhone.check(
+  z.regex(/^(?:0[35789]\d{8}|02\d{9}|\+[1-9]\d{7,14})$/, 'phone'),
+);
 
 /** The official code of a former district: `770` is District 3. */
 export const DistrictCode = z.string().check(z.minLength(1), z.regex(/^\d{3}$/, 'district'));

@@ -62,6 +62,7 @@ const sheetCodes = [
   'extra_cells',
   'formula_error',
   'phone_rounded',
+  'retyped',
   'date',
   'month_first',
   'time',

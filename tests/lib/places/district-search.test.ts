@@ -47,3 +47,10 @@ test('every district in the country is found by its own name', () => {
   );
   expect(lost).toEqual([]);
 });
+
+test.each([
+  ['Thảo Điền', '769', 'Thảo Điền'],
+  ['phuong ben nghe', '760', 'Bến Nghé'],
+])('the former ward %s leads to its district, and is not stored', (query, code, alias) => {
+  expect(search(query)).toEqual([{ district: districts.get(code), alias }]);
+});

@@ -3,9 +3,10 @@ import { expect, test } from 'vitest';
 import { AnyPhone, MobilePhone, Name } from '#types/core/fields';
 import { NewCustomer } from '#types/customers/customer';
 import { validate } from '#lib/core/validation';
+import { formatPhone } from '#lib/text/format/numbers';
 
 test('a mobile number is the same however it is typed', () => {
-  const gaps = fc.array(fc.constantFrom('', '', ' ', '.', '-', '\u00a0'), {
+  const gaps = fc.array(fc.constantFrom('', '', ' ', '.', '-', '\u00a0', '\u2011', '–', '\u200b'), {
     minLength: 9,
     maxLength: 9,
   });
@@ -37,6 +38,23 @@ test.each([
 test('a family’s number may be a landline', () => {
   expect(AnyPhone.parse('(028) 3800 0000')).toBe('02838000000');
 });
+
+test.each(['+82 10 5550 0123', '0082-10-5550-0123', '+82 (0)10 5550 0123', '＋８２1055500123'])(
+  'a family may have the foreign number %s, and staff may not',
+  (typed) => {
+    expect(AnyPhone.parse(typed)).toBe('+821055500123');
+    expect(validate(MobilePhone, typed).errors).toEqual([{ field: '', code: 'mobile_phone' }]);
+  },
+);
+
+test.each(['+82 10', '+84 12 345 678', '+0912345678', '821055500123'])('%s is no number', (typed) =>
+  expect(validate(AnyPhone, typed).errors).toEqual([{ field: '', code: 'phone' }]),
+);
+
+test.each(['0912 345 678', '028 3822 9999', '+82 10 5550 0123', '+886 91234 5678'])(
+  '%s is shown as it is read aloud',
+  (shown) => expect(formatPhone(AnyPhone.parse(shown))).toBe(shown),
+);
 
 test('text keeps its spelling, trimmed and in NFC', () => {
   expect(Name.parse(' Đặng Thị Huệ '.normalize('NFD'))).toBe('Đặng Thị Huệ');

@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { AnyPhone } from '#types/core/fields';
 import { shortName, sortNameOf } from '#lib/text/names';
 import { fold, matchesSearch, searchTextOf } from '#lib/text/search';
 
@@ -15,11 +16,22 @@ test.each([
   '+84 912 345',
   '345.678',
   'hue 5678',
+  '\u00D0ặng',
+  '\u0189ặng Hu\u200Bệ',
+  'Ｈｕệ',
+  'B\u043Eng',
+  '0912\u2011345\u2011678',
+  'hue +84 912 345 678',
   ' ',
 ])('“%s” finds Đặng Thị Huệ', (query) => expect(matchesSearch(hue, query)).toBe(true));
 
 test.each(['hue lan', '%', 'h_e', 'h.e', '5679'])('“%s” does not', (query) =>
   expect(matchesSearch(hue, query)).toBe(false),
+);
+
+test.each(['(028) 3822 9999', '+82 10 5550 0123', '0082 10-5550-0123', '(+84) 912.345.678'])(
+  'the number %s is found as it was typed',
+  (typed) => expect(matchesSearch(searchTextOf('Huệ', AnyPhone.parse(typed)), typed)).toBe(true),
 );
 
 test('a name is found by itself in any case and Unicode form', () => {

@@ -14,16 +14,9 @@ export class Unreadable {
 
 export type Reading<Value> = Value | Unreadable;
 
-/** Lower case, without accents or invisible marks, with plain dashes and single spaces. */
+/** Folded, with single spaces. */
 export function plain(cell: string): string {
-  // Most cells are numbers, dates and times, which need none of the slow steps.
-  if (/^[!-~]*$/.test(cell)) return cell.toLowerCase();
-  return fold(cell.normalize('NFKC'))
-    .replaceAll('ð', 'd')
-    .replace(/\p{Cf}/gu, '')
-    .replace(/[\p{Pd}−]/gu, '-')
-    .replace(/\s+/g, ' ')
-    .trim();
+  return fold(cell).replace(/\s+/g, ' ').trim();
 }
 
 /** Letters and digits alone, so that "Q.3", "q 3" and "Q3" are one key. */
@@ -41,7 +34,9 @@ export function spellingOf(name: string): string {
   const words =
     name
       .toLowerCase()
-      .normalize('NFD')
+      .normalize('NFKD')
+      .replace(/[ðɖ]/g, 'đ')
+      .replace(/\p{Cf}/gu, '')
       .match(/[\p{L}\p{M}\d]+/gu) ?? [];
   return words
     .map((word) => fold(word) + (word.match(/[\p{M}đ]/gu) ?? []).sort().join(''))
@@ -49,7 +44,7 @@ export function spellingOf(name: string): string {
 }
 
 export function hasAccents(text: string): boolean {
-  return fold(text) !== text.toLowerCase();
+  return /[\p{M}đðɖ]/iu.test(text.normalize('NFD'));
 }
 
 export function isBlank(cell: string): boolean {

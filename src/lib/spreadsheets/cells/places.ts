@@ -1,4 +1,5 @@
 import { districtAliases, districts, HO_CHI_MINH_CITY } from '#shared/places/districts';
+import { formerWards } from '#shared/places/former-wards';
 import { provinces } from '#shared/places/provinces';
 import { wards } from '#shared/places/wards';
 import { distinct, groupBy } from '../../core/collections';
@@ -15,7 +16,7 @@ interface NamedArea extends Area {
 
 const DISTRICT_WORD =
   /^(?:quan|district|dist|huyen|thanh pho|thi xa|tp|tx|q|h)(?:[. ]+|(?=\d))| (?:district|city)$/;
-const WARD_WORD = /^(?:phuong|xa|dac khu|ward|p)(?:[. ]+|(?=\d))| ward$/;
+const WARD_WORD = /^(?:phuong|xa|thi tran|tt|dac khu|ward|p)(?:[. ]+|(?=\d))| ward$/;
 
 /** "Quận 03", "Q.3" and "3" share one key. */
 function districtKey(name: string): string {
@@ -33,9 +34,12 @@ const districtsByKey = groupBy<NamedArea, string>(
 );
 
 const wardsByKey = groupBy<NamedArea, string>(
-  [...wards.values()].flatMap(({ code, name, districts: covered }) =>
-    covered.map((district) => ({ district, ward: code, name })),
-  ),
+  [
+    ...[...wards.values()].flatMap(({ code, name, districts: covered }) =>
+      covered.map((district) => ({ district, ward: code, name })),
+    ),
+    ...formerWards,
+  ],
   (area) => keyOf(area.name),
 );
 
@@ -71,6 +75,11 @@ function areasNamed(name: string, served: readonly string[]): Area[] {
     : [...asDistrict, ...wardsNamed(name)];
 }
 
+/** Numbered wards are gone, and every district had its own "Phường 5". */
+function isNumberedWard(name: string): boolean {
+  return /^(?:phuong|ward|p)\d+$/.test(keyOf(name));
+}
+
 /** The areas that fit every part of "Phường Bàn Cờ, Q.3, TP.HCM". */
 function areasFitting(cell: string, served: readonly string[]): Area[] {
   const named = districtsByKey.get(districtKey(cell));
@@ -80,8 +89,7 @@ function areasFitting(cell: string, served: readonly string[]): Area[] {
     parts.length > 1 ? provincesByKey.get(districtKey(parts.at(-1) ?? '')) : undefined;
   const [first = [], ...others] = parts
     .slice(0, province ? -1 : undefined)
-    // Numbered wards are gone, and every district had its own "Phường 5".
-    .filter((part) => !/^(?:phuong|ward|p)\d+$/.test(keyOf(part)))
+    .filter((part) => !isNumberedWard(part))
     .map((part) => areasNamed(part, served));
   return first.filter(
     (area) =>
@@ -90,8 +98,10 @@ function areasFitting(cell: string, served: readonly string[]): Area[] {
   );
 }
 
-/** "Q3", "quan 3", "District 3", "Gò Vấp" or a new ward's name, in the provinces served. */
+/** "Q3", "quan 3", "District 3", "Gò Vấp" or a ward's name, new or former, in the provinces served. */
 export function readArea(cell: string, served: readonly string[]): Reading<Area> {
+  // A spreadsheet turns the list "1,10" into the number 1.1, whose digits would be District 11.
+  if (/^\d+\.\d+$/.test(cell.trim())) return new Unreadable('retyped');
   const anywhere = areasFitting(cell, served);
   const areas = anywhere.filter((area) => served.includes(provinceOf(area)));
   const [first] = areas;
@@ -102,7 +112,8 @@ export function readArea(cell: string, served: readonly string[]): Reading<Area>
     const names = codes.map((code) => writeDistrict(code, served));
     return new Unreadable('ambiguous_district', { names });
   }
-  return { district: first.district, ward: areas.length === 1 ? first.ward : undefined };
+  const wardCodes = distinct(areas.flatMap((area) => area.ward ?? []));
+  return { district: first.district, ward: wardCodes.length === 1 ? wardCodes[0] : undefined };
 }
 
 /** "Q1, Q3, Bình Thạnh" or "Q1 Q3". */
@@ -113,10 +124,11 @@ export function readDistricts(cell: string, served: readonly string[]): Reading<
   });
 }
 
-export function readWard(cell: string, district: string | undefined): Reading<string> {
-  return (
-    wardsNamed(cell).find((area) => area.district === district)?.ward ?? new Unreadable('ward')
-  );
+/** The new ward's code, or null for a former ward, which is not stored. */
+export function readWard(cell: string, district: string | undefined): Reading<string | null> {
+  if (isNumberedWard(cell) || /^\d{1,2}$/.test(cell)) return null;
+  const area = wardsNamed(cell).find((named) => named.district === district);
+  return area ? (area.ward ?? null) : new Unreadable('ward');
 }
 
 /** The shortest name that fits no other district served. */

@@ -15,8 +15,13 @@ export function formatNumber(value: number, language: Language, decimals?: numbe
   return format.format(value);
 }
 
-/** "0912 345 678" or "028 3822 1234": grouped as people read them aloud. */
+/** Country codes have three digits, but for these. */
+const FOREIGN = /^\+([17]|2[07]|3[0-469]|4[013-9]|5[1-8]|6[0-6]|8[1246]|9[0-58]|\d{3})(\d+)$/;
+
+/** "0912 345 678", "028 3822 1234" or "+82 10 5550 0123": grouped as people read them aloud. */
 export function formatPhone(phone: string): string {
+  const [, country, national] = FOREIGN.exec(phone) ?? [];
+  if (national) return `+${country} ${national.replace(/(?<=\d\d)(?=(?:\d{4})+$)/g, ' ')}`;
   return phone
     .replace(/^(0\d{3})(\d{3})(\d{3})$/, '$1 $2 $3')
     .replace(/^(0\d{2})(\d{4})(\d{4})$/, '$1 $2 $3')
