@@ -2,7 +2,7 @@ import { expect, onTestFinished, test } from 'vitest';
 import { getMe, setLanguage } from '#types/contract/accounts';
 import { addNurse, getNurse, listNurses } from '#types/contract/nurses';
 import { uploadPhoto } from '#types/contract/photos';
-import { ApiClient } from '#services/device/api/api-client';
+import { apiOver } from '#tests/support/api-client';
 import { setUpCompany } from '#tests/support/company';
 import { jpeg } from '#tests/support/photos';
 import { startServer } from '#tests/support/server';
@@ -12,9 +12,7 @@ async function connected() {
   onTestFinished(server.stop);
   const company = await setUpCompany(server);
   const serverTimes = [];
-  const api = new ApiClient({
-    fetch: server.fetch,
-    serverUrl: '',
+  const api = apiOver(server.fetch, {
     token: () => company.coordinator.token,
     onAnswer: (time) => serverTimes.push(time),
   });
@@ -22,7 +20,7 @@ async function connected() {
 }
 
 function clientOver(fetch, onAnswer) {
-  return new ApiClient({ fetch, serverUrl: '', token: () => 'token', onAnswer });
+  return apiOver(fetch, { token: () => 'token', onAnswer });
 }
 
 test('a call fills in the path and query, and reads the server’s time', async () => {
@@ -78,6 +76,7 @@ test.each([
   ['a Wi-Fi login page', page(200)],
   ['a proxy’s 401 page', page(401)],
   ['a gateway’s error page', page(502)],
+  ['a redirect', () => Object.defineProperty(Response.json({}), 'url', { value: 'http://wifi.test/' })],
   ['a gateway’s own JSON', () => Response.json({ message: 'Forbidden' }, { status: 403 })],
 ])('%s is neither a success nor a refusal, and its clock is ignored', async (_name, answer) => {
   const answers = [];
@@ -105,10 +104,18 @@ test('no network is offline, and silence is a reason to try later', async () => 
   const unplugged = clientOver(() => Promise.reject(new TypeError('Failed to fetch')));
   await expect(unplugged.call(getMe)).rejects.toMatchObject({ kind: 'offline' });
 
-  const silent = clientOver(
-    (_url, { signal }) => new Promise((_, reject) => signal.addEventListener('abort', reject)),
-  );
+  const silent = clientOver(() => new Promise(() => undefined));
   await expect(silent.call(getMe, {}, { timeoutMs: 1 })).rejects.toMatchObject({
     kind: 'try_later',
+  });
+});
+
+test('an upload that a proxy drops is not mistaken for being offline', async () => {
+  const dropped = () => Promise.reject(new TypeError('Failed to fetch'));
+  const proxied = clientOver((_url, { body }) => (body ? dropped() : Response.json({})));
+  const photo = new Blob(['photo']);
+  await expect(proxied.upload(uploadPhoto, photo)).rejects.toMatchObject({ kind: 'cut_off' });
+  await expect(clientOver(dropped).upload(uploadPhoto, photo)).rejects.toMatchObject({
+    kind: 'offline',
   });
 });

@@ -1,8 +1,8 @@
 import { applyEntries } from '#lib/agenda/view';
 import { syncList } from '#lib/outbox/sync-list';
 import { Replica } from '#services/device/agenda/replica';
-import { ApiClient } from '#services/device/api/api-client';
 import { ApiFailure } from '#services/device/api/api-failure';
+import { apiOver } from '../api-client';
 import { createDisk, mount } from './disk';
 import { networks } from './networks';
 
@@ -39,16 +39,11 @@ async function openApp(server, phone, nurse) {
     guard();
     const request = { path: url.replace('/api/v1', ''), init };
     if (init.method !== 'GET') phone.writes.push(`${init.method} ${request.path}`);
-    return phone.network(() => server.fetch(url, { ...init, signal: null }), request);
+    return phone.network(() => server.fetch(url, init), request);
   }
 
   const now = () => server.clock.now() + phone.clockError;
-  const api = new ApiClient({
-    fetch,
-    serverUrl: '',
-    token: () => undefined,
-    onAnswer: () => (phone.clockError = 0),
-  });
+  const api = apiOver(fetch, { onAnswer: () => (phone.clockError = 0) });
   // No lock, as over plain HTTP: the idempotency keys alone must keep two tabs apart.
   const device = { api, now, ...mount(phone.disk, guard), exclusively: (_name, task) => task() };
   const replica = new Replica(device, nurse, () => undefined);

@@ -6,7 +6,7 @@ import {
 } from '#types/contract/operation';
 import type { Page } from '#types/core/paging';
 import { limits } from '#shared/limits';
-import { type CallOptions, exchange, type Exchange, type TransportSettings } from './transport';
+import { type Answer, type CallOptions, exchange, type Exchange, jsonIn, type TransportSettings } from './transport';
 
 const FILE_TIMEOUT_MS = 180_000;
 
@@ -31,7 +31,7 @@ export interface Tagged<Value> {
   etag: string | null;
 }
 
-/** Calls the contract's operations. It knows nothing of Angular, so it also runs in Node. */
+/** Calls the contract's operations. It needs no injector, so it also runs in Node. */
 export class ApiClient {
   constructor(private readonly settings: TransportSettings) {}
 
@@ -39,7 +39,7 @@ export class ApiClient {
     operation: Op,
     ...[request, options]: Arguments<Op>
   ): Promise<ResponseOf<Op>> {
-    return this.send({ ...describe(operation, request), ...options }, readJson<ResponseOf<Op>>);
+    return this.send({ ...describe(operation, request), ...options }, jsonIn<ResponseOf<Op>>);
   }
 
   /** Null if the answer is still the one that `etag` names. */
@@ -48,10 +48,10 @@ export class ApiClient {
     etag: string | null | undefined,
     ...[request, options]: Arguments<Op>
   ): Promise<Tagged<ResponseOf<Op>> | null> {
-    return this.send({ ...describe(operation, request), ...options, etag }, async (response) =>
-      response.status === 304
+    return this.send({ ...describe(operation, request), ...options, etag }, (answer) =>
+      answer.status === 304
         ? null
-        : { value: await readJson<ResponseOf<Op>>(response), etag: response.headers.get('etag') },
+        : { value: jsonIn<ResponseOf<Op>>(answer), etag: answer.headers.get('etag') },
     );
   }
 
@@ -67,7 +67,7 @@ export class ApiClient {
       const pageRequest = { params, query: { limit: limits.pageSize.max, ...query, cursor } };
       const page: Page<ItemOf<Op>> = await this.send(
         { ...describe(operation, pageRequest), ...options },
-        readJson<Page<ItemOf<Op>>>,
+        jsonIn<Page<ItemOf<Op>>>,
       );
       items.push(...page.items);
       cursor = page.nextCursor;
@@ -82,7 +82,7 @@ export class ApiClient {
   ): Promise<ResponseOf<Op>> {
     return this.send(
       { ...describeUpload(operation, file, request), ...options },
-      readJson<ResponseOf<Op>>,
+      jsonIn<ResponseOf<Op>>,
     );
   }
 
@@ -92,7 +92,7 @@ export class ApiClient {
     file: Blob,
     ...[request, options]: Arguments<Op>
   ): Promise<File> {
-    return this.send({ ...describeUpload(operation, file, request), ...options }, readFile);
+    return this.send({ ...describeUpload(operation, file, request), ...options }, fileIn);
   }
 
   /** The answer as a file, under the name that the server gave it. */
@@ -102,7 +102,7 @@ export class ApiClient {
   ): Promise<File> {
     return this.send(
       { ...describe(operation, request), timeoutMs: FILE_TIMEOUT_MS, ...options },
-      readFile,
+      fileIn,
     );
   }
 
@@ -110,12 +110,12 @@ export class ApiClient {
   downloadPath(path: string, options?: CallOptions): Promise<File> {
     // The token goes with the request, so the path must not be able to name another host.
     if (!path.startsWith(`${apiRoot}/`)) return Promise.reject(new RangeError('Not an API path.'));
-    return this.send({ method: 'GET', path, timeoutMs: FILE_TIMEOUT_MS, ...options }, readFile);
+    return this.send({ method: 'GET', path, timeoutMs: FILE_TIMEOUT_MS, ...options }, fileIn);
   }
 
   private send<Result>(
     request: Exchange,
-    read: (response: Response) => Promise<Result>,
+    read: (answer: Answer) => Result,
   ): Promise<Result> {
     return exchange(this.settings, request, read);
   }
@@ -144,15 +144,7 @@ function describeUpload(operation: Operation, file: Blob, request?: object): Exc
   return { ...describe(operation, request), body, timeoutMs: FILE_TIMEOUT_MS };
 }
 
-async function readJson<Value>(response: Response): Promise<Value> {
-  const text = await response.text();
-  const bodyless = !text && [202, 204].includes(response.status);
-  return (bodyless ? undefined : JSON.parse(text)) as Value;
-}
-
-async function readFile(response: Response): Promise<File> {
-  const blob = await response.blob();
-  const disposition = response.headers.get('content-disposition') ?? '';
-  const name = /filename="([^"]+)"/.exec(disposition)?.[1] ?? 'download';
-  return new File([blob], name, { type: blob.type });
+function fileIn({ body, headers }: Answer): File {
+  const name = /filename="([^"]+)"/.exec(headers.get('content-disposition') ?? '')?.[1];
+  return new File([body ?? ''], name ?? 'download', { type: headers.get('content-type') ?? '' });
 }

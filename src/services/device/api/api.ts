@@ -1,9 +1,9 @@
+import { HttpClient } from '@angular/common/http';
 import { inject, Injectable, untracked } from '@angular/core';
 import { Identity } from '../accounts/identity';
 import { Clock } from '../core/clock';
 import { Connectivity } from '../core/connectivity';
 import { ApiClient } from './api-client';
-import { fetchWithProgress } from './fetch-with-progress';
 
 /** Set at build time. The phone apps need it; the web app talks to the server that served it. */
 declare const SERVER_URL: string;
@@ -16,8 +16,8 @@ export class Api extends ApiClient {
     const clock = inject(Clock);
     const connectivity = inject(Connectivity);
     super({
-      fetch: fetchWithProgress,
-      serverUrl: SERVER_URL,
+      http: inject(HttpClient),
+      serverUrl: SERVER_URL || location.origin,
       token: () => untracked(identity.token),
       onAnswer(serverTime) {
         connectivity.report(true);

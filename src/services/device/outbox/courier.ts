@@ -1,12 +1,14 @@
 import type { OutboxEntry, QueuedPhoto } from '#types/outbox/entry';
 import { isUnsent } from '#lib/outbox/entries';
-import { ApiFailure } from '../api/api-failure';
+import { ApiFailure, isCutOff } from '../api/api-failure';
 import { Delivery } from './delivery';
 import type { EntryLog } from './entry-log';
 import type { Author, Phone } from './phone';
 
 /** After this many server errors for one entry, other visits' entries may overtake it. */
 const PATIENCE = 3;
+/** A photo that is cut off this many times in a row waits for the nurse to send it again. */
+const UPLOAD_TRIES = 5;
 
 interface Circumstances {
   epoch(): string | null;
@@ -21,6 +23,7 @@ interface Circumstances {
 export class Courier {
   private readonly delivery: Delivery;
   private readonly serverErrors = new Map<string, number>();
+  private readonly cutOffs = new Map<string, number>();
 
   constructor(
     private readonly phone: Phone,
@@ -43,12 +46,25 @@ export class Courier {
     return this.round('photos', hasPhotoDue, async (entry) => {
       let url = entry.photo?.url;
       if (!url) {
-        const uploaded = await this.delivery.upload(entry, await this.log.photoOf(entry));
+        const uploaded = await this.upload(entry);
         await this.notePhoto(entry, uploaded);
         url = uploaded.url;
       }
       if (url) await this.notePhoto(entry, await this.delivery.attach(entry, url));
     });
+  }
+
+  private async upload(entry: OutboxEntry): Promise<Partial<QueuedPhoto>> {
+    const tries = (this.cutOffs.get(entry.key) ?? 0) + 1;
+    this.cutOffs.delete(entry.key);
+    try {
+      return await this.delivery.upload(entry, await this.log.photoOf(entry));
+    } catch (error) {
+      if (!isCutOff(error)) throw error;
+      if (tries === UPLOAD_TRIES) return { stage: 'refused' };
+      this.cutOffs.set(entry.key, tries);
+      throw error;
+    }
   }
 
   private notePhoto({ key }: OutboxEntry, changes: Partial<QueuedPhoto>): Promise<void> {
@@ -87,6 +103,7 @@ export class Courier {
 
   /** One entry that the server always chokes on must not hold back a day's work. */
   private mayBeOvertaken(attempt: string, error: unknown): error is ApiFailure {
+    if (isCutOff(error)) return true;
     if (!(error instanceof ApiFailure) || !['internal', 'malformed'].includes(error.code ?? ''))
       return false;
     const errors = (this.serverErrors.get(attempt) ?? 0) + 1;
