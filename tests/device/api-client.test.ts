@@ -76,7 +76,10 @@ test.each([
   ['a Wi-Fi login page', page(200)],
   ['a proxy’s 401 page', page(401)],
   ['a gateway’s error page', page(502)],
-  ['a redirect', () => Object.defineProperty(Response.json({}), 'url', { value: 'http://wifi.test/' })],
+  [
+    'a redirect',
+    () => Object.defineProperty(Response.json({}), 'url', { value: 'http://wifi.test/' }),
+  ],
   ['a gateway’s own JSON', () => Response.json({ message: 'Forbidden' }, { status: 403 })],
 ])('%s is neither a success nor a refusal, and its clock is ignored', async (_name, answer) => {
   const answers = [];

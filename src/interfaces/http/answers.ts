@@ -9,7 +9,8 @@ import { NotModified } from './problems';
 export function revalidate(reply: FastifyReply, tag: string): void {
   const etag = `W/"${tag}"`;
   reply.header('etag', etag);
-  if (reply.request.headers['if-none-match'] === etag) throw new NotModified();
+  const { headers } = reply.request;
+  if ((headers['if-none-match'] ?? headers['known-etag']) === etag) throw new NotModified();
 }
 
 /** Makes the function that sends one operation's answers. */

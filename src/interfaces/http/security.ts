@@ -46,6 +46,7 @@ export async function addSecurity(app: FastifyInstance, settings: Settings): Pro
       'content-type',
       'idempotency-key',
       'if-none-match',
+      'known-etag',
       'ngsw-bypass',
     ],
     exposedHeaders: ['content-disposition', 'date', 'etag', 'retry-after', 'x-request-id'],

@@ -70,7 +70,7 @@ export const getMe = operation({
 });
 
 export const setLanguage = operation({
-  summary: 'Choose the language of pushes and downloads',
+  summary: 'Choose the language of this device’s pushes and downloads, and of later sign-ins',
   method: 'PUT',
   path: '/me/language',
   roles,

@@ -74,6 +74,9 @@ export const FieldError = z.object({
 });
 export type FieldError = z.infer<typeof FieldError>;
 
+export const SignOutCause = z.enum(['password_changed', 'by_office', 'unused']);
+export type SignOutCause = z.infer<typeof SignOutCause>;
+
 /** An RFC 9457 problem document. */
 export const Problem = z.object({
   title: z.string(),
@@ -85,6 +88,8 @@ export const Problem = z.object({
   clashes: z.optional(z.array(Clash)),
   /** With `stale`, where a request names several records: those that changed. */
   staleIds: z.optional(z.array(z.string())),
+  /** With `unauthenticated`, if the server knows why the token ended. */
+  signOutCause: z.optional(SignOutCause),
   retryAfterSeconds: z.optional(z.int()),
 });
 export type Problem = z.infer<typeof Problem>;

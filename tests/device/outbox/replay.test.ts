@@ -89,6 +89,26 @@ test('of 100 visits with photos, one refused photo costs only that photo', async
   ]);
 });
 
+test('a photo that a proxy always drops holds up no other, and in the end waits for the nurse', async () => {
+  const { phone, app, sessions, work, record } = await dayWithNoSignal(['09:00', '10:30']);
+  await work(sessions[0], undefined, await jpeg());
+  await work(sessions[1], undefined, await jpeg());
+  let uploads = 0;
+  phone.network = (deliver, { path }) => {
+    if (!path.startsWith('/photos') || !path.includes(sessions[0].id)) return deliver();
+    uploads++;
+    return networks.none();
+  };
+
+  expect(await app.sync()).toMatchObject({ kind: 'cut_off' });
+  expect(await record(sessions[1])).toMatchObject({ photoUrl: expect.any(String) });
+  for (let round = 0; round < 10; round++) await app.sync();
+  expect(uploads).toBe(5);
+  expect(app.lines().filter(({ group }) => group !== 'done')).toMatchObject([
+    { sessionId: sessions[0].id, state: 'photo_refused' },
+  ]);
+});
+
 test('a report saved during a slow upload does not wait for it', async () => {
   const { phone, app, sessions, work, record } = await dayWithNoSignal(['09:00', '10:30']);
   await work(sessions[0], undefined, await jpeg());

@@ -53,6 +53,18 @@ describe('who hears of what', () => {
     expect(await flush()).toEqual([]);
   });
 
+  test('a laptop in English leaves the pushes to the same nurse’s phone in Vietnamese', async () => {
+    const { addNurseWithPhone, addCustomer, withPhone, as, flush } = await pushingCompany();
+    const laptop = await as((await addNurseWithPhone('phone')).id);
+    await withPhone(laptop, 'laptop');
+    await laptop.call('setLanguage', { body: { language: 'en' } });
+    await addCustomer({ sessions: tenDays, publish: true });
+    expect((await flush()).map((message) => shown(message).slice(0, 2))).toEqual([
+      ['laptop', 'New customer: Newborn bathing at home'],
+      ['phone', 'Khách mới: Tắm bé tại nhà'],
+    ]);
+  });
+
   test('an offer that has been taken by then is not announced', async () => {
     const { addNurse, addNurseWithPhone, addCustomer, flush } = await pushingCompany();
     await addNurseWithPhone('slow');

@@ -28,6 +28,7 @@ export class Account {
   /** Takes the answer of any way of signing in. */
   async enter(signedIn: SignedIn): Promise<void> {
     await this.identity.set(signedIn);
+    await this.identity.forgetEnded();
   }
 
   /** Picks up a new role, application step or deactivation. */

@@ -1,10 +1,18 @@
 import { computed, inject, Injectable, signal, untracked } from '@angular/core';
 import { Subject } from 'rxjs';
 import type { SignedIn } from '#types/accounts/account';
-import type { ProblemCode } from '#types/core/problem';
+import type { Problem, SignOutCause } from '#types/core/problem';
 import { DeviceStorage } from '../platform/device-storage';
 
 const KEY = 'identity';
+const ENDED_KEY = 'signedOut';
+
+/** Whom the server signed out of this device, and why. */
+export interface EndedSignIn {
+  accountId: string;
+  phone: string | null;
+  cause?: SignOutCause;
+}
 
 /** The token and whose it is, as kept on the device. Screens use `Account`. */
 @Injectable({ providedIn: 'root' })
@@ -35,9 +43,26 @@ export class Identity {
     if (lostAccess) await this.clearCache();
   }
 
-  noteRefusal(code: ProblemCode): void {
-    if (code === 'unauthenticated') void this.set(null);
+  /** Kept until someone signs in, since the app may be closed before anyone looks at it. */
+  ended(): Promise<EndedSignIn | null> {
+    return this.storage.get<EndedSignIn>(ENDED_KEY);
+  }
+
+  async forgetEnded(): Promise<void> {
+    await this.storage.remove(ENDED_KEY);
+  }
+
+  noteRefusal({ code, signOutCause }: Problem): void {
+    if (code === 'unauthenticated') void this.end(signOutCause);
     if (code === 'inactive' || code === 'forbidden') this.doubted.next();
+  }
+
+  private async end(cause: SignOutCause | undefined): Promise<void> {
+    const last = untracked(this.state);
+    if (!last) return;
+    const ended: EndedSignIn = { accountId: last.id, phone: last.phone, cause };
+    // A full phone is signed out all the same.
+    await Promise.all([this.storage.set(ENDED_KEY, ended).catch(console.warn), this.set(null)]);
   }
 
   private adopt(next: SignedIn | null): boolean {

@@ -38,7 +38,7 @@ export class LanguageChoice {
     await this.storage.set(KEY, language);
   }
 
-  /** The server writes pushes and downloads in it. */
+  /** The server writes this device's pushes and downloads in it. */
   private async tellServer(): Promise<void> {
     await this.api.call(setLanguage, { body: { language: this.current() } });
     await this.account.refresh();

@@ -6,7 +6,14 @@ import {
 } from '#types/contract/operation';
 import type { Page } from '#types/core/paging';
 import { limits } from '#shared/limits';
-import { type Answer, type CallOptions, exchange, type Exchange, jsonIn, type TransportSettings } from './transport';
+import {
+  type Answer,
+  type CallOptions,
+  exchange,
+  type Exchange,
+  jsonIn,
+  type TransportSettings,
+} from './transport';
 
 const FILE_TIMEOUT_MS = 180_000;
 
@@ -113,10 +120,7 @@ export class ApiClient {
     return this.send({ method: 'GET', path, timeoutMs: FILE_TIMEOUT_MS, ...options }, fileIn);
   }
 
-  private send<Result>(
-    request: Exchange,
-    read: (answer: Answer) => Result,
-  ): Promise<Result> {
+  private send<Result>(request: Exchange, read: (answer: Answer) => Result): Promise<Result> {
     return exchange(this.settings, request, read);
   }
 }

@@ -25,7 +25,8 @@ export class Api extends ApiClient {
       },
       onFailure(failure, token) {
         if (failure.kind === 'offline') connectivity.report(false);
-        if (failure.code && token === untracked(identity.token)) identity.noteRefusal(failure.code);
+        if (failure.problem && token === untracked(identity.token))
+          identity.noteRefusal(failure.problem);
       },
     });
   }

@@ -1,4 +1,9 @@
-import { type HttpClient, HttpErrorResponse, HttpEventType, type HttpResponse } from '@angular/common/http';
+import {
+  type HttpClient,
+  HttpErrorResponse,
+  HttpEventType,
+  type HttpResponse,
+} from '@angular/common/http';
 import { catchError, filter, firstValueFrom, type Observable, of, tap, timeout } from 'rxjs';
 import { getCompany } from '#types/contract/company';
 import { apiRoot } from '#types/contract/operation';
@@ -101,7 +106,8 @@ function headersOf({ token, body, idempotencyKey, etag }: Exchange): Record<stri
     ...(token && { authorization: `Bearer ${token}` }),
     ...(typeof body === 'string' && { 'content-type': 'application/json' }),
     ...(idempotencyKey && { 'idempotency-key': idempotencyKey }),
-    ...(etag && { 'if-none-match': etag }),
+    // Not If-None-Match, which also makes Chromium repeat the preflight.
+    ...(etag && { 'known-etag': etag }),
   };
 }
 
@@ -109,7 +115,10 @@ function headersOf({ token, body, idempotencyKey, etag }: Exchange): Record<stri
  * A proxy's 413 has no CORS headers, or closes the connection, so the app sees only a network
  * error. A small request tells that apart from being offline.
  */
-async function explainSilence(settings: TransportSettings, { body }: Exchange): Promise<ApiFailure> {
+async function explainSilence(
+  settings: TransportSettings,
+  { body }: Exchange,
+): Promise<ApiFailure> {
   if (!(body instanceof FormData)) return new ApiFailure('offline');
   const probe = { method: getCompany.method, path: apiRoot + getCompany.path };
   return exchange(settings, probe, jsonIn).then(

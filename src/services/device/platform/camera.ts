@@ -28,6 +28,7 @@ const faults = new Map<unknown, PhotoFault>([
   [CameraErrorCode.NoCameraAvailable, 'no_camera'],
   [CameraErrorCode.InvalidImageData, 'image_damaged'],
   ['User denied access to camera', 'camera_denied'],
+  ['User denied access to photos', 'gallery_denied'],
   ["Device doesn't have a camera available", 'no_camera'],
   ['Unable to resolve camera activity', 'no_camera'],
 ]);
@@ -38,7 +39,9 @@ export class Camera {
   async pick(source: PhotoSource): Promise<Blob | null> {
     try {
       if (source === 'gallery') return await choosePhoto();
-      return await (Capacitor.getPlatform() === 'android' ? takePhotoOnAndroid() : takePhoto());
+      return await (Capacitor.getPlatform() === 'android'
+        ? getJpeg(CameraSource.Camera)
+        : takePhoto());
     } catch (error) {
       if (error instanceof PhotoFailure) throw error;
       const { code, message } = error as Error & { code?: string };
@@ -54,12 +57,13 @@ async function takePhoto(): Promise<Blob> {
 }
 
 /**
- * Android may close the app behind the camera, and only the older `getPhoto` hands its shot to the
- * next start (see `InterruptedShot`). Asked for base64, it also deletes the camera's file.
+ * The older `getPhoto` does two things that its successors do not. It turns the gallery's HEIC into
+ * JPEG, and hands its shot to the next start if Android closed the app behind the camera (see
+ * `InterruptedShot`). Asked for base64, it also deletes the camera's file.
  */
-async function takePhotoOnAndroid(): Promise<Blob> {
+async function getJpeg(source: CameraSource): Promise<Blob> {
   const { base64String = '' } = await CameraPlugin.getPhoto({
-    source: CameraSource.Camera,
+    source,
     resultType: CameraResultType.Base64,
     quality: QUALITY,
     width: photoSides.degree,
@@ -69,6 +73,7 @@ async function takePhotoOnAndroid(): Promise<Blob> {
 }
 
 async function choosePhoto(): Promise<Blob> {
+  if (Capacitor.isNativePlatform()) return getJpeg(CameraSource.Photos);
   const { results } = await CameraPlugin.chooseFromGallery({ quality: QUALITY });
   return readFile(results[0]?.webPath);
 }

@@ -71,7 +71,7 @@ export const redeemCode = useCase(
         .returning('id')
         .executeTakeFirst();
       if (!redeemed) throw new Refusal('wrong_credentials');
-      await endTokens(work, user.id);
+      await endTokens(work, user.id, '', 'password_changed');
       await forgetGuesses(work, 'password', phone);
       return signInAs(work, user.id);
     });
@@ -92,15 +92,19 @@ export const changePassword = useCase('changePassword', async (context, { body }
       .set({ passwordHash, codeHash: null, codeExpiresAt: null })
       .where('id', '=', actor.id)
       .execute();
-    await endTokens({ ...context, db }, actor.id, actor.tokenHash);
+    await endTokens({ ...context, db }, actor.id, actor.tokenHash, 'password_changed');
   });
 });
 
-export const getMe = useCase('getMe', ({ db, actor }) => readMe(db, actor.id));
+export const getMe = useCase('getMe', async ({ db, actor }) => ({
+  ...(await readMe(db, actor.id)),
+  language: actor.language,
+}));
 
 export const setLanguage = command('setLanguage', {
   async run({ db, actor }, { body }) {
     await db.updateTable('users').set(body).where('id', '=', actor.id).execute();
+    await db.updateTable('tokens').set(body).where('hash', '=', actor.tokenHash).execute();
     return actor.id;
   },
 });

@@ -1,4 +1,5 @@
 import DataLoader from 'dataloader';
+import type { SignOutCause } from '#types/core/problem';
 import { lifetimes } from '#shared/limits';
 import { DAY, HOUR } from '#lib/time/vietnam-time';
 import type { Actor, Work } from '../core/context';
@@ -7,11 +8,14 @@ import { digest, newSecret } from '../core/secrets';
 import type { Db } from '../database/database';
 import { writeInPassing } from '../database/maintenance';
 
+const UNUSED_LIFETIME = lifetimes.unusedTokenDays * DAY;
+
 export async function issueToken({ db, now }: Work, userId: string): Promise<string> {
   const token = newSecret(256);
+  const language = db.selectFrom('users').select('language').where('id', '=', userId);
   await db
     .insertInto('tokens')
-    .values({ hash: digest(token), userId, lastUsedAt: now })
+    .values({ hash: digest(token), userId, language, lastUsedAt: now })
     .execute();
   return token;
 }
@@ -27,7 +31,7 @@ export function authenticator(db: Db): (token: string, now: number) => Promise<A
         .selectFrom('tokens')
         .innerJoin('users', 'users.id', 'tokens.userId')
         .leftJoin('nurses', 'nurses.userId', 'tokens.userId')
-        .select(['hash', 'users.id', 'role', 'language', 'active', 'lastUsedAt'])
+        .select(['hash', 'users.id', 'role', 'tokens.language', 'active', 'lastUsedAt'])
         .where('hash', 'in', hashes)
         .execute();
       return hashes.map((hash) => rows.find((row) => row.hash === hash));
@@ -38,8 +42,9 @@ export function authenticator(db: Db): (token: string, now: number) => Promise<A
   return async (token, now) => {
     const tokenHash = digest(token);
     const holder = await holders.load(tokenHash);
-    if (!holder || now - holder.lastUsedAt > lifetimes.unusedTokenDays * DAY)
-      throw new Refusal('unauthenticated');
+    if (!holder) throw await refusalOfEnded(db, tokenHash);
+    if (now - holder.lastUsedAt > UNUSED_LIFETIME)
+      throw new Refusal('unauthenticated', { signOutCause: 'unused' });
 
     if (now - holder.lastUsedAt > HOUR) await markUsed({ db, now }, tokenHash);
     const { id, role, language, active } = holder;
@@ -53,11 +58,35 @@ async function markUsed({ db, now }: Work, hash: string): Promise<void> {
   );
 }
 
+async function refusalOfEnded(db: Db, tokenHash: string): Promise<Refusal> {
+  const signOut = await db
+    .selectFrom('signOuts')
+    .select('cause as signOutCause')
+    .where('tokenHash', '=', tokenHash)
+    .executeTakeFirst();
+  return new Refusal('unauthenticated', signOut);
+}
+
 /** Signs a person out everywhere, except on the device that holds `keptHash`. */
-export async function endTokens({ db }: Work, userId: string, keptHash = ''): Promise<void> {
-  await db
+export async function endTokens(
+  { db, now }: Work,
+  userId: string,
+  keptHash = '',
+  cause: SignOutCause = 'by_office',
+): Promise<void> {
+  const ended = await db
     .deleteFrom('tokens')
     .where('userId', '=', userId)
     .where('hash', '!=', keptHash)
+    .returning('hash')
+    .execute();
+  if (ended.length === 0) return;
+  await db
+    .deleteFrom('signOuts')
+    .where('endedAt', '<', now - UNUSED_LIFETIME)
+    .execute();
+  await db
+    .insertInto('signOuts')
+    .values(ended.map(({ hash }) => ({ tokenHash: hash, cause, endedAt: now })))
     .execute();
 }

@@ -14,6 +14,7 @@ import { ARCHIVE_FORMAT, type Manifest, type Summary } from './archive';
 /** What must not come back with a restore: ways in, and pushes about things long past. */
 export const leftOutOfBackups: readonly string[] = [
   'tokens',
+  'signOuts',
   'setupLinks',
   'counters',
   'jobs',

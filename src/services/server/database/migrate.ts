@@ -2,9 +2,13 @@ import { type Migration, Migrator } from 'kysely';
 import type { Db } from './database';
 import { MigratedPast } from './errors';
 import * as firstRelease from './migrations/0001-first-release/index';
+import * as deviceLanguage from './migrations/0002-device-language';
 
 /** In order. A released migration never changes: a later one follows it. */
-export const migrations: Record<string, Migration> = { '0001-first-release': firstRelease };
+export const migrations: Record<string, Migration> = {
+  '0001-first-release': firstRelease,
+  '0002-device-language': deviceLanguage,
+};
 
 /** The database's format version: how many migrations it has had. */
 export const DATABASE_FORMAT = Object.keys(migrations).length;

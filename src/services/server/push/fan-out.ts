@@ -36,7 +36,6 @@ async function addDeliveries(work: Work, notice: Notice, createdAt: number): Pro
   const devices = await work.db
     .selectFrom('pushTokens')
     .innerJoin('tokens', 'tokens.hash', 'pushTokens.tokenHash')
-    .innerJoin('users', 'users.id', 'tokens.userId')
     .select(['tokenHash', 'language'])
     .where('tokens.userId', 'in', audience.userIds)
     // A sign-out at this moment waits, and then takes its delivery with it.

@@ -61,7 +61,14 @@ function messageOf({ token, title, body, link, channel, tag, ttlMs }: OutgoingPu
     },
     apns: {
       headers: { 'apns-collapse-id': tag, 'apns-expiration': String(expiration) },
-      payload: { aps: { sound: 'default', threadId: channel } },
+      payload: {
+        aps: {
+          sound: 'default',
+          threadId: channel,
+          // Without it, a Focus or the scheduled summary holds an urgent alert back.
+          ...(channel === 'alerts' && { 'interruption-level': 'time-sensitive' }),
+        },
+      },
     },
     webpush: {
       headers: { TTL: String(ttlSeconds), Urgency: 'high' },

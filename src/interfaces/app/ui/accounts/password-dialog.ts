@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { NonNullableFormBuilder } from '@angular/forms';
 import { changePassword } from '#types/contract/accounts';
 import { accountMessages } from '#shared/messages/accounts/entry';
-import { Api } from '#services/device/api/api';
+import { Passwords } from '#services/device/accounts/passwords';
 import { TextField } from '../fields/text-field';
 import { Dialog } from '../overlays/dialog';
 import { DialogRef } from '../overlays/dialogs';
@@ -37,7 +37,7 @@ import { injectMessages } from '../text/messages';
 })
 export class PasswordDialog {
   private readonly dialog = inject(DialogRef);
-  private readonly api = inject(Api);
+  private readonly passwords = inject(Passwords);
   private readonly toasts = inject(Toasts);
   protected readonly t = injectMessages(accountMessages);
 
@@ -48,7 +48,7 @@ export class PasswordDialog {
   protected readonly saving = injectSubmission({
     form: this.form,
     schema: changePassword.body,
-    send: (body) => this.api.call(changePassword, { body }),
+    send: (body) => this.passwords.change({ body }),
     done: () => {
       this.toasts.show(this.t().account.changed);
       this.dialog.close();

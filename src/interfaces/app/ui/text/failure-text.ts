@@ -10,5 +10,6 @@ export function failureText(error: unknown, language: Language): string {
   if (error instanceof StorageFull) return states.storageFull;
   if (!(error instanceof ApiFailure)) return states.unexpected;
   if (error.code) return problemMessages[language][error.code] ?? states.unexpected;
+  if (error.kind === 'cut_off') return states.cutOff;
   return error.kind === 'offline' ? states.noConnection : states.noAnswer;
 }

@@ -3,7 +3,7 @@ import { NonNullableFormBuilder } from '@angular/forms';
 import { redeemCode } from '#types/contract/accounts';
 import { accountMessages } from '#shared/messages/accounts/entry';
 import { Account } from '#services/device/accounts/account';
-import { Api } from '#services/device/api/api';
+import { Passwords } from '#services/device/accounts/passwords';
 import { CompanyStore } from '#services/device/company/company-store';
 import { TextField } from '#interfaces/app/ui/fields/text-field';
 import { Page } from '#interfaces/app/ui/page/page';
@@ -41,7 +41,7 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
   `,
 })
 export class CodePage {
-  private readonly api = inject(Api);
+  private readonly passwords = inject(Passwords);
   private readonly account = inject(Account);
   protected readonly t = injectMessages(accountMessages);
   protected readonly officePhone = inject(CompanyStore).officePhone;
@@ -54,7 +54,7 @@ export class CodePage {
   protected readonly saving = injectSubmission({
     form: this.form,
     schema: redeemCode.body,
-    send: (body) => this.api.call(redeemCode, { body }),
+    send: (body) => this.passwords.redeemCode({ body }),
     done: (signedIn) => this.account.enter(signedIn),
     explain: ({ code }) => (code === 'wrong_credentials' ? this.t().code.wrong : undefined),
   });

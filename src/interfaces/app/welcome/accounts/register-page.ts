@@ -1,13 +1,10 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { NonNullableFormBuilder } from '@angular/forms';
 import { RouterLink } from '@angular/router';
-import type * as z from 'zod/mini';
-import type { SignedIn } from '#types/accounts/account';
-import { register, signIn } from '#types/contract/accounts';
+import { register } from '#types/contract/accounts';
 import { accountMessages } from '#shared/messages/accounts/entry';
 import { Account } from '#services/device/accounts/account';
-import { Api } from '#services/device/api/api';
-import { problemCodeOf } from '#services/device/api/api-failure';
+import { Passwords } from '#services/device/accounts/passwords';
 import { CheckboxField } from '#interfaces/app/ui/fields/checkbox-field';
 import { TextField } from '#interfaces/app/ui/fields/text-field';
 import { Page } from '#interfaces/app/ui/page/page';
@@ -51,7 +48,7 @@ import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages
   styles: '.card { padding-bottom: 4px; }',
 })
 export class RegisterPage {
-  private readonly api = inject(Api);
+  private readonly passwords = inject(Passwords);
   private readonly account = inject(Account);
   private readonly language = injectLanguage();
   protected readonly t = injectMessages(accountMessages);
@@ -64,21 +61,8 @@ export class RegisterPage {
   protected readonly saving = injectSubmission({
     form: this.form,
     schema: register.body,
-    send: (body) => this.register({ ...body, language: this.language() }),
+    send: (body) => this.passwords.register({ body: { ...body, language: this.language() } }),
     done: (signedIn) => this.account.enter(signedIn),
     explain: ({ code }) => (code === 'duplicate' ? this.t().register.taken : undefined),
   });
-
-  /** After a lost reply the number is taken by the applicant's own first try, which her password opens. */
-  private async register(body: z.output<typeof register.body>): Promise<SignedIn> {
-    try {
-      return await this.api.call(register, { body });
-    } catch (error) {
-      if (problemCodeOf(error) !== 'duplicate') throw error;
-      const { phone, password } = body;
-      return this.api.call(signIn, { body: { phone, password } }).catch(() => {
-        throw error;
-      });
-    }
-  }
 }

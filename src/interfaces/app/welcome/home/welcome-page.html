@@ -9,6 +9,7 @@
     {{ t().otherLanguage }}
   </button>
 
+  <app-signed-out-notice />
   <section class="hero">
     <img src="mother-and-baby.svg" alt="" width="360" height="240" />
     <div class="stack words">

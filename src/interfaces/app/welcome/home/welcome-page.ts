@@ -14,11 +14,22 @@ import { Notice } from '#interfaces/app/ui/parts/notice';
 import { serviceIcon } from '#interfaces/app/ui/parts/tone';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
+import { SignedOutNotice } from '../accounts/signed-out-notice';
 import { DemoAccounts } from './demo-accounts';
 
 @Component({
   selector: 'app-welcome-page',
-  imports: [CallLink, DemoAccounts, Disc, Icon, Notice, Page, PhonePipe, RouterLink],
+  imports: [
+    CallLink,
+    DemoAccounts,
+    Disc,
+    Icon,
+    Notice,
+    Page,
+    PhonePipe,
+    RouterLink,
+    SignedOutNotice,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './welcome-page.html',
   styleUrl: './welcome-page.css',

@@ -1,6 +1,7 @@
 import type { Generated } from 'kysely';
 import type { Language, Role } from '#types/accounts/account';
 import type { HistoryAction, HistoryDetails } from '#types/core/history';
+import type { SignOutCause } from '#types/core/problem';
 import type { Json, Moment } from '../columns';
 
 export interface AccountTables {
@@ -11,6 +12,7 @@ export interface AccountTables {
     /** A coordinator's or a nurse's, as the history shows it. */
     name: string | null;
     role: Role;
+    /** The last one chosen on any device: the next sign-in starts with it. */
     language: Generated<Language>;
     passwordHash: string | null;
     codeHash: string | null;
@@ -21,7 +23,9 @@ export interface AccountTables {
     removedAt: Moment | null;
     createdAt: Moment;
   };
-  tokens: { hash: string; userId: string; lastUsedAt: Moment };
+  tokens: { hash: string; userId: string; language: Language; lastUsedAt: Moment };
+  /** Tokens that were ended from elsewhere, so that their devices can be told why. */
+  signOuts: { tokenHash: string; cause: SignOutCause; endedAt: Moment };
   /** Rate limits, shared by all processes. */
   counters: { key: string; count: number; resetAt: Moment };
   idempotencyKeys: {
