@@ -61,6 +61,7 @@ export const applicationDeskMessages = defineMessages({
     ],
     deactivates:
       'Điều dưỡng này sẽ ngừng làm việc ngay. Sau đó hãy giao các ca sắp tới cho người khác.',
+    bookedFor: (time: string) => `Lịch đang hẹn: ${time}`,
     overtaken: 'Hồ sơ này vừa thay đổi. Hãy xem bản mới nhất rồi làm lại.',
   },
   en: {
@@ -122,6 +123,7 @@ export const applicationDeskMessages = defineMessages({
       'We could not reach you',
     ],
     deactivates: 'This nurse is deactivated at once. Hand her coming sessions over afterwards.',
+    bookedFor: (time) => `Now booked for ${time}`,
     overtaken: 'This application has just changed. Check the latest version and try again.',
   },
 });

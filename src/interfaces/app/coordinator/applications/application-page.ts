@@ -102,7 +102,9 @@ export class ApplicationPage {
   }
 
   private async ask(dialog: Type<TransitionDialog>, application: Application): Promise<void> {
-    await this.dialogs.open(dialog, { application });
-    await this.loader.reload();
+    const reload = (): Promise<Application | undefined> =>
+      this.loader.reload().then(this.loader.value);
+    await this.dialogs.open(dialog, { application, reload });
+    await reload();
   }
 }

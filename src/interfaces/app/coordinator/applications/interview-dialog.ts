@@ -17,6 +17,7 @@ import { Notice } from '#interfaces/app/ui/parts/notice';
 import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
+import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { TransitionDialog } from './transition-dialog';
 
 /** The office stays where it is, so its address is typed once. */
@@ -24,14 +25,19 @@ const ADDRESS_KEY = 'interviewAddress';
 
 @Component({
   selector: 'app-interview-dialog',
-  imports: [ChipsField, Dialog, Form, Notice, SubmitButton, TextField],
+  imports: [ChipsField, DayTimePipe, Dialog, Form, Notice, SubmitButton, TextField],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-dialog
-      [heading]="application().interviewAt ? t().moveInterview : t().actions.interview_scheduled"
+      [heading]="seen().interviewAt ? t().moveInterview : t().actions.interview_scheduled"
       [subheading]="application().fullName"
     >
       <form [appForm]="saving">
+        @if (seen().interviewAt; as booked) {
+          <app-notice tone="blue" icon="calendar">{{
+            t().bookedFor(booked | dayTime: 'long')
+          }}</app-notice>
+        }
         <app-chips-field [control]="form.controls.mode" [label]="t().mode" [choices]="modes()" />
         <div class="columns">
           <app-text-field kind="date" [control]="form.controls.day" [label]="t().day" />
@@ -80,7 +86,11 @@ export class InterviewDialog extends TransitionDialog implements OnInit {
     }),
     check: ({ clock }) => (clock ? [] : [{ field: 'clock', code: 'required' }]),
     controls: { interviewAt: 'day', interviewLocation: 'place' },
-    draft: () => `interview.${this.application().id}`,
+    draft: () => {
+      // What was typed before a booking must not come back over it.
+      const { id, interviewAt, version } = this.application();
+      return interviewAt ? `interview.${id}.${version}` : `interview.${id}`;
+    },
     done: async () => {
       const { mode, place } = this.typed();
       if (mode === 'office') await this.storage.set(ADDRESS_KEY, place);

@@ -17,7 +17,7 @@ import { TransitionDialog } from './transition-dialog';
   template: `
     <app-dialog [heading]="t().reject" [subheading]="application().fullName">
       <form [appForm]="saving">
-        @if (application().status === 'contracted') {
+        @if (seen().status === 'contracted') {
           <app-notice tone="amber">{{ t().deactivates }}</app-notice>
         }
         <app-notes-field
@@ -44,7 +44,7 @@ export class RejectDialog extends TransitionDialog {
     done: async ({ userId }) => {
       this.dialog.close();
       // The applicant's page on the roster lists the sessions to hand over.
-      if (this.application().status === 'contracted')
+      if (this.seen().status === 'contracted')
         await this.navigation.forward(`/coordinator/nurses/${userId}`);
     },
   });

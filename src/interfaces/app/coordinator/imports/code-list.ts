@@ -51,7 +51,7 @@ const MOST_SHOWN = 300;
       margin-block: 8px;
     }
     code {
-      font-customer: ui-monospace, 'Roboto Mono', monospace;
+      font-family: ui-monospace, 'Roboto Mono', monospace;
     }
   `,
 })

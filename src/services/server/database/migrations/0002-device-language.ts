@@ -1,22 +1,16 @@
-import type { Kysely } from 'kysely';
+import type { Db } from '../database';
 import { createTable } from './ddl';
 
-interface Tables {
-  users: { id: string; language: string };
-  tokens: { userId: string; language: string };
-}
-
 /** Each signed-in device keeps a language of its own, and can learn why it was signed out. */
-export async function up(db: Kysely<unknown>): Promise<void> {
+export async function up(db: Db): Promise<void> {
   await db.schema
     .alterTable('tokens')
     .addColumn('language', 'text', (column) => column.notNull().defaultTo('vi'))
     .execute();
-  const typed = db as Kysely<Tables>;
-  await typed
+  await db
     .updateTable('tokens')
     .set({ language: 'en' })
-    .where('userId', 'in', typed.selectFrom('users').select('id').where('language', '=', 'en'))
+    .where('userId', 'in', db.selectFrom('users').select('id').where('language', '=', 'en'))
     .execute();
 
   await createTable(db, 'signOuts', {
