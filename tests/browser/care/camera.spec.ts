@@ -27,3 +27,13 @@ test('when Android closes the app behind the camera, it reopens on her form with
   await button(page, 'Lưu và hoàn thành').click();
   await expect.poll(stored).toMatchObject({ babyWeightG: 3200, photoUrl: expect.any(String) });
 });
+
+test('a phone’s gallery is asked for a JPEG, since it may hold HEIC', async ({ company, open }) => {
+  const { nurse, address } = await sessionUnderWay(company);
+  const phone = fakePhone('ios', company.clock);
+  const base64String = (await jpeg(640, 480)).toString('base64');
+  phone.camera = ({ source }) => (source === 'PHOTOS' ? { base64String } : undefined);
+  const page = await open(nurse, `${address}/complete`, { before: phone.install });
+  await button(page, 'Chọn ảnh').click();
+  await expect(button(page, /^Xem lớn/)).toBeVisible();
+});

@@ -70,7 +70,7 @@ function otherPlugins(phone) {
     AppSettings: { open: ({ page }) => void phone.opened.push(page) },
     Camera: {
       takePhoto: () => refusal('Couldn’t take photo.', 'OS-PLUG-CAMR-0003'),
-      getPhoto: () => phone.camera?.() ?? refusal('User denied access to camera'),
+      getPhoto: (options) => phone.camera?.(options) ?? refusal('User denied access to camera'),
     },
     Keyboard: { setAccessoryBarVisible: () => undefined },
     StatusBar: { setStyle: ({ style }) => void (phone.statusBar = style) },

@@ -148,7 +148,11 @@ describe('who hears of what', () => {
 
     const arrivals = [];
     fcm.onMessage = ({ token }) => void arrivals.push(token);
-    expect((await flush()).at(-1).notification.title).toBe('Cảnh báo khẩn');
+    const messages = await flush();
+    expect(messages.at(-1).notification.title).toBe('Cảnh báo khẩn');
+    expect(
+      messages.filter(({ apns }) => apns.payload.aps['interruption-level'] === 'time-sensitive'),
+    ).toEqual([messages.at(-1)]);
     expect(arrivals).toHaveLength(61);
     expect(arrivals.slice(0, 50)).toContain('office');
   });
