@@ -7,10 +7,10 @@ import { termMessages } from '#shared/messages/core/terms';
 import { calendarMessages } from '#shared/messages/time/calendar';
 import { describeAlert } from '../care/describe';
 import { describeDays } from '../leave/describe';
+import { nurseNames } from '../nurses/namesakes';
 import { districtName } from '../places/district-name';
 import { formatClock, formatDay, formatDuration } from '../text/format/dates';
 import { formatNumber } from '../text/format/numbers';
-import { shortName } from '../text/names';
 import { dayOf, daysBetween, MINUTE } from '../time/vietnam-time';
 import { MOST_ROWS } from './rules';
 
@@ -20,10 +20,17 @@ export interface ItemWords {
 }
 
 /** What an item's card says: "Ca 09:45 chưa bắt đầu", "Hải Yến · trễ 27 phút · Trần Thu Hà". */
-export function describeItem(item: AttentionItem, now: number, language: Language): ItemWords {
+export function describeItem(
+  item: AttentionItem,
+  now: number,
+  language: Language,
+  names = nurseNames(),
+): ItemWords {
   const t = attentionMessages[language];
   const today = dayOf(now);
   const time = describeTime(item.at, today, language);
+  const nameOf = (nurse: NurseContact | null): string =>
+    nurse ? names.short(nurse.id, nurse.fullName) : '';
   const uncovered = (sessions: number): string[] => [
     t.uncovered(describeCount(sessions, language)),
     t.firstSession(time),
@@ -97,10 +104,6 @@ export function describeItem(item: AttentionItem, now: number, language: Languag
 
 function words(title: string, details: (string | false | null | undefined)[]): ItemWords {
   return { title, detail: details.filter(Boolean).join(' · ') };
-}
-
-function nameOf(nurse: NurseContact | null): string {
-  return nurse ? shortName(nurse.fullName) : '';
 }
 
 /** Counting stops at the limit. */

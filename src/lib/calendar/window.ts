@@ -21,3 +21,16 @@ export function rowsToFetch(inSight: Rows): Rows {
   const end = (step + Math.ceil(inSight.limit / FETCH_STEP) + 2) * FETCH_STEP;
   return { offset, limit: end - offset };
 }
+
+/** In rem. The least still leaves each visit 24 px for a mouse to hit. */
+export const laneHeights = {
+  day: { least: 1.75, most: 3.375 },
+  week: { least: 3.125, most: 5.5 },
+};
+
+/** A few nurses have tall lanes. Lanes shrink, by whole pixels, so that more nurses are in sight. */
+export function laneHeight(view: keyof typeof laneHeights, room: number, nurses: number): number {
+  const { least, most } = laneHeights[view];
+  const share = Math.floor((room / Math.max(1, nurses)) * 16) / 16;
+  return Math.min(most, Math.max(least, share));
+}

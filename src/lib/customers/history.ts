@@ -3,8 +3,8 @@ import type { HistoryAction, HistoryDetails } from '#types/core/history';
 import type { HistoryEntry } from '#types/customers/history-entry';
 import { type CustomerDeed, historyMessages } from '#shared/messages/customers/history';
 import { distinct } from '../core/collections';
+import { type NurseNames, nurseNames } from '../nurses/namesakes';
 import { formatDay, formatDayTime } from '../text/format/dates';
-import { shortName } from '../text/names';
 import { describeChanges } from './field-changes';
 
 const MOVES_LISTED = 3;
@@ -36,12 +36,13 @@ export function describeHistory(
   entries: readonly HistoryEntry[],
   language: Language,
   sessionId?: string,
+  names = nurseNames(),
 ): HistoryEvent[] {
   const rank = ({ action }: HistoryEntry): number => deedsInOrder.indexOf(action);
   return entries
     .filter((entry) => sessionId !== undefined || isWorthTelling(entry, entries))
     .sort((a, b) => b.at.localeCompare(a.at) || rank(b) - rank(a))
-    .map((entry) => describeEntry(entry, language, sessionId));
+    .map((entry) => describeEntry(entry, language, names, sessionId));
 }
 
 /** A family's history leaves to each visit's what is routine, and what only follows from another deed. */
@@ -53,7 +54,12 @@ function isWorthTelling(entry: HistoryEntry, entries: readonly HistoryEntry[]): 
   );
 }
 
-function describeEntry(entry: HistoryEntry, language: Language, sessionId?: string): HistoryEvent {
+function describeEntry(
+  entry: HistoryEntry,
+  language: Language,
+  names: NurseNames,
+  sessionId?: string,
+): HistoryEvent {
   const words = historyMessages[language];
   const { id, at, action, actorName, details } = entry;
   const sessions = (details.sessions ?? [])
@@ -61,7 +67,7 @@ function describeEntry(entry: HistoryEntry, language: Language, sessionId?: stri
     .sort((a, b) => a.startAt.localeCompare(b.startAt));
   const namesOf = (ids: (string | null | undefined)[]): string =>
     distinct(ids)
-      .map((nurseId) => shortName(entry.nurseNames[nurseId] || words.removed))
+      .map((nurseId) => names.short(nurseId, entry.nurseNames[nurseId] || words.removed))
       .join(', ');
   const nurses = namesOf([details.nurseId, ...sessions.map((session) => session.nurseId)]);
   const replaced = namesOf(

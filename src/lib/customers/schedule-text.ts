@@ -5,10 +5,10 @@ import type { Session } from '#types/sessions/session';
 import { termMessages } from '#shared/messages/core/terms';
 import { scheduleTextMessages } from '#shared/messages/customers/page';
 import { distinct, groupBy } from '../core/collections';
+import { type NurseNames, nurseNames } from '../nurses/namesakes';
 import { isUnfinished } from '../sessions/status';
 import { formatDay, formatSpan } from '../text/format/dates';
 import { formatPhone } from '../text/format/numbers';
-import { shortName } from '../text/names';
 import { spanOf } from '../time/vietnam-time';
 
 export function sessionsToCome(sessions: readonly Session[], now: number): Session[] {
@@ -21,10 +21,13 @@ export function scheduleText(
   sessions: readonly Session[],
   company: Pick<Company, 'name' | 'officePhone'> | null,
   language: Language,
+  names = nurseNames(),
 ): string {
   const words = scheduleTextMessages[language];
   const services = [...groupBy(sessions, (session) => session.service)].map(([service, hers]) =>
-    [termMessages[language].services[service], ...describeSessions(hers, language)].join('\n'),
+    [termMessages[language].services[service], ...describeSessions(hers, language, names)].join(
+      '\n',
+    ),
   );
   return [
     [company?.name, words.title(customer.motherName)].filter(Boolean).join('\n'),
@@ -36,13 +39,18 @@ export function scheduleText(
 }
 
 /** One nurse for all is named once; otherwise each visit names its own. */
-function describeSessions(sessions: readonly Session[], language: Language): string[] {
+function describeSessions(
+  sessions: readonly Session[],
+  language: Language,
+  names: NurseNames,
+): string[] {
   const words = scheduleTextMessages[language];
   const [onlyNurse] = distinct(sessions.map((session) => session.nurseName));
   const shared = sessions.every((session) => session.nurseId === sessions[0]?.nurseId);
   const lines = sessions.map((session) => {
     const label = (session.makeUpFor ? words.makeUp : words.session)(session.number);
-    const nurse = !shared && session.nurseName ? ` (${shortName(session.nurseName)})` : '';
+    const nurse =
+      !shared && session.nurseName ? ` (${names.short(session.nurseId, session.nurseName)})` : '';
     return `• ${label}: ${formatDay(session.startAt, language)}, ${formatSpan(session)}${nurse}`;
   });
   return shared && onlyNurse ? [words.nurse(onlyNurse), ...lines] : lines;

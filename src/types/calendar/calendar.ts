@@ -68,5 +68,8 @@ export const Lane = z.object({
 });
 export type Lane = z.infer<typeof Lane>;
 
+/** How many nurses a request may put at the head of the lanes. */
+export const MOST_LANES_FIRST = 20;
+
 export const LanePage = z.object({ total: z.int(), items: z.array(Lane) });
 export type LanePage = z.infer<typeof LanePage>;

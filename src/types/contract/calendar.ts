@@ -1,8 +1,16 @@
 import * as z from 'zod/mini';
-import { BriefSession, CalendarQuery, CalendarSummary, LanePage } from '../calendar/calendar';
-import { Time, within } from '../core/fields';
+import {
+  BriefSession,
+  CalendarQuery,
+  CalendarSummary,
+  LanePage,
+  MOST_LANES_FIRST,
+} from '../calendar/calendar';
+import { text, Time, within } from '../core/fields';
 import { pageFields, pageOf } from '../core/paging';
 import { operation } from './operation';
+
+const ID_LENGTH = 36;
 
 export const getCalendarSummary = operation({
   summary: 'How many visits some days hold, by state, and their closures',
@@ -21,6 +29,8 @@ export const listCalendarLanes = operation({
   query: z.extend(CalendarQuery, {
     offset: z.optional(z.coerce.number().check(z.int(), ...within({ min: 0, max: 1_000_000 }))),
     limit: pageFields.limit,
+    /** Ids of nurses, joined by commas, whose lanes come before the others. */
+    first: z.optional(text(MOST_LANES_FIRST * (ID_LENGTH + 1))),
   }),
   response: LanePage,
 });

@@ -3,6 +3,7 @@ import { limits } from '#shared/limits';
 import { SignInCode } from '../accounts/account';
 import { ById, text } from '../core/fields';
 import { pageFields, pageOf } from '../core/paging';
+import { Namesake } from '../nurses/namesake';
 import { NewNurse, NurseChanges, NurseProfile, ProfileChanges } from '../nurses/nurse';
 import { operation } from './operation';
 
@@ -45,6 +46,14 @@ export const listNurses = operation({
     ...pageFields,
   }),
   response: pageOf(NurseProfile),
+});
+
+export const listNamesakes = operation({
+  summary: 'The nurses who are called the same as a colleague, with names that tell them apart',
+  method: 'GET',
+  path: '/nurses/namesakes',
+  roles: ['coordinator'],
+  response: z.object({ items: z.array(Namesake) }),
 });
 
 export const getNurse = operation({

@@ -113,3 +113,28 @@ test('a desk that lost the server says so, and recovers by itself', async ({
   await expect(cardOf(page, 'Chưa ai nhận')).toBeVisible();
   await expect(page.getByRole('button', { name: /^09:00–10:00/ })).toBeVisible();
 });
+
+test('every screen of the desk says when alerts cannot arrive, on a failing or a silent server', async ({
+  company,
+  open,
+  setTime,
+}) => {
+  const page = await open(company.coordinator, '/coordinator/customers');
+  const sign = page.getByText('Không nhận được cảnh báo mới');
+  const attention = /\/api\/v1\/attention/;
+  await expect(page.getByRole('heading', { level: 1 })).toBeVisible();
+  await expect(sign).toBeHidden();
+
+  await page.context().route(attention, (route) => route.fulfill({ status: 502 }));
+  await setTime(at('07:01'));
+  await expect(sign).toBeVisible();
+  await expectAccessible(page);
+  await page.context().unroute(attention);
+  await setTime(at('07:02'));
+  await expect(sign).toBeHidden();
+
+  await page.context().route(attention, () => {});
+  await Promise.all([page.waitForRequest(attention), setTime(at('07:03'))]);
+  await setTime(company.clock.now() + 20_000);
+  await expect(sign).toBeVisible();
+});

@@ -53,6 +53,14 @@ test('every nurse has a lane, by given name, and the day is counted by state', a
   });
 });
 
+test('chosen nurses come first, and the rest keep their order from page to page', async () => {
+  const { lanes, lan, yen } = await busyDay();
+  const names = async (query) => (await lanes(query)).map(([name]) => name);
+
+  expect(await names({ first: yen.id })).toEqual(['Yến', 'An', 'Lan']);
+  expect(await names({ first: `${yen.id},nobody,${lan.id}`, offset: 1 })).toEqual(['Lan', 'An']);
+});
+
 test('a filter keeps the matching visits and the nurses who have them', async () => {
   const { coordinator, lanes, lan } = await busyDay();
   const customers = async (filter) =>

@@ -9,6 +9,8 @@ import { ApiFailure } from '../api/api-failure';
 import { poll } from '../core/polling';
 
 const POLL_MS = 5_000;
+/** A request that has hung for this long is as good as failed. */
+const PATIENCE_MS = 15_000;
 const PAGE_SIZE = 20;
 
 /** What needs a coordinator, kept fresh on every screen for as long as one is signed in. */
@@ -22,6 +24,8 @@ export class Attention {
   private readonly answer = signal<Tagged<AttentionPage> | undefined>(undefined);
   private readonly busy = signal(false);
   private readonly error = signal<unknown>(undefined);
+  private readonly overdue = signal(false);
+  private overdueTimer?: ReturnType<typeof setTimeout>;
   private limit = PAGE_SIZE;
   private latest = 0;
 
@@ -29,6 +33,8 @@ export class Attention {
   readonly value = computed(() => this.answer()?.value);
   readonly loading = this.busy.asReadonly();
   readonly failure = this.error.asReadonly();
+  /** The server is failing or silent, so an alert would not get here. */
+  readonly cutOff = computed(() => this.error() !== undefined || this.overdue());
   readonly items = computed(() => this.value()?.items ?? []);
   readonly urgentAlerts = computed(() =>
     this.items().filter((item): item is AlertItem => item.kind === 'urgent_alert'),
@@ -41,6 +47,7 @@ export class Attention {
     poll(() => this.reload(), { everyMs: POLL_MS });
     effect((onCleanup) => {
       this.answer.set(undefined);
+      this.error.set(undefined);
       this.limit = PAGE_SIZE;
       if (!this.coordinatorId()) return;
       void untracked(() => this.reload());
@@ -56,6 +63,7 @@ export class Attention {
     const request = ++this.latest;
     const isCurrent = (): boolean => request === this.latest && asker === this.coordinatorId();
     this.busy.set(true);
+    this.overdueTimer ??= setTimeout(() => this.overdue.set(true), PATIENCE_MS);
     try {
       const query = { limit: this.limit };
       const changed = await this.api.callIfChanged(listAttention, this.answer()?.etag, { query });
@@ -66,13 +74,20 @@ export class Attention {
       if (!(error instanceof ApiFailure)) reportError(error);
       if (isCurrent()) this.error.set(error);
     } finally {
-      if (isCurrent()) this.busy.set(false);
+      if (request === this.latest) this.settle();
     }
   }
 
   async showMore(): Promise<void> {
     this.limit = Math.min(this.limit * 2, limits.pageSize.max);
     await this.reload();
+  }
+
+  private settle(): void {
+    clearTimeout(this.overdueTimer);
+    this.overdueTimer = undefined;
+    this.overdue.set(false);
+    this.busy.set(false);
   }
 
   private pollWhileHidden(): Worker {

@@ -3,6 +3,7 @@ import { type CalendarQuery, NO_NURSE, type SessionState } from '#types/calendar
 import type { DayRange } from '#types/leave/leave';
 import { sessionStatuses } from '#types/sessions/session';
 import { limits } from '#shared/limits';
+import { putFirst } from '#lib/calendar/lane-order';
 import { groupBy } from '#lib/core/collections';
 import { rangeErrors } from '#lib/leave/days';
 import { spanOfDays } from '#lib/time/vietnam-time';
@@ -111,8 +112,12 @@ export const listCalendarLanes = useCase('listCalendarLanes', async (context, { 
   const roster = db.selectFrom('nurses').orderBy('sortName').orderBy('userId');
   // A filter is the costly part, so it runs once, for both the total and the page.
   const all = await roster.select('userId').where(hasLane(context, query)).execute();
-  const ids = all.slice(offset, offset + limit).map((nurse) => nurse.userId);
-  const nurses = await roster
+  const ids = putFirst(
+    all.map((nurse) => nurse.userId),
+    query.first?.split(',') ?? [],
+  ).slice(offset, offset + limit);
+  const nurses = await db
+    .selectFrom('nurses')
     .select(['userId as id', 'fullName', 'phone', 'active', 'availableDays'])
     .where('userId', 'in', ids)
     .execute();
@@ -126,6 +131,7 @@ export const listCalendarLanes = useCase('listCalendarLanes', async (context, { 
     .where('lastDay', '>=', query.firstDay)
     .where('firstDay', '<=', query.lastDay)
     .execute();
+  nurses.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id));
   sessions.sort((a, b) => a.startAt - b.startAt);
   const sessionsByNurse = groupBy(sessions, (session) => session.nurseId);
   const leaveByNurse = groupBy(leave, (days) => days.nurseId);

@@ -1,3 +1,4 @@
+import { tellApart } from '#lib/nurses/namesakes';
 import { mapPage, paginate } from '../core/paging';
 import { command, useCase } from '../core/use-case';
 import { searchIn, toFlag } from '../database/columns';
@@ -32,6 +33,16 @@ export const listNurses = useCase('listNurses', async ({ db }, { query }) => {
     await paginate(nurses, { by: 'sortName', type: 'text', id: 'userId' }, query),
     toProfile,
   );
+});
+
+export const listNamesakes = useCase('listNamesakes', async ({ db }) => {
+  const roster = await db
+    .selectFrom('nurses')
+    .innerJoin('users', 'users.id', 'nurses.userId')
+    .select(['userId as id', 'nurses.fullName', 'nurses.phone'])
+    .where('removedAt', 'is', null)
+    .execute();
+  return { items: tellApart(roster) };
 });
 
 export const getNurse = useCase('getNurse', (context, { params }) =>

@@ -6,6 +6,7 @@ import { Clock } from '#services/device/core/clock';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import type { Look } from '#interfaces/app/ui/parts/tone';
 import { injectLanguage } from '#interfaces/app/ui/text/messages';
+import { DeskNames } from '../nurses/desk-names';
 import { injectNextActions } from './next-actions';
 
 const looks: Record<AttentionKind, Look> = {
@@ -103,6 +104,7 @@ const looks: Record<AttentionKind, Look> = {
 export class AttentionCard {
   readonly item = input.required<AttentionItem>();
 
+  private readonly names = inject(DeskNames);
   private readonly router = inject(Router);
   private readonly language = injectLanguage();
   private readonly now = inject(Clock).now;
@@ -111,7 +113,9 @@ export class AttentionCard {
   protected readonly look = computed(
     (): Look => looks[this.item().kind] ?? { tone: 'grey', icon: 'help' },
   );
-  protected readonly words = computed(() => describeItem(this.item(), this.now(), this.language()));
+  protected readonly words = computed(() =>
+    describeItem(this.item(), this.now(), this.language(), this.names),
+  );
   protected readonly actions = computed(() =>
     this.actionsOf(this.item()).map((action) => ({
       ...action,

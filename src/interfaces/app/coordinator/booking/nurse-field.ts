@@ -1,10 +1,11 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { previewMessages } from '#shared/messages/booking/preview';
 import type { ChosenNurse } from '#lib/booking/rows';
 import { Field } from '#interfaces/app/ui/fields/field';
 import { FieldNote } from '#interfaces/app/ui/fields/field-note';
 import { PickerBox } from '#interfaces/app/ui/fields/picker-box';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { DeskNames } from '../nurses/desk-names';
 import { injectPickNurse } from '../planner/pick-nurse';
 import type { NurseQuestion } from '../planner/picker/nurse-picker';
 
@@ -37,12 +38,14 @@ export class NurseField extends Field<ChosenNurse | null> {
   /** The nurse who is being replaced, and so is not listed. */
   readonly exceptId = input<string | null>();
 
+  private readonly names = inject(DeskNames);
   private readonly pickNurse = injectPickNurse();
   protected override readonly chosen = true;
   protected readonly t = injectMessages(previewMessages);
   protected readonly name = computed(() => {
     const nurse = this.value();
-    return nurse && (nurse.nurseName ?? this.t().nobody);
+    if (!nurse) return null;
+    return nurse.nurseName ? this.names.full(nurse.nurseId, nurse.nurseName) : this.t().nobody;
   });
 
   async pick(): Promise<void> {

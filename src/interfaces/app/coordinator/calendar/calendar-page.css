@@ -23,3 +23,16 @@
     max-width: 56rem;
   }
 }
+
+/* A mouse needs less than a finger, and the lanes get what it leaves. */
+@media (pointer: fine) and (min-width: 992px) {
+  .controls {
+    --target: 2rem;
+  }
+
+  .filling {
+    gap: 8px;
+    height: max(24rem, 100cqh - 8px);
+    margin-block: -6px -16px;
+  }
+}

@@ -7,36 +7,46 @@ import { CallLink } from '#interfaces/app/ui/parts/call-link';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { CutOffBanner } from '../attention/cut-off-banner';
 import { injectAcknowledge } from './acknowledge';
 import { callForAttention } from './call-for-attention';
 
-/** Stands above every coordinator screen for as long as an urgent alert is unacknowledged. */
+/** Stands above every coordinator screen for as long as an urgent alert is open, or none could arrive. */
 @Component({
   selector: 'app-urgent-banner',
-  imports: [CallLink, DayTimePipe, Icon],
+  imports: [CallLink, CutOffBanner, DayTimePipe, Icon],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { role: 'region', '[attr.aria-label]': 't().urgent', '[hidden]': '!items()[0]' },
+  host: { '[hidden]': '!items()[0] && !cutOff()' },
   template: `
     @if (items()[0]; as item) {
-      <app-icon name="warning" />
-      <div class="grow" role="alert">
-        <p class="strong findings">{{ describe(item) }}</p>
-        <p class="whose">
-          @if (items().length > 1) {
-            <span class="strong">{{ t().more(items().length - 1) }}</span> ·
-          }
-          {{ item.customer?.motherName ?? item.nurse.fullName }} ·
-          {{ item.alert.raisedAt | dayTime }}
-        </p>
-      </div>
-      <a class="button plain laptop-only" [appCall]="item.nurse.phone">{{ t().callNurse }}</a>
-      <button type="button" class="button respond" (click)="acknowledge(item)">
-        {{ t().handle }}
-      </button>
+      <section [attr.aria-label]="t().urgent">
+        <app-icon name="warning" />
+        <div class="grow" role="alert">
+          <p class="strong findings">{{ describe(item) }}</p>
+          <p class="whose">
+            @if (items().length > 1) {
+              <span class="strong">{{ t().more(items().length - 1) }}</span> ·
+            }
+            {{ item.customer?.motherName ?? item.nurse.fullName }} ·
+            {{ item.alert.raisedAt | dayTime }}
+          </p>
+        </div>
+        <a class="button plain laptop-only" [appCall]="item.nurse.phone">{{ t().callNurse }}</a>
+        <button type="button" class="button respond" (click)="acknowledge(item)">
+          {{ t().handle }}
+        </button>
+      </section>
     }
+    <app-cut-off-banner />
   `,
   styles: `
     :host {
+      display: block;
+    }
+    section + app-cut-off-banner {
+      --ion-safe-area-top: 0px;
+    }
+    section {
       display: flex;
       align-items: center;
       gap: 10px;
@@ -47,7 +57,7 @@ import { callForAttention } from './call-for-attention';
       font-size: min(1rem, 19px);
       --tone: var(--on-color);
     }
-    :host > .button {
+    section > .button {
       font-size: 0.95em;
     }
     .whose {
@@ -71,7 +81,7 @@ import { callForAttention } from './call-for-attention';
       outline-color: var(--on-color);
     }
     @media (prefers-color-scheme: dark) {
-      :host {
+      section {
         /* The dark theme's red is a pale one for text, and would glare as a ground. */
         --red: #8c1d14;
         --on-color: #ffffff;
@@ -84,6 +94,7 @@ export class UrgentBanner {
 
   protected readonly t = injectMessages(alertMessages);
   protected readonly items = inject(Attention).urgentAlerts;
+  protected readonly cutOff = inject(Attention).cutOff;
   protected readonly acknowledge = injectAcknowledge();
 
   constructor() {

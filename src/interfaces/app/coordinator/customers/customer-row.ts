@@ -1,16 +1,16 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import type { Customer } from '#types/customers/customer';
 import { customerListMessages } from '#shared/messages/customers/page';
 import { describeBaby } from '#lib/care/describe';
 import { babyNamesOf } from '#lib/care/subjects';
-import { shortName } from '#lib/text/names';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import { CustomerBadge } from '#interfaces/app/ui/parts/status-badges';
 import { serviceIcon } from '#interfaces/app/ui/parts/tone';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 import { DistrictPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
+import { DeskNames } from '../nurses/desk-names';
 import { Progress } from './progress';
 
 /** Three lines on a phone, and the columns of a table on a laptop. */
@@ -39,6 +39,7 @@ import { Progress } from './progress';
 export class CustomerRow {
   readonly customer = input.required<Customer>();
 
+  private readonly names = inject(DeskNames);
   private readonly language = injectLanguage();
   protected readonly t = injectMessages(customerListMessages);
   protected readonly icon = computed(() => serviceIcon(this.customer().service));
@@ -48,8 +49,8 @@ export class CustomerRow {
       .join(''),
   );
   protected readonly staffing = computed(() => {
-    const { nurseName, openOfferId, status } = this.customer();
-    if (nurseName) return shortName(nurseName);
+    const { nurseId, nurseName, openOfferId, status } = this.customer();
+    if (nurseName) return this.names.short(nurseId, nurseName);
     if (status === 'cancelled' || status === 'finished') return '';
     return openOfferId ? this.t().published : this.t().noNurse;
   });

@@ -8,7 +8,7 @@
   <dl class="facts">
     <div>
       <dt>{{ t().nurse }}</dt>
-      <dd>{{ held().nurseName }}</dd>
+      <dd>{{ names.full(held().nurseId, held().nurseName) }}</dd>
     </div>
     @for (
       time of [
@@ -53,7 +53,7 @@
       <dl class="facts">
         <div [class.differs]="session.nurseId !== held().nurseId">
           <dt>{{ t().nurse }}</dt>
-          <dd>{{ session.nurseName ?? t().noNurse }}</dd>
+          <dd>{{ names.full(session.nurseId, session.nurseName ?? t().noNurse) }}</dd>
         </div>
         <div [class.differs]="report.startAt && report.startAt !== session.startAt">
           <dt>{{ t().time }}</dt>

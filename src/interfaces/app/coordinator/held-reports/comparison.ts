@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import type { HeldReport } from '#types/held-reports/held-report';
 import { heldReportMessages } from '#shared/messages/held-reports/held-reports';
@@ -9,6 +9,7 @@ import { Photo } from '#interfaces/app/ui/photos/photo';
 import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
+import { DeskNames } from '../nurses/desk-names';
 
 /** A held report beside its session's present state, with the differences marked. The choice goes inside. */
 @Component({
@@ -33,6 +34,7 @@ import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 export class Comparison {
   readonly held = input.required<HeldReport>();
 
+  protected readonly names = inject(DeskNames);
   protected readonly t = injectMessages(heldReportMessages);
   protected readonly invalidValues = computed(() => {
     const { other, ...names } = this.t().fields;

@@ -13,6 +13,7 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { DistrictPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 import { Desk } from '../calendar/desk';
 import { injectOpenSession } from '../calendar/sessions/open-session';
+import { DeskNames } from '../nurses/desk-names';
 import { ClosureMoves } from './closure-moves';
 
 /** One family's visits in a closure. Each opens its own menu, where it can be cancelled. */
@@ -31,7 +32,7 @@ import { ClosureMoves } from './closure-moves';
         </h3>
         <p class="small muted">
           {{ first.service | service: 'short' }} · {{ first.district | district }} ·
-          {{ first.nurse?.fullName ?? calendar().noNurse }}
+          {{ first.nurse ? names.full(first.nurse.id, first.nurse.fullName) : calendar().noNurse }}
         </p>
       </div>
       <div class="cluster grow">
@@ -78,6 +79,7 @@ export class ClosureCustomer {
   readonly closure = input.required<Closure>();
   readonly sessions = input.required<BriefSession[]>();
 
+  protected readonly names = inject(DeskNames);
   private readonly api = inject(Api);
   private readonly moves = inject(ClosureMoves);
   private readonly confirm = injectConfirm();

@@ -67,7 +67,7 @@
             <div class="person">
               <a
                 appRow
-                [heading]="nurse.fullName"
+                [heading]="names.full(nurse.userId, nurse.fullName)"
                 [detail]="nurse.userId === customer.nurseId ? t().mainNurse : t().substitute"
                 [routerLink]="['/coordinator/nurses', nurse.userId]"
               >

@@ -31,6 +31,7 @@ import { stateLook } from '../calendar/sessions/session-look';
 import { SessionOutcome } from '../care/session-outcome';
 import { CustomerDetails } from '../customers/page/customer-details';
 import { CustomerHistory } from '../customers/page/customer-history';
+import { DeskNames } from '../nurses/desk-names';
 import { SessionActions } from './session-actions';
 
 @Component({
@@ -70,6 +71,7 @@ import { SessionActions } from './session-actions';
 export class SessionPage {
   readonly id = input.required<string>();
 
+  protected readonly names = inject(DeskNames);
   private readonly api = inject(Api);
   private readonly now = inject(Clock).now;
   private readonly calendar = injectMessages(deskCalendarMessages);

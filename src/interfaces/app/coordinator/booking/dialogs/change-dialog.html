@@ -45,10 +45,14 @@
             <app-checkbox-field [control]="form.controls.publish" [label]="t().publish" />
           }
           @if (outgoing(); as outgoing) {
-            @let incoming = typed().nurse?.nurseName;
+            @let incoming = typed().nurse;
             <app-checkbox-field
               [control]="form.controls.handover"
-              [label]="incoming ? t().handOver(incoming) : t().release"
+              [label]="
+                incoming && incoming.nurseName
+                  ? t().handOver(names.full(incoming.nurseId, incoming.nurseName))
+                  : t().release
+              "
               [hint]="t().mainNurseNow(outgoing)"
             />
           }

@@ -43,6 +43,7 @@ import type { SendOptions } from '#interfaces/app/ui/saving/action';
 import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { DeskNames } from '../../nurses/desk-names';
 import {
   type Closures,
   loadSessionInSchedule,
@@ -103,6 +104,7 @@ export class ChangeDialog {
   readonly request = input.required<ChangeRequest>();
 
   readonly dialog = inject<DialogRef<boolean>>(DialogRef);
+  protected readonly names = inject(DeskNames);
   private readonly api = inject(Api);
   private readonly toasts = inject(Toasts);
   private readonly nurseField = viewChild(NurseField);
@@ -164,7 +166,8 @@ export class ChangeDialog {
   /** The main nurse whom this change could replace. */
   protected readonly outgoing = computed(() => {
     const [customer, { nurse }] = [this.session.value()?.customer, this.typed()];
-    return nurse && nurse.nurseId !== customer?.nurseId ? customer?.nurseName : null;
+    if (!nurse || !customer?.nurseName || nurse.nurseId === customer.nurseId) return null;
+    return this.names.full(customer.nurseId, customer.nurseName);
   });
 
   /** What the change amounts to, for the button and the toast. */

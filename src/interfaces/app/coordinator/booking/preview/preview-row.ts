@@ -1,12 +1,12 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { previewMessages } from '#shared/messages/booking/preview';
-import { type ChangeRow, changesAnything } from '#lib/booking/rows';
+import { type ChangeRow, changesAnything, type ChosenNurse } from '#lib/booking/rows';
 import { describeClash, describeWarnings } from '#lib/booking/warnings';
 import { formatDayTime } from '#lib/text/format/dates';
-import { shortName } from '#lib/text/names';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { DayPipe, DayTimePipe, SpanPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { DeskNames } from '../../nurses/desk-names';
 import type { ChangePreview } from './preview';
 import { RowEditor } from './row-editor';
 
@@ -49,6 +49,7 @@ export class PreviewRow {
   readonly preview = input.required<ChangePreview>();
   readonly customerId = input.required<string>();
 
+  private readonly names = inject(DeskNames);
   private readonly language = injectLanguage();
   protected readonly t = injectMessages(previewMessages);
   protected readonly editing = computed(() => this.preview().editing() === this.row().key);
@@ -69,11 +70,10 @@ export class PreviewRow {
     const row = this.row();
     const { before, nurseName } = row;
     if (!changesAnything(row)) return before ? this.t().unchanged : this.t().leftOut;
-    const nameOf = (name: string | null): string => (name ? shortName(name) : this.t().nobody);
-    const from = before && row.reassigned ? `${nameOf(before.nurseName)} → ` : '';
+    const from = before && row.reassigned ? `${this.nameOf(before)} → ` : '';
     return [
       before && row.moved && this.t().was(formatDayTime(before.startAt, this.language())),
-      (before ?? nurseName) && from + nameOf(nurseName),
+      (before ?? nurseName) && from + this.nameOf(row),
     ]
       .filter(Boolean)
       .join(' · ');
@@ -81,5 +81,9 @@ export class PreviewRow {
 
   protected skip(skipped: boolean): void {
     this.preview().edit(this.row().key, { skipped });
+  }
+
+  private nameOf({ nurseId, nurseName }: ChosenNurse): string {
+    return nurseName ? this.names.short(nurseId, nurseName) : this.t().nobody;
   }
 }

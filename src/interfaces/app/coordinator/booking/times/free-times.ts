@@ -14,12 +14,12 @@ import { describeAbsence } from '#lib/calendar/describe';
 import { isClosed } from '#lib/packages/expand';
 import { TypedTiming } from '#lib/packages/typed-package';
 import { formatNearDay } from '#lib/text/format/dates';
-import { shortName } from '#lib/text/names';
 import { Api } from '#services/device/api/api';
 import { Clock } from '#services/device/core/clock';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { uniqueId } from '#interfaces/app/ui/parts/unique-id';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { DeskNames } from '../../nurses/desk-names';
 import type { Closures, CustomerSchedule } from '../customer-schedule';
 import { ClockStrip } from './clock-strip';
 import type { Timing, TimingControls } from './timing-fields';
@@ -90,6 +90,7 @@ export class FreeTimes {
   /** Visits that are being moved, whose present times are free. */
   readonly moving = input<readonly { id: string }[]>([]);
 
+  private readonly names = inject(DeskNames);
   private readonly api = inject(Api);
   private readonly clock = inject(Clock);
   private readonly language = injectLanguage();
@@ -117,8 +118,8 @@ export class FreeTimes {
   });
 
   protected readonly heading = computed(() => {
-    const name = this.nurse()?.nurseName;
-    return name ? this.t().of(shortName(name)) : this.t().any;
+    const { nurseId = null, nurseName } = this.nurse() ?? {};
+    return nurseName ? this.t().of(this.names.short(nurseId, nurseName)) : this.t().any;
   });
   protected readonly rows = computed(() =>
     this.opened().days.map((day) => {

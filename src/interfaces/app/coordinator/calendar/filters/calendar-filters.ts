@@ -5,13 +5,13 @@ import { serviceTypes } from '#types/sessions/service';
 import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
 import { termMessages } from '#shared/messages/core/terms';
 import { districtName } from '#lib/places/district-name';
-import { shortName } from '#lib/text/names';
 import { Api } from '#services/device/api/api';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { serviceIcon } from '#interfaces/app/ui/parts/tone';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { DeskNames } from '../../nurses/desk-names';
 import { stateLook } from '../sessions/session-look';
 import { ChoiceDialog } from './choice-dialog';
 import { NurseChooser } from './nurse-chooser';
@@ -54,6 +54,7 @@ export class CalendarFilters {
   readonly filter = input.required<CalendarFilter>();
   readonly changed = output<[FilterName, string | undefined]>();
 
+  private readonly names = inject(DeskNames);
   private readonly api = inject(Api);
   private readonly dialogs = inject(Dialogs);
   private readonly language = injectLanguage();
@@ -74,7 +75,7 @@ export class CalendarFilters {
         nurseId === NO_NURSE
           ? t.noNurse
           : nurse && nurse.userId === nurseId
-            ? shortName(nurse.fullName)
+            ? this.names.short(nurse.userId, nurse.fullName)
             : '',
       district: district && districtName(district, this.language()),
       service: service && this.terms().shortServices[service],

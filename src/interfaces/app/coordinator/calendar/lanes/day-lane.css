@@ -1,6 +1,5 @@
 :host {
   --words-from: var(--names);
-  --inset: 5px;
   position: relative;
   display: flex;
   flex: none;
@@ -14,7 +13,7 @@
 }
 
 :host(.grows) {
-  min-height: calc(var(--stack) * 1.75rem + 2 * var(--inset));
+  min-height: calc(var(--stack) * 1.625rem + 2 * var(--inset));
 }
 
 app-more-sessions {

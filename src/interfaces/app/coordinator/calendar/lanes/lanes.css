@@ -1,5 +1,8 @@
 :host {
-  --names: 7.5rem;
+  --names: 7rem;
+  --inset: 5px;
+  --cell-gap: 3px;
+  --cell-padding: 4px;
   --hour: 4rem;
   --day: 7.75rem;
   display: flex;
@@ -52,6 +55,30 @@
 .alone .row:not(.header) {
   height: auto;
   min-height: 3.375rem;
+}
+
+.dense {
+  --inset: 1.5px;
+  --cell-gap: 1px;
+  --cell-padding: 0 2px;
+}
+
+.dense .header {
+  height: 1.625rem;
+}
+
+.dense .unassigned {
+  min-height: var(--row);
+}
+
+.dense .name {
+  padding-left: 8px;
+  font-size: var(--text-xs);
+  line-height: 1;
+}
+
+.dense.week .name {
+  line-height: 1.25;
 }
 
 .alone .top {

@@ -9,6 +9,7 @@
   role="region"
   tabindex="0"
   [class.week]="isWeek()"
+  [class.dense]="dense()"
   [class.alone]="alone()"
   [attr.aria-label]="t().lanes"
   [attr.aria-busy]="!lanes.value()"
@@ -16,10 +17,14 @@
   [style.--hour.px]="hourWidth()"
   [style.--now]="nowHour()"
   (scroll)="measure()"
+  (pointerenter)="pointedAt.set(true)"
+  (pointerleave)="pointedAt.set(false)"
+  (focusin)="focused.set(true)"
+  (focusout)="focused.set(false)"
 >
   <div class="sheet">
     <div class="top">
-      <div class="row header">
+      <div #header class="row header">
         <div #corner class="name"></div>
         <app-lanes-header [days]="days()" />
       </div>
@@ -52,7 +57,7 @@
             class="row"
             role="group"
             [class.absent]="row.absence"
-            [attr.aria-label]="lane.nurse.fullName"
+            [attr.aria-label]="names.full(lane.nurse.id, lane.nurse.fullName)"
           >
             <button
               type="button"
@@ -61,7 +66,7 @@
               [title]="lane.nurse.fullName"
               (click)="openNurse(lane, firstDay())"
             >
-              <span>{{ shortName(lane.nurse.fullName) }}</span>
+              <span>{{ names.short(lane.nurse.id, lane.nurse.fullName) }}</span>
               @if (row.absence) {
                 <span class="absence">{{ row.absence }}</span>
               }
@@ -89,7 +94,13 @@
 <ng-template #cells let-lane="lane" let-sessions="sessions">
   @if (isWeek()) {
     @for (day of days(); track $index) {
-      <app-week-cell [day]="day" [lane]="lane" [sessions]="sessions" [roomy]="alone()" />
+      <app-week-cell
+        [day]="day"
+        [lane]="lane"
+        [sessions]="sessions"
+        [lines]="dense() ? 2 : 3"
+        [roomy]="alone()"
+      />
     }
   } @else {
     <app-day-lane
@@ -97,7 +108,7 @@
       [day]="firstDay()"
       [lane]="lane"
       [sessions]="sessions"
-      [mostTracks]="alone() ? 30 : 3"
+      [mostTracks]="alone() ? 30 : !dense() ? 3 : lane ? 1 : 2"
     />
   }
 </ng-template>

@@ -18,22 +18,24 @@ import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
 import { isFiltered } from '#lib/calendar/address';
 import { describeAbsence } from '#lib/calendar/describe';
 import { firstHourShown, hourOf } from '#lib/calendar/timeline';
-import { type Rows, rowsToDraw } from '#lib/calendar/window';
+import { laneHeight, laneHeights, type Rows, rowsToDraw } from '#lib/calendar/window';
 import { daysOf } from '#lib/leave/days';
-import { shortName } from '#lib/text/names';
 import { Clock } from '#services/device/core/clock';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { DeskNames } from '../../nurses/desk-names';
 import { DayLane } from './day-lane';
+import { Dragging } from './dragging';
 import { injectLaneWindow, injectUnassigned } from './lane-data';
 import { LanesHeader } from './lanes-header';
 import { injectOpenNurse } from './open-nurse';
 import { WeekCell } from './week-cell';
 
-const ROW_REM = { day: 3.375, week: 5.5 };
 const NARROWEST_HOUR_REM = 3.875;
 const HOURS_IN_SIGHT = 12.5;
+/** Left for the row with no nurse, which grows with what it holds. */
+const UNASSIGNED_REM = 3.5;
 
 /** A lane for each nurse over a day or a week. Only the rows in sight are fetched and drawn. */
 @Component({
@@ -47,22 +49,33 @@ export class Lanes {
   readonly query = input.required<CalendarQuery>();
   readonly unassignedCount = input<number>();
 
+  protected readonly names = inject(DeskNames);
   private readonly clock = inject(Clock);
+  private readonly dragging = inject(Dragging);
+  private readonly byFinger = matchMedia('(pointer: coarse)').matches;
   private readonly language = injectLanguage();
   private readonly scroller = viewChild.required<ElementRef<HTMLElement>>('scroller');
+  private readonly header = viewChild.required<ElementRef<HTMLElement>>('header');
   private readonly corner = viewChild.required<ElementRef<HTMLElement>>('corner');
   private readonly inSight = signal<Rows>(
-    { offset: 0, limit: Math.ceil(innerHeight / (ROW_REM.day * remInPixels())) },
+    { offset: 0, limit: Math.ceil(innerHeight / (laneHeights.day.least * remInPixels())) },
     { equal: (a, b) => a.offset === b.offset && a.limit === b.limit },
   );
 
   protected readonly t = injectMessages(deskCalendarMessages);
   protected readonly openNurse = injectOpenNurse();
-  protected readonly shortName = shortName;
   /** Measured here: in container units, every block would be restyled at each new row. */
   protected readonly hourWidth = signal<number | null>(null);
   private readonly laidOut = computed(() => this.hourWidth() !== null);
-  protected readonly lanes = injectLaneWindow(this.query, this.inSight);
+  /** The height that the nurses' rows share, in rem. */
+  private readonly room = signal(0);
+  private readonly scrolled = computed(() => this.inSight().offset > 0);
+  protected readonly pointedAt = signal(false);
+  protected readonly focused = signal(false);
+  private readonly inUse = computed(
+    () => this.pointedAt() || this.focused() || this.scrolled() || this.dragging.current() !== null,
+  );
+  protected readonly lanes = injectLaneWindow(this.query, this.inSight, this.inUse);
   protected readonly unassigned = injectUnassigned(this.query);
 
   /** What the lanes on screen answer, which lags behind `query` while it loads. */
@@ -74,8 +87,17 @@ export class Lanes {
   protected readonly isWeek = computed(() => this.days().length > 1);
   protected readonly alone = computed(() => this.shown().nurseId !== undefined);
   protected readonly filtered = computed(() => isFiltered(this.shown()));
-  protected readonly rowRem = computed(() => (this.isWeek() ? ROW_REM.week : ROW_REM.day));
   protected readonly total = computed(() => this.lanes.value()?.total ?? 0);
+  protected readonly rowRem = computed(() =>
+    laneHeight(
+      this.isWeek() ? 'week' : 'day',
+      this.byFinger ? Infinity : this.room(),
+      this.total(),
+    ),
+  );
+  protected readonly dense = computed(
+    () => this.rowRem() < laneHeights[this.isWeek() ? 'week' : 'day'].most && !this.alone(),
+  );
   protected readonly nowHour = computed(() =>
     this.firstDay() === this.clock.today() ? hourOf(this.clock.now(), this.firstDay()) : null,
   );
@@ -106,6 +128,10 @@ export class Lanes {
       this.laidOut();
       untracked(() => this.placeScroll());
     });
+    afterRenderEffect(() => {
+      this.rowRem();
+      untracked(() => this.measure());
+    });
   }
 
   protected measure(): void {
@@ -113,6 +139,7 @@ export class Lanes {
     // A page that lies under another has no size, and keeps its rows for the way back.
     if (clientHeight === 0) return;
     const rem = remInPixels();
+    this.room.set((clientHeight - this.header().nativeElement.offsetHeight) / rem - UNASSIGNED_REM);
     const row = this.rowRem() * rem;
     this.hourWidth.set(Math.max(NARROWEST_HOUR_REM * rem, this.roomForHours() / HOURS_IN_SIGHT));
     this.inSight.set({

@@ -79,7 +79,7 @@ app-icon {
   }
 }
 
-/* With one line only, a timeline's block keeps the name and a week's keeps the time. */
+/* With one line only, a timeline's block leaves the time to the hours above it. */
 @container (height < 2rem) {
   .words {
     flex-direction: row;
@@ -92,7 +92,28 @@ app-icon {
 }
 
 @container (height < 2rem) and (width < 7rem) {
-  :host(:not(.timed)) .who {
+  :host(:not(.timed)) .words {
+    padding-inline: 2px 0;
+    font-size: 0.6875rem;
+    letter-spacing: -0.02em;
+  }
+
+  /* Beside the name there is room for one: the time of what is to come, or the icon of a state. */
+  :host(.plain:not(.timed)) app-icon,
+  :host(:not(.plain, .timed)) .clock {
+    display: none;
+  }
+}
+
+@container (height < 2rem) and (width < 3.2rem) {
+  :host(.timed) .words {
+    gap: 0;
+    padding-inline: 2px 0;
+    font-size: 0.6875rem;
+    letter-spacing: -0.02em;
+  }
+
+  :host(.timed.plain) app-icon {
     display: none;
   }
 }

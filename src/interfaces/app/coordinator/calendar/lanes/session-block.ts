@@ -21,6 +21,7 @@ import { Dragging } from './dragging';
     class: 'pressable',
     'aria-haspopup': 'dialog',
     '[class]': '"tone-" + look().tone',
+    '[class.plain]': 'session().state === "scheduled"',
     '[class.dragged]': 'dragging.current()?.session?.id === session().id',
     '[title]': 'label()',
     '[draggable]': 'draggable()',

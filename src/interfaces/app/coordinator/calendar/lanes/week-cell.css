@@ -2,17 +2,20 @@
   display: grid;
   flex: 1 0 var(--day);
   grid-auto-rows: 1.5rem;
-  grid-template-columns: 1fr 1fr;
+  grid-template-columns: minmax(0, 1fr);
   align-content: start;
-  gap: 3px;
+  gap: var(--cell-gap);
   min-width: 0;
-  padding: 4px;
+  padding: var(--cell-padding);
   border-left: 1px solid var(--line);
 }
 
 :host(.roomy) {
   grid-auto-rows: 2.75rem;
-  grid-template-columns: 1fr;
+}
+
+:host(.paired) {
+  grid-template-columns: repeat(2, minmax(0, 1fr));
 }
 
 :host(.absent) {

@@ -7,7 +7,7 @@ import { Dragging } from './dragging';
 import { MoreSessions } from './more-sessions';
 import { SessionBlock } from './session-block';
 
-const PLACES = { crowded: 6, roomy: 16 };
+const ROOMY_PLACES = 16;
 
 /** One day of one lane, in the week. A visit dropped here keeps its time of day. */
 @Component({
@@ -17,6 +17,7 @@ const PLACES = { crowded: 6, roomy: 16 };
   host: {
     '[class.absent]': 'absence()',
     '[class.roomy]': 'roomy()',
+    '[class.paired]': 'paired()',
     '[class.landing]': 'hovered() && dragging.current()',
     '(dragenter)': 'hover($event)',
     '(dragover)': 'hover($event)',
@@ -41,6 +42,8 @@ export class WeekCell {
   /** Null for the visits with no nurse. */
   readonly lane = input.required<Lane | null>();
   readonly sessions = input.required<BriefSession[]>();
+  /** How many lines of visits the row is tall enough for. */
+  readonly lines = input.required<number>();
   /** The lane has the calendar to itself. */
   readonly roomy = input(false);
 
@@ -52,9 +55,12 @@ export class WeekCell {
     return lane && describeAbsence(lane, this.day(), this.language());
   });
   protected readonly all = computed(() => sessionsOn(this.sessions(), this.day()));
+  private readonly freeLines = computed(() => this.lines() - (this.absence() ? 1 : 0));
+  /** Visits share a line only when there are too many for one each. */
+  protected readonly paired = computed(() => !this.roomy() && this.all().length > this.freeLines());
   protected readonly shown = computed(() => {
-    // The reason for an absence takes a line of two places, and "+3" takes one.
-    const places = this.roomy() ? PLACES.roomy : PLACES.crowded - (this.absence() ? 2 : 0);
+    // "+3" takes a place itself.
+    const places = this.roomy() ? ROOMY_PLACES : 2 * this.freeLines();
     return this.all().length > places ? this.all().slice(0, places - 1) : this.all();
   });
 

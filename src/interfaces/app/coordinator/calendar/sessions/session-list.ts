@@ -13,7 +13,6 @@ import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
 import { isFiltered, listStart } from '#lib/calendar/address';
 import { describeWork } from '#lib/calendar/describe';
 import { groupBy } from '#lib/core/collections';
-import { shortName } from '#lib/text/names';
 import { dayOf, spanOf } from '#lib/time/vietnam-time';
 import { Api } from '#services/device/api/api';
 import { Clock } from '#services/device/core/clock';
@@ -24,6 +23,7 @@ import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { injectPagedList } from '#interfaces/app/ui/loading/paged-list';
 import { ClockPipe, DayPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { DeskNames } from '../../nurses/desk-names';
 import { Desk, DESK_POLL } from '../desk';
 import { injectOpenSession } from './open-session';
 import { SessionBadge } from './session-badge';
@@ -111,6 +111,7 @@ import { SessionBadge } from './session-badge';
 export class SessionList {
   readonly query = input.required<CalendarQuery>();
 
+  private readonly names = inject(DeskNames);
   private readonly api = inject(Api);
   private readonly desk = inject(Desk);
   private readonly now = inject(Clock).now;
@@ -145,6 +146,7 @@ export class SessionList {
 
   protected detailOf(session: BriefSession): string {
     const work = describeWork(session, this.language());
-    return session.nurse ? `${shortName(session.nurse.fullName)} · ${work}` : work;
+    const { nurse } = session;
+    return nurse ? `${this.names.short(nurse.id, nurse.fullName)} · ${work}` : work;
   }
 }

@@ -9,7 +9,7 @@
     </div>
     <app-icon-line icon="location">{{ shown.district | district }}</app-icon-line>
     @if (shown.nurse; as nurse) {
-      <app-icon-line icon="person">{{ nurse.fullName }}</app-icon-line>
+      <app-icon-line icon="person">{{ names.full(nurse.id, nurse.fullName) }}</app-icon-line>
     }
   </div>
   @if (changeable()) {

@@ -11,6 +11,7 @@ import { IconLine } from '#interfaces/app/ui/parts/icon-line';
 import { DayPipe, SpanPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { DistrictPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
+import { DeskNames } from '../../nurses/desk-names';
 import { SessionBadge } from './session-badge';
 import { isChangeable } from './session-look';
 
@@ -40,6 +41,7 @@ export class SessionMenu {
   readonly session = input.required<BriefSession>();
 
   readonly dialog = inject<DialogRef<SessionAction>>(DialogRef);
+  protected readonly names = inject(DeskNames);
   protected readonly t = injectMessages(deskCalendarMessages);
   protected readonly words = injectMessages(deskSessionMessages);
   protected readonly changeable = computed(() => isChangeable(this.session()));

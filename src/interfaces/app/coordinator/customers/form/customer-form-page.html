@@ -23,6 +23,7 @@
           />
           <app-text-field kind="phone" [control]="controls.phone" [label]="names().phone" />
           <app-duplicate-phone [phone]="typed().phone" [customerId]="id()" />
+          <app-checkbox-field [control]="controls.consent" [label]="t().consent" />
           <app-text-field
             [control]="controls.address"
             [label]="names().address"
@@ -49,7 +50,6 @@
               [hint]="t().pinLost"
             />
           }
-          <app-checkbox-field [control]="controls.consent" [label]="t().consent" />
         </section>
 
         <div class="stack loose">

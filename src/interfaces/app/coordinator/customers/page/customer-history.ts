@@ -19,6 +19,7 @@ import { injectPagedList } from '#interfaces/app/ui/loading/paged-list';
 import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import type { CustomerSchedule } from '../../booking/customer-schedule';
+import { DeskNames } from '../../nurses/desk-names';
 
 const SHOWN_AT_FIRST = 6;
 
@@ -65,6 +66,7 @@ export class CustomerHistory {
   readonly schedule = input.required<CustomerSchedule>();
   readonly sessionId = input<string>();
 
+  private readonly names = inject(DeskNames);
   private readonly api = inject(Api);
   private readonly language = injectLanguage();
   protected readonly t = injectMessages(historyMessages);
@@ -77,7 +79,7 @@ export class CustomerHistory {
     }),
   );
   protected readonly events = computed(() =>
-    describeHistory(this.history.items(), this.language(), this.sessionId()),
+    describeHistory(this.history.items(), this.language(), this.sessionId(), this.names),
   );
 
   constructor() {

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import type { Customer } from '#types/customers/customer';
 import { customerPageMessages } from '#shared/messages/customers/page';
@@ -10,6 +10,7 @@ import { AddressPipe } from '#interfaces/app/ui/text/address-pipe';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
+import { DeskNames } from '../../nurses/desk-names';
 import { Progress } from '../progress';
 
 @Component({
@@ -40,7 +41,9 @@ import { Progress } from '../progress';
       @if (schedule.nurseId) {
         <app-icon-line icon="person">
           {{ t().mainNurse }}:
-          <a [routerLink]="['/coordinator/nurses', schedule.nurseId]">{{ schedule.nurseName }}</a>
+          <a [routerLink]="['/coordinator/nurses', schedule.nurseId]">{{
+            names.full(schedule.nurseId, schedule.nurseName ?? '')
+          }}</a>
         </app-icon-line>
       }
       <app-icon-line icon="location">
@@ -58,5 +61,6 @@ import { Progress } from '../progress';
 })
 export class CustomerSummary {
   readonly customer = input.required<Customer>();
+  protected readonly names = inject(DeskNames);
   protected readonly t = injectMessages(customerPageMessages);
 }

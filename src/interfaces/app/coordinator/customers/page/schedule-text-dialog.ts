@@ -14,6 +14,7 @@ import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { Segment } from '#interfaces/app/ui/parts/segment';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { DeskNames } from '../../nurses/desk-names';
 
 @Component({
   selector: 'app-schedule-text-dialog',
@@ -38,6 +39,7 @@ export class ScheduleTextDialog {
   readonly sessions = input.required<Session[]>();
 
   readonly dialog = inject(DialogRef);
+  private readonly names = inject(DeskNames);
   private readonly company = inject(CompanyStore).company;
   private readonly toasts = inject(Toasts);
   protected readonly t = injectMessages(scheduleTextMessages);
@@ -50,7 +52,7 @@ export class ScheduleTextDialog {
   protected readonly language = signal<Language>('vi');
   protected readonly refused = signal(false);
   protected readonly text = computed(() =>
-    scheduleText(this.customer(), this.sessions(), this.company(), this.language()),
+    scheduleText(this.customer(), this.sessions(), this.company(), this.language(), this.names),
   );
 
   /** Browsers have no clipboard for a page served over plain HTTP, as in an office network. */

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import type { Customer } from '#types/customers/customer';
 import type { Session } from '#types/sessions/session';
@@ -6,7 +6,6 @@ import { termMessages } from '#shared/messages/core/terms';
 import { customerPageMessages } from '#shared/messages/customers/page';
 import { deskSessionMessages } from '#shared/messages/sessions/desk';
 import { babyNamesOf } from '#lib/care/subjects';
-import { shortName } from '#lib/text/names';
 import { OutcomeView } from '#interfaces/app/ui/care/outcome-view';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { Row } from '#interfaces/app/ui/parts/row';
@@ -14,6 +13,7 @@ import { SessionBadge } from '#interfaces/app/ui/parts/status-badges';
 import { Photo } from '#interfaces/app/ui/photos/photo';
 import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { DeskNames } from '../../nurses/desk-names';
 
 /** One of a family's visits, with its outcome and photo once it has them. */
 @Component({
@@ -76,6 +76,7 @@ export class SessionRow {
   readonly session = input.required<Session>();
   readonly customer = input.required<Customer>();
 
+  private readonly names = inject(DeskNames);
   private readonly t = injectMessages(customerPageMessages);
   private readonly terms = injectMessages(termMessages);
   protected readonly words = injectMessages(deskSessionMessages);
@@ -83,11 +84,11 @@ export class SessionRow {
     babyNamesOf(this.customer(), this.session().service),
   );
   protected readonly detail = computed(() => {
-    const { number, makeUpFor, service, nurseName } = this.session();
+    const { number, makeUpFor, service, nurseId, nurseName } = this.session();
     return [
       number > 0 && (makeUpFor ? this.t().makeUp : this.t().sessionNumber(number)),
       service !== this.customer().service && this.terms().shortServices[service],
-      nurseName ? shortName(nurseName) : this.words().noNurse,
+      nurseName ? this.names.short(nurseId, nurseName) : this.words().noNurse,
     ]
       .filter(Boolean)
       .join(' · ');

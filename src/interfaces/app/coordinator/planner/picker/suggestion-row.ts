@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, input, output } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import type { Suggestion } from '#types/planner/plan';
 import { nursePickerMessages } from '#shared/messages/planner/nurse-picker';
 import { fits, mayBeChosen } from '#lib/planner/choice';
@@ -7,6 +7,7 @@ import { Badge } from '#interfaces/app/ui/parts/badge';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import { Row } from '#interfaces/app/ui/parts/row';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { DeskNames } from '../../nurses/desk-names';
 import { ObstaclesPipe } from '../obstacles-pipe';
 
 @Component({
@@ -17,7 +18,7 @@ import { ObstaclesPipe } from '../obstacles-pipe';
     <button
       type="button"
       appRow
-      [heading]="nurse().nurseName"
+      [heading]="names.full(nurse().nurseId, nurse().nurseName)"
       [detail]="reasons()"
       [disabled]="disabled()"
       (click)="chosen.emit()"
@@ -60,6 +61,7 @@ export class SuggestionRow {
   readonly current = input(false);
   readonly chosen = output();
 
+  protected readonly names = inject(DeskNames);
   private readonly language = injectLanguage();
   protected readonly t = injectMessages(nursePickerMessages);
 

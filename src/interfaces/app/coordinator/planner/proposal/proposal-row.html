@@ -22,11 +22,9 @@
 
 <button
   appPickerBox
-  [text]="row().choice?.nurseName"
+  [text]="nurseName()"
   [placeholder]="t().choose"
-  [attr.aria-label]="
-    t().nurseFor(row().customerName) + ': ' + (row().choice?.nurseName ?? t().choose)
-  "
+  [attr.aria-label]="t().nurseFor(row().customerName) + ': ' + (nurseName() ?? t().choose)"
   (click)="changeNurse.emit()"
 ></button>
 

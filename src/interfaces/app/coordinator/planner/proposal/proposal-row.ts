@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, input, output } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import { nursePickerMessages } from '#shared/messages/planner/nurse-picker';
 import { proposalMessages } from '#shared/messages/planner/proposal';
@@ -10,6 +10,7 @@ import { Badge } from '#interfaces/app/ui/parts/badge';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { AmountPipe } from '#interfaces/app/ui/text/number-pipes';
 import { DistrictPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
+import { DeskNames } from '../../nurses/desk-names';
 import { ObstaclesPipe } from '../obstacles-pipe';
 
 @Component({
@@ -24,9 +25,14 @@ export class ProposalRow {
   readonly changeNurse = output();
   readonly toggled = output();
 
+  private readonly names = inject(DeskNames);
   private readonly language = injectLanguage();
   protected readonly t = injectMessages(proposalMessages);
   protected readonly picker = injectMessages(nursePickerMessages);
+  protected readonly nurseName = computed(() => {
+    const { choice } = this.row();
+    return choice && this.names.full(choice.nurseId, choice.nurseName);
+  });
 
   /** "09:00–10:00" over "T3 05/01", or "10 ca · 09:00" over "T3 05/01 – T5 14/01". */
   protected readonly when = computed(() => {
