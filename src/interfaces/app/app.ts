@@ -17,19 +17,17 @@ import { homeOf } from '#lib/accounts/home';
 import { Account } from '#services/device/accounts/account';
 import { Lifecycle } from '#services/device/platform/lifecycle';
 import { WantedAddress } from './ui/accounts/access';
-import { ToastOutlet } from './ui/overlays/toast-outlet';
 import { Toasts } from './ui/overlays/toasts';
 import { Navigation } from './ui/page/navigation';
 import { injectMessages } from './ui/text/messages';
 
 @Component({
   selector: 'app-root',
-  imports: [IonApp, IonRouterOutlet, ToastOutlet],
+  imports: [IonApp, IonRouterOutlet],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <ion-app>
       <ion-router-outlet />
-      <app-toast-outlet />
     </ion-app>
   `,
 })

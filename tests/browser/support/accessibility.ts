@@ -7,7 +7,9 @@ const WCAG_22_AA = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 /** Runs axe on what is on screen, once it has loaded. */
 export async function expectAccessible(page) {
-  await expect(page.locator('app-skeleton:visible, .ion-page-invisible')).toHaveCount(0);
+  await expect(
+    page.locator('app-skeleton:visible, .ion-page-invisible, [data-settling]'),
+  ).toHaveCount(0);
   if (await page.evaluate(() => !window.axe)) await page.evaluate(AXE);
   expect(await page.evaluate(violationsOf, WCAG_22_AA)).toEqual([]);
 }

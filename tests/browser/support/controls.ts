@@ -14,4 +14,23 @@ export const heading = byRole('heading');
 /** Text on the page in front, since Ionic keeps the pages behind it. */
 export const shown = (scope, text) => scope.getByText(text).filter({ visible: true });
 
-export const topDialog = (page) => page.getByRole('dialog').last();
+/** The sheets, alerts and action sheets that are open. */
+export const dialogs = (page) =>
+  page.locator(':is(ion-modal, ion-alert, ion-action-sheet):not([data-leaving])').visible();
+
+export const topDialog = (page) => dialogs(page).last();
+
+export const toast = (page) => page.locator('ion-toast').visible().last();
+
+/** The element that a role finds inside these has no text of its own: theirs is slotted. */
+export const row = (scope, hasText) => scope.locator('ion-item', { hasText }).visible();
+export const card = (scope, hasText) => scope.locator('ion-card', { hasText }).visible();
+
+/** Picks an option of an `app-select-field`. */
+export async function choose(scope, label, option) {
+  const select = scope.locator('app-select-field', { hasText: label }).locator('ion-select');
+  await select.visible().click();
+  const list = select.page().locator('ion-popover');
+  await radio(list, option).click();
+  await list.waitFor({ state: 'detached' });
+}

@@ -14,7 +14,7 @@ const REQUEST_FAILURE = /^Failed to load resource/;
  * A browser profile whose storage holds `stored`, as the app would have left it. Other options go
  * to Playwright. Its time zone is far from Vietnam's, so that a slip into local time shows.
  */
-export async function openDevice(browser, { baseURL, screen, stored, onError, ...options }) {
+export async function openDevice(browser, { baseURL, screen, stored, onError, mode, ...options }) {
   const localStorage = Object.entries(stored)
     .filter(([, value]) => value !== undefined)
     .map(([key, value]) => ({ name: `CapacitorStorage.${key}`, value: JSON.stringify(value) }));
@@ -35,6 +35,7 @@ export async function openDevice(browser, { baseURL, screen, stored, onError, ..
   });
   // Under tsx, as in the scripts, the functions sent to the page call its helper `__name`.
   await context.addInitScript('window.__name = (value) => value');
+  if (mode) await context.addInitScript((mode) => (window.Ionic = { config: { mode } }), mode);
   await context.addInitScript(keepDateSubclasses);
   await context.addInitScript(countTaps);
   return context;

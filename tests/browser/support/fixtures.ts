@@ -18,6 +18,9 @@ export const test = base.extend({
   /** For `startServer`: `test.use({ serverOptions: { env } })`. */
   serverOptions: [{}, { option: true }],
 
+  /** Ionic's look, `md` or `ios`. `IONIC_MODE=ios` runs any test as on an iPhone. */
+  mode: [process.env.IONIC_MODE ?? 'md', { option: true }],
+
   /** The real server on an empty database, serving the built app at `server.url`. */
   server: async ({ serverOptions }, use) => {
     const server = await startServer({ appFolder: resolve('dist/app'), ...serverOptions });
@@ -43,7 +46,7 @@ export const test = base.extend({
   },
 
   /** `open(nurse, '/nurse/offers', { screen, language })` gives her page; `open(null)` a visitor's. */
-  open: async ({ browser, server, devices }, use) => {
+  open: async ({ browser, server, devices, mode }, use) => {
     await use(async (person, path = '/', { language, before, ...options } = {}) => {
       const identity = person
         ? { ...(await person.call('getMe')), token: person.token }
@@ -51,6 +54,7 @@ export const test = base.extend({
       const context = await openDevice(browser, {
         baseURL: server.url,
         screen: identity?.role === 'coordinator' ? 'laptop' : 'phone',
+        mode,
         stored: { identity, language },
         onError: (error) => devices.errors.push(error),
         ...options,

@@ -11,8 +11,7 @@ export function sidewaysOverflow(page) {
     const { clientWidth } = document.documentElement;
     // A dialog's parts scroll up and down, which makes their `overflow-x` read `auto` as well.
     const isStrip = (element) =>
-      /auto|scroll/.test(getComputedStyle(element).overflowX) &&
-      !element.matches('dialog > .frame > *');
+      /auto|scroll/.test(getComputedStyle(element).overflowX) && !element.matches('app-dialog > *');
     const isInStrip = ({ parentElement: parent }) =>
       parent !== null && (isStrip(parent) || isInStrip(parent));
     const sticksOut = (element) => {

@@ -1,4 +1,4 @@
-import { button, topDialog } from '../support/controls';
+import { button, dialogs as openDialogs, topDialog } from '../support/controls';
 import { expect, expectAccessible } from '../support/fixtures';
 import { sidewaysOverflow } from '../support/layout';
 
@@ -31,6 +31,6 @@ async function expectSound(page) {
 async function closeDialogs(page) {
   await expect(async () => {
     await page.keyboard.press('Escape');
-    expect(await page.getByRole('dialog').count()).toBe(0);
+    expect(await openDialogs(page).count()).toBe(0);
   }).toPass({ intervals: [0] });
 }

@@ -1,6 +1,6 @@
 html {
   background: var(--ground);
-  font-customer: var(--ion-font-customer);
+  font-family: var(--ion-font-family);
   accent-color: var(--teal);
 }
 
@@ -91,6 +91,14 @@ hr {
 
 [tabindex='-1']:focus-visible {
   outline: none;
+}
+
+ion-icon {
+  flex: none;
+  width: 1.25em;
+  height: 1.25em;
+  vertical-align: -0.25em;
+  --ionicon-stroke-width: 36px;
 }
 
 /* Shows until the app has started. */

@@ -75,28 +75,6 @@
   background: var(--tone-soft);
 }
 
-/* One card of rows with a hairline between them. */
-.list {
-  display: flex;
-  flex-direction: column;
-  overflow: hidden;
-  border: 1px solid var(--line);
-  border-radius: var(--radius);
-  background: var(--surface);
-}
-
-.list:empty {
-  display: none;
-}
-
-.list > * + * {
-  border-top: 1px solid var(--line);
-}
-
-.list :focus-visible {
-  outline-offset: -3px;
-}
-
 /* Names and values: <dl class="facts"><div><dt>…</dt><dd>…</dd></div></dl> */
 .facts {
   display: grid;
@@ -188,29 +166,18 @@ details.card[open] > summary::after {
   }
 }
 
-/* A role's frame: an optional side menu, then the pages above the tab bar. */
-.shell.ion-page {
-  flex-direction: row;
-}
-
-.shell-main {
-  display: flex;
-  flex: 1;
-  flex-direction: column;
-  min-width: 0;
-}
-
-.shell-pages {
-  position: relative;
-  flex: 1;
-}
-
 /* A banner above the pages clears the status bar for them. */
-.shell-main:has(> app-urgent-banner:not([hidden])) {
+app-urgent-banner:not([hidden]) ~ app-tabs {
   --page-inset-top: 0px;
 }
 
+/* An inner page with a main action has the bottom of the screen to itself. */
+ion-tabs:has(.ion-page:not(.ion-page-hidden) > app-page.inner > ion-footer .slot > *)
+  > ion-tab-bar {
+  display: none;
+}
+
 /* The tab bar clears the home indicator, so the page above it need not. */
-.shell-main:has(app-tab-bar.shown) {
+ion-tabs:has(> ion-tab-bar:not([hidden])) app-page:not(.inner) {
   --page-inset-bottom: 0px;
 }

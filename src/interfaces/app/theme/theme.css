@@ -2,6 +2,10 @@
 @import '@ionic/angular/css/structure.css';
 @import './tokens.css';
 @import './base.css';
+@import './ionic/variables.css';
+@import './ionic/buttons.css';
+@import './ionic/lists.css';
+@import './ionic/fields.css';
+@import './ionic/overlays.css';
 @import './layout.css';
-@import './buttons.css';
-@import './fields.css';
+@import './legacy.css';

@@ -35,12 +35,6 @@
   --radius-sm: 12px;
   --target: 48px;
   --main-target: 56px;
-
-  --ion-font-customer: -apple-system, Roboto, 'Segoe UI', system-ui, sans-serif;
-  --ion-background-color: var(--ground);
-  --ion-text-color: var(--text);
-  --ion-color-primary: var(--teal);
-  --ion-color-primary-contrast: var(--on-color);
 }
 
 @media (prefers-color-scheme: dark) {

@@ -1,7 +1,7 @@
 import { computed, inject, type Signal } from '@angular/core';
 import { navigationMessages } from '#shared/messages/core/navigation';
 import { Attention } from '#services/device/attention/attention';
-import type { Tab } from '#interfaces/app/ui/page/tab-bar';
+import type { Tab } from '#interfaces/app/ui/page/tabs';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 
 export interface Places {

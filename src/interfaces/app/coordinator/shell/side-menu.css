@@ -1,13 +1,10 @@
 :host {
   display: flex;
-  flex: none;
+  flex: 1;
   flex-direction: column;
   gap: 2px;
-  width: min(14.5rem, 30vw);
   padding: 16px 12px 12px;
   overflow-y: auto;
-  border-right: 1px solid var(--line);
-  background: var(--surface);
 }
 
 .brand {
@@ -21,45 +18,29 @@
   line-height: 1.2;
 }
 
-a {
-  display: flex;
+ion-item {
+  --min-height: var(--target);
+  --padding-start: 12px;
+  --inner-padding-end: 8px;
   flex: none;
-  align-items: center;
-  gap: 12px;
-  min-height: var(--target);
-  padding: 4px 12px;
   border-radius: var(--radius-sm);
-  color: var(--text);
-  text-decoration: none;
 }
 
-a[aria-current] {
-  background-color: var(--teal-soft);
-  color: var(--teal);
-  font-weight: 700;
+:host ion-item > ion-label {
+  font-weight: 400;
 }
 
-.count {
-  min-width: 1.5em;
-  padding: 1px 6px;
-  border-radius: 1em;
-  background: var(--red);
-  color: var(--on-color);
-  font-size: var(--text-xs);
+.current {
+  --background: var(--teal-soft);
+  --color: var(--teal);
+}
+
+:host .current > ion-label {
   font-weight: 700;
-  text-align: center;
 }
 
 .account {
-  gap: 10px;
+  --padding-start: 6px;
   margin-top: auto;
-  padding: 8px 6px;
   font-size: 0.9375rem;
-  font-weight: 500;
-  line-height: 1.25;
-}
-
-.account .small {
-  display: block;
-  font-weight: 400;
 }

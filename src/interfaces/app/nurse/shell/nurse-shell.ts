@@ -1,22 +1,15 @@
 import { ChangeDetectionStrategy, Component, computed } from '@angular/core';
-import { IonRouterOutlet } from '@ionic/angular/ion-router-outlet';
 import { navigationMessages } from '#shared/messages/core/navigation';
-import { type Tab, TabBar } from '#interfaces/app/ui/page/tab-bar';
+import { type Tab, Tabs } from '#interfaces/app/ui/page/tabs';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { preloadOfflineScreens } from '../outbox/preload';
 import { dropStaleSessionDrafts } from './stale-drafts';
 
 @Component({
   selector: 'app-nurse-shell',
-  imports: [IonRouterOutlet, TabBar],
+  imports: [Tabs],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  template: `
-    <div class="shell-main">
-      <div class="shell-pages"><ion-router-outlet /></div>
-      <app-tab-bar [tabs]="tabs()" />
-    </div>
-  `,
-  host: { class: 'shell' },
+  template: '<app-tabs [tabs]="tabs()" [homeOf]="homeOf" />',
 })
 export class NurseShell {
   private readonly t = injectMessages(navigationMessages);
@@ -32,4 +25,8 @@ export class NurseShell {
     preloadOfflineScreens();
     dropStaleSessionDrafts();
   }
+
+  protected readonly homeOf = (path: string): string =>
+    this.tabs().find((tab) => path.startsWith(tab.path))?.path ??
+    (path.startsWith('/nurse/sessions') ? '/nurse/schedule' : '/nurse/profile');
 }

@@ -1,24 +1,24 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
+import { IonCheckbox } from '@ionic/angular/ion-checkbox';
 import { Field } from './field';
 import { FieldNote } from './field-note';
 
 @Component({
   selector: 'app-checkbox-field',
-  imports: [FieldNote],
+  imports: [FieldNote, IonCheckbox],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <label class="check">
-      <input
-        type="checkbox"
-        [checked]="value()"
-        [disabled]="disabled()"
-        [attr.aria-invalid]="!!error()"
-        [attr.aria-describedby]="noteId"
-        (change)="change(!value())"
-      />
-      <span>{{ label() }} <ng-content /></span>
-    </label>
-    <app-field-note [id]="noteId" [error]="error()" [hint]="hint()" />
+    <ion-checkbox
+      labelPlacement="end"
+      justify="start"
+      [checked]="value()"
+      [disabled]="disabled()"
+      [attr.aria-invalid]="!!error()"
+      (ionChange)="change($event.detail.checked)"
+    >
+      {{ label() }} <ng-content />
+    </ion-checkbox>
+    <app-field-note [error]="error()" [hint]="hint()" />
   `,
 })
 export class CheckboxField extends Field<boolean> {}

@@ -1,17 +1,19 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { IonChip } from '@ionic/angular/ion-chip';
 import { toggled } from '#lib/core/toggled';
 import type { Choice } from '../parts/choice';
 import { Icon } from '../parts/icon';
+import { Chip } from '../parts/chip';
 import { Field } from './field';
 import { FieldNote } from './field-note';
 
 /** One choice among chips, or several if the control holds a list. */
 @Component({
   selector: 'app-chips-field',
-  imports: [FieldNote, Icon],
+  imports: [Chip, FieldNote, Icon, IonChip],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <fieldset [disabled]="disabled()" [attr.aria-describedby]="noteId">
+    <fieldset [attr.role]="many() ? null : 'radiogroup'" [attr.aria-describedby]="noteId">
       <legend class="field-label">
         {{ label() }}
         @if (optional()) {
@@ -20,21 +22,20 @@ import { FieldNote } from './field-note';
       </legend>
       <div class="cluster">
         @for (choice of choices(); track choice.value) {
-          <label class="chip">
-            <input
-              class="covering-input"
-              [type]="many() ? 'checkbox' : 'radio'"
-              [name]="id"
-              [checked]="has(choice)"
-              (click)="choose(choice)"
-            />
+          <ion-chip
+            appChip
+            [attr.role]="many() ? 'checkbox' : 'radio'"
+            [attr.aria-checked]="has(choice)"
+            [disabled]="disabled()"
+            (click)="choose(choice)"
+          >
             @if (many() && has(choice)) {
-              <app-icon name="check" />
+              <ion-icon name="check" />
             } @else if (choice.icon) {
-              <app-icon [name]="choice.icon" />
+              <ion-icon [name]="choice.icon" />
             }
             {{ choice.label }}
-          </label>
+          </ion-chip>
         }
       </div>
     </fieldset>

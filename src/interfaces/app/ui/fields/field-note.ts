@@ -9,7 +9,7 @@ import { Icon } from '../parts/icon';
   host: { class: 'small', '[hidden]': '!error() && !hint()' },
   template: `
     @if (error()) {
-      <p class="error" role="alert"><app-icon name="alert" /> {{ error() }}</p>
+      <p class="error" role="alert"><ion-icon name="alert" /> {{ error() }}</p>
     } @else {
       <p class="muted">{{ hint() }}</p>
     }

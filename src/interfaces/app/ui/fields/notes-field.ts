@@ -1,13 +1,15 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { IonChip } from '@ionic/angular/ion-chip';
 import { hasPhrase, togglePhrase } from '#lib/text/phrases';
 import { Icon } from '../parts/icon';
+import { Chip } from '../parts/chip';
 import { Field } from './field';
 import { TextField } from './text-field';
 
 /** A note or a reason, with phrases that one tap writes into it. */
 @Component({
   selector: 'app-notes-field',
-  imports: [Icon, TextField],
+  imports: [Chip, Icon, IonChip, TextField],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { '[class.has-error]': 'false' },
   template: `
@@ -22,17 +24,12 @@ import { TextField } from './text-field';
     >
       <div class="cluster" role="group" [attr.aria-label]="words().phrases">
         @for (phrase of phrases(); track phrase) {
-          <button
-            type="button"
-            class="chip"
-            [attr.aria-pressed]="has(phrase)"
-            (click)="toggle(phrase)"
-          >
+          <ion-chip appChip [attr.aria-pressed]="has(phrase)" (click)="toggle(phrase)">
             @if (has(phrase)) {
-              <app-icon name="check" />
+              <ion-icon name="check" />
             }
             {{ phrase }}
-          </button>
+          </ion-chip>
         }
       </div>
     </app-text-field>

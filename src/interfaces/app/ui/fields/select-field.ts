@@ -1,55 +1,53 @@
-import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { IonSelect } from '@ionic/angular/ion-select';
+import { IonSelectOption } from '@ionic/angular/ion-select-option';
 import type { Choice } from '../parts/choice';
-import { Icon } from '../parts/icon';
 import { Field } from './field';
 import { FieldNote } from './field-note';
 
-/** One choice from a list too long for chips, in the platform's own picker. */
+/** One choice from a list too long for chips. */
 @Component({
   selector: 'app-select-field',
-  imports: [FieldNote, Icon],
+  imports: [FieldNote, IonSelect, IonSelectOption],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <label class="field-label" [for]="id">{{ label() }}</label>
-    <div class="field-box">
-      <select
-        #list
-        [id]="id"
+    <span class="field-label" aria-hidden="true">{{ label() }}</span>
+    <div class="field-box" [class.invalid]="error()">
+      <ion-select
+        interface="popover"
+        [interfaceOptions]="{ size: 'cover' }"
+        [label]="label()"
+        [value]="index()"
         [disabled]="disabled()"
-        [attr.aria-invalid]="!!error()"
-        [attr.aria-describedby]="noteId"
-        (change)="choose(list.value)"
+        (ionChange)="choose($event.detail.value)"
       >
-        <option hidden value=""></option>
         @for (choice of choices(); track choice.value) {
-          <option [value]="$index" [selected]="choice.value === value()">{{ choice.label }}</option>
+          <ion-select-option [value]="$index">{{ choice.label }}</ion-select-option>
         }
-      </select>
-      <app-icon class="field-end" name="down" />
+      </ion-select>
     </div>
-    <app-field-note [id]="noteId" [error]="error()" [hint]="hint()" />
+    <app-field-note [error]="error()" [hint]="hint()" />
   `,
   styles: `
-    .field-box {
-      position: relative;
+    ion-select::part(label) {
+      display: none;
     }
-    .field-box > select {
-      padding-inline-end: 2.5em;
-      appearance: none;
-      text-overflow: ellipsis;
+    ion-select::part(inner) {
+      flex: 1;
     }
-    app-icon {
-      position: absolute;
-      right: 0;
-      pointer-events: none;
+    ion-select::part(container) {
+      flex: 1;
     }
   `,
 })
 export class SelectField<Value> extends Field<Value> {
   readonly choices = input.required<readonly Choice<unknown>[]>();
   protected override readonly chosen = true;
+  protected readonly index = computed(() =>
+    this.choices().findIndex(({ value }) => value === this.value()),
+  );
 
-  protected choose(index: string): void {
+  protected choose(index: unknown): void {
     this.change(this.choices()[Number(index)]?.value as Value);
   }
 }

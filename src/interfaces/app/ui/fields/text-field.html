@@ -1,4 +1,4 @@
-<label class="field-label" [for]="id">
+<label class="field-label" [for]="box()?.inputId()">
   {{ label() }}
   @if (optional()) {
     <span class="field-optional">({{ words().optional }})</span>
@@ -7,46 +7,48 @@
 <ng-content />
 <div class="field-box">
   @if (kind() === 'multiline') {
-    <textarea
-      #box
-      rows="3"
-      [id]="id"
+    <ion-textarea
+      autocapitalize="sentences"
+      [rows]="2"
+      [autoGrow]="true"
+      [spellcheck]="true"
+      [value]="value()"
       [placeholder]="placeholder()"
       [disabled]="disabled()"
-      [attr.aria-invalid]="!!error()"
-      [attr.aria-describedby]="noteId"
-      (input)="onInput()"
-      (blur)="onBlur()"
-    ></textarea>
+      [appDescribedBy]="noteId"
+      [invalid]="!!error()"
+      (ionInput)="change($event.detail.value ?? '')"
+      (ionBlur)="onBlur()"
+    />
   } @else {
-    <input
-      #box
-      [id]="id"
+    <ion-input
       [type]="revealed() ? 'text' : traits().type"
+      [value]="value()"
       [placeholder]="placeholder()"
       [disabled]="disabled()"
+      [clearOnEdit]="false"
       [spellcheck]="kind() === 'text'"
-      [attr.inputmode]="traits().inputmode"
-      [attr.autocomplete]="autocomplete() ?? traits().autocomplete ?? 'off'"
-      [attr.autocapitalize]="traits().autocapitalize"
-      [attr.min]="min()"
-      [attr.max]="max()"
-      [attr.aria-invalid]="!!error()"
-      [attr.aria-describedby]="noteId"
-      (input)="onInput()"
-      (blur)="onBlur()"
+      [inputmode]="traits().inputmode"
+      [autocomplete]="autocomplete() ?? traits().autocomplete ?? 'off'"
+      [autocapitalize]="traits().autocapitalize ?? 'sentences'"
+      [min]="min()"
+      [max]="max()"
+      [appDescribedBy]="noteId"
+      [invalid]="!!error()"
+      (ionInput)="change($event.detail.value ?? '')"
+      (ionBlur)="onBlur()"
     />
   }
   @if (unit()) {
     <span class="field-end">{{ unit() }}</span>
   }
   @if (traits().type === 'password') {
-    <button type="button" class="button plain icon tone-grey" (click)="revealed.set(!revealed())">
-      <app-icon [name]="revealed() ? 'eye-off' : 'eye'" />
+    <ion-button fill="clear" class="tone-grey" (click)="revealed.set(!revealed())">
+      <ion-icon slot="icon-only" [name]="revealed() ? 'eye-off' : 'eye'" />
       <span class="visually-hidden">{{
         revealed() ? words().hidePassword : words().showPassword
       }}</span>
-    </button>
+    </ion-button>
   }
 </div>
 <app-field-note [id]="noteId" [error]="error()" [hint]="note()" />

@@ -2,23 +2,25 @@ import {
   ChangeDetectionStrategy,
   Component,
   computed,
-  effect,
-  ElementRef,
   input,
   signal,
   viewChild,
 } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonInput } from '@ionic/angular/ion-input';
+import { IonTextarea } from '@ionic/angular/ion-textarea';
 import { Day } from '#types/core/fields';
 import { formatDay } from '#lib/text/format/dates';
 import { Icon } from '../parts/icon';
 import { injectLanguage } from '../text/messages';
+import { Described } from './described';
 import { Field } from './field';
 import { FieldNote } from './field-note';
 
 interface InputTraits {
-  type: string;
-  inputmode?: string;
-  autocomplete?: string;
+  type: IonInput['type'];
+  inputmode?: IonInput['inputmode'];
+  autocomplete?: IonInput['autocomplete'];
   autocapitalize?: string;
 }
 
@@ -41,14 +43,17 @@ const kinds = {
 /** Anything typed. Its value is always text: `2027-01-31` for a date, `09:30` for a time. */
 @Component({
   selector: 'app-text-field',
-  imports: [FieldNote, Icon],
+  imports: [Described, FieldNote, Icon, IonButton, IonInput, IonTextarea],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './text-field.html',
   styles: `
-    :host(.large) input {
-      padding-block: 8px;
+    :host(.large) .field-box {
       font-size: var(--text-xl);
       font-weight: 700;
+    }
+    .field-end {
+      font-size: var(--text-md);
+      font-weight: 400;
     }
     :host(.alarming) .field-box {
       border-color: var(--red);
@@ -60,14 +65,14 @@ const kinds = {
 export class TextField extends Field<string> {
   readonly kind = input<keyof typeof kinds>('text');
   readonly placeholder = input('');
-  readonly autocomplete = input<string>();
+  readonly autocomplete = input<IonInput['autocomplete']>();
   /** Shown after the value, such as "g". */
   readonly unit = input<string>();
   readonly min = input<string>();
   readonly max = input<string>();
 
   private readonly language = injectLanguage();
-  private readonly box = viewChild<ElementRef<HTMLInputElement>>('box');
+  protected readonly box = viewChild(Described);
   protected readonly revealed = signal(false);
   protected readonly traits = computed((): InputTraits => kinds[this.kind()]);
   /** A browser orders day and month its own way, so the date is also spelled out. */
@@ -76,20 +81,6 @@ export class TextField extends Field<string> {
     const spelled = isDay && formatDay(this.value(), this.language(), 'full');
     return [spelled, this.hint()].filter(Boolean).join(' · ');
   });
-
-  constructor() {
-    super();
-    // Each keystroke reaches the control, so a save in mid-word keeps the word. Only a value set
-    // from outside is written back: rewriting the box would break Telex.
-    effect(() => {
-      const box = this.box()?.nativeElement;
-      if (box && box.value !== this.value()) box.value = this.value();
-    });
-  }
-
-  protected onInput(): void {
-    this.change(this.box()?.nativeElement.value ?? '');
-  }
 
   /** Passing through an empty field is not yet a mistake. */
   protected onBlur(): void {

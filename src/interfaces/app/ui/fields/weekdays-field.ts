@@ -1,31 +1,33 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
+import { IonChip } from '@ionic/angular/ion-chip';
 import { calendarMessages } from '#shared/messages/time/calendar';
 import { toggled } from '#lib/core/toggled';
 import { weekdaysFromMonday } from '#lib/time/week';
 import { injectMessages } from '../text/messages';
+import { Chip } from '../parts/chip';
 import { Field } from './field';
 import { FieldNote } from './field-note';
 
 /** Monday to Sunday. The value counts from 0 for Sunday. */
 @Component({
   selector: 'app-weekdays-field',
-  imports: [FieldNote],
+  imports: [Chip, FieldNote, IonChip],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <fieldset [disabled]="disabled()" [attr.aria-describedby]="noteId">
+    <fieldset [attr.aria-describedby]="noteId">
       <legend class="field-label">{{ label() }}</legend>
       <div class="days">
         @for (day of weekdays; track day) {
-          <label class="chip">
-            <input
-              class="covering-input"
-              type="checkbox"
-              [attr.aria-label]="t().weekdays[day]"
-              [checked]="value().includes(day)"
-              (change)="toggle(day)"
-            />
-            <span aria-hidden="true">{{ t().shortWeekdays[day] }}</span>
-          </label>
+          <ion-chip
+            appChip
+            role="checkbox"
+            [attr.aria-label]="t().weekdays[day]"
+            [attr.aria-checked]="value().includes(day)"
+            [disabled]="disabled()"
+            (click)="toggle(day)"
+          >
+            {{ t().shortWeekdays[day] }}
+          </ion-chip>
         }
       </div>
     </fieldset>
@@ -38,16 +40,16 @@ import { FieldNote } from './field-note';
       gap: 4px;
       max-width: 28rem;
     }
-    .chip {
+    ion-chip {
       min-width: 0;
       padding: 0;
       border-radius: var(--radius-sm);
       font-size: var(--text-sm);
       font-weight: 600;
     }
-    .chip:has(:checked) {
-      background-color: var(--teal);
-      color: var(--on-color);
+    ion-chip[aria-checked='true'] {
+      --background: var(--teal);
+      --color: var(--on-color);
     }
   `,
 })

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { actionMessages } from '#shared/messages/core/actions';
 import { stateMessages } from '#shared/messages/core/states';
 import { ApiFailure, problemCodeOf } from '#services/device/api/api-failure';
@@ -12,22 +13,16 @@ import { Skeleton } from './skeleton';
 /** A loader's skeleton, failure or offline state. It shows nothing once there is fresh data. */
 @Component({
   selector: 'app-load-state',
-  imports: [EmptyState, Notice, Skeleton],
+  imports: [EmptyState, IonButton, Notice, Skeleton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (loader().value() !== undefined) {
       @if (loader().failure() && !offline()) {
         <app-notice tone="amber">
           {{ t().refreshFailed }}
-          <button
-            action
-            type="button"
-            class="button"
-            [attr.aria-busy]="loader().loading()"
-            (click)="loader().reload()"
-          >
+          <ion-button action [attr.aria-busy]="loader().loading()" (click)="loader().reload()">
             {{ actions().retry }}
-          </button>
+          </ion-button>
         </app-notice>
       }
     } @else if (!loader().failure()) {
@@ -42,14 +37,13 @@ import { Skeleton } from './skeleton';
         [heading]="t().loadFailed"
         [text]="offline() ? t().offlineHint : reason()"
       >
-        <button
-          type="button"
-          class="button primary"
+        <ion-button
+          class="primary"
           [attr.aria-busy]="loader().loading()"
           (click)="loader().reload()"
         >
           {{ actions().retry }}
-        </button>
+        </ion-button>
       </app-empty>
     }
   `,

@@ -1,32 +1,29 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonSkeletonText } from '@ionic/angular/ion-skeleton-text';
 import { stateMessages } from '#shared/messages/core/states';
 import { injectMessages } from '../text/messages';
 
 @Component({
   selector: 'app-skeleton',
+  imports: [IonCard, IonSkeletonText],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack', role: 'status', 'aria-busy': 'true', '[attr.aria-label]': 't().loading' },
   template: `
     @for (card of cards(); track $index) {
-      <div class="card stack"><span></span><span></span></div>
+      <ion-card class="stack"
+        ><ion-skeleton-text [animated]="true" /><ion-skeleton-text [animated]="true"
+      /></ion-card>
     }
   `,
   styles: `
-    span {
+    ion-skeleton-text {
       width: 45%;
       height: 1rem;
-      border-radius: 8px;
-      background: var(--grey-soft);
-      animation: pulse 0.9s ease-in-out infinite alternate;
     }
-    span + span {
+    ion-skeleton-text + ion-skeleton-text {
       width: 75%;
       height: 0.75rem;
-    }
-    @keyframes pulse {
-      to {
-        opacity: 0.4;
-      }
     }
   `,
 })

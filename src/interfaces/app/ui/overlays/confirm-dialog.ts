@@ -1,42 +1,22 @@
-import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
-import { actionMessages } from '#shared/messages/core/actions';
-import { injectMessages } from '../text/messages';
-import { Dialog } from './dialog';
-import { DialogRef } from './dialogs';
+import type { Injector } from '@angular/core';
+import { AlertController } from '@ionic/angular/alert-controller';
+import type { Question } from './confirm';
 
-@Component({
-  selector: 'app-confirm-dialog',
-  imports: [Dialog],
-  changeDetection: ChangeDetectionStrategy.OnPush,
-  template: `
-    <app-dialog [heading]="heading()">
-      @if (text()) {
-        <p class="typed">{{ text() }}</p>
-      }
-      <div class="columns">
-        <button type="button" class="button tone-grey" (click)="dialog.close(false)">
-          {{ cancel() ?? t().back }}
-        </button>
-        <button
-          type="button"
-          class="button main"
-          [class.tone-red]="danger()"
-          (click)="dialog.close(true)"
-        >
-          {{ confirm() }}
-        </button>
-      </div>
-    </app-dialog>
-  `,
-  styles: '.columns { --min: 9rem; margin-top: 8px; }',
-})
-export class ConfirmDialog {
-  readonly heading = input.required<string>();
-  readonly text = input<string>();
-  readonly confirm = input.required<string>();
-  readonly cancel = input<string>();
-  readonly danger = input<boolean>();
-
-  readonly dialog = inject<DialogRef<boolean>>(DialogRef);
-  protected readonly t = injectMessages(actionMessages);
+/** Apart from `injectConfirm`, so that Ionic's alert loads only when a question is asked. */
+export function createQuestion(
+  injector: Injector,
+  { heading, text, confirm, cancel, danger }: Question & { cancel: string },
+): Promise<HTMLIonAlertElement> {
+  return injector.get(AlertController).create({
+    header: heading,
+    message: text,
+    buttons: [
+      { text: cancel, role: 'cancel', cssClass: 'tone-grey' },
+      {
+        text: confirm,
+        cssClass: danger ? 'tone-red' : 'tone-teal',
+        handler: () => ({ confirmed: true }),
+      },
+    ],
+  });
 }

@@ -1,5 +1,7 @@
-import { inject } from '@angular/core';
-import { Dialogs } from './dialogs';
+import { inject, Injector } from '@angular/core';
+import { actionMessages } from '#shared/messages/core/actions';
+import { injectMessages } from '../text/messages';
+import { Overlays } from './overlays';
 import { Toasts } from './toasts';
 
 export interface Question {
@@ -14,12 +16,17 @@ export interface Question {
 
 /** `if (await this.confirm({ heading, confirm })) …` */
 export function injectConfirm(): (question: Question) => Promise<boolean> {
-  const dialogs = inject(Dialogs);
+  const injector = inject(Injector);
+  const overlays = inject(Overlays);
   const toasts = inject(Toasts);
+  const t = injectMessages(actionMessages);
   return async (question) => {
-    const { ConfirmDialog } = await import('./confirm-dialog');
     // An earlier message would lie over the question.
     toasts.dismiss();
-    return (await dialogs.open(ConfirmDialog, question)) === true;
+    const answer = await overlays.show<{ confirmed?: true }>(question.heading, async () => {
+      const { createQuestion } = await import('./confirm-dialog');
+      return createQuestion(injector, { ...question, cancel: question.cancel ?? t().back });
+    });
+    return answer?.confirmed === true;
   };
 }

@@ -1,56 +1,52 @@
 import {
   afterNextRender,
+  afterRenderEffect,
   booleanAttribute,
   ChangeDetectionStrategy,
   Component,
-  DestroyRef,
   ElementRef,
   inject,
   input,
-  viewChild,
 } from '@angular/core';
-import { Platform } from '@ionic/angular/platform';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonFooter } from '@ionic/angular/ion-footer';
+import { IonHeader } from '@ionic/angular/ion-header';
 import { actionMessages } from '#shared/messages/core/actions';
 import { Icon } from '../parts/icon';
-import { uniqueId } from '../parts/unique-id';
 import { injectMessages } from '../text/messages';
 import { DialogRef } from './dialogs';
-
-/** Ionic's own overlays answer Android's Back at this priority, ahead of navigation. */
-const OVERLAY_PRIORITY = 100;
 
 /** A sheet on phones, centred on laptops. Slots: `toolbar`, `footer`, and the scrolling body. */
 @Component({
   selector: 'app-dialog',
-  imports: [Icon],
+  imports: [Icon, IonButton, IonFooter, IonHeader],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { '(mousedown)': 'onPress($event)' },
+  host: { '[class]': 'size()' },
   template: `
-    <dialog #element [class]="size()" [attr.aria-labelledby]="headingId" (close)="dialog.close()">
-      <div class="frame">
-        <div class="top">
-          <div class="grow">
-            <h2 class="title" tabindex="-1" [id]="headingId">{{ heading() }}</h2>
-            @if (subheading()) {
-              <p class="small muted">{{ subheading() }}</p>
-            }
-          </div>
-          <button
-            type="button"
-            class="button plain icon tone-grey"
-            [attr.aria-label]="t().close"
-            (click)="dialog.close()"
-          >
-            <app-icon name="close" />
-          </button>
-        </div>
-        <div class="stack toolbar"><ng-content select="[toolbar]" /></div>
-        <div class="body" tabindex="0">
-          <div class="stack"><ng-content /></div>
-        </div>
-        <div class="stack footer"><ng-content select="[footer]" /></div>
+    <ion-header class="top ion-no-border" role="none">
+      <div class="grow">
+        <h2 class="title">{{ heading() }}</h2>
+        @if (subheading()) {
+          <p class="small muted">{{ subheading() }}</p>
+        }
       </div>
-    </dialog>
+      <ion-button
+        fill="clear"
+        class="tone-grey"
+        [attr.aria-label]="t().close"
+        (click)="dialog.close()"
+      >
+        <ion-icon slot="icon-only" name="close" />
+      </ion-button>
+    </ion-header>
+    <div class="stack toolbar"><ng-content select="[toolbar]" /></div>
+    <!-- Not an ion-content, which has no height of its own. -->
+    <div class="body ion-content-scroll-host" tabindex="0">
+      <div class="stack"><ng-content /></div>
+    </div>
+    <ion-footer class="stack footer ion-no-border" role="none">
+      <ng-content select="[footer]" />
+    </ion-footer>
   `,
   styleUrl: './dialog.css',
 })
@@ -65,21 +61,31 @@ export class Dialog {
 
   protected readonly dialog = inject(DialogRef);
   protected readonly t = injectMessages(actionMessages);
-  protected readonly headingId = uniqueId('dialog');
-  private readonly element = viewChild.required<ElementRef<HTMLDialogElement>>('element');
+  private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
 
   constructor() {
-    afterNextRender(() => this.element().nativeElement.showModal());
-    const back = inject(Platform).backButton.subscribeWithPriority(OVERLAY_PRIORITY, () =>
-      this.dialog.close(),
+    afterNextRender(() => this.resistSlips());
+    // Ionic reads a modal's name once, before its content exists.
+    afterRenderEffect(() =>
+      this.modal()
+        ?.shadowRoot?.querySelector('[role=dialog]')
+        ?.setAttribute('aria-label', this.heading()),
     );
-    inject(DestroyRef).onDestroy(() => back.unsubscribe());
   }
 
-  /** A tap outside closes it, unless it holds a form: a slip must not lose what was typed. */
-  protected onPress({ target }: Event): void {
-    const element = this.element().nativeElement;
-    if (target === element && !this.keepOpen() && !element.querySelector('form'))
-      this.dialog.close();
+  private modal(): HTMLIonModalElement | null {
+    return this.host.closest('ion-modal');
+  }
+
+  /** A tap outside or a pull closes it, unless it holds a form: a slip must not lose what was typed. */
+  private resistSlips(): void {
+    const modal = this.modal();
+    if (!modal) return;
+    const holds = (): boolean => this.keepOpen() || this.host.querySelector('form') !== null;
+    modal.canDismiss = (_result, role) => Promise.resolve(role !== 'gesture' || !holds());
+    // Escape and Android's Back count as the backdrop for `canDismiss`, and they are no slips.
+    modal.addEventListener('ionBackdropTap', (tap) => holds() && tap.stopImmediatePropagation(), {
+      capture: true,
+    });
   }
 }

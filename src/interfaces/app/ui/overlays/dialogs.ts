@@ -1,16 +1,12 @@
 import {
-  ApplicationRef,
-  computed,
-  createComponent,
   inject,
   Injectable,
   Injector,
   type InputSignalWithTransform,
-  signal,
   type Type,
 } from '@angular/core';
-import { NavigationStart, Router } from '@angular/router';
-import { filter } from 'rxjs';
+import { ModalController } from '@ionic/angular/modal-controller';
+import { Overlays } from './overlays';
 
 /** A dialog's way to close itself: `readonly dialog = inject<DialogRef<Result>>(DialogRef)`. */
 export abstract class DialogRef<Result = void> {
@@ -26,45 +22,33 @@ type InputsOf<Content> = {
     : never;
 };
 
+/** A sheet is as tall as its content, and goes when it is pulled down. */
+const sheet = { breakpoints: [0, 1], initialBreakpoint: 1, handle: false };
+
 @Injectable({ providedIn: 'root' })
 export class Dialogs {
-  private readonly application = inject(ApplicationRef);
-  private readonly router = inject(Router);
-  private readonly hosts = signal<HTMLElement[]>([]);
-
-  /** The element of the dialog that was opened last and is still open. */
-  readonly topHost = computed(() => this.hosts().at(-1));
+  private readonly injector = inject(Injector);
+  private readonly modals = inject(ModalController);
+  private readonly overlays = inject(Overlays);
 
   /** Shows a component whose template is an `<app-dialog>`. Undefined if it was dismissed. */
   open<Content>(
     content: Type<Content>,
     inputs: InputsOf<Content> = {},
   ): Promise<ResultOf<Content> | undefined> {
-    return new Promise((resolve) => {
-      const close = (result?: ResultOf<Content>): void => {
-        if (leaving.closed) return;
-        leaving.unsubscribe();
-        // Closing before removing hands the focus back to the button that opened it.
-        host.querySelector('dialog')?.close();
-        component.destroy();
-        host.remove();
-        this.hosts.update((hosts) => hosts.filter((other) => other !== host));
-        resolve(result);
-      };
-      const leaving = this.router.events
-        .pipe(filter((event) => event instanceof NavigationStart))
-        .subscribe(() => close());
-      const component = createComponent(content, {
-        environmentInjector: this.application.injector,
-        elementInjector: Injector.create({
-          providers: [{ provide: DialogRef, useValue: { close } }],
+    return this.overlays.show<ResultOf<Content>>(content, async () => {
+      const dialog: DialogRef<unknown> = { close: (result) => void modal.dismiss(result) };
+      const modal = await this.modals.create({
+        component: content,
+        componentProps: inputs,
+        cssClass: 'dialog',
+        injector: Injector.create({
+          parent: this.injector,
+          providers: [{ provide: DialogRef, useValue: dialog }],
         }),
+        ...(matchMedia('(min-width: 640px)').matches ? {} : sheet),
       });
-      const host = component.location.nativeElement as HTMLElement;
-      for (const [name, value] of Object.entries(inputs)) component.setInput(name, value);
-      document.body.append(host);
-      this.hosts.update((hosts) => [...hosts, host]);
-      this.application.attachView(component.hostView);
+      return modal;
     });
   }
 }

@@ -24,20 +24,53 @@
 }
 
 .slot:empty,
-footer:has(> .slot:empty) {
+ion-footer:has(> .slot:empty) {
   display: none;
 }
 
 /* Large text or an open keyboard must leave room for the content. */
-header {
+ion-header {
   flex: none;
   max-height: 50%;
   overflow: hidden auto;
-  padding-top: var(--page-inset-top, var(--ion-safe-area-top, 0px));
+}
+
+ion-toolbar {
+  --background: transparent;
+  --min-height: 0;
+  --padding-top: 0;
+  --padding-bottom: 0;
+  --padding-start: 0;
+  --padding-end: 0;
+  padding: var(--page-inset-top, var(--ion-safe-area-top, 0px)) 0 0;
+}
+
+/* On iOS too it stands at the start, where a long Vietnamese title has room. */
+ion-title {
+  position: static;
+  width: auto;
+  min-width: 0;
+  height: auto;
+  padding: 0;
+  font-size: inherit;
+  font-weight: 400;
+  letter-spacing: 0;
+  text-align: start;
+}
+
+/* A long name gets two lines, and the page says it in full. */
+h1,
+.subheading {
+  display: -webkit-box;
+  overflow: hidden;
+  -webkit-box-orient: vertical;
+  -webkit-line-clamp: 2;
+  overflow-wrap: anywhere;
+  white-space: normal;
 }
 
 /* An edge for the content to slide under. */
-header.over {
+ion-header.over {
   z-index: 1;
   box-shadow: 0 1px var(--line);
 }
@@ -72,9 +105,24 @@ h1 {
   font-size: min(var(--text-sm), 20px);
 }
 
-.back {
+ion-back-button {
+  --color: var(--text);
+  --min-width: var(--target);
+  --min-height: var(--target);
+  --icon-font-size: 26px;
+  --icon-margin-start: 0;
+  --icon-margin-end: 0;
+  --padding-start: 0;
+  --padding-end: 0;
+  flex: none;
+  width: var(--target);
+  height: var(--target);
   margin-inline-start: -12px;
-  color: var(--text);
+}
+
+/* Its text is its name for screen readers. */
+ion-back-button::part(text) {
+  display: none;
 }
 
 .toolbar {
@@ -96,29 +144,29 @@ h1 {
   padding-block: 6px calc(24px + var(--page-inset-bottom, var(--ion-safe-area-bottom, 0px)));
 }
 
-footer {
+ion-footer {
   padding-block: 12px calc(12px + var(--page-inset-bottom, var(--ion-safe-area-bottom, 0px)));
   border-top: 1px solid var(--line);
   background: var(--surface);
 }
 
-footer > .slot {
+ion-footer > .slot {
   gap: 8px;
   max-width: min(var(--column), 44rem);
 }
 
 @media (max-width: 991.98px) {
-  h1.inner {
+  :host(.inner) h1 {
     font-size: min(1.3125rem, 30px);
   }
 }
 
 @media (min-width: 992px) {
-  :host([data-width='slim']) header {
+  :host([data-width='slim']) ion-header {
     padding-top: 8vh;
   }
 
-  footer:not(:has(> .slot > :not(.phone-only))) {
+  ion-footer:not(:has(> .slot > :not(.phone-only))) {
     display: none;
   }
 

@@ -1,33 +1,31 @@
-<header [class.over]="scrolled()">
-  <div class="column bar">
-    <div class="lead">
-      @if (back(); as back) {
-        <button
-          type="button"
-          class="button plain icon back"
-          [class.phone-only]="backOnPhoneOnly()"
-          [attr.aria-label]="actions().back"
-          (click)="navigation.back(back)"
-        >
-          <app-icon name="arrow-back" />
-        </button>
-      }
-      <div class="grow">
-        <h1 tabindex="-1" [class.inner]="back()">{{ heading() }}</h1>
-        @if (subheading()) {
-          <p class="subheading muted">{{ subheading() }}</p>
+<ion-header class="ion-no-border" [class.over]="scrolled()">
+  <ion-toolbar>
+    <div class="column bar">
+      <div class="lead">
+        @if (back(); as back) {
+          <ion-back-button
+            [class.phone-only]="backOnPhoneOnly()"
+            [defaultHref]="back"
+            [text]="actions().back"
+          />
         }
+        <ion-title>
+          <h1 tabindex="-1">{{ heading() }}</h1>
+          @if (subheading()) {
+            <p class="subheading muted">{{ subheading() }}</p>
+          }
+        </ion-title>
       </div>
+      <div class="cluster slot"><ng-content select="[actions]" /></div>
     </div>
-    <div class="cluster slot"><ng-content select="[actions]" /></div>
-  </div>
+  </ion-toolbar>
   <div class="column stack toolbar slot"><ng-content select="[toolbar]" /></div>
   <div role="status">
     @if (!online()) {
-      <p class="offline"><app-icon name="offline" /> {{ states().offline }}</p>
+      <p class="offline"><ion-icon name="offline" /> {{ states().offline }}</p>
     }
   </div>
-</header>
+</ion-header>
 
 <ion-content [scrollEvents]="true" (ionScroll)="scrolled.set($event.detail.scrollTop > 4)">
   @if (refresh()) {
@@ -45,6 +43,6 @@
   <div class="column stack body" tabindex="0"><ng-content /></div>
 </ion-content>
 
-<footer>
+<ion-footer class="ion-no-border">
   <div class="column stack slot"><ng-content select="[footer]" /></div>
-</footer>
+</ion-footer>

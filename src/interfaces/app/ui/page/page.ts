@@ -9,6 +9,11 @@ import {
   signal,
   viewChild,
 } from '@angular/core';
+import { IonBackButton } from '@ionic/angular/ion-back-button';
+import { IonFooter } from '@ionic/angular/ion-footer';
+import { IonHeader } from '@ionic/angular/ion-header';
+import { IonTitle } from '@ionic/angular/ion-title';
+import { IonToolbar } from '@ionic/angular/ion-toolbar';
 import { IonContent } from '@ionic/angular/ion-content';
 import { IonRefresher } from '@ionic/angular/ion-refresher';
 import { IonRefresherContent } from '@ionic/angular/ion-refresher-content';
@@ -18,7 +23,6 @@ import { Connectivity } from '#services/device/core/connectivity';
 import { quietly } from '#services/device/core/polling';
 import { Icon } from '../parts/icon';
 import { injectMessages } from '../text/messages';
-import { Navigation } from './navigation';
 import { injectPageEvent, injectPageShown } from './page-shown';
 
 export interface Reloadable {
@@ -28,9 +32,19 @@ export interface Reloadable {
 /** The frame of every screen. Slots: `actions`, `toolbar`, `footer`, and the scrolling body. */
 @Component({
   selector: 'app-page',
-  imports: [Icon, IonContent, IonRefresher, IonRefresherContent],
+  imports: [
+    Icon,
+    IonBackButton,
+    IonContent,
+    IonFooter,
+    IonHeader,
+    IonRefresher,
+    IonRefresherContent,
+    IonTitle,
+    IonToolbar,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'ion-page', '[attr.data-width]': 'width()' },
+  host: { class: 'ion-page', '[class.inner]': 'back()', '[attr.data-width]': 'width()' },
   templateUrl: './page.html',
   styleUrl: './page.css',
 })
@@ -45,7 +59,6 @@ export class Page {
   /** Names what a screen that changes in place is showing. Something new is shown from its top. */
   readonly showing = input<string>();
 
-  protected readonly navigation = inject(Navigation);
   protected readonly online = inject(Connectivity).online;
   protected readonly actions = injectMessages(actionMessages);
   protected readonly states = injectMessages(stateMessages);

@@ -1,34 +1,28 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { IonBadge } from '@ionic/angular/ion-badge';
 import { Icon } from './icon';
 import type { IconName } from './icons';
 import type { Tone } from './tone';
 
 @Component({
   selector: 'app-badge',
-  imports: [Icon],
+  imports: [Icon, IonBadge],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { '[class]': '"tone-" + tone()' },
   template: `
-    @if (icon(); as icon) {
-      <app-icon [name]="icon" />
-    }
-    <span><ng-content /></span>
+    <ion-badge>
+      @if (icon(); as icon) {
+        <ion-icon [name]="icon" />
+      }
+      <span><ng-content /></span>
+    </ion-badge>
   `,
   styles: `
     :host {
       display: inline-flex;
-      align-items: center;
-      gap: 4px;
       width: fit-content;
-      padding: 4px 10px;
-      border-radius: 1em;
-      background: var(--tone-soft);
-      color: var(--tone);
-      font-size: var(--text-xs);
-      font-weight: 600;
-      line-height: 1.3;
     }
-    app-icon {
+    ion-icon {
       font-size: 0.9em;
     }
   `,

@@ -11,7 +11,7 @@ import type { Tone } from './tone';
   host: { 'aria-hidden': 'true', '[class]': '"tone-" + tone()' },
   template: `
     @if (icon(); as icon) {
-      <app-icon [name]="icon" />
+      <ion-icon [name]="icon" />
     } @else {
       <span [attr.data-initials]="initials()"></span>
     }

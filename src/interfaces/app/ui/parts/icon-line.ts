@@ -8,7 +8,7 @@ import type { IconName } from './icons';
   imports: [Icon],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <app-icon [name]="icon()" />
+    <ion-icon [name]="icon()" />
     <span class="grow"><ng-content /></span>
   `,
   styles: `
@@ -16,7 +16,7 @@ import type { IconName } from './icons';
       display: flex;
       gap: 8px;
     }
-    app-icon {
+    ion-icon {
       margin-top: 0.05em;
       color: var(--muted);
     }

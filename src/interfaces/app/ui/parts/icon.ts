@@ -1,26 +1,23 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  effect,
-  ElementRef,
-  inject,
-  input,
-} from '@angular/core';
+import { Directive, effect, ElementRef, inject, input } from '@angular/core';
+import { defineCustomElement } from '@ionic/core/components/ion-icon.js';
 import { type IconName, icons } from './icons';
 
-/** Decoration only: the words beside it, or the button's `aria-label`, carry the meaning. */
-@Component({
-  selector: 'app-icon',
-  changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { 'aria-hidden': 'true' },
-  template: '',
-})
+/**
+ * `ion-icon` with the app's own checked names. Ionic's `IonIcon` would bring a second runtime.
+ * Decoration only: the words beside it, or the button's `aria-label`, carry the meaning.
+ */
+@Directive({ selector: 'ion-icon, app-icon', host: { 'aria-hidden': 'true' } })
 export class Icon {
   readonly name = input.required<IconName>();
 
   constructor() {
-    const host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
-    // Each icon is an SVG in a data URL. `ion-icon` would bring a second runtime to unwrap it.
-    effect(() => (host.innerHTML = icons[this.name()].replace(/^[^<]*/, '')));
+    defineCustomElement();
+    const host = inject<ElementRef<HTMLIonIconElement>>(ElementRef).nativeElement;
+    // Ionic would fetch a file by this name.
+    host.removeAttribute('name');
+    effect(() => {
+      if (host.localName === 'app-icon') host.innerHTML = icons[this.name()].replace(/^[^<]*/, '');
+      else host.icon = icons[this.name()];
+    });
   }
 }

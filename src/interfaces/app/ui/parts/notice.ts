@@ -27,7 +27,7 @@ const usualIcons: Partial<Record<Tone, IconName>> = {
   },
   template: `
     <div class="message">
-      <app-icon [name]="shownIcon()" />
+      <ion-icon [name]="shownIcon()" />
       <div class="grow">
         @if (heading()) {
           <p class="strong">{{ heading() }}</p>
@@ -49,7 +49,7 @@ const usualIcons: Partial<Record<Tone, IconName>> = {
       display: flex;
       gap: 10px;
     }
-    app-icon {
+    ion-icon {
       margin-top: 0.05em;
     }
     .text {

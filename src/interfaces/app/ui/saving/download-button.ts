@@ -1,22 +1,35 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { Downloads } from '#services/device/platform/downloads';
 import { Icon } from '../parts/icon';
+import { LookedButton } from '../parts/looked-button';
 import { injectAction } from './action';
 
-/** A `.button` that fetches a file and saves it. It spins meanwhile, and a failure shows as a toast. */
+/** Fetches a file and saves it. It is busy meanwhile, and a failure shows as a toast. */
 @Component({
-  // An attribute, so that it is a real button.
-  selector: 'button[appDownload]',
-  imports: [Icon],
+  selector: 'app-download-button, button[appDownload]',
+  imports: [Icon, IonButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { type: 'button', '[attr.aria-busy]': 'saving.busy()', '(click)': 'saving.run()' },
-  template: '<app-icon name="download" /><ng-content />',
+  template: `
+    <ion-button
+      [class]="look()"
+      [fill]="fill()"
+      [disabled]="disabled()"
+      [attr.aria-label]="label()"
+      [attr.aria-busy]="saving.busy()"
+      (click)="saving.run()"
+    >
+      <ion-icon slot="start" name="download" /><ng-content />
+    </ion-button>
+  `,
 })
-export class DownloadButton {
-  readonly appDownload = input.required<() => File | Promise<File>>();
+export class DownloadButton extends LookedButton {
+  readonly file = input<() => File | Promise<File>>();
+  readonly appDownload = input<() => File | Promise<File>>();
+  readonly disabled = input(false);
 
   private readonly downloads = inject(Downloads);
   protected readonly saving = injectAction(async () =>
-    this.downloads.save(await this.appDownload()()),
+    this.downloads.save(await (this.file() ?? this.appDownload())!()),
   );
 }

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { formMessages } from '#shared/messages/core/forms';
 import { Notice } from '../parts/notice';
 import { injectMessages } from '../text/messages';
@@ -7,7 +8,7 @@ import type { Submission } from './submission';
 /** `<form [appForm]="saving">`: stacks its fields, submits on Enter and tells of a restored draft. */
 @Component({
   selector: 'form[appForm]',
-  imports: [Notice],
+  imports: [IonButton, Notice],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: {
     class: 'stack',
@@ -19,9 +20,9 @@ import type { Submission } from './submission';
     @if (appForm().draft.restored()) {
       <app-notice compact tone="grey" icon="edit">
         {{ t().draftRestored }}
-        <button action type="button" class="button" (click)="appForm().draft.discard()">
+        <ion-button action (click)="appForm().draft.discard()">
           {{ t().discardDraft }}
-        </button>
+        </ion-button>
       </app-notice>
     }
     <ng-content />

@@ -6,12 +6,16 @@ import type { FieldError, Problem } from '#types/core/problem';
 import { fieldErrorMessages } from '#shared/messages/core/field-errors';
 import { validate, type Validated } from '#lib/core/validation';
 import { ApiFailure, isRefusal } from '#services/device/api/api-failure';
+import { Haptics } from '#services/device/platform/haptics';
 import { uniqueId } from '../parts/unique-id';
 import { failureText } from '../text/failure-text';
 import { injectLanguage } from '../text/messages';
 import { injectAction, type SendOptions } from './action';
 import { type FormDraft, injectFormDraft } from './form-draft';
 import { FormErrors } from './form-errors';
+
+const CONTROLS =
+  'input:not([type=hidden]), textarea, ion-select, ion-checkbox, ion-chip, ion-button';
 
 type ValueOf<Form extends AbstractControl> = ReturnType<Form['getRawValue']>;
 
@@ -60,6 +64,7 @@ export function injectSubmission<
   const { form } = settings;
   const formId = uniqueId('form');
   const injector = inject(Injector);
+  const haptics = inject(Haptics);
   const language = injectLanguage();
   const errors = new FormErrors(form, settings.controls);
   const draft = injectFormDraft(form, settings.draft ?? (() => undefined), settings.restore);
@@ -90,6 +95,7 @@ export function injectSubmission<
   const sending = injectAction<z.output<Schema>>(async (body, options) => {
     const idempotencyKey = await draft.keyFor(body, options.idempotencyKey);
     const result = await settings.send(body, { idempotencyKey });
+    haptics.success();
     await draft.forget();
     await settings.done?.(result);
   }, fail);
@@ -125,8 +131,9 @@ export function injectSubmission<
 function focusFirstInvalid(formId: string): void {
   const field = document.querySelector(`#${formId} .has-error`);
   field?.closest('details')?.setAttribute('open', '');
-  field
-    ?.querySelector<HTMLElement>('input, textarea, select, button')
-    ?.focus({ preventScroll: true });
+  const fold = field?.closest('ion-accordion');
+  if (fold) fold.closest('ion-accordion-group')!.value = fold.value;
+  const control = field?.querySelector<HTMLElement>(CONTROLS);
+  (control?.shadowRoot?.querySelector('button') ?? control)?.focus({ preventScroll: true });
   field?.scrollIntoView({ block: 'center' });
 }

@@ -1,4 +1,5 @@
 import { booleanAttribute, ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { actionMessages } from '#shared/messages/core/actions';
 import { Icon } from '../parts/icon';
 import type { IconName } from '../parts/icons';
@@ -9,32 +10,32 @@ import type { Submission } from './submission';
 /** A form's main button, with the reason above it when a save fails. It may stand in a footer. */
 @Component({
   selector: 'app-submit',
-  imports: [Icon, Notice],
+  imports: [Icon, IonButton, Notice],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
     @if (submission().failureText(); as text) {
       <app-notice tone="red">{{ text }}</app-notice>
     }
-    <button
+    <ion-button
       type="submit"
-      class="button main"
+      class="main"
       [class.tone-red]="danger()"
       [disabled]="disabled()"
-      [attr.form]="submission().formId"
+      [form]="submission().formId"
       [attr.aria-busy]="submission().busy()"
       (mousedown)="keepFocus($event)"
-      (click)="$event.preventDefault(); submission().submit()"
+      (click)="submission().submit()"
     >
       @if (submission().canRetry()) {
-        <app-icon name="refresh" /> {{ t().retry }}
+        <ion-icon slot="start" name="refresh" /> {{ t().retry }}
       } @else {
         @if (icon(); as icon) {
-          <app-icon [name]="icon" />
+          <ion-icon slot="start" [name]="icon" />
         }
         <ng-content>{{ t().save }}</ng-content>
       }
-    </button>
+    </ion-button>
   `,
 })
 export class SubmitButton {

@@ -1,3 +1,8 @@
+:host {
+  position: relative;
+  flex: 1;
+}
+
 ion-tab-bar {
   --background: var(--surface);
   --border: 1px solid var(--line);
@@ -11,6 +16,7 @@ ion-tab-button {
   --padding-end: 0;
   --background-focused: var(--teal-soft);
   flex-basis: auto;
+  max-width: 10rem;
   min-width: 0;
   letter-spacing: 0;
 }
@@ -42,18 +48,11 @@ ion-tab-button {
   font-weight: 700;
 }
 
-.count::before {
+ion-badge.count {
   position: absolute;
-  top: -3px;
+  top: -4px;
   left: 32px;
-  min-width: 10px;
-  padding: 0 4px;
   border: 2px solid var(--surface);
-  border-radius: 11px;
-  background: var(--red);
-  color: var(--on-color);
-  content: attr(data-count);
   font-size: 11px;
-  font-weight: 700;
-  line-height: 18px;
+  white-space: nowrap;
 }

@@ -1,4 +1,4 @@
-.button {
+.button:where(a, button, label) {
   display: inline-flex;
   align-items: center;
   justify-content: center;
@@ -19,55 +19,55 @@
   user-select: none;
 }
 
-.button.primary,
-.button.main {
+.button:where(a, button, label).primary,
+.button:where(a, button, label).main {
   background: var(--tone);
   color: var(--on-color);
 }
 
-.button.main {
+.button:where(a, button, label).main {
   width: 100%;
   min-height: var(--main-target);
   border-radius: 14px;
   font-size: 1.0625rem;
 }
 
-.button.plain {
+.button:where(a, button, label).plain {
   padding-inline: 12px;
   background: none;
 }
 
-.button.outline {
+.button:where(a, button, label).outline {
   border-color: var(--line);
   background: var(--surface);
 }
 
-.button.icon {
+.button:where(a, button, label).icon {
   flex: none;
   padding: 0;
   font-size: min(1.125rem, 26px);
 }
 
-.button:disabled {
+.button:where(a, button, label):disabled {
   background: var(--grey-soft);
   color: var(--grey);
   cursor: not-allowed;
 }
 
-.button.plain:disabled {
+.button:where(a, button, label).plain:disabled {
   background: none;
   opacity: 0.5;
 }
 
-.button:active:not(:disabled) {
+.button:where(a, button, label):active:not(:disabled) {
   scale: 0.98;
 }
 
-.button[aria-busy='true'] app-icon {
+.button:where(a, button, label)[aria-busy='true'] app-icon {
   display: none;
 }
 
-.button[aria-busy='true']::before {
+.button:where(a, button, label)[aria-busy='true']::before {
   flex: none;
   width: 1em;
   height: 1em;
@@ -78,7 +78,7 @@
   content: '';
 }
 
-.chip {
+.chip:where(a, button, label, span) {
   position: relative;
   display: inline-flex;
   align-items: center;
@@ -97,7 +97,7 @@
   user-select: none;
 }
 
-.chip:is([aria-pressed='true'], :has(:checked)) {
+.chip:where(a, button, label, span):is([aria-pressed='true'], :has(:checked)) {
   border-color: var(--tone);
   background: var(--tone-soft);
   box-shadow: inset 0 0 0 1px var(--tone);
@@ -123,12 +123,24 @@ label:has(> .covering-input:focus-visible) {
 
 /* Whatever can be tapped answers with a wash of its own text colour. */
 @media (hover: hover) {
-  :is(.button, .chip, .pressable, a.card, button.card):hover:not(:disabled) {
+  :is(
+      .button:where(a, button, label),
+      .chip:where(a, button, label, span),
+      .pressable,
+      a.card,
+      button.card
+    ):hover:not(:disabled) {
     background-image: linear-gradient(color-mix(in srgb, currentColor 5%, transparent) 0 0);
   }
 }
 
-:is(.button, .chip, .pressable, a.card, button.card):active:not(:disabled) {
+:is(
+    .button:where(a, button, label),
+    .chip:where(a, button, label, span),
+    .pressable,
+    a.card,
+    button.card
+  ):active:not(:disabled) {
   background-image: linear-gradient(color-mix(in srgb, currentColor 12%, transparent) 0 0);
 }
 

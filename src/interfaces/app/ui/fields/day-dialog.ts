@@ -1,0 +1,54 @@
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import type { DatetimeCustomEvent } from '@ionic/core/components';
+import { IonDatetime } from '@ionic/angular/ion-datetime';
+import { Clock } from '#services/device/core/clock';
+import { Dialog } from '../overlays/dialog';
+import { DialogRef } from '../overlays/dialogs';
+import { injectLanguage } from '../text/messages';
+
+const YEARS_AHEAD = 2;
+
+@Component({
+  selector: 'app-day-dialog',
+  imports: [Dialog, IonDatetime],
+  changeDetection: ChangeDetectionStrategy.OnPush,
+  template: `
+    <app-dialog [heading]="heading()">
+      <ion-datetime
+        presentation="date"
+        size="cover"
+        [locale]="language() === 'vi' ? 'vi-VN' : 'en-GB'"
+        [firstDayOfWeek]="1"
+        [value]="shown()"
+        [min]="min() || undefined"
+        [max]="last()"
+        (ionChange)="choose($event)"
+      />
+    </app-dialog>
+  `,
+})
+export class DayDialog {
+  readonly heading = input.required<string>();
+  readonly value = input<string>();
+  readonly min = input<string>();
+  readonly max = input<string>();
+
+  readonly dialog = inject<DialogRef<string>>(DialogRef);
+  protected readonly language = injectLanguage();
+  private readonly today = inject(Clock).today();
+
+  /** Left to itself, Ionic opens on the device's today and ends with this year. */
+  protected readonly last = computed(
+    () => this.max() || `${Number.parseInt(this.today) + YEARS_AHEAD}-12-31`,
+  );
+  protected readonly shown = computed(() => {
+    const [, withinRange] = [this.min() ?? '', this.value() || this.today, this.last()].sort();
+    return withinRange;
+  });
+
+  /** Turning the wheels of months and years changes the value too, but chooses no day yet. */
+  protected choose({ target, detail }: DatetimeCustomEvent): void {
+    if (!target.classList.contains('show-month-and-year'))
+      this.dialog.close(String(detail.value).slice(0, 10));
+  }
+}

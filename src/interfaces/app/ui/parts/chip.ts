@@ -1,0 +1,20 @@
+import { Directive, ElementRef, inject } from '@angular/core';
+
+/** Ionic's chip is only a picture. This makes it a control, for the keyboard and screen readers too. */
+@Directive({
+  selector: 'ion-chip[appChip]',
+  host: {
+    role: 'button',
+    tabindex: '0',
+    '(keydown.enter)': 'press($event)',
+    '(keydown.space)': 'press($event)',
+  },
+})
+export class Chip {
+  private readonly host = inject<ElementRef<HTMLIonChipElement>>(ElementRef).nativeElement;
+
+  protected press(key: Event): void {
+    key.preventDefault();
+    if (!this.host.disabled) this.host.click();
+  }
+}
