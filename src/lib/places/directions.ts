@@ -5,8 +5,10 @@ import { fold } from '../text/search';
 
 export type Destination = Pick<Customer, 'address' | 'district' | 'lat' | 'lng'>;
 
+export const APPLE_MAPS = 'https://maps.apple.com/';
+
 export function appleDirectionsUrl(destination: Destination): string {
-  return `https://maps.apple.com/?daddr=${targetOf(destination)}`;
+  return `${APPLE_MAPS}?daddr=${targetOf(destination)}`;
 }
 
 export function motorbikeDirectionsUrl(destination: Destination): string {

@@ -33,7 +33,7 @@
                 [routerLink]="nurse.nurseId ?? 'unassigned'"
                 [queryParams]="{ month: summary().month }"
               >
-                {{ nurse.nurseName ?? t().nobody }}
+                {{ nurse.nurseName ? names.full(nurse.nurseId, nurse.nurseName) : t().nobody }}
               </a>
               <span class="services small muted laptop-only">
                 @for (work of nurse.services; track work.service) {

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, computed, input, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
 import type { NurseWork, WorkSummary } from '#types/work/work-summary';
 import { actionMessages } from '#shared/messages/core/actions';
@@ -13,6 +13,7 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { AmountPipe } from '#interfaces/app/ui/text/number-pipes';
 import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 import { OnTimePipe } from '#interfaces/app/ui/work/on-time-pipe';
+import { DeskNames } from '../nurses/desk-names';
 
 const ROWS_AT_FIRST = 50;
 
@@ -37,6 +38,7 @@ function figureOf(nurse: NurseWork, column: Column): number {
 export class NurseTable {
   readonly summary = input.required<WorkSummary>();
 
+  protected readonly names = inject(DeskNames);
   protected readonly t = injectMessages(workSummaryMessages);
   protected readonly words = injectMessages(workMessages);
   protected readonly actions = injectMessages(actionMessages);

@@ -1,14 +1,14 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import type { DayWork, WorkSummary } from '#types/work/work-summary';
 import { workSummaryMessages } from '#shared/messages/work/summary';
 import { workMessages } from '#shared/messages/work/work';
 import { LATE_AFTER } from '#lib/attention/rules';
 import { formatDay, formatDuration } from '#lib/text/format/dates';
-import { shortName } from '#lib/text/names';
 import { MINUTE, weekdayOf } from '#lib/time/vietnam-time';
 import { spreadOver } from '#lib/work/chart';
 import { hoursOf, onTimePercent } from '#lib/work/totals';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { DeskNames } from '../nurses/desk-names';
 import { type Bar, BarChart, type Series } from './bar-chart';
 
 const MONDAY = 1;
@@ -35,6 +35,7 @@ export class WorkCharts {
   readonly summary = input.required<WorkSummary>();
 
   private readonly language = injectLanguage();
+  private readonly names = inject(DeskNames);
   private readonly words = injectMessages(workMessages);
   protected readonly t = injectMessages(workSummaryMessages);
   protected readonly graceMinutes = LATE_AFTER / MINUTE;
@@ -71,11 +72,16 @@ export class WorkCharts {
   );
 
   protected readonly loads = computed(() =>
-    spreadOver(this.ranked(), MOST_BARS).map(({ nurseName, minutes }, index, all): Bar => ({
-      values: [hoursOf(minutes)],
-      text: `${nurseName}: ${formatDuration(minutes, this.language())}`,
-      tick: index === 0 || index === all.length - 1 ? shortName(nurseName ?? '') : undefined,
-    })),
+    spreadOver(this.ranked(), MOST_BARS).map(
+      ({ nurseId, nurseName, minutes }, index, all): Bar => ({
+        values: [hoursOf(minutes)],
+        text: `${this.names.full(nurseId, nurseName ?? '')}: ${formatDuration(minutes, this.language())}`,
+        tick:
+          index === 0 || index === all.length - 1
+            ? this.names.short(nurseId, nurseName ?? '')
+            : undefined,
+      }),
+    ),
   );
 
   protected readonly average = computed(() => {
