@@ -1,5 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import type { AttentionItem, AttentionKind } from '#types/attention/attention';
 import { describeItem } from '#lib/attention/describe';
 import { Clock } from '#services/device/core/clock';
@@ -27,45 +30,46 @@ const looks: Record<AttentionKind, Look> = {
 
 @Component({
   selector: 'app-attention-card',
-  imports: [Disc, RouterLink],
+  imports: [Disc, IonButton, IonCard, IonRouterLink, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: {
-    role: 'article',
-    class: 'card stack',
-    '[class.featured]': 'urgent()',
-    '[class.tone-red]': 'urgent()',
-    '[attr.aria-label]': 'words().title',
-  },
   template: `
-    <div class="top">
-      <app-disc [icon]="look().icon" [tone]="look().tone" />
-      <div class="grow">
-        <h3>
-          @if (subject(); as subject) {
-            <a [routerLink]="subject">{{ words().title }}</a>
-          } @else {
-            {{ words().title }}
-          }
-        </h3>
-        <p class="small muted" [title]="words().detail">{{ words().detail }}</p>
+    <ion-card
+      class="stack"
+      role="article"
+      [class.featured]="urgent()"
+      [class.tone-red]="urgent()"
+      [attr.aria-label]="words().title"
+    >
+      <div class="top">
+        <app-disc [icon]="look().icon" [tone]="look().tone" />
+        <div class="grow">
+          <h3>
+            @if (subject(); as subject) {
+              <a [routerLink]="subject">{{ words().title }}</a>
+            } @else {
+              {{ words().title }}
+            }
+          </h3>
+          <p class="small muted" [title]="words().detail">{{ words().detail }}</p>
+        </div>
       </div>
-    </div>
-    <div class="columns">
-      @for (action of actions(); track action.label) {
-        @if (action.phone) {
-          <a class="button" [href]="'tel:' + action.phone">{{ action.label }}</a>
-        } @else if (action.url) {
-          <a class="button" [routerLink]="action.url">{{ action.label }}</a>
-        } @else {
-          <button type="button" class="button" [class.primary]="urgent()" (click)="action.run?.()">
-            {{ action.label }}
-          </button>
+      <div class="columns">
+        @for (action of actions(); track action.label) {
+          @if (action.phone) {
+            <ion-button [href]="'tel:' + action.phone">{{ action.label }}</ion-button>
+          } @else if (action.url) {
+            <ion-button [routerLink]="action.url">{{ action.label }}</ion-button>
+          } @else {
+            <ion-button [class.primary]="urgent()" (click)="action.run?.()">
+              {{ action.label }}
+            </ion-button>
+          }
         }
-      }
-    </div>
+      </div>
+    </ion-card>
   `,
   styles: `
-    :host {
+    ion-card {
       gap: 10px;
       padding: 12px;
     }
@@ -91,12 +95,13 @@ const looks: Record<AttentionKind, Look> = {
       -webkit-box-orient: vertical;
       -webkit-line-clamp: 3;
     }
-    .button {
-      padding-inline: 8px;
+    ion-button {
+      --padding-start: 8px;
+      --padding-end: 8px;
     }
     @media (pointer: fine) and (min-width: 992px) {
-      .button {
-        min-height: 40px;
+      .columns {
+        --target: 40px;
       }
     }
   `,

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { todayMessages } from '#shared/messages/attention/today';
 import { actionMessages } from '#shared/messages/core/actions';
 import { Attention } from '#services/device/attention/attention';
@@ -13,7 +15,16 @@ import { QuietDay } from './quiet-day';
 
 @Component({
   selector: 'app-attention-list',
-  imports: [AttentionCard, QuietDay, Icon, LoadState, NotificationsBanner, RouterLink],
+  imports: [
+    AttentionCard,
+    Icon,
+    IonButton,
+    IonRouterLink,
+    LoadState,
+    NotificationsBanner,
+    QuietDay,
+    RouterLink,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
@@ -22,8 +33,8 @@ import { QuietDay } from './quiet-day';
     @for (item of attention.items(); track item.id) {
       <app-attention-card [item]="item" />
       @if (item === fillAfter()) {
-        <a class="button plain" routerLink="/coordinator/planner/fill"
-          ><app-icon name="sparkles" /> {{ t().fillAll }}</a
+        <ion-button fill="clear" routerLink="/coordinator/planner/fill"
+          ><ion-icon slot="start" name="sparkles" /> {{ t().fillAll }}</ion-button
         >
       }
     }
@@ -31,9 +42,9 @@ import { QuietDay } from './quiet-day';
       <app-quiet-day />
     }
     @if (attention.hasMore()) {
-      <button type="button" class="button" (click)="attention.showMore()">
+      <ion-button (click)="attention.showMore()">
         {{ actions().showMore }}
-      </button>
+      </ion-button>
     }
   `,
   styles: ':host { gap: 8px; } :host > * { flex: none; }',

@@ -1,12 +1,15 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { listCustomers } from '#types/contract/customers';
 import { todayMessages } from '#shared/messages/attention/today';
 import { Api } from '#services/device/api/api';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { injectPageShown } from '#interfaces/app/ui/page/page-shown';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { SearchBox } from '#interfaces/app/ui/parts/search-box';
 import { CustomerBadge } from '#interfaces/app/ui/parts/status-badges';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
@@ -18,7 +21,18 @@ const MATCHES_SHOWN = 6;
 /** Finds the family who is on the line without leaving Today. */
 @Component({
   selector: 'app-customer-search',
-  imports: [CustomerBadge, DistrictPipe, LoadState, PhonePipe, RouterLink, Row, SearchBox],
+  imports: [
+    CustomerBadge,
+    DistrictPipe,
+    IonButton,
+    IonItem,
+    IonLabel,
+    IonRouterLink,
+    LoadState,
+    PhonePipe,
+    RouterLink,
+    SearchBox,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { role: 'search', '(keydown.escape)': 'typed.set("")' },
   template: `
@@ -28,23 +42,24 @@ const MATCHES_SHOWN = 6;
         <app-load-state [loader]="matches" [skeletons]="1" />
         @if (matches.value(); as page) {
           @for (customer of page.items; track customer.id) {
-            <a
-              appRow
-              [routerLink]="['/coordinator/customers', customer.id]"
-              [heading]="customer.motherName"
-              [detail]="(customer.phone | phone) + ' · ' + (customer.district | district)"
-            >
-              <app-customer-badge end [status]="customer.status" />
-            </a>
+            <ion-item [detail]="true" [routerLink]="['/coordinator/customers', customer.id]">
+              <ion-label
+                >{{ customer.motherName }}
+                <p>
+                  {{ (customer.phone | phone) + ' · ' + (customer.district | district) }}
+                </p></ion-label
+              >
+              <app-customer-badge [status]="customer.status" />
+            </ion-item>
           } @empty {
-            <app-row role="status" [heading]="t().noCustomerFound" />
+            <p class="none" role="status">{{ t().noCustomerFound }}</p>
           }
           @if (page.nextCursor) {
-            <a
-              class="button plain"
+            <ion-button
+              fill="clear"
               routerLink="/coordinator/customers"
               [queryParams]="{ q: q() }"
-              >{{ t().allResults }}</a
+              >{{ t().allResults }}</ion-button
             >
           }
         }
@@ -58,10 +73,11 @@ const MATCHES_SHOWN = 6;
       flex-direction: column;
       gap: 8px;
     }
-    .button {
+    .list > * {
       flex: none;
-      border-top-color: var(--line);
-      border-radius: 0;
+    }
+    .none {
+      padding: 16px;
     }
     @media (min-width: 992px) {
       :host {

@@ -12,7 +12,7 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
   host: { role: 'alert', '[hidden]': '!cutOff()' },
   template: `
     @if (cutOff()) {
-      <app-icon name="offline" />
+      <ion-icon name="offline" />
       <p>
         <span class="strong">{{ t().heading }}</span> {{ t().hint }}
       </p>

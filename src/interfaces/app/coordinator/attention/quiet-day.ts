@@ -1,5 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { listCustomers } from '#types/contract/customers';
 import { listNurses } from '#types/contract/nurses';
 import { firstStepMessages, todayMessages } from '#shared/messages/attention/today';
@@ -17,38 +20,37 @@ const steps = [
 /** Stands for an empty attention list. A company that has only begun is shown how to move in. */
 @Component({
   selector: 'app-quiet-day',
-  imports: [Disc, EmptyState, RouterLink],
+  imports: [Disc, EmptyState, IonButton, IonCard, IonRouterLink, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
     @for (step of stepsLeft(); track step.kind) {
-      <section class="card stack">
+      <ion-card class="stack">
         <div class="cluster">
           <app-disc [icon]="step.icon" />
           <h3 class="grow">{{ words()[step.kind].heading }}</h3>
         </div>
         <p class="small muted">{{ words()[step.kind].text }}</p>
         <div class="columns">
-          <a
-            class="button"
+          <ion-button
             routerLink="/coordinator/imports"
             [class.primary]="$first"
             [queryParams]="{ kind: step.kind }"
           >
             {{ words().import }}
-          </a>
-          <a class="button" [routerLink]="['/coordinator', step.kind, 'new']">
+          </ion-button>
+          <ion-button [routerLink]="['/coordinator', step.kind, 'new']">
             {{ words().addOne }}
-          </a>
+          </ion-button>
         </div>
-      </section>
+      </ion-card>
     } @empty {
       @if (has.value() || has.failure()) {
         <app-empty icon="check" tone="green" [heading]="t().allClear" [text]="t().allClearHint" />
       }
     }
   `,
-  styles: '.card { padding: 12px; } .button { padding-inline: 8px; }',
+  styles: 'ion-card { padding: 12px; } ion-button { --padding-start: 8px; --padding-end: 8px; }',
 })
 export class QuietDay {
   private readonly api = inject(Api);

@@ -30,6 +30,7 @@ section {
   scrollbar-width: thin;
 }
 
-.columns > .button {
-  padding-inline: 8px;
+.columns > ion-button {
+  --padding-start: 8px;
+  --padding-end: 8px;
 }

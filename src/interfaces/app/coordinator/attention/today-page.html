@@ -45,10 +45,10 @@
 </app-page>
 
 <ng-template #buttons>
-  <button type="button" class="button outline" aria-haspopup="dialog" (click)="reportLeave()">
-    <app-icon name="medkit" /> {{ leave().report }}
-  </button>
-  <a class="button primary" routerLink="/coordinator/customers/new"
-    ><app-icon name="add" /> {{ t().addCustomer }}</a
+  <ion-button fill="outline" aria-haspopup="dialog" (click)="reportLeave()">
+    <ion-icon slot="start" name="medkit" /> {{ leave().report }}
+  </ion-button>
+  <ion-button class="primary" routerLink="/coordinator/customers/new"
+    ><ion-icon slot="start" name="add" /> {{ t().addCustomer }}</ion-button
   >
 </ng-template>

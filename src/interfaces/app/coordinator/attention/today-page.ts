@@ -1,6 +1,8 @@
 import { NgTemplateOutlet } from '@angular/common';
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import type { CalendarQuery, SessionState } from '#types/calendar/calendar';
 import { todayMessages } from '#shared/messages/attention/today';
 import { navigationMessages } from '#shared/messages/core/navigation';
@@ -35,13 +37,15 @@ type Half = 'attention' | 'visits';
     CustomerSearch,
     DayTimePipe,
     Icon,
+    IonButton,
+    IonRouterLink,
     Lanes,
     NgTemplateOutlet,
     Page,
     RouterLink,
     Segment,
-    StateCounts,
     SessionList,
+    StateCounts,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './today-page.html',

@@ -15,18 +15,15 @@ import type { NurseQuestion } from '../planner/picker/nurse-picker';
   imports: [FieldNote, PickerBox],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <span class="field-label" [id]="id + '-label'">{{ label() }}</span>
-    <button
-      appPickerBox
+    <span class="field-label" aria-hidden="true">{{ label() }}</span>
+    <app-picker-box
       icon="person"
-      [id]="id"
+      [label]="label()"
       [text]="name()"
       [placeholder]="placeholder() ?? t().chooseNurse"
-      [class.invalid]="error()"
-      [attr.aria-labelledby]="id + '-label ' + id"
-      [attr.aria-describedby]="noteId"
+      [invalid]="!!error()"
       (click)="pick()"
-    ></button>
+    />
     <app-field-note [id]="noteId" [error]="error()" [hint]="hint()" />
   `,
 })

@@ -15,9 +15,9 @@
     (valueChange)="show('view', $event)"
   />
   @if (roomy()) {
-    <a actions class="button plain" routerLink="/coordinator/closures">
-      <app-icon name="office" /> {{ closures().closures }}
-    </a>
+    <ion-button actions fill="clear" routerLink="/coordinator/closures">
+      <ion-icon slot="start" name="office" /> {{ closures().closures }}
+    </ion-button>
   }
 
   <div class="stack" [class.filling]="showsLanes()" [class.listing]="!showsLanes()">

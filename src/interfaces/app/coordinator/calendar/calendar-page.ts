@@ -1,6 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { ActivatedRoute, Router, RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import type { CalendarQuery } from '#types/calendar/calendar';
 import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
 import { closureMessages } from '#shared/messages/leave/closures';
@@ -29,12 +31,14 @@ import { injectSummary } from './summary';
     ClosureNotices,
     DayStepper,
     Icon,
+    IonButton,
+    IonRouterLink,
     Lanes,
     Page,
     RouterLink,
     Segment,
-    StateCounts,
     SessionList,
+    StateCounts,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './calendar-page.html',

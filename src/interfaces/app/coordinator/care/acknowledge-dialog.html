@@ -9,18 +9,18 @@
   </app-notice>
   <div class="columns">
     @if (item().nurse?.phone; as phone) {
-      <a class="button" [appCall]="phone">
+      <app-call-button [phone]="phone">
         <span
           >{{ t().callNurse }} <span class="number numeric">{{ phone | phone }}</span></span
         >
-      </a>
+      </app-call-button>
     }
     @if (item().customer?.phone; as phone) {
-      <a class="button" [appCall]="phone">
+      <app-call-button [phone]="phone">
         <span
           >{{ t().callCustomer }} <span class="number numeric">{{ phone | phone }}</span></span
         >
-      </a>
+      </app-call-button>
     }
   </div>
   <form [appForm]="saving">

@@ -13,7 +13,7 @@ import { NotesField } from '#interfaces/app/ui/fields/notes-field';
 import { Dialog } from '#interfaces/app/ui/overlays/dialog';
 import { DialogRef } from '#interfaces/app/ui/overlays/dialogs';
 import { Toasts } from '#interfaces/app/ui/overlays/toasts';
-import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { CallButton } from '#interfaces/app/ui/parts/call-button';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
@@ -31,7 +31,7 @@ export interface AlertCase {
 
 @Component({
   selector: 'app-acknowledge-dialog',
-  imports: [CallLink, DayTimePipe, Dialog, Form, NotesField, Notice, PhonePipe, SubmitButton],
+  imports: [CallButton, DayTimePipe, Dialog, Form, NotesField, Notice, PhonePipe, SubmitButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './acknowledge-dialog.html',
   styles: '.columns { --min: 10rem; } .number { display: block; font-weight: 400; }',

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import type { Alert } from '#types/care/alert';
 import { listAlerts } from '#types/contract/care';
 import type { Customer } from '#types/customers/customer';
@@ -16,7 +17,7 @@ import { injectAcknowledge } from './acknowledge';
 /** A family's alerts, or one visit's. Open ones come first, and older answered ones are folded. */
 @Component({
   selector: 'app-customer-alerts',
-  imports: [AlertNotice, AnsweredAlerts, LoadState],
+  imports: [AlertNotice, AnsweredAlerts, IonButton, LoadState],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (loader.failure()) {
@@ -24,9 +25,9 @@ import { injectAcknowledge } from './acknowledge';
     }
     @for (alert of open(); track alert.id) {
       <app-alert-notice [alert]="alert" [babyNames]="babyNames()">
-        <button action type="button" class="button" (click)="respond(alert)">
+        <ion-button action (click)="respond(alert)">
           {{ t().handle }}
-        </button>
+        </ion-button>
       </app-alert-notice>
     }
     <app-answered-alerts [alerts]="alerts()" [babyNames]="babyNames()" [unfolded]="!!sessionId()" />

@@ -1,4 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
 import { outcomeMessages } from '#shared/messages/care/outcome';
 import { deskSessionMessages } from '#shared/messages/sessions/desk';
 import { babyNamesOf } from '#lib/care/subjects';
@@ -14,7 +16,7 @@ import { CustomerAlerts } from './customer-alerts';
 /** A closed visit's report, with its alerts and the way to correct it. */
 @Component({
   selector: 'app-session-outcome',
-  imports: [Badge, CustomerAlerts, Icon, OutcomeView, Photo],
+  imports: [Badge, CustomerAlerts, Icon, IonButton, IonCard, OutcomeView, Photo],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
@@ -24,7 +26,7 @@ import { CustomerAlerts } from './customer-alerts';
       [sessionId]="session.id"
       (acknowledged)="changed.emit()"
     />
-    <section class="card stack">
+    <ion-card class="stack">
       <div class="spread">
         <h2>{{ t().report }}</h2>
         @if (session.makeUp; as makeUp) {
@@ -38,11 +40,11 @@ import { CustomerAlerts } from './customer-alerts';
         <app-photo [src]="url" [label]="t().photo" />
       }
       @if (!loaded().customer.erasedAt) {
-        <button type="button" class="button" (click)="correct()">
-          <app-icon name="edit" /> {{ words().correct }}
-        </button>
+        <ion-button (click)="correct()">
+          <ion-icon slot="start" name="edit" /> {{ words().correct }}
+        </ion-button>
       }
-    </section>
+    </ion-card>
   `,
 })
 export class SessionOutcome {

@@ -1,9 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import type { AlertItem } from '#types/attention/attention';
 import { alertMessages } from '#shared/messages/care/alerts';
 import { describeAlert } from '#lib/care/describe';
 import { Attention } from '#services/device/attention/attention';
-import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { CallButton } from '#interfaces/app/ui/parts/call-button';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
@@ -14,13 +15,13 @@ import { callForAttention } from './call-for-attention';
 /** Stands above every coordinator screen for as long as an urgent alert is open, or none could arrive. */
 @Component({
   selector: 'app-urgent-banner',
-  imports: [CallLink, CutOffBanner, DayTimePipe, Icon],
+  imports: [CallButton, CutOffBanner, DayTimePipe, Icon, IonButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { '[hidden]': '!items()[0] && !cutOff()' },
   template: `
     @if (items()[0]; as item) {
       <section [attr.aria-label]="t().urgent">
-        <app-icon name="warning" />
+        <ion-icon name="warning" />
         <div class="grow" role="alert">
           <p class="strong findings">{{ describe(item) }}</p>
           <p class="whose">
@@ -31,10 +32,12 @@ import { callForAttention } from './call-for-attention';
             {{ item.alert.raisedAt | dayTime }}
           </p>
         </div>
-        <a class="button plain laptop-only" [appCall]="item.nurse.phone">{{ t().callNurse }}</a>
-        <button type="button" class="button respond" (click)="acknowledge(item)">
+        <app-call-button look="clear" class="laptop-only" [phone]="item.nurse.phone">{{
+          t().callNurse
+        }}</app-call-button>
+        <ion-button class="respond" (click)="acknowledge(item)">
           {{ t().handle }}
-        </button>
+        </ion-button>
       </section>
     }
     <app-cut-off-banner />
@@ -57,7 +60,8 @@ import { callForAttention } from './call-for-attention';
       font-size: min(1rem, 19px);
       --tone: var(--on-color);
     }
-    section > .button {
+    ion-button,
+    app-call-button {
       font-size: 0.95em;
     }
     .whose {
@@ -73,9 +77,9 @@ import { callForAttention } from './call-for-attention';
       -webkit-line-clamp: 2;
     }
     .respond {
+      --background: var(--on-color);
+      --color: var(--red);
       flex: none;
-      background-color: var(--on-color);
-      color: var(--red);
     }
     :focus-visible {
       outline-color: var(--on-color);

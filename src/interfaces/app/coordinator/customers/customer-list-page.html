@@ -1,10 +1,10 @@
 <app-page width="wide" [heading]="t().heading" [refresh]="customers">
-  <a actions class="button outline laptop-only" routerLink="/coordinator/imports">
-    <app-icon name="cloud-upload" /> {{ t().import }}
-  </a>
-  <a actions class="button primary" routerLink="/coordinator/customers/new">
-    <app-icon name="add" /> {{ t().add }}
-  </a>
+  <ion-button actions fill="outline" class="laptop-only" routerLink="/coordinator/imports">
+    <ion-icon slot="start" name="cloud-upload" /> {{ t().import }}
+  </ion-button>
+  <ion-button actions class="primary" routerLink="/coordinator/customers/new">
+    <ion-icon slot="start" name="add" /> {{ t().add }}
+  </ion-button>
   <div toolbar class="cluster">
     <app-search-box [label]="t().search" [query]="query()" (queryChange)="show($event, filter())" />
     <app-segment
@@ -18,17 +18,17 @@
   <app-load-state [loader]="customers" [skeletons]="6" />
   @if (customers.empty() && (query() || filter())) {
     <app-empty icon="search" tone="grey" [heading]="t().noMatch" [text]="t().noMatchHint">
-      <button type="button" class="button" (click)="show('', null)">{{ t().showAll }}</button>
+      <ion-button (click)="show('', null)">{{ t().showAll }}</ion-button>
     </app-empty>
   } @else if (customers.empty()) {
     <app-empty icon="people" [heading]="t().empty" [text]="t().emptyHint">
-      <a class="button" routerLink="/coordinator/imports">{{ t().import }}</a>
+      <ion-button routerLink="/coordinator/imports">{{ t().import }}</ion-button>
     </app-empty>
   }
-  <div class="list">
+  <ion-list>
     @for (customer of customers.items(); track customer.id) {
       <app-customer-row [customer]="customer" />
     }
-  </div>
+  </ion-list>
   <app-load-more [list]="customers" />
 </app-page>

@@ -1,5 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { ActivatedRoute, Router, RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonList } from '@ionic/angular/ion-list';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { listCustomers } from '#types/contract/customers';
 import { CustomerStatus, customerStatuses } from '#types/customers/customer';
 import { limits } from '#shared/limits';
@@ -26,6 +29,9 @@ import { CustomerRow } from './customer-row';
     CustomerRow,
     EmptyState,
     Icon,
+    IonButton,
+    IonList,
+    IonRouterLink,
     LoadMore,
     LoadState,
     Page,

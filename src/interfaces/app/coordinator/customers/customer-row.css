@@ -1,8 +1,9 @@
 :host {
+  display: block;
   container-type: inline-size;
 }
 
-a {
+.cells {
   display: grid;
   grid-template:
     'who status'
@@ -10,9 +11,8 @@ a {
     'nurse progress' / minmax(0, 1fr) fit-content(50%);
   align-items: center;
   gap: 2px 12px;
-  padding: 12px 14px;
-  color: var(--text);
-  text-decoration: none;
+  width: 100%;
+  padding-block: 12px;
 }
 
 .who {
@@ -51,7 +51,7 @@ app-customer-badge {
 }
 
 @media (min-width: 992px) {
-  a {
+  .cells {
     grid-template: 'disc who what nurse progress status' / auto 5fr 4fr 3fr 3fr 8.5rem;
     gap: 16px;
     padding-block: 10px;
@@ -60,7 +60,7 @@ app-customer-badge {
 
 /* Large text on a phone. */
 @container (max-width: 15rem) {
-  a {
+  .cells {
     grid-template: 'who' 'status' 'what' 'nurse' 'progress' / minmax(0, 1fr);
   }
 

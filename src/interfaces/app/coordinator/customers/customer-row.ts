@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import type { Customer } from '#types/customers/customer';
 import { customerListMessages } from '#shared/messages/customers/page';
 import { describeBaby } from '#lib/care/describe';
@@ -16,23 +18,34 @@ import { Progress } from './progress';
 /** Three lines on a phone, and the columns of a table on a laptop. */
 @Component({
   selector: 'app-customer-row',
-  imports: [CustomerBadge, Disc, DistrictPipe, PhonePipe, Progress, RouterLink, ServicePipe],
+  imports: [
+    CustomerBadge,
+    Disc,
+    DistrictPipe,
+    IonItem,
+    IonRouterLink,
+    PhonePipe,
+    Progress,
+    RouterLink,
+    ServicePipe,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let customer = this.customer();
-    <a class="pressable" [routerLink]="['/coordinator/customers', customer.id]">
-      <app-disc class="laptop-only" [icon]="icon()" />
-      <span class="who">
-        <span class="name">{{ customer.erasedAt ? t().erased : customer.motherName }}</span>
-        <span class="small muted laptop-only">{{ customer.phone | phone }}{{ babies() }}</span>
-      </span>
-      <span class="what small muted">
-        {{ customer.service | service: 'short' }} · {{ customer.district | district }}
-      </span>
-      <span class="nurse small" [class.muted]="!customer.nurseName">{{ staffing() }}</span>
-      <app-progress class="small muted" [customer]="customer" />
-      <app-customer-badge [status]="customer.status" />
-    </a>
+    <ion-item [detail]="false" [routerLink]="['/coordinator/customers', customer.id]"
+      ><div class="cells">
+        <app-disc class="laptop-only" [icon]="icon()" />
+        <span class="who">
+          <span class="name">{{ customer.erasedAt ? t().erased : customer.motherName }}</span>
+          <span class="small muted laptop-only">{{ customer.phone | phone }}{{ babies() }}</span>
+        </span>
+        <span class="what small muted">
+          {{ customer.service | service: 'short' }} · {{ customer.district | district }}
+        </span>
+        <span class="nurse small" [class.muted]="!customer.nurseName">{{ staffing() }}</span>
+        <app-progress class="small muted" [customer]="customer" />
+        <app-customer-badge [status]="customer.status" /></div
+    ></ion-item>
   `,
   styleUrl: './customer-row.css',
 })

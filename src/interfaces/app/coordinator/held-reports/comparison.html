@@ -1,6 +1,6 @@
 @let report = held().report;
 @let session = held().session;
-<section class="card stack">
+<ion-card class="stack">
   <div class="spread">
     <h2>{{ t().report }}</h2>
     <app-session-badge [status]="report.status" />
@@ -40,12 +40,12 @@
   @if (held().photoUrl; as url) {
     <app-photo [src]="url" [label]="t().photo" />
   }
-  <a class="button" [appCall]="held().nursePhone">{{ t().callNurse }}</a>
-</section>
+  <app-call-button [phone]="held().nursePhone">{{ t().callNurse }}</app-call-button>
+</ion-card>
 
 <div class="stack">
   @if (session) {
-    <section class="card stack">
+    <ion-card class="stack">
       <div class="spread">
         <h2>{{ t().session }}</h2>
         <app-session-badge [status]="session.status" />
@@ -76,10 +76,10 @@
           [babyNames]="held().babyNames"
         />
       }
-      <a class="button outline" [routerLink]="['/coordinator/sessions', session.id]">
+      <ion-button fill="outline" [routerLink]="['/coordinator/sessions', session.id]">
         {{ t().openSession }}
-      </a>
-    </section>
+      </ion-button>
+    </ion-card>
   }
   <ng-content />
 </div>

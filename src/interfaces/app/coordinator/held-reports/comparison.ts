@@ -1,9 +1,12 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import type { HeldReport } from '#types/held-reports/held-report';
 import { heldReportMessages } from '#shared/messages/held-reports/held-reports';
 import { OutcomeView } from '#interfaces/app/ui/care/outcome-view';
-import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { CallButton } from '#interfaces/app/ui/parts/call-button';
 import { SessionBadge } from '#interfaces/app/ui/parts/status-badges';
 import { Photo } from '#interfaces/app/ui/photos/photo';
 import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
@@ -14,7 +17,18 @@ import { DeskNames } from '../nurses/desk-names';
 /** A held report beside its session's present state, with the differences marked. The choice goes inside. */
 @Component({
   selector: 'app-comparison',
-  imports: [CallLink, DayTimePipe, OutcomeView, Photo, RouterLink, ServicePipe, SessionBadge],
+  imports: [
+    CallButton,
+    DayTimePipe,
+    IonButton,
+    IonCard,
+    IonRouterLink,
+    OutcomeView,
+    Photo,
+    RouterLink,
+    ServicePipe,
+    SessionBadge,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'panes' },
   templateUrl: './comparison.html',

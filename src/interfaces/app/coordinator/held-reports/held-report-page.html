@@ -25,13 +25,9 @@
     } @else if (!heldReport.session) {
       <app-notice tone="amber" [heading]="t().situations.unknown">
         {{ t().bookAgain }}
-        <a
-          action
-          class="button"
-          [routerLink]="'/coordinator/customers/' + (heldReport.family?.id ?? '')"
-        >
+        <ion-button action [routerLink]="'/coordinator/customers/' + (heldReport.family?.id ?? '')">
           {{ heldReport.family ? t().openCustomer : t().findCustomer }}
-        </a>
+        </ion-button>
       </app-notice>
     } @else {
       <app-notice tone="amber" [heading]="t().situations[situationOf(heldReport)]" />
@@ -41,19 +37,22 @@
       @if (ways().length > 0) {
         <fieldset #choices>
           <legend class="strong">{{ heldReport.session ? t().decision : t().whichSession }}</legend>
-          <div class="list">
+          <ion-radio-group
+            class="list"
+            [value]="chosen()"
+            (ionChange)="chosen.set($event.detail.value)"
+          >
             @for (way of ways(); track way.key) {
-              <label appRow [heading]="way.heading" [detail]="way.detail">
-                <input
-                  start
-                  type="radio"
-                  name="placement"
-                  [checked]="chosen() === way.key"
-                  (change)="chosen.set(way.key)"
-                />
-              </label>
+              <ion-item
+                ><ion-radio labelPlacement="end" justify="start" [value]="way.key">
+                  <ion-label
+                    >{{ way.heading }}
+                    <p>{{ way.detail }}</p></ion-label
+                  >
+                </ion-radio></ion-item
+              >
             }
-          </div>
+          </ion-radio-group>
         </fieldset>
       }
     </app-comparison>
@@ -62,21 +61,16 @@
   @if (heldReport) {
     <div footer class="columns">
       @if (heldReport.status === 'held') {
-        <button type="button" class="button outline tone-red" (click)="decline()">
+        <ion-button fill="outline" class="tone-red" (click)="decline()">
           {{ t().decline }}
-        </button>
+        </ion-button>
         @if (ways().length > 0) {
-          <button
-            type="button"
-            class="button main"
-            [attr.aria-busy]="accepting.busy()"
-            (click)="accept()"
-          >
-            <app-icon name="check" /> {{ t().accept }}
-          </button>
+          <ion-button class="main" [attr.aria-busy]="accepting.busy()" (click)="accept()">
+            <ion-icon slot="start" name="check" /> {{ t().accept }}
+          </ion-button>
         }
       } @else {
-        <a class="button main" routerLink="/coordinator/today">{{ t().backToToday }}</a>
+        <ion-button class="main" routerLink="/coordinator/today">{{ t().backToToday }}</ion-button>
       }
     </div>
   }

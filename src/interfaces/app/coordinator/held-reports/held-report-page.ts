@@ -9,6 +9,12 @@ import {
   viewChild,
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonRadio } from '@ionic/angular/ion-radio';
+import { IonRadioGroup } from '@ionic/angular/ion-radio-group';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { acceptHeldReport, getHeldReport } from '#types/contract/held-reports';
 import { Placement } from '#types/held-reports/held-report';
 import { heldReportMessages } from '#shared/messages/held-reports/held-reports';
@@ -23,7 +29,6 @@ import { Toasts } from '#interfaces/app/ui/overlays/toasts';
 import { Page } from '#interfaces/app/ui/page/page';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Notice } from '#interfaces/app/ui/parts/notice';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { injectAction } from '#interfaces/app/ui/saving/action';
 import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { failureText } from '#interfaces/app/ui/text/failure-text';
@@ -40,19 +45,27 @@ interface Way {
 
 @Component({
   selector: 'app-held-report-page',
-  imports: [Comparison, DayTimePipe, Icon, LoadState, Notice, Page, RouterLink, Row],
+  imports: [
+    Comparison,
+    DayTimePipe,
+    Icon,
+    IonButton,
+    IonItem,
+    IonLabel,
+    IonRadio,
+    IonRadioGroup,
+    IonRouterLink,
+    LoadState,
+    Notice,
+    Page,
+    RouterLink,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './held-report-page.html',
   styles: `
     legend {
       margin-bottom: 8px;
       padding: 0;
-    }
-    input {
-      flex: none;
-      width: 22px;
-      height: 22px;
-      margin: 0;
     }
   `,
 })

@@ -1,5 +1,8 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonChip } from '@ionic/angular/ion-chip';
 import type { BriefSession } from '#types/calendar/calendar';
 import { keepClosureVisits } from '#types/contract/leave';
 import type { Closure } from '#types/leave/leave';
@@ -7,6 +10,7 @@ import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
 import { closureMessages } from '#shared/messages/leave/closures';
 import { Api } from '#services/device/api/api';
 import { injectConfirm } from '#interfaces/app/ui/overlays/confirm';
+import { Chip } from '#interfaces/app/ui/parts/chip';
 import { injectAction } from '#interfaces/app/ui/saving/action';
 import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
@@ -19,45 +23,46 @@ import { ClosureMoves } from './closure-moves';
 /** One family's visits in a closure. Each opens its own menu, where it can be cancelled. */
 @Component({
   selector: 'app-closure-customer',
-  imports: [DayTimePipe, DistrictPipe, RouterLink, ServicePipe],
+  imports: [Chip, DayTimePipe, DistrictPipe, IonButton, IonCard, IonChip, RouterLink, ServicePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { role: 'article', class: 'card stack' },
   template: `
-    @if (sessions()[0]; as first) {
-      <div>
-        <h3>
-          <a [routerLink]="['/coordinator/customers', first.customerId]">{{
-            first.customerName
-          }}</a>
-        </h3>
-        <p class="small muted">
-          {{ first.service | service: 'short' }} · {{ first.district | district }} ·
-          {{ first.nurse ? names.full(first.nurse.id, first.nurse.fullName) : calendar().noNurse }}
-        </p>
-      </div>
-      <div class="cluster grow">
-        @for (session of sessions(); track session.id) {
-          <button type="button" class="chip numeric" aria-haspopup="dialog" (click)="open(session)">
-            {{ session.startAt | dayTime }}
-          </button>
-        }
-      </div>
-      <div class="columns">
-        <button
-          type="button"
-          class="button"
-          [attr.aria-busy]="keeping.busy()"
-          (click)="keep(first)"
-        >
-          {{ t().keep }}
-        </button>
-        <button type="button" class="button" (click)="moving.run(first)">
-          {{ t().moveAfter }}
-        </button>
-      </div>
-    }
+    <ion-card class="stack" role="article">
+      @if (sessions()[0]; as first) {
+        <div>
+          <h3>
+            <a [routerLink]="['/coordinator/customers', first.customerId]">{{
+              first.customerName
+            }}</a>
+          </h3>
+          <p class="small muted">
+            {{ first.service | service: 'short' }} · {{ first.district | district }} ·
+            {{
+              first.nurse ? names.full(first.nurse.id, first.nurse.fullName) : calendar().noNurse
+            }}
+          </p>
+        </div>
+        <div class="cluster grow">
+          @for (session of sessions(); track session.id) {
+            <ion-chip appChip class="numeric" aria-haspopup="dialog" (click)="open(session)">
+              {{ session.startAt | dayTime }}
+            </ion-chip>
+          }
+        </div>
+        <div class="columns">
+          <ion-button [attr.aria-busy]="keeping.busy()" (click)="keep(first)">
+            {{ t().keep }}
+          </ion-button>
+          <ion-button (click)="moving.run(first)">
+            {{ t().moveAfter }}
+          </ion-button>
+        </div>
+      }
+    </ion-card>
   `,
   styles: `
+    :host {
+      display: grid;
+    }
     .columns {
       --min: 8rem;
     }
@@ -69,7 +74,7 @@ import { ClosureMoves } from './closure-moves';
       align-content: start;
       gap: 6px;
     }
-    .chip {
+    ion-chip {
       border-color: var(--line);
       font-size: var(--text-sm);
     }

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { NonNullableFormBuilder } from '@angular/forms';
+import { IonChip } from '@ionic/angular/ion-chip';
 import { addClosure } from '#types/contract/leave';
 import { type ClosureWithSessions, NewClosure } from '#types/leave/leave';
 import { closureMessages } from '#shared/messages/leave/closures';
@@ -10,6 +11,7 @@ import { TextField } from '#interfaces/app/ui/fields/text-field';
 import { DayRangeFields } from '#interfaces/app/ui/leave/day-range-fields';
 import { Dialog } from '#interfaces/app/ui/overlays/dialog';
 import { DialogRef } from '#interfaces/app/ui/overlays/dialogs';
+import { Chip } from '#interfaces/app/ui/parts/chip';
 import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
@@ -17,7 +19,7 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 
 @Component({
   selector: 'app-closure-dialog',
-  imports: [DayRangeFields, Dialog, Form, SubmitButton, TextField],
+  imports: [Chip, DayRangeFields, Dialog, Form, IonChip, SubmitButton, TextField],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-dialog [heading]="t().add">
@@ -25,9 +27,9 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
         <app-text-field [control]="form.controls.name" [label]="t().name">
           <div class="cluster">
             @for (name of t().usualNames; track name) {
-              <button type="button" class="chip" (click)="form.controls.name.setValue(name)">
+              <ion-chip appChip (click)="form.controls.name.setValue(name)">
                 {{ name }}
-              </button>
+              </ion-chip>
             }
           </div>
         </app-text-field>

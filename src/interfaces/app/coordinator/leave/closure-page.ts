@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, input, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { getClosure, listClosureFamilies, removeClosure } from '#types/contract/leave';
 import type { Closure } from '#types/leave/leave';
 import { closureMessages } from '#shared/messages/leave/closures';
@@ -23,7 +24,7 @@ import { ClosureMoves, type Progress } from './closure-moves';
 /** The visits that were booked in a closure, for a decision family by family. */
 @Component({
   selector: 'app-closure-page',
-  imports: [ClosureCustomer, DaysPipe, EmptyState, Icon, LoadMore, LoadState, Page],
+  imports: [ClosureCustomer, DaysPipe, EmptyState, Icon, IonButton, LoadMore, LoadState, Page],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let shown = closure.value();
@@ -35,16 +36,16 @@ import { ClosureMoves, type Progress } from './closure-moves';
       [refresh]="desk"
     >
       @if (shown) {
-        <button
+        <ion-button
           actions
-          type="button"
-          class="button plain icon tone-red"
+          fill="clear"
+          class="tone-red"
           [title]="t().remove"
           [attr.aria-label]="t().remove"
           (click)="remove(shown)"
         >
-          <app-icon name="trash" />
-        </button>
+          <ion-icon slot="icon-only" name="trash" />
+        </ion-button>
       }
       <app-load-state [loader]="shown ? customers : closure" />
       @if (shown) {
@@ -66,10 +67,9 @@ import { ClosureMoves, type Progress } from './closure-moves';
         <app-load-more [list]="customers" />
       }
       @if (shown && customers.items().length > 1) {
-        <button
+        <ion-button
           footer
-          type="button"
-          class="button main"
+          class="main"
           [attr.aria-busy]="movingAll.busy()"
           (click)="moveAll(shown)"
         >
@@ -78,7 +78,7 @@ import { ClosureMoves, type Progress } from './closure-moves';
           } @else {
             {{ t().moveAll }}
           }
-        </button>
+        </ion-button>
       }
     </app-page>
   `,

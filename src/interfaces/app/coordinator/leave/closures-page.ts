@@ -1,5 +1,10 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { listClosures } from '#types/contract/leave';
 import { closureMessages } from '#shared/messages/leave/closures';
 import { Api } from '#services/device/api/api';
@@ -13,36 +18,53 @@ import { Page } from '#interfaces/app/ui/page/page';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import { Icon } from '#interfaces/app/ui/parts/icon';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { ClosureDialog } from './closure-dialog';
 
 @Component({
   selector: 'app-closures-page',
-  imports: [Badge, DaysPipe, Disc, EmptyState, Icon, LoadState, Page, RouterLink, Row],
+  imports: [
+    Badge,
+    DaysPipe,
+    Disc,
+    EmptyState,
+    Icon,
+    IonButton,
+    IonItem,
+    IonLabel,
+    IonList,
+    IonRouterLink,
+    LoadState,
+    Page,
+    RouterLink,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page back="/coordinator/settings" [heading]="t().closures" [refresh]="closures">
       <p class="muted">{{ t().purpose }}</p>
       <app-load-state [loader]="closures" [skeletons]="2" />
-      <div class="list">
+      <ion-list>
         @for (closure of closures.value(); track closure.id) {
-          <a appRow [routerLink]="closure.id" [heading]="closure.name" [detail]="closure | days">
-            <app-disc start icon="office" />
+          <ion-item [detail]="true" [routerLink]="closure.id">
+            <app-disc slot="start" icon="office" />
+            <ion-label
+              >{{ closure.name }}
+              <p>{{ closure | days }}</p></ion-label
+            >
             @if (closure.affectedVisits) {
-              <app-badge end tone="amber" icon="hourglass">{{
+              <app-badge tone="amber" icon="hourglass">{{
                 t().undecided(closure.affectedVisits)
               }}</app-badge>
             }
-          </a>
+          </ion-item>
         }
-      </div>
+      </ion-list>
       @if (closures.value()?.length === 0) {
         <app-empty icon="office" [heading]="t().none" />
       }
-      <button footer type="button" class="button main" (click)="add()">
-        <app-icon name="add" /> {{ t().add }}
-      </button>
+      <ion-button footer class="main" (click)="add()">
+        <ion-icon slot="start" name="add" /> {{ t().add }}
+      </ion-button>
     </app-page>
   `,
 })

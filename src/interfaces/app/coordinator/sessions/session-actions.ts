@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { deskSessionMessages } from '#shared/messages/sessions/desk';
 import { actionsFor, type SessionAction } from '#lib/booking/actions';
 import { Icon } from '#interfaces/app/ui/parts/icon';
@@ -20,24 +21,23 @@ const icons: Record<SessionAction, IconName> = {
 
 @Component({
   selector: 'app-session-actions',
-  imports: [Icon],
+  imports: [Icon, IonButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'columns', '[hidden]': 'actions().length === 0' },
   template: `
     @for (action of actions(); track action) {
-      <button
-        type="button"
-        class="button"
+      <ion-button
         [class.primary]="$first && action !== 'extend'"
         [class.tone-red]="action === 'cancel'"
         (click)="run(action)"
       >
-        <app-icon [name]="icons[action]" />
+        <ion-icon slot="start" [name]="icons[action]" />
         {{ action === 'reassign' && !session().session.nurseId ? t().assign : t().actions[action] }}
-      </button>
+      </ion-button>
     }
   `,
-  styles: ':host { --min: max(7.5rem, 30%); } .button { padding-inline: 8px; }',
+  styles:
+    ':host { --min: max(7.5rem, 30%); } ion-button { --padding-start: 8px; --padding-end: 8px; }',
 })
 export class SessionActions {
   readonly session = input.required<SessionInSchedule>();

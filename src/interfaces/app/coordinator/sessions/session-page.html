@@ -13,7 +13,7 @@
     @let customer = loaded.customer;
     <div class="panes">
       <div class="stack">
-        <section class="card stack">
+        <ion-card class="stack">
           <div class="spread">
             <h2 class="title numeric">
               {{ session.startAt | day: 'long' }} · {{ session | span }}
@@ -47,40 +47,52 @@
             }
           </div>
           <app-session-actions [session]="loaded" (changed)="schedule.reload()" />
-        </section>
+        </ion-card>
 
         <div class="list">
           <div class="person">
-            <a
-              appRow
-              [heading]="customer.motherName"
-              [detail]="t().customer"
+            <ion-item
+              class="grow"
+              lines="none"
+              [detail]="true"
               [routerLink]="['/coordinator/customers', customer.id]"
             >
-              <app-disc start [name]="customer.motherName" />
-            </a>
-            <a class="button icon" [appCall]="customer.phone">
-              <span class="visually-hidden">{{ t().callCustomer }}</span>
-            </a>
+              <app-disc slot="start" [name]="customer.motherName" />
+              <ion-label
+                >{{ customer.motherName }}
+                <p>{{ t().customer }}</p></ion-label
+              >
+            </ion-item>
+            <app-call-button iconOnly [phone]="customer.phone" [label]="t().callCustomer" />
           </div>
           @if (loaded.nurse; as nurse) {
             <div class="person">
-              <a
-                appRow
-                [heading]="names.full(nurse.userId, nurse.fullName)"
-                [detail]="nurse.userId === customer.nurseId ? t().mainNurse : t().substitute"
+              <ion-item
+                class="grow"
+                lines="none"
+                [detail]="true"
                 [routerLink]="['/coordinator/nurses', nurse.userId]"
               >
-                <app-disc start tone="blue" [name]="nurse.fullName" />
-              </a>
-              <a class="button icon" [appCall]="nurse.phone">
-                <span class="visually-hidden">{{ t().callNurse }}</span>
-              </a>
+                <app-disc slot="start" tone="blue" [name]="nurse.fullName" />
+                <ion-label
+                  >{{ names.full(nurse.userId, nurse.fullName) }}
+                  <p>
+                    {{ nurse.userId === customer.nurseId ? t().mainNurse : t().substitute }}
+                  </p></ion-label
+                >
+              </ion-item>
+              <app-call-button iconOnly [phone]="nurse.phone" [label]="t().callNurse" />
             </div>
           } @else {
-            <app-row [heading]="t().noNurse" [detail]="customer.openOfferId ? t().onOffer : null">
-              <app-disc start tone="grey" icon="help" />
-            </app-row>
+            <ion-item lines="none"
+              ><app-disc slot="start" tone="grey" icon="help" />
+              <ion-label
+                >{{ t().noNurse }}
+                @if (customer.openOfferId) {
+                  <p>{{ t().onOffer }}</p>
+                }
+              </ion-label></ion-item
+            >
           }
         </div>
       </div>

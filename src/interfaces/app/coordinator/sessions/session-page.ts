@@ -1,5 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { getNurse } from '#types/contract/nurses';
 import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
 import { deskSessionMessages } from '#shared/messages/sessions/desk';
@@ -10,10 +14,9 @@ import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { Page } from '#interfaces/app/ui/page/page';
 import { Badge } from '#interfaces/app/ui/parts/badge';
-import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { CallButton } from '#interfaces/app/ui/parts/call-button';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import { IconLine } from '#interfaces/app/ui/parts/icon-line';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { SessionBadge } from '#interfaces/app/ui/parts/status-badges';
 import { serviceIcon } from '#interfaces/app/ui/parts/tone';
 import { AddressPipe } from '#interfaces/app/ui/text/address-pipe';
@@ -37,9 +40,9 @@ import { SessionActions } from './session-actions';
 @Component({
   selector: 'app-session-page',
   imports: [
-    Badge,
     AddressPipe,
-    CallLink,
+    Badge,
+    CallButton,
     ClockPipe,
     CustomerDetails,
     CustomerHistory,
@@ -48,15 +51,18 @@ import { SessionActions } from './session-actions';
     Disc,
     DurationPipe,
     IconLine,
+    IonCard,
+    IonItem,
+    IonLabel,
+    IonRouterLink,
     LoadState,
     Page,
     RouterLink,
-    Row,
     ServicePipe,
-    SessionBadge,
-    SpanPipe,
     SessionActions,
+    SessionBadge,
     SessionOutcome,
+    SpanPipe,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './session-page.html',

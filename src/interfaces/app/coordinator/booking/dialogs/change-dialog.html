@@ -67,10 +67,15 @@
           @if (kind === 'cancel') {
             <ng-container [ngTemplateOutlet]="reason" />
           } @else {
-            <details class="card">
-              <summary>{{ t().addReason }}</summary>
-              <ng-container [ngTemplateOutlet]="reason" />
-            </details>
+            <ion-accordion-group
+              ><ion-accordion value="reason">
+                <ion-item slot="header"
+                  ><ion-label>{{ t().addReason }}</ion-label></ion-item
+                >
+                <div slot="content">
+                  <ng-container [ngTemplateOutlet]="reason" />
+                </div> </ion-accordion
+            ></ion-accordion-group>
           }
         </div>
         <app-preview-list

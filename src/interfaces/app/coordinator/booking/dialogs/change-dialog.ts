@@ -12,6 +12,10 @@ import {
   viewChild,
 } from '@angular/core';
 import { FormControl, NonNullableFormBuilder } from '@angular/forms';
+import { IonAccordion } from '@ionic/angular/ion-accordion';
+import { IonAccordionGroup } from '@ionic/angular/ion-accordion-group';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
 import type { SessionEdit } from '#types/booking/change';
 import { applyChange } from '#types/contract/booking';
 import { getNurse } from '#types/contract/nurses';
@@ -78,6 +82,10 @@ type Loaded = SessionInSchedule & Closures & { nurse: ChosenNurse | null };
     Dialog,
     Form,
     FreeTimes,
+    IonAccordion,
+    IonAccordionGroup,
+    IonItem,
+    IonLabel,
     LoadState,
     MoveFields,
     NgTemplateOutlet,
@@ -86,9 +94,9 @@ type Loaded = SessionInSchedule & Closures & { nurse: ChosenNurse | null };
     NurseField,
     PreviewList,
     PreviewSubmit,
-    TwoPanes,
     Segment,
     SessionTitlePipe,
+    TwoPanes,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './change-dialog.html',

@@ -8,26 +8,25 @@
       <p class="small muted">{{ detail() }}</p>
     }
     @if (clash()) {
-      <p class="small strong toned tone-red"><app-icon name="warning" /> {{ clash() }}</p>
+      <p class="small strong toned tone-red"><ion-icon name="warning" /> {{ clash() }}</p>
     }
     @for (warning of warnings(); track warning) {
-      <p class="small toned tone-amber"><app-icon name="alert" /> {{ warning }}</p>
+      <p class="small toned tone-amber"><ion-icon name="alert" /> {{ warning }}</p>
     }
   </div>
   @if (session.skipped) {
-    <button type="button" class="button plain" (click)="skip(false)">{{ t().putBack }}</button>
+    <ion-button fill="clear" (click)="skip(false)">{{ t().putBack }}</ion-button>
   } @else if (!cancels()) {
-    <button
-      type="button"
-      class="button plain icon"
+    <ion-button
+      fill="clear"
       [attr.aria-label]="t().edit(session.startAt | dayTime)"
       [attr.aria-expanded]="editing()"
       (click)="preview().editing.set(editing() ? null : session.key)"
     >
-      <app-icon [name]="editing() ? 'check' : 'edit'" />
-    </button>
+      <ion-icon slot="icon-only" [name]="editing() ? 'check' : 'edit'" />
+    </ion-button>
   } @else if (preview().rows().length > 1) {
-    <button type="button" class="button plain" (click)="skip(true)">{{ t().keep }}</button>
+    <ion-button fill="clear" (click)="skip(true)">{{ t().keep }}</ion-button>
   }
 </div>
 @if (editing() && !session.skipped) {

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { previewMessages } from '#shared/messages/booking/preview';
 import { type ChangeRow, changesAnything, type ChosenNurse } from '#lib/booking/rows';
 import { describeClash, describeWarnings } from '#lib/booking/warnings';
@@ -13,7 +14,7 @@ import { RowEditor } from './row-editor';
 @Component({
   // An attribute, so that the list's children are real items.
   selector: 'li[appReviewRow]',
-  imports: [DayPipe, DayTimePipe, Icon, RowEditor, SpanPipe],
+  imports: [DayPipe, DayTimePipe, Icon, IonButton, RowEditor, SpanPipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { '[class.clashing]': 'clash()' },
   templateUrl: './preview-row.html',

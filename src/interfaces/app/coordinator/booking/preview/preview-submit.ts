@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { previewMessages } from '#shared/messages/booking/preview';
 import { actionMessages } from '#shared/messages/core/actions';
 import { fieldErrorMessages } from '#shared/messages/core/field-errors';
@@ -14,27 +15,27 @@ import type { ChangePreview } from './preview';
 /** Sends a change once its preview is on screen. While visits clash, it leads to the first of them. */
 @Component({
   selector: 'app-preview-submit',
-  imports: [Icon, Notice, SubmitButton],
+  imports: [Icon, IonButton, Notice, SubmitButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
     @if (failure(); as text) {
       <app-notice tone="red">
         {{ text }}
-        <button action type="button" class="button" (click)="preview().loader.reload()">
+        <ion-button action (click)="preview().loader.reload()">
           {{ actions().retry }}
-        </button>
+        </ion-button>
       </app-notice>
     }
     @let clashing = toResolve();
     @if (clashing[0]; as first) {
-      <button type="button" class="button tone-red" (click)="preview().editing.set(first.key)">
-        <app-icon name="warning" /> {{ t().resolve(clashing.length) }}
-      </button>
+      <ion-button class="tone-red" (click)="preview().editing.set(first.key)">
+        <ion-icon slot="start" name="warning" /> {{ t().resolve(clashing.length) }}
+      </ion-button>
     } @else if (preview().warnings()[0]; as warnings) {
       <!-- The preview may be scrolled out of sight, and nobody should confirm a warning unseen. -->
       <p class="small toned tone-amber">
-        <app-icon name="alert" /> {{ t().warnings(preview().warnings().length) }}: {{ warnings[0] }}
+        <ion-icon name="alert" /> {{ t().warnings(preview().warnings().length) }}: {{ warnings[0] }}
       </p>
     }
     <app-submit
@@ -46,7 +47,7 @@ import type { ChangePreview } from './preview';
       <ng-content />
     </app-submit>
   `,
-  styles: ':host > button { min-height: var(--main-target); }',
+  styles: ':host > ion-button { min-height: var(--main-target); }',
 })
 export class PreviewSubmit {
   readonly preview = input.required<ChangePreview>();

@@ -9,11 +9,13 @@ import {
 } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder } from '@angular/forms';
+import { IonButton } from '@ionic/angular/ion-button';
 import { previewMessages } from '#shared/messages/booking/preview';
 import { type ChangeRow, questionAbout, type RowEdit } from '#lib/booking/rows';
 import { startOf, TypedStart } from '#lib/packages/typed-package';
 import { timeAt, toIso } from '#lib/time/vietnam-time';
-import { TextField } from '#interfaces/app/ui/fields/text-field';
+import { DateField } from '#interfaces/app/ui/fields/date-field';
+import { TimeField } from '#interfaces/app/ui/fields/time-field';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { injectPickNurse } from '../../planner/pick-nurse';
 import { onceLoaded } from '../once-loaded';
@@ -21,20 +23,20 @@ import { onceLoaded } from '../once-loaded';
 /** Gives one visit of a preview its own day, time or nurse, such as to get round a clash. */
 @Component({
   selector: 'app-row-editor',
-  imports: [TextField],
+  imports: [DateField, IonButton, TimeField],
   changeDetection: ChangeDetectionStrategy.OnPush,
   // Enter in these fields must not send the whole change.
   host: { class: 'stack', '(keydown.enter)': 'ignoreInFields($event)' },
   template: `
     <div class="columns">
-      <app-text-field kind="date" [control]="form.controls.day" [label]="t().day" />
-      <app-text-field kind="time" [control]="form.controls.clock" [label]="t().clock" />
+      <app-date-field [control]="form.controls.day" [label]="t().day" />
+      <app-time-field [control]="form.controls.clock" [label]="t().clock" />
     </div>
     <div class="columns">
-      <button type="button" class="button" (click)="chooseNurse()">{{ t().otherNurse }}</button>
-      <button type="button" class="button tone-grey" (click)="edited.emit({ skipped: true })">
+      <ion-button (click)="chooseNurse()">{{ t().otherNurse }}</ion-button>
+      <ion-button class="tone-grey" (click)="edited.emit({ skipped: true })">
         {{ t().leaveOut }}
-      </button>
+      </ion-button>
     </div>
   `,
   styles: ':host { padding: 4px 10px 10px 0; } .columns:first-child { --min: 9.5rem; }',

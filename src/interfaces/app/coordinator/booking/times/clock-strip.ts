@@ -8,25 +8,32 @@ import {
   input,
   output,
 } from '@angular/core';
+import { IonChip } from '@ionic/angular/ion-chip';
 import { nearestClock } from '#lib/booking/free-times';
 
 /** One day's times in a row that scrolls sideways, and opens at the family's usual time. */
 @Component({
   selector: 'app-clock-strip',
+  imports: [IonChip],
   changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { role: 'radiogroup', '[attr.aria-label]': 'dayName()' },
   template: `
     @for (clock of clocks(); track clock) {
-      <label class="chip numeric" [attr.data-clock]="clock">
-        <input
-          class="covering-input"
-          type="radio"
-          [name]="group()"
-          [attr.aria-label]="dayName() + ' ' + clock"
-          [checked]="clock === chosen()"
-          (change)="picked.emit(clock)"
-        />
+      <ion-chip
+        class="numeric"
+        role="radio"
+        [attr.data-clock]="clock"
+        [attr.aria-label]="dayName() + ' ' + clock"
+        [attr.aria-checked]="clock === chosen()"
+        [tabindex]="clock === tabStop() ? 0 : -1"
+        (click)="picked.emit(clock)"
+        (keydown.space)="step($event, $index)"
+        (keydown.enter)="step($event, $index)"
+        (keydown.arrowLeft)="step($event, $index - 1)"
+        (keydown.arrowRight)="step($event, $index + 1)"
+      >
         {{ clock }}
-      </label>
+      </ion-chip>
     }
   `,
   styles: `
@@ -40,7 +47,7 @@ import { nearestClock } from '#lib/booking/free-times';
       overscroll-behavior-x: contain;
       scrollbar-width: thin;
     }
-    .chip {
+    ion-chip {
       flex: none;
       padding-inline: 10px;
       border-radius: var(--radius-sm);
@@ -52,16 +59,32 @@ export class ClockStrip {
   readonly usual = input.required<string>();
   readonly chosen = input.required<string | null>();
   readonly dayName = input.required<string>();
-  /** Strips that share it are one choice, and one stop for the Tab key. */
-  readonly group = input.required<string>();
   readonly picked = output<string>();
 
+  private readonly strip = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
+  private readonly nearest = computed(() => nearestClock(this.clocks(), this.usual()));
+  /** Tab stops once in a day, and the arrow keys go through its times. */
+  protected readonly tabStop = computed(
+    () => this.clocks().find((clock) => clock === this.chosen()) ?? this.nearest(),
+  );
+
   constructor() {
-    const strip = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
-    const nearest = computed(() => nearestClock(this.clocks(), this.usual()));
     afterRenderEffect(() => {
-      const chip = strip.querySelector<HTMLElement>(`[data-clock="${nearest()}"]`);
+      const { strip } = this;
+      const chip = this.chipOf(this.nearest());
       if (chip) strip.scrollLeft = chip.offsetLeft - (strip.clientWidth - chip.offsetWidth) / 2;
     });
+  }
+
+  protected step(event: Event, index: number): void {
+    event.preventDefault();
+    const clock = this.clocks()[index];
+    if (!clock) return;
+    this.picked.emit(clock);
+    this.chipOf(clock)?.focus();
+  }
+
+  private chipOf(clock: string | undefined): HTMLElement | null {
+    return this.strip.querySelector(`[data-clock="${clock}"]`);
   }
 }

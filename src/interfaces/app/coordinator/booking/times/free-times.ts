@@ -17,7 +17,6 @@ import { formatNearDay } from '#lib/text/format/dates';
 import { Api } from '#services/device/api/api';
 import { Clock } from '#services/device/core/clock';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
-import { uniqueId } from '#interfaces/app/ui/parts/unique-id';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { DeskNames } from '../../nurses/desk-names';
 import type { Closures, CustomerSchedule } from '../customer-schedule';
@@ -45,7 +44,6 @@ interface Opened {
               <span class="small muted note">{{ row.note }}</span>
             } @else {
               <app-clock-strip
-                [group]="group"
                 [dayName]="row.name"
                 [clocks]="row.clocks"
                 [usual]="opened().clock"
@@ -95,7 +93,6 @@ export class FreeTimes {
   private readonly clock = inject(Clock);
   private readonly language = injectLanguage();
   private readonly t = injectMessages(freeTimeMessages);
-  protected readonly group = uniqueId('free-times');
 
   private readonly timing = computed(() => TypedTiming.safeParse(this.typed()).data);
   /** What the rows are laid out around. It moves only when a day outside them is typed. */

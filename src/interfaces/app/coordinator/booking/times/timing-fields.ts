@@ -2,7 +2,9 @@ import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import type { FormControl } from '@angular/forms';
 import { limits } from '#shared/limits';
 import { previewMessages } from '#shared/messages/booking/preview';
+import { DateField } from '#interfaces/app/ui/fields/date-field';
 import { TextField } from '#interfaces/app/ui/fields/text-field';
+import { TimeField } from '#interfaces/app/ui/fields/time-field';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 
 export type Timing = Record<'day' | 'clock' | 'durationMin', string>;
@@ -11,18 +13,13 @@ export type TimingControls = Record<keyof Timing, FormControl<string>>;
 /** A visit's day, start and length. */
 @Component({
   selector: 'app-timing-fields',
-  imports: [TextField],
+  imports: [DateField, TextField, TimeField],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
-    <app-text-field
-      kind="date"
-      [control]="controls().day"
-      [label]="dayLabel() ?? t().day"
-      [hint]="dayHint()"
-    />
+    <app-date-field [control]="controls().day" [label]="dayLabel() ?? t().day" [hint]="dayHint()" />
     <div class="columns">
-      <app-text-field kind="time" [control]="controls().clock" [label]="t().clock" />
+      <app-time-field [control]="controls().clock" [label]="t().clock" />
       <app-text-field
         kind="integer"
         [control]="controls().durationMin"

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { IonChip } from '@ionic/angular/ion-chip';
 import { type CalendarFilter, NO_NURSE, sessionStates } from '#types/calendar/calendar';
 import { getNurse } from '#types/contract/nurses';
 import { serviceTypes } from '#types/sessions/service';
@@ -7,13 +8,14 @@ import { termMessages } from '#shared/messages/core/terms';
 import { districtName } from '#lib/places/district-name';
 import { Api } from '#services/device/api/api';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
+import { injectActionSheet } from '#interfaces/app/ui/overlays/action-sheet';
 import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
+import { Chip } from '#interfaces/app/ui/parts/chip';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { serviceIcon } from '#interfaces/app/ui/parts/tone';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { DeskNames } from '../../nurses/desk-names';
 import { stateLook } from '../sessions/session-look';
-import { ChoiceDialog } from './choice-dialog';
 import { NurseChooser } from './nurse-chooser';
 
 type FilterName = keyof CalendarFilter;
@@ -21,18 +23,17 @@ type FilterName = keyof CalendarFilter;
 /** A chip for each filter. One that is set shows its value, and a tap clears it. */
 @Component({
   selector: 'app-calendar-filters',
-  imports: [Icon],
+  imports: [Chip, Icon, IonChip],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @for (chip of chips(); track chip.name) {
-      <button
-        type="button"
-        class="chip"
+      <ion-chip
+        appChip
         [attr.aria-pressed]="chip.isSet"
         (click)="chip.isSet ? changed.emit([chip.name, undefined]) : choose(chip.name)"
       >
-        {{ chip.label }} <app-icon class="small" [name]="chip.isSet ? 'close' : 'down'" />
-      </button>
+        {{ chip.label }} <ion-icon class="small" [name]="chip.isSet ? 'close' : 'down'" />
+      </ion-chip>
     }
   `,
   styles: `
@@ -44,7 +45,7 @@ type FilterName = keyof CalendarFilter;
       overflow-x: auto;
       scrollbar-width: none;
     }
-    .chip {
+    ion-chip {
       flex: none;
       font-size: var(--text-sm);
     }
@@ -57,6 +58,7 @@ export class CalendarFilters {
   private readonly names = inject(DeskNames);
   private readonly api = inject(Api);
   private readonly dialogs = inject(Dialogs);
+  private readonly chooseAmong = injectActionSheet();
   private readonly language = injectLanguage();
   private readonly t = injectMessages(deskCalendarMessages);
   private readonly terms = injectMessages(termMessages);
@@ -106,22 +108,21 @@ export class CalendarFilters {
       }
       case 'service': {
         const { services } = this.terms();
-        const options = serviceTypes.map((value) => ({
+        const choices = serviceTypes.map((value) => ({
           value,
           label: services[value],
           icon: serviceIcon(value),
-          tone: 'teal' as const,
         }));
-        return dialogs.open(ChoiceDialog, { heading, options });
+        return this.chooseAmong({ heading, choices });
       }
       case 'state': {
         const { states } = this.t();
-        const options = sessionStates.map((value) => ({
+        const choices = sessionStates.map((value) => ({
           value,
           label: states[value],
-          ...stateLook(value),
+          icon: stateLook(value).icon,
         }));
-        return dialogs.open(ChoiceDialog, { heading, options });
+        return this.chooseAmong({ heading, choices });
       }
     }
   }

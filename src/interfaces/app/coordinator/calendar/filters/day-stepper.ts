@@ -1,55 +1,32 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, model } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { Day } from '#types/core/fields';
 import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
 import { calendarMessages } from '#shared/messages/time/calendar';
 import { addDays } from '#lib/time/vietnam-time';
 import { Clock } from '#services/device/core/clock';
+import { injectPickDay } from '#interfaces/app/ui/fields/pick-day';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 
-/** Back, today, forward, or any day from the platform's picker. */
+/** Back, today, forward, or any day from a calendar. */
 @Component({
   selector: 'app-day-stepper',
-  imports: [Icon],
+  imports: [Icon, IonButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <button
-      type="button"
-      class="button outline icon"
-      [attr.aria-label]="t().earlier[step()]"
-      (click)="move(-1)"
-    >
-      <app-icon name="back" />
-    </button>
-    <button type="button" class="button outline grow" (click)="day.set(today())">
+    <ion-button fill="outline" [attr.aria-label]="t().earlier[step()]" (click)="move(-1)">
+      <ion-icon slot="icon-only" name="back" />
+    </ion-button>
+    <ion-button fill="outline" class="grow" (click)="day.set(today())">
       {{ calendar().today }}
-    </button>
-    <button
-      type="button"
-      class="button outline icon"
-      [attr.aria-label]="t().later[step()]"
-      (click)="move(1)"
-    >
-      <app-icon name="forward" />
-    </button>
-    <span class="picker">
-      <button
-        type="button"
-        class="button outline icon"
-        [attr.aria-label]="t().goToDay"
-        (click)="picker.showPicker()"
-      >
-        <app-icon name="calendar" />
-      </button>
-      <input
-        #picker
-        type="date"
-        tabindex="-1"
-        aria-hidden="true"
-        [value]="day()"
-        (change)="pick(picker.value)"
-      />
-    </span>
+    </ion-button>
+    <ion-button fill="outline" [attr.aria-label]="t().later[step()]" (click)="move(1)">
+      <ion-icon slot="icon-only" name="forward" />
+    </ion-button>
+    <ion-button fill="outline" [attr.aria-label]="t().goToDay" (click)="choose()"
+      ><ion-icon slot="icon-only" name="calendar"
+    /></ion-button>
   `,
   styles: `
     :host {
@@ -60,22 +37,6 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
       white-space: nowrap;
       flex: 1 1 auto;
     }
-    .picker {
-      position: relative;
-      display: flex;
-    }
-    input {
-      position: absolute;
-      inset: 0;
-      width: 100%;
-      opacity: 0;
-    }
-    /* Safari on a phone opens its picker only for a tap on the input itself. */
-    @media (pointer: fine) {
-      input {
-        pointer-events: none;
-      }
-    }
   `,
 })
 export class DayStepper {
@@ -85,13 +46,19 @@ export class DayStepper {
   protected readonly t = injectMessages(deskCalendarMessages);
   protected readonly calendar = injectMessages(calendarMessages);
   protected readonly today = inject(Clock).today;
+  private readonly pickDay = injectPickDay();
   private readonly days = computed(() => (this.step() === 'week' ? 7 : 1));
 
   protected move(direction: number): void {
-    this.pick(addDays(this.day(), direction * this.days()));
+    this.show(addDays(this.day(), direction * this.days()));
   }
 
-  protected pick(day: string): void {
+  protected async choose(): Promise<void> {
+    const day = await this.pickDay({ heading: this.t().goToDay, value: this.day() });
+    if (day) this.show(day);
+  }
+
+  private show(day: string): void {
     if (Day.safeParse(day).success) this.day.set(day);
   }
 }

@@ -1,4 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, input, signal } from '@angular/core';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
 import { listNurses } from '#types/contract/nurses';
 import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
 import { Api } from '#services/device/api/api';
@@ -10,7 +13,6 @@ import { injectPagedList } from '#interfaces/app/ui/loading/paged-list';
 import { Dialog } from '#interfaces/app/ui/overlays/dialog';
 import { DialogRef } from '#interfaces/app/ui/overlays/dialogs';
 import { Disc } from '#interfaces/app/ui/parts/disc';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { SearchBox } from '#interfaces/app/ui/parts/search-box';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
@@ -18,29 +20,43 @@ import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 /** Finds a nurse by name. To find one for a visit, the planner's picker is the tool. */
 @Component({
   selector: 'app-nurse-chooser',
-  imports: [Dialog, Disc, EmptyState, LoadMore, LoadState, PhonePipe, Row, SearchBox],
+  imports: [
+    Dialog,
+    Disc,
+    EmptyState,
+    IonItem,
+    IonLabel,
+    IonList,
+    LoadMore,
+    LoadState,
+    PhonePipe,
+    SearchBox,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-dialog size="tall" [heading]="heading()">
       <app-search-box toolbar [label]="t().findNurse" [(query)]="q" />
-      <div class="list">
+      <ion-list>
         @for (other of q() ? [] : others(); track other.id) {
-          <button appRow type="button" [heading]="other.fullName" (click)="dialog.close(other)">
-            <app-disc start tone="grey" icon="help" />
-          </button>
+          <ion-item button [detail]="false" (click)="dialog.close(other)">
+            <app-disc slot="start" tone="grey" icon="help" />
+            <ion-label>{{ other.fullName }}</ion-label>
+          </ion-item>
         }
         @for (nurse of nurses.items(); track nurse.userId) {
-          <button
-            appRow
-            type="button"
-            [heading]="nurse.fullName"
-            [detail]="nurse.active ? (nurse.phone | phone) : t().inactive"
+          <ion-item
+            button
+            [detail]="false"
             (click)="dialog.close({ id: nurse.userId, fullName: nurse.fullName })"
           >
-            <app-disc start [name]="nurse.fullName" />
-          </button>
+            <app-disc slot="start" [name]="nurse.fullName" />
+            <ion-label
+              >{{ nurse.fullName }}
+              <p>{{ nurse.active ? (nurse.phone | phone) : t().inactive }}</p></ion-label
+            >
+          </ion-item>
         }
-      </div>
+      </ion-list>
       <app-load-state [loader]="nurses" />
       @if (nurses.empty()) {
         <app-empty icon="search" tone="grey" [heading]="t().noNurseFound" />

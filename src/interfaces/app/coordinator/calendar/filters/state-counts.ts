@@ -1,6 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, input, model } from '@angular/core';
+import { IonChip } from '@ionic/angular/ion-chip';
 import { type CalendarSummary, type SessionState, sessionStates } from '#types/calendar/calendar';
 import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
+import { Chip } from '#interfaces/app/ui/parts/chip';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { AmountPipe } from '#interfaces/app/ui/text/number-pipes';
 import { stateLook } from '../sessions/session-look';
@@ -8,21 +10,19 @@ import { stateLook } from '../sessions/session-look';
 /** "9 completed, 3 in progress…": the legend of the colours, and a filter when tapped. */
 @Component({
   selector: 'app-state-counts',
-  imports: [AmountPipe],
+  imports: [AmountPipe, Chip, IonChip],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { role: 'group', '[attr.aria-label]': 't().filters.state' },
   template: `
     @for (count of shown(); track count.state) {
-      <button
-        type="button"
+      <ion-chip
+        appChip
         [class]="'tone-' + count.tone"
         [attr.aria-pressed]="count.state === state()"
         (click)="state.set(count.state === state() ? undefined : count.state)"
       >
-        <span class="pressable"
-          >{{ count.sessions | amount }} {{ t().states[count.state].toLowerCase() }}</span
-        >
-      </button>
+        {{ count.sessions | amount }} {{ t().states[count.state].toLowerCase() }}
+      </ion-chip>
     }
   `,
   styles: `
@@ -31,24 +31,26 @@ import { stateLook } from '../sessions/session-look';
       flex-wrap: wrap;
       column-gap: 6px;
     }
-    button {
-      min-height: var(--target);
-      padding: 0;
+    ion-chip {
+      --background: var(--tone-soft);
+      --color: var(--tone);
+      min-height: 1.875rem;
+      margin-block: calc((var(--target) - 1.875rem) / 2);
+      padding: 4px 10px;
+      overflow: visible;
       border: 0;
-      background: none;
-    }
-    span {
-      display: block;
-      padding: 6px 12px;
-      border-radius: 1em;
-      background-color: var(--tone-soft);
-      color: var(--tone);
       font-size: var(--text-xs);
       font-weight: 600;
     }
-    [aria-pressed='true'] span {
-      background-color: var(--tone);
-      color: var(--on-color);
+    /* It looks small, and is as tall to a finger as any other target. */
+    ion-chip::before {
+      position: absolute;
+      inset: calc((100% - var(--target)) / 2) 0;
+      content: '';
+    }
+    ion-chip[aria-pressed='true'] {
+      --background: var(--tone);
+      --color: var(--on-color);
     }
   `,
 })

@@ -1,41 +1,42 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import type { Lane } from '#types/calendar/calendar';
 import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
 import { leaveMessages } from '#shared/messages/leave/leave';
 import { deskSessionMessages } from '#shared/messages/sessions/desk';
 import { Dialog } from '#interfaces/app/ui/overlays/dialog';
 import { DialogRef } from '#interfaces/app/ui/overlays/dialogs';
-import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { CallButton } from '#interfaces/app/ui/parts/call-button';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 
 @Component({
   selector: 'app-nurse-menu',
-  imports: [CallLink, Dialog, Icon, PhonePipe, RouterLink],
+  imports: [CallButton, Dialog, Icon, IonButton, IonRouterLink, PhonePipe, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let nurse = lane().nurse;
     <app-dialog [heading]="nurse.fullName" [subheading]="nurse.phone | phone">
       <div class="columns">
-        <a class="button" [appCall]="nurse.phone">{{ words().callNurse }}</a>
+        <app-call-button [phone]="nurse.phone">{{ words().callNurse }}</app-call-button>
         @if (lane().active) {
-          <button type="button" class="button" (click)="dialog.close('leave')">
-            <app-icon name="medkit" /> {{ leave().report }}
-          </button>
+          <ion-button (click)="dialog.close('leave')">
+            <ion-icon slot="start" name="medkit" /> {{ leave().report }}
+          </ion-button>
         }
-        <a
-          class="button"
+        <ion-button
           routerLink="/coordinator/calendar"
           [queryParams]="{ view: 'week', day: day(), nurseId: nurse.id }"
           (click)="dialog.close()"
         >
-          <app-icon name="calendar" /> {{ t().herWeek }}
-        </a>
-        <a class="button" [routerLink]="['/coordinator/nurses', nurse.id]">
-          <app-icon name="person" /> {{ t().openNurse }}
-        </a>
+          <ion-icon slot="start" name="calendar" /> {{ t().herWeek }}
+        </ion-button>
+        <ion-button [routerLink]="['/coordinator/nurses', nurse.id]">
+          <ion-icon slot="start" name="person" /> {{ t().openNurse }}
+        </ion-button>
       </div>
     </app-dialog>
   `,

@@ -41,7 +41,7 @@
   gap: 2px;
 }
 
-app-icon {
+ion-icon {
   font-size: 0.8em;
 }
 
@@ -99,7 +99,7 @@ app-icon {
   }
 
   /* Beside the name there is room for one: the time of what is to come, or the icon of a state. */
-  :host(.plain:not(.timed)) app-icon,
+  :host(.plain:not(.timed)) ion-icon,
   :host(:not(.plain, .timed)) .clock {
     display: none;
   }
@@ -113,7 +113,7 @@ app-icon {
     letter-spacing: -0.02em;
   }
 
-  :host(.timed.plain) app-icon {
+  :host(.timed.plain) ion-icon {
     display: none;
   }
 }

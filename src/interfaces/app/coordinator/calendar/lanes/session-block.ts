@@ -35,7 +35,7 @@ import { Dragging } from './dragging';
     <span class="visually-hidden">{{ label() }}</span>
     <span class="words" aria-hidden="true">
       <span class="when">
-        <app-icon [name]="look().icon" />
+        <ion-icon [name]="look().icon" />
         <span class="clock numeric">{{ clock() }}</span>
       </span>
       <span class="who">

@@ -7,6 +7,10 @@ import {
   linkedSignal,
   untracked,
 } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
 import type { BriefSession, CalendarQuery } from '#types/calendar/calendar';
 import { listCalendarVisits } from '#types/contract/calendar';
 import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
@@ -31,37 +35,48 @@ import { SessionBadge } from './session-badge';
 /** Visits in order of time, under their days. A list that holds the present opens there. */
 @Component({
   selector: 'app-session-list',
-  imports: [ClockPipe, DayPipe, EmptyState, LoadMore, LoadState, SessionBadge],
+  imports: [
+    ClockPipe,
+    DayPipe,
+    EmptyState,
+    IonButton,
+    IonItem,
+    IonLabel,
+    IonList,
+    LoadMore,
+    LoadState,
+    SessionBadge,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
     <app-load-state [loader]="sessions" />
     @if (hidesEarlier()) {
-      <button type="button" class="button plain earlier" (click)="from.set(undefined)">
+      <ion-button fill="clear" class="earlier" (click)="from.set(undefined)">
         {{ t().earlierSessions }}
-      </button>
+      </ion-button>
     }
     @for (group of days(); track group[0]) {
       @if (days().length > 1 || group[0] !== query().lastDay) {
         <h2>{{ group[0] | day: 'long' }}</h2>
       }
-      <div class="list">
+      <ion-list>
         @for (session of group[1]; track session.id) {
-          <button type="button" class="pressable" aria-haspopup="dialog" (click)="open(session)">
-            <span class="times numeric">
+          <ion-item button [detail]="false" (click)="open(session)">
+            <span slot="start" class="times numeric">
               <span class="strong">{{ session.startAt | clock }}</span>
               <span class="small muted">{{ spanOf(session).end | clock }}</span>
             </span>
-            <span class="grow">
+            <ion-label>
               <span class="spread">
                 <span class="name">{{ session.customerName }}</span>
                 <app-session-badge [session]="session" />
               </span>
-              <span class="small muted">{{ detailOf(session) }}</span>
-            </span>
-          </button>
+              <p>{{ detailOf(session) }}</p>
+            </ion-label>
+          </ion-item>
         }
-      </div>
+      </ion-list>
     }
     @if (sessions.empty()) {
       <app-empty
@@ -76,28 +91,11 @@ import { SessionBadge } from './session-badge';
     .earlier {
       margin-block: -10px;
     }
-    .pressable {
-      display: flex;
-      flex-wrap: wrap;
-      align-items: center;
-      gap: 4px 12px;
-      padding: 10px 14px;
-      border: solid var(--line);
-      border-width: 1px 0 0;
-      background-color: transparent;
-      text-align: start;
-    }
-    .pressable:first-child {
-      border-width: 0;
-    }
     .times {
       display: flex;
       flex: none;
       flex-direction: column;
       gap: 2px;
-    }
-    .grow {
-      flex-basis: 9rem;
     }
     .spread {
       gap: 2px 8px;

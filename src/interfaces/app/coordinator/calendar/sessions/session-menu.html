@@ -1,6 +1,6 @@
 @let shown = session();
 <app-dialog [heading]="shown.customerName" [subheading]="shown.service | service">
-  <div class="card stack tight">
+  <ion-card class="stack tight">
     <div class="spread">
       <app-icon-line class="strong numeric" icon="time"
         >{{ shown.startAt | day }} · {{ shown | span }}</app-icon-line
@@ -11,41 +11,42 @@
     @if (shown.nurse; as nurse) {
       <app-icon-line icon="person">{{ names.full(nurse.id, nurse.fullName) }}</app-icon-line>
     }
-  </div>
+  </ion-card>
   @if (changeable()) {
     <div class="columns">
-      <button type="button" class="button primary" (click)="dialog.close('move')">
-        <app-icon name="calendar" /> {{ words().actions.move }}
-      </button>
-      <button type="button" class="button primary" (click)="dialog.close('reassign')">
-        <app-icon name="swap" /> {{ shown.nurse ? words().actions.reassign : words().assign }}
-      </button>
+      <ion-button class="primary" (click)="dialog.close('move')">
+        <ion-icon slot="start" name="calendar" /> {{ words().actions.move }}
+      </ion-button>
+      <ion-button class="primary" (click)="dialog.close('reassign')">
+        <ion-icon slot="start" name="swap" />
+        {{ shown.nurse ? words().actions.reassign : words().assign }}
+      </ion-button>
     </div>
   }
   <div class="columns">
-    <a class="button" [routerLink]="['/coordinator/sessions', shown.id]">
-      <app-icon name="document" /> {{ t().openSession }}
-    </a>
-    <a class="button" [routerLink]="['/coordinator/customers', shown.customerId]">
-      <app-icon name="people" /> {{ t().openCustomer }}
-    </a>
+    <ion-button [routerLink]="['/coordinator/sessions', shown.id]">
+      <ion-icon slot="start" name="document" /> {{ t().openSession }}
+    </ion-button>
+    <ion-button [routerLink]="['/coordinator/customers', shown.customerId]">
+      <ion-icon slot="start" name="people" /> {{ t().openCustomer }}
+    </ion-button>
     @if (shown.nurse; as nurse) {
-      <a class="button" [appCall]="nurse.phone">{{ words().callNurse }}</a>
+      <app-call-button [phone]="nurse.phone">{{ words().callNurse }}</app-call-button>
     }
     @if (shown.state === 'late' || shown.state === 'in_progress') {
-      <button type="button" class="button" (click)="dialog.close('record')">
-        <app-icon name="edit" /> {{ words().actions.record }}
-      </button>
+      <ion-button (click)="dialog.close('record')">
+        <ion-icon slot="start" name="edit" /> {{ words().actions.record }}
+      </ion-button>
     }
     @if (changeable()) {
       @if (shown.nurse) {
-        <button type="button" class="button" (click)="dialog.close('offerAgain')">
-          <app-icon name="megaphone" /> {{ words().actions.offerAgain }}
-        </button>
+        <ion-button (click)="dialog.close('offerAgain')">
+          <ion-icon slot="start" name="megaphone" /> {{ words().actions.offerAgain }}
+        </ion-button>
       }
-      <button type="button" class="button tone-red" (click)="dialog.close('cancel')">
-        <app-icon name="close" /> {{ words().actions.cancel }}
-      </button>
+      <ion-button class="tone-red" (click)="dialog.close('cancel')">
+        <ion-icon slot="start" name="close" /> {{ words().actions.cancel }}
+      </ion-button>
     }
   </div>
 </app-dialog>

@@ -1,11 +1,14 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import type { BriefSession } from '#types/calendar/calendar';
 import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
 import { deskSessionMessages } from '#shared/messages/sessions/desk';
 import { Dialog } from '#interfaces/app/ui/overlays/dialog';
 import { DialogRef } from '#interfaces/app/ui/overlays/dialogs';
-import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { CallButton } from '#interfaces/app/ui/parts/call-button';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { IconLine } from '#interfaces/app/ui/parts/icon-line';
 import { DayPipe, SpanPipe } from '#interfaces/app/ui/text/date-pipes';
@@ -21,21 +24,23 @@ export type SessionAction = 'move' | 'reassign' | 'offerAgain' | 'cancel' | 'rec
 @Component({
   selector: 'app-session-menu',
   imports: [
-    CallLink,
+    CallButton,
     DayPipe,
     Dialog,
     DistrictPipe,
     Icon,
     IconLine,
+    IonButton,
+    IonCard,
+    IonRouterLink,
     RouterLink,
     ServicePipe,
-    SpanPipe,
     SessionBadge,
+    SpanPipe,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './session-menu.html',
-  styles:
-    '.columns { --min: max(9rem, 40%); } .button { justify-content: start; text-align: start; }',
+  styles: '.columns { --min: max(9rem, 40%); }',
 })
 export class SessionMenu {
   readonly session = input.required<BriefSession>();

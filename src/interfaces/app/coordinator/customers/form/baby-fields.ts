@@ -5,6 +5,7 @@ import { customerFormMessages } from '#shared/messages/customers/form';
 import { changedFieldMessages, valueMessages } from '#shared/messages/customers/history';
 import { formatNumber } from '#lib/text/format/numbers';
 import { ChipsField } from '#interfaces/app/ui/fields/chips-field';
+import { DateField } from '#interfaces/app/ui/fields/date-field';
 import { TextField } from '#interfaces/app/ui/fields/text-field';
 import { choicesOf } from '#interfaces/app/ui/parts/choice';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
@@ -12,13 +13,12 @@ import type { BabyControls } from './customer-controls';
 
 @Component({
   selector: 'app-baby-fields',
-  imports: [ChipsField, TextField],
+  imports: [ChipsField, DateField, TextField],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'columns' },
   template: `
     <app-text-field kind="name" [control]="controls().babyName" [label]="names().babyName" />
-    <app-text-field
-      kind="date"
+    <app-date-field
       [control]="controls().babyBirthDate"
       [label]="t().birthDate"
       [hint]="birthDateHint()"

@@ -9,7 +9,7 @@
   @if (filled()) {
     <form [appForm]="saving">
       <div class="panes">
-        <section class="card stack">
+        <ion-card class="stack">
           <h2>{{ t().contact }}</h2>
           <app-select-field
             [control]="controls.service"
@@ -50,11 +50,11 @@
               [hint]="t().pinLost"
             />
           }
-        </section>
+        </ion-card>
 
         <div class="stack loose">
           @if (!adult()) {
-            <section class="card stack">
+            <ion-card class="stack">
               <h2>
                 {{ t().babies }} <span class="field-optional">({{ words().optional }})</span>
               </h2>
@@ -82,9 +82,9 @@
                   />
                 </fieldset>
               }
-            </section>
+            </ion-card>
           }
-          <section class="card stack">
+          <ion-card class="stack">
             <h2>
               {{ t().notesHeading }} <span class="field-optional">({{ words().optional }})</span>
             </h2>
@@ -100,7 +100,7 @@
               [label]="adult() ? t().careNotes : names().notes"
               [hint]="t().notesHint"
             />
-          </section>
+          </ion-card>
         </div>
       </div>
     </form>

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import { FormGroup } from '@angular/forms';
+import { IonCard } from '@ionic/angular/ion-card';
 import { updateCustomer } from '#types/contract/booking';
 import { createCustomer, getCustomer } from '#types/contract/customers';
 import { type Customer, NewCustomer } from '#types/customers/customer';
@@ -56,6 +57,7 @@ import { DuplicatePhone } from './duplicate-phone';
     DistrictField,
     DuplicatePhone,
     Form,
+    IonCard,
     LoadState,
     NotesField,
     Notice,
@@ -67,7 +69,7 @@ import { DuplicatePhone } from './duplicate-phone';
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './customer-form-page.html',
   styles: `
-    section {
+    ion-card {
       gap: 16px;
     }
     legend {

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { listCustomers } from '#types/contract/customers';
 import { AnyPhone } from '#types/core/fields';
 import { termMessages } from '#shared/messages/core/terms';
@@ -14,7 +16,7 @@ const MOST_LISTED = 4;
 /** Warns, without refusing: one number may serve a second baby, or a grandparent. */
 @Component({
   selector: 'app-duplicate-phone',
-  imports: [Notice, RouterLink],
+  imports: [IonButton, IonRouterLink, Notice, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { '[hidden]': 'others().length === 0' },
   template: `
@@ -22,9 +24,9 @@ const MOST_LISTED = 4;
       <app-notice tone="amber" [heading]="t().duplicate">
         {{ t().duplicateHint }}
         @for (other of others(); track other.id) {
-          <a action class="button" [routerLink]="['/coordinator/customers', other.id]">
+          <ion-button action [routerLink]="['/coordinator/customers', other.id]">
             {{ other.motherName }} · {{ terms().customerStatuses[other.status] }}
-          </a>
+          </ion-button>
         }
       </app-notice>
     }

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { IonCard } from '@ionic/angular/ion-card';
 import type { Baby, Customer } from '#types/customers/customer';
 import { customerFormMessages } from '#shared/messages/customers/form';
 import { changedFieldMessages, valueMessages } from '#shared/messages/customers/history';
@@ -14,18 +15,20 @@ import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages
 
 @Component({
   selector: 'app-customer-details',
+  imports: [IonCard],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'card stack' },
   template: `
-    <h2>{{ t().details }}</h2>
-    <dl class="facts">
-      @for (fact of facts(); track $index) {
-        <div>
-          <dt>{{ fact.name }}</dt>
-          <dd class="typed">{{ fact.text }}</dd>
-        </div>
-      }
-    </dl>
+    <ion-card class="stack">
+      <h2>{{ t().details }}</h2>
+      <dl class="facts">
+        @for (fact of facts(); track $index) {
+          <div>
+            <dt>{{ fact.name }}</dt>
+            <dd class="typed">{{ fact.text }}</dd>
+          </div>
+        }
+      </dl>
+    </ion-card>
   `,
 })
 export class CustomerDetails {

@@ -8,6 +8,7 @@ import {
   untracked,
 } from '@angular/core';
 import { takeUntilDestroyed, toObservable } from '@angular/core/rxjs-interop';
+import { IonButton } from '@ionic/angular/ion-button';
 import { skip } from 'rxjs';
 import { listCustomerHistory } from '#types/contract/customers';
 import { actionMessages } from '#shared/messages/core/actions';
@@ -26,7 +27,7 @@ const SHOWN_AT_FIRST = 6;
 /** Who changed what and when, for a family or for one of her visits. */
 @Component({
   selector: 'app-customer-history',
-  imports: [DayTimePipe, LoadState],
+  imports: [DayTimePipe, IonButton, LoadState],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
@@ -49,14 +50,9 @@ const SHOWN_AT_FIRST = 6;
       }
     </ol>
     @if (events().length > shown() || history.hasMore()) {
-      <button
-        type="button"
-        class="button plain"
-        [attr.aria-busy]="history.loadingMore()"
-        (click)="showMore()"
-      >
+      <ion-button fill="clear" [attr.aria-busy]="history.loadingMore()" (click)="showMore()">
         {{ actions().showMore }}
-      </button>
+      </ion-button>
     }
   `,
   styles: ':host { margin-top: 8px; } li { padding: 10px 14px; }',

@@ -2,9 +2,9 @@
 
 <app-page width="wide" back="/coordinator/customers" [heading]="heading()" [refresh]="schedule">
   @if (loaded && !loaded.customer.erasedAt) {
-    <a actions class="button" [routerLink]="['/coordinator/customers', id(), 'edit']">
-      <app-icon name="edit" /> {{ actions().edit }}
-    </a>
+    <ion-button actions [routerLink]="['/coordinator/customers', id(), 'edit']">
+      <ion-icon slot="start" name="edit" /> {{ actions().edit }}
+    </ion-button>
   }
   <app-load-state [loader]="schedule" />
   @if (loaded) {
@@ -26,14 +26,14 @@
         <app-customer-history [schedule]="loaded" />
         <app-customer-privacy [customer]="customer" (erased)="schedule.reload()" />
         @if (!customer.erasedAt && (customer.status === 'open' || customer.status === 'active')) {
-          <button
-            type="button"
-            class="button outline tone-red"
+          <ion-button
+            fill="outline"
+            class="tone-red"
             [attr.aria-busy]="cancelling.busy()"
             (click)="cancel(loaded)"
           >
-            <app-icon name="close" /> {{ t().cancel }}
-          </button>
+            <ion-icon slot="start" name="close" /> {{ t().cancel }}
+          </ion-button>
         }
       </div>
     </div>

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { take } from 'rxjs';
 import { cancelCustomer } from '#types/contract/booking';
 import { actionMessages } from '#shared/messages/core/actions';
@@ -35,11 +37,13 @@ import { OfferNotice } from './offer-notice';
     CustomerAlerts,
     CustomerDetails,
     CustomerHistory,
-    CustomerSummary,
-    CustomerSessions,
     CustomerPrivacy,
+    CustomerSessions,
+    CustomerSummary,
     Growth,
     Icon,
+    IonButton,
+    IonRouterLink,
     LoadState,
     OfferNotice,
     Page,

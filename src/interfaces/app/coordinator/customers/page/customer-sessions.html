@@ -4,66 +4,67 @@
   <div class="spread">
     <h2>{{ t().sessions }}</h2>
     @if (!customer.erasedAt) {
-      <button type="button" class="button plain" (click)="reloadAfter(changes.book(customer.id))">
-        <app-icon name="add" /> {{ t().bookSessions }}
-      </button>
+      <ion-button fill="clear" (click)="reloadAfter(changes.book(customer.id))">
+        <ion-icon slot="start" name="add" /> {{ t().bookSessions }}
+      </ion-button>
     }
   </div>
   <div class="columns" [hidden]="customer.erasedAt">
     @if (next(); as next) {
-      <button
-        type="button"
-        class="button outline"
+      <ion-button
+        fill="outline"
         (click)="reloadAfter(changes.move(next.id, { scope: 'remaining' }))"
       >
-        <app-icon name="calendar" /> {{ t().moveRest }}
-      </button>
+        <ion-icon slot="start" name="calendar" /> {{ t().moveRest }}
+      </ion-button>
       @if (next.nurseId) {
-        <button
-          type="button"
-          class="button outline"
-          (click)="reloadAfter(changes.reassign(next.id, 'remaining'))"
-        >
-          <app-icon name="swap" /> {{ t().handOver }}
-        </button>
+        <ion-button fill="outline" (click)="reloadAfter(changes.reassign(next.id, 'remaining'))">
+          <ion-icon slot="start" name="swap" /> {{ t().handOver }}
+        </ion-button>
       }
     }
     @if (lastBought(); as last) {
-      <button type="button" class="button outline" (click)="reloadAfter(changes.extend(last.id))">
-        <app-icon name="repeat" /> {{ t().extend }}
-      </button>
+      <ion-button fill="outline" (click)="reloadAfter(changes.extend(last.id))">
+        <ion-icon slot="start" name="repeat" /> {{ t().extend }}
+      </ion-button>
     }
     @if (toCome().length > 0) {
-      <button type="button" class="button outline" (click)="showText()">
-        <app-icon name="chat" /> {{ t().sendSchedule }}
-      </button>
+      <ion-button fill="outline" (click)="showText()">
+        <ion-icon slot="start" name="chat" /> {{ t().sendSchedule }}
+      </ion-button>
     }
   </div>
   <div class="list">
     @if (folded(); as count) {
-      <button type="button" class="button plain" (click)="unfolded.set(true)">
+      <ion-button fill="clear" (click)="unfolded.set(true)">
         {{ t().earlierSessions(count) }}
-      </button>
+      </ion-button>
     }
     @for (session of kept().slice(folded()); track session.id) {
       <app-session-row [session]="session" [customer]="customer" />
     }
   </div>
 } @else if (!customer.erasedAt) {
-  <app-empty class="card" icon="calendar" [heading]="t().noSessions" [text]="t().noSessionsHint">
-    <button type="button" class="button primary" (click)="reloadAfter(changes.book(customer.id))">
-      {{ t().book }}
-    </button>
-  </app-empty>
+  <ion-card
+    ><app-empty icon="calendar" [heading]="t().noSessions" [text]="t().noSessionsHint">
+      <ion-button class="primary" (click)="reloadAfter(changes.book(customer.id))">
+        {{ t().book }}
+      </ion-button>
+    </app-empty></ion-card
+  >
 }
 
 @if (cancelled().length > 0) {
-  <details class="card">
-    <summary>{{ t().cancelledSessions(cancelled().length) }}</summary>
-    <div class="list">
-      @for (session of cancelled(); track session.id) {
-        <app-session-row [session]="session" [customer]="customer" />
-      }
-    </div>
-  </details>
+  <ion-accordion-group
+    ><ion-accordion value="cancelled">
+      <ion-item slot="header"
+        ><ion-label>{{ t().cancelledSessions(cancelled().length) }}</ion-label></ion-item
+      >
+      <div slot="content">
+        <div class="list">
+          @for (session of cancelled(); track session.id) {
+            <app-session-row [session]="session" [customer]="customer" />
+          }
+        </div></div></ion-accordion
+  ></ion-accordion-group>
 }

@@ -7,6 +7,12 @@ import {
   output,
   signal,
 } from '@angular/core';
+import { IonAccordion } from '@ionic/angular/ion-accordion';
+import { IonAccordionGroup } from '@ionic/angular/ion-accordion-group';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
 import { customerPageMessages } from '#shared/messages/customers/page';
 import { sessionsToCome } from '#lib/customers/schedule-text';
 import { isBought } from '#lib/sessions/numbering';
@@ -25,7 +31,17 @@ const RECENT_SHOWN = 3;
 /** A family's visits, under the changes that concern all that remain. */
 @Component({
   selector: 'app-customer-sessions',
-  imports: [EmptyState, Icon, SessionRow],
+  imports: [
+    EmptyState,
+    Icon,
+    IonAccordion,
+    IonAccordionGroup,
+    IonButton,
+    IonCard,
+    IonItem,
+    IonLabel,
+    SessionRow,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   templateUrl: './customer-sessions.html',
@@ -33,9 +49,9 @@ const RECENT_SHOWN = 3;
     :host {
       margin-top: 4px;
     }
-    .columns .button {
-      gap: 6px;
-      padding-inline: 6px;
+    .columns ion-button {
+      --padding-start: 6px;
+      --padding-end: 6px;
     }
   `,
 })

@@ -1,9 +1,10 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonCard } from '@ionic/angular/ion-card';
 import type { Customer } from '#types/customers/customer';
 import { customerPageMessages } from '#shared/messages/customers/page';
-import { CallLink } from '#interfaces/app/ui/parts/call-link';
-import { DirectionsLink } from '#interfaces/app/ui/parts/directions-link';
+import { CallButton } from '#interfaces/app/ui/parts/call-button';
+import { DirectionsButton } from '#interfaces/app/ui/parts/directions-button';
 import { IconLine } from '#interfaces/app/ui/parts/icon-line';
 import { CustomerBadge } from '#interfaces/app/ui/parts/status-badges';
 import { AddressPipe } from '#interfaces/app/ui/text/address-pipe';
@@ -17,47 +18,51 @@ import { Progress } from '../progress';
   selector: 'app-customer-summary',
   imports: [
     AddressPipe,
-    CallLink,
+    CallButton,
     CustomerBadge,
-    DirectionsLink,
+    DirectionsButton,
     IconLine,
+    IonCard,
     PhonePipe,
     Progress,
     RouterLink,
     ServicePipe,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'card stack' },
   template: `
-    @let schedule = customer();
-    <div class="spread">
-      <h2>{{ schedule.service | service }}</h2>
-      <app-customer-badge [status]="schedule.status" />
-    </div>
-    @if (schedule.visitsTotal > 0) {
-      <app-progress class="title" [customer]="schedule" />
-    }
-    <div class="stack tight">
-      @if (schedule.nurseId) {
-        <app-icon-line icon="person">
-          {{ t().mainNurse }}:
-          <a [routerLink]="['/coordinator/nurses', schedule.nurseId]">{{
-            names.full(schedule.nurseId, schedule.nurseName ?? '')
-          }}</a>
-        </app-icon-line>
-      }
-      <app-icon-line icon="location">
-        <span class="typed">{{ schedule | address }}</span>
-      </app-icon-line>
-    </div>
-    @if (!schedule.erasedAt) {
-      <div class="columns">
-        <a class="button numeric" [appCall]="schedule.phone">{{ schedule.phone | phone }}</a>
-        <a class="button" [appDirections]="schedule"></a>
+    <ion-card class="stack">
+      @let schedule = customer();
+      <div class="spread">
+        <h2>{{ schedule.service | service }}</h2>
+        <app-customer-badge [status]="schedule.status" />
       </div>
-    }
+      @if (schedule.visitsTotal > 0) {
+        <app-progress class="title" [customer]="schedule" />
+      }
+      <div class="stack tight">
+        @if (schedule.nurseId) {
+          <app-icon-line icon="person">
+            {{ t().mainNurse }}:
+            <a [routerLink]="['/coordinator/nurses', schedule.nurseId]">{{
+              names.full(schedule.nurseId, schedule.nurseName ?? '')
+            }}</a>
+          </app-icon-line>
+        }
+        <app-icon-line icon="location">
+          <span class="typed">{{ schedule | address }}</span>
+        </app-icon-line>
+      </div>
+      @if (!schedule.erasedAt) {
+        <div class="columns">
+          <app-call-button class="numeric" [phone]="schedule.phone">{{
+            schedule.phone | phone
+          }}</app-call-button>
+          <app-directions-button [to]="schedule" />
+        </div>
+      }
+    </ion-card>
   `,
-  styles: '.columns { --min: 8.75rem; } .button { padding-inline: 6px; }',
+  styles: '.columns { --min: 8.75rem; }',
 })
 export class CustomerSummary {
   readonly customer = input.required<Customer>();

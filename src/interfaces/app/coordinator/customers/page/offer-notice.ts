@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { publishOffer, withdrawOffer } from '#types/contract/offers';
 import { previewMessages } from '#shared/messages/booking/preview';
 import { customerPageMessages } from '#shared/messages/customers/page';
@@ -18,7 +19,7 @@ import { SessionChanges } from '../../booking/session-changes';
 /** Shows while visits to come have no nurse: publish them, withdraw the offer, or assign them. */
 @Component({
   selector: 'app-offer-notice',
-  imports: [Notice],
+  imports: [IonButton, Notice],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { '[hidden]': 'unassigned().length === 0' },
   template: `
@@ -32,20 +33,18 @@ import { SessionChanges } from '../../booking/session-changes';
         {{
           offerId ? t().onOfferHint : overlapping() ? words().overlapsItself : t().unassignedHint
         }}
-        <button
+        <ion-button
           action
-          type="button"
-          class="button"
           [class.primary]="!offerId"
           [disabled]="!offerId && overlapping()"
           [attr.aria-busy]="toggling.busy()"
           (click)="toggling.run(offerId)"
         >
           {{ offerId ? t().withdraw : t().publish }}
-        </button>
-        <button action type="button" class="button" (click)="assign(first.id)">
+        </ion-button>
+        <ion-button action (click)="assign(first.id)">
           {{ t().assign }}
-        </button>
+        </ion-button>
       </app-notice>
     }
   `,

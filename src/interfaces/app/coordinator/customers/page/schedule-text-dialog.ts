@@ -1,4 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
 import type { Language } from '#types/accounts/account';
 import type { Customer } from '#types/customers/customer';
 import type { Session } from '#types/sessions/session';
@@ -18,18 +20,20 @@ import { DeskNames } from '../../nurses/desk-names';
 
 @Component({
   selector: 'app-schedule-text-dialog',
-  imports: [Dialog, Icon, Notice, Segment],
+  imports: [Dialog, Icon, IonButton, IonCard, Notice, Segment],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-dialog [heading]="t().heading" [subheading]="t().hint">
       <app-segment [label]="t().language" [choices]="languages" [(value)]="language" />
-      <p #message class="card typed numeric">{{ text() }}</p>
+      <ion-card
+        ><p #message class="typed numeric">{{ text() }}</p></ion-card
+      >
       @if (refused()) {
         <app-notice footer tone="amber">{{ t().copyByHand }}</app-notice>
       }
-      <button footer type="button" class="button main" (click)="copy(message)">
-        <app-icon name="copy" /> {{ actions().copy }}
-      </button>
+      <ion-button footer class="main" (click)="copy(message)">
+        <ion-icon slot="start" name="copy" /> {{ actions().copy }}
+      </ion-button>
     </app-dialog>
   `,
   styles: 'p { user-select: text; }',

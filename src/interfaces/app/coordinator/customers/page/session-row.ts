@@ -1,5 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import type { Customer } from '#types/customers/customer';
 import type { Session } from '#types/sessions/session';
 import { termMessages } from '#shared/messages/core/terms';
@@ -8,7 +11,6 @@ import { deskSessionMessages } from '#shared/messages/sessions/desk';
 import { babyNamesOf } from '#lib/care/subjects';
 import { OutcomeView } from '#interfaces/app/ui/care/outcome-view';
 import { Badge } from '#interfaces/app/ui/parts/badge';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { SessionBadge } from '#interfaces/app/ui/parts/status-badges';
 import { Photo } from '#interfaces/app/ui/photos/photo';
 import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
@@ -18,19 +20,32 @@ import { DeskNames } from '../../nurses/desk-names';
 /** One of a family's visits, with its outcome and photo once it has them. */
 @Component({
   selector: 'app-session-row',
-  imports: [Badge, DayTimePipe, OutcomeView, Photo, RouterLink, Row, SessionBadge],
+  imports: [
+    Badge,
+    DayTimePipe,
+    IonItem,
+    IonLabel,
+    IonRouterLink,
+    OutcomeView,
+    Photo,
+    RouterLink,
+    SessionBadge,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let session = this.session();
-    <a
-      appRow
+    <ion-item
+      lines="none"
+      [detail]="true"
       class="numeric"
-      [heading]="session.startAt | dayTime"
-      [detail]="detail()"
       [routerLink]="['/coordinator/sessions', session.id]"
     >
-      <app-session-badge end [status]="session.status" />
-    </a>
+      <ion-label
+        >{{ session.startAt | dayTime }}
+        <p>{{ detail() }}</p></ion-label
+      >
+      <app-session-badge [status]="session.status" />
+    </ion-item>
     @if (session.reportedAt && !customer().erasedAt) {
       <div class="report small">
         <app-outcome

@@ -19,7 +19,7 @@
   @for (group of groups(); track group.name) {
     @if (group.nurses.length > 0) {
       <h3>{{ t()[group.name](group.nurses.length) }}</h3>
-      <div class="list">
+      <ion-list>
         @for (nurse of group.nurses.slice(0, shown()[group.name]); track nurse.nurseId) {
           <app-suggestion-row
             [nurse]="nurse"
@@ -30,11 +30,11 @@
             (chosen)="choose.run(nurse)"
           />
         }
-      </div>
+      </ion-list>
       @if (group.nurses.length > shown()[group.name]) {
-        <button type="button" class="button" (click)="showMore(group.name)">
+        <ion-button (click)="showMore(group.name)">
           {{ actions().showMore }}
-        </button>
+        </ion-button>
       }
     }
   }

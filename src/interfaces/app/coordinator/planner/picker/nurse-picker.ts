@@ -7,6 +7,8 @@ import {
   linkedSignal,
   signal,
 } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonList } from '@ionic/angular/ion-list';
 import type { RequestOf } from '#types/contract/operation';
 import { suggestNurses } from '#types/contract/planner';
 import type { Suggestion } from '#types/planner/plan';
@@ -47,7 +49,7 @@ export interface PickerOptions {
 
 @Component({
   selector: 'app-nurse-picker',
-  imports: [Dialog, EmptyState, LoadState, Notice, SearchBox, SuggestionRow],
+  imports: [Dialog, EmptyState, IonButton, IonList, LoadState, Notice, SearchBox, SuggestionRow],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './nurse-picker.html',
 })

@@ -1,51 +1,56 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
 import type { Suggestion } from '#types/planner/plan';
 import { nursePickerMessages } from '#shared/messages/planner/nurse-picker';
 import { fits, mayBeChosen } from '#lib/planner/choice';
 import { formatNumber } from '#lib/text/format/numbers';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { Disc } from '#interfaces/app/ui/parts/disc';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { DeskNames } from '../../nurses/desk-names';
 import { ObstaclesPipe } from '../obstacles-pipe';
 
 @Component({
   selector: 'app-suggestion-row',
-  imports: [Badge, Disc, ObstaclesPipe, Row],
+  imports: [Badge, Disc, IonItem, IonLabel, ObstaclesPipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <button
-      type="button"
-      appRow
-      [heading]="names.full(nurse().nurseId, nurse().nurseName)"
-      [detail]="reasons()"
-      [disabled]="disabled()"
-      (click)="chosen.emit()"
+    <ion-item button [detail]="false" [disabled]="disabled()" (click)="chosen.emit()">
+      <app-disc
+        slot="start"
+        [name]="nurse().nurseName"
+        [tone]="tone() === 'teal' ? 'teal' : 'grey'"
+      />
+      <ion-label
+        >{{ names.full(nurse().nurseId, nurse().nurseName) }}
+        @if (reasons()) {
+          <p>{{ reasons() }}</p>
+        }
+        @if (tone() !== 'teal') {
+          <div class="small toned" [class]="'tone-' + tone()">
+            {{ nurse().obstacles | obstacles }}
+          </div>
+        }
+        <span class="cluster tight badges">
+          @if (best()) {
+            <app-badge tone="teal" icon="sparkles">{{ t().best }}</app-badge>
+          }
+          @if (t().familiarity[nurse().familiarity]; as familiarity) {
+            <app-badge tone="green" icon="heart">{{ familiarity }}</app-badge>
+          }
+          @if (current()) {
+            <app-badge tone="blue" icon="check">{{ t().current }}</app-badge>
+          }
+        </span>
+      </ion-label></ion-item
     >
-      <app-disc start [name]="nurse().nurseName" [tone]="tone() === 'teal' ? 'teal' : 'grey'" />
-      @if (tone() !== 'teal') {
-        <span class="small toned" [class]="'tone-' + tone()">{{
-          nurse().obstacles | obstacles
-        }}</span>
-      }
-      <span class="cluster tight badges">
-        @if (best()) {
-          <app-badge tone="teal" icon="sparkles">{{ t().best }}</app-badge>
-        }
-        @if (t().familiarity[nurse().familiarity]; as familiarity) {
-          <app-badge tone="green" icon="heart">{{ familiarity }}</app-badge>
-        }
-        @if (current()) {
-          <app-badge tone="blue" icon="check">{{ t().current }}</app-badge>
-        }
-      </span>
-    </button>
   `,
   styles: `
-    button:disabled {
-      color: var(--muted);
-      cursor: not-allowed;
+    /* Why she cannot be chosen must stay readable. */
+    ion-item.item-disabled {
+      --color: var(--muted);
+      opacity: 1;
     }
     .badges:not(:empty) {
       margin-top: 4px;

@@ -16,15 +16,18 @@
 
   @if (draft.rows().length > 0) {
     <app-proposal-totals [totals]="draft.totals()">
-      <button type="button" class="button" (click)="proposeAgain()">
-        <app-icon name="refresh" /> {{ t().proposeAgain }}
-      </button>
+      <ion-button (click)="proposeAgain()">
+        <ion-icon slot="start" name="refresh" /> {{ t().proposeAgain }}
+      </ion-button>
     </app-proposal-totals>
     @if (isLeaving()) {
-      <label class="check">
-        <input type="checkbox" [checked]="handOver()" (change)="handOver.set(!handOver())" />
-        <span>{{ t().handOver }}</span>
-      </label>
+      <ion-checkbox
+        labelPlacement="end"
+        justify="start"
+        [checked]="handOver()"
+        (ionChange)="handOver.set($event.detail.checked)"
+        >{{ t().handOver }}</ion-checkbox
+      >
     }
     @for (group of groups(); track group.name) {
       @if (group.rows.length > 0) {
@@ -47,10 +50,10 @@
       [heading]="kind() === 'fill' ? t().nothingToFill : t().nothingToCover"
       [text]="kind() === 'fill' ? t().nothingToFillHint : undefined"
     >
-      <a class="button primary" routerLink="/coordinator/today">{{ t().toToday }}</a>
-      <button type="button" class="button" (click)="proposeAgain()">
-        <app-icon name="refresh" /> {{ t().proposeAgain }}
-      </button>
+      <ion-button class="primary" routerLink="/coordinator/today">{{ t().toToday }}</ion-button>
+      <ion-button (click)="proposeAgain()">
+        <ion-icon slot="start" name="refresh" /> {{ t().proposeAgain }}
+      </ion-button>
     </app-empty>
   }
 
@@ -60,14 +63,8 @@
     }}</app-notice>
   }
   @if (draft.totals().covered > 0) {
-    <button
-      footer
-      type="button"
-      class="button main"
-      [attr.aria-busy]="accept.busy()"
-      (click)="accept.run()"
-    >
-      <app-icon name="check" /> {{ t().accept(draft.totals().covered) }}
-    </button>
+    <ion-button footer class="main" [attr.aria-busy]="accept.busy()" (click)="accept.run()">
+      <ion-icon slot="start" name="check" /> {{ t().accept(draft.totals().covered) }}
+    </ion-button>
   }
 </app-page>

@@ -7,6 +7,9 @@ import {
   signal,
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCheckbox } from '@ionic/angular/ion-checkbox';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { proposalMessages } from '#shared/messages/planner/proposal';
 import { distinct } from '#lib/core/collections';
 import { besideOtherRows, type DraftRow } from '#lib/planner/draft';
@@ -36,6 +39,9 @@ const NAMES_IN_NOTICE = 3;
   imports: [
     EmptyState,
     Icon,
+    IonButton,
+    IonCheckbox,
+    IonRouterLink,
     LoadState,
     Notice,
     Page,

@@ -6,18 +6,14 @@
   padding: 8px 14px 12px 2px;
 }
 
-:host > :not(.check) {
+:host > :not(ion-checkbox) {
   grid-column: 2;
 }
 
-.check {
-  justify-content: center;
-}
-
 /* Its column does not grow with the text. */
-.check > input {
-  max-width: 28px;
-  max-height: 28px;
+ion-checkbox {
+  --size: 24px;
+  padding: 12px;
 }
 
 .customer {
@@ -48,7 +44,7 @@
     padding-block: 8px;
   }
 
-  :host > :not(.check) {
+  :host > :not(ion-checkbox) {
     grid-column: auto;
   }
 

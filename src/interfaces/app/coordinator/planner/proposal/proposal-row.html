@@ -1,12 +1,9 @@
-<label class="check">
-  <input
-    type="checkbox"
-    [checked]="row().included"
-    [disabled]="!row().choice"
-    [attr.aria-label]="t().include(row().customerName)"
-    (change)="toggled.emit()"
-  />
-</label>
+<ion-checkbox
+  [checked]="row().included"
+  [disabled]="!row().choice"
+  [attr.aria-label]="t().include(row().customerName)"
+  (ionChange)="toggled.emit()"
+/>
 
 <a class="customer" [routerLink]="['/coordinator/customers', row().customerId]">
   <span class="strong">{{ row().customerName }}</span>
@@ -20,13 +17,12 @@
   <span class="small muted">{{ when().days }}</span>
 </p>
 
-<button
-  appPickerBox
+<app-picker-box
+  [label]="t().nurseFor(row().customerName) + ':'"
   [text]="nurseName()"
   [placeholder]="t().choose"
-  [attr.aria-label]="t().nurseFor(row().customerName) + ': ' + (nurseName() ?? t().choose)"
   (click)="changeNurse.emit()"
-></button>
+/>
 
 <div class="cluster tight notes">
   @if (row().stale) {

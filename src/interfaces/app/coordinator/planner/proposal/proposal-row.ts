@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonCheckbox } from '@ionic/angular/ion-checkbox';
 import { nursePickerMessages } from '#shared/messages/planner/nurse-picker';
 import { proposalMessages } from '#shared/messages/planner/proposal';
 import { distinct } from '#lib/core/collections';
@@ -15,7 +16,16 @@ import { ObstaclesPipe } from '../obstacles-pipe';
 
 @Component({
   selector: 'app-proposal-row',
-  imports: [AmountPipe, Badge, DistrictPipe, ObstaclesPipe, PickerBox, RouterLink, ServicePipe],
+  imports: [
+    AmountPipe,
+    Badge,
+    DistrictPipe,
+    IonCheckbox,
+    ObstaclesPipe,
+    PickerBox,
+    RouterLink,
+    ServicePipe,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './proposal-row.html',
   styleUrl: './proposal-row.css',

@@ -6,6 +6,7 @@ import {
   linkedSignal,
   output,
 } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { actionMessages } from '#shared/messages/core/actions';
 import type { DraftRow } from '#lib/planner/draft';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
@@ -14,7 +15,7 @@ import { ProposalRow } from './proposal-row';
 /** A part of a proposal. A long one is drawn a stretch at a time. */
 @Component({
   selector: 'app-proposal-rows',
-  imports: [ProposalRow],
+  imports: [IonButton, ProposalRow],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
@@ -31,9 +32,9 @@ import { ProposalRow } from './proposal-row';
       }
     </ul>
     @if (shown().length < rows().length) {
-      <button type="button" class="button" (click)="count.set(count() + 100)">
+      <ion-button (click)="count.set(count() + 100)">
         {{ actions().showMore }}
-      </button>
+      </ion-button>
     }
   `,
   styles: ':host { margin-top: 8px; container-type: inline-size; }',

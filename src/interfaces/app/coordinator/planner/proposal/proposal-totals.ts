@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { IonCard } from '@ionic/angular/ion-card';
 import { proposalMessages } from '#shared/messages/planner/proposal';
 import type { Totals } from '#lib/planner/draft';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
@@ -6,31 +7,32 @@ import { AmountPipe } from '#interfaces/app/ui/text/number-pipes';
 
 @Component({
   selector: 'app-proposal-totals',
-  imports: [AmountPipe],
+  imports: [AmountPipe, IonCard],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'card spread' },
   template: `
-    <dl aria-live="polite">
-      <div [class]="totals().covered === totals().sessions ? 'tone-green' : 'tone-amber'">
-        <dt>{{ t().covered }}</dt>
-        <dd class="toned">{{ totals().covered | amount }}/{{ totals().sessions | amount }}</dd>
+    <ion-card class="spread">
+      <dl aria-live="polite">
+        <div [class]="totals().covered === totals().sessions ? 'tone-green' : 'tone-amber'">
+          <dt>{{ t().covered }}</dt>
+          <dd class="toned">{{ totals().covered | amount }}/{{ totals().sessions | amount }}</dd>
+        </div>
+        <div>
+          <dt>{{ t().km }}</dt>
+          <dd>
+            {{ totals().kmIsComplete ? '' : '≥ '
+            }}{{ totals().km | amount: (totals().km < 100 ? 1 : 0) }}
+          </dd>
+        </div>
+        <div>
+          <dt>{{ t().nurses }}</dt>
+          <dd>{{ totals().nurses | amount }}</dd>
+        </div>
+      </dl>
+      <div class="note">
+        <p class="small muted grow">{{ t().onlyProposal }}</p>
+        <ng-content />
       </div>
-      <div>
-        <dt>{{ t().km }}</dt>
-        <dd>
-          {{ totals().kmIsComplete ? '' : '≥ '
-          }}{{ totals().km | amount: (totals().km < 100 ? 1 : 0) }}
-        </dd>
-      </div>
-      <div>
-        <dt>{{ t().nurses }}</dt>
-        <dd>{{ totals().nurses | amount }}</dd>
-      </div>
-    </dl>
-    <div class="note">
-      <p class="small muted grow">{{ t().onlyProposal }}</p>
-      <ng-content />
-    </div>
+    </ion-card>
   `,
   styles: `
     .note {

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
+import { IonProgressBar } from '@ionic/angular/ion-progress-bar';
 import { interval, map } from 'rxjs';
 import { FILL_SECONDS } from '#types/planner/plan';
 import { proposalMessages } from '#shared/messages/planner/proposal';
@@ -11,14 +12,14 @@ const TICKS_A_SECOND = 10;
 /** The search runs against a deadline, so the time that has passed is its progress. */
 @Component({
   selector: 'app-search-progress',
-  imports: [EmptyState],
+  imports: [EmptyState, IonProgressBar],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-empty icon="sparkles" [heading]="t().working" [text]="t().workingHint(allowed)">
-      <progress [max]="allowed + 1" [value]="elapsed()" [attr.aria-label]="t().working"></progress>
+      <ion-progress-bar [value]="elapsed() / (allowed + 1)" [attr.aria-label]="t().working" />
     </app-empty>
   `,
-  styles: 'progress { width: min(20rem, 70vw); height: 1.25rem; }',
+  styles: 'ion-progress-bar { width: min(20rem, 70vw); }',
 })
 export class SearchProgress {
   protected readonly t = injectMessages(proposalMessages);
