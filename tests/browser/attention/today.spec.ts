@@ -1,6 +1,6 @@
 import { newSession } from '#tests/support/company';
 import { at } from '#tests/support/server';
-import { button, link, radio } from '../support/controls';
+import { button, link, row, tab } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
 const cardOf = (page, name) => page.getByRole('article', { name });
@@ -65,10 +65,10 @@ test('a phone’s list opens at the present, with the earlier visits a tap away'
   company.clock.set(at('12:00'));
   const page = await open(company.coordinator, '/', { screen: 'phone' });
 
-  await radio(page, /Ca trong ngày/).click();
-  await expect(button(page, /Trần Thu Hà/)).toHaveText([/14:00/]);
+  await tab(page, /Ca trong ngày/).click();
+  await expect(row(page, 'Trần Thu Hà')).toHaveText([/14:00/]);
   await button(page, 'Xem các ca trước đó').click();
-  await expect(button(page, /Trần Thu Hà/)).toHaveText([/07:00/, /14:00/]);
+  await expect(row(page, 'Trần Thu Hà')).toHaveText([/07:00/, /14:00/]);
 });
 
 test('a new company is led to bring in its nurses, and then its customers', async ({
@@ -77,7 +77,7 @@ test('a new company is led to bring in its nurses, and then its customers', asyn
 }) => {
   const page = await open(company.coordinator);
   await link(page, 'Nhập từ Excel').first().click();
-  await expect(radio(page, 'Điều dưỡng')).toBeChecked();
+  await expect(tab(page, 'Điều dưỡng')).toHaveAttribute('aria-selected', 'true');
 
   await company.addNurse();
   await page.goBack();

@@ -1,7 +1,7 @@
 import { newSession } from '#tests/support/company';
 import { at } from '#tests/support/server';
 import { sessionsOf } from '../customers/steps';
-import { button, radio, topDialog } from '../support/controls';
+import { box, button, radio, tab, topDialog } from '../support/controls';
 import { expect, expectAccessible, tapsOn, test } from '../support/fixtures';
 
 test('a new customer with ten visits is published within twelve taps of Today', async ({
@@ -86,7 +86,7 @@ test('visits that overlap each other are not published until one is moved', asyn
   await expect(button(page, 'Đăng ca')).toBeDisabled();
 
   await button(page, 'Dời lịch').click();
-  await radio(page, 'Chỉ ca này').click();
+  await tab(page, 'Chỉ ca này').click();
   await radio(page, 'Ngày mai 08:00').click();
   await button(page, 'Dời 1 ca').click();
   await button(page, 'Đăng ca').click();
@@ -175,4 +175,28 @@ test('without a connection a booking waits, and a lost reply books it only once'
 
   await expect(page.getByText('Đã đăng 3 ca, đang chờ người nhận')).toBeVisible();
   expect(await sessionsOf(company, customer)).toHaveLength(3);
+});
+
+test('dates are typed and shown day first, and times by the 24-hour clock, in an English browser', async ({
+  company,
+  open,
+}) => {
+  const customer = await company.addCustomer({ sessions: [newSession('09:00')] });
+  const page = await open(company.coordinator, `/coordinator/sessions/${customer.sessions[0].id}`, {
+    locale: 'en-US',
+    language: 'vi',
+  });
+  const [day, clock] = [box(page, 'Ngày'), box(page, 'Giờ bắt đầu')];
+  await button(page, 'Dời lịch').click();
+  await expect(day).toHaveValue('05/01/2027');
+
+  await radio(page, 'Ngày mai 09:00').press('ArrowRight');
+  await expect(day).toHaveValue('06/01/2027');
+  await expect(clock).toHaveValue('09:30');
+  await day.fill('2/3');
+  await clock.fill('15h30');
+  await button(page, 'Dời 1 ca').click();
+
+  await expect(page.getByText('Đã dời 1 ca')).toBeVisible();
+  expect((await sessionsOf(company, customer))[0].startAt).toBe(at('2027-03-02 15:30'));
 });

@@ -2,7 +2,7 @@ import { newSession } from '#tests/support/company';
 import { dailyBaths } from '#tests/support/packages';
 import { at } from '#tests/support/server';
 import { sessionsOf } from '../customers/steps';
-import { button, radio, topDialog } from '../support/controls';
+import { button, radio, tab, topDialog } from '../support/controls';
 import { expect, expectAccessible, tapsOn, test } from '../support/fixtures';
 
 async function twoNurses(company, sessions) {
@@ -20,7 +20,7 @@ test('one visit is moved to a free time within five taps of Today on a phone', a
   await company.addCustomer({ motherName: 'Võ Kim Chi', sessions, nurse: lan });
   const page = await open(company.coordinator, '/', { screen: 'phone' });
 
-  await radio(page, /Ca trong ngày/).click();
+  await tab(page, /Ca trong ngày/).click();
   await button(page, /Thu Hà/).click();
   await button(page, 'Dời lịch').click();
   await radio(page, 'Ngày mai 14:30').click();
@@ -39,12 +39,12 @@ test('one visit is reassigned within five taps of Today on a phone, and the main
   const { lan, yen, customer } = await twoNurses(company, dailyBaths('2027-01-05', 3));
   const page = await open(company.coordinator, '/', { screen: 'phone' });
 
-  await radio(page, /Ca trong ngày/).click();
+  await tab(page, /Ca trong ngày/).click();
   await button(page, /Thu Hà/).click();
   await button(page, 'Đổi người').click();
-  await expect(topDialog(page).getByRole('button', { name: /Hải Yến|Ngọc Lan/ })).toHaveText([
-    /Hải Yến/,
-  ]);
+  await expect(
+    topDialog(page).getByRole('button', { name: /Hải Yến|Ngọc Lan/ }),
+  ).toHaveAccessibleName(/Hải Yến/);
   await button(page, /Hải Yến/).click();
   await button(page, 'Giao 1 ca').click();
 
@@ -112,7 +112,7 @@ test('a colleague’s change meanwhile stops the save and updates the preview', 
   const [first, second] = customer.sessions;
   const page = await open(company.coordinator, `/coordinator/sessions/${first.id}`);
   await button(page, 'Đăng lại').click();
-  await page.getByLabel('Từ ca này (3)').click();
+  await tab(page, 'Từ ca này (3)').click();
   await expect(button(page, 'Đăng lại 3 ca')).toBeEnabled();
 
   const body = { startAt: at('2027-01-07 16:00') };
@@ -137,7 +137,7 @@ test('the rest of a package is cancelled but for a visit that is kept', async ({
   });
 
   await button(page, 'Cancel session').click();
-  await page.getByLabel('From here on (3)').click();
+  await tab(page, 'From here on (3)').click();
   await button(page, 'Keep').last().click();
   await button(page, 'The family asked').click();
   await button(page, 'Cancel 2 sessions').click();

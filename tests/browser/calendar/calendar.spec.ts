@@ -1,6 +1,6 @@
 import { DISTRICT_1, newSession } from '#tests/support/company';
 import { at } from '#tests/support/server';
-import { button, radio } from '../support/controls';
+import { button, radio, topDialog } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
 const laneOf = (page, name) => page.getByRole('group', { name });
@@ -49,7 +49,7 @@ test('a visit dragged to another nurse and hour is saved only after its preview'
   const page = await open(company.coordinator, '/coordinator/calendar');
 
   await drag(page, blockIn(laneOf(page, lan.fullName), '09:00'), laneOf(page, yen.fullName), 2.5);
-  await expect(page.getByRole('dialog')).toContainText('Không vướng gì');
+  await expect(topDialog(page)).toContainText('Không vướng gì');
   expect(await saved()).toMatchObject({ nurseId: lan.id, startAt: at('09:00') });
   await button(page, 'Dời 1 ca').click();
 
@@ -57,9 +57,7 @@ test('a visit dragged to another nurse and hour is saved only after its preview'
   expect(await saved()).toMatchObject({ nurseId: yen.id, startAt: at('11:30') });
 
   await drag(page, blockIn(laneOf(page, yen.fullName), '11:30'), laneOf(page, yen.fullName), 2);
-  await expect(page.getByRole('dialog')).toContainText(
-    'Trùng giờ với ca 14:00–15:00 của Võ Kim Chi',
-  );
+  await expect(topDialog(page)).toContainText('Trùng giờ với ca 14:00–15:00 của Võ Kim Chi');
 });
 
 test('on a tablet, a swipe from a visit scrolls the lanes, and taps move it', async ({
@@ -74,7 +72,7 @@ test('on a tablet, a swipe from a visit scrolls the lanes, and taps move it', as
 
   await swipeRight(page, { x: x + 20, y: y + 20 }, 150);
   await expect.poll(async () => (await block.boundingBox()).x).toBeGreaterThan(x + 100);
-  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await expect(topDialog(page)).toHaveCount(0);
 
   await block.tap();
   await button(page, 'Dời lịch').tap();
@@ -107,7 +105,7 @@ test('the keyboard alone moves a visit', async ({ company, open }) => {
   await page.keyboard.press('Enter');
   await button(page, 'Dời lịch').press('Enter');
   await page.getByLabel('Giờ bắt đầu').fill('10:15');
-  await expect(page.getByRole('dialog')).toContainText('Không vướng gì');
+  await expect(topDialog(page)).toContainText('Không vướng gì');
   await button(page, 'Dời 1 ca').press('Enter');
 
   await expect(blockIn(lane, '10:15')).toBeFocused();
@@ -118,7 +116,7 @@ test('filters narrow the lanes, and outlast a reload', async ({ company, open })
   const { lan, yen } = await twoNurses(company);
   const page = await open(company.coordinator, '/coordinator/calendar');
   const press = (name) => button(page, name).click();
-  const choose = (name) => page.getByRole('dialog').getByRole('button', { name }).first().click();
+  const choose = (name) => topDialog(page).getByRole('button', { name }).first().click();
 
   await press('Khu vực');
   await choose(/^Quận 1\b/);

@@ -1,6 +1,6 @@
 import { newSession } from '#tests/support/company';
 import { jpeg } from '#tests/support/photos';
-import { button } from '../support/controls';
+import { box, button, checkbox, tab } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
 test('the list is searched without accents, and a reload keeps search and filter', async ({
@@ -16,11 +16,11 @@ test('the list is searched without accents, and a reload keeps search and filter
 
   await page.getByRole('searchbox').fill('dang hue');
   await expect(rows).toHaveCount(2);
-  await page.getByLabel('Đang chăm sóc').click();
-  await expect(rows).toHaveText([/Đặng Thị Huệ/]);
+  await tab(page, 'Đang chăm sóc').click();
+  await expect(rows).toHaveAccessibleName(/Đặng Thị Huệ/);
   await page.reload();
   await expect(page.getByRole('searchbox')).toHaveValue('dang hue');
-  await expect(rows).toHaveText([/Đặng Thị Huệ/]);
+  await expect(rows).toHaveAccessibleName(/Đặng Thị Huệ/);
   await expectAccessible(page);
 
   await page.getByRole('searchbox').fill('minh anh');
@@ -64,6 +64,35 @@ test('the form warns of a known phone, explains a short link, and keeps twins ac
     lng: 106.6851,
     otherBabies: [{ babySex: 'male', birthWeightG: 2400, babyBirthDate: '2027-01-01' }],
   });
+});
+
+test('an abandoned draft does not give its notes and consent to the next family', async ({
+  company,
+  open,
+}) => {
+  const page = await open(company.coordinator, '/coordinator/customers/new', {
+    viewport: { width: 1366, height: 768 },
+  });
+  const consent = checkbox(page, /Gia đình đồng ý/);
+  const offerNote = page.getByRole('textbox', { name: /trước khi nhận/ });
+  const typeIn = async (name, phone) => {
+    await box(page, 'Họ tên mẹ').fill(name);
+    await box(page, 'Số điện thoại').fill(phone);
+  };
+  await expect(consent).toBeInViewport();
+  await typeIn('Võ Kim Chi', '0912345678');
+  await consent.click();
+  await button(page, 'Sinh mổ').click();
+  await page.reload();
+  await expect(consent).toBeChecked();
+
+  await typeIn('Trần Thu Hà', '0987654321');
+  await expect(consent).not.toBeChecked();
+  await expect(offerNote).toHaveValue('');
+
+  await button(page, 'Lấy lại').click();
+  await expect(offerNote).toHaveValue(/Sinh mổ/);
+  await expect(box(page, 'Họ tên mẹ')).toHaveValue('Trần Thu Hà');
 });
 
 test('a stale save keeps what was typed and takes in the colleague’s change', async ({

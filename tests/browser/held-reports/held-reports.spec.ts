@@ -33,7 +33,7 @@ test('a report whose visit a restore lost is credited once the visit is booked a
     body: { sessions: [newSession('08:00')] },
   });
   await page.goBack();
-  await radio(page, /T3 05\/01 · 08:00/).check();
+  await radio(page, /T3 05\/01 · 08:00/).click();
   await expectAccessible(page);
   await button(page, 'Duyệt').click();
 

@@ -1,7 +1,7 @@
 import { dayOf } from '#lib/time/vietnam-time';
 import { newSession } from '#tests/support/company';
 import { at } from '#tests/support/server';
-import { button } from '../support/controls';
+import { button, topDialog } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
 test('a nurse reports a sick day from her phone; Today lists it until she takes it back', async ({
@@ -60,7 +60,7 @@ test('visits booked in Tết wait for a decision: moved together, moved one fami
       .filter(({ status }) => status === 'scheduled')
       .map(({ startAt }) => Number(dayOf(Date.parse(startAt)).slice(8)));
   const page = await open(coordinator, '/coordinator/closures');
-  const dialog = page.getByRole('dialog');
+  const dialog = topDialog(page);
   const customer = ({ motherName }) => page.getByRole('article').filter({ hasText: motherName });
 
   await button(page, 'Thêm kỳ nghỉ').click();

@@ -1,5 +1,5 @@
 import { CU_CHI, newSession } from '#tests/support/company';
-import { button } from '../support/controls';
+import { button, topDialog } from '../support/controls';
 import { expect, expectAccessible, tapsOn, test } from '../support/fixtures';
 
 async function nurseIdsOf({ coordinator }, customer) {
@@ -20,7 +20,7 @@ test('a sick nurse’s day is covered from Today within six taps', async ({ comp
   const page = await open(company.coordinator, '/coordinator/today', { screen: 'phone' });
 
   await button(page, 'Báo nghỉ').click();
-  await page.getByRole('dialog').getByText('Lê Thanh Trúc').click();
+  await topDialog(page).getByText('Lê Thanh Trúc').click();
   await button(page, 'Lưu và tìm người thay').click();
   await expect(page.getByText('6/6')).toBeVisible();
   await expectAccessible(page);
@@ -53,7 +53,7 @@ test('a proposal is edited, with a warning for an outsider, and then accepted', 
 
   await expect(rowOf(page, 'Mỹ Linh')).toContainText('đã được xếp cho khách khác');
   await button(page, /Điều dưỡng cho Mỹ Linh/).click();
-  const picker = page.getByRole('dialog');
+  const picker = topDialog(page);
   await expect(button(picker, /Ngọc Lan.*Trùng giờ/)).toBeDisabled();
   await expect(button(picker, /Kim Oanh.*Đã ngừng làm việc/)).toBeDisabled();
   await expectAccessible(page);

@@ -41,6 +41,8 @@ export const customerFormMessages = defineMessages({
     consent: 'Gia đình đồng ý để công ty lưu thông tin cá nhân và sức khỏe',
     stale: 'Đồng nghiệp vừa sửa khách này. Những gì bạn nhập vẫn còn: hãy xem lại rồi lưu.',
     theirChanges: 'Đồng nghiệp vừa đổi',
+    leftOverRemoved: (name: string) => `Đã bỏ thông tin còn lại từ bản nháp của ${name}.`,
+    putBack: 'Lấy lại',
   },
   en: {
     add: 'Add customer',
@@ -82,5 +84,7 @@ export const customerFormMessages = defineMessages({
     consent: 'The family agrees to the company keeping their personal and health details',
     stale: 'A colleague has just edited this customer. What you typed is kept: check it and save.',
     theirChanges: 'Your colleague changed',
+    leftOverRemoved: (name) => `What was left of the draft for ${name} has been taken out.`,
+    putBack: 'Put it back',
   },
 });

@@ -22,6 +22,12 @@
             [label]="adult() ? t().patientName : t().motherName"
           />
           <app-text-field kind="phone" [control]="controls.phone" [label]="names().phone" />
+          @if (leftOver.removed(); as draft) {
+            <app-notice compact tone="blue"
+              >{{ t().leftOverRemoved(draft.motherName || draft.phone) }}
+              <ion-button action (click)="leftOver.putBack()">{{ t().putBack }}</ion-button>
+            </app-notice>
+          }
           <app-duplicate-phone [phone]="typed().phone" [customerId]="id()" />
           <app-checkbox-field [control]="controls.consent" [label]="t().consent" />
           <app-text-field

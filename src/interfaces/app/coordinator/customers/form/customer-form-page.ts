@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import { FormGroup } from '@angular/forms';
+import { IonButton } from '@ionic/angular/ion-button';
 import { IonCard } from '@ionic/angular/ion-card';
 import { updateCustomer } from '#types/contract/booking';
 import { createCustomer, getCustomer } from '#types/contract/customers';
@@ -46,6 +47,7 @@ import { onceLoaded } from '../../booking/once-loaded';
 import { BabyFields } from './baby-fields';
 import { customerControls } from './customer-controls';
 import { DuplicatePhone } from './duplicate-phone';
+import { injectLeftOverDraft } from './left-over-draft';
 
 /** Adds a customer, or with `id` edits her. */
 @Component({
@@ -57,6 +59,7 @@ import { DuplicatePhone } from './duplicate-phone';
     DistrictField,
     DuplicatePhone,
     Form,
+    IonButton,
     IonCard,
     LoadState,
     NotesField,
@@ -108,6 +111,7 @@ export class CustomerFormPage {
   protected readonly filled = onceLoaded(this.saved.value, (opened) => {
     if (opened) this.form.patchValue({ ...typeCustomer(opened, this.language()), opened });
   });
+  protected readonly leftOver = injectLeftOverDraft(this.form);
   protected readonly theirChanges = signal<string[]>([]);
   protected readonly adult = computed(() => isAdultCare(this.typed().service));
 
@@ -133,6 +137,7 @@ export class CustomerFormPage {
     check: typedCustomerErrors,
     controls: { ward: 'district', lat: 'mapLink', lng: 'mapLink' },
     draft: () => (this.filled() ? `customer ${this.id() ?? 'new'}` : undefined),
+    restore: (draft) => this.leftOver.restore(draft),
     send: (body, options) => this.send(body, options),
     done: (customer) => this.leave(customer),
     explain: ({ code }) => (code === 'stale' ? this.t().stale : undefined),
