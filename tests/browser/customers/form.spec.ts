@@ -74,7 +74,7 @@ test('an abandoned draft does not give its notes and consent to the next family'
     viewport: { width: 1366, height: 768 },
   });
   const consent = checkbox(page, /Gia đình đồng ý/);
-  const offerNote = page.getByRole('textbox', { name: /trước khi nhận/ });
+  const offerNote = page.getByRole('textbox', { name: /^Ghi chú khi đăng/ });
   const typeIn = async (name, phone) => {
     await box(page, 'Họ tên mẹ').fill(name);
     await box(page, 'Số điện thoại').fill(phone);

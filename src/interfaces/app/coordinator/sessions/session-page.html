@@ -53,7 +53,7 @@
           <div class="person">
             <ion-item
               class="grow"
-              lines="none"
+             
               [detail]="true"
               [routerLink]="['/coordinator/customers', customer.id]"
             >
@@ -69,7 +69,7 @@
             <div class="person">
               <ion-item
                 class="grow"
-                lines="none"
+               
                 [detail]="true"
                 [routerLink]="['/coordinator/nurses', nurse.userId]"
               >
@@ -84,7 +84,7 @@
               <app-call-button iconOnly [phone]="nurse.phone" [label]="t().callNurse" />
             </div>
           } @else {
-            <ion-item lines="none"
+            <ion-item
               ><app-disc slot="start" tone="grey" icon="help" />
               <ion-label
                 >{{ t().noNurse }}

@@ -35,7 +35,7 @@ import { DeskNames } from '../../nurses/desk-names';
   template: `
     @let session = this.session();
     <ion-item
-      lines="none"
+     
       [detail]="true"
       class="numeric"
       [routerLink]="['/coordinator/sessions', session.id]"
