@@ -29,6 +29,15 @@ export const limits = {
   babyWeightG: { min: 1_000, max: 8_000 },
   birthWeightG: { min: 300, max: 7_000 },
   babyTempC: { min: 34, max: 42 },
+  /** Wide enough for all that a living body has shown. */
+  vitals: {
+    tempC: { min: 10, max: 47 },
+    pulse: { min: 0, max: 350 },
+    systolic: { min: 20, max: 370 },
+    diastolic: { min: 0, max: 300 },
+    spo2: { min: 1, max: 100 },
+  },
+  observationsPerSession: 200,
 
   /** One nurse's held reports. An urgent finding on a session that was hers is taken beyond it. */
   undecidedReports: 100,

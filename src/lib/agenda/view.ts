@@ -3,18 +3,20 @@ import type { Customer } from '#types/customers/customer';
 import type { OwnHeldReport } from '#types/held-reports/held-report';
 import type { OutboxEntry } from '#types/outbox/entry';
 import type { Session } from '#types/sessions/session';
-import { outcomeOf } from '../care/outcome';
+import { blankOutcome, namedOutcomeOf } from '../care/outcome';
 import { groupBy } from '../core/collections';
 import { customerStatusOf } from '../customers/status';
 import { isUnsent } from '../outbox/entries';
+import { isStep, type StepEntry } from '../outbox/kinds';
 import { isUnfinished } from '../sessions/status';
 import { HOUR, spanOf } from '../time/vietnam-time';
+import { observationsWith } from './observations';
 
 /** How long after its end the nurse may still report a visit whose Start was refused. */
 const GRACE = 12 * HOUR;
 
 const unreported = {
-  ...outcomeOf({}),
+  ...blankOutcome,
   completedAt: null,
   missedAt: null,
   reportedAt: null,
@@ -76,10 +78,28 @@ function sessionOf(
   circumstances: Circumstances,
 ): AgendaSession | undefined {
   const { nurseId, entries, heldReports } = circumstances;
-  const entry = entries.at(-1);
+  const shown = afterSteps(session, circumstances);
+  if (!shown) return undefined;
+  const isWaiting = entries.some((entry) => entry.kind === 'observe' && isUnsent(entry));
+  return {
+    ...shown,
+    observations: observationsWith(shown, nurseId, entries, heldReports),
+    sync: isWaiting ? 'pending' : shown.sync,
+  };
+}
+
+/** The session after the nurse's last Start, Complete or Report problem. */
+function afterSteps(
+  session: Session | undefined,
+  circumstances: Circumstances,
+): AgendaSession | undefined {
+  const { nurseId, entries, heldReports } = circumstances;
+  const entry = entries.findLast(isStep);
   const reportedAt = (session?.nurseId === nurseId && session.reportedAt) || '';
   // An outcome recorded after a held report hides that held report.
-  const heldReport = heldReports.findLast(({ heldAt }) => heldAt >= reportedAt);
+  const heldReport = heldReports.findLast(
+    ({ kind, heldAt }) => kind !== 'observation' && heldAt >= reportedAt,
+  );
   const marks = {
     sync: heldReport && heldReport.status !== 'accepted' ? heldReport.status : null,
     declineReason: heldReport?.declineReason ?? null,
@@ -128,7 +148,7 @@ function conflictOf(
   return isUnfinished(session) && session.startAt !== seen.startAt ? 'moved' : null;
 }
 
-function performed(session: Session, entry: OutboxEntry): Session {
+function performed(session: Session, entry: StepEntry): Session {
   const { visit: seen, occurredAt } = entry;
   const asSeen = {
     ...session,
@@ -146,7 +166,7 @@ function performed(session: Session, entry: OutboxEntry): Session {
     case 'complete':
       return {
         ...asSeen,
-        ...outcomeOf(entry.outcome),
+        ...namedOutcomeOf(entry.outcome, session),
         status: 'completed',
         completedAt: occurredAt,
       };
@@ -174,6 +194,7 @@ function standIn({ visit: { name, ...seen } }: OutboxEntry): Session {
     makeUpFor: null,
     makeUp: null,
     change: null,
+    observations: [],
   };
 }
 

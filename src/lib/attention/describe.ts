@@ -41,7 +41,9 @@ export function describeItem(
     case 'watch_alert':
       return words(describeAlert(item.alert, item.customer?.babyNames ?? [null], language), [
         item.customer?.motherName,
-        t.notedBy(nameOf(item.nurse), time),
+        item.alert.recordedByName === null
+          ? t.notedBy(nameOf(item.nurse), time)
+          : t.recordedFor(item.alert.recordedByName, nameOf(item.nurse), time),
       ]);
     case 'held_report':
       return words(t.heldReport, [

@@ -1,10 +1,13 @@
 import type { Language } from '#types/accounts/account';
 import type { Alert, Finding } from '#types/care/alert';
-import type { DangerSign, Readings } from '#types/care/outcome';
-import type { Baby } from '#types/customers/customer';
+import type { BabyOutcome, Vitals } from '#types/care/outcome';
+import type { BabyRecord } from '#types/customers/customer';
 import { findingMessages } from '#shared/messages/care/findings';
+import { bareName } from '../customers/babies';
 import { formatNumber } from '../text/format/numbers';
 import { daysBetween } from '../time/vietnam-time';
+import { isBabySign } from './alerts';
+import { temperatureOf } from './outcome';
 import type { BabyNames } from './subjects';
 
 const AGE_IN_MONTHS_FROM_DAYS = 61;
@@ -13,8 +16,7 @@ const DAYS_PER_MONTH = 30.4375;
 /** "Bé Bông"; without a name "Bé", or "Bé thứ hai" among twins. */
 export function describeBaby(names: BabyNames, index: number, language: Language): string {
   const words = findingMessages[language];
-  // Families often give the name as "Bé Bông" already.
-  const name = names[index]?.replace(/^(?:em bé|bé|baby)\s+/i, '');
+  const name = bareName(names[index]);
   if (name) return words.namedBaby(name);
   const isOneOfSeveral = names.length > 1 || index > 0;
   return (isOneOfSeveral && words.nthBaby[index]) || words.subjects.baby;
@@ -30,20 +32,43 @@ export function describeAge(birthDate: string | null, day: string, language: Lan
   return words.monthsOld(Math.floor(days / DAYS_PER_MONTH));
 }
 
-/** "Bé Bông, 9 ngày tuổi", or "Bé Na, Bé Mít, 9 ngày tuổi". Nothing if nothing is known. */
-export function describeBabies(babies: readonly Baby[], day: string, language: Language): string {
+/** "Bé Bông, 9 ngày tuổi", or "Bé Na, Bé Mít, 9 ngày tuổi", of those in care. Nothing if nothing is known. */
+export function describeBabies(
+  babies: readonly BabyRecord[],
+  day: string,
+  language: Language,
+): string {
   const names = babies.map((baby) => baby.babyName);
-  const age = describeAge(babies[0]?.babyBirthDate ?? null, day, language);
+  const eldest = babies.find((baby) => !baby.babyAway);
+  const age = describeAge(eldest?.babyBirthDate ?? null, day, language);
   if (babies.length === 1 && !names[0] && !age) return '';
-  const labels = babies.map((_, index) => describeBaby(names, index, language));
+  const labels = babies.map(
+    (baby, index) => !baby.babyAway && describeBaby(names, index, language),
+  );
   return [...labels, age].filter(Boolean).join(', ');
 }
 
 /** "3.240 g · 36,8 °C", or whichever was measured. */
-export function describeReadings({ babyWeightG, babyTempC }: Readings, language: Language): string {
+export function describeReadings(readings: Partial<BabyOutcome>, language: Language): string {
+  const tempC = temperatureOf(readings);
   return [
-    babyWeightG && `${formatNumber(babyWeightG, language)} g`,
-    babyTempC && `${formatNumber(babyTempC, language)} °C`,
+    readings.babyWeightG && `${formatNumber(readings.babyWeightG, language)} g`,
+    tempC && `${formatNumber(tempC, language)} °C`,
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
+
+/** "37,2 °C · mạch 80 · huyết áp 120/80 · SpO₂ 97%", or whichever was measured. */
+export function describeVitals(vitals: Vitals | null | undefined, language: Language): string {
+  if (!vitals) return '';
+  const words = findingMessages[language];
+  const { tempC, pulse, systolic, diastolic, spo2 } = vitals;
+  return [
+    tempC !== null && `${formatNumber(tempC, language)} °C`,
+    pulse !== null && words.pulse(pulse),
+    (systolic ?? diastolic) !== null && words.pressure(describePressure(systolic, diastolic)),
+    spo2 !== null && `SpO₂ ${spo2}%`,
   ]
     .filter(Boolean)
     .join(' · ');
@@ -52,13 +77,18 @@ export function describeReadings({ babyWeightG, babyTempC }: Readings, language:
 /** "Bé Bông sốt 38,5 °C" */
 export function describeFinding(finding: Finding, names: BabyNames, language: Language): string {
   const words = findingMessages[language];
-  const { kind, baby = 0, value = 0, sign } = finding;
-  if (kind === 'danger_sign') return sign ? describeSign(sign, names, language) : words.unknown;
+  const { kind, value, diastolic, sign } = finding;
   if (kind === 'temp_out_of_range') return words.tempOutOfRange;
-  return (
-    words[kind]?.(describeBaby(names, baby, language), formatNumber(value, language)) ??
-    words.unknown
-  );
+  const subject = describeSubject(finding, names, language);
+  if (kind === 'danger_sign') {
+    const name = sign && words.signs[sign];
+    return name ? `${subject}: ${name.toLowerCase()}` : words.unknown;
+  }
+  const isPressure = kind === 'low_pressure' || kind === 'high_pressure';
+  const reading = isPressure
+    ? describePressure(value, diastolic)
+    : formatNumber(value ?? 0, language);
+  return words[kind]?.(subject, reading) ?? words.unknown;
 }
 
 /** All findings on one line, the urgent ones first. */
@@ -86,9 +116,18 @@ export function urgentFirst(findings: readonly Finding[]): Finding[] {
   return [...findings].sort((a, b) => Number(b.level === 'urgent') - Number(a.level === 'urgent'));
 }
 
-function describeSign(sign: DangerSign, names: BabyNames, language: Language): string {
-  const { signs, subjects, unknown } = findingMessages[language];
-  const adult = names.length === 0 ? subjects.patient : subjects.mother;
-  const subject = sign.startsWith('baby_') ? subjects.baby : adult;
-  return signs[sign] ? `${subject}: ${signs[sign].toLowerCase()}` : unknown;
+function describePressure(systolic?: number | null, diastolic?: number | null): string {
+  return diastolic == null ? String(systolic) : `${systolic ?? '?'}/${diastolic}`;
+}
+
+function describeSubject(
+  { baby, adult, sign }: Finding,
+  names: BabyNames,
+  language: Language,
+): string {
+  const { subjects, whichBaby } = findingMessages[language];
+  if (adult) return subjects[adult];
+  if (sign && !isBabySign(sign)) return names.length === 0 ? subjects.patient : subjects.mother;
+  if (baby === undefined && names.length > 1) return whichBaby;
+  return describeBaby(names, baby ?? 0, language);
 }

@@ -2,7 +2,8 @@ import type { Readings } from '#types/care/outcome';
 import type { Baby } from '#types/customers/customer';
 import type { Session } from '#types/sessions/session';
 import { isUnfinished } from '../sessions/status';
-import { completedSessions, measurementsOf, sessionTime } from './measurements';
+import { measurementsOf, sessionTime } from './measurements';
+import { observationsOf } from './records';
 
 /** What a nurse wants to know before she rings the bell, whoever did the earlier visits. */
 export interface DoorSummary {
@@ -10,6 +11,8 @@ export interface DoorSummary {
   lastReadings: Readings[];
   /** The latest visit with notes or issues. */
   lastNoted: Session | undefined;
+  /** The visit before this one, ended or not, if it has observations: the last shift's handover. */
+  lastObserved: Session | undefined;
 }
 
 export function doorSummary(
@@ -18,9 +21,11 @@ export function doorSummary(
   customerSessions: readonly Session[],
 ): DoorSummary {
   const before = isUnfinished(session) ? Infinity : sessionTime(session);
-  const earlier = completedSessions(customerSessions).filter(
-    (other) => sessionTime(other) < before,
-  );
+  const earlier = customerSessions
+    .filter((other) => other.id !== session.id && sessionTime(other) < before)
+    .filter((other) => other.status === 'completed' || observationsOf(other).length > 0)
+    .sort((a, b) => sessionTime(a) - sessionTime(b));
+  const previous = earlier.findLast((other) => other.service === session.service);
   return {
     lastReadings: babies.map((baby, index) => {
       const measurements = measurementsOf(baby, index, earlier);
@@ -29,5 +34,6 @@ export function doorSummary(
       return { babyWeightG: last('babyWeightG'), babyTempC: last('babyTempC') };
     }),
     lastNoted: earlier.findLast((other) => other.motherNotes ?? other.issues),
+    lastObserved: previous && observationsOf(previous).length > 0 ? previous : undefined,
   };
 }

@@ -1,10 +1,11 @@
 import type { Readings } from '#types/care/outcome';
 import type { Baby } from '#types/customers/customer';
 import type { Session } from '#types/sessions/session';
-import { dayOf, daysBetween } from '../time/vietnam-time';
-import { allReadings } from './outcome';
+import { dayOf, daysBetween, HOUR } from '../time/vietnam-time';
+import { allReadings, isMeasured, temperatureOf } from './outcome';
+import { recordsOf } from './records';
 
-/** One baby's readings at one visit. */
+/** One baby's readings at one time. */
 export interface Measurement extends Readings {
   sessionId: string;
   time: number;
@@ -26,25 +27,36 @@ export function completedSessions(sessions: readonly Session[]): Session[] {
     .sort((a, b) => sessionTime(a) - sessionTime(b));
 }
 
-/** The visits at which the baby at `index` was measured, earliest first. */
+/** Each time that the baby at `index` was measured, in outcomes and observations, earliest first. */
 export function measurementsOf(
   baby: Baby,
   index: number,
   sessions: readonly Session[],
 ): Measurement[] {
-  return completedSessions(sessions).flatMap((session) => {
-    const readings = allReadings(session)[index];
-    if (!readings || (readings.babyWeightG === null && readings.babyTempC === null)) return [];
-    const time = sessionTime(session);
+  const measurements = recordsOf(sessions).flatMap(({ sessionId, time, outcome }) => {
+    const readings = allReadings(outcome)[index];
+    if (!readings || !isMeasured(readings)) return [];
     const ageDays = baby.babyBirthDate ? daysBetween(baby.babyBirthDate, dayOf(time)) : -1;
     return {
-      ...readings,
-      sessionId: session.id,
+      babyWeightG: readings.babyWeightG,
+      babyTempC: temperatureOf(readings),
+      sessionId,
       time,
       ageDays: ageDays < 0 ? null : ageDays,
       fromBirthPercent: percentChange(baby.birthWeightG, readings.babyWeightG),
     };
   });
+  return measurements.filter((one, at) => !isRepeated(one, measurements[at + 1]));
+}
+
+/** What was sent with "Tell the office now" comes again in the session's outcome. */
+function isRepeated(one: Measurement, next: Measurement | undefined): boolean {
+  return (
+    next?.sessionId === one.sessionId &&
+    next.time - one.time < HOUR &&
+    next.babyWeightG === one.babyWeightG &&
+    next.babyTempC === one.babyTempC
+  );
 }
 
 function percentChange(from: number | null, to: number | null): number | null {

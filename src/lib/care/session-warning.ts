@@ -1,24 +1,59 @@
 import type { Alert, Finding } from '#types/care/alert';
-import type { AgendaSession } from '../agenda/view';
-import { findingsBeyond, judgeOutcome } from './alerts';
+import type { Session } from '#types/sessions/session';
+import { findingsBeyond, judgeOutcome, stillSpeaksAt } from './alerts';
+import { type CareRecord, observationsOf, recordsOf } from './records';
 import { babiesInCare, type CareSubjects } from './subjects';
 
-/** What a nurse's own report found, set against what the office has made of it. */
+/** What a session's records found, set against what the office has made of it. */
 export interface SessionWarning {
-  /** Those that no coordinator has acknowledged. The phone judges them, so they show offline. */
+  /** Those that no coordinator has acknowledged. */
   open: Finding[];
+  /** Some of them are in no alert that the phone knows of. */
+  untold: boolean;
   acknowledged: Alert[];
 }
 
+/**
+ * For what the server has, the nurse sees the office's own alerts. The phone judges only the rest,
+ * so that it shows offline.
+ */
 export function sessionWarning(
-  session: AgendaSession,
+  session: Session,
   customer: CareSubjects | undefined,
   alerts: readonly Alert[],
+  customerSessions: readonly Session[] = [session],
 ): SessionWarning {
-  const acknowledged = alerts.filter(
-    (alert) => alert.sessionId === session.id && alert.acknowledgedAt !== null,
-  );
-  const findings = judgeOutcome(session, babiesInCare(customer, session.service));
-  const seen = acknowledged.flatMap((alert) => (alert.correctedAt ? [] : alert.findings));
-  return { open: findingsBeyond(findings, seen), acknowledged };
+  const own = alerts.filter((alert) => alert.sessionId === session.id);
+  const live = own.filter((alert) => alert.correctedAt === null);
+  const babies = babiesInCare(customer, session.service);
+  const untold = recordsOf([session])
+    .filter((record) => !hasArrived(record, session))
+    .flatMap(({ outcome, time, observationId }) => {
+      const speaks = ({ raisedAt, acknowledgedAt }: Alert): boolean =>
+        observationId
+          ? Date.parse(raisedAt) >= time
+          : stillSpeaksAt(time, acknowledgedAt ? Date.parse(acknowledgedAt) : null);
+      const findings = judgeOutcome(outcome, babies, {
+        time,
+        records: recordsOf(customerSessions),
+      });
+      return findingsBeyond(findings, findingsOf(live.filter(speaks)));
+    });
+  const waiting = findingsOf(live.filter((alert) => alert.acknowledgedAt === null));
+  return {
+    open: [...waiting, ...untold].filter(
+      (finding, index, all) => findingsBeyond([finding], all.slice(0, index)).length > 0,
+    ),
+    untold: untold.length > 0,
+    acknowledged: own.filter((alert) => alert.acknowledgedAt !== null),
+  };
+}
+
+function hasArrived({ observationId }: CareRecord, session: Session): boolean {
+  const observation = observationsOf(session).find(({ id }) => id === observationId);
+  return (observation ?? session).reportedAt !== null;
+}
+
+function findingsOf(alerts: readonly Alert[]): Finding[] {
+  return alerts.flatMap((alert) => alert.findings);
 }

@@ -1,15 +1,18 @@
 import { babySigns, type DangerSign, motherSigns } from '#types/care/outcome';
-import type { Baby, Customer } from '#types/customers/customer';
+import type { BabyRecord, Customer } from '#types/customers/customer';
 import type { ServiceType } from '#types/sessions/service';
-import { allBabies, babyOf, isAdultCare } from '../customers/babies';
+import { allBabies, type Babies, babyOf, isAdultCare } from '../customers/babies';
 
-export type CareSubjects = Baby & Pick<Customer, 'otherBabies' | 'service'>;
+export type CareSubjects = Babies & Pick<Customer, 'service'>;
 
 /** In the order of the readings. Empty for adult care. */
 export type BabyNames = readonly (string | null)[];
 
-/** The babies whom a visit may measure: none in adult care, and one if the family is unknown. */
-export function babiesInCare(customer?: CareSubjects | null, service = customer?.service): Baby[] {
+/** By position, those who are away included: none in adult care, and one if the family is unknown. */
+export function babiesInCare(
+  customer?: CareSubjects | null,
+  service = customer?.service,
+): BabyRecord[] {
   if (service && isAdultCare(service)) return [];
   return customer ? allBabies(customer) : [babyOf({})];
 }

@@ -1,8 +1,9 @@
 import type { Customer, CustomerChanges, NewCustomer } from '#types/customers/customer';
-import { babyOf } from './babies';
+import { type Babies, babyOf } from './babies';
 
 /** What a coordinator types about a customer. */
-export type CustomerDetails = Pick<Customer, Exclude<keyof NewCustomer, 'consent'>>;
+export type CustomerDetails = Babies &
+  Pick<Customer, Exclude<keyof NewCustomer, 'consent' | 'babyId' | keyof Babies>>;
 
 type Required = Pick<CustomerDetails, 'motherName' | 'phone' | 'address' | 'district' | 'service'>;
 

@@ -1,6 +1,6 @@
 import type { Language } from '#types/accounts/account';
-import type { DangerSign } from '#types/care/outcome';
-import type { Sex } from '#types/customers/customer';
+import type { DangerSign, Vitals } from '#types/care/outcome';
+import type { BabyAway, Sex } from '#types/customers/customer';
 import type { ServiceType } from '#types/sessions/service';
 import { findingMessages } from '#shared/messages/care/findings';
 import { termMessages } from '#shared/messages/core/terms';
@@ -10,6 +10,7 @@ import {
   valueMessages,
 } from '#shared/messages/customers/history';
 import { wards } from '#shared/places/wards';
+import { describeVitals } from '../care/describe';
 import type { FieldChanges } from '../core/changes';
 import { districtName } from '../places/district-name';
 import { formatDay } from '../text/format/dates';
@@ -18,6 +19,12 @@ import { formatNumber, formatPhone } from '../text/format/numbers';
 type Format = (value: never, language: Language) => string;
 
 const grams = (value: number, language: Language): string => `${formatNumber(value, language)} g`;
+
+const degrees = (value: number, language: Language): string =>
+  `${formatNumber(value, language)} °C`;
+
+const signNames = (signs: DangerSign[], language: Language): string =>
+  signs.map((sign) => findingMessages[language].signs[sign]).join(', ');
 
 const formats: Record<string, Format> = {
   phone: formatPhone,
@@ -28,9 +35,12 @@ const formats: Record<string, Format> = {
   babySex: (sex: Sex, language) => valueMessages[language].sexes[sex],
   birthWeightG: grams,
   babyWeightG: grams,
-  babyTempC: (value: number, language) => `${formatNumber(value, language)} °C`,
-  dangerSigns: (signs: DangerSign[], language) =>
-    signs.map((sign) => findingMessages[language].signs[sign]).join(', '),
+  babyTempC: degrees,
+  outOfRangeTempC: degrees,
+  babyAway: (reason: BabyAway, language) => findingMessages[language].away[reason],
+  babySigns: signNames,
+  dangerSigns: signNames,
+  vitals: (vitals: Vitals, language) => describeVitals(vitals, language),
   otherBabies: (babies: object[], language) =>
     babies.map((baby) => describeValues(baby, language) || '?').join('; '),
 };

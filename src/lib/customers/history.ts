@@ -22,7 +22,7 @@ type NotedSessions = NonNullable<HistoryDetails['sessions']>;
 
 const deedsInOrder: string[] = Object.keys(historyMessages.vi.deeds);
 
-const routine: HistoryAction[] = ['session_started', 'session_photo_attached'];
+const routine: HistoryAction[] = ['session_started', 'session_observed', 'session_photo_attached'];
 
 /** Accepting an offer also assigns its visits, and assigning or closing them also ends the offer. */
 const causes: Partial<Record<HistoryAction, HistoryAction[]>> = {
@@ -87,6 +87,7 @@ function describeEntry(
       ...(moved ? describeMoves(sessions, language) : describeRange(sessions, language)),
       ...(replaced && !moved ? [words.instead(replaced)] : []),
       ...describeChanges(details.changes ?? {}, language),
+      ...(details.receivedAt ? [words.received(formatDayTime(details.receivedAt, language))] : []),
       ...(details.reason ? [words.reason(details.reason)] : []),
     ],
   };

@@ -1,15 +1,18 @@
 import type { Outcome } from '#types/care/outcome';
-import type { Placement, SalvagedReport } from '#types/held-reports/held-report';
+import type { HeldKind, Placement, SalvagedReport } from '#types/held-reports/held-report';
 import type { SessionStatus } from '#types/sessions/session';
+import { limits } from '#shared/limits';
 import { outcomeOf } from '../care/outcome';
 import { startOpensAt } from '../sessions/status';
-import type { Span } from '../time/vietnam-time';
+import { DAY, type Span } from '../time/vietnam-time';
 
 /** The ways to accept a nurse's report. None of them overwrites what someone has recorded. */
 export function placementsFor(
   session: { status: SessionStatus; nurseId: string | null },
   nurseId: string,
+  kind: HeldKind = 'outcome',
 ): Placement[] {
+  if (kind === 'observation') return ['observation'];
   switch (session.status) {
     case 'cancelled':
       return ['replace'];
@@ -45,7 +48,22 @@ export function timesFor(report: SalvagedReport, planned: Span, heldAt: number):
   return { slot, startedAt: startedAt && Math.min(startedAt, endedAt), endedAt };
 }
 
-const units: Record<string, string> = { babyWeightG: 'g', babyTempC: '°C' };
+/** When a held report was measured: the nurse's time, unless her clock was plainly wrong. */
+export function measuredAt({ occurredAt }: SalvagedReport, heldAt: number): number {
+  const time = Date.parse(occurredAt ?? '');
+  return time <= heldAt && time >= heldAt - limits.rangeDays * DAY ? time : heldAt;
+}
+
+const units: Record<string, string> = {
+  babyWeightG: 'g',
+  babyTempC: '°C',
+  outOfRangeTempC: '°C',
+  tempC: '°C',
+  pulse: '/min',
+  systolic: 'mmHg',
+  diastolic: 'mmHg',
+  spo2: '% SpO₂',
+};
 
 /** A reading that no record may hold is kept in `issues`, as on the nurse's form. */
 export function outcomeFor(report: SalvagedReport): Outcome {

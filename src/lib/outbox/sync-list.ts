@@ -1,6 +1,7 @@
 import type { OwnHeldReport } from '#types/held-reports/held-report';
 import type { OutboxEntry, SeenSession } from '#types/outbox/entry';
 import { groupBy } from '../core/collections';
+import { isStep } from './kinds';
 
 const groups = {
   stuck: 'attention',
@@ -17,7 +18,7 @@ const groups = {
 export type SyncState = keyof typeof groups;
 export type SyncGroup = (typeof groups)[SyncState];
 
-/** One line of the sync screen: a report, or a Start that no report has followed yet. */
+/** One line of the sync screen: a report, an observation, or a Start that no report has followed yet. */
 export interface SyncLine {
   id: string;
   sessionId: string;
@@ -40,7 +41,7 @@ export function syncList(
   );
   const keys = new Set<string | null>(entries.map((entry) => entry.key));
   const shown = [...groupBy(entries, (entry) => entry.visit.id).values()].flatMap((all) =>
-    all.filter((entry) => entry.kind !== 'start' || entry === all.at(-1)),
+    all.filter((entry) => entry.kind !== 'start' || entry === all.findLast(isStep)),
   );
   return [
     ...shown.flatMap((entry) => lineOf(entry, heldReportsByKey.get(entry.key))),

@@ -49,6 +49,13 @@ export function announce(news: News, language: Language): Announcement {
         link: `/coordinator/applications/${news.applicationId}`,
         channel: 'applications',
       };
+    case 'warm_alert':
+      return {
+        title: words.warmAlert,
+        body: words.openWarmAlert,
+        link: '/coordinator/today',
+        channel: 'alerts',
+      };
     case 'urgent_alert':
       return {
         title: words.urgentAlert,

@@ -4,6 +4,7 @@ import { DAY, HOUR, MINUTE } from '../time/vietnam-time';
 /** After this long a push is no longer worth sending, or keeping for a phone that is off. */
 export const pushLifetimes: Record<Notice['kind'], number> = {
   urgent_alert: HOUR,
+  warm_alert: 6 * HOUR,
   offer: 6 * HOUR,
   visits: DAY,
   new_application: DAY,

@@ -24,13 +24,15 @@ import { listAttention } from './attention/list';
 import { getBackupStatus } from './backup/daily';
 import { applyChange } from './booking/apply';
 import { claimOffer } from './booking/claim';
-import { assignCustomer, cancelCustomer, updateCustomer } from './booking/customers';
+import { assignCustomer, cancelCustomer } from './booking/customers';
 import { previewChange } from './booking/preview';
 import { addSessions, assignSession, cancelSession, moveSession } from './booking/sessions';
 import { getCalendarSummary, listCalendarLanes, listCalendarVisits } from './calendar/read';
 import { acknowledgeAlert } from './care/acknowledge';
 import { listAlerts } from './care/alerts';
 import { correctReport } from './care/correct';
+import { updateCustomer } from './care/edit-customer';
+import { addObservation } from './care/observations';
 import { recordSession } from './care/proxy';
 import { attachSessionPhoto, completeSession, missSession, startSession } from './care/taps';
 import { getCompany, getHealth, updateCompany } from './company/company';
@@ -146,6 +148,7 @@ export const useCases: UseCases = {
   correctReport,
   recordSession,
   startSession,
+  addObservation,
   completeSession,
   missSession,
   attachSessionPhoto,

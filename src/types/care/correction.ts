@@ -1,7 +1,18 @@
 import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
-import { requiredText } from '../core/fields';
-import { Outcome, OutcomeInput } from './outcome';
+import { Id, requiredText } from '../core/fields';
+import { BabyOutcome, Outcome, OutcomeInput } from './outcome';
+
+const SeenBaby = z.partial(z.extend(BabyOutcome, { babyId: z.nullable(Id) }));
+
+const SeenOutcome = z.partial(
+  z.extend(Outcome, {
+    ...SeenBaby.shape,
+    otherBabies: z.array(SeenBaby),
+    missedReason: z.nullable(z.string()),
+  }),
+);
+export type SeenOutcome = z.infer<typeof SeenOutcome>;
 
 /** New values for a report. Fields that are left out keep theirs. */
 export const Correction = z.object({
@@ -10,6 +21,6 @@ export const Correction = z.object({
   missedReason: z.optional(requiredText(limits.notesLength)),
   reason: requiredText(limits.lineLength),
   /** The report as the sender saw it. If it has been corrected since, the answer is `stale`. */
-  seen: z.optional(z.partial(z.extend(Outcome, { missedReason: z.nullable(z.string()) }))),
+  seen: z.optional(SeenOutcome),
 });
 export type Correction = z.infer<typeof Correction>;

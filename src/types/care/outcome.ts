@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
-import { optionalText, PhotoUrl, requiredText, Time, within } from '../core/fields';
+import { Id, optionalText, PhotoUrl, requiredText, Time, within } from '../core/fields';
 
 export const babySigns = [
   'baby_not_feeding',
@@ -10,6 +10,9 @@ export const babySigns = [
   'baby_no_movement',
   'baby_jaundice',
   'baby_cord_infection',
+  'baby_bleeding',
+  'baby_diarrhoea',
+  'baby_eye_pus',
 ] as const;
 export const motherSigns = [
   'mother_bleeding',
@@ -19,7 +22,13 @@ export const motherSigns = [
   'mother_breast',
   'mother_discharge',
   'mother_self_harm',
+  'mother_fits',
+  'mother_calf',
+  'mother_wound',
+  'mother_urine',
 ] as const;
+export const BabySign = z.enum(babySigns);
+export type BabySign = z.infer<typeof BabySign>;
 export const DangerSign = z.enum([...babySigns, ...motherSigns]);
 export type DangerSign = z.infer<typeof DangerSign>;
 
@@ -29,30 +38,76 @@ export const Readings = z.object({
 });
 export type Readings = z.infer<typeof Readings>;
 
-/** What a completed visit records. The readings at the top are the first baby's. */
-export const Outcome = z.object({
+/** All that is recorded of one baby. */
+export const BabyOutcome = z.object({
   ...Readings.shape,
-  otherBabies: z.array(Readings),
+  /** A temperature that `babyTempC` refuses, and that the nurse has confirmed. */
+  outOfRangeTempC: z.nullable(z.number()),
+  babySigns: z.array(BabySign),
+});
+export type BabyOutcome = z.infer<typeof BabyOutcome>;
+
+/** The mother's or, in adult care, the patient's. */
+export const Vitals = z.object({
+  tempC: z.nullable(z.number()),
+  pulse: z.nullable(z.int()),
+  systolic: z.nullable(z.int()),
+  diastolic: z.nullable(z.int()),
+  spo2: z.nullable(z.int()),
+});
+export type Vitals = z.infer<typeof Vitals>;
+
+/** What a nurse records. Each baby's part stands at her position, the first baby's at the top. */
+export const Outcome = z.object({
+  ...BabyOutcome.shape,
+  otherBabies: z.array(BabyOutcome),
+  vitals: z.nullable(Vitals),
   /** The care notes, for adult care. */
   motherNotes: z.nullable(z.string()),
   issues: z.nullable(z.string()),
+  /** The signs that name no baby. */
   dangerSigns: z.array(DangerSign),
-  /** A temperature outside the accepted range was moved into `issues`. */
+  /** Sent by 1.0.0, which moved an out-of-range temperature into `issues` and named no baby. */
   tempOutOfRange: z.boolean(),
 });
 export type Outcome = z.infer<typeof Outcome>;
 
-const ReadingsInput = z.partial(
+/** An outcome as the server answers it, with each baby's id beside her readings. */
+export const NamedOutcome = z.object({
+  /** Null while nothing is recorded, and in adult care. */
+  babyId: z.nullable(Id),
+  ...Outcome.shape,
+  otherBabies: z.array(z.object({ babyId: Id, ...BabyOutcome.shape })),
+});
+export type NamedOutcome = z.infer<typeof NamedOutcome>;
+
+export const BabyOutcomeInput = z.partial(
   z.object({
+    /** Without it, the position decides. */
+    babyId: z.nullable(Id),
     babyWeightG: z.nullable(z.int().check(...within(limits.babyWeightG))),
     babyTempC: z.nullable(z.number().check(...within(limits.babyTempC))),
+    outOfRangeTempC: z.nullable(z.number().check(...within(limits.vitals.tempC))),
+    babySigns: z.array(BabySign).check(z.maxLength(babySigns.length)),
+  }),
+);
+export type BabyOutcomeInput = z.infer<typeof BabyOutcomeInput>;
+
+export const VitalsInput = z.partial(
+  z.object({
+    tempC: z.nullable(z.number().check(...within(limits.vitals.tempC))),
+    pulse: z.nullable(z.int().check(...within(limits.vitals.pulse))),
+    systolic: z.nullable(z.int().check(...within(limits.vitals.systolic))),
+    diastolic: z.nullable(z.int().check(...within(limits.vitals.diastolic))),
+    spo2: z.nullable(z.int().check(...within(limits.vitals.spo2))),
   }),
 );
 
 export const OutcomeInput = z.partial(
   z.object({
-    ...ReadingsInput.shape,
-    otherBabies: z.array(ReadingsInput).check(z.maxLength(limits.otherBabies)),
+    ...BabyOutcomeInput.shape,
+    otherBabies: z.array(BabyOutcomeInput).check(z.maxLength(limits.otherBabies)),
+    vitals: z.nullable(VitalsInput),
     motherNotes: optionalText(limits.notesLength),
     issues: optionalText(limits.notesLength),
     dangerSigns: z.array(DangerSign).check(z.maxLength(DangerSign.options.length)),

@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { ProxyOutcome } from '../booking/change';
 import { Acknowledgement, Alert } from '../care/alert';
 import { Correction } from '../care/correction';
+import { NewObservation } from '../care/observation';
 import { CompletedOutcome, MissedOutcome, Tap } from '../care/outcome';
 import { ById, PhotoUrl } from '../core/fields';
 import { pageFields, pageOf } from '../core/paging';
@@ -55,6 +56,17 @@ export const startSession = operation({
   roles: ['nurse'],
   params: ById,
   body: Tap,
+  response: Session,
+});
+
+export const addObservation = operation({
+  summary: 'Record an observation of a session in progress, which goes on',
+  method: 'POST',
+  path: '/sessions/:id/observations',
+  roles: ['nurse'],
+  params: ById,
+  body: NewObservation,
+  status: 201,
   response: Session,
 });
 

@@ -17,6 +17,7 @@ export const HistoryAction = z.enum([
   'sessions_unassigned',
   'sessions_cancelled',
   'session_started',
+  'session_observed',
   'session_completed',
   'session_missed',
   'session_photo_attached',
@@ -67,6 +68,8 @@ export const HistoryDetails = z.partial(
     changes: z.record(z.string(), z.tuple([z.unknown(), z.unknown()])),
     nurseId: z.nullable(Id),
     reason: z.string(),
+    /** For a tap that was sent late: when it reached the server. The entry's time is the tap's. */
+    receivedAt: Time,
     /** Anything else worth keeping, such as an export's kind and size. */
     facts: z.record(z.string(), z.union([z.string(), z.number()])),
   }),

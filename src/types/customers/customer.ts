@@ -31,12 +31,23 @@ export const Baby = z.object({
 });
 export type Baby = z.infer<typeof Baby>;
 
+/** Why a baby is out of the company's care. She can come back. */
+export const babyAwayReasons = ['in_hospital', 'passed_away', 'other'] as const;
+export const BabyAway = z.enum(babyAwayReasons);
+export type BabyAway = z.infer<typeof BabyAway>;
+
+/** A baby of a customer. She keeps her position in the list for good, in care or out of it. */
+export const BabyRecord = z.extend(Baby, { babyAway: z.nullable(BabyAway) });
+export type BabyRecord = z.infer<typeof BabyRecord>;
+
+const NamedBaby = z.object({ babyId: Id, ...BabyRecord.shape });
+
 export const Customer = z.object({
   id: Id,
   /** The patient's name, for adult care. */
   motherName: z.string(),
-  ...Baby.shape,
-  otherBabies: z.array(Baby),
+  ...NamedBaby.shape,
+  otherBabies: z.array(NamedBaby),
   phone: z.string(),
   address: z.string(),
   district: z.string(),
@@ -66,12 +77,16 @@ export type Customer = z.infer<typeof Customer>;
 
 const BabyInput = z.partial(
   z.object({
+    /** In an edit, which baby is meant. Without it, the position decides. */
+    babyId: z.nullable(Id),
     babyName: optionalText(limits.nameLength),
     babyBirthDate: z.nullable(Day),
     babySex: z.nullable(Sex),
     birthWeightG: z.nullable(z.int().check(...within(limits.birthWeightG))),
+    babyAway: z.nullable(BabyAway),
   }),
 );
+export type BabyInput = z.infer<typeof BabyInput>;
 
 export const NewCustomer = z.object({
   motherName: Name,

@@ -5,14 +5,17 @@ import { Id, requiredText, Time } from '../core/fields';
 import { Session } from '../sessions/session';
 
 const Scalar = z.union([z.string(), z.number(), z.boolean(), z.null()]);
-const ShallowList = z.array(z.union([Scalar, z.record(z.string(), Scalar)]));
-const AnyValue = z.optional(z.catch(z.union([Scalar, ShallowList]), null));
+const ShallowRecord = z.record(z.string(), z.union([Scalar, z.array(Scalar)]));
+const ShallowList = z.array(z.union([Scalar, ShallowRecord]));
+const AnyValue = z.optional(z.catch(z.union([Scalar, ShallowList, ShallowRecord]), null));
 
 const reportFields = [
   ...Object.keys({ ...CompletedOutcome.shape, ...MissedOutcome.shape }),
   'startedAt',
   // Names the family when a restore has lost the session.
   'customerId',
+  // True for an observation, which ends nothing.
+  'observation',
 ];
 
 /** A refused report. An invalid value may be why it was refused, so any value passes here. */
@@ -23,7 +26,8 @@ export type RefusedReport = z.infer<typeof RefusedReport>;
 
 /** What could be read of a refused report. */
 export const SalvagedReport = z.object({
-  status: z.enum(['completed', 'missed']),
+  /** What it says of its session. An observation leaves it in progress. */
+  status: z.enum(['completed', 'missed', 'in_progress']),
   /** The session's start as the nurse saw it. */
   startAt: z.nullable(Time),
   startedAt: z.nullable(Time),
@@ -38,9 +42,15 @@ export type SalvagedReport = z.infer<typeof SalvagedReport>;
 export const HeldReportStatus = z.enum(['held', 'accepted', 'declined']);
 export type HeldReportStatus = z.infer<typeof HeldReportStatus>;
 
-/** `replace` closes the session that the report names; `extra` records a visit beside it. */
-export const Placement = z.enum(['replace', 'extra']);
+/**
+ * `replace` closes the session that the report names; `extra` records a visit beside it;
+ * `observation` adds to the session's observations.
+ */
+export const Placement = z.enum(['replace', 'extra', 'observation']);
 export type Placement = z.infer<typeof Placement>;
+
+export const HeldKind = z.enum(['outcome', 'observation']);
+export type HeldKind = z.infer<typeof HeldKind>;
 
 export const HeldReport = z.object({
   id: Id,
@@ -77,6 +87,7 @@ export const DeclineReason = z.object({ reason: requiredText(limits.lineLength) 
 export const OwnHeldReport = z.object({
   /** The idempotency key that the report came with. */
   reportKey: z.nullable(z.string()),
+  kind: HeldKind,
   sessionId: Id,
   status: HeldReportStatus,
   heldAt: Time,

@@ -2,8 +2,11 @@ import type { OutcomeInput } from '../care/outcome';
 import type { ProblemCode } from '../core/problem';
 import type { Session } from '../sessions/session';
 
-/** The format of a stored entry. A release that raises it must still send the earlier ones. */
-export const OUTBOX_FORMAT = 1;
+/**
+ * The format of a stored entry. A release that raises it must still send the earlier ones. A new
+ * kind of entry needs no new format: a release leaves alone the kinds that it does not know.
+ */
+export const OUTBOX_FORMAT = 2;
 
 /** Enough of a session to show a report after the session has left the agenda. */
 export type SeenSession = Pick<
@@ -11,8 +14,10 @@ export type SeenSession = Pick<
   'id' | 'customerId' | 'service' | 'startAt' | 'durationMin' | 'number' | 'total' | 'startedAt'
 > & { name: string };
 
+/** A new kind goes here, and in `lib/outbox/kinds.ts` and `services/device/outbox/routes.ts`. */
 export type Action =
   | { kind: 'start' }
+  | { kind: 'observe'; outcome: OutcomeInput }
   | { kind: 'complete'; outcome: OutcomeInput }
   | { kind: 'miss'; missedReason: string };
 
@@ -20,7 +25,7 @@ export type Action =
  * - `waiting`: on the phone only.
  * - `applied`: in the session's record.
  * - `held`: refused, and with the coordinators for review.
- * - `refused`: a refused Start. Its time goes on with the report that follows.
+ * - `refused`: of a kind that is never held. A Start's time goes on with the report that follows.
  * - `stuck`: the server would not even hold it. It is tried again, and blocks nothing.
  */
 export type Stage = 'waiting' | 'applied' | 'held' | 'refused' | 'stuck';
@@ -34,9 +39,9 @@ export interface QueuedPhoto {
   kept: boolean;
 }
 
-/** A nurse's tap on Start, Complete or Report problem, as her phone keeps it. */
+/** Something that a nurse did about a session, as her phone keeps it. */
 export type OutboxEntry = Action & {
-  format: typeof OUTBOX_FORMAT;
+  format: number;
   /** Its idempotency key. */
   key: string;
   /** Entries are sent in this order, which no clock can upset. */
@@ -52,3 +57,5 @@ export type OutboxEntry = Action & {
   /** The nurse has read that it was declined, or has taken back a refused Start. */
   dismissed: boolean;
 };
+
+export type EntryOf<Kind extends Action['kind']> = Extract<OutboxEntry, { kind: Kind }>;

@@ -18,4 +18,6 @@ export type Notice =
   | { kind: 'application_step'; userId: string; status: ApplicationStatus }
   /** To every coordinator. */
   | { kind: 'new_application'; applicationId: string }
-  | { kind: 'urgent_alert'; alertId: string };
+  | { kind: 'urgent_alert'; alertId: string }
+  /** A watch alert about a baby's temperature, pushed once. */
+  | { kind: 'warm_alert'; alertId: string };

@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
-import { Outcome } from '../care/outcome';
+import { Observation } from '../care/observation';
+import { NamedOutcome } from '../care/outcome';
 import { Id, Time, within } from '../core/fields';
 import { Customer } from '../customers/customer';
 import { ServiceType } from './service';
@@ -65,7 +66,9 @@ export const Session = z.object({
   missedAt: z.nullable(Time),
   /** When the report reached the server. */
   reportedAt: z.nullable(Time),
-  ...Outcome.shape,
+  ...NamedOutcome.shape,
+  /** Earliest first. */
+  observations: z.array(Observation),
   photoUrl: z.nullable(z.string()),
   missedReason: z.nullable(z.string()),
 });

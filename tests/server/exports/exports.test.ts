@@ -197,7 +197,7 @@ async function contentsOf({ coordinator }) {
   const phoneOf = (id) => nurses.find(({ userId }) => userId === id)?.phone;
   const contents = {};
   for (const { userId, ...nurse } of nurses) contents[nurse.phone] = nurse;
-  for (const { id, nurseId, createdBy, createdAt, ...customer } of (
+  for (const { id, nurseId, createdBy, createdAt, babyId, ...customer } of (
     await coordinator.call('listCustomers')
   ).items) {
     const { items } = await coordinator.call('listSessions', { query: { customerId: id } });
@@ -206,7 +206,13 @@ async function contentsOf({ coordinator }) {
       session.durationMin,
       phoneOf(session.nurseId),
     ]);
-    contents[customer.phone] = { ...customer, nurse: phoneOf(nurseId), visits: sessions };
+    const otherBabies = customer.otherBabies.map(({ babyId, ...baby }) => baby);
+    contents[customer.phone] = {
+      ...customer,
+      otherBabies,
+      nurse: phoneOf(nurseId),
+      visits: sessions,
+    };
   }
   return contents;
 }

@@ -107,7 +107,7 @@ export class Replica {
     const tap = { session: seen, action, hasPhoto: !!photo, key: newIdempotencyKey(), time };
     const { agenda, entries } = this.state;
     const entry = entryFor(tap, entries);
-    if (agenda && isSecondTap(entry, agenda, entries)) return;
+    if (agenda && isSecondTap(action, entry, agenda, entries)) return;
 
     const waysToMakeRoom = [
       () => undefined,

@@ -1,15 +1,12 @@
-import {
-  attachSessionPhoto,
-  completeSession,
-  missSession,
-  startSession,
-} from '#types/contract/care';
+import { attachSessionPhoto } from '#types/contract/care';
 import { attachHeldPhoto, holdReport } from '#types/contract/held-reports';
 import { uploadPhoto } from '#types/contract/photos';
 import type { ProblemCode } from '#types/core/problem';
+import type { RefusedReport } from '#types/held-reports/held-report';
 import type { OutboxEntry, QueuedPhoto } from '#types/outbox/entry';
 import type { ApiClient } from '../api/api-client';
 import { ApiFailure } from '../api/api-failure';
+import { routeOf } from './routes';
 
 /** Sends one nurse's entries. Whatever means "try later", a 401 included, is thrown. */
 export class Delivery {
@@ -23,11 +20,12 @@ export class Delivery {
    * however late a copy of either arrives.
    */
   async send(entry: OutboxEntry): Promise<Pick<OutboxEntry, 'stage' | 'refusal'>> {
-    const refusal = await refusalOf(this.apply(entry));
+    const route = routeOf(entry);
+    const refusal = await refusalOf(route.send(this.api, this.keyed(entry.key)));
     if (!refusal) return { stage: 'applied', refusal };
-    if (entry.kind === 'start') return { stage: 'refused', refusal };
+    if (!route.held) return { stage: 'refused', refusal };
 
-    const holdRefusal = await refusalOf(this.hold(entry)).catch(waitIfBacklogged);
+    const holdRefusal = await refusalOf(this.hold(entry, route.held)).catch(waitIfBacklogged);
     if (!holdRefusal) return { stage: 'held', refusal };
     if (holdRefusal === 'key_reused') return { stage: 'applied', refusal: null };
     return { stage: 'stuck', refusal: holdRefusal };
@@ -59,33 +57,10 @@ export class Delivery {
     return { stage: refusal ? 'refused' : 'attached' };
   }
 
-  private apply(entry: OutboxEntry): Promise<unknown> {
-    const params = { id: entry.visit.id };
-    const tap = { occurredAt: entry.occurredAt, startAt: entry.visit.startAt };
-    const options = this.keyed(entry.key);
-    switch (entry.kind) {
-      case 'start':
-        return this.api.call(startSession, { params, body: tap }, options);
-      case 'complete':
-        return this.api.call(
-          completeSession,
-          { params, body: { ...entry.outcome, ...tap } },
-          options,
-        );
-      case 'miss':
-        return this.api.call(
-          missSession,
-          { params, body: { missedReason: entry.missedReason, ...tap } },
-          options,
-        );
-    }
-  }
-
-  private hold(entry: Exclude<OutboxEntry, { kind: 'start' }>): Promise<unknown> {
-    const { id, customerId, startAt, startedAt } = entry.visit;
-    const report = entry.kind === 'complete' ? entry.outcome : { missedReason: entry.missedReason };
-    const body = { ...report, occurredAt: entry.occurredAt, customerId, startAt, startedAt };
-    return this.api.call(holdReport, { params: { id }, body }, this.keyed(entry.key));
+  private hold({ key, visit: session }: OutboxEntry, report: RefusedReport): Promise<unknown> {
+    const { id, customerId, startedAt } = session;
+    const body = { ...report, customerId, startedAt };
+    return this.api.call(holdReport, { params: { id }, body }, this.keyed(key));
   }
 
   private keyed(idempotencyKey: string): { idempotencyKey: string; token: string } {

@@ -1,5 +1,6 @@
-import { OUTBOX_FORMAT, type OutboxEntry } from '#types/outbox/entry';
+import type { OutboxEntry } from '#types/outbox/entry';
 import { hasUnsentWork, inOrder } from '#lib/outbox/entries';
+import { endsSession, isReadable } from '#lib/outbox/kinds';
 import type { Phone } from './phone';
 
 export const OUTBOX_PREFIX = 'outbox.';
@@ -34,10 +35,8 @@ export class EntryLog {
       const { storage } = this.phone;
       const keys = await storage.keys(this.prefix);
       const stored = await Promise.all(keys.map((key) => storage.get<{ format: number }>(key)));
-      const readable = stored.filter(
-        (value): value is OutboxEntry => value?.format === OUTBOX_FORMAT,
-      );
-      this.unreadable = stored.filter((value) => value && value.format > OUTBOX_FORMAT).length;
+      const readable = stored.filter(isReadable);
+      this.unreadable = stored.filter((value) => value?.format).length - readable.length;
       this.show(readable);
     });
   }
@@ -92,11 +91,11 @@ export class EntryLog {
   /** Makes more room, from finished visits that the server has whole. */
   async dropSentOutcomes(): Promise<void> {
     const done = this.entries.filter(
-      (entry) =>
-        entry.kind !== 'start' && !hasUnsentWork(entry) && entry.photo?.stage !== 'refused',
+      (entry) => endsSession(entry) && !hasUnsentWork(entry) && entry.photo?.stage !== 'refused',
     );
     for (const entry of this.entries) {
       if (
+        !hasUnsentWork(entry) &&
         done.some(
           ({ visit: session, order }) => session.id === entry.visit.id && order >= entry.order,
         )

@@ -10,7 +10,7 @@ import { Sync } from '../agenda/sync';
 const SEND_AFTER_MS = 150;
 
 /**
- * A nurse's three actions, online or not. Each resolves once the phone has saved it, and rejects
+ * A nurse's actions, online or not. Each resolves once the phone has saved it, and rejects
  * only with `StorageFull`.
  */
 @Injectable({ providedIn: 'root' })
@@ -26,6 +26,10 @@ export class Outbox {
 
   start(session: Session): Promise<void> {
     return this.save(session, { kind: 'start' });
+  }
+
+  observe(session: Session, outcome: OutcomeInput): Promise<void> {
+    return this.save(session, { kind: 'observe', outcome });
   }
 
   complete(session: Session, outcome: OutcomeInput, photo?: Blob | null): Promise<void> {

@@ -1,6 +1,7 @@
-import { OUTBOX_FORMAT, type OutboxEntry } from '#types/outbox/entry';
+import type { OutboxEntry } from '#types/outbox/entry';
 import { groupBy } from '#lib/core/collections';
 import { hasUnsentWork, isExpired } from '#lib/outbox/entries';
+import { isReadable, isStep } from '#lib/outbox/kinds';
 import { EntryLog, OUTBOX_PREFIX } from './entry-log';
 import type { Phone } from './phone';
 
@@ -15,7 +16,7 @@ export async function sweep(phone: Stores, nurseId?: string): Promise<void> {
   for (const key of await storage.keys(OUTBOX_PREFIX)) {
     if (key.startsWith(`${OUTBOX_PREFIX}${nurseId}.`)) continue;
     const entry = await storage.get<OutboxEntry>(key);
-    if (entry?.format === OUTBOX_FORMAT && isExpired(entry, phone.now())) await storage.remove(key);
+    if (isReadable(entry) && isExpired(entry, phone.now())) await storage.remove(key);
   }
   // A photo is stored under its entry's name.
   for (const name of await files.oldNames()) {
@@ -35,6 +36,6 @@ export async function dropSentSessions(phone: Stores, nurseId: string): Promise<
 function isSettled(entries: readonly OutboxEntry[]): boolean {
   const needsHer = (entry: OutboxEntry): boolean =>
     hasUnsentWork(entry) || entry.photo?.stage === 'refused';
-  const last = entries.at(-1);
+  const last = entries.findLast(isStep);
   return !entries.some(needsHer) && (last?.stage !== 'refused' || last.dismissed);
 }

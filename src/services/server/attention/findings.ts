@@ -14,7 +14,7 @@ export async function openAlerts({ db }: Work): Promise<AttentionItem[]> {
     .where('acknowledgedAt', 'is', null)
     // Urgent before watch, and new before old, so that no backlog hides a sick baby.
     .orderBy('level')
-    .orderBy('raisedAt', 'desc')
+    .orderBy('receivedAt', 'desc')
     .limit(MOST_ROWS)
     .execute();
   const customers = await db
@@ -32,7 +32,7 @@ export async function openAlerts({ db }: Work): Promise<AttentionItem[]> {
   return rows.map((row) => ({
     kind: `${row.level}_alert`,
     id: `alert:${row.id}`,
-    at: toIso(row.raisedAt),
+    at: toIso(row.recordedBy ? row.receivedAt : row.raisedAt),
     sessionId: row.sessionId,
     alert: toAlert(row),
     nurse: { id: row.nurseId, fullName: row.fullName, phone: row.phone },

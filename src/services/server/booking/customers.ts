@@ -1,50 +1,11 @@
-import { changesBetween } from '#lib/core/changes';
-import { applyChanges, detailsOf } from '#lib/customers/details';
-import { refuseIfNotServed } from '../company/service-area';
 import { record } from '../core/history';
-import { found, Refusal, refuseIfStale } from '../core/refusal';
+import { found, Refusal } from '../core/refusal';
 import { command } from '../core/use-case';
 import { readCustomer } from '../customers/read';
-import { customerColumns, refuseIfMisplaced } from '../customers/write';
-import { fromJson } from '../database/columns';
-import { closeOffer, reviseOffer } from '../offers/lifecycle';
+import { closeOffer } from '../offers/lifecycle';
 import { waive } from '../sessions/make-ups';
 import { lockSchedule } from '../sessions/schedule';
 import { book } from './book';
-
-export const updateCustomer = command('updateCustomer', {
-  async run(context, { params: { id }, body }) {
-    const { db, now } = context;
-    const customer = found((await lockSchedule(context, { customerIds: [id] })).customers.get(id));
-    if (customer.erasedAt !== null) throw new Refusal('wrong_status');
-    refuseIfStale(body.version, customer);
-    const before = detailsOf({ ...customer, otherBabies: fromJson(customer.otherBabies) });
-    const after = applyChanges(before, body);
-    const consent = body.consent ?? customer.consentAt !== null;
-    const changes = changesBetween(
-      { ...before, consent: customer.consentAt !== null },
-      { ...after, consent },
-    );
-    if (Object.keys(changes).length === 0) return id;
-    if (changes.district) await refuseIfNotServed(db, 'district', [after.district]);
-    refuseIfMisplaced(after);
-
-    await db
-      .updateTable('customers')
-      .set({
-        ...customerColumns(after),
-        consentAt: consent ? (customer.consentAt ?? now) : null,
-        version: customer.version + 1,
-      })
-      .where('id', '=', id)
-      .execute();
-    if (changes.district || changes.service)
-      await reviseOffer(context, customer, { announce: true });
-    await record(context, { action: 'customer_edited', subjectId: id, changes });
-    return id;
-  },
-  answer: readCustomer,
-});
 
 export const assignCustomer = command('assignCustomer', {
   async run(context, { params: { id }, body: { nurseId } }) {

@@ -1,5 +1,6 @@
 import type { SelectQueryBuilder } from 'kysely';
 import type { Alert } from '#types/care/alert';
+import { babyIdOf } from '#lib/customers/babies';
 import { toIso } from '#lib/time/vietnam-time';
 import { mapPage, paginate } from '../core/paging';
 import { useCase } from '../core/use-case';
@@ -9,31 +10,43 @@ import type { Db } from '../database/database';
 import type { AlertRow } from '../database/tables/alerts';
 import type { Tables } from '../database/tables/index';
 
-type AlertView = AlertRow & { acknowledgedByName: string | null };
+type AlertView = AlertRow & Pick<Alert, 'acknowledgedByName' | 'recordedByName'>;
 
 /** Rows for `toAlert`. The caller scopes them. */
 export function selectAlerts(db: Db): SelectQueryBuilder<Tables, 'alerts', AlertView> {
   return db
     .selectFrom('alerts')
     .selectAll('alerts')
-    .select((alert) =>
+    .select((alert) => [
       alert
         .selectFrom('users')
         .select('name')
         .whereRef('users.id', '=', 'alerts.acknowledgedBy')
         .as('acknowledgedByName'),
-    );
+      alert
+        .selectFrom('users')
+        .select('name')
+        .whereRef('users.id', '=', 'alerts.recordedBy')
+        .as('recordedByName'),
+    ]);
 }
 
 export function toAlert(row: AlertView): Alert {
+  const { customerId } = row;
   return {
     id: row.id,
     level: row.level,
-    findings: fromJson(row.findings),
+    findings: fromJson(row.findings).map((finding) =>
+      customerId && finding.baby !== undefined
+        ? { ...finding, babyId: babyIdOf(customerId, finding.baby) }
+        : finding,
+    ),
     sessionId: row.sessionId,
-    customerId: row.customerId,
+    customerId,
     nurseId: row.nurseId,
     raisedAt: toIso(row.raisedAt),
+    receivedAt: toIso(row.receivedAt),
+    recordedByName: row.recordedBy && (row.recordedByName ?? ''),
     correctedAt: toIso(row.correctedAt),
     acknowledgedAt: toIso(row.acknowledgedAt),
     acknowledgedByName: row.acknowledgedByName,

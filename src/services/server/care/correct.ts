@@ -11,13 +11,17 @@ import { command } from '../core/use-case';
 import { toJson } from '../database/columns';
 import type { CustomerRow } from '../database/tables/customers';
 import { readSession } from '../sessions/read';
-import { lockSchedule } from '../sessions/schedule';
+import { lockSchedule, type Schedule } from '../sessions/schedule';
+import { loadRecords, outcomeFrom } from './records';
 import { rejudge } from './rejudge';
 
-async function lockEndedSession(
-  context: Context,
-  id: string,
-): Promise<{ session: Session; customer: CustomerRow }> {
+interface Corrected {
+  session: Session;
+  customer: CustomerRow;
+  schedule: Schedule;
+}
+
+async function lockEndedSession(context: Context, id: string): Promise<Corrected> {
   const { actor, now } = context;
   const schedule = await lockSchedule(context, { sessionIds: [id] });
   const session = await readSession(context, id);
@@ -27,26 +31,43 @@ async function lockEndedSession(
   const customer = found(schedule.customers.get(session.customerId));
   const standing = { status: customer.status, erasedAt: toIso(customer.erasedAt) };
   if (!mayCorrect(actor, session, standing, now)) throw new Refusal('wrong_status');
-  return { session, customer };
+  return { session, customer, schedule };
 }
 
 async function correctOutcome(
   context: Context,
-  { session, customer }: { session: Session; customer: CustomerRow },
+  { session, customer, schedule }: Corrected,
   correction: Correction,
 ): Promise<FieldChanges> {
   const before = outcomeOf(session);
-  const outcome = outcomeOf({ ...before, ...correction });
+  const outcome = outcomeFrom(correction, customer, before);
   refuseIfInvalid(outcomeErrors(outcome));
+  const records = await loadRecords(context, schedule.sessions);
   await context.db
     .updateTable('sessions')
     .set({ outcome: toJson(outcome) })
     .where('id', '=', session.id)
     .execute();
-  // No visit is completed without its nurse, not even on her behalf.
-  const nurseId = found(session.nurseId);
-  await rejudge(context, { sessionId: session.id, nurseId, customer, outcome }, before);
+  const { actor } = context;
+  const recordedBy = actor.role === 'coordinator' ? actor.id : undefined;
+  const corrected = records.map((record) =>
+    record.sessionId === session.id && record.observationId === null
+      ? { ...record, outcome, recordedBy }
+      : record,
+  );
+  await rejudge(context, { customer, records }, { customer, records: corrected });
   return changesBetween(before, outcome);
+}
+
+/** What the sender saw is still so if, taken as a correction, it would change nothing. */
+function differsFrom(
+  { session, customer }: Corrected,
+  seen: NonNullable<Correction['seen']>,
+): boolean {
+  const present = outcomeOf(session);
+  const asSeen = { ...outcomeFrom(seen, customer, present), missedReason: seen.missedReason };
+  const { missedReason } = session;
+  return Object.keys(changesBetween({ ...present, missedReason }, asSeen)).length > 0;
 }
 
 async function correctMissedReason(
@@ -61,14 +82,14 @@ async function correctMissedReason(
 
 export const correctReport = command('correctReport', {
   async run(context, { params: { id }, body }) {
-    const { session, customer } = await lockEndedSession(context, id);
-    if (Object.keys(changesBetween(session, body.seen ?? {})).length > 0)
-      throw new Refusal('stale');
+    const corrected = await lockEndedSession(context, id);
+    const { session, customer } = corrected;
+    if (body.seen && differsFrom(corrected, body.seen)) throw new Refusal('stale');
 
     const changes =
       session.status === 'missed'
         ? await correctMissedReason(context, session, body)
-        : await correctOutcome(context, { session, customer }, body);
+        : await correctOutcome(context, corrected, body);
     if (Object.keys(changes).length === 0) return id;
 
     await record(context, {

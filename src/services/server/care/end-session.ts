@@ -1,13 +1,13 @@
 import type { Outcome } from '#types/care/outcome';
 import { isOnOffer } from '#lib/offers/matching';
-import { toIso } from '#lib/time/vietnam-time';
 import type { Work } from '../core/context';
-import { record } from '../core/history';
 import { found } from '../core/refusal';
 import { toJson } from '../database/columns';
+import type { SessionRow } from '../database/tables/sessions';
 import { followWithOffer } from '../offers/lifecycle';
 import type { Schedule, ScheduledSession } from '../sessions/schedule';
 import { saveSessions, settleCustomer } from '../sessions/settle';
+import { noteTap } from './tap';
 
 export type Ending = {
   /** Who is credited with it. */
@@ -28,11 +28,11 @@ export async function endSession(
   schedule: Schedule,
   session: ScheduledSession,
   ending: Ending,
-): Promise<void> {
+): Promise<Pick<SessionRow, 'observations'>> {
   const { status, nurseId, startedAt, endedAt, photoId, reason } = ending;
   const customer = found(schedule.customers.get(session.customerId));
   const wasOnOffer = isOnOffer(session, work.now);
-  await work.db
+  const ended = await work.db
     .updateTable('sessions')
     .set({
       status,
@@ -45,7 +45,8 @@ export async function endSession(
       missedReason: ending.status === 'missed' ? ending.missedReason : undefined,
     })
     .where('id', '=', session.id)
-    .execute();
+    .returning('observations')
+    .executeTakeFirstOrThrow();
   Object.assign(session, { status, nurseId, startedAt: startedAt ?? session.startedAt });
 
   // A cancelled visit that was done after all takes a number again.
@@ -53,10 +54,7 @@ export async function endSession(
   const sessions = schedule.sessions.filter(({ customerId }) => customerId === customer.id);
   await followWithOffer(work, customer, sessions, wasOnOffer);
   await settleCustomer(work, customer, sessions);
-  await record(work, {
-    action: `session_${status}`,
-    subjectId: customer.id,
-    sessions: [{ id: session.id, startAt: toIso(session.startAt), nurseId }],
-    reason,
-  });
+  const time = work.actor?.id === nurseId ? endedAt : work.now;
+  await noteTap(work, `session_${status}`, session, time, reason);
+  return ended;
 }

@@ -1,12 +1,13 @@
-import { outcomeErrors, outcomeOf } from '#lib/care/outcome';
+import { outcomeErrors } from '#lib/care/outcome';
 import { proxyRefusal, proxyTimes } from '#lib/care/proxy-outcome';
 import { hasChangedSince } from '../booking/request';
 import { found, invalid, Refusal, refuseIfInvalid } from '../core/refusal';
 import { command } from '../core/use-case';
 import { readSession } from '../sessions/read';
 import { lockSchedule, sessionIn } from '../sessions/schedule';
+import { historyAround, judgeArrival } from './arrival';
 import { endSession } from './end-session';
-import { raiseAlert } from './raise';
+import { outcomeFrom } from './records';
 
 export const recordSession = command('recordSession', {
   async run(context, { params: { id }, body }) {
@@ -29,11 +30,21 @@ export const recordSession = command('recordSession', {
     }
 
     if (!nurseId) throw invalid('nurseId', 'required');
-    const outcome = outcomeOf(body);
+    const outcome = outcomeFrom(body, customer);
     refuseIfInvalid(outcomeErrors(outcome));
     const ending = { status, nurseId, startedAt, endedAt, reason, outcome };
+    const { service } = session;
+    const completed = {
+      sessionId: id,
+      observationId: null,
+      nurseId,
+      service,
+      time: endedAt,
+      outcome,
+    };
+    const history = await historyAround(context, completed, customer, schedule.sessions);
     await endSession(context, schedule, session, ending);
-    await raiseAlert(context, { sessionId: id, nurseId, customer, outcome });
+    await judgeArrival(context, { ...completed, recordedBy: context.actor.id }, history);
     return id;
   },
   answer: readSession,

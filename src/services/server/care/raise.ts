@@ -1,36 +1,44 @@
 import type { Finding } from '#types/care/alert';
-import type { Outcome } from '#types/care/outcome';
-import { judgeOutcome, levelOf } from '#lib/care/alerts';
+import { isWorthACall, judgeOutcome, levelOf } from '#lib/care/alerts';
+import { babiesInCare } from '#lib/care/subjects';
 import type { Work } from '../core/context';
 import { newId } from '../core/ids';
 import { notify } from '../core/notices';
-import { babiesOf } from '../customers/present';
-import { toJson } from '../database/columns';
+import { fromJson, toJson } from '../database/columns';
 import type { CustomerRow } from '../database/tables/customers';
+import type { StoredRecord } from './records';
 
-export interface JudgedOutcome {
-  sessionId: string;
-  nurseId: string;
+/** A customer and her records, as far as they bear on one another. */
+export interface CareHistory {
   /** Absent when a held report names no known session. */
   customer: CustomerRow | undefined;
-  heldReportId?: string;
-  outcome: Outcome;
+  records: readonly StoredRecord[];
 }
 
-export function findingsIn({ outcome, customer }: JudgedOutcome): Finding[] {
-  return judgeOutcome(outcome, customer ? babiesOf(customer) : []);
+export interface AlertSource extends StoredRecord {
+  heldReportId?: string;
+  /** The coordinator who recorded it, if the nurse did not. */
+  recordedBy?: string;
+}
+
+export function findingsIn(record: StoredRecord, { customer, records }: CareHistory): Finding[] {
+  const subjects = customer && { ...customer, otherBabies: fromJson(customer.otherBabies) };
+  const babies = babiesInCare(subjects, record.service);
+  return judgeOutcome(record.outcome, babies, { time: record.time, records });
 }
 
 export async function raiseAlert(
   work: Work,
-  judged: JudgedOutcome,
-  findings = findingsIn(judged),
+  source: AlertSource,
+  customerId: string | undefined,
+  findings: Finding[],
 ): Promise<void> {
-  const { sessionId, nurseId, customer, heldReportId } = judged;
   const level = levelOf(findings);
   if (!level) return;
 
+  const { sessionId, nurseId, heldReportId, observationId, recordedBy } = source;
   const id = newId();
+  const pushed = isWorthACall(findings);
   await work.db
     .insertInto('alerts')
     .values({
@@ -38,12 +46,16 @@ export async function raiseAlert(
       level,
       findings: toJson(findings),
       sessionId,
-      customerId: customer?.id,
+      customerId,
       nurseId,
       heldReportId,
-      raisedAt: work.now,
-      pushedAt: level === 'urgent' ? work.now : null,
+      observationId,
+      recordedBy,
+      raisedAt: source.time,
+      receivedAt: work.now,
+      pushedAt: pushed ? work.now : null,
     })
     .execute();
-  if (level === 'urgent') await notify(work, { kind: 'urgent_alert', alertId: id });
+  if (pushed)
+    await notify(work, { kind: level === 'urgent' ? 'urgent_alert' : 'warm_alert', alertId: id });
 }

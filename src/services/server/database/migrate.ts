@@ -3,11 +3,13 @@ import type { Db } from './database';
 import { MigratedPast } from './errors';
 import * as firstRelease from './migrations/0001-first-release/index';
 import * as deviceLanguage from './migrations/0002-device-language';
+import * as careRecord from './migrations/0004-care-record';
 
 /** In order. A released migration never changes: a later one follows it. */
 export const migrations: Record<string, Migration> = {
   '0001-first-release': firstRelease,
   '0002-device-language': deviceLanguage,
+  '0004-care-record': careRecord,
 };
 
 /** The database's format version: how many migrations it has had. */

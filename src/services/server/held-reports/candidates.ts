@@ -8,16 +8,21 @@ import { overlapping, selectSessions } from '../sessions/read';
 
 const MOST_CANDIDATES = 20;
 
+const statusesFor = {
+  outcome: ['scheduled'],
+  observation: ['scheduled', 'in_progress', 'completed', 'missed'],
+} as const;
+
 /** Where the office may have booked a lost visit again: the likeliest first. */
 export async function candidatesFor(
   context: Context,
-  { nurseId, customerId, heldAt }: HeldReportRow,
+  { nurseId, customerId, kind, heldAt }: HeldReportRow,
   report: SalvagedReport,
 ): Promise<Session[]> {
   const seenAt = report.startAt ?? report.occurredAt;
   const time = seenAt ? Date.parse(seenAt) : heldAt;
   const rows = await overlapping(selectSessions(context), spanOfDays(dayOf(time)))
-    .where('sessions.status', '=', 'scheduled')
+    .where('sessions.status', 'in', statusesFor[kind])
     .where((session) =>
       customerId
         ? session('customerId', '=', customerId)

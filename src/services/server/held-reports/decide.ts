@@ -1,4 +1,4 @@
-import type { Placement } from '#types/held-reports/held-report';
+import type { Placement, SalvagedReport } from '#types/held-reports/held-report';
 import { distinct } from '#lib/core/collections';
 import { outcomeFor, placementsFor, timesFor } from '#lib/held-reports/acceptance';
 import { salvage, withoutWords } from '#lib/held-reports/salvage';
@@ -6,6 +6,7 @@ import { isUnfinished } from '#lib/sessions/status';
 import { MINUTE, type Span } from '#lib/time/vietnam-time';
 import { book } from '../booking/book';
 import { endSession } from '../care/end-session';
+import { outcomeCustomerOf } from '../care/records';
 import type { Context } from '../core/context';
 import { record } from '../core/history';
 import { found, invalid, Refusal } from '../core/refusal';
@@ -21,11 +22,18 @@ import {
   sessionIn,
 } from '../sessions/schedule';
 import { saveSessions } from '../sessions/settle';
+import { acceptObservation } from './observations';
 import { passPhotoToSession } from './photo';
 import { readHeldReport } from './read';
 
 type ReportedWork = Pick<HeldReportRow, 'sessionId' | 'nurseId'>;
 type Decision = Pick<HeldReportRow, 'status'> & Partial<HeldReportRow>;
+
+interface Acceptance {
+  named: ScheduledSession;
+  placement: Placement;
+  report: SalvagedReport;
+}
 
 /** The nurse's lock makes two coordinators, and her late photo, take turns. */
 async function lockUndecided(
@@ -113,44 +121,60 @@ async function addExtraSession(
   return sessionIn(schedule, found(moves[0]).after.id);
 }
 
+/** Ends the session that a held outcome belongs in, and gives its id. */
+async function acceptOutcome(
+  context: Context,
+  schedule: Schedule,
+  held: HeldReportRow,
+  { named, placement, report }: Acceptance,
+): Promise<string> {
+  const reported = { sessionId: named.id, nurseId: held.nurseId };
+  const planned = { start: named.startAt, end: named.endAt };
+  const { slot, ...times } = timesFor(report, planned, held.heldAt);
+  const completed = report.status === 'completed';
+  const wasOnPlan = placement === 'replace' && named.status !== 'cancelled';
+  const session = await (placement === 'replace'
+    ? replacePlan(context, schedule, reported, slot)
+    : addExtraSession(context, schedule, reported, slot, completed));
+
+  await endSession(context, schedule, session, {
+    nurseId: held.nurseId,
+    ...times,
+    ...(completed
+      ? { status: 'completed', outcome: outcomeFor(report) }
+      : { status: 'missed', missedReason: report.missedReason ?? '' }),
+  });
+  // A wasted trip to a visit that was moved or cancelled leaves the family owed nothing.
+  if (!completed && !wasOnPlan) await waive(context, [session]);
+  if (held.photoId) await passPhotoToSession(context, held.photoId, session.id);
+  return session.id;
+}
+
 export const acceptHeldReport = command('acceptHeldReport', {
   async run(context, { params, body }) {
     const { held, schedule } = await lockUndecided(context, params.id, body.sessionId);
     const named = sessionFor(schedule, held, body.sessionId);
     const { customerId } = named;
-    if (schedule.customers.get(customerId)?.erasedAt !== null) throw new Refusal('wrong_status');
+    const customer = found(schedule.customers.get(customerId));
+    if (customer.erasedAt !== null) throw new Refusal('wrong_status');
 
     // A visit that was booked again for this report is there to be replaced.
-    const wanted = body.placement ?? (named.id === held.sessionId ? undefined : 'replace');
-    const placement = choose(placementsFor(named, held.nurseId), wanted);
-    const reported = { sessionId: named.id, nurseId: held.nurseId };
-    const report = salvage(fromJson(held.report));
-    const planned = { start: named.startAt, end: named.endAt };
-    const { slot, ...times } = timesFor(report, planned, held.heldAt);
-    const completed = report.status === 'completed';
-    const wasOnPlan = placement === 'replace' && named.status !== 'cancelled';
-    const session = await (placement === 'replace'
-      ? replacePlan(context, schedule, reported, slot)
-      : addExtraSession(context, schedule, reported, slot, completed));
+    const isRebooked = named.id !== held.sessionId && held.kind === 'outcome';
+    const wanted = body.placement ?? (isRebooked ? 'replace' : undefined);
+    const placement = choose(placementsFor(named, held.nurseId, held.kind), wanted);
+    const report = salvage(fromJson(held.report), outcomeCustomerOf(customer));
+    const sessionId = await (placement === 'observation'
+      ? acceptObservation(context, held, named, report)
+      : acceptOutcome(context, schedule, held, { named, placement, report }));
 
-    await endSession(context, schedule, session, {
-      nurseId: held.nurseId,
-      ...times,
-      ...(completed
-        ? { status: 'completed', outcome: outcomeFor(report) }
-        : { status: 'missed', missedReason: report.missedReason ?? '' }),
-    });
-    // A wasted trip to a visit that was moved or cancelled leaves the family owed nothing.
-    if (!completed && !wasOnPlan) await waive(context, [session]);
-    if (held.photoId) await passPhotoToSession(context, held.photoId, session.id);
     // Its alert was raised when it was held, and follows it.
     await context.db
       .updateTable('alerts')
-      .set({ sessionId: session.id, customerId })
+      .set({ sessionId, customerId })
       .where('sessionId', '=', held.sessionId)
       .where('heldReportId', '=', held.id)
       .execute();
-    return decide(context, held, { status: 'accepted', customerId, recordedSessionId: session.id });
+    return decide(context, held, { status: 'accepted', customerId, recordedSessionId: sessionId });
   },
   answer: readHeldReport,
 });

@@ -2,8 +2,11 @@ import { Id, PhotoUrl } from '#types/core/fields';
 import type { RefusedReport } from '#types/held-reports/held-report';
 import { levelOf } from '#lib/care/alerts';
 import { distinct } from '#lib/core/collections';
+import { measuredAt } from '#lib/held-reports/acceptance';
 import { salvage, withoutWords } from '#lib/held-reports/salvage';
+import { historyAround, notYetTold } from '../care/arrival';
 import { findingsIn, raiseAlert } from '../care/raise';
+import { outcomeCustomerOf } from '../care/records';
 import type { Context } from '../core/context';
 import { record } from '../core/history';
 import { newId } from '../core/ids';
@@ -15,7 +18,7 @@ import type { HeldReportRow } from '../database/tables/held-reports';
 import { attachPhoto, photoIdOf } from '../photos/attach';
 import { discardPhotos } from '../photos/discard';
 import { earmarkPhoto } from '../photos/earmark';
-import { lockSchedule } from '../sessions/schedule';
+import { lockSchedule, type ScheduledSession } from '../sessions/schedule';
 import { passPhotoToSession } from './photo';
 import { refuseIfBacklogged, wasHers } from './standing';
 
@@ -24,13 +27,14 @@ async function lockCustomer(
   context: Context,
   sessionId: string,
   customerId: string | null | undefined,
-): Promise<CustomerRow | undefined> {
+): Promise<{ customer: CustomerRow | undefined; sessions: ScheduledSession[] }> {
   const { sessions, customers } = await lockSchedule(context, {
     sessionIds: [sessionId],
     customerIds: distinct([customerId]),
     nurseIds: [context.actor.id],
   });
-  return customers.get(sessions.find(({ id }) => id === sessionId)?.customerId ?? customerId ?? '');
+  const named = sessions.find(({ id }) => id === sessionId);
+  return { customer: customers.get(named?.customerId ?? customerId ?? ''), sessions };
 }
 
 async function findHerReport(
@@ -77,7 +81,11 @@ export const holdReport = command('holdReport', {
   },
   async run(context, { params: { id: sessionId }, body }) {
     const { db, actor, now, idempotencyKey: reportKey = null } = context;
-    const customer = await lockCustomer(context, sessionId, Id.safeParse(body.customerId).data);
+    const { customer, sessions } = await lockCustomer(
+      context,
+      sessionId,
+      Id.safeParse(body.customerId).data,
+    );
     const erased = customer?.erasedAt != null;
     const report = toJson(erased ? withoutWords(body) : body);
     const twin = (await herReports(context, sessionId)).find(
@@ -87,9 +95,21 @@ export const holdReport = command('holdReport', {
 
     const id = newId();
     const nurseId = actor.id;
-    const judged = { sessionId, nurseId, customer, heldReportId: id, outcome: salvage(body) };
+    const salvaged = salvage(body, customer && outcomeCustomerOf(customer));
+    const isObservation = salvaged.status === 'in_progress';
+    const source = {
+      sessionId,
+      nurseId,
+      heldReportId: id,
+      // Once accepted, an observation takes the id of its held report.
+      observationId: isObservation ? id : null,
+      service: sessions.find((session) => session.id === sessionId)?.service,
+      time: measuredAt(salvaged, now),
+      outcome: salvaged,
+    };
+    const findings = findingsIn(source, await historyAround(context, source, customer, sessions));
     const hers = await wasHers(context, sessionId);
-    if (!hers || levelOf(findingsIn(judged)) !== 'urgent') await refuseIfBacklogged(context);
+    if (!hers || levelOf(findings) !== 'urgent') await refuseIfBacklogged(context);
 
     const photoId = erased ? null : await attachIfHers(context, body, id);
     await db
@@ -100,6 +120,7 @@ export const holdReport = command('holdReport', {
         customerId: customer?.id,
         nurseId,
         reportKey,
+        kind: isObservation ? 'observation' : 'outcome',
         report,
         photoId,
         status: 'held',
@@ -107,7 +128,8 @@ export const holdReport = command('holdReport', {
       })
       .execute();
     // An active nurse may name a session that a restore has lost. One who has left rings no phone so.
-    if (hers || actor.active) await raiseAlert(context, judged);
+    if (hers || actor.active)
+      await raiseAlert(context, source, customer?.id, await notYetTold(context, source, findings));
 
     await record(context, { action: 'report_held', subjectId: customer?.id ?? nurseId, nurseId });
     return id;
@@ -118,7 +140,7 @@ export const attachHeldPhoto = command('attachHeldPhoto', {
   prepare: (context, { params, body }) => earmarkPhoto(context, body.photoUrl, params.id),
   async run(context, { params, body: { photoUrl, reportKey } }) {
     const { customerId } = await findHerReport(context, params.id, reportKey);
-    const customer = await lockCustomer(context, params.id, customerId);
+    const { customer } = await lockCustomer(context, params.id, customerId);
     // Read again: it may have been decided while we waited for the locks.
     const held = await findHerReport(context, params.id, reportKey);
     if (customer?.erasedAt != null || (held.status === 'declined' && !customer)) {

@@ -30,7 +30,10 @@ export async function readHeldReport(context: Context, id: string): Promise<Held
   ).map(toSession);
   const customer = row.customerId ? await readCustomer(context, row.customerId) : null;
   const acceptable = row.status === 'held' && !customer?.erasedAt;
-  const report = salvage(fromJson(row.report));
+  const report = salvage(
+    fromJson(row.report),
+    customer ? { id: customer.id, babyCount: customer.otherBabies.length + 1 } : undefined,
+  );
   return {
     id,
     status: row.status,
@@ -46,7 +49,7 @@ export async function readHeldReport(context: Context, id: string): Promise<Held
     family: customer && { id: customer.id, motherName: customer.motherName },
     candidates: acceptable && !session ? await candidatesFor(context, row, report) : [],
     babyNames: babyNamesOf(customer, session?.service),
-    placements: acceptable && session ? placementsFor(session, row.nurseId) : [],
+    placements: acceptable && session ? placementsFor(session, row.nurseId, row.kind) : [],
     recordedSessionId: row.recordedSessionId,
     decidedAt: toIso(row.decidedAt),
     decidedByName: row.decidedByName,

@@ -18,7 +18,7 @@ async function eraseOutcomes(
 ): Promise<void> {
   await db
     .updateTable('sessions')
-    .set({ outcome: null, missedReason: null, photoId: null })
+    .set({ outcome: null, observations: null, missedReason: null, photoId: null })
     .where('customerId', '=', customerId)
     .execute();
   await db.deleteFrom('alerts').where('customerId', '=', customerId).execute();

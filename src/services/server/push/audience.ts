@@ -21,6 +21,7 @@ export async function audienceOf(work: Work, notice: Notice): Promise<Audience |
       return { news: notice, userIds: [notice.userId] };
     case 'new_application':
     case 'urgent_alert':
+    case 'warm_alert':
       return { news: notice, userIds: await coordinators(work) };
   }
 }

@@ -1,6 +1,6 @@
 import { sql } from 'kysely';
 import type { Session, SessionCustomer } from '#types/sessions/session';
-import { outcomeOf } from '#lib/care/outcome';
+import { blankOutcome, namedOutcomeOf } from '#lib/care/outcome';
 import { MINUTE, toIso } from '#lib/time/vietnam-time';
 import { type Flag, fromJson } from '../database/columns';
 import type { SessionRow } from '../database/tables/sessions';
@@ -14,8 +14,6 @@ export const nurseNameOfSession = sql<
   string | null
 >`(select "fullName" from nurses where "userId" = sessions."nurseId")`.as('nurseName');
 
-const blankOutcome = outcomeOf({});
-
 export function toSession(row: SessionView): Session {
   return presentSession(row, row.visible ? row : null);
 }
@@ -23,7 +21,8 @@ export function toSession(row: SessionView): Session {
 /** Without the family, to which her access has ended, a nurse sees only time, service and status. */
 export function presentSession(row: NamedSession, customer: SessionCustomer | null): Session {
   const { changeKind, changedAt } = row;
-  const outcome = customer && row.outcome ? fromJson(row.outcome) : blankOutcome;
+  const outcome =
+    customer && row.outcome ? namedOutcomeOf(fromJson(row.outcome), row) : blankOutcome;
   return {
     id: row.id,
     customerId: row.customerId,
@@ -55,13 +54,21 @@ export function presentSession(row: NamedSession, customer: SessionCustomer | nu
     completedAt: row.status === 'completed' ? toIso(row.endedAt) : null,
     missedAt: row.status === 'missed' ? toIso(row.endedAt) : null,
     reportedAt: toIso(row.reportedAt),
+    babyId: outcome.babyId,
     babyWeightG: outcome.babyWeightG,
     babyTempC: outcome.babyTempC,
+    outOfRangeTempC: outcome.outOfRangeTempC,
+    babySigns: outcome.babySigns,
     otherBabies: outcome.otherBabies,
+    vitals: outcome.vitals,
     motherNotes: outcome.motherNotes,
     issues: outcome.issues,
     dangerSigns: outcome.dangerSigns,
     tempOutOfRange: outcome.tempOutOfRange,
+    observations:
+      customer && row.observations
+        ? fromJson(row.observations).map((one) => ({ ...one, ...namedOutcomeOf(one, row) }))
+        : [],
     photoUrl: customer && photoUrlOf(row.photoId),
     missedReason: customer && row.missedReason,
   };

@@ -71,6 +71,8 @@ export const firstStepMessages = defineMessages({
 /** The titles and details of the attention list's items. */
 export const attentionMessages = defineMessages({
   vi: {
+    recordedFor: (coordinator: string, nurse: string, time: string) =>
+      `${coordinator} ghi thay ${nurse} lúc ${time}`,
     notedBy: (nurse: string, time: string) => `${nurse} ghi lúc ${time}`,
     heldReport: 'Báo cáo chờ duyệt',
     cancelledMeanwhile: 'Ca đã hủy trước khi báo cáo về',
@@ -105,6 +107,7 @@ export const attentionMessages = defineMessages({
     unknown: 'Có việc mới. Hãy cập nhật ứng dụng để xem.',
   },
   en: {
+    recordedFor: (coordinator, nurse, time) => `Recorded by ${coordinator} for ${nurse} at ${time}`,
     notedBy: (nurse, time) => `Noted by ${nurse} at ${time}`,
     heldReport: 'A report needs review',
     cancelledMeanwhile: 'The session was cancelled before it arrived',

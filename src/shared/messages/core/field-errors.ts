@@ -30,6 +30,11 @@ export const fieldErrorMessages = defineMessages<Record<FieldCode, string>>({
     not_a_number: 'Hãy nhập một con số.',
     use_grams: 'Hãy nhập theo gam, ví dụ 3.200.',
     outcome_required: 'Hãy nhập ghi chú hoặc ít nhất một số đo.',
+    pressure_order: 'Số dưới phải nhỏ hơn số trên.',
+    unknown_baby: 'Gia đình này không có bé đó.',
+    baby_repeated: 'Bé này được ghi hai lần.',
+    baby_moved:
+      'Số đo luôn đi theo từng bé, nên không thể đổi bé này thành bé khác. Hãy giữ tên của mỗi bé, và ghi bé nào không còn được chăm sóc.',
     before_start: 'Thời điểm này ở trước lúc bắt đầu ca.',
     under_age: 'Bạn cần đủ 18 tuổi.',
     experience: 'Cần ít nhất 1 năm kinh nghiệm chăm sóc mẹ và bé.',
@@ -68,6 +73,11 @@ export const fieldErrorMessages = defineMessages<Record<FieldCode, string>>({
     not_a_number: 'Enter a number.',
     use_grams: 'Enter grams, such as 3,200.',
     outcome_required: 'Add a note or at least one measurement.',
+    pressure_order: 'The lower number must be below the upper.',
+    unknown_baby: 'This family has no such baby.',
+    baby_repeated: 'This baby is given twice.',
+    baby_moved:
+      'Readings stay with their baby, so one baby cannot become another. Keep each baby’s name, and mark the one who has left our care.',
     before_start: 'This is before the session started.',
     under_age: 'You must be 18 or older.',
     experience: 'At least 1 year of experience in mother and baby care is required.',

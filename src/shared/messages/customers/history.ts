@@ -21,6 +21,7 @@ const viDeeds = {
   offer_withdrawn: () => 'đã thu hồi ca đang đăng',
   offer_published: () => 'đã đăng ca',
   session_started: (sessions) => `đã bắt đầu ${sessions}`,
+  session_observed: (sessions) => `đã ghi diễn biến ${sessions}`,
   session_completed: (sessions) => `đã ghi hoàn thành ${sessions}`,
   session_missed: (sessions) => `đã báo không thực hiện được ${sessions}`,
   session_photo_attached: (sessions) => `đã gửi ảnh của ${sessions}`,
@@ -53,6 +54,7 @@ export const historyMessages = defineMessages({
     sessions: (count: number) => `${count} ca`,
     more: (count: number) => `và ${count} ca khác`,
     instead: (nurse: string) => `Trước đó: ${nurse}`,
+    received: (when: string) => `Về đến văn phòng ${when}`,
     reason: (text: string) => `“${text}”`,
     resized: 'đổi thời lượng',
     blank: '(trống)',
@@ -77,6 +79,7 @@ export const historyMessages = defineMessages({
       offer_withdrawn: () => 'withdrew the offer',
       offer_published: () => 'published the offer',
       session_started: (sessions) => `started ${sessions}`,
+      session_observed: (sessions) => `recorded an observation in ${sessions}`,
       session_completed: (sessions) => `recorded ${sessions} as completed`,
       session_missed: (sessions) => `recorded ${sessions} as missed`,
       session_photo_attached: (sessions) => `sent the photo of ${sessions}`,
@@ -96,13 +99,14 @@ export const historyMessages = defineMessages({
     sessions: (count) => plural(count, 'session'),
     more: (count) => `and ${count} more`,
     instead: (nurse) => `Before: ${nurse}`,
+    received: (when: string) => `Reached the office ${when}`,
     reason: (text) => `“${text}”`,
     resized: 'length changed',
     blank: '(blank)',
   },
 });
 
-type RecordedField = keyof NewCustomer | keyof Outcome | 'missedReason';
+type RecordedField = Exclude<keyof NewCustomer, 'babyId'> | keyof Outcome | 'missedReason';
 
 /** The name of every field whose change the history records. A missing one fails the build. */
 export const changedFieldMessages = defineMessages<Record<RecordedField, string>>({
@@ -119,6 +123,7 @@ export const changedFieldMessages = defineMessages<Record<RecordedField, string>
     babyBirthDate: 'Ngày sinh của bé',
     babySex: 'Giới tính của bé',
     birthWeightG: 'Cân nặng lúc sinh',
+    babyAway: 'Bé ngưng chăm sóc',
     otherBabies: 'Các bé khác',
     notes: 'Ghi chú riêng',
     offerNote: 'Ghi chú khi đăng ca',
@@ -128,6 +133,9 @@ export const changedFieldMessages = defineMessages<Record<RecordedField, string>
     motherNotes: 'Ghi chú',
     issues: 'Vấn đề khác',
     dangerSigns: 'Dấu hiệu nguy hiểm',
+    babySigns: 'Dấu hiệu của bé',
+    outOfRangeTempC: 'Thân nhiệt đã xác nhận',
+    vitals: 'Dấu hiệu sinh tồn',
     tempOutOfRange: 'Thân nhiệt ngoài khoảng',
     missedReason: 'Lý do không thực hiện được',
   },
@@ -144,6 +152,7 @@ export const changedFieldMessages = defineMessages<Record<RecordedField, string>
     babyBirthDate: 'Baby’s date of birth',
     babySex: 'Baby’s sex',
     birthWeightG: 'Birth weight',
+    babyAway: 'Baby out of care',
     otherBabies: 'Other babies',
     notes: 'Private notes',
     offerNote: 'Note on the offer',
@@ -153,6 +162,9 @@ export const changedFieldMessages = defineMessages<Record<RecordedField, string>
     motherNotes: 'Notes',
     issues: 'Other issues',
     dangerSigns: 'Danger signs',
+    babySigns: 'The baby’s signs',
+    outOfRangeTempC: 'Confirmed temperature',
+    vitals: 'Vital signs',
     tempOutOfRange: 'Temperature out of range',
     missedReason: 'Why it was missed',
   },

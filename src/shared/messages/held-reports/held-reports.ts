@@ -50,6 +50,10 @@ export const heldReportMessages = defineMessages({
         heading: 'Ghi thành một ca thêm',
         detail: 'Ca hiện tại giữ nguyên. Liệu trình của khách có thêm một ca.',
       },
+      observation: {
+        heading: 'Thêm vào diễn biến của ca',
+        detail: 'Ca giữ nguyên trạng thái, và không tính thêm công cho ai.',
+      },
     },
     accept: 'Duyệt',
     chooseFirst: 'Hãy chọn một cách ghi nhận.',
@@ -111,6 +115,10 @@ export const heldReportMessages = defineMessages({
       extra: {
         heading: 'As an extra session',
         detail: 'The present session stays as it is. The customer’s course gains one session.',
+      },
+      observation: {
+        heading: 'Add it to the session’s observations',
+        detail: 'The session keeps its status, and nobody is credited.',
       },
     },
     accept: 'Accept',

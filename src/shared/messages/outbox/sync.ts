@@ -28,7 +28,12 @@ export const syncMessages = defineMessages({
       review: 'Đã gửi, chờ duyệt',
       done: 'Đã gửi gần đây',
     },
-    kinds: { start: 'Bắt đầu', complete: 'Hoàn thành', miss: 'Không làm được ca' },
+    kinds: {
+      start: 'Bắt đầu',
+      observe: 'Ghi diễn biến',
+      complete: 'Hoàn thành',
+      miss: 'Không làm được ca',
+    },
     otherPhone: 'Báo cáo gửi từ máy khác',
     states: {
       stuck: 'Chưa gửi được',
@@ -84,7 +89,12 @@ export const syncMessages = defineMessages({
       review: 'With the coordinator',
       done: 'Sent recently',
     },
-    kinds: { start: 'Started', complete: 'Completed', miss: 'Problem reported' },
+    kinds: {
+      start: 'Started',
+      observe: 'Observation',
+      complete: 'Completed',
+      miss: 'Problem reported',
+    },
     otherPhone: 'Report from another phone',
     states: {
       stuck: 'Could not be sent',

@@ -25,6 +25,8 @@ export const announcementMessages = defineMessages({
     openApplication: 'Chạm để xem và hẹn phỏng vấn.',
     urgentAlert: 'Cảnh báo khẩn',
     openAlert: 'Điều dưỡng báo có dấu hiệu nguy hiểm. Hãy mở xem ngay.',
+    warmAlert: 'Cần theo dõi',
+    openWarmAlert: 'Một bé có thân nhiệt trên 37,5 °C. Chạm để xem.',
     reminder: (clock: string) => `Sắp đến ca lúc ${clock}`,
     channels: {
       schedule: 'Lịch làm việc và nhắc ca',
@@ -56,6 +58,8 @@ export const announcementMessages = defineMessages({
     openApplication: 'Tap to read it and set an interview.',
     urgentAlert: 'Urgent alert',
     openAlert: 'A nurse has reported a danger sign. Open it now.',
+    warmAlert: 'To be watched',
+    openWarmAlert: 'A baby’s temperature is above 37.5 °C. Tap to see it.',
     reminder: (clock: string) => `Session coming up at ${clock}`,
     channels: {
       schedule: 'Schedule and reminders',

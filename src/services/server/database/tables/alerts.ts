@@ -12,7 +12,13 @@ export interface AlertTables {
     customerId: string | null;
     nurseId: string;
     heldReportId: string | null;
+    /** Null if its findings are in the session's outcome. */
+    observationId: string | null;
+    /** The coordinator who recorded it, if the nurse did not. */
+    recordedBy: string | null;
+    /** When it was measured. */
     raisedAt: Moment;
+    receivedAt: Moment;
     pushedAt: Moment | null;
     correctedAt: Moment | null;
     acknowledgedAt: Moment | null;

@@ -1,5 +1,5 @@
 import type { ColumnType, Generated, Selectable } from 'kysely';
-import type { Baby, CustomerStatus, Sex } from '#types/customers/customer';
+import type { BabyAway, BabyRecord, CustomerStatus, Sex } from '#types/customers/customer';
 import type { ServiceType } from '#types/sessions/service';
 import type { Json, Moment } from '../columns';
 
@@ -11,7 +11,8 @@ export interface CustomerTables {
     babyBirthDate: string | null;
     babySex: Sex | null;
     birthWeightG: number | null;
-    otherBabies: Generated<Json<Baby[]>>;
+    babyAway: BabyAway | null;
+    otherBabies: Generated<Json<BabyRecord[]>>;
     phone: string;
     address: string;
     district: string;

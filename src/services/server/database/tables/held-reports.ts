@@ -1,5 +1,5 @@
 import type { Selectable } from 'kysely';
-import type { HeldReportStatus, RefusedReport } from '#types/held-reports/held-report';
+import type { HeldKind, HeldReportStatus, RefusedReport } from '#types/held-reports/held-report';
 import type { Json, Moment } from '../columns';
 
 export interface HeldReportTables {
@@ -11,6 +11,7 @@ export interface HeldReportTables {
     nurseId: string;
     /** The idempotency key that it came with, by which its phone knows it. */
     reportKey: string | null;
+    kind: HeldKind;
     report: Json<RefusedReport>;
     photoId: string | null;
     status: HeldReportStatus;

@@ -1,9 +1,12 @@
 import type { Generated, Selectable } from 'kysely';
+import type { Observation } from '#types/care/observation';
 import type { Outcome } from '#types/care/outcome';
 import type { OfferStatus } from '#types/offers/offer';
 import type { ServiceType } from '#types/sessions/service';
 import type { MakeUp, SessionChange, SessionStatus } from '#types/sessions/session';
 import type { Json, Moment } from '../columns';
+
+export type StoredObservation = Omit<Observation, keyof Outcome | 'babyId'> & Outcome;
 
 export interface SessionTables {
   sessions: {
@@ -30,6 +33,8 @@ export interface SessionTables {
     /** When that report reached the server. */
     reportedAt: Moment | null;
     outcome: Json<Outcome> | null;
+    /** Earliest first. They are read with their session and never alone, so they have no table. */
+    observations: Json<StoredObservation[]> | null;
     missedReason: string | null;
     photoId: string | null;
   };

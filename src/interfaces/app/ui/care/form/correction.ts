@@ -1,6 +1,6 @@
 import { computed, effect, inject, signal, type Signal, untracked } from '@angular/core';
 import { FormControl, FormGroup } from '@angular/forms';
-import { Correction } from '#types/care/correction';
+import { Correction, type SeenOutcome } from '#types/care/correction';
 import { correctReport } from '#types/contract/care';
 import { getSession } from '#types/contract/sessions';
 import type { Session } from '#types/sessions/session';
@@ -42,7 +42,7 @@ export function injectCorrection(
     missedReason: textControl(),
     reason: textControl(),
     // Kept with the draft, so that a draft never undoes what someone has corrected since.
-    firstSeen: new FormControl<Partial<Session>>({}, { nonNullable: true }),
+    firstSeen: new FormControl<SeenOutcome>({}, { nonNullable: true }),
   });
 
   effect(() => {
@@ -65,7 +65,7 @@ export function injectCorrection(
     draft: () => opened() && `correction.${params().id}`,
     check: (typed) => (isMissed() ? [] : typedOutcomeErrors(typed)),
     toInput({ reason, missedReason, firstSeen, ...typed }) {
-      const changes = changesToOutcome<Partial<Session>>(
+      const changes = changesToOutcome<SeenOutcome>(
         firstSeen,
         isMissed() ? { missedReason } : readOutcome(typed),
         latest(),
