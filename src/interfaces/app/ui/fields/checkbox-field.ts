@@ -14,11 +14,12 @@ import { FieldNote } from './field-note';
       [checked]="value()"
       [disabled]="disabled()"
       [attr.aria-invalid]="!!error()"
+      [attr.aria-describedby]="noteId"
       (ionChange)="change($event.detail.checked)"
     >
       {{ label() }} <ng-content />
     </ion-checkbox>
-    <app-field-note [error]="error()" [hint]="hint()" />
+    <app-field-note [id]="noteId" [error]="error()" [hint]="hint()" />
   `,
 })
 export class CheckboxField extends Field<boolean> {}
