@@ -42,6 +42,7 @@ const serverNouns = [
   'applications',
   'sessions',
   'leave',
+  'packages',
   'offers',
   'booking',
   'care',

@@ -22,7 +22,7 @@ export interface AddSession {
   service: ServiceType;
   startAt: number;
   durationMin: number;
-  /** Joins an earlier package; otherwise a customer's new sessions form a new one. */
+  /** The package that it joins or starts. Without one, a customer's new sessions start one. */
   packageId?: string;
   makeUpFor?: string;
 }
@@ -58,14 +58,12 @@ export function planMoves(
   newId: () => string,
 ): Moves {
   const existing = new Map(sessions.map((session) => [session.id, session]));
-  const newPackages = new Map<string, string>();
+  const packageFor = packageChooser(sessions, newId);
   const moves = new Map<string, Move>();
 
   for (const change of changes) {
     if (change.kind === 'add') {
-      const packageId = newPackages.get(change.customerId) ?? newId();
-      newPackages.set(change.customerId, packageId);
-      const after = added(change, newId(), packageId);
+      const after = added(change, newId(), packageFor(change));
       moves.set(after.id, { before: undefined, after });
     } else if (change.kind !== 'main_nurse') {
       const before = existing.get(change.sessionId);
@@ -96,6 +94,23 @@ export function isCancelled({ after }: Move): boolean {
   return after.status === 'cancelled';
 }
 
+/** A package has one service, so sessions of another start a package of their own. */
+function packageChooser(
+  sessions: readonly Planned[],
+  newId: () => string,
+): (change: AddSession) => string {
+  const services = new Map(sessions.map((session) => [session.packageId, session.service]));
+  const started = new Map<string, string>();
+  return ({ packageId, customerId, service }) => {
+    if (packageId && !services.has(packageId)) services.set(packageId, service);
+    if (packageId && services.get(packageId) === service) return packageId;
+    const key = `${customerId} ${service}`;
+    const id = started.get(key) ?? newId();
+    started.set(key, id);
+    return id;
+  };
+}
+
 function added(change: AddSession, id: string, packageId: string): Planned {
   const { customerId, nurseId, service, startAt, durationMin } = change;
   return {
@@ -106,7 +121,7 @@ function added(change: AddSession, id: string, packageId: string): Planned {
     startAt,
     endAt: startAt + durationMin * MINUTE,
     status: 'scheduled',
-    packageId: change.packageId ?? packageId,
+    packageId,
     makeUpFor: change.makeUpFor ?? null,
   };
 }

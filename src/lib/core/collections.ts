@@ -23,3 +23,9 @@ export function chunked<Item>(items: readonly Item[], size: number): Item[][] {
     items.slice(index * size, (index + 1) * size),
   );
 }
+
+/** The value that comes most often in a list that is not empty; among equals, the first. */
+export function commonest<Item>(items: readonly Item[]): Item {
+  const groups = [...groupBy(items, (item) => item)];
+  return groups.reduce((best, next) => (next[1].length > best[1].length ? next : best))[0];
+}

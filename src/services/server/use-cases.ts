@@ -70,6 +70,7 @@ import {
 } from './nurses/roster';
 import { listOffers } from './offers/read';
 import { publishOffer, withdrawOffer } from './offers/write';
+import { listPackages } from './packages/read';
 import { getPhoto, uploadPhoto } from './photos/photos';
 import { acceptPlan } from './planner/accept';
 import { proposeCover, proposeFill } from './planner/propose';
@@ -208,6 +209,9 @@ export const useCases: UseCases = {
   listOffers,
   publishOffer,
   withdrawOffer,
+
+  // packages
+  listPackages,
 
   // photos
   uploadPhoto,

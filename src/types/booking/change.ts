@@ -2,6 +2,7 @@ import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
 import { OutcomeInput } from '../care/outcome';
 import { Id, optionalText, requiredText, Time } from '../core/fields';
+import { Pattern } from '../packages/package';
 import { Duration, NewSession } from '../sessions/session';
 import { DayOff, TightRide } from './fit';
 
@@ -13,7 +14,7 @@ export const SessionEdit = z.discriminatedUnion('kind', [
     kind: z.literal('add'),
     ...NewSession.shape,
     nurseId: z.optional(z.nullable(Id)),
-    /** Extends one of the customer's packages. */
+    /** Extends one of the customer's packages, if that is of the same service. */
     packageId: z.optional(Id),
     /** The missed visit that this one makes up for. */
     makeUpFor: z.optional(Id),
@@ -34,6 +35,12 @@ export type SessionEdit = z.infer<typeof SessionEdit>;
 /** Changes to one customer's visits, made together or not at all. */
 export const ScheduleChange = z.object({
   visits: z.array(SessionEdit).check(z.minLength(1), z.maxLength(limits.sessionsPerRequest)),
+  /** Patterns to remember. One without `packageId` is that of the package which this starts. */
+  patterns: z.optional(
+    z
+      .array(z.extend(Pattern, { packageId: z.optional(Id) }))
+      .check(z.maxLength(limits.sessionsPerRequest)),
+  ),
   /** A handover. Left out, the main nurse stays; with null, the next one to take a visit becomes it. */
   mainNurseId: z.optional(z.nullable(Id)),
   /** Offers the customer's unassigned visits afterwards. */

@@ -15,6 +15,7 @@ export * from './imports';
 export * from './leave';
 export * from './nurses';
 export * from './offers';
+export * from './packages';
 export * from './photos';
 export * from './planner';
 export * from './privacy';

@@ -20,6 +20,9 @@ export const Time = z.string().check(
 /** A calendar day, `2027-01-31`. Days are Vietnam's. */
 export const Day = z.iso.date().check(withinYears);
 
+/** A time of day in Vietnam, `09:30`. */
+export const ClockTime = z.iso.time({ precision: -1 });
+
 /** 0 is Sunday. */
 export const Weekday = z.int().check(z.minimum(0), z.maximum(6));
 export const everyWeekday: readonly number[] = [0, 1, 2, 3, 4, 5, 6];

@@ -54,7 +54,6 @@ export const Session = z.object({
   /** Visit `number` of `total` among the customer's visits of this service; 0 if cancelled. */
   number: z.int(),
   total: z.int(),
-  /** Shared by the sessions that were booked together. */
   packageId: Id,
   /** The missed session that this one makes up for. */
   makeUpFor: z.nullable(Id),

@@ -20,6 +20,7 @@ export async function companyWithCustomer(sessions) {
     apply: (body, request) => coordinator.attempt('applyChange', { params, body, ...request }),
     preview: async (body) => (await coordinator.call('previewChange', { params, body })).checks,
     customerNow: () => coordinator.call('getCustomer', { params }),
+    packagesNow: async () => (await coordinator.call('listPackages', { params })).items,
     sessionsNow: () =>
       coordinator
         .call('listSessions', { query: { customerId: customer.id } })

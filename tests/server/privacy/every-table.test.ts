@@ -17,6 +17,7 @@ const notExported = {
 const notErasedWithCustomer = {
   keptVisits: 'two ids',
   offers: 'ids, times and a status',
+  packages: 'a service, times and counts',
 };
 const notErasedWithNurse = {
   alerts: 'part of a customer’s record',

@@ -8,6 +8,7 @@ import { record } from '../core/history';
 import { notify } from '../core/notices';
 import { found, Refusal } from '../core/refusal';
 import { followWithOffer } from '../offers/lifecycle';
+import { type Patterns, savePackages } from '../packages/write';
 import type { Schedule, ScheduledSession } from '../sessions/schedule';
 import { saveSessions, settleCustomer } from '../sessions/settle';
 import { movesOf, previewBooking } from './assess';
@@ -16,6 +17,8 @@ import { historyOf, noticesOf } from './news';
 interface Options {
   /** For the history. */
   reason?: string;
+  /** Of the packages that this starts or changes. A new one without a pattern has it guessed. */
+  patterns?: Patterns;
   /** Records work that has happened: it may overlap, its nurse may be inactive, nobody is told. */
   alreadyDone?: boolean;
   /** Leaves the pushes to the caller, who merges those of many bookings and queues them. */
@@ -25,18 +28,25 @@ interface Options {
 /**
  * The one way to book. Claims, assignments, moves, cancellations, imports and accepted plans all
  * come through here, with a schedule from `lockSchedule`. It refuses any overlap, then writes the
- * sessions, their customers' status and offers, the history and the nurses' pushes.
+ * packages, the sessions, their customers' status and offers, the history and the nurses' pushes.
  */
 export async function book(
   work: Work,
   schedule: Schedule,
   changes: readonly Change[],
-  { reason, alreadyDone = false, holdPushes = false }: Options = {},
+  { reason, patterns = new Map(), alreadyDone = false, holdPushes = false }: Options = {},
 ): Promise<{ moves: Move[]; fit: Fit; notices: Notice[] }> {
   const { moves, fit } = alreadyDone
     ? { moves: movesOf(schedule, changes), fit: { clashes: [], tightRides: [], daysOff: [] } }
     : await previewBooking(work, schedule, changes);
   if (fit.clashes.length > 0) throw new Refusal('overlap', { clashes: fit.clashes });
+
+  await savePackages(
+    work,
+    moves.flatMap(({ before, after }) => (before ? [] : after)),
+    patterns,
+    new Set(schedule.sessions.map((session) => session.packageId)),
+  );
 
   // A nurse needs no telling of what she claimed herself.
   const isNews = (move: Move): boolean => !alreadyDone && move.after.nurseId !== work.actor?.id;

@@ -5,7 +5,7 @@ import type { Db } from '../database/database';
 import { toProfile } from '../nurses/profiles';
 import { readSchedule } from '../sessions/schedule';
 import { previewBooking } from './assess';
-import { changesOf, scopeOf } from './request';
+import { bookingOf, scopeOf } from './request';
 
 async function customerNamesOf(db: Db, sessionIds: string[]): Promise<Map<string, string>> {
   const rows = await db
@@ -20,7 +20,11 @@ async function customerNamesOf(db: Db, sessionIds: string[]): Promise<Map<string
 export const previewChange = useCase('previewChange', async (context, { params: { id }, body }) => {
   const { db, now } = context;
   const schedule = await readSchedule(context, scopeOf(id, body));
-  const { moves, fit } = await previewBooking(context, schedule, changesOf(schedule, id, body));
+  const { moves, fit } = await previewBooking(
+    context,
+    schedule,
+    bookingOf(schedule, id, body).changes,
+  );
   const clashingIds = fit.clashes.map((clash) => clash.otherSessionId);
   return {
     checks: checkSessions(body.visits, {

@@ -1,6 +1,8 @@
 import type { ProxyOutcome, ScheduleChange, SessionEdit } from '#types/booking/change';
 import type { Change } from '#lib/booking/moves';
+import { newId } from '../core/ids';
 import { found, invalid, Refusal } from '../core/refusal';
+import type { Patterns } from '../packages/write';
 import { type Schedule, type ScheduledSession, type Scope, sessionIn } from '../sessions/schedule';
 
 type Addition = Extract<SessionEdit, { kind: 'add' }>;
@@ -19,14 +21,15 @@ export function hasChangedSince(seen: ProxyOutcome['seen'], session: ScheduledSe
 }
 
 /** A request in the terms of `book`, once it is known to fit the customer's schedule as it is now. */
-export function changesOf(
+export function bookingOf(
   schedule: Schedule,
   customerId: string,
-  { visits: sessions, mainNurseId }: ScheduleChange,
-): Change[] {
+  { visits: sessions, patterns = [], mainNurseId }: ScheduleChange,
+): { changes: Change[]; patterns: Patterns } {
   found(schedule.customers.get(customerId));
   refuseIfOutdated(schedule, sessions);
   refuseIfMadeUpTwice(schedule, sessions);
+  const newPackageId = newId();
   const changes = sessions.map((session, index): Change => {
     if (session.kind === 'cancel') return session;
     if (session.kind === 'update')
@@ -36,11 +39,21 @@ export function changesOf(
       customerId,
       nurseId: session.nurseId ?? null,
       startAt: Date.parse(session.startAt),
-      packageId: packageOf(schedule, session, index),
+      packageId: packageOf(schedule, session, index) ?? newPackageId,
     };
   });
-  if (mainNurseId === undefined) return changes;
-  return [...changes, { kind: 'main_nurse', customerId, nurseId: mainNurseId }];
+  if (mainNurseId !== undefined)
+    changes.push({ kind: 'main_nurse', customerId, nurseId: mainNurseId });
+  const byPackage = patterns.map(({ packageId, ...pattern }, index) => {
+    refuseIfForeign(schedule, packageId, `patterns.${index}.packageId`);
+    return [packageId ?? newPackageId, pattern] as const;
+  });
+  return { changes, patterns: new Map(byPackage) };
+}
+
+function refuseIfForeign(schedule: Schedule, packageId: string | undefined, field: string): void {
+  if (packageId && !schedule.sessions.some((session) => session.packageId === packageId))
+    throw invalid(field, 'invalid');
 }
 
 function refuseIfOutdated(schedule: Schedule, sessions: readonly SessionEdit[]): void {
@@ -67,7 +80,6 @@ function refuseIfMadeUpTwice(schedule: Schedule, sessions: readonly SessionEdit[
 function packageOf(schedule: Schedule, session: Addition, index: number): string | undefined {
   const { makeUpFor, packageId } = session;
   if (makeUpFor) return sessionIn(schedule, makeUpFor).packageId;
-  if (packageId && !schedule.sessions.some((session) => session.packageId === packageId))
-    throw invalid(`visits.${index}.packageId`, 'invalid');
+  refuseIfForeign(schedule, packageId, `visits.${index}.packageId`);
   return packageId;
 }

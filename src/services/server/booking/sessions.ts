@@ -1,6 +1,6 @@
 import type { Change } from '#lib/booking/moves';
+import { distinct } from '#lib/core/collections';
 import type { Context } from '../core/context';
-import { found } from '../core/refusal';
 import { command } from '../core/use-case';
 import { toSession } from '../sessions/present';
 import { readSession, selectSessions } from '../sessions/read';
@@ -24,12 +24,13 @@ export const addSessions = command('addSessions', {
         nurseId,
       })),
     );
-    return found(moves[0]).after.packageId;
+    // A booking of several services makes a package of each.
+    return distinct(moves.map((move) => move.after.packageId)).join();
   },
-  async answer(context, packageId, { params }) {
+  async answer(context, packageIds, { params }) {
     const rows = await selectSessions(context)
       .where('customerId', '=', params.id)
-      .where('packageId', '=', packageId)
+      .where('packageId', 'in', packageIds.split(','))
       .orderBy('startAt')
       .execute();
     return { items: rows.map(toSession), nextCursor: null };

@@ -4,12 +4,14 @@ import { MigratedPast } from './errors';
 import * as firstRelease from './migrations/0001-first-release/index';
 import * as deviceLanguage from './migrations/0002-device-language';
 import * as careRecord from './migrations/0004-care-record';
+import * as packages from './migrations/0005-packages/index';
 
 /** In order. A released migration never changes: a later one follows it. */
 export const migrations: Record<string, Migration> = {
   '0001-first-release': firstRelease,
   '0002-device-language': deviceLanguage,
   '0004-care-record': careRecord,
+  '0005-packages': packages,
 };
 
 /** The database's format version: how many migrations it has had. */

@@ -6,6 +6,7 @@ import { Download, useCase } from '../core/use-case';
 import { readCustomer } from '../customers/read';
 import { fromJson } from '../database/columns';
 import { inTransaction } from '../database/transaction';
+import { toPackage } from '../packages/read';
 import { toSession } from '../sessions/present';
 import { selectSessions } from '../sessions/read';
 
@@ -18,6 +19,12 @@ async function recordsOf(
   const sessions = await selectSessions(context)
     .where('customerId', '=', id)
     .orderBy('startAt')
+    .execute();
+  const packages = await db
+    .selectFrom('packages')
+    .selectAll()
+    .where('customerId', '=', id)
+    .orderBy('createdAt')
     .execute();
   const alerts = await db
     .selectFrom('alerts')
@@ -45,6 +52,7 @@ async function recordsOf(
     .execute();
   const records = {
     customer: Customer.parse(customer),
+    packages: packages.map(toPackage),
     sessions: sessions.map(toSession),
     alerts: alerts.map(({ sessionId, level, findings, raisedAt, acknowledgementNote }) => ({
       sessionId,

@@ -6,6 +6,7 @@ import type { CustomerTables } from './customers';
 import type { HeldReportTables } from './held-reports';
 import type { LeaveTables } from './leave';
 import type { NurseTables } from './nurses';
+import type { PackageTables } from './packages';
 import type { PhotoTables } from './photos';
 import type { PushTables } from './push';
 import type { SessionTables } from './sessions';
@@ -20,6 +21,7 @@ export interface Tables
     HeldReportTables,
     LeaveTables,
     NurseTables,
+    PackageTables,
     PhotoTables,
     PushTables,
     SessionTables {}

@@ -1,0 +1,18 @@
+import type { Selectable } from 'kysely';
+import type { ServiceType } from '#types/sessions/service';
+import type { Json, Moment } from '../columns';
+
+export interface PackageTables {
+  packages: {
+    id: string;
+    customerId: string;
+    service: ServiceType;
+    weekdays: Json<number[]>;
+    time: string;
+    durationMin: number;
+    count: number;
+    createdAt: Moment;
+  };
+}
+
+export type PackageRow = Selectable<PackageTables['packages']>;
