@@ -56,7 +56,7 @@ test('the next visit is on top, one tap from a call, directions and Start, and t
   await button(page, 'Lưu và hoàn thành').click();
 
   await expect(next).toContainText('Đỗ Mỹ Linh');
-  await expect(link(page, /Trần Thu Hà/).first()).toContainText('Đã hoàn thành');
+  await expect(link(page, /Trần Thu Hà/).first()).toHaveAccessibleName(/Đã hoàn thành/);
   expect(await tapsOn(page)).toBe(3);
   await expect
     .poll(() => nurse.call('getSession', { params: sessions[0] }))
@@ -86,10 +86,10 @@ for (const [language, sunday, monday, nextWeek] of [
     });
     const day = (name) => page.getByRole('region', { name });
 
-    await expect(day(sunday).getByRole('link')).toContainText('23:30');
+    await expect(day(sunday).getByRole('link')).toHaveAccessibleName(/23:30/);
     await expect(day(monday)).toHaveCount(0);
     await button(page, nextWeek).click();
-    await expect(day(monday).getByRole('link')).toContainText('06:30');
+    await expect(day(monday).getByRole('link')).toHaveAccessibleName(/06:30/);
     await expect(day(sunday)).toHaveCount(0);
   });
 }
@@ -174,6 +174,7 @@ test('pulling the schedule down fetches what is new, and Week shows it from the 
   for (let y = 220; y <= 600; y += 20) await finger('touchMove', y);
   await finger('touchEnd');
   await link(page, /15:00 16:00/).scrollIntoViewIfNeeded();
+  await expect(page.locator('app-week-strip .today .dots > span')).toHaveCount(6);
 
   await page.locator('ion-segment-button', { hasText: 'Tuần' }).click();
   await expect(heading(page, 'Tuần này')).toBeVisible();

@@ -85,7 +85,7 @@ test('twins have their own readings, warning and curves, and no birth weight is 
   await expect(first).toContainText('trẻ sinh đủ tháng');
   await expect(second.getByRole('img', { name: 'Biểu đồ cân nặng' })).toBeVisible();
   await expect(second).toContainText('Cần giới tính và ngày sinh');
-  await second.getByText('Bảng số đo').click();
+  await button(second, 'Bảng số đo').click();
   await expect(second.getByRole('row')).toHaveText([/Ngày/, /05\/01\s*2\.100\s*38,2/]);
   await expectAccessible(page);
   await expect.poll(stored).toMatchObject({
@@ -111,7 +111,7 @@ test('a night with an elderly patient shows on both days and has no baby fields'
 
   await setTime(at('2027-01-31 19:00'));
   const page = await open(nurse, '/nurse/schedule?day=2027-02-01');
-  await expect(link(page, /Lê Văn Tín/)).toContainText('Ca đêm, từ CN 31/01');
+  await expect(link(page, /Lê Văn Tín/)).toHaveAccessibleName(/Ca đêm, từ CN 31\/01/);
   await button(page, 'Về hôm nay').click();
   await button(page, 'Bắt đầu').click();
   await expect(link(page, 'Hoàn thành')).toBeVisible();
@@ -125,7 +125,7 @@ test('a night with an elderly patient shows on both days and has no baby fields'
   await expect(page.getByRole('alert')).toHaveText('Hãy nhập ghi chú chăm sóc.');
   await box(page, 'Ghi chú chăm sóc').fill('Ông ngủ được');
   await button(page, 'Lưu và hoàn thành').click();
-  await expect(link(page, /Lê Văn Tín/)).toContainText('Đã hoàn thành');
+  await expect(link(page, /Lê Văn Tín/)).toHaveAccessibleName(/Đã hoàn thành/);
 });
 
 test('kilograms get a hint, a reading out of range moves to the issues, and a restart loses nothing', async ({
@@ -142,7 +142,7 @@ test('kilograms get a hint, a reading out of range moves to the issues, and a re
   await expect(box(page, 'Thân nhiệt')).toHaveAccessibleDescription(/34,0 đến 42,0/);
   await box(page, 'Cân nặng').fill('3 200');
   await page.getByRole('button', { name: 'ghi vào Vấn đề khác' }).click();
-  await page.getByRole('checkbox', { name: 'Bú kém' }).check();
+  await page.getByRole('checkbox', { name: 'Bú kém' }).click();
   await expect(page.getByRole('alert')).toContainText('Bé: bú kém');
 
   await page.reload();

@@ -16,7 +16,7 @@ test('Customer finished', async ({ company, open, setTime }) => {
   await button(page, 'Lưu và hoàn thành').click();
   await tab(page, 'Khách hàng').click();
   await expect(shown(page, 'Chưa có khách nào ở đây')).toBeVisible();
-  await page.getByRole('radio', { name: 'Đã kết thúc' }).click();
+  await tab(page, 'Đã kết thúc').click();
   await link(page, /Trần Thu Hà/).click();
   await expect(shown(page, 'Hồ sơ chỉ để xem')).toBeVisible();
 
@@ -47,7 +47,7 @@ test('Đặng Thị Huệ is found however her name is typed, and by her last di
       await page.getByRole('searchbox').fill('nobody');
       await expect(rows).toHaveCount(0);
       await page.getByRole('searchbox').fill(typed);
-      await expect(rows).toHaveText([/Đặng Thị Huệ/]);
+      await expect(rows).toHaveAccessibleName(/Đặng Thị Huệ/);
     }
   }
 });
@@ -69,5 +69,25 @@ test('a family that finished months ago is still found, with its visits', async 
   await page.getByRole('searchbox').fill('thu ha');
   await link(page, /Trần Thu Hà/).click();
 
-  await expect(link(page, /T3 01\/09 · 09:00/)).toContainText('3.240 g');
+  await expect(link(page, /T3 01\/09.* · 09:00.*3\.240 g/)).toBeVisible();
+});
+
+test('a long list of customers is drawn a part at a time, and search looks through it all', async ({
+  company,
+  open,
+}) => {
+  const nurse = await company.addNurse();
+  for (let day = 10; day < 30; day++) {
+    const sessions = [newSession(`2027-01-${day} 09:00`)];
+    await company.addCustomer({ nurse, sessions, motherName: `Lê Mai${day}` });
+  }
+  const page = await open(nurse, '/nurse/customers', { screen: 'small' });
+  const rows = link(page, /Lê Mai/);
+  await expect(rows).toHaveCount(12);
+
+  await page.getByRole('searchbox').fill('mai29');
+  await expect(rows).toHaveCount(1);
+  await page.getByRole('searchbox').fill('');
+  await rows.nth(11).scrollIntoViewIfNeeded();
+  await expect(rows).toHaveCount(20);
 });

@@ -1,3 +1,5 @@
+import { jpeg } from '#tests/support/photos';
+import { chooseFile } from '../applications/steps';
 import { box, button, link, shown } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
@@ -38,4 +40,20 @@ test('a newly contracted nurse is asked to check her profile until she has', asy
   await expect(page.getByRole('heading', { name: 'Hôm nay', exact: true })).toBeVisible();
   await expect(link(page, 'Kiểm tra hồ sơ')).toHaveCount(0);
   expect((await nurse.call('getProfile')).confirmed).toBe(true);
+});
+
+test('she removes her photo', async ({ company, open }) => {
+  const nurse = await company.addNurse();
+  const photoUrl = async () => (await nurse.call('getProfile')).photoUrl;
+  const page = await open(nurse, '/nurse/profile/edit');
+  await chooseFile(page, await jpeg());
+  await expect(button(page, 'Bỏ ảnh')).toBeVisible();
+  await button(page, 'Lưu').click();
+  await expect.poll(photoUrl).not.toBeNull();
+
+  await link(page, 'Sửa hồ sơ').click();
+  await button(page, 'Bỏ ảnh').click();
+  await button(page, 'Lưu').click();
+
+  await expect.poll(photoUrl).toBeNull();
 });

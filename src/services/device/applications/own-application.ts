@@ -19,19 +19,13 @@ export class OwnApplication {
   private readonly account = inject(Account);
   private readonly storage = inject(DeviceStorage);
 
-  /** Null if the applicant has not applied. */
-  async load(): Promise<Application | null> {
-    try {
-      return await this.fetch();
-    } catch (error) {
-      const offline = error instanceof ApiFailure && error.kind === 'offline';
-      const kept = offline && (await this.storage.get<Kept>(KEY));
-      if (!kept) throw error;
-      return kept.application;
-    }
+  /** Undefined if the phone has no copy. */
+  async saved(): Promise<Application | null | undefined> {
+    return (await this.storage.get<Kept>(KEY))?.application;
   }
 
-  private async fetch(): Promise<Application | null> {
+  /** Null if the applicant has not applied. */
+  async load(): Promise<Application | null> {
     const token = this.account.token();
     const application = await this.api.call(getMyApplication).catch((error: unknown) => {
       if (error instanceof ApiFailure && error.code === 'not_found') return null;

@@ -3,7 +3,6 @@ import { getMyMonth } from '#types/contract/work';
 import type { NurseMonth } from '#types/work/work-summary';
 import { Account } from '../accounts/account';
 import { Api } from '../api/api';
-import { ApiFailure } from '../api/api-failure';
 import { Clock } from '../core/clock';
 import { DeviceStorage } from '../platform/device-storage';
 
@@ -12,7 +11,7 @@ export interface OwnMonth extends NurseMonth {
   savedAt?: number;
 }
 
-/** A nurse's month from the server or, without a signal, as she last saw it. */
+/** A nurse's month from the server, and the copy of the one that she saw last. */
 @Injectable({ providedIn: 'root' })
 export class OwnWork {
   private readonly api = inject(Api);
@@ -20,18 +19,20 @@ export class OwnWork {
   private readonly clock = inject(Clock);
   private readonly storage = inject(DeviceStorage);
 
+  async saved(month: string): Promise<OwnMonth | undefined> {
+    const saved = await this.storage.get<OwnMonth>(this.key());
+    return saved?.month === month ? saved : undefined;
+  }
+
   async load(month: string): Promise<OwnMonth> {
-    const key = `cache.work.${this.account.id()}`;
-    try {
-      const work = await this.api.call(getMyMonth, { query: { month } });
-      // A full phone only does without the copy.
-      await this.storage.set(key, { ...work, savedAt: this.clock.time() }).catch(() => undefined);
-      return work;
-    } catch (error) {
-      const isUnreachable = error instanceof ApiFailure && error.kind !== 'refused';
-      const saved = isUnreachable ? await this.storage.get<OwnMonth>(key) : null;
-      if (saved?.month !== month) throw error;
-      return saved;
-    }
+    const key = this.key();
+    const work = await this.api.call(getMyMonth, { query: { month } });
+    // A full phone only does without the copy.
+    await this.storage.set(key, { ...work, savedAt: this.clock.time() }).catch(() => undefined);
+    return work;
+  }
+
+  private key(): string {
+    return `cache.work.${this.account.id()}`;
   }
 }

@@ -1,7 +1,11 @@
 <app-page [heading]="t().heading" [back]="statusPage">
   @let fields = form.controls;
   @if (base() === undefined) {
-    <app-load-state [loader]="loader" />
+    @if (loader.loading()) {
+      <app-skeleton />
+    } @else {
+      <app-load-state [loader]="loader" />
+    }
   }
   <form [appForm]="saving" [hidden]="base() === undefined">
     <h2 class="title">{{ t().aboutYou }}</h2>
@@ -11,13 +15,7 @@
       [control]="fields.fullName"
       [label]="terms().fullName"
     />
-    <app-text-field
-      kind="date"
-      autocomplete="bday"
-      [control]="fields.dob"
-      [label]="terms().dob"
-      [max]="latestBirthDay()"
-    />
+    <app-date-field [control]="fields.dob" [label]="terms().dob" [max]="latestBirthDay()" />
     <app-text-field
       kind="phone"
       autocomplete="tel"

@@ -25,10 +25,12 @@ import { OwnApplication } from '#services/device/applications/own-application';
 import { Clock } from '#services/device/core/clock';
 import { CheckboxField } from '#interfaces/app/ui/fields/checkbox-field';
 import { ChipsField } from '#interfaces/app/ui/fields/chips-field';
+import { DateField } from '#interfaces/app/ui/fields/date-field';
 import { injectFormValue } from '#interfaces/app/ui/fields/field';
 import { TextField } from '#interfaces/app/ui/fields/text-field';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
-import { injectLoader } from '#interfaces/app/ui/loading/loader';
+import { injectSavedFirst } from '#interfaces/app/ui/loading/saved-first';
+import { Skeleton } from '#interfaces/app/ui/loading/skeleton';
 import { Toasts } from '#interfaces/app/ui/overlays/toasts';
 import { Navigation } from '#interfaces/app/ui/page/navigation';
 import { Page } from '#interfaces/app/ui/page/page';
@@ -56,11 +58,13 @@ const STATUS_PAGE = '/applicant/status';
   imports: [
     CheckboxField,
     ChipsField,
+    DateField,
     DistrictField,
     Form,
     LoadState,
     Page,
     PhotoUploadField,
+    Skeleton,
     SubmitButton,
     TextField,
   ],
@@ -87,7 +91,10 @@ export class FormPage {
   );
   protected readonly services = computed(() => choicesOf(serviceTypes, this.trade().services));
 
-  protected readonly loader = injectLoader(() => this.own.load());
+  protected readonly loader = injectSavedFirst(
+    () => this.own.saved(),
+    () => this.own.load(),
+  );
   /** What the form was filled from. A later load must not touch what the applicant is typing. */
   protected readonly base = signal<Application | null | undefined>(undefined);
   protected readonly editing = computed(() => this.base()?.status === 'submitted');
@@ -113,7 +120,8 @@ export class FormPage {
   constructor() {
     effect(() => {
       const application = this.loader.value();
-      if (application !== undefined && this.base() === undefined)
+      // The phone's copy may be out of date, so it fills the form only if the server cannot.
+      if (application !== undefined && !this.loader.loading() && this.base() === undefined)
         untracked(() => this.fill(application));
     });
   }

@@ -1,8 +1,8 @@
 @let application = loader.value();
 <app-page [heading]="t().heading" [back]="back()" [refresh]="loader">
-  <a actions class="button plain icon" routerLink="/account" [attr.aria-label]="t().account">
-    <app-icon name="person" />
-  </a>
+  <ion-button fill="clear" actions routerLink="/account" [attr.aria-label]="t().account">
+    <ion-icon slot="icon-only" name="person" />
+  </ion-button>
   <app-load-state [loader]="loader" />
 
   @if (application === null) {
@@ -21,14 +21,14 @@
     </div>
 
     @if (application.status === 'rejected') {
-      <div class="card stack">
+      <ion-card class="stack">
         <p class="strong">{{ t().rejected }}</p>
         <div class="panel tone-grey">
           <p class="small toned">{{ terms().reason }}</p>
           <p class="typed">{{ application.rejectReason }}</p>
         </div>
         <p class="muted">{{ t().againHint }}</p>
-      </div>
+      </ion-card>
     } @else {
       <app-step-tracker [application]="application">
         @if (application.status === 'interview_scheduled') {
@@ -37,10 +37,10 @@
               application.interviewMode === 'office' && application.interviewLocation;
               as address
             ) {
-              <a
-                class="button outline"
-                [appDirections]="{ address, district: '', lat: null, lng: null }"
-              ></a>
+              <app-directions-button
+                [to]="{ address, district: '', lat: null, lng: null }"
+                look="outline"
+              />
             }
           </app-interview-panel>
         } @else {
@@ -52,30 +52,35 @@
     @if (application.status !== 'rejected') {
       <app-notifications-banner />
     }
-    <details class="card">
-      <summary>{{ t().answers }}</summary>
-      <div class="stack">
-        <app-application-answers [application]="application" />
-        @if (application.degreeImageUrl; as url) {
-          @defer (on viewport) {
-            <app-photo [src]="url" [label]="terms().degree" />
-          } @placeholder {
-            <div></div>
+    <ion-accordion-group
+      ><ion-accordion value="open"
+        ><ion-item slot="header"
+          ><ion-label>{{ t().answers }}</ion-label></ion-item
+        >
+        <div slot="content" class="stack">
+          <app-application-answers [application]="application" />
+          @if (application.degreeImageUrl; as url) {
+            @defer (on viewport) {
+              <app-photo [src]="url" [label]="terms().degree" />
+            } @placeholder {
+              <div></div>
+            }
           }
-        }
-      </div>
-    </details>
+        </div> </ion-accordion
+    ></ion-accordion-group>
     @if (mayEdit(application.status)) {
-      <a class="button" routerLink="/applicant/form"><app-icon name="edit" /> {{ t().edit }}</a>
+      <ion-button routerLink="/applicant/form"
+        ><ion-icon slot="start" name="edit" /> {{ t().edit }}</ion-button
+      >
     }
   }
-  <a class="button" [appCall]="officePhone()">{{ actions().callOffice }}</a>
+  <app-call-button [phone]="officePhone()">{{ actions().callOffice }}</app-call-button>
 
   @if (application === null) {
-    <a footer class="button main" routerLink="/applicant/form">{{
+    <ion-button footer class="main" routerLink="/applicant/form">{{
       draft.value() ? t().resume : t().apply
-    }}</a>
+    }}</ion-button>
   } @else if (application?.status === 'rejected') {
-    <a footer class="button main" routerLink="/applicant/form">{{ t().applyAgain }}</a>
+    <ion-button footer class="main" routerLink="/applicant/form">{{ t().applyAgain }}</ion-button>
   }
 </app-page>

@@ -1,5 +1,12 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonAccordion } from '@ionic/angular/ion-accordion';
+import { IonAccordionGroup } from '@ionic/angular/ion-accordion-group';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { statusMessages } from '#shared/messages/applications/status';
 import { hiringMessages } from '#shared/messages/applications/terms';
 import { actionMessages } from '#shared/messages/core/actions';
@@ -15,9 +22,10 @@ import { InterviewPanel } from '#interfaces/app/ui/applications/interview-panel'
 import { StepTracker } from '#interfaces/app/ui/applications/step-tracker';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
+import { injectSavedFirst } from '#interfaces/app/ui/loading/saved-first';
 import { Page } from '#interfaces/app/ui/page/page';
-import { CallLink } from '#interfaces/app/ui/parts/call-link';
-import { DirectionsLink } from '#interfaces/app/ui/parts/directions-link';
+import { CallButton } from '#interfaces/app/ui/parts/call-button';
+import { DirectionsButton } from '#interfaces/app/ui/parts/directions-button';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Photo } from '#interfaces/app/ui/photos/photo';
 import { NotificationsBanner } from '#interfaces/app/ui/push/notifications-banner';
@@ -29,10 +37,17 @@ import { draftNameFor } from './application-form';
   imports: [
     ApplicationAnswers,
     ApplicationBadge,
-    CallLink,
-    DirectionsLink,
+    CallButton,
+    DirectionsButton,
     Icon,
     InterviewPanel,
+    IonAccordion,
+    IonAccordionGroup,
+    IonButton,
+    IonCard,
+    IonItem,
+    IonLabel,
+    IonRouterLink,
     LoadState,
     NotificationsBanner,
     Page,
@@ -56,7 +71,11 @@ export class StatusPage {
   /** A former nurse comes here from her own first screen. */
   protected readonly back = computed(() => (this.me()?.role === 'nurse' ? '/' : undefined));
 
-  protected readonly loader = injectLoader(() => this.own.load(), { everyMs: USUAL_POLL_MS });
+  protected readonly loader = injectSavedFirst(
+    () => this.own.saved(),
+    () => this.own.load(),
+    { everyMs: USUAL_POLL_MS },
+  );
   protected readonly draft = injectLoader(() => this.drafts.read(draftNameFor(null)));
   protected readonly step = computed(() => {
     const application = this.loader.value();

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { actionMessages } from '#shared/messages/core/actions';
 import { stateMessages } from '#shared/messages/core/states';
 import { sessionMessages } from '#shared/messages/sessions/own';
@@ -11,7 +12,7 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 /** Stands in for a screen until the phone has an agenda to show. */
 @Component({
   selector: 'app-agenda-gate',
-  imports: [EmptyState, Skeleton],
+  imports: [EmptyState, IonButton, Skeleton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (agenda.state() === 'loading') {
@@ -25,14 +26,9 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
         [heading]="locked ? t().locked : states().loadFailed"
         [text]="locked ? t().lockedHint : states().noConnection"
       >
-        <button
-          type="button"
-          class="button primary"
-          [attr.aria-busy]="retry.busy()"
-          (click)="retry.run()"
-        >
+        <ion-button class="primary" [attr.aria-busy]="retry.busy()" (click)="retry.run()">
           {{ actions().retry }}
-        </button>
+        </ion-button>
       </app-empty>
     }
   `,

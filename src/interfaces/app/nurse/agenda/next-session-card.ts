@@ -1,5 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { scheduleMessages } from '#shared/messages/agenda/schedule';
 import { sessionMessages } from '#shared/messages/sessions/own';
 import type { AgendaSession } from '#lib/agenda/view';
@@ -11,7 +14,6 @@ import { MINUTE } from '#lib/time/vietnam-time';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { Clock } from '#services/device/core/clock';
 import { Badge } from '#interfaces/app/ui/parts/badge';
-import { Icon } from '#interfaces/app/ui/parts/icon';
 import { AddressPipe } from '#interfaces/app/ui/text/address-pipe';
 import { SpanPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
@@ -28,31 +30,32 @@ import { SessionNumberBadge } from '../sessions/session-number';
     AddressPipe,
     Badge,
     ContactButtons,
-    Icon,
+    IonCard,
+    IonItem,
+    IonRouterLink,
     RouterLink,
     ServicePipe,
-    SpanPipe,
-    SyncBadge,
     SessionAction,
     SessionNumberBadge,
+    SpanPipe,
+    SyncBadge,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'card featured stack', role: 'region', '[attr.aria-label]': 't().nextSession' },
+  host: { role: 'region', '[attr.aria-label]': 't().nextSession' },
   templateUrl: './next-session-card.html',
   styles: `
-    :host {
+    ion-card {
       gap: 8px;
       padding-block: 12px 14px;
     }
-    .summary {
-      display: flex;
-      align-items: center;
-      gap: 8px;
+    ion-item {
+      --padding-start: 8px;
+      --inner-padding-end: 4px;
+      --border-radius: var(--radius-sm);
       margin: -4px -8px 0;
-      padding: 4px 8px;
-      border-radius: var(--radius-sm);
-      color: inherit;
-      text-decoration: none;
+    }
+    ion-item::part(container) {
+      padding-block: 4px;
     }
   `,
 })

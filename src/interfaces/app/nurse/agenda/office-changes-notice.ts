@@ -1,6 +1,9 @@
-import { NgTemplateOutlet } from '@angular/common';
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { scheduleMessages } from '#shared/messages/agenda/schedule';
 import { termMessages } from '#shared/messages/core/terms';
 import { type OfficeChange, officeChanges } from '#lib/agenda/office-changes';
@@ -16,31 +19,26 @@ const SEEN_KEY = 'cache.changesSeenAt';
 /** What the office has changed, until the nurse says that she has seen it. */
 @Component({
   selector: 'app-office-changes',
-  imports: [NgTemplateOutlet, Notice, RouterLink],
+  imports: [IonButton, IonItem, IonLabel, IonRouterLink, Notice, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (lines().length > 0) {
       <app-notice compact tone="blue" icon="swap" [heading]="t().changes">
-        <ul class="changes">
-          @for (line of lines(); track $index) {
-            <li>
-              <ng-template #words>
-                <span class="what">{{ line.what }}</span>
-                <span class="small">{{ line.when }}</span>
-              </ng-template>
-              @if (line.sessionId) {
-                <a [routerLink]="['/nurse/sessions', line.sessionId]">
-                  <ng-container [ngTemplateOutlet]="words" />
-                </a>
-              } @else {
-                <p><ng-container [ngTemplateOutlet]="words" /></p>
-              }
-            </li>
-          }
-        </ul>
-        <button action type="button" class="button" (click)="dismiss()">
+        @for (line of lines(); track $index) {
+          <ion-item
+            lines="none"
+            [detail]="false"
+            [routerLink]="line.sessionId ? ['/nurse/sessions', line.sessionId] : null"
+          >
+            <ion-label
+              ><span class="what">{{ line.what }}</span>
+              <p>{{ line.when }}</p></ion-label
+            >
+          </ion-item>
+        }
+        <ion-button action (click)="dismiss()">
           {{ t().changesSeen }}
-        </button>
+        </ion-button>
       </app-notice>
     }
   `,
@@ -48,14 +46,14 @@ const SEEN_KEY = 'cache.changesSeenAt';
     :host {
       display: contents;
     }
-    li > * {
-      display: flex;
-      flex-direction: column;
-      justify-content: center;
-      min-height: var(--target);
-      padding-top: 4px;
-      color: var(--text);
-      text-decoration: none;
+    ion-item {
+      --background: transparent;
+      --min-height: var(--target);
+      --padding-start: 0;
+      --inner-padding-end: 0;
+    }
+    ion-item::part(container) {
+      padding-block: 4px 0;
     }
     .what {
       font-weight: 600;

@@ -12,5 +12,6 @@
 }
 
 .views {
+  --text-sm: min(0.875rem, 20px);
   min-height: var(--target);
 }

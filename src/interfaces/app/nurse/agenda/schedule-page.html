@@ -2,30 +2,25 @@
   <div actions class="views">
     <!-- Ionic's segment is slow to start, and her next session must not wait for it. -->
     @defer (on idle) {
-      <app-view-switch [view]="shownView()" (viewChange)="show(chosenDay(), $event)" />
+      <app-segment
+        [label]="t().view"
+        [choices]="views()"
+        [value]="shownView()"
+        (valueChange)="show(chosenDay(), $event)"
+      />
     }
   </div>
   @if (byWeek()) {
     <div toolbar class="stepper">
-      <button
-        type="button"
-        class="button outline icon"
-        [attr.aria-label]="t().previousWeek"
-        (click)="show(step(-1))"
-      >
-        <app-icon name="back" />
-      </button>
+      <ion-button fill="outline" [attr.aria-label]="t().previousWeek" (click)="show(step(-1))">
+        <ion-icon slot="icon-only" name="back" />
+      </ion-button>
       <p class="strong">
         {{ week.days()[0]?.day | day: 'dayMonth' }} – {{ week.days()[6]?.day | day: 'date' }}
       </p>
-      <button
-        type="button"
-        class="button outline icon"
-        [attr.aria-label]="t().nextWeek"
-        (click)="show(step(1))"
-      >
-        <app-icon name="forward" />
-      </button>
+      <ion-button fill="outline" [attr.aria-label]="t().nextWeek" (click)="show(step(1))">
+        <ion-icon slot="icon-only" name="forward" />
+      </ion-button>
     </div>
   } @else {
     <app-week-strip toolbar [days]="week.days()" [chosen]="chosenDay()" (picked)="show($event)" />
@@ -64,20 +59,20 @@
           [heading]="t().noSessions(heading())"
           [text]="t().noSessionsHint"
         >
-          <a class="button" routerLink="/nurse/offers">{{ t().seeOffers }}</a>
+          <ion-button routerLink="/nurse/offers">{{ t().seeOffers }}</ion-button>
         </app-empty>
       }
       <div class="stepper">
-        <button type="button" class="button plain" (click)="show(step(-1))">
-          <app-icon name="back" /> {{ step(-1) | day }}
-        </button>
-        <button type="button" class="button plain" (click)="show(step(1))">
-          {{ step(1) | day }} <app-icon name="forward" />
-        </button>
+        <ion-button fill="clear" (click)="show(step(-1))">
+          <ion-icon slot="start" name="back" /> {{ step(-1) | day }}
+        </ion-button>
+        <ion-button fill="clear" (click)="show(step(1))">
+          {{ step(1) | day }} <ion-icon slot="end" name="forward" />
+        </ion-button>
       </div>
     }
     @if (!showsToday()) {
-      <button type="button" class="button" (click)="show(today())">{{ t().backToToday }}</button>
+      <ion-button (click)="show(today())">{{ t().backToToday }}</ion-button>
     }
 
     @if (unreported().length > 0) {

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { Router, RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { Day } from '#types/core/fields';
 import { scheduleMessages } from '#shared/messages/agenda/schedule';
 import { nextSession, unreportedSessions } from '#lib/agenda/next-session';
@@ -12,8 +14,10 @@ import { Clock } from '#services/device/core/clock';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { Page } from '#interfaces/app/ui/page/page';
+import { choicesOf } from '#interfaces/app/ui/parts/choice';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Notice } from '#interfaces/app/ui/parts/notice';
+import { Segment } from '#interfaces/app/ui/parts/segment';
 import { NotificationsBanner } from '#interfaces/app/ui/push/notifications-banner';
 import { DayPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
@@ -25,19 +29,23 @@ import { AgendaGate } from './agenda-gate';
 import { NextSessionCard } from './next-session-card';
 import { OfficeChangesNotice } from './office-changes-notice';
 import { injectAgendaRefresh } from './records';
-import { type View, ViewSwitch } from './view-switch';
 import { injectWeek } from './week';
 import { WeekDay } from './week-day';
 import { WeekStrip } from './week-strip';
+
+type View = 'day' | 'week';
 
 @Component({
   selector: 'app-schedule-page',
   imports: [
     AgendaGate,
+    BriefSessionRow,
     ConfirmProfileNotice,
     DayPipe,
     EmptyState,
     Icon,
+    IonButton,
+    IonRouterLink,
     LoadState,
     NextSessionCard,
     Notice,
@@ -47,8 +55,7 @@ import { WeekStrip } from './week-strip';
     RouterLink,
     SyncStatus,
     UrgentOutcomes,
-    ViewSwitch,
-    BriefSessionRow,
+    Segment,
     WeekDay,
     WeekStrip,
   ],
@@ -71,6 +78,9 @@ export class SchedulePage {
   protected readonly today = this.clock.today;
   protected readonly startDayOf = startDayOf;
   protected readonly shownView = computed((): View => (this.view() === 'week' ? 'week' : 'day'));
+  protected readonly views = computed(() =>
+    choicesOf<View>(['day', 'week'], { day: this.t().day, week: this.t().week }),
+  );
   protected readonly byWeek = computed(() => this.shownView() === 'week');
   protected readonly chosenDay = computed(() => Day.safeParse(this.day()).data ?? this.today());
   protected readonly week = injectWeek(this.chosenDay);

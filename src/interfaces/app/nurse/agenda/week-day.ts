@@ -6,6 +6,7 @@ import {
   input,
   linkedSignal,
 } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { scheduleMessages } from '#shared/messages/agenda/schedule';
 import { Clock } from '#services/device/core/clock';
 import { Icon } from '#interfaces/app/ui/parts/icon';
@@ -18,16 +19,15 @@ import type { ScheduleDay } from './week';
 /** One day of the week view. Days that are over start folded, so that today is near the top. */
 @Component({
   selector: 'app-week-day',
-  imports: [DayPipe, Icon, BriefSessionRow],
+  imports: [BriefSessionRow, DayPipe, Icon, IonButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack', role: 'region', '[attr.aria-labelledby]': 'headingId' },
   template: `
     @let day = shown().day;
     @let sessions = shown().sessions;
     <h2>
-      <button
-        type="button"
-        class="pressable"
+      <ion-button
+        fill="clear"
         [disabled]="sessions.length === 0"
         [attr.aria-expanded]="sessions.length > 0 ? open() : null"
         (click)="open.set(!open())"
@@ -37,9 +37,9 @@ import type { ScheduleDay } from './week';
         }}</span>
         <span class="small muted">{{ summary() }}</span>
         @if (sessions.length > 0) {
-          <app-icon class="small muted" name="down" [class.open]="open()" />
+          <ion-icon slot="end" class="small muted" name="down" [class.open]="open()" />
         }
-      </button>
+      </ion-button>
     </h2>
     @if (open()) {
       @for (session of sessions; track session.id) {
@@ -51,17 +51,15 @@ import type { ScheduleDay } from './week';
     :host {
       gap: 8px;
     }
-    button {
-      display: flex;
-      align-items: center;
-      gap: 6px;
+    ion-button {
+      --color: var(--text);
+      --padding-start: 4px;
+      --padding-end: 4px;
       width: 100%;
-      min-height: var(--target);
       margin-block: -6px;
-      padding: 0 4px;
-      border: 0;
-      border-radius: var(--radius-sm);
-      background: none;
+      font: inherit;
+    }
+    .grow {
       text-align: start;
     }
     .small {

@@ -4,16 +4,21 @@
   margin-inline: -4px;
 }
 
-button {
-  position: relative;
+ion-button {
+  --color: var(--text);
+  --padding-start: 0;
+  --padding-end: 0;
+  --padding-top: 5px;
+  --padding-bottom: 3px;
+  min-width: 0;
+  font-weight: 400;
+}
+
+.cell {
   display: flex;
   flex-direction: column;
   align-items: center;
-  padding: 6px 0;
-  border: 0;
-  border-radius: var(--radius-sm);
-  background: none;
-  line-height: 1.25;
+  line-height: 1.2;
 }
 
 /* Seven columns cannot wrap, so their text stops growing before it would collide. */
@@ -28,27 +33,34 @@ button {
 
 .dots {
   display: flex;
-  gap: 3px;
-  height: 5px;
-  margin-top: 2px;
+  flex-wrap: wrap;
+  place-content: start center;
+  gap: 2px;
+  width: 33px;
+  height: 12px;
+  margin-top: 1px;
+  font-size: 11px;
+  font-weight: 700;
+  line-height: 1;
 }
 
 .dots > span {
   width: 5px;
+  height: 5px;
   border-radius: 50%;
   background: var(--tone);
 }
 
-[aria-current='date'] {
-  background-color: var(--teal-soft);
-  color: var(--teal);
+ion-button.today {
+  --background: var(--teal-soft);
+  --color: var(--teal);
 }
 
-[aria-pressed='true'] {
-  background-color: var(--teal);
-  color: var(--on-color);
+ion-button.chosen {
+  --background: var(--teal);
+  --color: var(--on-color);
 }
 
-[aria-pressed='true'] .dots > span {
+.chosen .dots > span {
   background: currentColor;
 }

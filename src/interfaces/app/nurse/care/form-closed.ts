@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { sessionMessages } from '#shared/messages/sessions/own';
 import type { AgendaSession } from '#lib/agenda/view';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
@@ -12,14 +14,14 @@ import type { Found } from '../agenda/records';
 /** In place of a visit's form: still loading, not found, or no longer open for that report. */
 @Component({
   selector: 'app-form-closed',
-  imports: [AgendaGate, EmptyState, LoadState, RouterLink],
+  imports: [AgendaGate, EmptyState, IonButton, IonRouterLink, LoadState, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (found().value(); as session) {
       <app-empty icon="document" tone="grey" [heading]="t().formClosed">
-        <a class="button primary" replaceUrl [routerLink]="['/nurse/sessions', session.id]">
+        <ion-button class="primary" replaceUrl [routerLink]="['/nurse/sessions', session.id]">
           {{ t().openSession }}
-        </a>
+        </ion-button>
       </app-empty>
     } @else if (agenda.state() === 'ready') {
       <app-load-state [loader]="found().fallback" />

@@ -8,7 +8,7 @@ import { Outbox } from '#services/device/outbox/outbox';
 import { textControl } from '#interfaces/app/ui/care/form/outcome-controls';
 import { NotesField } from '#interfaces/app/ui/fields/notes-field';
 import { Page } from '#interfaces/app/ui/page/page';
-import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { CallButton } from '#interfaces/app/ui/parts/call-button';
 import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
@@ -18,7 +18,7 @@ import { FormClosed } from './form-closed';
 
 @Component({
   selector: 'app-problem-page',
-  imports: [CallLink, Form, FormClosed, NotesField, Page, SubmitButton],
+  imports: [CallButton, Form, FormClosed, NotesField, Page, SubmitButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page [heading]="t().reportProblem" [subheading]="caption()" [back]="address()">
@@ -30,7 +30,9 @@ import { FormClosed } from './form-closed';
             [phrases]="words().missedPhrases"
             [hint]="t().problemHint"
           />
-          <a class="button" [appCall]="officePhone()">{{ alertWords().callCoordinator }}</a>
+          <app-call-button [phone]="officePhone()">{{
+            alertWords().callCoordinator
+          }}</app-call-button>
         </form>
       } @else {
         <app-form-closed [found]="found" />

@@ -9,14 +9,14 @@ import { DAY } from '#lib/time/vietnam-time';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { CompanyStore } from '#services/device/company/company-store';
 import { Clock } from '#services/device/core/clock';
-import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { CallButton } from '#interfaces/app/ui/parts/call-button';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 
 /** Her urgent reports of the last day that no coordinator has acknowledged yet. */
 @Component({
   selector: 'app-urgent-outcomes',
-  imports: [CallLink, Notice, RouterLink],
+  imports: [CallButton, Notice, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @for (outcome of outcomes(); track outcome.session.id) {
@@ -25,11 +25,13 @@ import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages
           outcome.session.customer?.motherName
         }}</a>
         · {{ outcome.session.sync === 'pending' ? t().unsent : t().waiting }}
-        <a action class="button primary" [appCall]="officePhone()">{{ t().callCoordinator }}</a>
+        <app-call-button action [phone]="officePhone()" look="primary">{{
+          t().callCoordinator
+        }}</app-call-button>
       </app-notice>
     }
   `,
-  styles: ':host { display: contents; } a:not(.button) { color: inherit; }',
+  styles: ':host { display: contents; } a { color: inherit; }',
 })
 export class UrgentOutcomes {
   private readonly agenda = inject(AgendaStore);

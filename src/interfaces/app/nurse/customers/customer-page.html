@@ -14,7 +14,7 @@
       <app-alert-notice [alert]="alert" [babyNames]="babyNames()" />
     }
 
-    <section class="card stack">
+    <ion-card class="stack">
       <div class="spread">
         <app-customer-badge [status]="customer.status" />
         <span class="small muted">{{
@@ -37,15 +37,15 @@
         </app-icon-line>
         <app-contact-buttons withMotorbike [customer]="customer" />
       }
-    </section>
+    </ion-card>
 
     @if (customer.notes || customer.offerNote) {
-      <section class="card stack">
+      <ion-card class="stack">
         <h2>{{ sessionWords().officeNotes }}</h2>
         @for (note of [customer.offerNote, customer.notes]; track $index) {
           <p class="typed" [hidden]="!note">{{ note }}</p>
         }
-      </section>
+      </ion-card>
     }
 
     <app-growth [customer]="customer" [sessions]="record.sessions" />

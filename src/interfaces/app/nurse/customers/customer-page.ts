@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { IonCard } from '@ionic/angular/ion-card';
 import type { Baby } from '#types/customers/customer';
 import { nurseCustomerMessages } from '#shared/messages/customers/own-list';
 import { sessionMessages } from '#shared/messages/sessions/own';
@@ -40,6 +41,7 @@ import { CustomerSessions } from './customer-sessions';
     CustomerSessions,
     Growth,
     IconLine,
+    IonCard,
     LoadState,
     Notice,
     Page,

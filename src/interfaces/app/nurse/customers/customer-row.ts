@@ -1,5 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import type { Customer } from '#types/customers/customer';
 import { termMessages } from '#shared/messages/core/terms';
 import { nurseCustomerMessages } from '#shared/messages/customers/own-list';
@@ -13,34 +16,34 @@ import { Account } from '#services/device/accounts/account';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { Clock } from '#services/device/core/clock';
 import { Disc } from '#interfaces/app/ui/parts/disc';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { CustomerBadge } from '#interfaces/app/ui/parts/status-badges';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 
 @Component({
   selector: 'app-customer-row',
-  imports: [CustomerBadge, Disc, RouterLink, Row],
+  imports: [CustomerBadge, Disc, IonItem, IonLabel, IonRouterLink, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let record = customer();
-    <a
-      appRow
-      [routerLink]="['/nurse/customers', record.id]"
-      [heading]="record.motherName"
-      [detail]="detail()"
-    >
-      <app-disc start [name]="record.motherName" [tone]="isCurrent(record) ? 'teal' : 'grey'" />
-      @if (isCurrent(record)) {
-        <span class="small spread">
-          <span class="toned">{{ next() }}</span>
-          <span class="muted numeric">{{ t().done(record.visitsDone, record.visitsTotal) }}</span>
-        </span>
-      } @else {
-        <app-customer-badge class="status" [status]="record.status" />
-      }
-    </a>
+    <ion-item [routerLink]="['/nurse/customers', record.id]" [detail]="true"
+      ><app-disc
+        slot="start"
+        [name]="record.motherName"
+        [tone]="isCurrent(record) ? 'teal' : 'grey'" /><ion-label
+        >{{ record.motherName }}
+        <p>{{ detail() }}</p>
+
+        @if (isCurrent(record)) {
+          <span class="small spread">
+            <span class="toned">{{ next() }}</span>
+            <span class="muted numeric">{{ t().done(record.visitsDone, record.visitsTotal) }}</span>
+          </span>
+        } @else {
+          <app-customer-badge class="status" [status]="record.status" />
+        }</ion-label
+    ></ion-item>
   `,
-  styles: '.status { margin-top: 2px; }',
+  styles: '.status { margin-top: 2px; } .spread { font-weight: 400; }',
 })
 export class CustomerRow {
   readonly customer = input.required<Customer>();

@@ -1,5 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { termMessages } from '#shared/messages/core/terms';
 import { nurseCustomerMessages } from '#shared/messages/customers/own-list';
 import { sessionMessages } from '#shared/messages/sessions/own';
@@ -7,35 +12,49 @@ import { sessionsAtHand } from '#lib/agenda/next-session';
 import type { AgendaSession } from '#lib/agenda/view';
 import { describeReadings } from '#lib/care/describe';
 import { allReadings } from '#lib/care/outcome';
-import { shortName } from '#lib/text/names';
 import { Account } from '#services/device/accounts/account';
-import { Row } from '#interfaces/app/ui/parts/row';
+import { inParts } from '#interfaces/app/ui/loading/in-parts';
+import { LoadMore } from '#interfaces/app/ui/loading/load-more';
 import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import type { CustomerRecord } from '../agenda/records';
 import { SessionBadges } from '../sessions/session-badges';
 
-/** All of a family's visits, with what each found and who did it if she did not. */
+const ROWS_AT_A_TIME = 30;
+
+/** All of a family's sessions, with what each found and who did it if she did not. */
 @Component({
   selector: 'app-customer-sessions',
-  imports: [DayTimePipe, RouterLink, Row, SessionBadges],
+  imports: [
+    DayTimePipe,
+    IonButton,
+    IonItem,
+    IonLabel,
+    IonList,
+    IonRouterLink,
+    LoadMore,
+    RouterLink,
+    SessionBadges,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'list' },
+  host: { class: 'stack' },
   template: `
-    @for (session of shown(); track session.id) {
-      <a
-        appRow
-        [routerLink]="['/nurse/sessions', session.id]"
-        [heading]="session.startAt | dayTime"
-        [detail]="describe(session)"
-      >
-        <app-session-badges end [session]="session" />
-      </a>
-    }
-    @if (shown().length < record().sessions.length) {
-      <button type="button" class="button plain" (click)="showsAll.set(true)">
+    <ion-list>
+      @for (session of shown.items(); track session.id) {
+        <ion-item [routerLink]="['/nurse/sessions', session.id]" [detail]="true"
+          ><ion-label
+            >{{ session.startAt | dayTime }}
+            <p>{{ describe(session) }}</p></ion-label
+          >
+          <app-session-badges [session]="session" />
+        </ion-item>
+      }
+    </ion-list>
+    <app-load-more [list]="shown" />
+    @if (listed().length < record().sessions.length) {
+      <ion-button (click)="showsAll.set(true)">
         {{ words().allSessions(record().sessions.length) }}
-      </button>
+      </ion-button>
     }
   `,
 })
@@ -49,15 +68,16 @@ export class CustomerSessions {
 
   protected readonly words = injectMessages(nurseCustomerMessages);
   protected readonly showsAll = signal(false);
-  protected readonly shown = computed(() =>
+  protected readonly listed = computed(() =>
     this.showsAll() ? this.record().sessions : sessionsAtHand(this.record().sessions),
   );
+  protected readonly shown = inParts(this.listed, ROWS_AT_A_TIME);
 
   protected describe(session: AgendaSession): string {
     const { service, nurseId, nurseName } = session;
     return [
       service !== this.record().customer.service && this.terms().shortServices[service],
-      nurseId !== this.account.id() && (nurseName ? shortName(nurseName) : this.t().unassigned),
+      nurseId !== this.account.id() && (nurseName ?? this.t().unassigned),
       ...allReadings(session).map((readings) => describeReadings(readings, this.language())),
     ]
       .filter(Boolean)

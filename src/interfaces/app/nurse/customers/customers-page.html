@@ -9,18 +9,18 @@
 
   <app-agenda-gate />
   @if (agenda.state() === 'ready') {
-    <div class="list">
+    <ion-list>
       @for (customer of listed(); track customer.id) {
         <app-customer-row [customer]="customer" />
       }
-    </div>
+    </ion-list>
     @if (others().length > 0) {
       <h2>{{ t().otherMatches }}</h2>
-      <div class="list">
+      <ion-list>
         @for (customer of others(); track customer.id) {
           <app-customer-row [customer]="customer" />
         }
-      </div>
+      </ion-list>
     }
     @if (listed().length + others().length === 0) {
       @if (wantsOlder() && older.loading()) {
@@ -29,14 +29,14 @@
         <app-empty icon="search" tone="grey" [heading]="t().noMatch" [text]="t().noMatchHint" />
       } @else {
         <app-empty icon="people" [heading]="t().none" [text]="t().noneHint">
-          <a class="button" routerLink="/nurse/offers">{{ schedule().seeOffers }}</a>
+          <ion-button routerLink="/nurse/offers">{{ schedule().seeOffers }}</ion-button>
         </app-empty>
       }
     }
     @if (wantsOlder() && older.failure()) {
       <app-notice tone="grey" icon="offline">{{ t().olderOffline }}</app-notice>
     }
-    <app-load-more [list]="older" />
+    <app-load-more [list]="shown.hasMore() ? shown : older" />
     <app-sync-status />
   }
 </app-page>

@@ -1,5 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonList } from '@ionic/angular/ion-list';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { listCustomers } from '#types/contract/customers';
 import type { Customer } from '#types/customers/customer';
 import { scheduleMessages } from '#shared/messages/agenda/schedule';
@@ -12,6 +15,7 @@ import { matchesSearch } from '#lib/text/search';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { Api } from '#services/device/api/api';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
+import { inParts } from '#interfaces/app/ui/loading/in-parts';
 import { LoadMore } from '#interfaces/app/ui/loading/load-more';
 import { injectPagedList } from '#interfaces/app/ui/loading/paged-list';
 import { Skeleton } from '#interfaces/app/ui/loading/skeleton';
@@ -28,12 +32,17 @@ import { CustomerRow } from './customer-row';
 
 type Filter = 'active' | 'finished';
 
+const ROWS_AT_A_TIME = 12;
+
 @Component({
   selector: 'app-customers-page',
   imports: [
     AgendaGate,
     CustomerRow,
     EmptyState,
+    IonButton,
+    IonList,
+    IonRouterLink,
     LoadMore,
     Notice,
     Page,
@@ -74,18 +83,24 @@ export class CustomersPage {
       : { items: [], nextCursor: null },
   );
 
+  private readonly stored = computed(() => searchCustomers(this.agenda.customers(), this.query()));
   private readonly matches = computed(() => {
     const older = this.older.items().filter(({ id }) => !this.agenda.customer(id));
     return [
-      ...searchCustomers(this.agenda.customers(), this.query()),
+      ...this.stored(),
       ...older.filter((customer) => matchesSearch(customerSearchText(customer), this.query())),
     ];
   });
-  protected readonly listed = computed(() => this.matches().filter((match) => this.passes(match)));
-  /** Someone who is searched for is found under either filter. */
-  protected readonly others = computed(() =>
-    this.searching() ? this.matches().filter((match) => !this.passes(match)) : [],
+  /** Someone who is searched for is found under either filter, after those who pass it. */
+  private readonly found = computed(() => [
+    ...this.matches().filter((match) => this.passes(match)),
+    ...(this.searching() ? this.matches().filter((match) => !this.passes(match)) : []),
+  ]);
+  protected readonly shown = inParts(this.found, ROWS_AT_A_TIME, () =>
+    [this.filter(), this.query()].join(),
   );
+  protected readonly listed = computed(() => this.shown.items().filter((one) => this.passes(one)));
+  protected readonly others = computed(() => this.shown.items().filter((one) => !this.passes(one)));
 
   private passes(customer: Customer): boolean {
     return isCurrent(customer) === (this.filter() === 'active');

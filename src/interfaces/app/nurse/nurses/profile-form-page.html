@@ -2,6 +2,7 @@
   @if (profile()) {
     <form [appForm]="saving">
       <app-photo-upload-field
+        optional
         purpose="profile"
         [control]="form.controls.photoUrl"
         [label]="t().photo"

@@ -1,7 +1,7 @@
 <app-page [heading]="names().profile" [refresh]="refresh">
   <app-confirm-profile />
   @if (profile(); as profile) {
-    <section class="card stack">
+    <ion-card class="stack">
       <div class="who">
         <app-avatar [name]="profile.fullName" [src]="profile.photoUrl" />
         <div class="grow">
@@ -23,26 +23,35 @@
           <dd>{{ (profile.availableDays | weekdays) || t().noDays }}</dd>
         </div>
       </dl>
-      <a class="button" routerLink="edit"><app-icon name="edit" /> {{ t().edit }}</a>
-    </section>
+      <ion-button routerLink="edit"
+        ><ion-icon slot="start" name="edit" /> {{ t().edit }}</ion-button
+      >
+    </ion-card>
   } @else {
     <app-agenda-gate />
   }
 
-  <div class="list">
-    <a appRow routerLink="/nurse/leave" [heading]="t().leave"><app-disc start icon="moon" /></a>
-    <a appRow routerLink="/nurse/work" [heading]="t().work"><app-disc start icon="chart" /></a>
-    <a appRow routerLink="/nurse/sync" [heading]="t().sync">
-      <app-disc start icon="cloud-upload" />
+  <ion-list>
+    <ion-item routerLink="/nurse/leave" [detail]="true"
+      ><app-disc slot="start" icon="moon" /><ion-label>{{ t().leave }}</ion-label></ion-item
+    >
+    <ion-item routerLink="/nurse/work" [detail]="true"
+      ><app-disc slot="start" icon="chart" /><ion-label>{{ t().work }}</ion-label></ion-item
+    >
+    <ion-item routerLink="/nurse/sync" [detail]="true"
+      ><app-disc slot="start" icon="cloud-upload" /><ion-label>{{ t().sync }}</ion-label>
+
       @if (unsentSessions(); as count) {
-        <app-badge end tone="amber">{{ count }}</app-badge>
+        <app-badge tone="amber">{{ count }}</app-badge>
       }
-    </a>
-    <a appRow routerLink="/account" [heading]="t().account"><app-disc start icon="settings" /></a>
-  </div>
+    </ion-item>
+    <ion-item routerLink="/account" [detail]="true"
+      ><app-disc slot="start" icon="settings" /><ion-label>{{ t().account }}</ion-label></ion-item
+    >
+  </ion-list>
 
   @if (profile(); as profile) {
-    <section class="card stack">
+    <ion-card class="stack">
       <h2>{{ t().contract }}</h2>
       <dl class="facts">
         <div>
@@ -56,8 +65,10 @@
           }
         </div>
       </dl>
-    </section>
+    </ion-card>
   }
-  <a class="button outline" [appCall]="officePhone()">{{ actions().callOffice }}</a>
+  <app-call-button [phone]="officePhone()" look="outline">{{
+    actions().callOffice
+  }}</app-call-button>
   <app-sign-out />
 </app-page>

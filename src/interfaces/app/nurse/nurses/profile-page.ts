@@ -1,5 +1,11 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { actionMessages } from '#shared/messages/core/actions';
 import { navigationMessages } from '#shared/messages/core/navigation';
 import { profileMessages } from '#shared/messages/nurses/profile';
@@ -9,10 +15,9 @@ import { Outbox } from '#services/device/outbox/outbox';
 import { SignOutButton } from '#interfaces/app/ui/accounts/sign-out-button';
 import { Page } from '#interfaces/app/ui/page/page';
 import { Badge } from '#interfaces/app/ui/parts/badge';
-import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { CallButton } from '#interfaces/app/ui/parts/call-button';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import { Icon } from '#interfaces/app/ui/parts/icon';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { Avatar } from '#interfaces/app/ui/photos/avatar';
 import { DayPipe, WeekdaysPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
@@ -28,17 +33,22 @@ import { ConfirmProfileNotice } from './confirm-profile-notice';
     AgendaGate,
     Avatar,
     Badge,
-    CallLink,
+    CallButton,
     ConfirmProfileNotice,
     DayPipe,
     Disc,
     DistrictPipe,
     Icon,
+    IonButton,
+    IonCard,
+    IonItem,
+    IonLabel,
+    IonList,
+    IonRouterLink,
     KitPipe,
     Page,
     PhonePipe,
     RouterLink,
-    Row,
     ServicePipe,
     SignOutButton,
     WeekdaysPipe,

@@ -13,6 +13,8 @@ export function preloadOfflineScreens(): void {
       import('../customers/customer.routes'),
       import('../offers/offers-page'),
       import('../nurses/profile.routes'),
+      import('../leave/leave-page'),
+      import('../work/work-page'),
       import('./sync-page'),
       import('#interfaces/app/ui/overlays/confirm-dialog'),
     ]);

@@ -17,33 +17,35 @@
 }
 <div class="columns">
   @if (item.entry?.kind === 'start' && known()?.status === 'in_progress') {
-    <a class="button" [routerLink]="['/nurse/sessions', item.sessionId]">{{ t().openSession }}</a>
+    <ion-button [routerLink]="['/nurse/sessions', item.sessionId]">{{
+      t().openSession
+    }}</ion-button>
   }
   @if (item.group === 'attention') {
     @switch (item.state) {
       @case ('start_refused') {
-        <button type="button" class="button outline" (click)="outbox.dismiss(item.id)">
+        <ion-button fill="outline" (click)="outbox.dismiss(item.id)">
           {{ t().notDone }}
-        </button>
+        </ion-button>
       }
       @case ('photo_refused') {
         @if (item.entry?.photo?.kept) {
-          <button type="button" class="button" (click)="outbox.retryPhoto(item.id)">
+          <ion-button (click)="outbox.retryPhoto(item.id)">
             {{ t().resendPhoto }}
-          </button>
+          </ion-button>
         }
-        <button type="button" class="button outline" (click)="outbox.dismiss(item.id)">
+        <ion-button fill="outline" (click)="outbox.dismiss(item.id)">
           {{ t().skipPhoto }}
-        </button>
+        </ion-button>
       }
       @case ('declined') {
-        <a class="button" [appCall]="officePhone()">{{ actions().callOffice }}</a>
-        <button type="button" class="button outline" (click)="outbox.dismiss(item.id)">
+        <app-call-button [phone]="officePhone()">{{ actions().callOffice }}</app-call-button>
+        <ion-button fill="outline" (click)="outbox.dismiss(item.id)">
           {{ t().understood }}
-        </button>
+        </ion-button>
       }
       @default {
-        <a class="button" [appCall]="officePhone()">{{ actions().callOffice }}</a>
+        <app-call-button [phone]="officePhone()">{{ actions().callOffice }}</app-call-button>
       }
     }
   }

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { actionMessages } from '#shared/messages/core/actions';
 import { syncMessages } from '#shared/messages/outbox/sync';
 import type { SyncLine, SyncState } from '#lib/outbox/sync-list';
@@ -7,7 +9,7 @@ import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { CompanyStore } from '#services/device/company/company-store';
 import { Outbox } from '#services/device/outbox/outbox';
 import { Badge } from '#interfaces/app/ui/parts/badge';
-import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { CallButton } from '#interfaces/app/ui/parts/call-button';
 import { ClockPipe, DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
@@ -15,7 +17,16 @@ import { syncLooks } from './sync-look';
 
 @Component({
   selector: 'app-sync-item',
-  imports: [Badge, CallLink, ClockPipe, DayTimePipe, RouterLink, ServicePipe],
+  imports: [
+    Badge,
+    CallButton,
+    ClockPipe,
+    DayTimePipe,
+    IonButton,
+    IonRouterLink,
+    RouterLink,
+    ServicePipe,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack tight', role: 'listitem' },
   templateUrl: './sync-item.html',

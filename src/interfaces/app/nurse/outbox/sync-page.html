@@ -1,6 +1,6 @@
 <app-page [heading]="t().title" back="/nurse" [refresh]="refresher">
   @if (sync.state(); as state) {
-    <section class="card summary" role="status">
+    <ion-card class="summary" role="status">
       <app-disc
         [icon]="unsent() ? 'cloud-upload' : 'cloud-done'"
         [tone]="unsent() ? 'amber' : 'green'"
@@ -9,7 +9,7 @@
         <p class="title">{{ unsent() ? t().waitingCount(unsent()) : t().allSent }}</p>
         <p class="small muted">{{ unsent() ? progress() : freshness() }}</p>
       </div>
-    </section>
+    </ion-card>
 
     @if (state.unreadable) {
       <app-notice tone="amber">{{ t().needsUpdate }}</app-notice>
@@ -17,9 +17,9 @@
     @if (webApp.updateReady()) {
       <app-notice icon="download">
         {{ webWords().updateReady }}
-        <button action type="button" class="button" (click)="webApp.update()">
+        <ion-button action (click)="webApp.update()">
           {{ webWords().update }}
-        </button>
+        </ion-button>
       </app-notice>
     }
 
@@ -34,14 +34,17 @@
       }
     }
     @if (groups().get('done'); as lines) {
-      <details class="card" [open]="groups().size === 1">
-        <summary>{{ t().groups.done }} ({{ lines.length }})</summary>
-        <div class="list" role="list">
-          @for (line of lines; track line.id) {
-            <app-sync-item [line]="line" />
-          }
-        </div>
-      </details>
+      <ion-accordion-group [value]="groups().size === 1 ? 'open' : undefined"
+        ><ion-accordion value="open"
+          ><ion-item slot="header"
+            ><ion-label>{{ t().groups.done }} ({{ lines.length }})</ion-label></ion-item
+          >
+          <div slot="content" class="list" role="list">
+            @for (line of lines; track line.id) {
+              <app-sync-item [line]="line" />
+            }
+          </div> </ion-accordion
+      ></ion-accordion-group>
     }
 
     @if (agenda.profile()?.active ? agenda.window() : null; as days) {
@@ -55,23 +58,17 @@
     @if (webApp.installable()) {
       <app-notice icon="phone">
         {{ webWords().installHint }}
-        <button action type="button" class="button" (click)="webApp.install()">
+        <ion-button action (click)="webApp.install()">
           {{ webWords().install }}
-        </button>
+        </ion-button>
       </app-notice>
     }
   } @else {
     <app-skeleton [count]="2" />
   }
 
-  <button
-    footer
-    type="button"
-    class="button main"
-    [attr.aria-busy]="sync.busy()"
-    (click)="sync.run()"
-  >
-    <app-icon [name]="unsent() ? 'cloud-upload' : 'refresh'" />
+  <ion-button footer class="main" [attr.aria-busy]="sync.busy()" (click)="sync.run()">
+    <ion-icon slot="start" [name]="unsent() ? 'cloud-upload' : 'refresh'" />
     {{ unsent() ? t().sendNow : t().refreshNow }}
-  </button>
+  </ion-button>
 </app-page>

@@ -1,4 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { IonAccordion } from '@ionic/angular/ion-accordion';
+import { IonAccordionGroup } from '@ionic/angular/ion-accordion-group';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
 import { webAppMessages } from '#shared/messages/core/web-app';
 import { syncMessages } from '#shared/messages/outbox/sync';
 import { groupBy } from '#lib/core/collections';
@@ -19,7 +25,22 @@ import { SyncItem } from './sync-item';
 
 @Component({
   selector: 'app-sync-page',
-  imports: [DayPipe, Disc, Icon, IconLine, Notice, Page, Skeleton, SyncItem],
+  imports: [
+    DayPipe,
+    Disc,
+    Icon,
+    IconLine,
+    IonAccordion,
+    IonAccordionGroup,
+    IonButton,
+    IonCard,
+    IonItem,
+    IonLabel,
+    Notice,
+    Page,
+    Skeleton,
+    SyncItem,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './sync-page.html',
   styles: `
@@ -28,7 +49,7 @@ import { SyncItem } from './sync-item';
       align-items: center;
       gap: 12px;
     }
-    details .list {
+    ion-accordion .list {
       margin: 0 -16px -16px;
       border-width: 1px 0 0;
       border-radius: 0 0 var(--radius) var(--radius);

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { syncMessages } from '#shared/messages/outbox/sync';
 import type { SyncGroup } from '#lib/outbox/sync-list';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
@@ -12,12 +14,12 @@ import { injectFreshness } from './freshness';
 /** One quiet line: how fresh the screen is, and what waits. It leads to the sync screen. */
 @Component({
   selector: 'app-sync-status',
-  imports: [Badge, Icon, RouterLink],
+  imports: [Badge, Icon, IonItem, IonRouterLink, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <a routerLink="/nurse/sync" class="pressable small muted">
-      <app-icon name="refresh" />
-      <span class="spread grow">
+    <ion-item routerLink="/nurse/sync" lines="none" [detail]="true">
+      <ion-icon slot="start" name="refresh" />
+      <span class="spread grow small muted">
         <span>{{ loading() ? t().title : freshness() }}</span>
         @if (count('attention'); as sessions) {
           <app-badge tone="red" icon="alert">{{ t().attentionCount(sessions) }}</app-badge>
@@ -27,22 +29,27 @@ import { injectFreshness } from './freshness';
           <app-badge tone="blue" icon="hourglass">{{ t().reviewCount(sessions) }}</app-badge>
         }
       </span>
-      <app-icon name="forward" />
-    </a>
+    </ion-item>
   `,
   styles: `
     :host {
       display: block;
       margin-block: -8px;
     }
-    a {
-      display: flex;
-      align-items: center;
-      gap: 6px;
-      min-height: var(--target);
-      padding: 4px;
-      border-radius: var(--radius-sm);
-      text-decoration: none;
+    ion-item {
+      --background: transparent;
+      --border-radius: var(--radius-sm);
+      --min-height: var(--target);
+      --padding-start: 4px;
+      --inner-padding-end: 4px;
+    }
+    ion-item::part(container) {
+      padding-block: 4px;
+    }
+    ion-icon {
+      margin: 0 6px 0 0;
+      color: var(--muted);
+      font-size: 1.125rem;
     }
   `,
 })

@@ -1,24 +1,23 @@
 import { booleanAttribute, ChangeDetectionStrategy, Component, input } from '@angular/core';
 import type { SessionCustomer } from '#types/sessions/session';
-import { CallLink } from '#interfaces/app/ui/parts/call-link';
-import { DirectionsLink } from '#interfaces/app/ui/parts/directions-link';
+import { CallButton } from '#interfaces/app/ui/parts/call-button';
+import { DirectionsButton } from '#interfaces/app/ui/parts/directions-button';
 
 @Component({
   selector: 'app-contact-buttons',
-  imports: [CallLink, DirectionsLink],
+  imports: [CallButton, DirectionsButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack tight', '[hidden]': '!customer().address' },
   template: `
     <div class="columns">
-      <a class="button" [appCall]="customer().phone"></a>
-      <a class="button" [appDirections]="customer()"></a>
+      <app-call-button [phone]="customer().phone" />
+      <app-directions-button [to]="customer()" />
     </div>
     @if (withMotorbike()) {
-      <a class="button plain" motorbike [appDirections]="customer()"></a>
+      <app-directions-button motorbike [to]="customer()" look="clear" />
     }
   `,
-  styles:
-    '.columns { --min: 7rem; } .button { padding-inline: 8px; } .plain { margin-bottom: -10px; }',
+  styles: '.columns { --min: 7rem; } [motorbike] { margin-bottom: -10px; }',
 })
 export class ContactButtons {
   readonly customer = input.required<SessionCustomer>();

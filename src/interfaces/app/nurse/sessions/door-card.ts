@@ -1,28 +1,31 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { IonCard } from '@ionic/angular/ion-card';
 import { sessionMessages } from '#shared/messages/sessions/own';
 import { describeBaby, describeReadings } from '#lib/care/describe';
 import type { DoorSummary } from '#lib/care/door-summary';
 import { sessionTime } from '#lib/care/measurements';
 import type { BabyNames } from '#lib/care/subjects';
 import { formatDay } from '#lib/text/format/dates';
-import { shortName } from '#lib/text/names';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 
 /** The office's notes, and what the last visits found, whoever did them. */
 @Component({
   selector: 'app-door-card',
+  imports: [IonCard],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'card stack', '[hidden]': 'facts().length === 0' },
+  host: { '[hidden]': 'facts().length === 0' },
   template: `
-    <h2>{{ t().atTheDoor }}</h2>
-    <dl class="facts">
-      @for (fact of facts(); track $index) {
-        <div>
-          <dt>{{ fact.name }}</dt>
-          <dd class="typed">{{ fact.value }}</dd>
-        </div>
-      }
-    </dl>
+    <ion-card class="stack">
+      <h2>{{ t().atTheDoor }}</h2>
+      <dl class="facts">
+        @for (fact of facts(); track $index) {
+          <div>
+            <dt>{{ fact.name }}</dt>
+            <dd class="typed">{{ fact.value }}</dd>
+          </div>
+        }
+      </dl>
+    </ion-card>
   `,
 })
 export class DoorCard {
@@ -41,7 +44,7 @@ export class DoorCard {
       value: describeReadings(last, language),
     }));
     const notes = (lastNoted ? [lastNoted] : []).map((last) => ({
-      name: t.lastNotes(formatDay(sessionTime(last), language), shortName(last.nurseName ?? '')),
+      name: t.lastNotes(formatDay(sessionTime(last), language), last.nurseName ?? ''),
       value: [last.motherNotes, last.issues].filter(Boolean).join('\n'),
     }));
     const office = { name: t.officeNotes, value: this.officeNotes() };

@@ -26,7 +26,7 @@
       />
     }
 
-    <section class="card stack">
+    <ion-card class="stack">
       <div class="cluster tight">
         <app-session-badge [status]="session.status" />
         <app-sync-badge [session]="session" />
@@ -60,7 +60,7 @@
       } @else {
         <p class="small muted">{{ t().accessEnded }}</p>
       }
-    </section>
+    </ion-card>
 
     @if (isOpen()) {
       @if (summary(); as summary) {
@@ -71,7 +71,7 @@
         />
       }
     } @else if (session.customer && session.status !== 'cancelled') {
-      <section class="card stack">
+      <ion-card class="stack">
         <div class="spread">
           <h2>{{ t().report }}</h2>
           <span class="small muted">{{ session.completedAt ?? session.missedAt | dayTime }}</span>
@@ -83,31 +83,31 @@
         @if (session.photoUrl ?? ownPhoto(); as photo) {
           <app-photo [src]="photo" [label]="words().photo" />
         }
-      </section>
+      </ion-card>
     }
 
-    <div class="list">
+    <ion-list>
       @if (correctableUntil(); as until) {
-        <a
-          appRow
-          routerLink="correct"
-          [heading]="words().correct"
-          [detail]="t().correctUntil(until | dayTime)"
-        >
-          <app-disc start icon="edit" />
-        </a>
+        <ion-item routerLink="correct" [detail]="true"
+          ><app-disc slot="start" icon="edit" /><ion-label
+            >{{ words().correct }}
+            <p>{{ t().correctUntil(until | dayTime) }}</p></ion-label
+          >
+        </ion-item>
       }
       @if (customer(); as customer) {
-        <a appRow [routerLink]="['/nurse/customers', customer.id]" [heading]="t().customerRecord">
-          <app-disc start icon="people" />
-        </a>
+        <ion-item [routerLink]="['/nurse/customers', customer.id]" [detail]="true"
+          ><app-disc slot="start" icon="people" /><ion-label>{{ t().customerRecord }}</ion-label>
+        </ion-item>
       }
       @if (isOpen() && isHers()) {
-        <a appRow routerLink="problem" [heading]="t().reportProblem">
-          <app-disc start tone="red" icon="alert" />
-        </a>
+        <ion-item routerLink="problem" [detail]="true"
+          ><app-disc slot="start" tone="red" icon="alert" /><ion-label>{{
+            t().reportProblem
+          }}</ion-label>
+        </ion-item>
       }
-    </div>
+    </ion-list>
   } @else if (agenda.state() === 'ready') {
     <app-load-state [loader]="found.fallback" />
   } @else {

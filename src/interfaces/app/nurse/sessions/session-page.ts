@@ -1,5 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { correctableUntil } from '#lib/care/correction';
 import { describeBabies } from '#lib/care/describe';
 import { isOvernight, startDayOf } from '#lib/sessions/days';
@@ -14,7 +19,6 @@ import { Page } from '#interfaces/app/ui/page/page';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import { IconLine } from '#interfaces/app/ui/parts/icon-line';
 import { Notice } from '#interfaces/app/ui/parts/notice';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { SessionBadge } from '#interfaces/app/ui/parts/status-badges';
 import { serviceIcon } from '#interfaces/app/ui/parts/tone';
 import { Photo } from '#interfaces/app/ui/photos/photo';
@@ -47,6 +51,11 @@ const ALERT_MATTERS_FOR = 3 * DAY;
     Disc,
     DoorCard,
     IconLine,
+    IonCard,
+    IonItem,
+    IonLabel,
+    IonList,
+    IonRouterLink,
     LoadState,
     Notice,
     OutcomeView,
@@ -54,14 +63,13 @@ const ALERT_MATTERS_FOR = 3 * DAY;
     PhonePipe,
     Photo,
     RouterLink,
-    Row,
     ServicePipe,
-    SessionBadge,
-    SpanPipe,
-    SyncBadge,
     SessionAction,
     SessionAlert,
+    SessionBadge,
     SessionNumberBadge,
+    SpanPipe,
+    SyncBadge,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './session-page.html',

@@ -1,7 +1,9 @@
-a {
+ion-card {
   display: flex;
-  align-items: stretch;
   gap: 10px;
+}
+
+ion-card::part(native) {
   padding: 10px 12px;
 }
 

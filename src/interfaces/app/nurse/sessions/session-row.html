@@ -1,5 +1,5 @@
 @let customer = session().customer;
-<a class="card" [class]="'tone-' + tone()" [routerLink]="['/nurse/sessions', session().id]">
+<ion-card [class]="'tone-' + tone()" [routerLink]="['/nurse/sessions', session().id]">
   <span class="time numeric" [class.struck]="session().status === 'cancelled'">
     <span class="strong">{{ session().startAt | clock }}</span>
     <span class="small muted">{{ end() | clock }}</span>
@@ -19,4 +19,4 @@
       <span class="small muted">{{ remark() }}</span>
     }
   </span>
-</a>
+</ion-card>

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { sessionMessages } from '#shared/messages/sessions/own';
 import type { AgendaSession } from '#lib/agenda/view';
 import { isOvernight, startDayOf } from '#lib/sessions/days';
@@ -14,7 +16,15 @@ import { SessionBadges } from './session-badges';
 /** One visit in a day's list. Its edge has the colour of its status. */
 @Component({
   selector: 'app-session-row',
-  imports: [ClockPipe, DistrictPipe, RouterLink, ServicePipe, SessionBadges],
+  imports: [
+    ClockPipe,
+    DistrictPipe,
+    IonCard,
+    IonRouterLink,
+    RouterLink,
+    ServicePipe,
+    SessionBadges,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './session-row.html',
   styleUrl: './session-row.css',

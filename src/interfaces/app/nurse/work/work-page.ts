@@ -1,11 +1,13 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { workMessages } from '#shared/messages/work/work';
 import { uncountedSessions } from '#lib/work/uncounted';
 import { Outbox } from '#services/device/outbox/outbox';
 import { OwnWork } from '#services/device/work/own-work';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
-import { injectLoader } from '#interfaces/app/ui/loading/loader';
+import { injectSavedFirst } from '#interfaces/app/ui/loading/saved-first';
 import { Page } from '#interfaces/app/ui/page/page';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
@@ -19,6 +21,8 @@ import { NurseMonthView } from '#interfaces/app/ui/work/nurse-month';
   selector: 'app-work-page',
   imports: [
     DayTimePipe,
+    IonButton,
+    IonRouterLink,
     LoadState,
     MonthPicker,
     Notice,
@@ -39,16 +43,15 @@ import { NurseMonthView } from '#interfaces/app/ui/work/nurse-month';
               <li>{{ session.startAt | dayTime }} · {{ session.service | service: 'short' }}</li>
             }
           </ul>
-          <a action class="button" routerLink="/nurse/sync">{{ t().openSync }}</a>
+          <ion-button action routerLink="/nurse/sync">{{ t().openSync }}</ion-button>
         </app-notice>
       }
       <app-load-state [loader]="work" />
       @if (work.value(); as work) {
-        @if (work.savedAt) {
-          <app-notice tone="grey" icon="time">{{ t().asOf(work.savedAt | dayTime) }}</app-notice>
-        }
+        <p class="small muted">
+          {{ work.savedAt ? t().asOf(work.savedAt | dayTime) : t().sameAsOffice }}
+        </p>
         <app-nurse-month [work]="work" />
-        <p class="small muted">{{ t().sameAsOffice }}</p>
       }
     </app-page>
   `,
@@ -61,11 +64,14 @@ export class WorkPage {
   protected readonly t = injectMessages(workMessages);
   protected readonly chosenMonth = injectChosenMonth(this.month);
 
-  protected readonly work = injectLoader(() => {
-    // Read so that a report's arrival at the server brings new totals.
-    this.outbox.unsentSessions();
-    return this.ownWork.load(this.chosenMonth());
-  });
+  protected readonly work = injectSavedFirst(
+    () => this.ownWork.saved(this.chosenMonth()),
+    () => {
+      // Read so that a report's arrival at the server brings new totals.
+      this.outbox.unsentSessions();
+      return this.ownWork.load(this.chosenMonth());
+    },
+  );
 
   protected readonly apart = computed(() => {
     const t = this.t();

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import type { Application } from '#types/applications/application';
 import { hiringMessages } from '#shared/messages/applications/terms';
 import { callLinkIn } from '#lib/applications/interview';
@@ -11,7 +12,7 @@ import { injectMessages } from '../text/messages';
 /** When, how and where. Further buttons go inside. */
 @Component({
   selector: 'app-interview-panel',
-  imports: [DayTimePipe, Icon, IconLine],
+  imports: [DayTimePipe, Icon, IconLine, IonButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'panel stack' },
   template: `
@@ -20,9 +21,9 @@ import { injectMessages } from '../text/messages';
     <app-icon-line [icon]="mode">{{ t().modes[mode] }}</app-icon-line>
     <p class="small typed">{{ application().interviewLocation ?? t().linkToFollow }}</p>
     @if (link(); as link) {
-      <a class="button outline" [href]="link" (click)="$event.preventDefault(); links.open(link)">
-        <app-icon name="video" /> {{ t().joinCall }}
-      </a>
+      <ion-button fill="outline" [href]="link" (click)="$event.preventDefault(); links.open(link)">
+        <ion-icon slot="start" name="video" /> {{ t().joinCall }}
+      </ion-button>
     }
     <ng-content />
   `,

@@ -1,5 +1,6 @@
-ol.card {
-  padding: 20px 16px;
+ol {
+  padding: 4px 0;
+  list-style: none;
 }
 
 li {

@@ -7,14 +7,14 @@ import { describeFinding, urgentFirst } from '#lib/care/describe';
 import type { BabyNames } from '#lib/care/subjects';
 import { Account } from '#services/device/accounts/account';
 import { CompanyStore } from '#services/device/company/company-store';
-import { CallLink } from '../parts/call-link';
+import { CallButton } from '../parts/call-button';
 import { Notice } from '../parts/notice';
 import { injectLanguage, injectMessages } from '../text/messages';
 
 /** Findings in words. An urgent one gives a nurse the office's number and the ambulance's. */
 @Component({
   selector: 'app-care-warning',
-  imports: [CallLink, Notice],
+  imports: [CallButton, Notice],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (lines().length > 0) {
@@ -30,10 +30,10 @@ import { injectLanguage, injectMessages } from '../text/messages';
         }
         @if (urgent() && isNurse()) {
           <div action class="calls">
-            <a class="button primary" [appCall]="officePhone()">{{
+            <app-call-button [phone]="officePhone()" look="primary">{{
               alertWords().callCoordinator
-            }}</a>
-            <a class="button" appCall="115">{{ t().callAmbulance }}</a>
+            }}</app-call-button>
+            <app-call-button phone="115">{{ t().callAmbulance }}</app-call-button>
           </div>
         }
       </app-notice>
@@ -55,10 +55,11 @@ import { injectLanguage, injectMessages } from '../text/messages';
       flex-wrap: wrap;
       gap: 8px;
     }
-    .calls > a {
-      flex: 1 1 auto;
-      gap: 6px;
-      padding-inline: 10px;
+    .calls > * {
+      flex: 1 1 8rem;
+    }
+    .calls > :first-child {
+      flex-basis: 11rem;
     }
   `,
 })

@@ -2,18 +2,18 @@ import { ChangeDetectionStrategy, Component, effect, input } from '@angular/core
 import type { FormControl } from '@angular/forms';
 import { pairwise, startWith } from 'rxjs';
 import { leaveMessages } from '#shared/messages/leave/leave';
-import { TextField } from '../fields/text-field';
+import { DateField } from '../fields/date-field';
 import { injectMessages } from '../text/messages';
 
 /** A first and a last day. While they are the same day, the last follows the first. */
 @Component({
   selector: 'app-day-range-fields',
-  imports: [TextField],
+  imports: [DateField],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'columns' },
   template: `
-    <app-text-field kind="date" [control]="first()" [label]="t().firstDay" [min]="min()" />
-    <app-text-field kind="date" [control]="last()" [label]="t().lastDay" [min]="min()" />
+    <app-date-field [control]="first()" [label]="t().firstDay" [min]="min()" />
+    <app-date-field [control]="last()" [label]="t().lastDay" [min]="min()" />
   `,
   styles: ':host { --min: 9.5rem; gap: 16px 12px; }',
 })

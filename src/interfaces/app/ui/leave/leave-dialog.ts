@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { NonNullableFormBuilder } from '@angular/forms';
+import { IonChip } from '@ionic/angular/ion-chip';
 import { addLeave } from '#types/contract/leave';
 import { leaveKinds, type LeaveWithSessions, NewLeave } from '#types/leave/leave';
 import { leaveMessages } from '#shared/messages/leave/leave';
@@ -13,6 +14,7 @@ import { injectFormValue } from '../fields/field';
 import { TextField } from '../fields/text-field';
 import { Dialog } from '../overlays/dialog';
 import { DialogRef } from '../overlays/dialogs';
+import { Chip } from '../parts/chip';
 import { choicesOf } from '../parts/choice';
 import { Form } from '../saving/form';
 import { injectSubmission } from '../saving/submission';
@@ -28,7 +30,7 @@ export interface NamedNurse {
 /** It opens on the commonest case, sick today, which then takes one tap. */
 @Component({
   selector: 'app-leave-dialog',
-  imports: [ChipsField, DayRangeFields, Dialog, Form, SubmitButton, TextField],
+  imports: [Chip, ChipsField, DayRangeFields, Dialog, Form, IonChip, SubmitButton, TextField],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-dialog [heading]="t().report" [subheading]="nurse()?.fullName">
@@ -36,14 +38,13 @@ export interface NamedNurse {
         <app-chips-field [control]="form.controls.kind" [label]="t().kind" [choices]="kinds()" />
         <div class="cluster">
           @for (near of nearDays(); track near.day) {
-            <button
-              type="button"
-              class="chip"
+            <ion-chip
+              appChip
               [attr.aria-pressed]="value().firstDay === near.day && value().lastDay === near.day"
               (click)="form.patchValue({ firstDay: near.day, lastDay: near.day })"
             >
               {{ near.label }}
-            </button>
+            </ion-chip>
           }
         </div>
         <app-day-range-fields

@@ -1,7 +1,7 @@
 <app-load-state [loader]="leave" [skeletons]="1" />
 @if (leave.value(); as items) {
   @for (days of items; track days.id) {
-    <div class="card stack">
+    <ion-card class="stack">
       <div class="top">
         <app-disc
           [icon]="days.kind === 'sick' ? 'medkit' : 'home'"
@@ -24,16 +24,16 @@
         <p class="small muted">{{ t().stillHers }}</p>
       }
       <div class="columns">
-        <button type="button" class="button tone-grey" (click)="takeBack(days)">
+        <ion-button class="tone-grey" (click)="takeBack(days)">
           {{ t().takeBack }}
-        </button>
+        </ion-button>
         @if (days.affectedVisits && nurse()) {
-          <button type="button" class="button" (click)="cover(days)">{{ t().findCover }}</button>
+          <ion-button (click)="cover(days)">{{ t().findCover }}</ion-button>
         } @else if (days.affectedVisits) {
-          <a class="button" [appCall]="officePhone()">{{ actions().callOffice }}</a>
+          <app-call-button [phone]="officePhone()">{{ actions().callOffice }}</app-call-button>
         }
       </div>
-    </div>
+    </ion-card>
   } @empty {
     @if (nurse()) {
       <p class="muted">{{ t().none }}</p>

@@ -1,4 +1,6 @@
-import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, input, output } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
 import { listLeave, removeLeave } from '#types/contract/leave';
 import type { Leave } from '#types/leave/leave';
 import { actionMessages } from '#shared/messages/core/actions';
@@ -10,11 +12,11 @@ import { CompanyStore } from '#services/device/company/company-store';
 import { USUAL_POLL_MS } from '#services/device/core/polling';
 import { EmptyState } from '../loading/empty-state';
 import { LoadState } from '../loading/load-state';
-import { injectLoader } from '../loading/loader';
+import { injectSavedFirst } from '../loading/saved-first';
 import { injectConfirm } from '../overlays/confirm';
 import { Navigation } from '../page/navigation';
 import { Badge } from '../parts/badge';
-import { CallLink } from '../parts/call-link';
+import { CallButton } from '../parts/call-button';
 import { Disc } from '../parts/disc';
 import { injectAction } from '../saving/action';
 import { injectLanguage, injectMessages } from '../text/messages';
@@ -25,7 +27,7 @@ import { coverAddress, injectRecordLeave } from './record-leave';
 /** A nurse's coming days off. Her page places the button that calls `add`. */
 @Component({
   selector: 'app-leave-list',
-  imports: [Badge, CallLink, DaysPipe, Disc, EmptyState, LoadState],
+  imports: [Badge, CallButton, DaysPipe, Disc, EmptyState, IonButton, IonCard, LoadState],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   templateUrl: './leave-list.html',
@@ -34,6 +36,9 @@ import { coverAddress, injectRecordLeave } from './record-leave';
 export class LeaveList {
   /** Left out when the nurse looks at her own. */
   readonly nurse = input<NamedNurse>();
+  /** The days off that the nurse's phone holds, which are shown until the server answers. */
+  readonly saved = input<readonly Leave[]>();
+  readonly changed = output();
 
   private readonly api = inject(Api);
   private readonly confirm = injectConfirm();
@@ -45,7 +50,8 @@ export class LeaveList {
   protected readonly officePhone = inject(CompanyStore).officePhone;
   protected readonly dayCount = dayCount;
 
-  readonly leave = injectLoader(
+  readonly leave = injectSavedFirst(
+    () => this.saved()?.map((days) => ({ ...days, affectedVisits: 0 })),
     () => this.api.all(listLeave, { query: { nurseId: this.nurse()?.id } }),
     { everyMs: USUAL_POLL_MS },
   );
@@ -54,7 +60,7 @@ export class LeaveList {
   );
 
   async add(): Promise<void> {
-    if (await this.recordLeave(this.nurse())) await this.leave.reload();
+    if (await this.recordLeave(this.nurse())) await this.showChange();
   }
 
   protected async cover(leave: Leave): Promise<void> {
@@ -67,6 +73,11 @@ export class LeaveList {
     if (!(await this.confirm({ heading, text: t.takeBackText, confirm: t.takeBackConfirm })))
       return;
     await this.removing.run(leave.id);
-    await this.leave.reload();
+    await this.showChange();
+  }
+
+  private showChange(): Promise<void> {
+    this.changed.emit();
+    return this.leave.reload();
   }
 }

@@ -1,16 +1,23 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { IonCard } from '@ionic/angular/ion-card';
 
 /** One large number with its name. Put several in `.columns`. */
 @Component({
   selector: 'app-figure',
+  imports: [IonCard],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'card', role: 'group', '[attr.aria-label]': 'label()' },
+  host: { role: 'group', '[attr.aria-label]': 'label()' },
   template: `
-    <span class="small muted">{{ label() }}</span>
-    <span class="value numeric">{{ value() }}</span>
+    <ion-card>
+      <span class="small muted">{{ label() }}</span>
+      <span class="value numeric">{{ value() }}</span>
+    </ion-card>
   `,
   styles: `
     :host {
+      display: grid;
+    }
+    ion-card {
       display: flex;
       flex-direction: column;
       justify-content: space-between;

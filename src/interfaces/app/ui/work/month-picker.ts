@@ -1,5 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { Router } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonSelect } from '@ionic/angular/ion-select';
+import { IonSelectOption } from '@ionic/angular/ion-select-option';
 import { workMessages } from '#shared/messages/work/work';
 import { addMonths, monthOf } from '#lib/time/month';
 import { Clock } from '#services/device/core/clock';
@@ -12,51 +15,45 @@ const MONTHS_LISTED = 36;
 /** Keeps the month in the address, as `?month=`, so that a reload and a link show the same. */
 @Component({
   selector: 'app-month-picker',
-  imports: [DayPipe, Icon],
+  imports: [DayPipe, Icon, IonButton, IonSelect, IonSelectOption],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <button
-      type="button"
-      class="button outline icon"
-      [attr.aria-label]="t().earlier"
-      (click)="step(-1)"
+    <ion-button fill="outline" [attr.aria-label]="t().earlier" (click)="step(-1)">
+      <ion-icon slot="icon-only" name="back" />
+    </ion-button>
+    <ion-select
+      interface="popover"
+      [attr.aria-label]="t().month"
+      [value]="month()"
+      (ionChange)="choose($event.detail.value)"
     >
-      <app-icon name="back" />
-    </button>
-    <div class="field-box">
-      <select #list class="strong" [attr.aria-label]="t().month" (change)="choose(list.value)">
-        @for (option of months(); track option) {
-          <option [value]="option" [selected]="option === month()">
-            {{ option + '-01' | day: 'month' }}
-          </option>
-        }
-      </select>
-    </div>
-    <button
-      type="button"
-      class="button outline icon"
-      [attr.aria-label]="t().later"
-      (click)="step(1)"
-    >
-      <app-icon name="forward" />
-    </button>
+      @for (option of months(); track option) {
+        <ion-select-option [value]="option">{{ option + '-01' | day: 'month' }}</ion-select-option>
+      }
+    </ion-select>
+    <ion-button fill="outline" [attr.aria-label]="t().later" (click)="step(1)">
+      <ion-icon slot="icon-only" name="forward" />
+    </ion-button>
   `,
   styles: `
     :host {
       display: flex;
       gap: 8px;
     }
-    .field-box {
+    ion-select {
+      --padding-start: 14px;
+      --padding-end: 10px;
+      flex: 1;
       min-width: 0;
       min-height: var(--target);
-      border-color: var(--line);
-    }
-    .field-box > select {
-      padding: 0;
+      border: 1px solid var(--line);
+      border-radius: var(--radius-sm);
+      background: var(--surface);
       font-size: min(1rem, 6vw);
-      appearance: none;
-      cursor: pointer;
-      text-align: center;
+      font-weight: 600;
+    }
+    ion-select::part(wrapper) {
+      justify-content: center;
     }
     @media (min-width: 992px) {
       :host {

@@ -8,11 +8,16 @@
       <h2>{{ t().eachSession }}</h2>
       <app-segment [label]="t().which" [choices]="choices()" [(value)]="group" />
     </div>
-    <div class="list">
-      @for (session of sessions().slice(0, shown()); track session.id) {
+    @let path = sessionPath();
+    <ion-list>
+      @for (session of shown.items(); track session.id) {
         @let what = (session.service | service: 'short') + ' · ' + (session.durationMin | duration);
         @let detail = session.customerName ? session.customerName + ' · ' + what : what;
-        <ng-template #marks>
+        <ion-item [routerLink]="path ? [path, session.id] : null" [detail]="!!path">
+          <ion-label
+            >{{ session.startAt | dayTime }}
+            <p>{{ detail }}</p></ion-label
+          >
           @if (session.holiday) {
             <app-badge tone="teal">{{ t().holidayMark }}</app-badge>
           }
@@ -27,27 +32,12 @@
           @if (session.status !== 'completed') {
             <app-session-badge [status]="session.status" />
           }
-        </ng-template>
-        @if (sessionPath(); as path) {
-          <a
-            appRow
-            [routerLink]="[path, session.id]"
-            [heading]="session.startAt | dayTime"
-            [detail]="detail"
-          >
-            <span end class="cluster"><ng-container [ngTemplateOutlet]="marks" /></span>
-          </a>
-        } @else {
-          <app-row [heading]="session.startAt | dayTime" [detail]="detail">
-            <span end class="cluster"><ng-container [ngTemplateOutlet]="marks" /></span>
-          </app-row>
-        }
+        </ion-item>
       }
-    </div>
+    </ion-list>
     @if (sessions().length === 0) {
       <p class="muted">{{ t().noneOfThese }}</p>
-    } @else if (sessions().length > shown()) {
-      <button type="button" class="button" (click)="showMore()">{{ actions().showMore }}</button>
     }
+    <app-load-more [list]="shown" />
   </section>
 }

@@ -1,20 +1,16 @@
-import { NgTemplateOutlet } from '@angular/common';
-import {
-  ChangeDetectionStrategy,
-  Component,
-  computed,
-  input,
-  linkedSignal,
-  signal,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, input, linkedSignal } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import type { SessionStatus } from '#types/sessions/session';
 import type { NurseMonth, WorkSession } from '#types/work/work-summary';
-import { actionMessages } from '#shared/messages/core/actions';
 import { workMessages } from '#shared/messages/work/work';
 import { EmptyState } from '../loading/empty-state';
+import { inParts } from '../loading/in-parts';
+import { LoadMore } from '../loading/load-more';
 import { Badge } from '../parts/badge';
-import { Row } from '../parts/row';
 import { Segment } from '../parts/segment';
 import { SessionBadge } from '../parts/status-badges';
 import { DayTimePipe, DurationPipe } from '../text/date-pipes';
@@ -31,7 +27,7 @@ const groups = {
 type Group = keyof typeof groups;
 const groupNames = Object.keys(groups) as Group[];
 
-const ROWS_AT_FIRST = 100;
+const ROWS_AT_A_TIME = 15;
 
 /** One nurse's totals, down to each session. */
 @Component({
@@ -41,9 +37,12 @@ const ROWS_AT_FIRST = 100;
     DayTimePipe,
     DurationPipe,
     EmptyState,
-    NgTemplateOutlet,
+    IonItem,
+    IonLabel,
+    IonList,
+    IonRouterLink,
+    LoadMore,
     RouterLink,
-    Row,
     Segment,
     ServicePipe,
     ServiceWorkList,
@@ -60,20 +59,15 @@ export class NurseMonthView {
   readonly sessionPath = input<string>();
 
   protected readonly t = injectMessages(workMessages);
-  protected readonly actions = injectMessages(actionMessages);
   private readonly firstGroup = computed(
     () => groupNames.find((group) => this.sessionsIn(group).length > 0) ?? 'done',
   );
   protected readonly group = linkedSignal(this.firstGroup);
-  protected readonly shown = signal(ROWS_AT_FIRST);
   protected readonly sessions = computed(() => this.sessionsIn(this.group()));
+  protected readonly shown = inParts(this.sessions, ROWS_AT_A_TIME, this.group);
   protected readonly choices = computed(() =>
     groupNames.map((value) => ({ value, label: this.t()[value] })),
   );
-
-  protected showMore(): void {
-    this.shown.update((shown) => shown * 2);
-  }
 
   private sessionsIn(group: Group): WorkSession[] {
     const statuses: SessionStatus[] = groups[group];

@@ -1,8 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
 import type { ServiceWork } from '#types/work/work-summary';
 import { workMessages } from '#shared/messages/work/work';
 import { Disc } from '../parts/disc';
-import { Row } from '../parts/row';
 import { serviceIcon } from '../parts/tone';
 import { DurationPipe } from '../text/date-pipes';
 import { injectMessages } from '../text/messages';
@@ -12,19 +14,23 @@ import { ServicePipe } from '../text/term-pipes';
 /** Completed visits and hours of each service. */
 @Component({
   selector: 'app-service-work',
-  imports: [AmountPipe, Disc, DurationPipe, Row, ServicePipe],
+  imports: [AmountPipe, Disc, DurationPipe, IonItem, IonLabel, IonList, ServicePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack', '[hidden]': 'done().length === 0' },
   template: `
     <h2>{{ t().byService }}</h2>
-    <div class="list">
+    <ion-list>
       @for (work of done(); track work.service) {
-        <app-row [heading]="work.service | service: 'short'" [detail]="work.minutes | duration">
-          <app-disc start [icon]="iconOf(work.service)" />
-          <span end class="strong numeric">{{ t().sessions(work.completed | amount) }}</span>
-        </app-row>
+        <ion-item
+          ><app-disc slot="start" [icon]="iconOf(work.service)" /><ion-label
+            >{{ work.service | service: 'short' }}
+            <p>{{ work.minutes | duration }}</p></ion-label
+          >
+
+          <span class="strong numeric">{{ t().sessions(work.completed | amount) }}</span>
+        </ion-item>
       }
-    </div>
+    </ion-list>
   `,
 })
 export class ServiceWorkList {

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
+import { IonCard } from '@ionic/angular/ion-card';
 import type { WorkTotals } from '#types/work/work-summary';
 import { workMessages } from '#shared/messages/work/work';
 import { DurationPipe } from '../text/date-pipes';
@@ -10,7 +11,7 @@ import { OnTimePipe } from './on-time-pipe';
 /** What is paid, in large figures, and the rest beneath. */
 @Component({
   selector: 'app-work-totals',
-  imports: [AmountPipe, DurationPipe, Figure, OnTimePipe],
+  imports: [AmountPipe, DurationPipe, Figure, IonCard, OnTimePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let work = totals();
@@ -18,18 +19,20 @@ import { OnTimePipe } from './on-time-pipe';
       <app-figure class="tone-teal" [label]="t().completed" [value]="work.completed | amount" />
       <app-figure [label]="t().hours" [value]="work.minutes | duration" />
     </div>
-    <dl class="card facts numeric">
-      <div>
-        <dt>{{ t().onTime }}</dt>
-        <dd>{{ work | onTime }}</dd>
-      </div>
-      @for (name of counts; track name) {
+    <ion-card
+      ><dl class="facts numeric">
         <div>
-          <dt>{{ t()[name] }}</dt>
-          <dd>{{ work[name] | amount }}</dd>
+          <dt>{{ t().onTime }}</dt>
+          <dd>{{ work | onTime }}</dd>
         </div>
-      }
-    </dl>
+        @for (name of counts; track name) {
+          <div>
+            <dt>{{ t()[name] }}</dt>
+            <dd>{{ work[name] | amount }}</dd>
+          </div>
+        }
+      </dl></ion-card
+    >
   `,
   styles: `
     :host {
@@ -41,10 +44,12 @@ import { OnTimePipe } from './on-time-pipe';
     .columns {
       flex: 1 1 20rem;
     }
-    .facts {
+    ion-card {
       flex: 2 1 44rem;
       align-content: center;
       padding: 12px 14px;
+    }
+    .facts {
       --min: 5rem;
       grid-template-columns: repeat(auto-fit, minmax(max(var(--min), 28%), 1fr));
       gap: 8px;

@@ -6,6 +6,7 @@ import {
   input,
   type TemplateRef,
 } from '@angular/core';
+import { IonCheckbox } from '@ionic/angular/ion-checkbox';
 import type { DangerSign } from '#types/care/outcome';
 import type { ServiceType } from '#types/sessions/service';
 import { findingMessages } from '#shared/messages/care/findings';
@@ -16,17 +17,21 @@ import { injectMessages } from '../../text/messages';
 
 @Component({
   selector: 'app-danger-signs-field',
-  imports: [NgTemplateOutlet],
+  imports: [IonCheckbox, NgTemplateOutlet],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @for (group of groups(); track group.subject) {
       <fieldset>
         <legend class="field-label">{{ label() }}: {{ t().subjects[group.subject] }}</legend>
         @for (sign of group.signs; track sign) {
-          <label class="check">
-            <input type="checkbox" [checked]="value().includes(sign)" (change)="toggle(sign)" />
+          <ion-checkbox
+            labelPlacement="end"
+            justify="start"
+            [checked]="value().includes(sign)"
+            (ionChange)="toggle(sign)"
+          >
             {{ t().signs[sign] }}
-          </label>
+          </ion-checkbox>
           @if (sign === value()[0]) {
             <ng-container [ngTemplateOutlet]="warning()" />
           }
@@ -34,7 +39,18 @@ import { injectMessages } from '../../text/messages';
       </fieldset>
     }
   `,
-  styles: ':host { gap: 12px; accent-color: var(--red); } .check { padding-block: 4px; }',
+  styles: `
+    :host {
+      gap: 12px;
+    }
+    ion-checkbox {
+      --checkbox-background-checked: var(--red);
+      --border-color-checked: var(--red);
+      display: flex;
+      padding-block: 4px;
+      box-sizing: border-box;
+    }
+  `,
 })
 export class DangerSignsField extends Field<DangerSign[]> {
   readonly service = input.required<ServiceType>();

@@ -38,29 +38,30 @@
   <ng-container [ngTemplateOutlet]="notes" />
 }
 
-<details #more class="card" [open]="unfolded()" (toggle)="unfolded.set(more.open)">
-  <summary>
-    <span class="grow">{{ t().more }}</span>
-    @if (foldedCount(); as count) {
-      <app-badge tone="amber">{{ count }}</app-badge>
-    }
-  </summary>
-  <div class="stack">
-    <app-text-field kind="multiline" [control]="controls().issues" [label]="t().issues" />
-    @if (typed().tempOutOfRange) {
-      <app-checkbox-field
-        [control]="controls().tempOutOfRange"
-        [label]="findingWords().tempOutOfRange"
+<ion-accordion-group [value]="unfolded() ? 'open' : undefined" (ionChange)="followFold($event)"
+  ><ion-accordion value="open"
+    ><ion-item slot="header"
+      ><ion-label>{{ t().more }}</ion-label>
+      @if (foldedCount(); as count) {
+        <app-badge tone="amber">{{ count }}</app-badge>
+      }
+    </ion-item>
+    <div slot="content" class="stack">
+      <app-text-field kind="multiline" [control]="controls().issues" [label]="t().issues" />
+      @if (typed().tempOutOfRange) {
+        <app-checkbox-field
+          [control]="controls().tempOutOfRange"
+          [label]="findingWords().tempOutOfRange"
+        />
+      }
+      <app-danger-signs-field
+        [control]="controls().dangerSigns"
+        [label]="t().dangerSigns"
+        [service]="service()"
+        [warning]="warnsAtReadings() ? null : warning"
       />
-    }
-    <app-danger-signs-field
-      [control]="controls().dangerSigns"
-      [label]="t().dangerSigns"
-      [service]="service()"
-      [warning]="warnsAtReadings() ? null : warning"
-    />
-  </div>
-</details>
+    </div> </ion-accordion
+></ion-accordion-group>
 @if (!warnsAtReadings() && !unfolded()) {
   <ng-container [ngTemplateOutlet]="warning" />
 }

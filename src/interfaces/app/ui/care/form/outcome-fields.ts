@@ -3,19 +3,24 @@ import {
   ChangeDetectionStrategy,
   Component,
   computed,
+  effect,
   ElementRef,
   inject,
   input,
   signal,
 } from '@angular/core';
 import { toObservable, toSignal } from '@angular/core/rxjs-interop';
+import { IonAccordion } from '@ionic/angular/ion-accordion';
+import { IonAccordionGroup } from '@ionic/angular/ion-accordion-group';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
 import { switchMap } from 'rxjs';
 import type { Readings } from '#types/care/outcome';
 import type { ServiceType } from '#types/sessions/service';
 import { alertMessages } from '#shared/messages/care/alerts';
 import { findingMessages } from '#shared/messages/care/findings';
 import { outcomeMessages } from '#shared/messages/care/outcome';
-import { judgeOutcome } from '#lib/care/alerts';
+import { judgeOutcome, levelOf } from '#lib/care/alerts';
 import { describeBaby, urgentFirst } from '#lib/care/describe';
 import { babiesInCare, type CareSubjects, isMotherCare } from '#lib/care/subjects';
 import {
@@ -27,6 +32,7 @@ import {
 } from '#lib/care/typed-outcome';
 import { isAdultCare } from '#lib/customers/babies';
 import { Connectivity } from '#services/device/core/connectivity';
+import { Haptics } from '#services/device/platform/haptics';
 import { CheckboxField } from '../../fields/checkbox-field';
 import { NotesField } from '../../fields/notes-field';
 import { TextField } from '../../fields/text-field';
@@ -52,6 +58,10 @@ interface BabyRow {
     CareWarning,
     CheckboxField,
     DangerSignsField,
+    IonAccordion,
+    IonAccordionGroup,
+    IonItem,
+    IonLabel,
     NgTemplateOutlet,
     NotesField,
     ReadingsFields,
@@ -117,6 +127,14 @@ export class OutcomeFields {
     }));
   });
 
+  constructor() {
+    const haptics = inject(Haptics);
+    const isUrgent = computed(() => levelOf(this.findings()) === 'urgent');
+    effect(() => {
+      if (isUrgent()) haptics.warning();
+    });
+  }
+
   /** A reading that the record cannot hold may still be true, so it is kept as typed. */
   protected moveToIssues({ controls, baby }: BabyRow, name: keyof Readings): void {
     const { issues, tempOutOfRange } = this.controls();
@@ -127,6 +145,11 @@ export class OutcomeFields {
     if (name === 'babyTempC') tempOutOfRange.setValue(true);
     controls[name].setValue('');
     this.unfolded.set(true);
+  }
+
+  /** The fields inside send `ionChange` too. */
+  protected followFold({ target, currentTarget, detail }: CustomEvent<{ value: unknown }>): void {
+    if (target === currentTarget) this.unfolded.set(Boolean(detail.value));
   }
 
   /** Enter after the weight must lead to the temperature, and not save half a report. */

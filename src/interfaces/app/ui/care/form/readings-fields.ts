@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import type { Readings } from '#types/care/outcome';
 import { outcomeMessages } from '#shared/messages/care/outcome';
 import { readingNames, readingUnits } from '#lib/care/typed-outcome';
@@ -11,7 +12,7 @@ import type { ReadingControls } from './outcome-controls';
 /** One baby's weight and temperature. The last values are a hint, and never prefilled. */
 @Component({
   selector: 'app-readings-fields',
-  imports: [AmountPipe, Icon, TextField],
+  imports: [AmountPipe, Icon, IonButton, TextField],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <fieldset class="stack">
@@ -32,10 +33,10 @@ import type { ReadingControls } from './outcome-controls';
         }
       </div>
       @for (name of outOfRange(); track name) {
-        <button type="button" class="button tone-amber" (click)="moved.emit(name)">
-          <app-icon name="down" />
+        <ion-button class="tone-amber" (click)="moved.emit(name)">
+          <ion-icon slot="start" name="down" />
           {{ t().moveToIssues(controls()[name].value + ' ' + units[name]) }}
-        </button>
+        </ion-button>
       }
     </fieldset>
   `,

@@ -26,8 +26,14 @@
   }
 }
 
-<details>
-  <summary class="button outline"><app-icon name="list" /> {{ t().table }}</summary>
+<ion-button
+  fill="outline"
+  [attr.aria-expanded]="showsTable()"
+  (click)="showsTable.set(!showsTable())"
+>
+  <ion-icon slot="start" name="list" /> {{ t().table }}
+</ion-button>
+@if (showsTable()) {
   <div class="scroll-x" role="region" tabindex="0" [attr.aria-label]="t().table">
     <table class="table small">
       <thead>
@@ -56,4 +62,4 @@
       </tbody>
     </table>
   </div>
-</details>
+}

@@ -1,4 +1,5 @@
-import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, input, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import type { Baby } from '#types/customers/customer';
 import { growthMessages } from '#shared/messages/care/growth';
 import { growthChart, zScoreAt } from '#lib/care/growth-chart';
@@ -13,7 +14,7 @@ import { temperaturePlot, weightPlot } from './plots';
 
 @Component({
   selector: 'app-baby-growth',
-  imports: [AmountPipe, Badge, DayPipe, Icon, PlotView],
+  imports: [AmountPipe, Badge, DayPipe, Icon, IonButton, PlotView],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   templateUrl: './baby-growth.html',
@@ -24,9 +25,6 @@ import { temperaturePlot, weightPlot } from './plots';
     }
     .credit {
       font-size: var(--text-xs);
-    }
-    summary {
-      width: 100%;
     }
     .table :is(th, td) {
       padding-inline: 4px;
@@ -51,6 +49,7 @@ export class BabyGrowth {
       }),
   );
 
+  protected readonly showsTable = signal(false);
   protected readonly t = injectMessages(growthMessages);
   protected readonly chart = computed(() => growthChart(this.baby(), this.measurements()));
   protected readonly plots = computed(() => {

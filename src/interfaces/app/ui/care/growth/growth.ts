@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import { IonCard } from '@ionic/angular/ion-card';
 import type { Session } from '#types/sessions/session';
 import { growthMessages } from '#shared/messages/care/growth';
 import { stateMessages } from '#shared/messages/core/states';
@@ -12,12 +13,12 @@ import { BabyGrowth } from './baby-growth';
 /** A card for each baby of a family. The chart and WHO's table load only when there are readings. */
 @Component({
   selector: 'app-growth',
-  imports: [BabyGrowth, Skeleton],
+  imports: [BabyGrowth, IonCard, Skeleton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack', '[hidden]': 'cards().length === 0' },
   template: `
     @for (card of cards(); track $index) {
-      <section class="card stack" [attr.aria-label]="card.heading">
+      <ion-card class="stack" role="region" [attr.aria-label]="card.heading">
         <h2>{{ card.heading }}</h2>
         @if (card.measurements.length > 0) {
           @defer (on immediate) {
@@ -30,7 +31,7 @@ import { BabyGrowth } from './baby-growth';
         } @else {
           <p class="small muted">{{ t().empty }}</p>
         }
-      </section>
+      </ion-card>
     }
   `,
 })
