@@ -100,7 +100,7 @@ test('a nurse who was rejected after her contract applies again from her first s
 
   await link(page, 'Hồ sơ của bạn').click();
   await link(page, 'Ứng tuyển lại').click();
-  await page.getByRole('checkbox', { name: /cam kết/ }).check();
+  await page.getByRole('checkbox', { name: /cam kết/ }).click();
   await button(page, 'Nộp hồ sơ').click();
   await expect(currentStep(page)).toContainText('Đăng ký thông tin');
 

@@ -1,5 +1,5 @@
 import { jpeg } from '#tests/support/photos';
-import { button } from '../support/controls';
+import { button, topDialog } from '../support/controls';
 import { expect } from '../support/fixtures';
 
 export const currentStep = (page) => page.locator('[aria-current=step]:visible');
@@ -19,16 +19,13 @@ export async function chooseFile(
 export async function fillAnswers(page, { dob = '1996-04-12', years = '2' } = {}) {
   await page.getByLabel('Họ và tên').fill('Đặng Thị Huệ');
   await page.getByLabel('Ngày sinh').fill(dob);
-  await page.getByRole('button', { name: 'Quận/huyện' }).click();
+  await button(page, /^Quận\/huyện/).click();
   await page.getByRole('searchbox').fill('Bàn Cờ');
-  await page
-    .getByRole('dialog')
-    .getByRole('button', { name: /^Quận 3/ })
-    .click();
-  await page.getByRole('radio', { name: 'Bằng điều dưỡng' }).check();
+  await button(topDialog(page), /^Quận 3/).click();
+  await page.getByRole('radio', { name: 'Bằng điều dưỡng' }).click();
   await experienceField(page).fill(years);
-  await page.getByRole('checkbox', { name: 'Tắm bé tại nhà' }).check();
-  await page.getByRole('checkbox', { name: /cam kết/ }).check();
+  await page.getByRole('checkbox', { name: 'Tắm bé tại nhà' }).click();
+  await page.getByRole('checkbox', { name: /cam kết/ }).click();
 }
 
 export async function fillForm(page, answers?) {

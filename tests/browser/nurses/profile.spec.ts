@@ -15,8 +15,8 @@ test('she changes her phone, skills and days, and a failed save keeps them', asy
 
   await link(page, 'Sửa hồ sơ').click();
   await box(page, /Số điện thoại/).fill('+84 91 234 5678');
-  await page.getByRole('checkbox', { name: 'Bơi thủy liệu' }).check();
-  await page.getByRole('checkbox', { name: 'Chủ nhật' }).uncheck();
+  await page.getByRole('checkbox', { name: 'Bơi thủy liệu' }).click();
+  await page.getByRole('checkbox', { name: 'Chủ nhật' }).click();
   await page.route('**/me/profile', (route) => route.fulfill({ status: 502 }), { times: 1 });
   await button(page, 'Lưu').click();
   await button(page, 'Thử lại').click();

@@ -18,20 +18,22 @@ import { BabyGrowth } from './baby-growth';
   host: { class: 'stack', '[hidden]': 'cards().length === 0' },
   template: `
     @for (card of cards(); track $index) {
-      <ion-card class="stack" role="region" [attr.aria-label]="card.heading">
-        <h2>{{ card.heading }}</h2>
-        @if (card.measurements.length > 0) {
-          @defer (on immediate) {
-            <app-baby-growth [baby]="card.baby" [measurements]="card.measurements" />
-          } @loading {
-            <app-skeleton [count]="3" />
-          } @error {
-            <p class="muted">{{ states().noConnection }}</p>
+      <section [attr.aria-label]="card.heading">
+        <ion-card class="stack">
+          <h2>{{ card.heading }}</h2>
+          @if (card.measurements.length > 0) {
+            @defer (on immediate) {
+              <app-baby-growth [baby]="card.baby" [measurements]="card.measurements" />
+            } @loading {
+              <app-skeleton [count]="3" />
+            } @error {
+              <p class="muted">{{ states().noConnection }}</p>
+            }
+          } @else {
+            <p class="small muted">{{ t().empty }}</p>
           }
-        } @else {
-          <p class="small muted">{{ t().empty }}</p>
-        }
-      </ion-card>
+        </ion-card>
+      </section>
     }
   `,
 })
