@@ -1,7 +1,7 @@
 import { newSession } from '#tests/support/company';
 import { at } from '#tests/support/server';
 import { sessionsOf } from '../customers/steps';
-import { box, button, radio, tab, topDialog } from '../support/controls';
+import { box, button, checkbox, radio, tab, topDialog } from '../support/controls';
 import { expect, expectAccessible, tapsOn, test } from '../support/fixtures';
 
 test('a new customer with ten visits is published within twelve taps of Today', async ({
@@ -17,7 +17,7 @@ test('a new customer with ten visits is published within twelve taps of Today', 
   await page.getByLabel('Địa chỉ').fill('7 Kỳ Đồng');
   await button(page, /Quận\/huyện/).click();
   await button(page, 'Quận 3').click();
-  await page.getByLabel('Gia đình đồng ý').click();
+  await checkbox(page, /Gia đình đồng ý/).click();
   await button(page, 'Sinh mổ').click();
   await expectAccessible(page);
   await button(page, 'Lưu và đặt lịch').click();
@@ -58,7 +58,7 @@ test('a package steps over Tết, and a past time is warned of', async ({ compan
   await expect(topDialog(page).getByRole('listitem').first()).toContainText('Giờ này đã qua');
   await page.getByLabel('Ngày đầu').fill('2027-02-01');
   await expect(page.getByText('Đã bỏ qua ngày công ty nghỉ: Tết.')).toBeVisible();
-  await page.getByLabel('Để sau').click();
+  await radio(page, 'Để sau').click();
   await button(page, 'Lưu 10 ca').click();
 
   await expect(page.getByText('10 ca chưa có người')).toBeVisible();

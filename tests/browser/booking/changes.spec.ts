@@ -2,7 +2,7 @@ import { newSession } from '#tests/support/company';
 import { dailyBaths } from '#tests/support/packages';
 import { at } from '#tests/support/server';
 import { sessionsOf } from '../customers/steps';
-import { button, radio, tab, topDialog } from '../support/controls';
+import { button, checkbox, radio, tab, topDialog } from '../support/controls';
 import { expect, expectAccessible, tapsOn, test } from '../support/fixtures';
 
 async function twoNurses(company, sessions) {
@@ -94,7 +94,7 @@ test('a handover goes through although the new nurse is busy at one of the visit
   await button(page, 'Đổi người').click();
   await button(page, /Hải Yến/).click();
   await button(page, /^Vẫn/).click();
-  await expect(page.getByLabel('Đỗ Hải Yến trở thành điều dưỡng chính')).toBeChecked();
+  await expect(checkbox(page, 'Đỗ Hải Yến trở thành điều dưỡng chính')).toBeChecked();
   await button(page, 'Sửa 1 ca trùng giờ để tiếp tục').click();
   await page.getByLabel('Giờ bắt đầu').fill('15:00');
   await button(page, 'Giao 3 ca').click();

@@ -1,6 +1,6 @@
 import { newSession } from '#tests/support/company';
 import { jpeg } from '#tests/support/photos';
-import { box, button, checkbox, tab } from '../support/controls';
+import { box, button, checkbox, radio, tab } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
 test('the list is searched without accents, and a reload keeps search and filter', async ({
@@ -44,8 +44,8 @@ test('the form warns of a known phone, explains a short link, and keeps twins ac
   await button(page, /Quận\/huyện/).click();
   await button(page, 'Quận 3').click();
   await page.getByLabel('Ngày sinh').fill('2027-01-01');
-  await page.getByLabel('Sinh đôi').click();
-  await secondBaby.getByLabel('Bé trai').click();
+  await radio(page, 'Sinh đôi').click();
+  await radio(secondBaby, 'Bé trai').click();
   await secondBaby.getByLabel('Cân nặng lúc sinh').fill('2,4');
   await link.fill('https://maps.app.goo.gl/Xy12AbCd');
   await button(page, 'Lưu và đặt lịch').click();
@@ -53,7 +53,7 @@ test('the form warns of a known phone, explains a short link, and keeps twins ac
   await expect(secondBaby).toContainText('Hãy nhập theo gam');
 
   await page.reload();
-  await expect(secondBaby.getByLabel('Bé trai')).toBeChecked();
+  await expect(radio(secondBaby, 'Bé trai')).toBeChecked();
   await secondBaby.getByLabel('Cân nặng lúc sinh').fill('2.400');
   await link.fill('https://www.google.com/maps/@10.7812,106.6851,18z');
   await button(page, 'Lưu và đặt lịch').click();

@@ -81,7 +81,7 @@ const MATCHES_SHOWN = 6;
     }
     @media (min-width: 992px) {
       :host {
-        width: 19rem;
+        width: 21rem;
       }
       .list {
         position: absolute;

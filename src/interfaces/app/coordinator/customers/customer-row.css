@@ -12,7 +12,6 @@
   align-items: center;
   gap: 2px 12px;
   width: 100%;
-  padding-block: 12px;
 }
 
 .who {
@@ -54,7 +53,6 @@ app-customer-badge {
   .cells {
     grid-template: 'disc who what nurse progress status' / auto 5fr 4fr 3fr 3fr 8.5rem;
     gap: 16px;
-    padding-block: 10px;
   }
 }
 

@@ -3,6 +3,7 @@ import {
   ChangeDetectionStrategy,
   Component,
   computed,
+  DestroyRef,
   ElementRef,
   inject,
   input,
@@ -49,7 +50,10 @@ import { nearestClock } from '#lib/booking/free-times';
     }
     ion-chip {
       flex: none;
-      padding-inline: 10px;
+      /* Known before Ionic draws it, so that the strip can be scrolled at once. */
+      width: 3.875rem;
+      padding-inline: 0;
+      box-sizing: border-box;
       border-radius: var(--radius-sm);
     }
   `,
@@ -69,11 +73,11 @@ export class ClockStrip {
   );
 
   constructor() {
-    afterRenderEffect(() => {
-      const { strip } = this;
-      const chip = this.chipOf(this.nearest());
-      if (chip) strip.scrollLeft = chip.offsetLeft - (strip.clientWidth - chip.offsetWidth) / 2;
-    });
+    afterRenderEffect(() => this.centre());
+    // A sheet has no width until it opens.
+    const resizing = new ResizeObserver(() => this.centre());
+    resizing.observe(this.strip);
+    inject(DestroyRef).onDestroy(() => resizing.disconnect());
   }
 
   protected step(event: Event, index: number): void {
@@ -82,6 +86,12 @@ export class ClockStrip {
     if (!clock) return;
     this.picked.emit(clock);
     this.chipOf(clock)?.focus();
+  }
+
+  private centre(): void {
+    const { strip } = this;
+    const chip = this.chipOf(this.nearest());
+    if (chip) strip.scrollLeft = chip.offsetLeft - (strip.clientWidth - chip.offsetWidth) / 2;
   }
 
   private chipOf(clock: string | undefined): HTMLElement | null {

@@ -77,6 +77,10 @@
   line-height: 1;
 }
 
+.dense .name > span + span {
+  font-size: 0.6875rem;
+}
+
 .dense.week .name {
   line-height: 1.25;
 }
