@@ -251,6 +251,8 @@ ion-segment-button {
 }
 
 ion-segment-button::part(native) {
+  /* What has the role takes the tap, as voice control and tests expect. */
+  pointer-events: auto;
   min-height: var(--target);
   color: var(--color);
   opacity: 1;
