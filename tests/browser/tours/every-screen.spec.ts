@@ -10,7 +10,12 @@ test.use({ serverOptions: { now: SAMPLE_TIME } });
 
 const looks = {
   'at 320 px with 200% text': { screen: 'small', language: 'vi', before: enlargeText },
-  'on a laptop in English and dark': { screen: 'laptop', language: 'en', colorScheme: 'dark' },
+  'in iOS mode on a laptop, in English and dark': {
+    mode: 'ios',
+    screen: 'laptop',
+    language: 'en',
+    colorScheme: 'dark',
+  },
 };
 
 /** The people of a tour share one sample company, which takes a while to make. */

@@ -48,13 +48,29 @@ export function formatSpan(session: { startAt: string; durationMin: number }): s
   return `${formatClock(start)}–${formatClock(end)}`;
 }
 
-export function formatDay(when: When, language: Language, style: DayStyle = 'short'): string {
-  return formatInVietnam(when, calendarMessages[language].patterns[style], language);
+/** Given `today`, a day of another year shows its year in any style. */
+export function formatDay(
+  when: When,
+  language: Language,
+  style: DayStyle = 'short',
+  today?: string,
+): string {
+  const { patterns, yearPattern } = calendarMessages[language];
+  const needsYear =
+    today &&
+    !patterns[style].includes('y') &&
+    !today.startsWith(formatInVietnam(when, 'yyyy', language));
+  return formatInVietnam(when, patterns[style] + (needsYear ? yearPattern : ''), language);
 }
 
 /** "T5 07/01 · 09:30" */
-export function formatDayTime(when: When, language: Language, style?: DayStyle): string {
-  return `${formatDay(when, language, style)} · ${formatClock(when)}`;
+export function formatDayTime(
+  when: When,
+  language: Language,
+  style?: DayStyle,
+  today?: string,
+): string {
+  return `${formatDay(when, language, style, today)} · ${formatClock(when)}`;
 }
 
 /** "Hôm nay", "Ngày mai" or "Hôm qua", and any other day in the given style. */
@@ -66,7 +82,9 @@ export function formatNearDay(
 ): string {
   const words = calendarMessages[language];
   const near = [words.yesterday, words.today, words.tomorrow];
-  return near[daysBetween(today, dayOf(timeOf(when))) + 1] ?? formatDay(when, language, style);
+  return (
+    near[daysBetween(today, dayOf(timeOf(when))) + 1] ?? formatDay(when, language, style, today)
+  );
 }
 
 /** "45 phút", "1 giờ 30 phút" */

@@ -7,8 +7,10 @@ import { Account } from './account';
 const PREFIX = 'draft.';
 const KEPT_DAYS = 30;
 
-interface Draft<Value> {
+export interface Draft<Value> {
   value: Value;
+  /** What the form held before anything was typed. Version 1 did not keep it. */
+  base?: Value;
   savedAt: number;
 }
 
@@ -20,14 +22,19 @@ export class Drafts {
   private readonly clock = inject(Clock);
 
   async read<Value>(name: string): Promise<Value | null> {
-    const key = this.keyOf(name);
-    return key ? ((await this.storage.get<Draft<Value>>(key))?.value ?? null) : null;
+    return (await this.open<Value>(name))?.value ?? null;
   }
 
-  async write(name: string, value: unknown): Promise<void> {
+  async open<Value>(name: string): Promise<Draft<Value> | null> {
+    const key = this.keyOf(name);
+    return key ? this.storage.get<Draft<Value>>(key) : null;
+  }
+
+  async write(name: string, value: unknown, base?: unknown): Promise<void> {
     const key = this.keyOf(name);
     // A full phone loses the draft, but that must not stop the form from being sent.
-    if (key) await this.storage.set(key, { value, savedAt: this.clock.time() }).catch(console.warn);
+    if (key)
+      await this.storage.set(key, { value, base, savedAt: this.clock.time() }).catch(console.warn);
   }
 
   async remove(name: string): Promise<void> {

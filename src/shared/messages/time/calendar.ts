@@ -19,6 +19,7 @@ export const calendarMessages = defineMessages({
       dayMonth: 'dd/MM',
       month: "'Tháng' M/yyyy",
     },
+    yearPattern: '/yyyy',
   },
   en: {
     weekdays: ['Sunday', 'Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday'],
@@ -38,5 +39,6 @@ export const calendarMessages = defineMessages({
       dayMonth: 'd MMM',
       month: 'MMMM yyyy',
     },
+    yearPattern: ' yyyy',
   },
 });

@@ -59,3 +59,11 @@ test.each([
 ])('the weekdays %j read as "%s"', (weekdays, text) => {
   expect(formatWeekdays(weekdays, 'vi')).toBe(text);
 });
+
+test('a day of another year shows its year, once', () => {
+  const today = '2027-01-05';
+  expect(formatDay('2026-12-31', 'vi', 'short', today)).toBe('T5 31/12/2026');
+  expect(formatDay('2026-12-31', 'en', 'full', today)).toBe('Thursday 31 Dec 2026');
+  expect(formatDay('2026-12-31T17:00:00Z', 'vi', 'short', today)).toBe('T6 01/01');
+  expect(formatNearDay('2028-01-05', today, 'en')).toBe('Wed 5 Jan 2028');
+});

@@ -8,6 +8,10 @@ export interface FormDraft {
   readonly opened: Signal<boolean>;
   /** The form holds what was typed on an earlier visit. */
   readonly restored: Signal<boolean>;
+  /** A draft waits outside the form, because the record has changed since it was typed. */
+  readonly setAside: Signal<boolean>;
+  /** Puts the fields that were typed in that draft over the newer record. */
+  bringBack(): void;
   /** The key under which this very request was sent before a restart, or else `key`, now kept. */
   keyFor(request: unknown, key: string): Promise<string>;
   /** After a save: the form stays as it is. */
@@ -16,7 +20,10 @@ export interface FormDraft {
   discard(): Promise<void>;
 }
 
-/** Keeps what is typed, from the moment that `name` gives one, and brings it back after a restart. */
+/**
+ * Keeps what is typed, from the moment that `name` gives one, and brings it back after a restart.
+ * So give the name once the form is filled: a draft returns by itself only over the same filling.
+ */
 export function injectFormDraft<Value>(
   form: AbstractControl,
   name: () => string | undefined,
@@ -25,18 +32,26 @@ export function injectFormDraft<Value>(
   const drafts = inject(Drafts);
   const opened = signal(false);
   const restored = signal(false);
+  const typedEarlier = signal<Partial<Value> | undefined>(undefined);
   const wantedName = computed(name);
   let openName: string | undefined;
   let original: Value;
 
   async function open(draftName: string | undefined): Promise<void> {
     openName = undefined;
-    const value = draftName ? await drafts.read<Value>(draftName) : null;
+    typedEarlier.set(undefined);
+    if (!form.dirty) original = form.getRawValue() as Value;
+    const draft = draftName ? await drafts.open<Value>(draftName) : null;
     if (draftName !== wantedName()) return;
     openName = draftName;
     opened.set(draftName !== undefined);
-    if (value === null || form.dirty) return;
-    original = form.getRawValue() as Value;
+    if (!draft || form.dirty) return;
+    if (!draft.base || isSame(draft.base, original)) show(draft.value);
+    else typedEarlier.set(changedFields(draft.base, draft.value));
+  }
+
+  function show(value: Value): void {
+    typedEarlier.set(undefined);
     restore(value);
     form.markAsDirty();
     restored.set(true);
@@ -44,6 +59,7 @@ export function injectFormDraft<Value>(
 
   async function forget(): Promise<void> {
     form.markAsPristine();
+    typedEarlier.set(undefined);
     restored.set(false);
     if (openName) await Promise.all([drafts.remove(openName), drafts.remove(`${openName}.sent`)]);
   }
@@ -60,12 +76,17 @@ export function injectFormDraft<Value>(
 
   effect(() => void open(wantedName()));
   form.valueChanges.pipe(takeUntilDestroyed()).subscribe(() => {
-    if (openName && form.dirty) void drafts.write(openName, form.getRawValue());
+    if (openName && form.dirty) void drafts.write(openName, form.getRawValue(), original);
   });
 
   return {
     opened,
     restored,
+    setAside: computed(() => typedEarlier() !== undefined),
+    bringBack() {
+      form.markAsDirty();
+      show({ ...(form.getRawValue() as Value), ...typedEarlier() });
+    },
     keyFor,
     forget,
     async discard() {
@@ -73,4 +94,14 @@ export function injectFormDraft<Value>(
       await forget();
     },
   };
+}
+
+const isSame = (one: unknown, other: unknown): boolean =>
+  JSON.stringify(one) === JSON.stringify(other);
+
+function changedFields<Value>(base: Value, typed: Value): Partial<Value> {
+  const fields = Object.entries(typed as object);
+  return Object.fromEntries(
+    fields.filter(([name, value]) => !isSame(value, base[name as keyof Value])),
+  ) as Partial<Value>;
 }

@@ -24,6 +24,11 @@ import type { Submission } from './submission';
           {{ t().discardDraft }}
         </ion-button>
       </app-notice>
+    } @else if (appForm().draft.setAside()) {
+      <app-notice compact tone="blue" icon="edit">
+        {{ t().draftSetAside }}
+        <ion-button action (click)="appForm().draft.bringBack()">{{ t().bringBack }}</ion-button>
+      </app-notice>
     }
     <ng-content />
   `,

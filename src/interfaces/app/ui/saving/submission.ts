@@ -6,6 +6,7 @@ import type { FieldError, Problem } from '#types/core/problem';
 import { fieldErrorMessages } from '#shared/messages/core/field-errors';
 import { validate, type Validated } from '#lib/core/validation';
 import { ApiFailure, isRefusal } from '#services/device/api/api-failure';
+import { quietly } from '#services/device/core/polling';
 import { Haptics } from '#services/device/platform/haptics';
 import { uniqueId } from '../parts/unique-id';
 import { failureText } from '../text/failure-text';
@@ -38,6 +39,8 @@ export interface SubmissionSettings<
   /** Puts a draft into the form, where `patchValue` is not enough. */
   restore?: (value: ValueOf<Form>) => void;
   send: (body: z.output<Schema>, options: SendOptions) => Promise<Result>;
+  /** After `stale`: takes in the newer record, before the form can be sent again. */
+  catchUp?: () => Promise<unknown>;
   done?: (result: Result) => unknown;
   /** The screen's own words for a refusal. It may also act on it, such as by reloading. */
   explain?: (problem: Problem) => string | undefined;
@@ -86,8 +89,9 @@ export function injectSubmission<
     return unplaced && (words[unplaced.code] ?? words.invalid);
   }
 
-  function fail(error: unknown): void {
+  async function fail(error: unknown): Promise<void> {
     const problem = error instanceof ApiFailure ? error.problem : undefined;
+    if (problem?.code === 'stale' && settings.catchUp) await quietly(settings.catchUp());
     const usual = problem?.errors?.length ? point(problem.errors) : failureText(error, language());
     failure.set({ error, text: (problem && settings.explain?.(problem)) ?? usual });
   }
@@ -131,8 +135,8 @@ export function injectSubmission<
 function focusFirstInvalid(formId: string): void {
   const field = document.querySelector(`#${formId} .has-error`);
   field?.closest('details')?.setAttribute('open', '');
-  const fold = field?.closest('ion-accordion');
-  if (fold) fold.closest('ion-accordion-group')!.value = fold.value;
+  const folds = field?.closest('ion-accordion-group');
+  if (folds) folds.value = field?.closest('ion-accordion')?.value;
   const control = field?.querySelector<HTMLElement>(CONTROLS);
   (control?.shadowRoot?.querySelector('button') ?? control)?.focus({ preventScroll: true });
   field?.scrollIntoView({ block: 'center' });

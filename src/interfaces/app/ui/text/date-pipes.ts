@@ -1,4 +1,5 @@
-import { Pipe, type PipeTransform } from '@angular/core';
+import { inject, Pipe, type PipeTransform } from '@angular/core';
+import type { Language } from '#types/accounts/account';
 import {
   type DayStyle,
   formatClock,
@@ -9,6 +10,7 @@ import {
   formatWeekdays,
   type When,
 } from '#lib/text/format/dates';
+import { Clock } from '#services/device/core/clock';
 import { LanguagePipe } from './language-pipe';
 
 @Pipe({ name: 'clock' })
@@ -27,12 +29,20 @@ export class SpanPipe implements PipeTransform {
 
 @Pipe({ name: 'day', pure: false })
 export class DayPipe extends LanguagePipe<When, DayStyle> implements PipeTransform {
-  protected readonly format = formatDay;
+  private readonly today = inject(Clock).today;
+
+  protected format(when: When, language: Language, style?: DayStyle): string {
+    return formatDay(when, language, style, this.today());
+  }
 }
 
 @Pipe({ name: 'dayTime', pure: false })
 export class DayTimePipe extends LanguagePipe<When, DayStyle> implements PipeTransform {
-  protected readonly format = formatDayTime;
+  private readonly today = inject(Clock).today;
+
+  protected format(when: When, language: Language, style?: DayStyle): string {
+    return formatDayTime(when, language, style, this.today());
+  }
 }
 
 @Pipe({ name: 'duration', pure: false })
