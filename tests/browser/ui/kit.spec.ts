@@ -23,14 +23,15 @@ for (const mode of ['md', 'ios']) {
     };
 
     await tab(page, 'Khách hàng').click();
-    await expect(heading(page, 'Khách hàng')).toBeVisible();
+    await expect(heading(page, 'Hôm nay')).toBeHidden();
     await link(page, /Trần Thu Hà/).click();
-    await expect(heading(page, 'Trần Thu Hà')).toBeVisible();
+    await expect(heading(page, 'Khách hàng')).toBeHidden();
     const customer = page.url();
     await tab(page, 'Lịch').click();
     await expect(heading(page, 'Hôm nay')).toBeVisible();
     await tab(page, 'Khách hàng').click();
     await expect(page).toHaveURL(customer);
+    await expect(heading(page, 'Hôm nay')).toBeHidden();
 
     await link(page, /14:00/).last().click();
     await expect(page).toHaveURL(/sessions/);

@@ -25,6 +25,7 @@ import { FieldNote } from './field-note';
           <ion-chip
             appChip
             [attr.role]="many() ? 'checkbox' : 'radio'"
+            [attr.aria-label]="choice.label"
             [attr.aria-checked]="has(choice)"
             [disabled]="disabled()"
             (click)="choose(choice)"

@@ -1,4 +1,4 @@
-import { Directive, ElementRef, inject } from '@angular/core';
+import { ChangeDetectorRef, Directive, ElementRef, inject } from '@angular/core';
 
 /** Ionic's chip is only a picture. This makes it a control, for the keyboard and screen readers too. */
 @Directive({
@@ -6,11 +6,14 @@ import { Directive, ElementRef, inject } from '@angular/core';
   host: {
     role: 'button',
     tabindex: '0',
+    // Its new state is there to be read as the click ends, as a real checkbox's is.
+    '(click)': 'view.detectChanges()',
     '(keydown.enter)': 'press($event)',
     '(keydown.space)': 'press($event)',
   },
 })
 export class Chip {
+  protected readonly view = inject(ChangeDetectorRef);
   private readonly host = inject<ElementRef<HTMLIonChipElement>>(ElementRef).nativeElement;
 
   protected press(key: Event): void {
