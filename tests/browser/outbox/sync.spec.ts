@@ -94,8 +94,7 @@ test('signing out warns of unsent work, which waits on the phone for her alone, 
   await page.goto('/account');
   await button(page, 'Đăng xuất').click();
   await expect(shown(page, 'Còn 1 ca chưa gửi')).toBeVisible();
-  await page
-    .getByRole('dialog')
+  await topDialog(page)
     .getByRole('button', { name: /đăng xuất/i })
     .click();
   await expect(page).toHaveURL(/welcome/);

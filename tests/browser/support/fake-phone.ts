@@ -72,6 +72,10 @@ function otherPlugins(phone) {
       takePhoto: () => refusal('Couldn’t take photo.', 'OS-PLUG-CAMR-0003'),
       getPhoto: (options) => phone.camera?.(options) ?? refusal('User denied access to camera'),
     },
+    Haptics: {
+      impact: ({ style }) => void phone.felt.push(style),
+      notification: ({ type }) => void phone.felt.push(type),
+    },
     Keyboard: { setAccessoryBarVisible: () => undefined },
     StatusBar: { setStyle: ({ style }) => void (phone.statusBar = style) },
   };
@@ -118,6 +122,8 @@ export function fakePhone(platform, clock, settings = {}) {
     channels: {},
     /** The system's screens that the app has opened. */
     opened: [],
+    /** Its vibrations, in order. */
+    felt: [],
     ...settings,
 
     /** The notification plugins keep an event until someone listens, as after a cold start. */
