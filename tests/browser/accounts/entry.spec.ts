@@ -59,7 +59,7 @@ test('registering needs consent, and survives a lost reply', async ({ company, o
     times: 1,
   });
   await box(page, 'Mật khẩu').fill(password);
-  await checkbox(page, /Tôi đồng ý/).check();
+  await checkbox(page, /Tôi đồng ý/).click();
   await button(page, 'Tạo tài khoản').click();
   await button(page, 'Thử lại').click();
   await expect(page).toHaveURL('/applicant/status');

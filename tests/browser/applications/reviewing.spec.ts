@@ -1,7 +1,7 @@
 import { addApplication } from '#tests/support/applications';
 import { newSession } from '#tests/support/company';
 import { at } from '#tests/support/server';
-import { button } from '../support/controls';
+import { button, dialogs, row, topDialog } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 import { currentStep, fillForm, setVideoInterview } from './steps';
 
@@ -12,10 +12,10 @@ test('Interview scheduled', async ({ company, open, setTime }) => {
   await addApplication(company, { fullName: 'Võ Kim Chi', status: 'trained' });
   const phone = await open(applicant);
   const desk = await open(company.coordinator, '/coordinator/applications');
-  await expect(desk.getByRole('radio', { name: 'Chờ ký hợp đồng 1' })).toBeVisible();
+  await expect(desk.getByRole('tab', { name: 'Chờ ký hợp đồng 1' })).toBeVisible();
   await expectAccessible(desk);
   await desk.getByRole('searchbox').fill('chi vo');
-  await expect(desk.getByRole('link', { name: /Võ Kim Chi/ })).toContainText('Đã đào tạo');
+  await expect(row(desk, 'Võ Kim Chi')).toContainText('Đã đào tạo');
   await desk.getByRole('searchbox').clear();
   await desk.getByRole('link', { name: /Đặng Thị Huệ/ }).click();
   await setVideoInterview(desk);
@@ -61,15 +61,15 @@ test('she reads why she was not accepted, and applies again from her earlier ans
   const desk = await open(company.coordinator, pathOf(application));
   await button(desk, 'Từ chối hồ sơ').click();
   await button(desk, 'Chưa đủ kinh nghiệm').click();
-  await button(desk.getByRole('dialog'), 'Từ chối hồ sơ').click();
-  await expect(desk.getByRole('dialog')).toBeHidden();
+  await button(topDialog(desk), 'Từ chối hồ sơ').click();
+  await expect(dialogs(desk)).toHaveCount(0);
 
   const phone = await open(applicant);
   await expect(phone.getByText('Chưa đủ kinh nghiệm')).toBeVisible();
   await phone.getByRole('link', { name: 'Ứng tuyển lại' }).click();
   await button(phone, 'Nộp hồ sơ').click();
   await expect(phone.getByRole('alert')).toHaveText('Hãy xác nhận lời cam kết trung thực.');
-  await phone.getByRole('checkbox', { name: /cam kết/ }).check();
+  await phone.getByRole('checkbox', { name: /cam kết/ }).click();
   await button(phone, 'Nộp hồ sơ').click();
   await expect(phone.getByText('Bước 1/5')).toBeVisible();
 
@@ -90,7 +90,7 @@ test('a new account goes through all five steps to her first accepted offer', as
   const phone = await open(null, '/welcome/register');
   await phone.getByLabel('Số điện thoại').fill('0912 345 678');
   await phone.getByLabel('Mật khẩu', { exact: true }).fill('hoa sen trắng');
-  await phone.getByRole('checkbox').check();
+  await phone.getByRole('checkbox').click();
   await phone.getByLabel('Mật khẩu', { exact: true }).press('Enter');
   await phone.getByRole('link', { name: 'Điền hồ sơ' }).click();
   await fillForm(phone);
@@ -106,7 +106,7 @@ test('a new account goes through all five steps to her first accepted offer', as
   ];
   for (const [action, step, time] of steps) {
     await button(desk, action).click();
-    await button(desk.getByRole('dialog'), action).click();
+    await button(topDialog(desk), action).click();
     await expect(currentStep(desk)).toContainText(step);
     await setTime(at(time));
     await expect(currentStep(phone)).toContainText(step);

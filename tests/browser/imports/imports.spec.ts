@@ -1,6 +1,6 @@
 import { csvOf, customerRows, nurseRows, xlsxOf, xlsxRecords } from '#tests/support/sheets';
 import { chooseFile, download, figure } from '../spreadsheets/steps';
-import { button } from '../support/controls';
+import { button, choose, row, topDialog } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
 const customers = async ({ coordinator }) =>
@@ -20,9 +20,7 @@ test('a company moves in: pasted nurses get codes, then a workbook of families g
   await page.evaluate((text) => navigator.clipboard.writeText(text), cells);
   await page.getByRole('textbox').press('ControlOrMeta+v');
   await button(page, 'Nhập 1 điều dưỡng').click();
-  const code = await button(page, /Võ Hải Yến/)
-    .locator('code')
-    .innerText();
+  const code = await row(page, 'Võ Hải Yến').locator('code').innerText();
   expect((await download(page, 'Tải danh sách mã')).bytes.toString()).toContain(code);
   await company.anonymous.call('redeemCode', {
     body: { phone: '0987654321', code, password: 'mật khẩu mới' },
@@ -30,7 +28,7 @@ test('a company moves in: pasted nurses get codes, then a workbook of families g
   await expectAccessible(page);
 
   await button(page, 'Nhập khách hàng').click();
-  await page.getByRole('dialog').getByText('Đóng', { exact: true }).click();
+  await button(topDialog(page), 'Đóng').click();
   const rows = customerRows([{ 'Điều dưỡng': 'Hải Yến' }, { 'Tên mẹ': 'Lê Mai', Giờ: '3h' }]);
   await chooseFile(page, await xlsxOf({ Khách: rows }), 'khach.xlsx');
   await expect(page.getByText('3 buổi từ Thứ Năm 07/01/2027')).toBeVisible();
@@ -56,11 +54,11 @@ test('on a small phone, an unreadable file says why and an unknown column is map
   await expect(page.getByRole('alert')).toContainText('lưu lại dạng .xlsx');
 
   await button(page, 'Chọn lại').click();
-  const [header, row] = customerRows([{}]);
-  await chooseFile(page, csvOf([header.with(0, 'Người đặt'), row]));
+  const [header, cells] = customerRows([{}]);
+  await chooseFile(page, csvOf([header.with(0, 'Người đặt'), cells]));
   await expect(page.getByRole('alert')).toContainText('Tên mẹ: Không tìm thấy cột');
   await expectAccessible(page);
-  await page.getByRole('combobox', { name: 'Người đặt' }).selectOption('Tên mẹ *');
+  await choose(page, 'Người đặt', 'Tên mẹ *');
   await button(page, 'Nhập 1 khách').click();
   await expect(figure(page, 'Đã nhập')).toHaveText('1');
   expect(await customers(company)).toMatchObject([{ motherName: 'Trần Thu Hà' }]);

@@ -1,18 +1,7 @@
 import { newSession } from '#tests/support/company';
-import { box, button, checkbox, heading, link, topDialog } from '../support/controls';
+import { box, button, heading, link, row, topDialog } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
-
-async function fillNurse(page, phone) {
-  await box(page, 'Họ và tên').fill('Đặng Thị Huệ');
-  await box(page, 'Số điện thoại').fill(phone);
-  await button(page, /Khu vực nhận ca/).click();
-  await page.getByRole('searchbox', { name: 'Tên quận, huyện hoặc phường' }).fill('ban co');
-  await checkbox(page, /Quận 3/).check();
-  await button(page, 'Xong (1)').click();
-  await checkbox(page, 'Tắm bé').check();
-  await checkbox(page, 'Chủ Nhật').uncheck();
-  await checkbox(page, 'Bộ dụng cụ tắm bé').check();
-}
+import { fillNurse } from './steps';
 
 test('a nurse is added once despite a restart and a lost reply, and her code works', async ({
   company,
@@ -111,7 +100,7 @@ test('deactivating a nurse lists her sessions and leads to finding substitutes',
   );
   await expectAccessible(page);
   await button(page, 'Quay lại').click();
-  await expect(link(page, /Đặng Thị Huệ/)).toContainText('Đã ngừng');
+  await expect(row(page, 'Đặng Thị Huệ')).toContainText('Đã ngừng');
 });
 
 test('the roster recovers from a failure and from no network, and scrolls on past its first page', async ({

@@ -8,10 +8,10 @@ export async function download(page, name) {
   return { name: file.suggestedFilename(), bytes: await readFile(await file.path()) };
 }
 
-export function chooseFile(page, buffer, name = 'danh-sach.csv') {
-  return page
-    .getByLabel('Chọn tệp')
-    .setInputFiles({ name, buffer, mimeType: 'application/octet-stream' });
+export async function chooseFile(page, buffer, name = 'danh-sach.csv') {
+  const chooser = page.waitForEvent('filechooser');
+  await page.getByRole('button', { name: 'Chọn tệp' }).click();
+  await (await chooser).setFiles({ name, buffer, mimeType: 'application/octet-stream' });
 }
 
 /** One of the large numbers. */

@@ -47,6 +47,8 @@ export const accountMessages = defineMessages({
     },
     account: {
       signsInWith: (phone: string) => `Đăng nhập bằng số ${phone}`,
+      motorbike: 'Chỉ đường xe máy',
+      motorbikeText: 'Nút Chỉ đường mở Google Maps',
       changePassword: 'Đổi mật khẩu',
       currentPassword: 'Mật khẩu hiện tại',
       otherDevices: 'Các máy khác của bạn sẽ bị đăng xuất.',
@@ -95,6 +97,8 @@ export const accountMessages = defineMessages({
     },
     account: {
       signsInWith: (phone: string) => `Signs in with ${phone}`,
+      motorbike: 'Motorbike directions',
+      motorbikeText: 'Directions opens Google Maps',
       changePassword: 'Change password',
       currentPassword: 'Current password',
       otherDevices: 'Your other devices will be signed out.',

@@ -15,43 +15,44 @@
         </dd>
       </div>
     </dl>
-    @if (account.phone; as phone) {
-      <button
-        type="button"
-        appRow
-        [heading]="t().issue"
-        [detail]="
-          account.codeExpiresAt ? t().codeUntil(account.codeExpiresAt | dayTime) : t().issueText
-        "
-        (click)="issueCode(account, phone)"
-      >
-        <app-disc start icon="key" />
-      </button>
-      @if (account.devices) {
-        <button
-          type="button"
-          appRow
-          [heading]="t().signOut"
-          [detail]="t().signOutText"
-          (click)="signOut(account, phone)"
-        >
-          <app-disc start icon="sign-out" />
-        </button>
+    <ion-list>
+      @if (account.phone; as phone) {
+        <ion-item button [detail]="false" (click)="issueCode(account, phone)">
+          <app-disc slot="start" icon="key" />
+          <ion-label>
+            {{ t().issue }}
+            <p>
+              {{
+                account.codeExpiresAt
+                  ? t().codeUntil(account.codeExpiresAt | dayTime)
+                  : t().issueText
+              }}
+            </p>
+          </ion-label>
+        </ion-item>
+        @if (account.devices) {
+          <ion-item button [detail]="false" (click)="signOut(account, phone)">
+            <app-disc slot="start" icon="sign-out" />
+            <ion-label>
+              {{ t().signOut }}
+              <p>{{ t().signOutText }}</p>
+            </ion-label>
+          </ion-item>
+        }
       }
-    }
-    <button type="button" appRow [heading]="t().changeNumber" (click)="changeNumber(account)">
-      <app-disc start icon="phone" />
-    </button>
-    @if (account.phone && account.role !== 'coordinator') {
-      <button
-        type="button"
-        appRow
-        [heading]="t().release"
-        [detail]="t().releaseText"
-        (click)="release(account.phone)"
-      >
-        <app-disc start icon="ban" tone="red" />
-      </button>
-    }
+      <ion-item button [detail]="false" (click)="changeNumber(account)">
+        <app-disc slot="start" icon="phone" />
+        <ion-label>{{ t().changeNumber }}</ion-label>
+      </ion-item>
+      @if (account.phone && account.role !== 'coordinator') {
+        <ion-item button [detail]="false" (click)="release(account.phone)">
+          <app-disc slot="start" icon="ban" tone="red" />
+          <ion-label>
+            {{ t().release }}
+            <p>{{ t().releaseText }}</p>
+          </ion-label>
+        </ion-item>
+      }
+    </ion-list>
   </div>
 }

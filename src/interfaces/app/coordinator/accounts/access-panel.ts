@@ -1,4 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
 import type { AccountAccess } from '#types/accounts/access';
 import { getAccount, releaseSignInNumber, signOutDevices } from '#types/contract/accounts';
 import { accessMessages } from '#shared/messages/accounts/access';
@@ -10,7 +13,6 @@ import { injectConfirm } from '#interfaces/app/ui/overlays/confirm';
 import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
 import { Toasts } from '#interfaces/app/ui/overlays/toasts';
 import { Disc } from '#interfaces/app/ui/parts/disc';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { injectAction } from '#interfaces/app/ui/saving/action';
 import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
@@ -21,11 +23,12 @@ import { NumberDialog } from './number-dialog';
 /** How one person signs in, and what a coordinator can do when she cannot. */
 @Component({
   selector: 'app-access-panel',
-  imports: [DayTimePipe, Disc, LoadState, PhonePipe, Row],
+  imports: [DayTimePipe, Disc, IonItem, IonLabel, IonList, LoadState, PhonePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   templateUrl: './access-panel.html',
-  styles: '.facts { --min: 8rem; padding: 14px; }',
+  styles:
+    '.facts { --min: 8rem; padding: 14px; } ion-list { border-width: 1px 0 0; border-radius: 0; }',
 })
 export class AccessPanel {
   readonly accountId = input.required<string>();

@@ -1,4 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
 import { accessMessages } from '#shared/messages/accounts/access';
 import { actionMessages } from '#shared/messages/core/actions';
 import { formatPhone } from '#lib/text/format/numbers';
@@ -12,20 +14,20 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 /** Shows a one-time code, to be read out or sent on. */
 @Component({
   selector: 'app-code-dialog',
-  imports: [Dialog, Icon, Notice],
+  imports: [Dialog, Icon, IonButton, IonCard, Notice],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-dialog keepOpen [heading]="t().code" [subheading]="name()">
-      <p class="card code">{{ grouped() }}</p>
+      <ion-card class="code">{{ grouped() }}</ion-card>
       <p>{{ instructions() }}</p>
       <app-notice tone="amber">{{ t().codeOnce }}</app-notice>
-      <button type="button" class="button" aria-live="polite" (click)="copy()">
-        <app-icon [name]="copied() ? 'check' : 'copy'" />
+      <ion-button aria-live="polite" (click)="copy()">
+        <ion-icon slot="start" [name]="copied() ? 'check' : 'copy'" />
         {{ copied() === undefined ? t().copy : copied() ? actions().copied : t().copyFailed }}
-      </button>
-      <button footer type="button" class="button main" (click)="dialog.close()">
+      </ion-button>
+      <ion-button footer class="main" (click)="dialog.close()">
         {{ actions().done }}
-      </button>
+      </ion-button>
     </app-dialog>
   `,
   styles: `

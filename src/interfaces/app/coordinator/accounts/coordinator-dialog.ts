@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import type { AccountAccess } from '#types/accounts/access';
 import { removeCoordinator } from '#types/contract/accounts';
 import { settingsMessages } from '#shared/messages/company/settings';
@@ -13,19 +14,19 @@ import { AccessPanel } from './access-panel';
 
 @Component({
   selector: 'app-coordinator-dialog',
-  imports: [AccessPanel, Dialog],
+  imports: [AccessPanel, Dialog, IonButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-dialog [heading]="name()">
       <app-access-panel [accountId]="coordinator().id" />
-      <button
-        type="button"
-        class="button outline tone-red"
+      <ion-button
+        fill="outline"
+        class="tone-red"
         [attr.aria-busy]="removing.busy()"
         (click)="remove()"
       >
         {{ t().remove }}
-      </button>
+      </ion-button>
     </app-dialog>
   `,
 })

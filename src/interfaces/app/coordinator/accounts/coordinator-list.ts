@@ -1,4 +1,8 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
 import type { AccountAccess } from '#types/accounts/access';
 import { listCoordinators } from '#types/contract/accounts';
 import { settingsMessages } from '#shared/messages/company/settings';
@@ -11,7 +15,6 @@ import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import { Icon } from '#interfaces/app/ui/parts/icon';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 import { CoordinatorDialog } from './coordinator-dialog';
@@ -20,33 +23,31 @@ import { NewCoordinatorDialog } from './new-coordinator-dialog';
 
 @Component({
   selector: 'app-coordinator-list',
-  imports: [Badge, Disc, Icon, LoadState, PhonePipe, Row],
+  imports: [Badge, Disc, Icon, IonButton, IonItem, IonLabel, IonList, LoadState, PhonePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
     <div class="spread">
       <h2>{{ t().coordinators }}</h2>
-      <button type="button" class="button" [attr.aria-label]="t().addCoordinator" (click)="add()">
-        <app-icon name="add" /> {{ actions().add }}
-      </button>
+      <ion-button [attr.aria-label]="t().addCoordinator" (click)="add()">
+        <ion-icon slot="start" name="add" /> {{ actions().add }}
+      </ion-button>
     </div>
     <app-load-state [loader]="coordinators" [skeletons]="1" />
-    <div class="list">
+    <ion-list>
       @for (coordinator of coordinators.value(); track coordinator.id) {
-        <button
-          type="button"
-          appRow
-          [heading]="coordinator.name ?? ''"
-          [detail]="coordinator.phone | phone"
-          (click)="open(coordinator)"
-        >
-          <app-disc start [name]="coordinator.name" />
+        <ion-item button [detail]="false" (click)="open(coordinator)">
+          <app-disc slot="start" [name]="coordinator.name" />
+          <ion-label>
+            {{ coordinator.name ?? '' }}
+            <p>{{ coordinator.phone | phone }}</p>
+          </ion-label>
           @if (coordinator.id === myId()) {
-            <app-badge end tone="teal">{{ t().you }}</app-badge>
+            <app-badge tone="teal">{{ t().you }}</app-badge>
           }
-        </button>
+        </ion-item>
       }
-    </div>
+    </ion-list>
   `,
 })
 export class CoordinatorList {

@@ -7,6 +7,9 @@ import {
   signal,
 } from '@angular/core';
 import { NonNullableFormBuilder } from '@angular/forms';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
 import type { AccountAccess } from '#types/accounts/access';
 import { findAccount } from '#types/contract/accounts';
 import { accessMessages } from '#shared/messages/accounts/access';
@@ -16,28 +19,42 @@ import { TextField } from '#interfaces/app/ui/fields/text-field';
 import { Dialog } from '#interfaces/app/ui/overlays/dialog';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import { Notice } from '#interfaces/app/ui/parts/notice';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { AccessPanel } from './access-panel';
 
-/** Finds who signs in with a number, whatever the nurse's role. */
+/** Finds who signs in with a number, whatever the person's role. */
 @Component({
   selector: 'app-look-up-dialog',
-  imports: [AccessPanel, Dialog, Disc, Form, Notice, Row, SubmitButton, TextField],
+  imports: [
+    AccessPanel,
+    Dialog,
+    Disc,
+    Form,
+    IonItem,
+    IonLabel,
+    IonList,
+    Notice,
+    SubmitButton,
+    TextField,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-dialog [heading]="t().lookUp">
       @if (holder(); as holder) {
-        <app-row
-          class="card"
-          [heading]="holder.name ?? terms().roles[holder.role]"
-          [detail]="holder.name && terms().roles[holder.role]"
-        >
-          <app-disc start icon="person" />
-        </app-row>
+        <ion-list>
+          <ion-item>
+            <app-disc slot="start" icon="person" />
+            <ion-label>
+              {{ holder.name ?? terms().roles[holder.role] }}
+              @if (holder.name) {
+                <p>{{ terms().roles[holder.role] }}</p>
+              }
+            </ion-label>
+          </ion-item>
+        </ion-list>
         <app-access-panel [accountId]="holder.id" />
       } @else {
         <form [appForm]="finding">

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { accessMessages } from '#shared/messages/accounts/access';
 import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
 import type { Submission } from '#interfaces/app/ui/saving/submission';
@@ -8,9 +9,12 @@ import { LookUpDialog } from './look-up-dialog';
 /** When a new account's number is taken, shows by whom, so that it can be released. */
 @Component({
   selector: 'app-number-holder',
+  imports: [IonButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack', '[hidden]': 'submission().problem()?.code !== "duplicate"' },
-  template: `<button type="button" class="button" (click)="open()">{{ t().seeHolder }}</button>`,
+  template: `<ion-button (click)="open()">
+    {{ t().seeHolder }}
+  </ion-button>`,
 })
 export class NumberHolderButton {
   readonly submission = input.required<Submission>();

@@ -5,7 +5,7 @@
   [heading]="application?.fullName ?? t().heading"
   [refresh]="loader"
 >
-  <a actions class="button" [appCall]="application?.phone"></a>
+  <app-call-button actions [phone]="application?.phone" />
   <app-load-state [loader]="loader" />
 
   @if (application) {
@@ -14,12 +14,12 @@
         <div class="spread heading">
           <h2>{{ t().answers }}</h2>
         </div>
-        <div class="card stack">
+        <ion-card class="stack">
           <app-application-answers [application]="application" />
           @if (application.degreeImageUrl; as url) {
             <app-photo [src]="url" [label]="terms().degree" />
           }
-        </div>
+        </ion-card>
       </section>
 
       <div class="stack">
@@ -35,49 +35,47 @@
           <app-step-tracker [application]="application">
             @if (application.status === 'interview_scheduled') {
               <app-interview-panel [application]="application">
-                <button type="button" class="button outline" (click)="setInterview(application)">
-                  <app-icon name="calendar" /> {{ t().moveInterview }}
-                </button>
+                <ion-button fill="outline" (click)="setInterview(application)">
+                  <ion-icon slot="start" name="calendar" /> {{ t().moveInterview }}
+                </ion-button>
               </app-interview-panel>
             } @else if (application.status === 'contracted') {
-              <a class="button" [routerLink]="['/coordinator/nurses', application.userId]">{{
-                t().openNurse
-              }}</a>
+              <ion-button [routerLink]="['/coordinator/nurses', application.userId]">
+                {{ t().openNurse }}
+              </ion-button>
             }
           </app-step-tracker>
-          <button type="button" class="button outline tone-red" (click)="reject(application)">
-            <app-icon name="ban" /> {{ t().reject }}
-          </button>
+          <ion-button fill="outline" class="tone-red" (click)="reject(application)">
+            <ion-icon slot="start" name="ban" /> {{ t().reject }}
+          </ion-button>
         }
 
         @if (application.others.length > 0) {
           <h2>{{ t().others }}</h2>
-          <div class="list">
+          <ion-list>
             @for (other of application.others; track other.id) {
-              <a
-                appRow
-                [routerLink]="['/coordinator/applications', other.id]"
-                [heading]="terms().submittedOn(other.createdAt | day: 'date')"
-                [detail]="other.rejectReason"
-              >
-                <app-application-badge end [status]="other.status" />
-              </a>
+              <ion-item [detail]="true" [routerLink]="['/coordinator/applications', other.id]">
+                <ion-label>
+                  {{ terms().submittedOn(other.createdAt | day: 'date') }}
+                  <p>{{ other.rejectReason }}</p>
+                </ion-label>
+                <app-application-badge [status]="other.status" />
+              </ion-item>
             }
-          </div>
+          </ion-list>
         }
       </div>
     </div>
   }
 
   @if (application && next(); as status) {
-    <button
+    <ion-button
       footer
-      type="button"
-      class="button main"
+      class="main"
       [attr.aria-busy]="moving.busy()"
       (click)="advance(application, status)"
     >
       {{ t().actions[status] }}
-    </button>
+    </ion-button>
   }
 </app-page>

@@ -7,6 +7,12 @@ import {
   type Type,
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import type { Application, Transition } from '#types/applications/application';
 import { getApplication, moveApplication } from '#types/contract/applications';
 import { applicationDeskMessages } from '#shared/messages/applications/review';
@@ -22,10 +28,9 @@ import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { injectConfirm } from '#interfaces/app/ui/overlays/confirm';
 import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
 import { Page } from '#interfaces/app/ui/page/page';
-import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { CallButton } from '#interfaces/app/ui/parts/call-button';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Notice } from '#interfaces/app/ui/parts/notice';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { Photo } from '#interfaces/app/ui/photos/photo';
 import { injectAction } from '#interfaces/app/ui/saving/action';
 import { DayPipe } from '#interfaces/app/ui/text/date-pipes';
@@ -40,16 +45,21 @@ import type { TransitionDialog } from './transition-dialog';
   imports: [
     ApplicationAnswers,
     ApplicationBadge,
-    CallLink,
+    CallButton,
     DayPipe,
     Icon,
     InterviewPanel,
+    IonButton,
+    IonCard,
+    IonItem,
+    IonLabel,
+    IonList,
+    IonRouterLink,
     LoadState,
     Notice,
     Page,
     Photo,
     RouterLink,
-    Row,
     StepTracker,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,

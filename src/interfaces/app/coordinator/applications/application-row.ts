@@ -1,5 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import type { Application } from '#types/applications/application';
 import { hiringMessages } from '#shared/messages/applications/terms';
 import { districtName } from '#lib/places/district-name';
@@ -8,37 +11,41 @@ import { Clock } from '#services/device/core/clock';
 import { ApplicationBadge } from '#interfaces/app/ui/applications/application-badge';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { Disc } from '#interfaces/app/ui/parts/disc';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { DayPipe, DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 
 @Component({
   selector: 'app-application-row',
-  imports: [ApplicationBadge, Badge, DayPipe, DayTimePipe, Disc, RouterLink, Row],
+  imports: [
+    ApplicationBadge,
+    Badge,
+    DayPipe,
+    DayTimePipe,
+    Disc,
+    IonItem,
+    IonLabel,
+    IonRouterLink,
+    RouterLink,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let item = application();
-    <a
-      appRow
-      [routerLink]="['/coordinator/applications', item.id]"
-      [heading]="item.fullName"
-      [detail]="summary()"
-    >
-      <app-disc start [name]="item.fullName" />
+    <ion-item [detail]="true" [routerLink]="['/coordinator/applications', item.id]">
+      <app-disc slot="start" [name]="item.fullName" />
+      <ion-label>
+        {{ item.fullName }}
+        <p>{{ summary() }}</p>
+      </ion-label>
       @if (withStatus()) {
-        <app-application-badge end [status]="item.status" />
+        <app-application-badge [status]="item.status" />
       } @else if (item.status === 'interview_scheduled') {
-        <app-badge
-          end
-          [tone]="overdue() ? 'amber' : 'blue'"
-          [icon]="item.interviewMode ?? 'office'"
-        >
+        <app-badge [tone]="overdue() ? 'amber' : 'blue'" [icon]="item.interviewMode ?? 'office'">
           {{ item.interviewAt | dayTime }}
         </app-badge>
       } @else {
-        <span end class="small muted">{{ terms().submittedOn(item.createdAt | day: 'date') }}</span>
+        <span class="small muted">{{ terms().submittedOn(item.createdAt | day: 'date') }}</span>
       }
-    </a>
+    </ion-item>
   `,
 })
 export class ApplicationRow {

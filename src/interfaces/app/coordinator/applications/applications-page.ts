@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import { Router } from '@angular/router';
+import { IonList } from '@ionic/angular/ion-list';
 import { type ApplicationStatus, applicationStatuses } from '#types/applications/application';
 import { countApplications, listApplications } from '#types/contract/applications';
 import { applicationDeskMessages } from '#shared/messages/applications/review';
@@ -24,6 +25,7 @@ const polled = { everyMs: USUAL_POLL_MS };
   imports: [
     ApplicationRow,
     EmptyState,
+    IonList,
     LoadMore,
     LoadState,
     NotificationsBanner,
@@ -47,11 +49,11 @@ const polled = { everyMs: USUAL_POLL_MS };
 
       <app-notifications-banner />
       <app-load-state [loader]="list" />
-      <div class="list">
+      <ion-list>
         @for (application of list.items(); track application.id) {
           <app-application-row [application]="application" [withStatus]="searching()" />
         }
-      </div>
+      </ion-list>
       <app-load-more [list]="list" />
       @if (list.empty() && searching()) {
         <app-empty icon="search" tone="grey" [heading]="t().noMatch" [text]="t().noMatchHint" />

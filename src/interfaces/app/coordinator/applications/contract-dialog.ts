@@ -5,7 +5,7 @@ import { type Kit, kits } from '#types/sessions/service';
 import { termMessages } from '#shared/messages/core/terms';
 import { Clock } from '#services/device/core/clock';
 import { ChipsField } from '#interfaces/app/ui/fields/chips-field';
-import { TextField } from '#interfaces/app/ui/fields/text-field';
+import { DateField } from '#interfaces/app/ui/fields/date-field';
 import { Dialog } from '#interfaces/app/ui/overlays/dialog';
 import { Toasts } from '#interfaces/app/ui/overlays/toasts';
 import { choicesOf } from '#interfaces/app/ui/parts/choice';
@@ -17,16 +17,12 @@ import { TransitionDialog } from './transition-dialog';
 
 @Component({
   selector: 'app-contract-dialog',
-  imports: [ChipsField, Dialog, Form, SubmitButton, TextField],
+  imports: [ChipsField, DateField, Dialog, Form, SubmitButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-dialog [heading]="t().actions.contracted" [subheading]="application().fullName">
       <form [appForm]="saving">
-        <app-text-field
-          kind="date"
-          [control]="form.controls.contractDate"
-          [label]="t().contractDate"
-        />
+        <app-date-field [control]="form.controls.contractDate" [label]="t().contractDate" />
         <app-chips-field [control]="form.controls.kits" [label]="t().kits" [choices]="kits()" />
         <p class="muted">{{ t().contractEffect }}</p>
       </form>

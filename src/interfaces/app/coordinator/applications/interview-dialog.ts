@@ -10,8 +10,10 @@ import { addDays, clockOf, dayOf } from '#lib/time/vietnam-time';
 import { Clock } from '#services/device/core/clock';
 import { DeviceStorage } from '#services/device/platform/device-storage';
 import { ChipsField } from '#interfaces/app/ui/fields/chips-field';
+import { DateField } from '#interfaces/app/ui/fields/date-field';
 import { injectFormValue } from '#interfaces/app/ui/fields/field';
 import { TextField } from '#interfaces/app/ui/fields/text-field';
+import { TimeField } from '#interfaces/app/ui/fields/time-field';
 import { Dialog } from '#interfaces/app/ui/overlays/dialog';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { Form } from '#interfaces/app/ui/saving/form';
@@ -25,7 +27,17 @@ const ADDRESS_KEY = 'interviewAddress';
 
 @Component({
   selector: 'app-interview-dialog',
-  imports: [ChipsField, DayTimePipe, Dialog, Form, Notice, SubmitButton, TextField],
+  imports: [
+    ChipsField,
+    DateField,
+    DayTimePipe,
+    Dialog,
+    Form,
+    Notice,
+    SubmitButton,
+    TextField,
+    TimeField,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-dialog
@@ -40,8 +52,8 @@ const ADDRESS_KEY = 'interviewAddress';
         }
         <app-chips-field [control]="form.controls.mode" [label]="t().mode" [choices]="modes()" />
         <div class="columns">
-          <app-text-field kind="date" [control]="form.controls.day" [label]="t().day" />
-          <app-text-field kind="time" [control]="form.controls.clock" [label]="t().time" />
+          <app-date-field [control]="form.controls.day" [label]="t().day" />
+          <app-time-field [control]="form.controls.clock" [label]="t().time" />
         </div>
         @if (inPast()) {
           <app-notice tone="amber">{{ t().pastInterview }}</app-notice>

@@ -4,56 +4,56 @@
       <section class="stack">
         <div class="spread">
           <h2>{{ t().company }}</h2>
-          <a class="button" routerLink="company"><app-icon name="edit" /> {{ actions().edit }}</a>
+          <ion-button routerLink="company">
+            <ion-icon slot="start" name="edit" /> {{ actions().edit }}
+          </ion-button>
         </div>
         @if (company(); as company) {
-          <dl class="card facts">
-            <div>
-              <dt>{{ t().name }}</dt>
-              <dd class="strong">{{ company.name }}</dd>
-            </div>
-            <div>
-              <dt>{{ t().officePhone }}</dt>
-              <dd class="numeric">{{ company.officePhone | phone }}</dd>
-            </div>
-            <div>
-              <dt>{{ t().provinces }}</dt>
-              <dd>{{ provinceNames() }}</dd>
-            </div>
-            <div>
-              <dt>{{ t().retention }}</dt>
-              <dd>{{ t().days(company.rejectedApplicationDays) }}</dd>
-            </div>
-          </dl>
+          <ion-card>
+            <dl class="facts">
+              <div>
+                <dt>{{ t().name }}</dt>
+                <dd class="strong">{{ company.name }}</dd>
+              </div>
+              <div>
+                <dt>{{ t().officePhone }}</dt>
+                <dd class="numeric">{{ company.officePhone | phone }}</dd>
+              </div>
+              <div>
+                <dt>{{ t().provinces }}</dt>
+                <dd>{{ provinceNames() }}</dd>
+              </div>
+              <div>
+                <dt>{{ t().retention }}</dt>
+                <dd>{{ t().days(company.rejectedApplicationDays) }}</dd>
+              </div>
+            </dl>
+          </ion-card>
         }
       </section>
-      <div class="list">
-        <a
-          appRow
-          routerLink="/coordinator/closures"
-          [heading]="closures().closures"
-          [detail]="t().closuresText"
-        >
-          <app-disc start icon="calendar" />
-        </a>
-        <a
-          appRow
-          routerLink="/coordinator/imports"
-          [heading]="t().imports"
-          [detail]="t().importsText"
-        >
-          <app-disc start icon="cloud-upload" />
-        </a>
-        <button
-          type="button"
-          appRow
-          [heading]="access().lookUp"
-          [detail]="access().lookUpText"
-          (click)="lookUp()"
-        >
-          <app-disc start icon="key" />
-        </button>
-      </div>
+      <ion-list>
+        <ion-item [detail]="true" routerLink="/coordinator/closures">
+          <app-disc slot="start" icon="calendar" />
+          <ion-label>
+            {{ closures().closures }}
+            <p>{{ t().closuresText }}</p>
+          </ion-label>
+        </ion-item>
+        <ion-item [detail]="true" routerLink="/coordinator/imports">
+          <app-disc slot="start" icon="cloud-upload" />
+          <ion-label>
+            {{ t().imports }}
+            <p>{{ t().importsText }}</p>
+          </ion-label>
+        </ion-item>
+        <ion-item button [detail]="false" (click)="lookUp()">
+          <app-disc slot="start" icon="key" />
+          <ion-label>
+            {{ access().lookUp }}
+            <p>{{ access().lookUpText }}</p>
+          </ion-label>
+        </ion-item>
+      </ion-list>
     </div>
     <div class="stack loose">
       <app-coordinator-list />

@@ -1,5 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { accessMessages } from '#shared/messages/accounts/access';
 import { settingsMessages } from '#shared/messages/company/settings';
 import { actionMessages } from '#shared/messages/core/actions';
@@ -11,7 +17,6 @@ import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
 import { Page } from '#interfaces/app/ui/page/page';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import { Icon } from '#interfaces/app/ui/parts/icon';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 import { CoordinatorList } from '../accounts/coordinator-list';
@@ -20,7 +25,21 @@ import { BackupCard } from '../backup/backup-card';
 
 @Component({
   selector: 'app-settings-page',
-  imports: [BackupCard, CoordinatorList, Disc, Icon, Page, PhonePipe, RouterLink, Row],
+  imports: [
+    BackupCard,
+    CoordinatorList,
+    Disc,
+    Icon,
+    IonButton,
+    IonCard,
+    IonItem,
+    IonLabel,
+    IonList,
+    IonRouterLink,
+    Page,
+    PhonePipe,
+    RouterLink,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './settings-page.html',
 })

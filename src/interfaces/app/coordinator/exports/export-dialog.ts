@@ -1,11 +1,15 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
+import { IonAccordion } from '@ionic/angular/ion-accordion';
+import { IonAccordionGroup } from '@ionic/angular/ion-accordion-group';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
 import { exportRecords } from '#types/contract/exports';
 import { getWorkReport } from '#types/contract/work';
 import type { FileFormat } from '#types/exports/export';
 import { workSummaryMessages } from '#shared/messages/work/summary';
 import { Api } from '#services/device/api/api';
 import { Dialog } from '#interfaces/app/ui/overlays/dialog';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { DownloadButton } from '#interfaces/app/ui/saving/download-button';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { ExportHistory } from './export-history';
@@ -13,34 +17,52 @@ import { type ExportFile, exportName, formatNames } from './export-names';
 
 @Component({
   selector: 'app-export-dialog',
-  imports: [Dialog, DownloadButton, ExportHistory, Row],
+  imports: [
+    Dialog,
+    DownloadButton,
+    ExportHistory,
+    IonAccordion,
+    IonAccordionGroup,
+    IonItem,
+    IonLabel,
+    IonList,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-dialog [heading]="t().moreFiles" [subheading]="t().recorded">
-      <div class="list">
+      <ion-list>
         @for (file of files(); track $index) {
           @let name = nameOf(file, language());
-          <app-row [heading]="name" [detail]="t().contents[file.kind]">
-            <span end class="cluster">
+          <ion-item>
+            <ion-label>
+              {{ name }}
+              <p>{{ t().contents[file.kind] }}</p>
+            </ion-label>
+            <span class="cluster">
               @for (format of formats; track format) {
-                <button
-                  class="button"
-                  [attr.aria-label]="name + ', ' + formatNames[format]"
-                  [appDownload]="() => fetch(file, format)"
+                <app-download-button
+                  [label]="name + ', ' + formatNames[format]"
+                  [file]="() => fetch(file, format)"
                 >
                   {{ formatNames[format] }}
-                </button>
+                </app-download-button>
               }
             </span>
-          </app-row>
+          </ion-item>
         }
-      </div>
-      <details #history class="card" (toggle)="showsHistory.set(history.open)">
-        <summary>{{ t().history }}</summary>
-        @if (showsHistory()) {
-          <app-export-history />
-        }
-      </details>
+      </ion-list>
+      <ion-accordion-group (ionChange)="showsHistory.set(!!$event.detail.value)">
+        <ion-accordion value="history">
+          <ion-item slot="header">
+            <ion-label>{{ t().history }}</ion-label>
+          </ion-item>
+          <div slot="content">
+            @if (showsHistory()) {
+              <app-export-history />
+            }
+          </div>
+        </ion-accordion>
+      </ion-accordion-group>
     </app-dialog>
   `,
 })

@@ -1,23 +1,27 @@
-import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, input, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
 import type { IssuedCode } from '#types/imports/import';
 import { accessMessages } from '#shared/messages/accounts/access';
+import { actionMessages } from '#shared/messages/core/actions';
 import { importMessages } from '#shared/messages/imports/imports';
 import { formatPhone } from '#lib/text/format/numbers';
 import { formatSignInCode } from '#lib/text/format/sign-in-code';
 import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { DownloadButton } from '#interfaces/app/ui/saving/download-button';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 import { CodeDialog } from '../accounts/code-dialog';
 
-/** Enough to hand out one by one; the file has them all. */
-const MOST_SHOWN = 300;
+const PAGE_SIZE = 42;
 
 /** New nurses' codes. A row opens the message to send her. */
 @Component({
   selector: 'app-code-list',
-  imports: [DownloadButton, PhonePipe, Row],
+  imports: [DownloadButton, IonButton, IonCard, IonItem, IonLabel, IonList, PhonePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
@@ -26,24 +30,27 @@ const MOST_SHOWN = 300;
         <h2>{{ t().codes }}</h2>
         <p class="small muted">{{ access().codeOnce }}</p>
       </div>
-      <button class="button primary" [appDownload]="file">{{ t().saveCodes }}</button>
+      <app-download-button look="primary" [file]="file">
+        {{ t().saveCodes }}
+      </app-download-button>
     </div>
-    <div class="card-grid">
-      @for (code of codes().slice(0, mostShown); track code.phone) {
-        <button
-          appRow
-          type="button"
-          class="card"
-          [heading]="code.fullName"
-          [detail]="code.phone | phone"
-          (click)="open(code)"
-        >
-          <code end class="strong toned">{{ grouped(code.signInCode) }}</code>
-        </button>
+    <ion-card class="-grid">
+      @for (code of codes().slice(0, shown()); track code.phone) {
+        <ion-list>
+          <ion-item button [detail]="false" (click)="open(code)">
+            <ion-label>
+              {{ code.fullName }}
+              <p>{{ code.phone | phone }}</p>
+            </ion-label>
+            <code class="strong toned">{{ grouped(code.signInCode) }}</code>
+          </ion-item>
+        </ion-list>
       }
-    </div>
-    @if (codes().length > mostShown) {
-      <p class="small muted">{{ t().firstOf(mostShown, '' + codes().length) }}</p>
+    </ion-card>
+    @if (codes().length > shown()) {
+      <ion-button fill="clear" (click)="shown.set(shown() + pageSize)">{{
+        actions().showMore
+      }}</ion-button>
     }
   `,
   styles: `
@@ -62,7 +69,9 @@ export class CodeList {
   protected readonly t = injectMessages(importMessages);
   protected readonly access = injectMessages(accessMessages);
   protected readonly grouped = formatSignInCode;
-  protected readonly mostShown = MOST_SHOWN;
+  protected readonly actions = injectMessages(actionMessages);
+  protected readonly pageSize = PAGE_SIZE;
+  protected readonly shown = signal(PAGE_SIZE);
 
   /** A message for each nurse, to cut out or to paste into a chat. */
   protected readonly file = (): File => {

@@ -7,30 +7,30 @@
   } @else {
     @let status =
       job.stage === 'reading' ? t().reading : job.stage === 'previewed' ? t().nothingSaved : '';
-    <app-row
-      class="card"
-      [heading]="job.file.name"
-      [detail]="t().kinds[job.kind] + (status && ' · ' + status)"
-    >
-      <app-disc start icon="document" />
-      <button
-        end
-        type="button"
-        class="button outline"
-        [disabled]="job.stage === 'importing'"
-        (click)="startOver(job.kind)"
-      >
-        {{ job.stage === 'finished' ? t().another : t().otherFile }}
-      </button>
-    </app-row>
+    <ion-list>
+      <ion-item>
+        <app-disc slot="start" icon="document" />
+        <ion-label>
+          {{ job.file.name }}
+          <p>{{ t().kinds[job.kind] + (status && ' · ' + status) }}</p>
+        </ion-label>
+        <ion-button
+          fill="outline"
+          [disabled]="job.stage === 'importing'"
+          (click)="startOver(job.kind)"
+        >
+          {{ job.stage === 'finished' ? t().another : t().otherFile }}
+        </ion-button>
+      </ion-item>
+    </ion-list>
 
     @if (job.failure; as failure) {
       <app-notice tone="red">
         {{ explain(failure) }}
         @if (job.stage === 'previewed' && !isRefusal(failure)) {
-          <button action type="button" class="button" (click)="run.preview()">
+          <ion-button action (click)="run.preview()">
             {{ actions().retry }}
-          </button>
+          </ion-button>
         }
       </app-notice>
     }
@@ -48,39 +48,37 @@
       @let total = job.preview.created;
       @if (job.stage === 'finished') {
         <div class="columns">
-          <a class="button main" [routerLink]="['/coordinator', job.kind]">{{
-            t().see[job.kind]
-          }}</a>
+          <ion-button class="main" [routerLink]="['/coordinator', job.kind]">
+            {{ t().see[job.kind] }}
+          </ion-button>
           @if (job.kind === 'nurses') {
-            <button type="button" class="button" (click)="startOver('customers')">
+            <ion-button (click)="startOver('customers')">
               {{ t().nowCustomers }}
-            </button>
+            </ion-button>
           }
         </div>
       } @else if (job.stage === 'importing' || job.stage === 'paused') {
-        <label>
-          <span class="strong numeric" role="status">{{
-            t().progress(run.imported() | amount, total | amount)
-          }}</span>
-          <progress [max]="total" [value]="run.imported()"></progress>
-        </label>
+        @let progress = t().progress(run.imported() | amount, total | amount);
+        <p class="strong numeric" role="status">{{ progress }}</p>
+        <ion-progress-bar [attr.aria-label]="progress" [value]="run.imported() / total" />
         @if (job.stage === 'paused') {
           <p class="small muted">{{ t().interrupted }}</p>
-          <button type="button" class="button main" (click)="run.commit()">{{ t().goOn }}</button>
+          <ion-button class="main" (click)="run.commit()">
+            {{ t().goOn }}
+          </ion-button>
         } @else {
-          <button type="button" class="button" aria-busy="true" (click)="run.pause()">
+          <ion-button aria-busy="true" (click)="run.pause()">
             {{ t().stop }}
-          </button>
+          </ion-button>
         }
       } @else {
-        <button
-          type="button"
-          class="button main"
+        <ion-button
+          class="main"
           [disabled]="job.stage === 'reading' || !!job.failure"
           (click)="run.commit()"
         >
           {{ t().start(job.kind, total) }}
-        </button>
+        </ion-button>
       }
     </div>
   }

@@ -7,6 +7,12 @@ import {
   linkedSignal,
 } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
+import { IonProgressBar } from '@ionic/angular/ion-progress-bar';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { ImportKind, importKinds } from '#types/imports/import';
 import { actionMessages } from '#shared/messages/core/actions';
 import { fieldErrorMessages } from '#shared/messages/core/field-errors';
@@ -18,7 +24,6 @@ import { Page } from '#interfaces/app/ui/page/page';
 import { choicesOf } from '#interfaces/app/ui/parts/choice';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import { Notice } from '#interfaces/app/ui/parts/notice';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { Segment } from '#interfaces/app/ui/parts/segment';
 import { failureText } from '#interfaces/app/ui/text/failure-text';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
@@ -34,24 +39,21 @@ import { SourcePicker } from './source-picker';
     CodeList,
     Disc,
     ImportPreview,
+    IonButton,
+    IonItem,
+    IonLabel,
+    IonList,
+    IonProgressBar,
+    IonRouterLink,
     Notice,
     Page,
     RouterLink,
-    Row,
     Segment,
     SourcePicker,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './import-page.html',
-  styles: `
-    progress {
-      width: 100%;
-      height: 20px;
-    }
-    app-row {
-      overflow-wrap: anywhere;
-    }
-  `,
+  styles: 'ion-label { overflow-wrap: anywhere; }',
 })
 export class ImportPage {
   /** From the address: `?kind=nurses`. */

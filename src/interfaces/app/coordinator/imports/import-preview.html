@@ -26,9 +26,9 @@
     @if (withoutCode(); as count) {
       <app-notice icon="key" [heading]="t().withoutPassword(count)">
         {{ t().renewText }}
-        <button action type="button" class="button" (click)="run.commit({ renewCodes: true })">
+        <ion-button action (click)="run.commit({ renewCodes: true })">
           {{ t().renew }}
-        </button>
+        </ion-button>
       </app-notice>
     }
     @if (isPreview()) {

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { importMessages } from '#shared/messages/imports/imports';
 import { explainSheets, sortProblems } from '#lib/imports/explain';
 import { type ImportJob, ImportRun } from '#services/device/imports/import-run';
@@ -14,7 +15,7 @@ import { SheetMapper } from './sheet-mapper';
 /** What the server found in the file: before the import, and after it. */
 @Component({
   selector: 'app-import-preview',
-  imports: [AmountPipe, Figure, Notice, ProblemList, SampleList, SheetMapper, Skeleton],
+  imports: [AmountPipe, Figure, IonButton, Notice, ProblemList, SampleList, SheetMapper, Skeleton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack loose' },
   templateUrl: './import-preview.html',

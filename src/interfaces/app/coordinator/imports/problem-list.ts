@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, input, signal } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import type { ImportProblem } from '#types/imports/import';
 import { actionMessages } from '#shared/messages/core/actions';
 import { importMessages } from '#shared/messages/imports/imports';
@@ -13,7 +14,7 @@ const ROWS_AT_FIRST = 10;
 /** Each bad row with its cells and causes, and all of them as a file. */
 @Component({
   selector: 'app-problem-list',
-  imports: [Badge, DownloadButton],
+  imports: [Badge, DownloadButton, IonButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
@@ -22,7 +23,9 @@ const ROWS_AT_FIRST = 10;
         <h2>{{ t().problems }}</h2>
         <p class="small muted">{{ t().problemsText }}</p>
       </div>
-      <button class="button" [appDownload]="file">{{ t().badRows }}</button>
+      <app-download-button [file]="file">
+        {{ t().badRows }}
+      </app-download-button>
     </div>
     <ul class="list">
       @for (problems of rows().slice(0, shown()); track $index) {
@@ -47,9 +50,9 @@ const ROWS_AT_FIRST = 10;
       }
     </ul>
     @if (rows().length > shown()) {
-      <button type="button" class="button plain" (click)="shown.set(shown() * 3)">
+      <ion-button fill="clear" (click)="shown.set(shown() * 3)">
         {{ actions().showMore }}
-      </button>
+      </ion-button>
     }
   `,
   styles: `

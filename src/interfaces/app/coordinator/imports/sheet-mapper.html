@@ -1,7 +1,7 @@
-<details class="card" [open]="isOpen()">
-  <summary>
-    <span class="grow spread">
-      <span class="strong">{{ t().mapping }}{{ isOnly() ? '' : ': ' + sheet().name }}</span>
+<ion-accordion-group [value]="isOpen() ? 'columns' : undefined">
+  <ion-accordion value="columns">
+    <ion-item slot="header">
+      <ion-label>{{ t().mapping }}{{ isOnly() ? '' : ': ' + sheet().name }}</ion-label>
       @if (sheet().used) {
         <app-badge [tone]="hasProblems() ? 'red' : 'teal'">{{
           t().mapped(mapped(), columns().length)
@@ -9,48 +9,43 @@
       } @else {
         <app-badge>{{ t().leftOut }}</app-badge>
       }
-    </span>
-  </summary>
-  <div class="stack loose">
-    <div class="card-grid">
-      @for (column of columns(); track column.index) {
-        <app-select-field
-          [control]="column.control"
-          [label]="column.name"
-          [hint]="column.example || '–'"
-          [choices]="choices()"
-          (change)="assign(column.index, column.control.value)"
-        />
+    </ion-item>
+    <div slot="content" class="stack loose">
+      <ion-card class="-grid">
+        @for (column of columns(); track column.index) {
+          <app-select-field
+            [control]="column.control"
+            [label]="column.name"
+            [hint]="column.example || '–'"
+            [choices]="choices()"
+            (ionChange)="assign(column.index, column.control.value)"
+          />
+        }
+      </ion-card>
+      <app-text-field
+        kind="integer"
+        class="header-row"
+        [control]="headerRow()"
+        [label]="t().headerRow"
+        (ionChange)="moveHeader()"
+      />
+      @if (sheet().totalRows.length > 0) {
+        <p class="small muted">{{ t().totalRows(sheet().totalRows.join(', ')) }}</p>
+      }
+      @if (byHand() || (sheet().used && !isOnly())) {
+        <div class="cluster">
+          @if (sheet().used && !isOnly()) {
+            <ion-button (click)="leaveOut()">
+              {{ t().leaveSheetOut }}
+            </ion-button>
+          }
+          @if (byHand()) {
+            <ion-button (click)="changed.emit(undefined)">
+              {{ t().findAgain }}
+            </ion-button>
+          }
+        </div>
       }
     </div>
-    <label class="field header-row">
-      <span class="field-label">{{ t().headerRow }}</span>
-      <span class="field-box">
-        <input
-          #row
-          type="number"
-          inputmode="numeric"
-          min="0"
-          required
-          [value]="sheet().headerRow"
-          (change)="moveHeader(row)"
-        />
-      </span>
-    </label>
-    @if (sheet().totalRows.length > 0) {
-      <p class="small muted">{{ t().totalRows(sheet().totalRows.join(', ')) }}</p>
-    }
-    @if (byHand() || (sheet().used && !isOnly())) {
-      <div class="cluster">
-        @if (sheet().used && !isOnly()) {
-          <button type="button" class="button" (click)="leaveOut()">{{ t().leaveSheetOut }}</button>
-        }
-        @if (byHand()) {
-          <button type="button" class="button" (click)="changed.emit(undefined)">
-            {{ t().findAgain }}
-          </button>
-        }
-      </div>
-    }
-  </div>
-</details>
+  </ion-accordion>
+</ion-accordion-group>

@@ -7,6 +7,12 @@ import {
   output,
 } from '@angular/core';
 import { FormControl } from '@angular/forms';
+import { IonAccordion } from '@ionic/angular/ion-accordion';
+import { IonAccordionGroup } from '@ionic/angular/ion-accordion-group';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
 import {
   type ColumnMap,
   type ImportField,
@@ -20,13 +26,24 @@ import { columnMessages } from '#shared/messages/spreadsheets/columns';
 import { fieldAt, withColumn } from '#lib/imports/column-map';
 import { columnLetter } from '#lib/spreadsheets/table';
 import { SelectField } from '#interfaces/app/ui/fields/select-field';
+import { TextField } from '#interfaces/app/ui/fields/text-field';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 
 /** How one sheet's columns were understood, and the way to say otherwise. */
 @Component({
   selector: 'app-sheet-mapper',
-  imports: [Badge, SelectField],
+  imports: [
+    Badge,
+    IonAccordion,
+    IonAccordionGroup,
+    IonButton,
+    IonCard,
+    IonItem,
+    IonLabel,
+    SelectField,
+    TextField,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './sheet-mapper.html',
   styles: `
@@ -59,7 +76,7 @@ export class SheetMapper {
     }));
     return [{ value: null, label: this.t().ignore }, ...fields];
   });
-  /** A problem opens it, and mending the problem does not shut it under the nurse's hand. */
+  /** A problem opens it, and mending the problem does not shut it under the coordinator's hand. */
   protected readonly isOpen = linkedSignal<boolean, boolean>({
     source: this.hasProblems,
     computation: (hasProblems, before) => hasProblems || (before?.value ?? false),
@@ -73,6 +90,9 @@ export class SheetMapper {
       control: new FormControl(fieldAt(this.map(), header.index) ?? null),
     })),
   );
+  protected readonly headerRow = computed(
+    () => new FormControl(String(this.sheet().headerRow), { nonNullable: true }),
+  );
   protected readonly mapped = computed(
     () => this.columns().filter(({ control }) => control.value).length,
   );
@@ -81,9 +101,11 @@ export class SheetMapper {
     this.changed.emit(withColumn(this.map(), index, field ?? undefined));
   }
 
-  protected moveHeader(box: HTMLInputElement): void {
-    if (box.reportValidity())
-      this.changed.emit({ headerRow: box.valueAsNumber, columns: this.map().columns });
+  protected moveHeader(): void {
+    const control = this.headerRow();
+    if (/^\d+$/.test(control.value.trim()))
+      this.changed.emit({ headerRow: Number(control.value), columns: this.map().columns });
+    else control.setValue(String(this.sheet().headerRow));
   }
 
   protected leaveOut(): void {

@@ -1,41 +1,40 @@
 <div class="stack">
-  <label class="card stack drop" [class.over]="isOver()">
+  <ion-card
+    class="stack drop"
+    [class.over]="isOver()"
+    (dragover)="$event.preventDefault(); isOver.set(true)"
+    (dragleave)="isOver.set(false)"
+    (drop)="drop($event)"
+  >
     <input
       #file
-      class="covering-input"
+      hidden
       type="file"
       accept=".xlsx,.xls,.csv,.tsv,.txt,text/*"
-      [attr.aria-label]="t().chooseFile"
-      (change)="pick(file)"
-      (dragenter)="isOver.set(true)"
-      (dragleave)="isOver.set(false)"
-      (drop)="isOver.set(false)"
+      (change)="pick(file.files)"
     />
     <app-disc icon="cloud-upload" />
     <span class="cluster">
-      <span class="button primary">{{ t().chooseFile }}</span>
+      <ion-button class="primary" (click)="file.click()">{{ t().chooseFile }}</ion-button>
       <span class="laptop-only">{{ t().dropHere }}</span>
     </span>
     <span class="small muted">{{ t().fileHint }}</span>
-  </label>
-  <label class="field">
-    <span class="field-label">{{ t().paste }}</span>
-    <span class="field-box">
-      <textarea
-        #cells
-        spellcheck="false"
-        [placeholder]="t().pasteHint"
-        (paste)="paste($event)"
-        (input)="typed.set(cells.value)"
-      ></textarea>
-    </span>
-  </label>
+  </ion-card>
+  <app-text-field
+    kind="multiline"
+    [control]="cells"
+    [label]="t().paste"
+    [placeholder]="t().pasteHint"
+    (paste)="paste($event)"
+  />
   @if (typed().trim()) {
-    <button type="button" class="button primary" (click)="send(typed())">{{ t().preview }}</button>
+    <ion-button class="primary" (click)="send(typed())">
+      {{ t().preview }}
+    </ion-button>
   }
 </div>
 
-<section class="card stack">
+<ion-card class="stack">
   <div class="stack tight">
     <h2>{{ t().columnsRead }}</h2>
     <p class="small muted">{{ t().columnsText }}</p>
@@ -52,5 +51,7 @@
       <app-badge>{{ titles()[field] }}</app-badge>
     }
   </div>
-  <button class="button" [appDownload]="template">{{ t().template }}</button>
-</section>
+  <app-download-button [file]="template">
+    {{ t().template }}
+  </app-download-button>
+</ion-card>

@@ -7,11 +7,16 @@ import {
   output,
   signal,
 } from '@angular/core';
+import { toSignal } from '@angular/core/rxjs-interop';
+import { FormControl } from '@angular/forms';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
 import { getImportTemplate } from '#types/contract/imports';
 import { type ImportKind, requiredFields, templateFields } from '#types/imports/import';
 import { importMessages } from '#shared/messages/imports/imports';
 import { columnMessages } from '#shared/messages/spreadsheets/columns';
 import { Api } from '#services/device/api/api';
+import { TextField } from '#interfaces/app/ui/fields/text-field';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import { DownloadButton } from '#interfaces/app/ui/saving/download-button';
@@ -20,13 +25,12 @@ import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages
 /** A file, chosen or dropped, or pasted cells, beside what the columns should be. */
 @Component({
   selector: 'app-source-picker',
-  imports: [Badge, Disc, DownloadButton],
+  imports: [Badge, Disc, DownloadButton, IonButton, IonCard, TextField],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'panes' },
   templateUrl: './source-picker.html',
   styles: `
     .drop {
-      position: relative;
       align-items: center;
       padding-block: 28px;
       border: 2px dashed var(--field-line);
@@ -39,13 +43,6 @@ import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages
     app-disc {
       font-size: 24px;
     }
-    .field-box > textarea {
-      min-height: 7rem;
-      white-space: pre;
-    }
-    textarea::placeholder {
-      white-space: normal;
-    }
   `,
 })
 export class SourcePicker {
@@ -57,7 +54,8 @@ export class SourcePicker {
   protected readonly t = injectMessages(importMessages);
   protected readonly titles = injectMessages(columnMessages);
   protected readonly isOver = signal(false);
-  protected readonly typed = signal('');
+  protected readonly cells = new FormControl('', { nonNullable: true });
+  protected readonly typed = toSignal(this.cells.valueChanges, { initialValue: '' });
   protected readonly required = computed(() => requiredFields[this.kind()]);
   protected readonly optional = computed(() =>
     templateFields[this.kind()].filter((field) => !this.required().includes(field)),
@@ -69,7 +67,13 @@ export class SourcePicker {
       query: { language: this.language() },
     });
 
-  protected pick({ files }: HTMLInputElement): void {
+  protected drop(event: DragEvent): void {
+    event.preventDefault();
+    this.isOver.set(false);
+    this.pick(event.dataTransfer?.files);
+  }
+
+  protected pick(files: FileList | null | undefined): void {
     if (files?.[0]) this.chosen.emit(files[0]);
   }
 

@@ -1,41 +1,59 @@
 import { ChangeDetectionStrategy, Component, input, output } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import type { Session } from '#types/sessions/session';
 import { actionMessages } from '#shared/messages/core/actions';
 import { rosterMessages } from '#shared/messages/nurses/roster';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { DistrictPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 
 @Component({
   selector: 'app-coming-sessions',
-  imports: [DayTimePipe, DistrictPipe, RouterLink, Row, ServicePipe],
+  imports: [
+    DayTimePipe,
+    DistrictPipe,
+    IonButton,
+    IonCard,
+    IonItem,
+    IonLabel,
+    IonList,
+    IonRouterLink,
+    RouterLink,
+    ServicePipe,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
     <h2>{{ t().upcoming(total()) }}</h2>
-    <div class="list">
-      @for (session of sessions(); track session.id) {
-        <a
-          appRow
-          [routerLink]="['/coordinator/sessions', session.id]"
-          [heading]="session.startAt | dayTime"
-        >
-          <span class="small muted">
-            {{ session.customer?.motherName }} · {{ session.service | service: 'short' }} ·
-            {{ session.customer?.district | district }}
-          </span>
-        </a>
-      } @empty {
-        <p class="muted">{{ t().noUpcoming }}</p>
-      }
-    </div>
+    @if (sessions().length > 0) {
+      <ion-list>
+        @for (session of sessions(); track session.id) {
+          <ion-item [detail]="true" [routerLink]="['/coordinator/sessions', session.id]">
+            <ion-label>
+              {{ session.startAt | dayTime }}
+              <p>
+                {{ session.customer?.motherName }} · {{ session.service | service: 'short' }} ·
+                {{ session.customer?.district | district }}
+              </p>
+            </ion-label>
+          </ion-item>
+        }
+      </ion-list>
+    } @else {
+      <ion-card class="muted">{{ t().noUpcoming }}</ion-card>
+    }
     @if (sessions().length < total()) {
-      <button type="button" class="button" (click)="more.emit()">{{ actions().showMore }}</button>
+      <ion-button (click)="more.emit()">
+        {{ actions().showMore }}
+      </ion-button>
     }
   `,
-  styles: 'p { padding: 16px; }',
 })
 export class ComingSessions {
   readonly sessions = input.required<Session[]>();

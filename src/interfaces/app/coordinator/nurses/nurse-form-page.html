@@ -15,11 +15,7 @@
       <app-district-field [control]="form.controls.districts" [label]="t().districts" />
       <app-chips-field [control]="form.controls.skills" [label]="t().skills" [choices]="skills()" />
       <app-weekdays-field [control]="form.controls.availableDays" [label]="t().days" />
-      <app-text-field
-        kind="date"
-        [control]="form.controls.contractDate"
-        [label]="t().contractDate"
-      />
+      <app-date-field [control]="form.controls.contractDate" [label]="t().contractDate" />
       <app-chips-field [control]="form.controls.kits" [label]="t().kits" [choices]="kits()" />
     </form>
   }

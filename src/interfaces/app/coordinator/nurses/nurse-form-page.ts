@@ -12,6 +12,7 @@ import { rosterMessages } from '#shared/messages/nurses/roster';
 import { Api } from '#services/device/api/api';
 import { Clock } from '#services/device/core/clock';
 import { ChipsField } from '#interfaces/app/ui/fields/chips-field';
+import { DateField } from '#interfaces/app/ui/fields/date-field';
 import { TextField } from '#interfaces/app/ui/fields/text-field';
 import { WeekdaysField } from '#interfaces/app/ui/fields/weekdays-field';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
@@ -37,6 +38,7 @@ type Saved = NurseProfile & { signInCode?: string | null };
   selector: 'app-nurse-form-page',
   imports: [
     ChipsField,
+    DateField,
     DistrictField,
     Form,
     LoadState,

@@ -5,7 +5,9 @@
   [refresh]="details"
 >
   @if (details.value()?.nurse?.phone) {
-    <a actions class="button" routerLink="edit"><app-icon name="edit" /> {{ actions().edit }}</a>
+    <ion-button actions routerLink="edit">
+      <ion-icon slot="start" name="edit" /> {{ actions().edit }}
+    </ion-button>
   }
 
   <app-load-state [loader]="details" />
@@ -34,9 +36,9 @@
             <section class="stack">
               <div class="spread">
                 <h2>{{ leaveWords().daysOff }}</h2>
-                <button type="button" class="button" (click)="leave.add()">
-                  <app-icon name="add" /> {{ leaveWords().report }}
-                </button>
+                <ion-button (click)="leave.add()">
+                  <ion-icon slot="start" name="add" /> {{ leaveWords().report }}
+                </ion-button>
               </div>
               <app-leave-list #leave [nurse]="details.named" />
             </section>
@@ -46,23 +48,22 @@
             <app-access-panel [accountId]="nurse.userId" />
           </section>
           @if (nurse.active) {
-            <button
-              type="button"
-              class="button outline tone-red"
+            <ion-button
+              fill="outline"
+              class="tone-red"
               [attr.aria-busy]="switching.busy()"
               (click)="deactivate(nurse, details.coming.total)"
             >
               {{ t().deactivate }}
-            </button>
+            </ion-button>
           } @else {
-            <button
-              type="button"
-              class="button outline"
+            <ion-button
+              fill="outline"
               [attr.aria-busy]="switching.busy()"
               (click)="switching.run(true)"
             >
               {{ t().reactivate }}
-            </button>
+            </ion-button>
           }
         </div>
       </div>
@@ -70,12 +71,13 @@
   }
 
   @if (details.value()?.nurse?.active === false && details.value()?.coming?.total) {
-    <a
+    <ion-button
       footer
-      class="button main"
+      class="main"
       routerLink="/coordinator/planner/cover"
       [queryParams]="{ nurseId: id() }"
-      ><app-icon name="swap" /> {{ t().findCover }}</a
     >
+      <ion-icon slot="start" name="swap" /> {{ t().findCover }}
+    </ion-button>
   }
 </app-page>

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, inject, input, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { deactivateNurse, getNurse, reactivateNurse } from '#types/contract/nurses';
 import { listHandover } from '#types/contract/sessions';
 import type { NurseProfile } from '#types/nurses/nurse';
@@ -33,6 +35,8 @@ const FIRST_SESSIONS = 5;
     AccessPanel,
     ComingSessions,
     Icon,
+    IonButton,
+    IonRouterLink,
     LeaveList,
     LoadState,
     Notice,

@@ -1,9 +1,12 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import type { NurseProfile } from '#types/nurses/nurse';
 import { rosterMessages } from '#shared/messages/nurses/roster';
 import { Badge } from '#interfaces/app/ui/parts/badge';
-import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { CallButton } from '#interfaces/app/ui/parts/call-button';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Avatar } from '#interfaces/app/ui/photos/avatar';
 import { DayPipe, WeekdaysPipe } from '#interfaces/app/ui/text/date-pipes';
@@ -14,68 +17,79 @@ import { DistrictPipe, KitPipe, ServicePipe } from '#interfaces/app/ui/text/term
 @Component({
   selector: 'app-profile-card',
   imports: [
-    Icon,
-    RouterLink,
     Avatar,
     Badge,
-    CallLink,
+    CallButton,
     DayPipe,
     DistrictPipe,
+    Icon,
+    IonButton,
+    IonCard,
+    IonRouterLink,
     KitPipe,
     PhonePipe,
+    RouterLink,
     ServicePipe,
     WeekdaysPipe,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'card stack' },
   template: `
-    <div class="spread">
+    <ion-card class="stack">
       <div class="cluster">
         <app-avatar [name]="nurse().fullName" [src]="nurse().photoUrl" />
-        @if (!nurse().active) {
-          <app-badge icon="ban">{{ t().inactive }}</app-badge>
-        } @else if (!nurse().confirmed) {
-          <app-badge tone="amber" icon="hourglass">{{ t().unconfirmed }}</app-badge>
-        } @else {
-          <app-badge tone="green" icon="check">{{ t().active }}</app-badge>
-        }
+        <div class="grow">
+          @if (!nurse().active) {
+            <app-badge icon="ban">{{ t().inactive }}</app-badge>
+          } @else if (!nurse().confirmed) {
+            <app-badge tone="amber" icon="hourglass">{{ t().unconfirmed }}</app-badge>
+          } @else {
+            <app-badge tone="green" icon="check">{{ t().active }}</app-badge>
+          }
+        </div>
+        <app-call-button iconOnly class="phone-only" [phone]="nurse().phone" />
+        <app-call-button class="numeric laptop-only" [phone]="nurse().phone">
+          {{ nurse().phone | phone }}
+        </app-call-button>
       </div>
-      <a class="button numeric" [appCall]="nurse().phone">{{ nurse().phone | phone }}</a>
-    </div>
-    <dl class="facts">
-      <div class="whole">
-        <dt>{{ t().districts }}</dt>
-        <dd>{{ nurse().districts | district }}</dd>
+      <dl class="facts">
+        <div class="whole phone-only">
+          <dt>{{ t().phone }}</dt>
+          <dd class="numeric">{{ nurse().phone | phone }}</dd>
+        </div>
+        <div class="whole">
+          <dt>{{ t().districts }}</dt>
+          <dd>{{ nurse().districts | district }}</dd>
+        </div>
+        <div class="whole">
+          <dt>{{ t().skills }}</dt>
+          <dd>{{ nurse().skills | service: 'short' }}</dd>
+        </div>
+        <div>
+          <dt>{{ t().days }}</dt>
+          <dd>{{ (nurse().availableDays | weekdays) || t().noDays }}</dd>
+        </div>
+        <div>
+          <dt>{{ t().contractDate }}</dt>
+          <dd>{{ nurse().contractDate | day: 'date' }}</dd>
+        </div>
+        <div class="whole">
+          <dt>{{ t().kits }}</dt>
+          <dd>{{ nurse().kits | kit }}</dd>
+        </div>
+      </dl>
+      <div class="columns">
+        <ion-button
+          fill="outline"
+          routerLink="/coordinator/calendar"
+          [queryParams]="{ view: 'week', nurseId: nurse().userId }"
+        >
+          <ion-icon slot="start" name="calendar" /> {{ t().herWeek }}
+        </ion-button>
+        <ion-button fill="outline" [routerLink]="['/coordinator/reports', nurse().userId]">
+          <ion-icon slot="start" name="chart" /> {{ t().herMonth }}
+        </ion-button>
       </div>
-      <div class="whole">
-        <dt>{{ t().skills }}</dt>
-        <dd>{{ nurse().skills | service: 'short' }}</dd>
-      </div>
-      <div>
-        <dt>{{ t().days }}</dt>
-        <dd>{{ (nurse().availableDays | weekdays) || t().noDays }}</dd>
-      </div>
-      <div>
-        <dt>{{ t().contractDate }}</dt>
-        <dd>{{ nurse().contractDate | day: 'date' }}</dd>
-      </div>
-      <div class="whole">
-        <dt>{{ t().kits }}</dt>
-        <dd>{{ nurse().kits | kit }}</dd>
-      </div>
-    </dl>
-    <div class="columns">
-      <a
-        class="button outline"
-        routerLink="/coordinator/calendar"
-        [queryParams]="{ view: 'week', nurseId: nurse().userId }"
-      >
-        <app-icon name="calendar" /> {{ t().herWeek }}
-      </a>
-      <a class="button outline" [routerLink]="['/coordinator/reports', nurse().userId]">
-        <app-icon name="chart" /> {{ t().herMonth }}
-      </a>
-    </div>
+    </ion-card>
   `,
   styles: `
     app-avatar {
@@ -87,8 +101,9 @@ import { DistrictPipe, KitPipe, ServicePipe } from '#interfaces/app/ui/text/term
     dd::first-letter {
       text-transform: uppercase;
     }
-    .columns .button {
-      padding-inline: 8px;
+    .columns ion-button {
+      --padding-start: 8px;
+      --padding-end: 8px;
     }
     .whole {
       grid-column: 1 / -1;

@@ -1,7 +1,7 @@
 <app-page back="/coordinator/more" width="wide" [heading]="t().title" [refresh]="nurses">
-  <a actions class="button primary laptop-only" routerLink="new"
-    ><app-icon name="add" /> {{ t().add }}</a
-  >
+  <ion-button actions class="primary laptop-only" routerLink="new">
+    <ion-icon slot="start" name="add" /> {{ t().add }}
+  </ion-button>
   <div toolbar class="cluster">
     <app-search-box [label]="t().search" [(query)]="query" />
     @if (!query()) {
@@ -11,23 +11,24 @@
 
   <app-load-state [loader]="nurses" />
   @if (!nurses.empty()) {
-    <div class="list">
+    <ion-list>
       @for (nurse of nurses.items(); track nurse.userId) {
-        <a appRow [routerLink]="nurse.userId" [heading]="nurse.fullName">
-          <app-avatar start [name]="nurse.fullName" [src]="nurse.photoUrl" />
-          <span class="cluster small muted numeric">
-            {{ nurse.phone | phone }}
-            @if (!nurse.active) {
-              <app-badge icon="ban">{{ t().inactive }}</app-badge>
-            }
-          </span>
-          <span end class="about small">{{ nurse.districts | district }}</span>
-          <span end class="about small muted laptop-only">{{
-            nurse.skills | service: 'short'
-          }}</span>
-        </a>
+        <ion-item [detail]="true" [routerLink]="nurse.userId">
+          <app-avatar slot="start" [name]="nurse.fullName" [src]="nurse.photoUrl" />
+          <ion-label>
+            {{ nurse.fullName }}
+            <p class="cluster numeric">
+              {{ nurse.phone | phone }}
+              @if (!nurse.active) {
+                <app-badge icon="ban">{{ t().inactive }}</app-badge>
+              }
+            </p>
+          </ion-label>
+          <span class="about small">{{ nurse.districts | district }}</span>
+          <span class="about small muted laptop-only">{{ nurse.skills | service: 'short' }}</span>
+        </ion-item>
       }
-    </div>
+    </ion-list>
     <app-load-more [list]="nurses" />
   } @else if (query()) {
     <app-empty icon="search" [heading]="t().noMatch" [text]="t().noMatchText" />
@@ -35,13 +36,13 @@
     <app-empty icon="people" [heading]="t().noneInactive" />
   } @else {
     <app-empty icon="medkit" [heading]="t().none" [text]="t().noneText">
-      <a class="button" routerLink="/coordinator/imports" [queryParams]="{ kind: 'nurses' }">{{
-        t().import
-      }}</a>
+      <ion-button routerLink="/coordinator/imports" [queryParams]="{ kind: 'nurses' }">
+        {{ t().import }}
+      </ion-button>
     </app-empty>
   }
 
-  <a footer class="button main phone-only" routerLink="new"
-    ><app-icon name="add" /> {{ t().add }}</a
-  >
+  <ion-button footer class="main phone-only" routerLink="new">
+    <ion-icon slot="start" name="add" /> {{ t().add }}
+  </ion-button>
 </app-page>

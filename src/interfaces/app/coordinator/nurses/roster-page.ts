@@ -1,5 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, inject, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { listNurses } from '#types/contract/nurses';
 import { rosterMessages } from '#shared/messages/nurses/roster';
 import { Api } from '#services/device/api/api';
@@ -11,7 +16,6 @@ import { Page } from '#interfaces/app/ui/page/page';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import type { Choice } from '#interfaces/app/ui/parts/choice';
 import { Icon } from '#interfaces/app/ui/parts/icon';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { SearchBox } from '#interfaces/app/ui/parts/search-box';
 import { Segment } from '#interfaces/app/ui/parts/segment';
 import { Avatar } from '#interfaces/app/ui/photos/avatar';
@@ -27,12 +31,16 @@ import { DistrictPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
     DistrictPipe,
     EmptyState,
     Icon,
+    IonButton,
+    IonItem,
+    IonLabel,
+    IonList,
+    IonRouterLink,
     LoadMore,
     LoadState,
     Page,
     PhonePipe,
     RouterLink,
-    Row,
     SearchBox,
     Segment,
     ServicePipe,

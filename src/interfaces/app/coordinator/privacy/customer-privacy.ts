@@ -1,4 +1,9 @@
 import { ChangeDetectionStrategy, Component, inject, input, output, signal } from '@angular/core';
+import { IonAccordion } from '@ionic/angular/ion-accordion';
+import { IonAccordionGroup } from '@ionic/angular/ion-accordion-group';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
 import { eraseFamily, exportFamily } from '#types/contract/privacy';
 import type { Customer } from '#types/customers/customer';
 import { erasureMessages } from '#shared/messages/privacy/erasure';
@@ -15,34 +20,43 @@ import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages
 
 @Component({
   selector: 'app-customer-privacy',
-  imports: [DayPipe, DownloadButton, Icon, Notice],
+  imports: [
+    DayPipe,
+    DownloadButton,
+    Icon,
+    IonAccordion,
+    IonAccordionGroup,
+    IonButton,
+    IonItem,
+    IonLabel,
+    Notice,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (customer().erasedAt; as erasedAt) {
       <app-notice tone="grey" icon="shield">{{ t().erased(erasedAt | day: 'date') }}</app-notice>
     } @else {
-      <details class="card">
-        <summary>{{ t().heading }}</summary>
-        <div class="stack">
-          <p class="small muted">{{ t().customer.hint }}</p>
-          @if (failure(); as failure) {
-            <app-notice tone="red">{{ failure }}</app-notice>
-          }
-          <div class="columns">
-            <button type="button" class="button" [appDownload]="download">
-              {{ t().customer.export }}
-            </button>
-            <button
-              type="button"
-              class="button tone-red"
-              [attr.aria-busy]="erasure.busy()"
-              (click)="erase()"
-            >
-              <app-icon name="trash" /> {{ t().erase }}
-            </button>
+      <ion-accordion-group>
+        <ion-accordion value="privacy">
+          <ion-item slot="header">
+            <ion-label>{{ t().heading }}</ion-label>
+          </ion-item>
+          <div slot="content" class="stack">
+            <p class="small muted">{{ t().customer.hint }}</p>
+            @if (failure(); as failure) {
+              <app-notice tone="red">{{ failure }}</app-notice>
+            }
+            <div class="columns">
+              <app-download-button [file]="download">
+                {{ t().customer.export }}
+              </app-download-button>
+              <ion-button class="tone-red" [attr.aria-busy]="erasure.busy()" (click)="erase()">
+                <ion-icon slot="start" name="trash" /> {{ t().erase }}
+              </ion-button>
+            </div>
           </div>
-        </div>
-      </details>
+        </ion-accordion>
+      </ion-accordion-group>
     }
   `,
 })

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { dismissDeletionRequest, eraseNurse, getDeletionRequest } from '#types/contract/privacy';
 import type { NurseProfile } from '#types/nurses/nurse';
 import { erasureMessages } from '#shared/messages/privacy/erasure';
@@ -13,7 +14,7 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 /** Shows once a nurse has asked for her account to be deleted, or has been deactivated. */
 @Component({
   selector: 'app-nurse-erasure',
-  imports: [DayPipe, Notice],
+  imports: [DayPipe, IonButton, Notice],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { style: 'display: contents' },
   template: `
@@ -34,20 +35,14 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
         >
           {{ obstacles() || t().nurse.ready }}
           @if (request.requestedAt) {
-            <button action type="button" class="button" (click)="dismissal.run(nurse().userId)">
+            <ion-button action (click)="dismissal.run(nurse().userId)">
               {{ t().nurse.dismiss }}
-            </button>
+            </ion-button>
           }
           @if (!obstacles()) {
-            <button
-              action
-              type="button"
-              class="button tone-red"
-              [attr.aria-busy]="erasure.busy()"
-              (click)="erase()"
-            >
+            <ion-button action class="tone-red" [attr.aria-busy]="erasure.busy()" (click)="erase()">
               {{ t().erase }}
-            </button>
+            </ion-button>
           }
         </app-notice>
       }

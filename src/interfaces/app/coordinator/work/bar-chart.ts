@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, input, signal } from '@angular/core';
+import { IonCard } from '@ionic/angular/ion-card';
 import { axisTop } from '#lib/work/chart';
 import type { Tone } from '#interfaces/app/ui/parts/tone';
 import { AmountPipe } from '#interfaces/app/ui/text/number-pipes';
@@ -20,46 +21,48 @@ export interface Series {
 /** Stacked bars. Pointing at one, or touching it, reads it out in place of the caption. */
 @Component({
   selector: 'app-bar-chart',
-  imports: [AmountPipe],
+  imports: [AmountPipe, IonCard],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'card stack tight' },
+  host: { class: 'stack' },
   template: `
-    <h2>{{ heading() }}</h2>
-    <p class="caption small numeric" [class.muted]="!pointed()">
-      @if (pointed(); as bar) {
-        {{ bar.text }}
-      } @else {
-        {{ caption() }}
-        @for (one of series(); track one.tone) {
-          @if (one.name) {
-            <span class="key" [class]="'tone-' + one.tone">{{ one.name }}</span>
+    <ion-card class="stack tight grow">
+      <h2>{{ heading() }}</h2>
+      <p class="caption small numeric" [class.muted]="!pointed()">
+        @if (pointed(); as bar) {
+          {{ bar.text }}
+        } @else {
+          {{ caption() }}
+          @for (one of series(); track one.tone) {
+            @if (one.name) {
+              <span class="key" [class]="'tone-' + one.tone">{{ one.name }}</span>
+            }
           }
         }
-      }
-    </p>
-    <div class="plot">
-      <div class="axis muted numeric" aria-hidden="true">
-        @for (share of [1, 0.5, 0]; track share) {
-          <span>{{ top() * share | amount }}{{ unit() }}</span>
-        }
+      </p>
+      <div class="plot">
+        <div class="axis muted numeric" aria-hidden="true">
+          @for (share of [1, 0.5, 0]; track share) {
+            <span>{{ top() * share | amount }}{{ unit() }}</span>
+          }
+        </div>
+        <ol class="bars" (mouseleave)="pointed.set(null)">
+          @for (bar of bars(); track $index) {
+            <li [class.pointed]="bar === pointed()" (pointerenter)="pointed.set(bar)">
+              <span class="visually-hidden">{{ bar.text }}</span>
+              @for (one of series(); track one.tone) {
+                <i
+                  [class]="'tone-' + one.tone"
+                  [style.height.%]="(100 * (bar.values[$index] ?? 0)) / top()"
+                ></i>
+              }
+              @if (bar.tick) {
+                <span class="tick muted" aria-hidden="true">{{ bar.tick }}</span>
+              }
+            </li>
+          }
+        </ol>
       </div>
-      <ol class="bars" (mouseleave)="pointed.set(null)">
-        @for (bar of bars(); track $index) {
-          <li [class.pointed]="bar === pointed()" (pointerenter)="pointed.set(bar)">
-            <span class="visually-hidden">{{ bar.text }}</span>
-            @for (one of series(); track one.tone) {
-              <i
-                [class]="'tone-' + one.tone"
-                [style.height.%]="(100 * (bar.values[$index] ?? 0)) / top()"
-              ></i>
-            }
-            @if (bar.tick) {
-              <span class="tick muted" aria-hidden="true">{{ bar.tick }}</span>
-            }
-          </li>
-        }
-      </ol>
-    </div>
+    </ion-card>
   `,
   styleUrl: './bar-chart.css',
 })

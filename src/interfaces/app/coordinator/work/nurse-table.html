@@ -18,7 +18,7 @@
               <button type="button" (click)="sortedBy.set(column)">
                 {{ words()[column] }}
                 @if (sortedBy() === column) {
-                  <app-icon name="down" />
+                  <ion-icon name="down" />
                 }
               </button>
             </th>
@@ -60,7 +60,7 @@
 @if (nurses().length === 0) {
   <p class="muted">{{ t().noMatch }}</p>
 } @else if (nurses().length > shown()) {
-  <button type="button" class="button" (click)="shown.set(shown() * 2)">
+  <ion-button (click)="shown.set(shown() * 2)">
     {{ actions().showMore }}
-  </button>
+  </ion-button>
 }

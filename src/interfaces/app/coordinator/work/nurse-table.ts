@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import type { NurseWork, WorkSummary } from '#types/work/work-summary';
 import { actionMessages } from '#shared/messages/core/actions';
 import { workSummaryMessages } from '#shared/messages/work/summary';
@@ -29,7 +30,16 @@ function figureOf(nurse: NurseWork, column: Column): number {
 /** A line for each nurse, by name or by any figure. A phone shows the two that are paid. */
 @Component({
   selector: 'app-nurse-table',
-  imports: [AmountPipe, DurationPipe, Icon, OnTimePipe, RouterLink, SearchBox, ServicePipe],
+  imports: [
+    AmountPipe,
+    DurationPipe,
+    Icon,
+    IonButton,
+    OnTimePipe,
+    RouterLink,
+    SearchBox,
+    ServicePipe,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   templateUrl: './nurse-table.html',

@@ -1,11 +1,11 @@
 <app-page back="/coordinator/more" width="wide" [heading]="t().title" [refresh]="summary">
   <app-month-picker actions class="laptop-only" [month]="chosenMonth()" />
-  <button actions type="button" class="button outline" (click)="openExports()">
+  <ion-button actions fill="outline" (click)="openExports()">
     {{ t().moreFiles }}
-  </button>
-  <button actions class="button primary laptop-only" [appDownload]="timesheet">
+  </ion-button>
+  <app-download-button actions look="primary" class="laptop-only" [file]="timesheet">
     {{ t().download }}
-  </button>
+  </app-download-button>
   <app-month-picker toolbar class="phone-only" [month]="chosenMonth()" />
 
   <app-load-state [loader]="summary" />
@@ -20,7 +20,9 @@
           <a routerLink="/coordinator/today">{{ t().openToday }}</a>
         </app-notice>
       }
-      <button class="button main phone-only" [appDownload]="timesheet">{{ t().download }}</button>
+      <app-download-button look="main" class="phone-only" [file]="timesheet">
+        {{ t().download }}
+      </app-download-button>
       <app-work-charts [summary]="summary" />
       <div class="details">
         <app-nurse-table [summary]="summary" />

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { getWorkReport } from '#types/contract/work';
 import { workSummaryMessages } from '#shared/messages/work/summary';
 import { workMessages } from '#shared/messages/work/work';
@@ -27,6 +28,7 @@ import { WorkCharts } from './work-charts';
   imports: [
     DownloadButton,
     EmptyState,
+    IonButton,
     LoadState,
     MonthPicker,
     Notice,

@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { navigationMessages } from '#shared/messages/core/navigation';
 import { syncMessages } from '#shared/messages/outbox/sync';
 import { Account } from '#services/device/accounts/account';
@@ -11,13 +12,13 @@ import { injectMessages } from '../text/messages';
 /** Asks first, and says what would be left unsent. */
 @Component({
   selector: 'app-sign-out',
-  imports: [Icon],
+  imports: [Icon, IonButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
-    <button type="button" class="button outline tone-red" (click)="signOut()">
-      <app-icon name="sign-out" /> {{ t().signOut }}
-    </button>
+    <ion-button fill="outline" class="tone-red" (click)="signOut()">
+      <ion-icon slot="start" name="sign-out" /> {{ t().signOut }}
+    </ion-button>
   `,
 })
 export class SignOutButton {

@@ -13,12 +13,13 @@ import {
   type Destination,
   motorbikeDirectionsUrl,
 } from '#lib/places/directions';
+import { RouteChoice } from '#services/device/accounts/route-choice';
 import { ExternalLinks } from '#services/device/platform/external-links';
 import { injectMessages } from '../text/messages';
 import { Icon } from './icon';
 import { LookedButton } from './looked-button';
 
-/** Opens Apple Maps, or with `motorbike` Google Maps. Always show the address beside it. */
+/** Opens the user's usual map, or with `motorbike` the other one. Always show the address beside it. */
 @Component({
   selector: 'app-directions-button',
   imports: [Icon, IonButton],
@@ -31,8 +32,8 @@ import { LookedButton } from './looked-button';
       [attr.aria-label]="label()"
       (click)="open($event)"
     >
-      <ion-icon slot="start" [name]="motorbike() ? 'bike' : 'navigate'" />
-      {{ motorbike() ? t().motorbikeRoute : t().directions }}
+      <ion-icon slot="start" [name]="byMotorbike() ? 'bike' : 'navigate'" />
+      {{ !motorbike() ? t().directions : byMotorbike() ? t().motorbikeRoute : 'Apple Maps' }}
     </ion-button>
   `,
   styles: ':host([motorbike]) ion-button { font-size: var(--text-sm); font-weight: 500; }',
@@ -41,10 +42,12 @@ export class DirectionsButton extends LookedButton {
   readonly to = input.required<Destination>();
   readonly motorbike = input(false, { transform: booleanAttribute });
 
+  private readonly route = inject(RouteChoice);
   private readonly links = inject(ExternalLinks);
   protected readonly t = injectMessages(actionMessages);
+  protected readonly byMotorbike = computed(() => this.motorbike() !== this.route.byMotorbike());
   protected readonly url = computed(() =>
-    (this.motorbike() ? motorbikeDirectionsUrl : appleDirectionsUrl)(this.to()),
+    (this.byMotorbike() ? motorbikeDirectionsUrl : appleDirectionsUrl)(this.to()),
   );
 
   protected open(event: Event): void {

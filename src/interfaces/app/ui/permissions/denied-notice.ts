@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { permissionMessages } from '#shared/messages/core/permissions';
 import { AppSettings, type SettingsPage } from '#services/device/platform/app-settings';
 import { Icon } from '../parts/icon';
@@ -9,15 +10,15 @@ import { injectMessages } from '../text/messages';
 /** A refused permission: what it is needed for, and the way to the settings that give it. */
 @Component({
   selector: 'app-denied-notice',
-  imports: [Icon, Notice],
+  imports: [Icon, IonButton, Notice],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-notice tone="amber" [icon]="icon()" [heading]="heading()">
       {{ need() }} {{ settings.canOpen ? '' : t().inBrowser }}
       @if (settings.canOpen) {
-        <button action type="button" class="button" (click)="settings.open(page())">
-          <app-icon name="settings" /> {{ t().openSettings }}
-        </button>
+        <ion-button action (click)="settings.open(page())">
+          <ion-icon slot="start" name="settings" /> {{ t().openSettings }}
+        </ion-button>
       }
     </app-notice>
   `,

@@ -9,7 +9,7 @@ import { PhotoPicker } from './photo-picker';
   imports: [FieldNote, PhotoPicker],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <fieldset [disabled]="disabled()" [attr.aria-describedby]="noteId">
+    <fieldset [attr.aria-describedby]="noteId">
       <legend class="field-label">
         {{ label() }}
         @if (optional()) {
@@ -21,6 +21,7 @@ import { PhotoPicker } from './photo-picker';
         [label]="label()"
         [photo]="value()"
         [removable]="true"
+        [disabled]="disabled()"
         (picked)="change($event)"
       />
     </fieldset>

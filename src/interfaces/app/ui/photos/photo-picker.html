@@ -8,32 +8,30 @@
 
 <div class="cluster">
   <div class="columns grow">
-    <button
-      type="button"
-      class="button"
+    <ion-button
+      [disabled]="disabled()"
       [attr.aria-busy]="shrinking() === 'camera'"
       (click)="pick('camera')"
     >
-      <app-icon name="camera" /> {{ shown ? t().retake : t().take }}
-    </button>
-    <button
-      type="button"
-      class="button"
+      <ion-icon slot="start" name="camera" /> {{ shown ? t().retake : t().take }}
+    </ion-button>
+    <ion-button
+      [disabled]="disabled()"
       [attr.aria-busy]="shrinking() === 'gallery'"
       (click)="pick('gallery')"
     >
-      <app-icon name="image" /> {{ shown ? t().chooseOther : t().choose }}
-    </button>
+      <ion-icon slot="start" name="image" /> {{ shown ? t().chooseOther : t().choose }}
+    </ion-button>
   </div>
   @if (shown && removable()) {
-    <button
-      type="button"
-      class="button icon tone-grey"
+    <ion-button
+      class="tone-grey"
       [attr.aria-label]="t().remove"
+      [disabled]="disabled()"
       (click)="picked.emit(null)"
     >
-      <app-icon name="trash" />
-    </button>
+      <ion-icon slot="icon-only" name="trash" />
+    </ion-button>
   }
 </div>
 

@@ -9,6 +9,7 @@ import {
   signal,
   untracked,
 } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { fieldErrorMessages } from '#shared/messages/core/field-errors';
 import { photoMessages } from '#shared/messages/photos/photos';
 import type { PhotoPurpose } from '#lib/photos/size';
@@ -29,7 +30,7 @@ import type { PhotoReference } from './photo-address';
 /** The inside of both photo fields: the preview, the buttons, and why a try gave no photo. */
 @Component({
   selector: 'app-photo-picker',
-  imports: [Avatar, DeniedNotice, Icon, Notice, Photo],
+  imports: [Avatar, DeniedNotice, Icon, IonButton, Notice, Photo],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   templateUrl: './photo-picker.html',
@@ -44,8 +45,9 @@ import type { PhotoReference } from './photo-address';
     .columns {
       --min: 6rem;
     }
-    .columns > .button {
-      padding-inline: 8px;
+    .columns > ion-button {
+      --padding-start: 8px;
+      --padding-end: 8px;
     }
   `,
 })
@@ -54,6 +56,7 @@ export class PhotoPicker {
   readonly label = input.required<string>();
   readonly photo = input.required<PhotoReference | null>();
   readonly removable = input(false);
+  readonly disabled = input(false);
   /** A shrunk JPEG, or null when the user removes the photo. */
   readonly picked = output<Blob | null>();
 

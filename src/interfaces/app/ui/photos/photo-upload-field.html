@@ -1,4 +1,4 @@
-<fieldset [disabled]="disabled()" [attr.aria-describedby]="noteId">
+<fieldset [attr.aria-describedby]="noteId">
   <legend class="field-label">
     {{ label() }}
     @if (optional()) {
@@ -10,22 +10,21 @@
     [label]="label()"
     [photo]="unsent() ?? value()"
     [removable]="optional()"
+    [disabled]="disabled()"
     (picked)="send($event)"
   >
     @if (failure()) {
       <app-notice tone="red" [heading]="t().uploadFailed">
         {{ failureText() }}
         @if (pending()) {
-          <button action type="button" class="button" (click)="retry()">
+          <ion-button action (click)="retry()">
             {{ actions().retry }}
-          </button>
+          </ion-button>
         }
       </app-notice>
     } @else if (pending()) {
-      <label class="small muted">
-        {{ t().uploading }}
-        <progress [value]="progress()"></progress>
-      </label>
+      <p class="small muted">{{ t().uploading }}</p>
+      <ion-progress-bar [attr.aria-label]="t().uploading" [value]="progress()" />
     }
   </app-photo-picker>
 </fieldset>

@@ -1,5 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, signal } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonProgressBar } from '@ionic/angular/ion-progress-bar';
 import { actionMessages } from '#shared/messages/core/actions';
 import { fieldErrorMessages } from '#shared/messages/core/field-errors';
 import { photoMessages } from '#shared/messages/photos/photos';
@@ -17,10 +19,9 @@ import { PhotoPicker } from './photo-picker';
 /** A photo that is sent as soon as it is picked. The control gets its URL when it has arrived. */
 @Component({
   selector: 'app-photo-upload-field',
-  imports: [FieldNote, Notice, PhotoPicker],
+  imports: [FieldNote, IonButton, IonProgressBar, Notice, PhotoPicker],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './photo-upload-field.html',
-  styles: 'progress { width: 100%; }',
 })
 export class PhotoUploadField extends Field<string | null> {
   readonly purpose = input.required<PhotoPurpose>();

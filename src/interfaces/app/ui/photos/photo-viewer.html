@@ -21,26 +21,22 @@
     </div>
   </div>
   <div footer class="columns tools">
-    <button
-      type="button"
-      class="button"
+    <ion-button
       [attr.aria-label]="t().zoomOut"
       [disabled]="view().scale === 1"
       (click)="zoom(1 / zoomStep)"
     >
-      <app-icon name="remove" />
-    </button>
-    <button
-      type="button"
-      class="button"
+      <ion-icon slot="icon-only" name="remove" />
+    </ion-button>
+    <ion-button
       [attr.aria-label]="t().zoomIn"
       [disabled]="view().scale === maxZoom"
       (click)="zoom(zoomStep)"
     >
-      <app-icon name="add" />
-    </button>
-    <button type="button" class="button" [attr.aria-label]="t().rotate" (click)="rotate()">
-      <app-icon name="refresh" />
-    </button>
+      <ion-icon slot="icon-only" name="add" />
+    </ion-button>
+    <ion-button [attr.aria-label]="t().rotate" (click)="rotate()">
+      <ion-icon slot="icon-only" name="refresh" />
+    </ion-button>
   </div>
 </app-dialog>

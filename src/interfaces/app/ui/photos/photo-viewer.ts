@@ -7,6 +7,7 @@ import {
   signal,
   viewChild,
 } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { photoMessages } from '#shared/messages/photos/photos';
 import { MAX_ZOOM, panned, type Point, wholeView, zoomed } from '#lib/photos/zoom';
 import { Dialog } from '../overlays/dialog';
@@ -25,7 +26,7 @@ const arrowSteps: Record<string, Point> = {
 /** Zooms by pinch, wheel, double tap or button, and pans by dragging or with the arrow keys. */
 @Component({
   selector: 'app-photo-viewer',
-  imports: [Dialog, Icon],
+  imports: [Dialog, Icon, IonButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { '(keydown)': 'onKey($event)' },
   templateUrl: './photo-viewer.html',

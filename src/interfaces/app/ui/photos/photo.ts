@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, inject, input } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { actionMessages } from '#shared/messages/core/actions';
 import { photoMessages } from '#shared/messages/photos/photos';
 import { Dialogs } from '../overlays/dialogs';
@@ -10,23 +11,22 @@ import { PhotoViewer } from './photo-viewer';
 /** A photo, whole, in a frame of `--photo-height`. A tap opens it in the viewer. */
 @Component({
   selector: 'app-photo',
-  imports: [Icon],
+  imports: [Icon, IonButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (address.url(); as url) {
-      <button type="button" [attr.aria-label]="t().enlarge(label())" (click)="enlarge(url)">
-        <img [src]="url" [alt]="label()" />
-        <app-icon name="search" />
-      </button>
+      <img [src]="url" [alt]="label()" />
+      <ion-icon name="search" />
+      <ion-button fill="clear" [attr.aria-label]="t().enlarge(label())" (click)="enlarge(url)" />
     } @else if (address.failed()) {
       <div class="stack tight">
         <p class="small">{{ t().loadFailed }}</p>
-        <button type="button" class="button outline" (click)="address.retry()">
+        <ion-button fill="outline" (click)="address.retry()">
           {{ actions().retry }}
-        </button>
+        </ion-button>
       </div>
     } @else {
-      <app-icon class="muted title" name="image" />
+      <ion-icon class="muted title" name="image" />
     }
   `,
   styles: `
@@ -39,24 +39,21 @@ import { PhotoViewer } from './photo-viewer';
       border-radius: var(--radius-sm);
       background: var(--grey-soft);
     }
-    :host > button {
+    :host > ion-button {
       position: absolute;
       inset: 0;
-      width: 100%;
-      padding: 0;
-      border: 0;
-      border-radius: inherit;
+    }
+    :host > ion-button::part(native) {
       outline-offset: -3px;
-      background: none;
       cursor: zoom-in;
     }
     img {
-      display: block;
+      position: absolute;
       width: 100%;
       height: 100%;
       object-fit: contain;
     }
-    img + app-icon {
+    img + ion-icon {
       position: absolute;
       right: 8px;
       bottom: 8px;

@@ -12,19 +12,16 @@ import { DistrictPipe } from '../text/term-pipes';
   imports: [DistrictPipe, FieldNote, PickerBox],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <span class="field-label" [id]="id + '-label'">{{ label() }}</span>
-    <button
-      appPickerBox
+    <span class="field-label" aria-hidden="true">{{ label() }}</span>
+    <app-picker-box
       icon="location"
-      [id]="id"
+      [label]="label()"
       [text]="codes() | district"
       [placeholder]="words().chooseDistrict"
-      [class.invalid]="error()"
+      [invalid]="!!error()"
       [disabled]="disabled()"
-      [attr.aria-labelledby]="id + '-label ' + id"
-      [attr.aria-describedby]="noteId"
       (click)="pick()"
-    ></button>
+    />
     <app-field-note [id]="noteId" [error]="error()" [hint]="note()" />
   `,
 })

@@ -9,46 +9,55 @@
 
   @if (onChange() && !query()) {
     <div class="columns">
-      <button type="button" class="button" (click)="tickAll()">{{ t().chooseAll }}</button>
-      <button type="button" class="button tone-grey" (click)="tick([])">
+      <ion-button (click)="tickAll()">
+        {{ t().chooseAll }}
+      </ion-button>
+      <ion-button class="tone-grey" (click)="tick([])">
         {{ t().chooseNone }}
-      </button>
+      </ion-button>
     </div>
   }
 
-  <div class="list">
+  <ion-list>
     @for (row of rows(); track row.code + row.detail) {
       @if (onChange()) {
-        <label class="check" appRow [heading]="row.name" [detail]="row.detail">
-          <input
-            start
-            type="checkbox"
+        <ion-item>
+          <ion-checkbox
+            labelPlacement="end"
+            justify="start"
             [checked]="ticked().includes(row.code)"
-            (change)="choose(row.match)"
-          />
-        </label>
+            (ionChange)="choose(row.match)"
+          >
+            <ion-label>
+              {{ row.name }}
+              @if (row.detail) {
+                <p class="small muted">{{ row.detail }}</p>
+              }
+            </ion-label>
+          </ion-checkbox>
+        </ion-item>
       } @else {
-        <button
-          type="button"
-          appRow
-          [heading]="row.name"
-          [detail]="row.detail"
-          (click)="choose(row.match)"
-        >
+        <ion-item button [detail]="false" (click)="choose(row.match)">
+          <ion-label>
+            {{ row.name }}
+            @if (row.detail) {
+              <p>{{ row.detail }}</p>
+            }
+          </ion-label>
           @if (ticked().includes(row.code)) {
-            <app-icon end class="toned" name="check" />
+            <ion-icon class="toned" name="check" />
           }
-        </button>
+        </ion-item>
       }
     }
-  </div>
+  </ion-list>
   @if (rows().length === 0) {
     <app-empty icon="location" [heading]="t().noDistrict" [text]="t().noDistrictHint" />
   }
 
   @if (onChange()) {
-    <button footer type="button" class="button main" (click)="dialog.close()">
+    <ion-button footer class="main" (click)="dialog.close()">
       {{ t().doneWith(ticked().length) }}
-    </button>
+    </ion-button>
   }
 </app-dialog>

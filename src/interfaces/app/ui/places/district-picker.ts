@@ -7,6 +7,11 @@ import {
   linkedSignal,
   signal,
 } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCheckbox } from '@ionic/angular/ion-checkbox';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
 import { formMessages } from '#shared/messages/core/forms';
 import { districts, HO_CHI_MINH_CITY } from '#shared/places/districts';
 import { provinces } from '#shared/places/provinces';
@@ -18,13 +23,22 @@ import { EmptyState } from '../loading/empty-state';
 import { Dialog } from '../overlays/dialog';
 import { DialogRef } from '../overlays/dialogs';
 import { Icon } from '../parts/icon';
-import { Row } from '../parts/row';
 import { SearchBox } from '../parts/search-box';
 import { injectLanguage, injectMessages } from '../text/messages';
 
 @Component({
   selector: 'app-district-picker',
-  imports: [Dialog, EmptyState, Icon, Row, SearchBox],
+  imports: [
+    Dialog,
+    EmptyState,
+    Icon,
+    IonButton,
+    IonCheckbox,
+    IonItem,
+    IonLabel,
+    IonList,
+    SearchBox,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './district-picker.html',
 })

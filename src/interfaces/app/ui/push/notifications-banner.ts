@@ -1,4 +1,5 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
 import { actionMessages } from '#shared/messages/core/actions';
 import { bannerMessages } from '#shared/messages/push/banner';
 import { Account } from '#services/device/accounts/account';
@@ -11,7 +12,7 @@ import { injectMessages } from '../text/messages';
 /** Says what the user would miss without notifications, and mends it. Nothing shows when all is well. */
 @Component({
   selector: 'app-notifications-banner',
-  imports: [DeniedNotice, Notice],
+  imports: [DeniedNotice, IonButton, Notice],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { '[hidden]': '!notifications.obstacle()' },
   template: `
@@ -19,15 +20,9 @@ import { injectMessages } from '../text/messages';
       @case ('prompt') {
         <app-notice compact icon="bell">
           {{ need() }}
-          <button
-            action
-            type="button"
-            class="button"
-            [attr.aria-label]="t().allow"
-            (click)="notifications.allow()"
-          >
+          <ion-button action [attr.aria-label]="t().allow" (click)="notifications.allow()">
             {{ t().turnOn }}
-          </button>
+          </ion-button>
         </app-notice>
       }
       @case ('denied') {
@@ -41,23 +36,17 @@ import { injectMessages } from '../text/messages';
       @case ('no_token') {
         <app-notice tone="amber" icon="bell-off" [heading]="t().noToken">
           {{ t().noTokenHint }}
-          <button
-            action
-            type="button"
-            class="button"
-            [attr.aria-busy]="retry.busy()"
-            (click)="retry.run()"
-          >
+          <ion-button action [attr.aria-busy]="retry.busy()" (click)="retry.run()">
             {{ actions().retry }}
-          </button>
+          </ion-button>
         </app-notice>
       }
       @case ('late') {
         <app-notice icon="time">
           {{ t().late }}
-          <button action type="button" class="button" (click)="notifications.allowOnTime()">
+          <ion-button action (click)="notifications.allowOnTime()">
             {{ t().allowOnTime }}
-          </button>
+          </ion-button>
         </app-notice>
       }
       @case ('unsupported') {

@@ -7,7 +7,7 @@ import { Passwords } from '#services/device/accounts/passwords';
 import { CompanyStore } from '#services/device/company/company-store';
 import { TextField } from '#interfaces/app/ui/fields/text-field';
 import { Page } from '#interfaces/app/ui/page/page';
-import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { CallButton } from '#interfaces/app/ui/parts/call-button';
 import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
@@ -15,7 +15,7 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 
 @Component({
   selector: 'app-code-page',
-  imports: [CallLink, Form, Page, SubmitButton, TextField],
+  imports: [CallButton, Form, Page, SubmitButton, TextField],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page back="/welcome/sign-in" width="slim" [heading]="t().code.title">
@@ -36,7 +36,9 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
         />
         <app-submit [submission]="saving">{{ t().code.submit }}</app-submit>
       </form>
-      <a class="button plain" [appCall]="officePhone()">{{ t().code.ask }}</a>
+      <app-call-button look="clear" [phone]="officePhone()">
+        {{ t().code.ask }}
+      </app-call-button>
     </app-page>
   `,
 })

@@ -1,6 +1,9 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { NonNullableFormBuilder } from '@angular/forms';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { register } from '#types/contract/accounts';
 import { accountMessages } from '#shared/messages/accounts/entry';
 import { Account } from '#services/device/accounts/account';
@@ -15,7 +18,17 @@ import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages
 
 @Component({
   selector: 'app-register-page',
-  imports: [CheckboxField, Form, Page, RouterLink, SubmitButton, TextField],
+  imports: [
+    CheckboxField,
+    Form,
+    IonButton,
+    IonCard,
+    IonRouterLink,
+    Page,
+    RouterLink,
+    SubmitButton,
+    TextField,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page back="/welcome" width="slim" [heading]="t().register.title">
@@ -34,18 +47,22 @@ import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages
           [label]="t().password"
           [hint]="t().passwordHint"
         />
-        <div class="card stack tight">
+        <ion-card class="stack tight">
           <app-checkbox-field [control]="form.controls.consent" [label]="t().register.consent" />
-          <a class="button plain" routerLink="/privacy">{{ t().register.notice }}</a>
-        </div>
+          <ion-button fill="clear" routerLink="/privacy">
+            {{ t().register.notice }}
+          </ion-button>
+        </ion-card>
         <app-submit [submission]="saving">{{ t().register.title }}</app-submit>
       </form>
       @if (saving.problem()?.code === 'duplicate') {
-        <a class="button" routerLink="/welcome/sign-in">{{ t().signIn }}</a>
+        <ion-button routerLink="/welcome/sign-in">
+          {{ t().signIn }}
+        </ion-button>
       }
     </app-page>
   `,
-  styles: '.card { padding-bottom: 4px; }',
+  styles: 'ion-card { padding-bottom: 4px; }',
 })
 export class RegisterPage {
   private readonly passwords = inject(Passwords);

@@ -1,6 +1,8 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { NonNullableFormBuilder } from '@angular/forms';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { signIn } from '#types/contract/accounts';
 import { accountMessages } from '#shared/messages/accounts/entry';
 import { Account } from '#services/device/accounts/account';
@@ -15,7 +17,7 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 
 @Component({
   selector: 'app-sign-in-page',
-  imports: [Form, Page, RouterLink, SubmitButton, TextField],
+  imports: [Form, IonButton, IonRouterLink, Page, RouterLink, SubmitButton, TextField],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page back="/welcome" width="slim" [heading]="t().signIn">
@@ -33,8 +35,12 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
         <app-submit [submission]="saving">{{ t().signIn }}</app-submit>
       </form>
       <div class="stack tight">
-        <a class="button plain" routerLink="/welcome/code">{{ t().haveCode }}</a>
-        <a class="button plain" routerLink="/welcome/register">{{ t().noAccount }}</a>
+        <ion-button fill="clear" routerLink="/welcome/code">
+          {{ t().haveCode }}
+        </ion-button>
+        <ion-button fill="clear" routerLink="/welcome/register">
+          {{ t().noAccount }}
+        </ion-button>
       </div>
     </app-page>
   `,

@@ -2,7 +2,7 @@
   @if (usable()) {
     <p class="muted">{{ t().setUp.lead }}</p>
     <form [appForm]="saving">
-      <section class="card stack">
+      <ion-card class="stack">
         <h2 class="title">{{ t().setUp.company }}</h2>
         <app-text-field
           kind="name"
@@ -15,8 +15,8 @@
           [label]="t().setUp.officePhone"
           [hint]="t().setUp.officePhoneHint"
         />
-      </section>
-      <section class="card stack">
+      </ion-card>
+      <ion-card class="stack">
         <h2 class="title">{{ t().setUp.you }}</h2>
         <app-text-field
           kind="name"
@@ -37,12 +37,14 @@
           [label]="t().password"
           [hint]="t().passwordHint"
         />
-      </section>
+      </ion-card>
       <app-submit [submission]="saving">{{ t().setUp.submit }}</app-submit>
     </form>
   } @else {
     <app-empty icon="key" tone="amber" [heading]="t().setUp.badLink" [text]="t().setUp.badLinkText">
-      <a class="button primary" routerLink="/welcome/sign-in">{{ t().signIn }}</a>
+      <ion-button class="primary" routerLink="/welcome/sign-in">
+        {{ t().signIn }}
+      </ion-button>
     </app-empty>
   }
 </app-page>

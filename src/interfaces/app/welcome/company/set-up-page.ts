@@ -2,6 +2,9 @@ import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/c
 import { toSignal } from '@angular/core/rxjs-interop';
 import { NonNullableFormBuilder } from '@angular/forms';
 import { ActivatedRoute, RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { setUpCompany } from '#types/contract/company';
 import { accountMessages } from '#shared/messages/accounts/entry';
 import { Account } from '#services/device/accounts/account';
@@ -18,7 +21,17 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 
 @Component({
   selector: 'app-set-up-page',
-  imports: [EmptyState, Form, Page, RouterLink, SubmitButton, TextField],
+  imports: [
+    EmptyState,
+    Form,
+    IonButton,
+    IonCard,
+    IonRouterLink,
+    Page,
+    RouterLink,
+    SubmitButton,
+    TextField,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './set-up-page.html',
 })

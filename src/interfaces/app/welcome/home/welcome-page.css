@@ -41,8 +41,9 @@
   --min: 9.5rem;
 }
 
-.services li {
+.services ion-card {
   display: flex;
+  height: 100%;
   align-items: center;
   gap: 10px;
   padding: 10px;
@@ -53,11 +54,6 @@
 
 .services li:first-child {
   grid-column: 1 / -1;
-}
-
-.requirements,
-.steps {
-  padding: 16px;
 }
 
 .requirements li {
@@ -108,7 +104,7 @@
   color: var(--on-color);
 }
 
-[footer] .button {
+[footer] ion-button {
   font-size: 1.0625rem;
 }
 

@@ -1,13 +1,13 @@
 <app-page width="wide" [heading]="company()?.name || names().appName">
-  <button
+  <ion-button
     actions
-    type="button"
-    class="button plain language"
+    fill="clear"
+    class="language"
     [lang]="otherLanguage()"
     (click)="language.choose(otherLanguage())"
   >
     {{ t().otherLanguage }}
-  </button>
+  </ion-button>
 
   <app-signed-out-notice />
   <section class="hero">
@@ -34,46 +34,56 @@
         <h2 class="title">{{ t().services }}</h2>
         <ul class="columns services">
           @for (service of services; track service.type) {
-            <li class="card">
-              <app-disc [icon]="service.icon" />{{ terms().services[service.type] }}
+            <li>
+              <ion-card>
+                <app-disc [icon]="service.icon" />{{ terms().services[service.type] }}
+              </ion-card>
             </li>
           }
         </ul>
       </section>
       <section class="stack">
         <h2 class="title">{{ t().requirements }}</h2>
-        <ul class="card stack requirements">
-          @for (requirement of t().requirementList; track $index) {
-            <li><app-icon class="toned" name="check-circle" />{{ requirement }}</li>
-          }
-        </ul>
+        <ion-card>
+          <ul class="stack requirements">
+            @for (requirement of t().requirementList; track $index) {
+              <li><ion-icon class="toned" name="check-circle" />{{ requirement }}</li>
+            }
+          </ul>
+        </ion-card>
       </section>
     </div>
     <section class="stack">
       <h2 class="title">{{ t().steps }}</h2>
-      <ol class="card steps">
-        @for (step of t().stepList; track $index) {
-          <li>
-            <h3>{{ step[0] }}</h3>
-            <p class="small muted">{{ step[1] }}</p>
-          </li>
-        }
-      </ol>
+      <ion-card>
+        <ol class="steps">
+          @for (step of t().stepList; track $index) {
+            <li>
+              <h3>{{ step[0] }}</h3>
+              <p class="small muted">{{ step[1] }}</p>
+            </li>
+          }
+        </ol>
+      </ion-card>
       <div class="columns">
-        <a class="button plain" [appCall]="company()?.officePhone">{{
-          company()?.officePhone | phone
-        }}</a>
-        <a class="button plain" routerLink="/privacy"
-          ><app-icon name="shield" /> {{ t().privacy }}</a
-        >
+        <app-call-button look="clear" [phone]="company()?.officePhone">
+          {{ company()?.officePhone | phone }}
+        </app-call-button>
+        <ion-button fill="clear" routerLink="/privacy">
+          <ion-icon slot="start" name="shield" /> {{ t().privacy }}
+        </ion-button>
       </div>
     </section>
   </div>
 
   <div footer class="columns">
     @if (company()?.ready !== false) {
-      <a class="button" routerLink="/welcome/register">{{ t().apply }}</a>
+      <ion-button routerLink="/welcome/register">
+        {{ t().apply }}
+      </ion-button>
     }
-    <a class="button main" routerLink="/welcome/sign-in">{{ t().signIn }}</a>
+    <ion-button class="main" routerLink="/welcome/sign-in">
+      {{ t().signIn }}
+    </ion-button>
   </div>
 </app-page>

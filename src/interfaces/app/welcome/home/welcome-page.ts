@@ -1,5 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { serviceTypes } from '#types/sessions/service';
 import { welcomeMessages } from '#shared/messages/accounts/welcome';
 import { navigationMessages } from '#shared/messages/core/navigation';
@@ -7,7 +10,7 @@ import { termMessages } from '#shared/messages/core/terms';
 import { LanguageChoice } from '#services/device/accounts/language-choice';
 import { CompanyStore } from '#services/device/company/company-store';
 import { Page } from '#interfaces/app/ui/page/page';
-import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { CallButton } from '#interfaces/app/ui/parts/call-button';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Notice } from '#interfaces/app/ui/parts/notice';
@@ -20,10 +23,13 @@ import { DemoAccounts } from './demo-accounts';
 @Component({
   selector: 'app-welcome-page',
   imports: [
-    CallLink,
+    CallButton,
     DemoAccounts,
     Disc,
     Icon,
+    IonButton,
+    IonCard,
+    IonRouterLink,
     Notice,
     Page,
     PhonePipe,

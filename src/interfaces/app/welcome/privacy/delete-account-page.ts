@@ -1,6 +1,9 @@
 import { ChangeDetectionStrategy, Component, inject, signal } from '@angular/core';
 import { NonNullableFormBuilder } from '@angular/forms';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { Credentials } from '#types/accounts/account';
 import { deleteAccount } from '#types/contract/privacy';
 import { deletionMessages } from '#shared/messages/privacy/deletion';
@@ -20,7 +23,17 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 /** Works signed in or not: the app stores ask for a plain web page that does this too. */
 @Component({
   selector: 'app-delete-account-page',
-  imports: [Form, Notice, Page, RouterLink, SubmitButton, TextField],
+  imports: [
+    Form,
+    IonButton,
+    IonCard,
+    IonRouterLink,
+    Notice,
+    Page,
+    RouterLink,
+    SubmitButton,
+    TextField,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page back="/" [heading]="t().title">
@@ -28,12 +41,14 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
         <app-notice tone="green" [heading]="t().done[status].heading">{{
           t().done[status].text
         }}</app-notice>
-        <a class="button" routerLink="/">{{ t().home }}</a>
+        <ion-button routerLink="/">
+          {{ t().home }}
+        </ion-button>
       } @else {
-        <section class="card stack tight">
+        <ion-card class="stack tight">
           <p>{{ t().applicants }}</p>
           <p>{{ t().nurses }}</p>
-        </section>
+        </ion-card>
         <form [appForm]="saving">
           <app-text-field kind="phone" [control]="form.controls.phone" [label]="t().phone" />
           <app-text-field
@@ -43,7 +58,9 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
             [hint]="t().forgot"
           />
         </form>
-        <a class="button plain" routerLink="/privacy">{{ t().notice }}</a>
+        <ion-button fill="clear" routerLink="/privacy">
+          {{ t().notice }}
+        </ion-button>
       }
       @if (!status()) {
         <app-submit footer class="tone-red" icon="trash" [submission]="saving">{{

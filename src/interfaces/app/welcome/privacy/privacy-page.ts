@@ -1,5 +1,8 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
+import { IonCard } from '@ionic/angular/ion-card';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { deletionMessages } from '#shared/messages/privacy/deletion';
 import { privacyMessages } from '#shared/messages/privacy/notice';
 import { CompanyStore } from '#services/device/company/company-store';
@@ -7,31 +10,44 @@ import { LanguageSwitch } from '#interfaces/app/ui/accounts/language-switch';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { Page } from '#interfaces/app/ui/page/page';
-import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { CallButton } from '#interfaces/app/ui/parts/call-button';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 
 @Component({
   selector: 'app-privacy-page',
-  imports: [CallLink, LanguageSwitch, LoadState, Page, RouterLink],
+  imports: [
+    CallButton,
+    IonButton,
+    IonCard,
+    IonRouterLink,
+    LanguageSwitch,
+    LoadState,
+    Page,
+    RouterLink,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page back="/" [heading]="t().title">
       <app-language-switch />
       @for (section of sections(); track $index) {
-        <section class="card stack tight">
+        <ion-card class="stack tight">
           <h2>{{ section.heading }}</h2>
           @for (point of section.points; track $index) {
             <p>{{ point }}</p>
           }
-        </section>
+        </ion-card>
       } @empty {
         <app-load-state [loader]="refreshed" />
       }
       <div class="columns">
         @if (store.officePhone(); as phone) {
-          <a class="button" [appCall]="phone">{{ t().callOffice }}</a>
+          <app-call-button [phone]="phone">
+            {{ t().callOffice }}
+          </app-call-button>
         }
-        <a class="button outline" routerLink="/delete-account">{{ deletion().title }}</a>
+        <ion-button fill="outline" routerLink="/delete-account">
+          {{ deletion().title }}
+        </ion-button>
       </div>
     </app-page>
   `,
