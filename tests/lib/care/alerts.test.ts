@@ -2,6 +2,8 @@ import { expect, test } from 'vitest';
 import { DangerSign } from '#types/care/outcome';
 import { judgeOutcome, levelOf } from '#lib/care/alerts';
 import { outcomeOf } from '#lib/care/outcome';
+import { weightJump } from '#lib/care/weights';
+import { DAY } from '#lib/time/vietnam-time';
 
 const judge = (report, babies = []) => judgeOutcome(outcomeOf(report), babies);
 
@@ -51,4 +53,16 @@ test.each(DangerSign.options)('the sign %s is urgent, unless it is one to watch'
 
 test('a temperature moved into the issues is urgent', () => {
   expect(levelOf(judge({ tempOutOfRange: true }))).toBe('urgent');
+});
+
+test.each([
+  [3600, 1, null],
+  [3599, 7, { fromG: 4000, percent: -10 }],
+  [3000, 7.1, null],
+  [4400, 1, null],
+  [4500, 1, { fromG: 4000, percent: 12.5 }],
+])('%i g, %f days after 4,000 g, is a jump of %o', (weightG, days, jump) => {
+  const records = [{ time: 0, outcome: outcomeOf({ babyWeightG: 4000 }) }];
+  expect(weightJump(weightG, 0, { time: days * DAY, records })).toEqual(jump);
+  expect(weightJump(weightG, 1, { time: days * DAY, records })).toBeNull();
 });

@@ -48,3 +48,22 @@ test('a phone whose clock said 2020 is given the planned times', () => {
     endedAt: planned.end,
   });
 });
+
+test('a held 33.5 °C names its baby, and readings for an unknown baby alert but go to nobody', () => {
+  expect(salvage({ otherBabies: [{ babyTempC: 33.5 }] }).otherBabies).toMatchObject([
+    { outOfRangeTempC: 33.5 },
+  ]);
+
+  const stranger = {
+    babyId: '01a2e573-d1a8-82d4-a811-d99457238f31',
+    babyTempC: 39,
+    babySigns: ['baby_bleeding'],
+  };
+  expect(salvage(stranger)).toMatchObject({
+    babyTempC: null,
+    babySigns: [],
+    dangerSigns: ['baby_bleeding'],
+    tempOutOfRange: true,
+    invalidValues: [{ field: 'babyTempC', value: '39' }],
+  });
+});

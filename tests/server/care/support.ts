@@ -1,3 +1,4 @@
+import { describeItem } from '#lib/attention/describe';
 import { newSession } from '#tests/support/company';
 import { company } from '#tests/support/fixture';
 
@@ -23,4 +24,18 @@ export async function reportedSession(report, fields = {}) {
         body: { reason: 'Gõ nhầm', ...body },
       }),
   };
+}
+
+export const twins = {
+  babyName: 'Cốm',
+  birthWeightG: 2100,
+  otherBabies: [{ babyName: 'Nếp', birthWeightG: 3100 }],
+};
+
+/** What Today says of each open alert. */
+export async function alertsOnToday({ coordinator, clock }, language = 'vi') {
+  const { items } = await coordinator.call('listAttention');
+  return items
+    .filter(({ alert }) => alert)
+    .map((item) => ({ kind: item.kind, ...describeItem(item, clock.now(), language) }));
 }

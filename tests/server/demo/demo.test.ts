@@ -40,6 +40,14 @@ test.each(['00:01', '2027-01-10 13:40', '2027-02-28 23:58'])(
       .execute();
     expect(pastTheirEnd).toEqual([]);
 
+    const observed = await db
+      .selectFrom('sessions')
+      .select('status')
+      .where('observations', 'is not', null)
+      .orderBy('startAt')
+      .execute();
+    expect(observed).toEqual([{ status: 'completed' }, { status: 'in_progress' }]);
+
     const statusesOf = async (table) =>
       (await db.selectFrom(table).select('status').distinct().execute())
         .map(({ status }) => status)

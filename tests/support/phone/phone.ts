@@ -57,6 +57,7 @@ async function openApp(server, phone, nurse) {
     session: shown,
     lines: () => syncList(replica.state.entries, replica.state.agenda?.reviews ?? []),
     start: (session) => replica.save(shown(session), { kind: 'start' }),
+    observe: (session, outcome) => replica.save(shown(session), { kind: 'observe', outcome }),
     complete: (session, outcome = { motherNotes: 'Mẹ ổn' }, photo = null) =>
       replica.save(shown(session), { kind: 'complete', outcome }, photo && new Blob([photo])),
     miss: (session, missedReason = 'Không ai ở nhà') =>

@@ -2,6 +2,15 @@ import { hasUnsentWork } from '#lib/outbox/entries';
 
 const markOf = ({ motherNotes, missedReason }) => motherNotes ?? missedReason;
 
+/** A session's outcome and its observations, in one shape. */
+function recordsIn(session) {
+  const observations = JSON.parse(session.observations) ?? [];
+  return [
+    { ...session, ...JSON.parse(session.outcome) },
+    ...observations.map((one) => ({ ...one, endedAt: Date.parse(one.occurredAt) })),
+  ];
+}
+
 /** Compares what she saved with what the database holds, and lists each broken promise. */
 export async function audit(history) {
   const { server, office, nurse, reports, count } = history;
@@ -15,14 +24,12 @@ export async function audit(history) {
   let fevers = 0;
   for (const report of reports) {
     const holdings = held.filter((row) => markOf(JSON.parse(row.report)) === report.mark);
-    const records = sessions.filter(
-      (row) =>
-        markOf({ ...JSON.parse(row.outcome), missedReason: row.missedReason }) === report.mark,
-    );
+    const records = sessions.flatMap(recordsIn).filter((row) => markOf(row) === report.mark);
     const problems = problemsOf(history, report, holdings, records);
     breaches.push(...problems.map((problem) => `${report.mark} ${problem}`));
     if (holdings.length + records.length === 0) continue;
-    count(holdings.length > 0 ? 'reports held' : 'reports applied');
+    const what = report.isObservation ? 'observations' : 'reports';
+    count(`${what} ${holdings.length > 0 ? 'held' : 'applied'}`);
     if (report.fever) fevers++;
   }
   if (alerts.length !== fevers) breaches.push(`${fevers} fevers raised ${alerts.length} alerts`);
@@ -33,7 +40,8 @@ export async function audit(history) {
 }
 
 function problemsOf({ office, nurse, clockWasWrong }, report, holdings, records) {
-  const applied = records.filter(({ id }) => !holdings.some((row) => row.recordedSessionId === id));
+  const cameFrom = (row, { id }) => id === (report.isObservation ? row.id : row.recordedSessionId);
+  const applied = records.filter((record) => !holdings.some((row) => cameFrom(row, record)));
   const [arrival, ...repeats] = [...applied, ...holdings];
   if (!arrival) return report.saved ? ['was lost'] : [];
 

@@ -68,6 +68,8 @@ export class History {
     server.clock.set(Math.max(server.clock.now(), startOpensAt(Date.parse(session.startAt))));
     if (session.status === 'scheduled' && random.chance(0.8)) return app.start(session);
 
+    if (session.status === 'in_progress' && random.chance(0.35)) return this.observe(session);
+
     const completes = session.status === 'in_progress' && random.chance(0.85);
     const report = {
       mark: `report ${this.seed}.${this.reports.length}`,
@@ -82,6 +84,26 @@ export class History {
     await (completes
       ? app.complete(session, outcome, report.photo ? this.photo : null)
       : app.miss(session, report.mark));
+    report.saved = true;
+  }
+
+  async observe(session) {
+    const { random, server } = this;
+    const report = {
+      mark: `observation ${this.seed}.${this.reports.length}`,
+      isObservation: true,
+      sessionId: session.id,
+      at: server.clock.now(),
+      fever: random.chance(0.3),
+      photo: false,
+      saved: false,
+    };
+    this.reports.push(report);
+    // Not an outcome's 38.5, which would be taken for the same fever and alert only once.
+    await this.app.observe(session, {
+      motherNotes: report.mark,
+      babyTempC: report.fever ? 39 : 37,
+    });
     report.saved = true;
   }
 

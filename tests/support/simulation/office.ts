@@ -20,7 +20,15 @@ export class Office {
   async act() {
     const { random } = this;
     const session = random.pick(this.customer.sessions);
-    const action = random.pick(['cancel', 'move', 'move', 'reassign', 'reassign', 'review']);
+    const action = random.pick([
+      'cancel',
+      'move',
+      'move',
+      'reassign',
+      'reassign',
+      'review',
+      'review',
+    ]);
     const chosen = random.chance(0.08) ? 'switchActive' : action;
     const { status } = await this[chosen](session);
     if (status >= 500) throw new Error(`The office's "${chosen}" met a server error.`);

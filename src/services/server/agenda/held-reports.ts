@@ -57,7 +57,9 @@ export async function loadOwnHeldReports({ db, actor, now }: Context): Promise<O
       customerId: null,
       acknowledgementNote: null,
       // A weight-loss finding would reveal the birth weight to a nurse with no access.
-      findings: alert.findings.filter((finding) => finding.level === 'urgent'),
+      findings: alert.findings.flatMap(({ babyId, ...finding }) =>
+        finding.level === 'urgent' ? finding : [],
+      ),
     })),
     erasedHeldSessionIds: rows.filter((row) => row.erasedAt !== null).map((row) => row.sessionId),
   };

@@ -1,11 +1,8 @@
 import type { Language } from '#types/accounts/account';
-import type { Outcome } from '#types/care/outcome';
 import type { DayRange } from '#types/leave/leave';
 import { termMessages } from '#shared/messages/core/terms';
 import { columnMessages } from '#shared/messages/spreadsheets/columns';
 import { fileMessages } from '#shared/messages/spreadsheets/files';
-import { describeBaby, describeFinding, describeReadings } from '#lib/care/describe';
-import { isAdultCare } from '#lib/customers/babies';
 import type { RosterNurse } from '#lib/spreadsheets/cells/roster';
 import { formatPhone } from '#lib/text/format/numbers';
 import { spanOfMonth } from '#lib/time/month';
@@ -18,19 +15,18 @@ import {
   workedColumns,
 } from '#lib/work/totals';
 import type { Work } from '../core/context';
-import { fromJson } from '../database/columns';
 import type { SessionRow } from '../database/tables/sessions';
 import { loadClosures } from '../leave/closures';
 import { loadNurses } from '../nurses/directory';
 import { type Column, type OutputSheet, sheetOf } from '../spreadsheets/output';
+import { careColumns, careOf, type ExportedCare } from './care';
 import { allPages } from './pages';
 
-type ExportedSession = Pick<SessionRow, (typeof workedColumns)[number] | 'id' | 'missedReason'> & {
-  motherName: string | null;
-  phone: string | null;
-  nurse: RosterNurse | undefined;
-  outcome: Outcome | undefined;
-};
+type ExportedSession = Pick<SessionRow, (typeof workedColumns)[number]> &
+  ExportedCare & {
+    motherName: string | null;
+    nurse: RosterNurse | undefined;
+  };
 
 interface Scope {
   /** Every session that there has been, unless given. */
@@ -72,45 +68,6 @@ function workColumns(language: Language, closures: readonly DayRange[]): Column<
   ];
 }
 
-function describeTwins({ otherBabies }: Outcome, language: Language): string {
-  return otherBabies
-    .flatMap((readings, index) => {
-      const measured = describeReadings(readings, language);
-      return measured ? `${describeBaby([], index + 1, language)}: ${measured}` : [];
-    })
-    .join('; ');
-}
-
-function describeSigns(
-  { outcome, service }: ExportedSession,
-  language: Language,
-): string | undefined {
-  const babies = isAdultCare(service) ? [] : [null];
-  return outcome?.dangerSigns
-    .map((sign) =>
-      describeFinding({ level: 'urgent', kind: 'danger_sign', sign }, babies, language),
-    )
-    .join('; ');
-}
-
-function careColumns(language: Language): Column<ExportedSession>[] {
-  const words = fileMessages[language];
-  return [
-    { title: words.customerPhone, value: ({ phone }) => phone && formatPhone(phone) },
-    { title: words.weight, type: 'number', value: ({ outcome }) => outcome?.babyWeightG },
-    { title: words.temperature, type: 'number', value: ({ outcome }) => outcome?.babyTempC },
-    {
-      title: words.otherBabies,
-      value: ({ outcome }) => outcome && describeTwins(outcome, language),
-    },
-    { title: words.dangerSigns, width: 36, value: (session) => describeSigns(session, language) },
-    { title: words.missedReason, value: (session) => session.missedReason },
-    { title: words.careNotes, width: 36, value: ({ outcome }) => outcome?.motherNotes },
-    { title: words.issues, width: 36, value: ({ outcome }) => outcome?.issues },
-    { title: words.sessionId, width: 38, value: (session) => session.id },
-  ];
-}
-
 async function* sessions(
   { db }: Work,
   { month, withCare }: Scope,
@@ -123,14 +80,14 @@ async function* sessions(
     .leftJoin('customers', 'customers.id', 'sessions.customerId')
     .select(workedColumns.map((column) => `sessions.${column}` as const))
     .select(['sessions.id', 'missedReason', 'motherName', 'phone'])
-    .$if(withCare, (query) => query.select('outcome'));
+    .$if(withCare, (query) => query.select(['outcome', 'observations', 'babyName', 'otherBabies']));
   if (end !== undefined) sessions = sessions.where('startAt', '<', end);
   const order = { by: 'sessions.startAt', type: 'number', id: 'sessions.id' } as const;
   for await (const page of allPages(sessions, order, start)) {
     yield page.map((session) => ({
       ...session,
+      ...careOf(session),
       nurse: nurses.get(session.nurseId ?? ''),
-      outcome: session.outcome ? fromJson(session.outcome) : undefined,
     }));
   }
 }
