@@ -56,10 +56,11 @@ import { injectLanguage, injectMessages } from '../text/messages';
       gap: 8px;
     }
     .calls > * {
-      flex: 1 1 8rem;
+      flex: 1 1 auto;
     }
-    .calls > :first-child {
-      flex-basis: 11rem;
+    .calls ::ng-deep ion-button {
+      --padding-start: 8px;
+      --padding-end: 8px;
     }
   `,
 })

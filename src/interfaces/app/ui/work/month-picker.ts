@@ -41,15 +41,15 @@ const MONTHS_LISTED = 36;
       gap: 8px;
     }
     ion-select {
-      --padding-start: 14px;
-      --padding-end: 10px;
+      --padding-start: 8px;
+      --padding-end: 4px;
       flex: 1;
       min-width: 0;
       min-height: var(--target);
       border: 1px solid var(--line);
       border-radius: var(--radius-sm);
       background: var(--surface);
-      font-size: min(1rem, 6vw);
+      font-size: min(1rem, 5vw);
       font-weight: 600;
     }
     ion-select::part(wrapper) {
