@@ -131,13 +131,7 @@ legend.field-label {
   scroll-margin-block: 48px;
 }
 
-:root .field-box > ion-textarea {
-  --padding-top: 0px;
-  --padding-bottom: 0px;
-}
-
 :root .field-box > ion-textarea textarea {
-  min-height: 5rem;
   overflow-y: auto;
 }
 
@@ -204,7 +198,8 @@ ion-datetime {
 
 :root ion-searchbar .searchbar-input-container .searchbar-input {
   min-height: var(--target);
-  padding-inline: 44px;
+  /* Ionic sets it for each mode and state. */
+  padding-inline: 44px !important;
   outline-offset: -2px;
   font-size: var(--text-md);
   text-overflow: ellipsis;
