@@ -1,10 +1,10 @@
 // Installs and builds whatever is missing or out of date. It runs before any package is
 // installed, so it is plain JavaScript on Node's own modules.
-import { execSync } from 'node:child_process';
+import { execSync, spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
-import { findChromium, findPostgres } from './test-tools.js';
+import { findChromium, findPgBouncer, findPostgres } from './test-tools.js';
 
 const appSources = [
   'src/services/device',
@@ -39,11 +39,23 @@ function runIfChanged({ purpose, command, inputs, output }) {
   writeFileSync(stamp, fingerprint);
 }
 
+/** SQLite's driver is built for one major version of Node, and npm may have skipped its script. */
+function canLoadSqlite() {
+  const load = "new (require('better-sqlite3'))(':memory:')";
+  return spawnSync(process.execPath, ['--eval', load]).status === 0;
+}
+
 function installTestTools() {
-  const missing = [!findChromium() && 'chromium', !findPostgres() && 'postgresql'].filter(Boolean);
+  const missing = [
+    !findChromium() && 'chromium',
+    !findPostgres() && 'postgresql',
+    !findPgBouncer() && 'pgbouncer',
+  ].filter(Boolean);
   if (missing.length === 0) return;
   if (!existsSync('/usr/bin/apt-get')) {
-    console.error(`Install ${missing.join(' and ')}, or set CHROMIUM_PATH and POSTGRES_BIN.`);
+    console.error(
+      `Install ${missing.join(' and ')}, or set CHROMIUM_PATH, POSTGRES_BIN and PGBOUNCER_PATH.`,
+    );
     process.exit(1);
   }
   const apt = `${process.getuid() === 0 ? '' : 'sudo '}env DEBIAN_FRONTEND=noninteractive apt-get`;
@@ -61,6 +73,8 @@ runIfChanged({
   inputs: ['package-lock.json'],
   output: 'node_modules',
 });
+if (!canLoadSqlite())
+  run(`Building SQLite for Node.js ${process.version}`, 'npm rebuild better-sqlite3');
 if (wanted.includes('test-tools')) installTestTools();
 if (wanted.includes('build')) {
   runIfChanged({

@@ -16,6 +16,11 @@ export function findChromium() {
   return process.env.CHROMIUM_PATH ?? [...onPath, onMac].find((file) => existsSync(file));
 }
 
+export function findPgBouncer() {
+  const files = [...pathFolders, '/usr/sbin'].map((folder) => join(folder, 'pgbouncer'));
+  return process.env.PGBOUNCER_PATH ?? files.find((file) => existsSync(file));
+}
+
 /** The folder that holds PostgreSQL's server programs, which Debian keeps off the PATH. */
 export function findPostgres() {
   const debianRoot = '/usr/lib/postgresql';

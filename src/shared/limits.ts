@@ -14,6 +14,16 @@ export const limits = {
   /** Anyone can become an applicant, so their share of the disk is small. */
   photosPerDay: { applicant: 50, nurse: 1_000, coordinator: 1_000 },
   photoPixels: 110_000_000,
+  /** What a picture may take to decode, where its format cannot be read a few rows at a time. */
+  photoDecodingBytes: 200 * MEGABYTE,
+  /** Uploads under way in one process, by their stated size. Each counts as at least `least`. */
+  uploadingBytes: {
+    least: MEGABYTE / 2,
+    perAccount: 42 * MEGABYTE,
+    applicants: 64 * MEGABYTE,
+    staff: 128 * MEGABYTE,
+  },
+  uploadSilenceSeconds: 60,
   spreadsheetBytes: 10 * MEGABYTE,
   spreadsheetUnpackedBytes: 100 * MEGABYTE,
   spreadsheetRows: 20_000,
@@ -45,7 +55,9 @@ export const limits = {
   planCustomers: 5_000,
   plansAtOnce: 4,
 
-  failedSignIns: { perAddress: 10, perAccount: 100, minutes: 15 },
+  /** `anyAccount` is for one address, and leaves room for a mobile carrier's shared one. */
+  failedSignIns: { perAddress: 10, perAccount: 100, anyAccount: 300, minutes: 15 },
+  waitingSignIns: { perAddress: 200, inAll: 2_000 },
   registrations: { perAddress: 100, minutes: 60 },
   requestsPerMinute: 3_000,
 } as const;

@@ -59,6 +59,8 @@ export async function startServer({
   const logLines = [];
   const services = await openServices(readSettings({ DATA_DIR: folder, ...env }), {
     clock: clock.now,
+    // How full this machine's disk is must not decide what Today lists.
+    diskSpace: async () => ({ freeBytes: 50e9, totalBytes: 100e9 }),
     log: createLog('info', { write: (line) => logLines.push(line) }),
     ...(!env.DATABASE_URL && !overrides.db && { db: connect({ sqliteFile: ':memory:' }) }),
     ...overrides,

@@ -3,7 +3,7 @@ import { lifetimes, limits } from '#shared/limits';
 import { createOrResetCoordinator } from '#services/server/accounts/coordinators';
 import { OperatorError } from '#services/server/core/operator-error';
 import { inTransaction } from '#services/server/database/transaction';
-import { withServices } from './with-services';
+import { noticeOfNewCompany, withServices } from './with-services';
 
 export async function coordinator(typedPhone: string, options: { name?: string }): Promise<void> {
   const phone = MobilePhone.safeParse(typedPhone).data;
@@ -16,6 +16,8 @@ export async function coordinator(typedPhone: string, options: { name?: string }
     throw new OperatorError(`A name has 1 to ${limits.nameLength} characters.`);
 
   await withServices(async (services) => {
+    const notice = await noticeOfNewCompany(services);
+    if (notice) console.log(notice);
     const { created, code } = await inTransaction(services.db, (db) =>
       createOrResetCoordinator({ db, now: services.clock() }, phone, name),
     );

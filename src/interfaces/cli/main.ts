@@ -1,8 +1,10 @@
 #!/usr/bin/env node
 import { Command } from 'commander';
+import type { RestoreOptions } from '#services/server/backup/restore';
 import { OperatorError } from '#services/server/core/operator-error';
 import { isOutage } from '#services/server/core/outage';
 import { VERSION } from '#services/server/core/version';
+import { DriverNotBuilt } from '#services/server/database/errors';
 
 // Each command loads only what it needs, so that the small ones start quickly.
 const program = new Command('nurse-scheduling')
@@ -44,9 +46,10 @@ program
 program
   .command('restore')
   .description('load an archive into SQLite or PostgreSQL; the server must be stopped')
-  .argument('<file>', 'an archive written by backup')
+  .argument('<file>', 'an archive written by backup, or a daily one')
   .option('--force', 'replace the data that is there')
-  .action(async (file: string, options: { force?: boolean }) =>
+  .option('--allow-missing-photos', 'restore a daily backup that has lost some of its photos')
+  .action(async (file: string, options: RestoreOptions) =>
     (await import('./backup')).restore(file, options),
   );
 
@@ -58,6 +61,7 @@ try {
 } catch (error) {
   const isOperatorsToMend =
     error instanceof OperatorError ||
+    error instanceof DriverNotBuilt ||
     isOutage(error) ||
     (error instanceof Error && 'syscall' in error);
   console.error(isOperatorsToMend ? `error: ${(error as Error).message}` : error);

@@ -1,5 +1,7 @@
+import { Socket } from 'node:net';
 import type { FastifyRequest } from 'fastify';
 import type { Operation } from '#types/contract/operation';
+import { limits } from '#shared/limits';
 import { validate } from '#lib/core/validation';
 import { invalid, Refusal } from '#services/server/core/refusal';
 import type { Upload } from '#services/server/core/use-case';
@@ -27,10 +29,19 @@ function filledIn(query: unknown): object {
   return Object.fromEntries(Object.entries(query as object).filter(([, value]) => value !== ''));
 }
 
+/** The size that a request says it has, or else the most that it may have. */
+export function statedUploadBytes({ headers }: FastifyRequest, fileSize: number): number {
+  const bytes = Number(headers['content-length'] ?? fileSize);
+  // The margin is for the multipart framing around the file.
+  if (bytes > fileSize + 10_000) throw new Refusal('too_large');
+  return bytes;
+}
+
 async function readUpload(request: FastifyRequest, fileSize: number): Promise<Upload> {
   if (!request.isMultipart()) throw invalid('file', 'required');
-  // The margin is for the multipart framing around the file.
-  if (Number(request.headers['content-length']) > fileSize + 10_000) throw new Refusal('too_large');
+  // A phone that has lost its signal would otherwise keep its room for minutes.
+  const socket = request.raw.socket instanceof Socket ? request.raw.socket : undefined;
+  socket?.setTimeout(limits.uploadSilenceSeconds * 1_000);
   try {
     const file = await request.file({
       limits: { fileSize, files: 1, fields: 10, fieldSize: 1_000 },
@@ -40,6 +51,8 @@ async function readUpload(request: FastifyRequest, fileSize: number): Promise<Up
     throw new Refusal(
       (error as { statusCode?: number }).statusCode === 413 ? 'too_large' : 'malformed',
     );
+  } finally {
+    socket?.setTimeout(0);
   }
   throw invalid('file', 'required');
 }

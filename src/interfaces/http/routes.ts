@@ -10,7 +10,9 @@ import { Refusal } from '#services/server/core/refusal';
 import type { OperationName } from '#services/server/core/use-case';
 import { useCases } from '#services/server/use-cases';
 import { answerSender, revalidate } from './answers';
-import { readIdempotencyKey, readInput } from './input';
+import { networkOf } from './caller';
+import { readIdempotencyKey, readInput, statedUploadBytes } from './input';
+import { UploadRoom } from './upload-room';
 
 declare module 'fastify' {
   interface FastifyRequest {
@@ -26,6 +28,7 @@ declare module 'fastify' {
 export function addRoutes(app: FastifyInstance, services: Services): void {
   const authenticate = authenticator(services.db);
   const meter = new RequestMeter();
+  const uploads = new UploadRoom();
   app.decorateRequest('actor');
 
   async function admit(
@@ -51,6 +54,11 @@ export function addRoutes(app: FastifyInstance, services: Services): void {
   for (const [name, operation] of Object.entries(contract) as [OperationName, Operation][]) {
     const run = useCases[name] as (context: Context, input: object) => Promise<unknown>;
     const sendAnswer = answerSender(operation);
+    const respond = async (request: FastifyRequest, reply: FastifyReply): Promise<unknown> => {
+      const input = await readInput(operation, request);
+      return run(contextOf(services, request, reply), input);
+    };
+    const { uploadBytes } = operation;
     app.route({
       method: operation.method,
       url: apiRoot + operation.path,
@@ -59,8 +67,12 @@ export function addRoutes(app: FastifyInstance, services: Services): void {
         operation.roles === 'public' ? [] : [(request, reply) => admit(name, request, reply)],
       async handler(request, reply) {
         reply.header('cache-control', 'no-store');
-        const input = await readInput(operation, request);
-        return sendAnswer(reply, await run(contextOf(services, request, reply), input));
+        const answer = uploadBytes
+          ? uploads.keep(request.actor, statedUploadBytes(request, uploadBytes), () =>
+              respond(request, reply),
+            )
+          : respond(request, reply);
+        return sendAnswer(reply, await answer);
       },
     });
   }
@@ -72,7 +84,7 @@ function contextOf(services: Services, request: FastifyRequest, reply: FastifyRe
     db: services.db,
     now: services.clock(),
     actor: request.actor,
-    address: request.ip,
+    address: networkOf(request.ip),
     idempotencyKey: readIdempotencyKey(request),
     revalidate: (tag) => revalidate(reply, tag),
   };

@@ -6,6 +6,7 @@ import { apiRoot } from '#types/contract/operation';
 import { limits } from '#shared/limits';
 import type { Services } from '#services/server/core/context';
 import { Refusal } from '#services/server/core/refusal';
+import { warnOfUntrustedProxy } from './caller';
 import { openApiDocument } from './openapi';
 import { sendProblem } from './problems';
 import { addRoutes } from './routes';
@@ -32,6 +33,7 @@ export async function createServer(
   app.setNotFoundHandler((request, reply) => sendProblem(new Refusal('not_found'), request, reply));
   acceptOnlyJsonOrNothing(app);
   traceRequests(app, services);
+  if (!services.settings.TRUST_PROXY) warnOfUntrustedProxy(app);
 
   await addSecurity(app, services.settings);
   await app.register(multipart);

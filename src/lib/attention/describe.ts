@@ -12,6 +12,7 @@ import { districtName } from '../places/district-name';
 import { formatClock, formatDay, formatDuration } from '../text/format/dates';
 import { formatNumber } from '../text/format/numbers';
 import { dayOf, daysBetween, MINUTE } from '../time/vietnam-time';
+import { describeTrouble } from './describe-trouble';
 import { MOST_ROWS } from './rules';
 
 export interface ItemWords {
@@ -99,6 +100,8 @@ export function describeItem(
       ]);
     case 'deletion_request':
       return words(t.deletion(nameOf(item.nurse)), [t.handOverFirst, t.sent(time)]);
+    case 'server_trouble':
+      return words(...describeTrouble(item, time, language));
     default:
       return words(t.unknown, []);
   }

@@ -49,6 +49,7 @@ const worstFirst: readonly AttentionKind[] = [
   'late_start',
   'unassigned',
   'watch_alert',
+  'server_trouble',
   'closure',
   'held_report',
   'missed',

@@ -1,5 +1,6 @@
 import { dailyBackup } from './backup/daily';
 import { repeatUrgentAlerts } from './care/jobs';
+import { watchClock } from './core/clock-watch';
 import { dropExpiredRecords } from './core/housekeeping';
 import type { Job } from './core/job';
 import { withdrawLapsedOffers } from './offers/jobs';
@@ -8,6 +9,7 @@ import { eraseRejectedApplications } from './privacy/retention';
 import { sendPushes } from './push/jobs';
 
 export const jobs: readonly Job[] = [
+  watchClock,
   repeatUrgentAlerts,
   sendPushes,
   sweepPhotos,

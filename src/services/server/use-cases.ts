@@ -21,7 +21,7 @@ import { getMyApplication, submitApplication, updateMyApplication } from './appl
 import { countApplications, getApplication, listApplications } from './applications/review';
 import { moveApplication } from './applications/transitions';
 import { listAttention } from './attention/list';
-import { getBackupStatus } from './backup/daily';
+import { getBackupStatus } from './backup/status';
 import { applyChange } from './booking/apply';
 import { claimOffer } from './booking/claim';
 import { assignCustomer, cancelCustomer } from './booking/customers';
@@ -35,7 +35,8 @@ import { updateCustomer } from './care/edit-customer';
 import { addObservation } from './care/observations';
 import { recordSession } from './care/proxy';
 import { attachSessionPhoto, completeSession, missSession, startSession } from './care/taps';
-import { getCompany, getHealth, updateCompany } from './company/company';
+import { getCompany, updateCompany } from './company/company';
+import { getHealth } from './company/health';
 import { setUpCompany } from './company/set-up';
 import type { UseCases } from './core/use-case';
 import { listCustomerHistory } from './customers/history';

@@ -4,6 +4,7 @@ import { Alert } from '../care/alert';
 import { Id, Time } from '../core/fields';
 import { Closure, Leave } from '../leave/leave';
 import { SessionStatus } from '../sessions/session';
+import { ServerTrouble } from './server-trouble';
 
 const item = {
   /** The same for as long as the item is listed. */
@@ -26,8 +27,20 @@ export const AlertItem = z.object({
 });
 export type AlertItem = z.infer<typeof AlertItem>;
 
+export const ServerTroubleItem = z.object({
+  ...item,
+  kind: z.literal('server_trouble'),
+  trouble: ServerTrouble,
+  /** For whoever runs the server: the job or the setting, and the error's code. */
+  reference: z.string(),
+  /** Set for a disk. */
+  freeMegabytes: z.nullable(z.int()),
+});
+export type ServerTroubleItem = z.infer<typeof ServerTroubleItem>;
+
 export const AttentionItem = z.discriminatedUnion('kind', [
   AlertItem,
+  ServerTroubleItem,
   z.object({
     ...item,
     kind: z.literal('held_report'),

@@ -4,7 +4,7 @@ import { Company, CompanyChanges, CompanySetup } from '../company/company';
 import { operation } from './operation';
 
 export const getHealth = operation({
-  summary: 'Answers once the database does',
+  summary: 'Answers once the database does, and 503 while it takes no writes',
   method: 'GET',
   path: '/health',
   roles: 'public',

@@ -4,7 +4,7 @@ import { SignInCode } from '../accounts/account';
 import { ById, text } from '../core/fields';
 import { pageFields, pageOf } from '../core/paging';
 import { Namesake } from '../nurses/namesake';
-import { NewNurse, NurseChanges, NurseProfile, ProfileChanges } from '../nurses/nurse';
+import { NewNurse, NurseChanges, NurseProfile, NurseRecord, ProfileChanges } from '../nurses/nurse';
 import { operation } from './operation';
 
 export const getProfile = operation({
@@ -62,7 +62,7 @@ export const getNurse = operation({
   path: '/nurses/:id',
   roles: ['coordinator'],
   params: ById,
-  response: NurseProfile,
+  response: NurseRecord,
 });
 
 export const updateNurse = operation({

@@ -8,6 +8,7 @@ import {
   PhotoUrl,
   SeenVersion,
   setOf,
+  Time,
   Weekday,
 } from '../core/fields';
 import { Kit, ServiceType } from '../sessions/service';
@@ -28,6 +29,12 @@ export const NurseProfile = z.object({
   version: z.int(),
 });
 export type NurseProfile = z.infer<typeof NurseProfile>;
+
+export const Rejection = z.object({ applicationId: Id, reason: z.string(), at: Time });
+export type Rejection = z.infer<typeof Rejection>;
+
+/** As the office sees her. `rejection` is set when her last application that was decided was rejected. */
+export const NurseRecord = z.extend(NurseProfile, { rejection: z.nullable(Rejection) });
 
 export const Kits = setOf(Kit).check(z.minLength(1, 'kit_required'));
 

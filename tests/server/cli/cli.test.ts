@@ -49,6 +49,13 @@ test('`coordinator` creates or resets one while the server runs, and never promo
   expect((await nurse.call('getMe')).role).toBe('nurse');
 });
 
+test('`coordinator` says so when it starts a new database, and only then', async () => {
+  const env = await installation();
+  const run = async () => (await runCommand(['coordinator', '0912345678'], env)).stdout;
+  expect(await run()).toMatch(/^There is no company in .* new database/);
+  expect(await run()).not.toContain('new database');
+});
+
 test('`demo` serves a sample company and touches neither the data folder nor the database', async () => {
   const env = await installation();
   const demo = await startProcess('demo', env);

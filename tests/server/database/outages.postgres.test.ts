@@ -1,6 +1,7 @@
 import { execFileSync } from 'node:child_process';
 import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
+import { HOUR } from '#lib/time/vietnam-time';
 import { jpeg } from '#tests/support/photos';
 import { startPostgres } from '#tests/support/processes/postgres';
 import {
@@ -49,6 +50,14 @@ test('when SQLite’s disk takes no more, writes get a retryable error until the
   // A limit on the size of its files fails the server's writes as a full disk does, without root.
   const limitFiles = (bytes) =>
     execFileSync('prlimit', [`--pid=${company.server().pid}`, `--fsize=${bytes}:unlimited`]);
+  const nurse = await company.addNurse();
+  // Her next request will want to note that her token is still in use.
+  await withDatabase(company.env, ({ db }) =>
+    db
+      .updateTable('tokens')
+      .set({ lastUsedAt: Date.now() - 2 * HOUR })
+      .execute(),
+  );
   const load = startWriteLoad(company);
   await load.reach(5);
   limitFiles(100);
@@ -57,5 +66,9 @@ test('when SQLite’s disk takes no more, writes get a retryable error until the
     503,
   );
   expect((await company.coordinator.attempt('listCustomers')).status).toBe(200);
+  // More requests than a process counts before it writes their number down.
+  for (let request = 0; request < 110; request++) await nurse.call('getAgenda');
+  expect((await company.anonymous.attempt('getHealth')).status).toBe(503);
   await expectRetryableThenWhole(company, load, () => limitFiles('unlimited'));
+  expect((await company.anonymous.attempt('getHealth')).status).toBe(200);
 });

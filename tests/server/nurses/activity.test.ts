@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { addApplication, move } from '#tests/support/applications';
 import { newSession } from '#tests/support/company';
 import { company } from '#tests/support/fixture';
 import { at } from '#tests/support/server';
@@ -72,4 +73,28 @@ test('an erased nurse leaves the roster and cannot be brought back or edited', a
   expect(
     (await coordinator.attempt('updateNurse', { params, body: { fullName: 'Lan' } })).status,
   ).toBe(404);
+});
+
+test('the office sees why a nurse was rejected, and finds her by either of her numbers', async () => {
+  const office = await company();
+  const { coordinator } = office;
+  const { applicant, application } = await addApplication(office, { status: 'contracted' });
+  const rejection = async () =>
+    (await coordinator.call('getNurse', { params: applicant })).rejection;
+  expect(await rejection()).toBeNull();
+  await move(office, application, { status: 'rejected', rejectReason: 'Bằng giả' });
+  expect(await rejection()).toEqual({
+    applicationId: application.id,
+    reason: 'Bằng giả',
+    at: at('07:00'),
+  });
+
+  for (const phone of [applicant.phone, application.phone]) {
+    const accounts = await coordinator.call('findAccount', { query: { phone } });
+    const roster = await coordinator.call('listNurses', { query: { q: phone } });
+    expect([accounts.items, roster.items]).toMatchObject([
+      [{ id: applicant.id }],
+      [{ userId: applicant.id }],
+    ]);
+  }
 });

@@ -110,7 +110,8 @@ describe('an account', () => {
       .execute();
 
     expect((await deleteAccount(world)).body.code).toBe('last_coordinator');
-    await world.addCoordinator();
+    const { id } = await world.addCoordinator();
+    await world.db.updateTable('users').set({ passwordHash: 'set' }).where('id', '=', id).execute();
     expect((await deleteAccount(world)).body).toEqual({ status: 'deleted' });
   });
 });

@@ -64,11 +64,15 @@ export async function seaweedBucket() {
   return { env };
 }
 
-/** A stand-in that can be made to fail: set `failure` to a status, or to `hang up`. */
+/** A stand-in that can be made to fail: set `failure` to a status, or to `hang up`, or `hiccups` to a number of 503s. */
 export async function fakeBucket() {
-  const bucket = { objects: new Map(), failure: undefined };
+  const bucket = { objects: new Map(), failure: undefined, hiccups: 0 };
   const server = createServer(async (request, response) => {
     const body = await buffer(request);
+    if (bucket.hiccups > 0) {
+      bucket.hiccups--;
+      return response.writeHead(503).end('<Error><Code>SlowDown</Code></Error>');
+    }
     if (bucket.failure === 'hang up') return request.socket.destroy();
     if (bucket.failure)
       return response.writeHead(bucket.failure).end('<Error><Code>NoSuchBucket</Code></Error>');

@@ -7,29 +7,45 @@ import connect from 'postgres';
 import { findPostgres } from '../../../scripts/test-tools.js';
 import { freePort } from './free-port';
 
-/** A private PostgreSQL on loopback. Unless `durable`, it skips disk syncs, for speed. */
+/** PostgreSQL and PgBouncer refuse to run as root. */
+export const unprivileged = process.getuid?.() === 0 ? { uid: 65534, gid: 65534 } : undefined;
+
+/**
+ * A private PostgreSQL on loopback. Unless `durable`, it skips disk syncs, for speed. With `tlsHost`,
+ * it answers there too, and has a `certificate` for that address that nobody vouches for.
+ */
 export async function startPostgres({
   durable = false,
+  tlsHost = undefined,
   folder = mkdtempSync(join(tmpdir(), 'nurse-postgres-')),
 } = {}) {
   const port = await freePort();
   const data = join(folder, 'data');
-  // PostgreSQL refuses to run as root.
-  const owner = process.getuid?.() === 0 ? { uid: 65534, gid: 65534 } : undefined;
-  if (owner) chownSync(folder, owner.uid, owner.gid);
+  const handOver = (path) => unprivileged && chownSync(path, unprivileged.uid, unprivileged.gid);
+  handOver(folder);
   const run = (program, ...args) =>
     execFileSync(join(findPostgres(), program), ['-D', data, ...args], {
-      ...owner,
+      ...unprivileged,
       cwd: folder,
       stdio: 'ignore',
     });
 
-  const options = `-p ${port} -h 127.0.0.1 -k ${folder} -N 200 ${durable ? '-B 1GB' : '-F'}`;
+  const listening = tlsHost ? `-h 127.0.0.1,${tlsHost} -c ssl=on` : '-h 127.0.0.1';
+  const options = `-p ${port} ${listening} -k ${folder} -N 200 ${durable ? '-B 1GB' : '-F'}`;
   const start = () => run('pg_ctl', 'start', '-l', join(folder, 'log'), '-o', options);
   const halt = () => run('pg_ctl', 'stop', '-m', 'immediate');
   run('initdb', '-U', 'postgres', '-A', 'trust', '-E', 'UTF8', '--no-locale', '--no-sync');
+  const [key, certificate] = ['server.key', 'server.crt'].map((name) => join(data, name));
+  if (tlsHost) {
+    const request = `req -x509 -newkey rsa:2048 -nodes -subj /CN=test -addext subjectAltName=IP:${tlsHost}`;
+    execFileSync('openssl', [...request.split(' '), '-keyout', key, '-out', certificate], {
+      stdio: 'ignore',
+    });
+    [key, certificate].forEach(handOver);
+  }
   start();
   return {
+    certificate,
     url: `postgres://postgres@127.0.0.1:${port}`,
     start,
     halt,

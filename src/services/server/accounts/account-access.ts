@@ -6,6 +6,7 @@ import type { Work } from '../core/context';
 import { found } from '../core/refusal';
 import type { Flag } from '../database/columns';
 import type { Tables } from '../database/tables/index';
+import { hasLiveCode } from './codes';
 
 interface AccessRow extends Pick<AccountAccess, 'id' | 'role' | 'name' | 'phone' | 'devices'> {
   hasPassword: Flag;
@@ -24,7 +25,7 @@ export function selectAccess({ db, now }: Work): SelectQueryBuilder<Tables, 'use
     .select([
       sql<string | null>`coalesce(name, (${appliedAs}))`.as('name'),
       sql<Flag>`case when "passwordHash" is null then 0 else 1 end`.as('hasPassword'),
-      sql<number | null>`case when "codeExpiresAt" > ${now} then "codeExpiresAt" end`.as(
+      sql<number | null>`case when ${hasLiveCode(now)} then "codeExpiresAt" end`.as(
         'codeExpiresAt',
       ),
       sql<number>`(${devices})`.as('devices'),

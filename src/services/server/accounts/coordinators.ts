@@ -38,16 +38,21 @@ export async function createOrResetCoordinator(
   return { created: !user, code: await issueCode(work, userId) };
 }
 
-/** Locks every coordinator, so that the last two cannot remove each other at the same moment. */
-export async function refuseIfLastCoordinator({ db }: Work, userId: string): Promise<void> {
+/**
+ * Someone who can sign in must remain: an unused code may be lost or lapse. It locks every
+ * coordinator, so that the last two cannot remove each other at the same moment.
+ */
+export async function refuseIfLastCoordinator({ db, actor }: Work, userId: string): Promise<void> {
   const coordinators = await db
     .selectFrom('users')
-    .select('id')
+    .select(['id', 'passwordHash'])
     .where('role', '=', 'coordinator')
     .where('removedAt', 'is', null)
     .orderBy('id')
     .forNoKeyUpdate()
     .execute();
-  if (coordinators.length === 1 && coordinators[0]?.id === userId)
+  const others = coordinators.filter(({ id }) => id !== userId);
+  if (others.length === coordinators.length) return;
+  if (!others.some(({ id, passwordHash }) => passwordHash !== null || id === actor?.id))
     throw new Refusal('last_coordinator');
 }

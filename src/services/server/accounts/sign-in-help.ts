@@ -1,3 +1,5 @@
+import { type Expression, sql } from 'kysely';
+import { limits } from '#shared/limits';
 import { record } from '../core/history';
 import { Refusal } from '../core/refusal';
 import { command, useCase } from '../core/use-case';
@@ -5,8 +7,22 @@ import { lockAccess, readAccess, selectAccess, toAccess } from './account-access
 import { issueCode } from './codes';
 import { endTokens } from './tokens';
 
-export const findAccount = useCase('findAccount', async (context, { query }) => {
-  const rows = await selectAccess(context).where('phone', '=', query.phone).execute();
+/** A person may sign in with one number and be reached on another. Whoever signs in with it leads. */
+export const findAccount = useCase('findAccount', async (context, { query: { phone } }) => {
+  const reachedOn = (table: 'nurses' | 'applications'): Expression<string> =>
+    context.db.selectFrom(table).select('userId').where('phone', '=', phone).$asScalar();
+  const rows = await selectAccess(context)
+    .where((user) =>
+      user('phone', '=', phone)
+        .or('id', 'in', reachedOn('nurses'))
+        .or('id', 'in', reachedOn('applications')),
+    )
+    .orderBy((user) =>
+      user.case().when('phone', '=', phone).then(sql.lit(0)).else(sql.lit(1)).end(),
+    )
+    .orderBy('createdAt')
+    .limit(limits.pageSize.usual)
+    .execute();
   return { items: rows.map(toAccess), nextCursor: null };
 });
 

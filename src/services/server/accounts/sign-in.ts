@@ -4,8 +4,8 @@ import { Refusal } from '../core/refusal';
 import { digest } from '../core/secrets';
 import { command, useCase } from '../core/use-case';
 import { inTransaction } from '../database/transaction';
-import { hashCode } from './codes';
-import { forgetGuesses, limitGuesses } from './guesses';
+import { hashCode, hasLiveCode } from './codes';
+import { forgetGuesses, inAddressTurn, limitGuesses } from './guesses';
 import { checkCredentials, confirmPassword, hashPassword } from './passwords';
 import { endTokens } from './tokens';
 import { createUser, hasCoordinator, readMe, signInAs } from './users';
@@ -14,14 +14,13 @@ export const register = useCase('register', async (context, { body }) => {
   const { now, address } = context;
   if (!(await hasCoordinator(context.db))) throw new Refusal('registration_closed');
   const { perAddress, minutes } = limits.registrations;
-  refuseIfOver(
-    perAddress,
-    await addToCounter(context, `register:${digest(address)}`, minutes),
-    now,
-  );
+  const passwordHash = await inAddressTurn(context, async () => {
+    const registrations = await addToCounter(context, `register:${digest(address)}`, minutes);
+    refuseIfOver(perAddress, registrations, now);
+    return hashPassword(body.password);
+  });
 
   const { phone, language } = body;
-  const passwordHash = await hashPassword(body.password);
   return inTransaction(context.db, async (db) => {
     const userId = await createUser(
       { db, now },
@@ -54,7 +53,7 @@ export const redeemCode = useCase(
       .selectFrom('users')
       .select(['id', 'codeHash'])
       .where('phone', '=', phone)
-      .where('codeExpiresAt', '>', context.now)
+      .where(hasLiveCode(context.now))
       .executeTakeFirst();
     const isRight = user !== undefined && user.codeHash === hashCode(user.id, code);
     await limitGuesses(context, 'code', phone, () => Promise.resolve(isRight));
@@ -68,6 +67,7 @@ export const redeemCode = useCase(
         .set({ passwordHash, codeHash: null, codeExpiresAt: null })
         .where('id', '=', user.id)
         .where('codeHash', '=', user.codeHash)
+        .where(hasLiveCode(context.now))
         .returning('id')
         .executeTakeFirst();
       if (!redeemed) throw new Refusal('wrong_credentials');

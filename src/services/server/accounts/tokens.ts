@@ -2,6 +2,7 @@ import DataLoader from 'dataloader';
 import type { SignOutCause } from '#types/core/problem';
 import { lifetimes } from '#shared/limits';
 import { DAY, HOUR } from '#lib/time/vietnam-time';
+import { plausibleNow } from '../core/clock-watch';
 import type { Actor, Work } from '../core/context';
 import { Refusal } from '../core/refusal';
 import { digest, newSecret } from '../core/secrets';
@@ -43,13 +44,19 @@ export function authenticator(db: Db): (token: string, now: number) => Promise<A
     const tokenHash = digest(token);
     const holder = await holders.load(tokenHash);
     if (!holder) throw await refusalOfEnded(db, tokenHash);
-    if (now - holder.lastUsedAt > UNUSED_LIFETIME)
+    if (await hasLapsed({ db, now }, holder.lastUsedAt))
       throw new Refusal('unauthenticated', { signOutCause: 'unused' });
 
-    if (now - holder.lastUsedAt > HOUR) await markUsed({ db, now }, tokenHash);
+    if (Math.abs(now - holder.lastUsedAt) > HOUR) await markUsed({ db, now }, tokenHash);
     const { id, role, language, active } = holder;
     return { id, role, language, active: active !== 0, tokenHash };
   };
+}
+
+/** A clock that is far out for a moment must not sign every phone out. */
+async function hasLapsed(work: Work, lastUsedAt: number): Promise<boolean> {
+  const lapsesAt = lastUsedAt + UNUSED_LIFETIME;
+  return work.now > lapsesAt && (await plausibleNow(work)) > lapsesAt;
 }
 
 async function markUsed({ db, now }: Work, hash: string): Promise<void> {

@@ -5,6 +5,7 @@ import { useCase } from '../core/use-case';
 import { closuresWithSessions, inactiveNurses, nursesOnLeave } from './absences';
 import { heldReports, openAlerts } from './findings';
 import { deletionRequests, newApplications } from './people';
+import { serverTroubles } from './server';
 import { missedSessions, overdueSessions, unassignedSessions } from './sessions';
 import { unfetchedChanges } from './unfetched';
 
@@ -21,6 +22,7 @@ const sources = [
   unfetchedChanges,
   newApplications,
   deletionRequests,
+  serverTroubles,
 ];
 
 /** Nothing is stored: an item is there for as long as its cause is. */

@@ -1,27 +1,38 @@
-import { randomUUID } from 'node:crypto';
-import { createWriteStream } from 'node:fs';
-import { rename, rm } from 'node:fs/promises';
-import { pipeline } from 'node:stream/promises';
-import { createGzip } from 'node:zlib';
-import { pack } from 'tar-stream';
+import { dirname } from 'node:path';
 import { toIso } from '#lib/time/vietnam-time';
 import type { Services } from '../core/context';
-import { connect, databaseLocationOf, type Db } from '../database/database';
+import { databaseLocationOf, type Db, withPatientConnection } from '../database/database';
 import { DATABASE_FORMAT } from '../database/migrate';
 import { inSnapshot, readTable, type Row, tableNames } from '../database/snapshot';
-import { ARCHIVE_FORMAT, type Manifest, type Summary } from './archive';
+import { archiveFormats, type Manifest, type Summary } from './archive';
+import { refuseIfNoRoom } from './room';
+import type { Shelf } from './shelf';
+import { type AddEntry, writeArchive } from './write-archive';
 
-/** What must not come back with a restore: ways in, and pushes about things long past. */
+/** What must not come back with a restore: ways in, pushes about things long past, and the server's own state. */
 export const leftOutOfBackups: readonly string[] = [
   'tokens',
   'signOuts',
   'setupLinks',
   'counters',
   'jobs',
+  'faults',
+  'clockWatch',
   'notices',
   'pushTokens',
   'deliveries',
 ];
+
+export interface BackupOptions {
+  /** Makes it a daily backup, whose photos go on the shelf unless they are there already. */
+  daily?: { shelf: Shelf; sequence: number };
+  stopping?: AbortSignal | undefined;
+}
+
+export interface Backup extends Summary {
+  /** Records' photos that the store does not have, as when the settings name the wrong one. */
+  missingPhotos: number;
+}
 
 function withoutCodes(table: string, rows: Row[]): Row[] {
   return table === 'users'
@@ -29,22 +40,45 @@ function withoutCodes(table: string, rows: Row[]): Row[] {
     : rows;
 }
 
-type AddEntry = (name: string, content: Buffer | object) => Promise<void>;
+export async function photoIdsIn(db: Db): Promise<string[]> {
+  return (await db.selectFrom('photos').select('id').execute()).map(({ id }) => id);
+}
 
-async function addTables(
+async function addRecords(
   snapshot: Db,
   add: AddEntry,
+  { daily, stopping }: BackupOptions,
 ): Promise<{ rows: number; photoIds: string[] }> {
+  const photoIds = await photoIdsIn(snapshot);
+  if (daily) await add('shelved.json', photoIds);
   let rows = 0;
   for (const table of await tableNames(snapshot)) {
     if (leftOutOfBackups.includes(table)) continue;
     for await (const batch of readTable(snapshot, table)) {
+      stopping?.throwIfAborted();
       await add(`tables/${table}/${rows}.json`, withoutCodes(table, batch));
       rows += batch.length;
     }
   }
-  const photos = await snapshot.selectFrom('photos').select('id').execute();
-  return { rows, photoIds: photos.map(({ id }) => id) };
+  return { rows, photoIds };
+}
+
+/** Gives the ids of those that the store does not have. */
+async function addPhotos(
+  { photoStore }: Services,
+  ids: string[],
+  add: AddEntry,
+  { daily, stopping }: BackupOptions,
+): Promise<string[]> {
+  const absentIds = [];
+  for (const id of ids) {
+    if (daily?.shelf.has(id)) continue;
+    stopping?.throwIfAborted();
+    const jpeg = await photoStore.get(id);
+    if (!jpeg) absentIds.push(id);
+    else await (daily ? daily.shelf.put(id, jpeg) : add(`photos/${id}.jpg`, jpeg));
+  }
+  return absentIds;
 }
 
 /** Those that a record still has. The others were being uploaded, or erased a moment ago. */
@@ -58,62 +92,30 @@ async function countStillAttached(db: Db, photoIds: string[]): Promise<number> {
   return attached.length;
 }
 
-export interface Backup extends Summary {
-  /** Records' photos that the store does not have, as when the settings name the wrong one. */
-  missingPhotos: number;
-}
+/** Writes one archive of the records at one moment, with their photos. */
+export async function backUp(
+  services: Services,
+  file: string,
+  options: BackupOptions = {},
+): Promise<Backup> {
+  const { db, settings, clock } = services;
+  const { daily } = options;
+  const toCopy = (await photoIdsIn(db)).filter((id) => !daily?.shelf.has(id));
+  await refuseIfNoRoom(services, dirname(file), toCopy);
 
-async function addEverything(services: Services, add: AddEntry): Promise<Backup> {
-  const { settings, clock, photoStore } = services;
-  const manifest: Manifest = {
-    archiveFormat: ARCHIVE_FORMAT,
-    databaseFormat: DATABASE_FORMAT,
-    takenAt: toIso(clock()),
-  };
-  await add('manifest.json', manifest);
-  // A connection of its own, since on SQLite the server's only one must stay free for requests.
-  const db = connect(databaseLocationOf(settings));
-  const { rows, photoIds } = await inSnapshot(db, (snapshot) => addTables(snapshot, add)).finally(
-    () => db.destroy(),
-  );
-
-  const absentIds = [];
-  for (const id of photoIds) {
-    const jpeg = await photoStore.get(id);
-    if (jpeg) await add(`photos/${id}.jpg`, jpeg);
-    else absentIds.push(id);
-  }
-  const summary: Summary = { rows, photos: photoIds.length - absentIds.length };
-  await add('summary.json', summary);
-  return { ...summary, missingPhotos: await countStillAttached(services.db, absentIds) };
-}
-
-/** Writes one archive of the records at one moment, with their photos. `file` appears only when whole. */
-export async function backUp(services: Services, file: string): Promise<Backup> {
-  const draft = `${file}.${randomUUID()}.partial`;
-  const tar = pack();
-  const add: AddEntry = (name, content) =>
-    new Promise((resolve, reject) => {
-      const bytes = Buffer.isBuffer(content) ? content : Buffer.from(JSON.stringify(content));
-      tar
-        .entry({ name, mode: 0o600 }, bytes, (error) => (error ? reject(error) : resolve()))
-        .on('error', reject);
-    });
-
-  const writing = pipeline(
-    tar,
-    createGzip({ level: 3 }),
-    createWriteStream(draft, { mode: 0o600, flush: true }),
-  );
-  const filling = addEverything(services, add).finally(() => tar.finalize());
-  try {
-    const [, summary] = await Promise.all([writing, filling]);
-    await rename(draft, file);
-    return summary;
-  } catch (error) {
-    tar.destroy();
-    await Promise.allSettled([writing, filling]);
-    await rm(draft, { force: true });
-    throw error;
-  }
+  return writeArchive(file, async (add) => {
+    await add('manifest.json', {
+      archiveFormat: daily ? archiveFormats.daily : archiveFormats.selfContained,
+      databaseFormat: DATABASE_FORMAT,
+      takenAt: toIso(clock()),
+      sequence: daily?.sequence,
+    } satisfies Manifest);
+    const { rows, photoIds } = await withPatientConnection(databaseLocationOf(settings), (own) =>
+      inSnapshot(own, (snapshot) => addRecords(snapshot, add, options)),
+    );
+    const absentIds = await addPhotos(services, photoIds, add, options);
+    const photos = photoIds.length - absentIds.length;
+    await add('summary.json', daily ? { rows, photos: 0, absentIds } : { rows, photos });
+    return { rows, photos, missingPhotos: await countStillAttached(db, absentIds) };
+  });
 }

@@ -1,3 +1,4 @@
+import { CLOCK_SKEW } from '#lib/time/clock-leaps';
 import { MINUTE } from '#lib/time/vietnam-time';
 import type { Job } from '../core/job';
 import { notify } from '../core/notices';
@@ -17,7 +18,10 @@ export const repeatUrgentAlerts: Job = {
         .set({ pushedAt: now })
         .where('acknowledgedAt', 'is', null)
         .where('level', '=', 'urgent')
-        .where('pushedAt', '<=', now - PUSH_AGAIN_AFTER)
+        // A push in the future was noted by a clock that was wrong.
+        .where((alert) =>
+          alert('pushedAt', '<=', now - PUSH_AGAIN_AFTER).or('pushedAt', '>', now + CLOCK_SKEW),
+        )
         .returning('id')
         .execute();
       await notify(

@@ -22,11 +22,6 @@ async function readCompany({ db, services }: PublicContext): Promise<Company> {
   };
 }
 
-export const getHealth = useCase('getHealth', async ({ db }) => {
-  await db.selectFrom('company').select('id').execute();
-  return { status: 'ok' };
-});
-
 export const getCompany = useCase('getCompany', readCompany);
 
 export const updateCompany = command('updateCompany', {

@@ -1,4 +1,5 @@
 import { sql } from 'kysely';
+import { CLOCK_SKEW } from '#lib/time/clock-leaps';
 import { MINUTE } from '#lib/time/vietnam-time';
 import type { Work } from './context';
 import { Refusal } from './refusal';
@@ -15,10 +16,12 @@ export function addToCounter(
   minutes: number,
   amount = 1,
 ): Promise<Count> {
-  const expired = sql`counters."resetAt" <= ${now}`;
+  const resetAt = now + minutes * MINUTE;
+  // One that ends later than a new one would was started by a clock that was wrong.
+  const expired = sql`counters."resetAt" not between ${now + 1} and ${resetAt + CLOCK_SKEW}`;
   return db
     .insertInto('counters')
-    .values({ key, count: amount, resetAt: now + minutes * MINUTE })
+    .values({ key, count: amount, resetAt })
     .onConflict((conflict) =>
       conflict.column('key').doUpdateSet({
         count: sql`excluded.count + case when ${expired} then 0 else counters.count end`,

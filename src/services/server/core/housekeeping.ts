@@ -6,6 +6,7 @@ import type { Job } from './job';
 export const dropExpiredRecords: Job = {
   name: 'drop-expired-records',
   everyMs: HOUR,
+  needsSteadyClock: true,
   async run({ db, clock }) {
     const now = clock();
     await db

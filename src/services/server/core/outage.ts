@@ -10,16 +10,19 @@ export class Outage extends Error {
   }
 }
 
-const DISK_OR_NETWORK = /^(?:ENOSPC|EDQUOT|EFBIG|EPIPE|ECONN|ETIMEDOUT|EAI_AGAIN)/;
+const DISK = /^E(?:NOSPC|DQUOT|FBIG|ROFS|IO|MFILE|NFILE)$/;
+const NETWORK = /^E(?:PIPE|CONN|TIMEDOUT|AI_|NOTFOUND|HOST|NET|ADDRNOTAVAIL)/;
 
 /** Whether the same request may well succeed later. */
 export function isOutage(error: unknown): boolean {
   if (!(error instanceof Error)) return false;
-  const { code = '' } = error as NodeJS.ErrnoException;
+  const { code = '', syscall } = error as NodeJS.ErrnoException;
   return (
     error instanceof Outage ||
     error instanceof MigratedPast ||
-    DISK_OR_NETWORK.test(code) ||
+    DISK.test(code) ||
+    NETWORK.test(code) ||
+    syscall === 'connect' ||
     isDatabaseDown(error)
   );
 }

@@ -1,4 +1,4 @@
-import { resolve } from 'node:path';
+import { join, resolve } from 'node:path';
 import * as z from 'zod/mini';
 import { OperatorError } from './operator-error';
 
@@ -60,7 +60,7 @@ const Environment = z
     }),
   );
 
-export type Settings = z.infer<typeof Environment>;
+export type Settings = z.infer<typeof Environment> & { BACKUP_DIR: string };
 
 export function readSettings(environment: Record<string, string | undefined>): Settings {
   const given = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
@@ -70,5 +70,6 @@ export function readSettings(environment: Record<string, string | undefined>): S
       result.error.issues.map(({ path, message }) => `${path.join('.')} ${message}.`).join('\n'),
     );
   }
-  return { ...result.data, DATA_DIR: resolve(result.data.DATA_DIR) };
+  const { DATA_DIR, BACKUP_DIR = join(DATA_DIR, 'backups') } = result.data;
+  return { ...result.data, DATA_DIR: resolve(DATA_DIR), BACKUP_DIR: resolve(BACKUP_DIR) };
 }

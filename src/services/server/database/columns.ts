@@ -26,10 +26,12 @@ export function fromJson<Value>(json: Json<Value>): Value {
   return JSON.parse(json) as Value;
 }
 
-/** `matchesSearch` in SQL, for a column that holds `searchTextOf`. */
-export function searchIn(column: string, query: string): Expression<SqlBool> {
+/** `matchesSearch` in SQL, for a column that holds `searchTextOf`, and any others to look in. */
+export function searchIn(column: string, query: string, ...others: string[]): Expression<SqlBool> {
+  const rest = others.map((other) => sql` || ' ' || coalesce(${sql.ref(other)}, '')`);
+  const text = sql.join([sql.ref(column), ...rest], sql``);
   const tests = searchWords(query).map(
-    (word) => sql`${sql.ref(column)} like ${`%${word.replace(/[%_!]/g, '!$&')}%`} escape '!'`,
+    (word) => sql`${text} like ${`%${word.replace(/[%_!]/g, '!$&')}%`} escape '!'`,
   );
   return sql<SqlBool>`(${sql.join([sql`1 = 1`, ...tests], sql` and `)})`;
 }

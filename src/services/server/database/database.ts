@@ -1,6 +1,7 @@
 import { join } from 'node:path';
 import { Kysely, PostgresAdapter } from 'kysely';
 import { postgresDialect } from './dialects/postgres';
+import type { Patience } from './dialects/postgres-pool';
 import { sqliteDialect } from './dialects/sqlite';
 import type { Tables } from './tables';
 
@@ -21,12 +22,22 @@ export function databaseLocationOf({
     : { sqliteFile: join(DATA_DIR, 'nurse-scheduling.sqlite') };
 }
 
-export function connect(location: DatabaseLocation): Db {
+/** Requests are `brisk`. Backup, restore and migration are `patient`, and may take minutes. */
+export function connect(location: DatabaseLocation, patience: Patience = 'brisk'): Db {
   const dialect =
     'postgresUrl' in location
-      ? postgresDialect(location.postgresUrl)
+      ? postgresDialect(location.postgresUrl, patience)
       : sqliteDialect(location.sqliteFile);
   return new Kysely<Tables>({ dialect });
+}
+
+/** Runs long work on a connection of its own, which leaves the server's free for requests. */
+export async function withPatientConnection<Result>(
+  location: DatabaseLocation,
+  work: (db: Db) => Promise<Result>,
+): Promise<Result> {
+  const db = connect(location, 'patient');
+  return work(db).finally(() => db.destroy());
 }
 
 export function isPostgres(db: Db): boolean {

@@ -1,12 +1,25 @@
 import { sql } from 'kysely';
 import { type Db, isPostgres } from './database';
-import { APPLICATION_NAME } from './dialects/postgres';
+import { APPLICATION_NAME } from './dialects/postgres-pool';
 import { isDatabaseDown } from './errors';
 import { isMigratedPast } from './migrate';
+import { tableNames } from './snapshot';
 
 /** Lets the query planner see how large each table has become. */
 export async function refreshStatistics(db: Db): Promise<void> {
-  await (isPostgres(db) ? sql`analyze` : sql`pragma optimize = 0x10002`).execute(db);
+  if (!isPostgres(db)) return void (await sql`pragma optimize = 0x10002`.execute(db));
+  // One at a time, which keeps each statement within its time limit.
+  for (const table of await tableNames(db)) await sql`analyze ${sql.id(table)}`.execute(db);
+}
+
+/** What the tables and their indexes take on disk. */
+export async function databaseBytes(db: Db): Promise<number> {
+  const query = isPostgres(db)
+    ? sql<{ bytes: number }>`select pg_database_size(current_database()) as bytes`
+    : sql<{
+        bytes: number;
+      }>`select page_count * page_size as bytes from pragma_page_count, pragma_page_size`;
+  return (await query.execute(db)).rows[0]?.bytes ?? 0;
 }
 
 /** Empties SQLite's log, which keeps old copies of erased rows. PostgreSQL vacuums by itself. */
@@ -14,8 +27,15 @@ export async function dropErasedCopies(db: Db): Promise<void> {
   if (!isPostgres(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }
 
-/** For a note that a read leaves, which may be lost: SQLite waits for the disk on the thread that serves. */
+/** For a note that a read leaves. It may be lost, and the read goes on if the disk is full. */
 export async function writeInPassing(db: Db, write: (db: Db) => Promise<unknown>): Promise<void> {
+  await writeWithoutSync(db, write).catch((error: unknown) => {
+    if (!isDatabaseDown(error)) throw error;
+  });
+}
+
+/** SQLite would otherwise wait for the disk on the thread that serves. */
+export async function writeWithoutSync(db: Db, write: (db: Db) => Promise<unknown>): Promise<void> {
   if (await isMigratedPast(db)) return;
   if (isPostgres(db)) return void (await write(db));
   await db.connection().execute(async (connection) => {

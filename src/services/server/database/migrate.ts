@@ -3,6 +3,7 @@ import type { Db } from './database';
 import { MigratedPast } from './errors';
 import * as firstRelease from './migrations/0001-first-release/index';
 import * as deviceLanguage from './migrations/0002-device-language';
+import * as unattended from './migrations/0003-unattended';
 import * as careRecord from './migrations/0004-care-record';
 import * as packages from './migrations/0005-packages/index';
 
@@ -10,6 +11,7 @@ import * as packages from './migrations/0005-packages/index';
 export const migrations: Record<string, Migration> = {
   '0001-first-release': firstRelease,
   '0002-device-language': deviceLanguage,
+  '0003-unattended': unattended,
   '0004-care-record': careRecord,
   '0005-packages': packages,
 };

@@ -1,3 +1,5 @@
+import type { Rejection } from '#types/nurses/nurse';
+import { toIso } from '#lib/time/vietnam-time';
 import type { Work } from '../core/context';
 import { record } from '../core/history';
 import { command } from '../core/use-case';
@@ -24,6 +26,20 @@ async function setActive(work: Work, nurseId: string, active: boolean): Promise<
 /** The nurse's tokens stay, so that her phone can still send the reports that it holds. */
 export function deactivate(work: Work, nurseId: string): Promise<string> {
   return setActive(work, nurseId, false);
+}
+
+/** The last word on her applications, if that was a no. Whoever reactivates her must see it. */
+export async function rejectionOf({ db }: Work, nurseId: string): Promise<Rejection | null> {
+  const last = await db
+    .selectFrom('applications')
+    .select(['id', 'status', 'rejectReason', 'updatedAt'])
+    .where('userId', '=', nurseId)
+    .where('status', 'in', ['rejected', 'contracted'])
+    .orderBy('createdAt', 'desc')
+    .orderBy('id', 'desc')
+    .executeTakeFirst();
+  if (last?.status !== 'rejected') return null;
+  return { applicationId: last.id, reason: last.rejectReason ?? '', at: toIso(last.updatedAt) };
 }
 
 export const deactivateNurse = command('deactivateNurse', {

@@ -2,6 +2,7 @@ import { tellApart } from '#lib/nurses/namesakes';
 import { mapPage, paginate } from '../core/paging';
 import { command, useCase } from '../core/use-case';
 import { searchIn, toFlag } from '../database/columns';
+import { rejectionOf } from './activity';
 import { editProfile, enrolNurse, readProfile, toProfile } from './profiles';
 
 export const getProfile = useCase('getProfile', (context) =>
@@ -27,7 +28,7 @@ export const listNurses = useCase('listNurses', async ({ db }, { query }) => {
     .innerJoin('users', 'users.id', 'nurses.userId')
     .selectAll('nurses')
     .where('removedAt', 'is', null);
-  if (query.q) nurses = nurses.where(searchIn('searchText', query.q));
+  if (query.q) nurses = nurses.where(searchIn('searchText', query.q, 'users.phone'));
   if (query.active) nurses = nurses.where('active', '=', toFlag(query.active === 'true'));
   return mapPage(
     await paginate(nurses, { by: 'sortName', type: 'text', id: 'userId' }, query),
@@ -45,9 +46,10 @@ export const listNamesakes = useCase('listNamesakes', async ({ db }) => {
   return { items: tellApart(roster) };
 });
 
-export const getNurse = useCase('getNurse', (context, { params }) =>
-  readProfile(context, params.id),
-);
+export const getNurse = useCase('getNurse', async (context, { params }) => ({
+  ...(await readProfile(context, params.id)),
+  rejection: await rejectionOf(context, params.id),
+}));
 
 export const updateNurse = command('updateNurse', {
   run: (context, { params, body }) => editProfile(context, params.id, body),

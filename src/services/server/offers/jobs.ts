@@ -11,6 +11,7 @@ import { selectOffers, withSessions } from './read';
 export const withdrawLapsedOffers: Job = {
   name: 'withdraw-lapsed-offers',
   everyMs: 5 * MINUTE,
+  needsSteadyClock: true,
   async run(services) {
     const now = services.clock();
     const open = await selectOffers(services.db).where('offers.status', '=', 'open').execute();

@@ -6,6 +6,7 @@ import { deleteDiscardedPhotos, discardPhotos } from './discard';
 export const sweepPhotos: Job = {
   name: 'sweep-photos',
   everyMs: HOUR,
+  needsSteadyClock: true,
   async run(services) {
     await discardPhotos(services.db)
       .where('ownerId', 'is', null)

@@ -17,7 +17,7 @@ export const uploadPhoto = command('uploadPhoto', {
       await addToCounter(context, `photos:${actor.id}`, DAY / MINUTE),
       now,
     );
-    const id = await storePhoto(context, await reencode(file.bytes));
+    const id = await storePhoto(context, await reencode(file.bytes, actor.id));
     if (query.sessionId) await earmarkPhoto(context, found(photoUrlOf(id)), query.sessionId);
     return id;
   },

@@ -7,6 +7,7 @@ import { finishErasure } from './erasure';
 export const eraseRejectedApplications: Job = {
   name: 'erase-rejected-applications',
   everyMs: HOUR,
+  needsSteadyClock: true,
   async run(services) {
     const erased = await inTransaction(services.db, async (db) => {
       const company = await db

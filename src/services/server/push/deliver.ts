@@ -1,7 +1,9 @@
 import type { SelectQueryBuilder } from 'kysely';
 import { pushRetryDelay } from '#lib/push/delivery';
-import { MINUTE } from '#lib/time/vietnam-time';
+import { DAY, HOUR, MINUTE } from '#lib/time/vietnam-time';
+import { plausibleNow } from '../core/clock-watch';
 import type { Services, Work } from '../core/context';
+import { clearFault, noteFault, PUSH_DELIVERY } from '../core/faults';
 import type { PushSender, SendResult } from '../core/push-sender';
 import { fromJson } from '../database/columns';
 import type { Tables } from '../database/tables';
@@ -11,6 +13,10 @@ import { inTransaction } from '../database/transaction';
 const SENDS_AT_ONCE = 50;
 /** Longer than one send can take with all of the library's own retries. */
 const LEASE = 6 * MINUTE;
+/** Longer than any lease or retry: a later due time was set by a clock that was wrong. */
+const LONGEST_WAIT = HOUR;
+/** The most that Firebase takes. */
+const LONGEST_LIFE = 28 * DAY;
 
 type Claimed = DeliveryRow & { pushToken: string };
 type Attempt = Claimed & { result: SendResult };
@@ -24,7 +30,7 @@ export function selectDue({
     .selectFrom('deliveries')
     .selectAll('deliveries')
     .where('bulk', 'in', [0, 1])
-    .where('dueAt', '<=', now);
+    .where((delivery) => delivery('dueAt', '<=', now).or('dueAt', '>', now + LONGEST_WAIT));
 }
 
 /** Sends one batch of what is due, and gives its size. */
@@ -33,13 +39,17 @@ export async function deliver(services: Services, send: PushSender): Promise<num
   const batch = await inTransaction(db, (db) => claim({ db, now: clock() }));
   if (batch.length === 0) return 0;
 
+  const now = await plausibleNow({ db, now: clock() });
   const attempts = await Promise.all(
     batch.map(async (delivery) => ({
       ...delivery,
-      result: await attempt(delivery, send, clock()),
+      result: await attempt(delivery, send, now),
     })),
   );
-  await inTransaction(db, (db) => settle({ db, now: clock() }, attempts));
+  await inTransaction(db, async (db) => {
+    await settle({ db, now: clock() }, attempts);
+    await noteOutcome({ db, now: clock() }, attempts);
+  });
 
   const codes = attempts.flatMap(({ result }) => (result.outcome === 'sent' ? [] : result.code));
   if (codes.length > 0)
@@ -73,7 +83,12 @@ async function claim(work: Work): Promise<Claimed[]> {
 async function attempt(delivery: Claimed, send: PushSender, now: number): Promise<SendResult> {
   const { id: tag, pushToken: token, announcement, expiresAt } = delivery;
   if (expiresAt <= now) return { outcome: 'refused', code: 'expired' };
-  return send({ ...fromJson(announcement), token, tag, ttlMs: expiresAt - now });
+  return send({
+    ...fromJson(announcement),
+    token,
+    tag,
+    ttlMs: Math.min(expiresAt - now, LONGEST_LIFE),
+  });
 }
 
 async function settle({ db, now }: Work, attempts: Attempt[]): Promise<void> {
@@ -102,4 +117,12 @@ async function settle({ db, now }: Work, attempts: Attempt[]): Promise<void> {
     const dueAt = now + pushRetryDelay(failures, Math.random());
     await db.updateTable('deliveries').set({ failures, dueAt }).where('id', '=', id).execute();
   }
+}
+
+/** One push that got through shows that Firebase works. */
+async function noteOutcome(work: Work, attempts: Attempt[]): Promise<void> {
+  const results = attempts.map(({ result }) => result);
+  if (results.some(({ outcome }) => outcome === 'sent')) return clearFault(work, PUSH_DELIVERY);
+  const [code] = results.flatMap((result) => (result.outcome === 'failed' ? result.code : []));
+  if (code) await noteFault(work, PUSH_DELIVERY, code);
 }

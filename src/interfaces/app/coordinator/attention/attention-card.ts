@@ -25,6 +25,7 @@ const looks: Record<AttentionKind, Look> = {
   unfetched_change: { tone: 'amber', icon: 'phone' },
   unfinished: { tone: 'amber', icon: 'time' },
   new_application: { tone: 'green', icon: 'document' },
+  server_trouble: { tone: 'red', icon: 'settings' },
   deletion_request: { tone: 'grey', icon: 'trash' },
 };
 
@@ -50,7 +51,9 @@ const looks: Record<AttentionKind, Look> = {
               {{ words().title }}
             }
           </h3>
-          <p class="small muted" [title]="words().detail">{{ words().detail }}</p>
+          <p class="small muted" [class.brief]="actions().length > 0" [title]="words().detail">
+            {{ words().detail }}
+          </p>
         </div>
       </div>
       <div class="columns">
@@ -88,9 +91,15 @@ const looks: Record<AttentionKind, Look> = {
     h3 a:hover {
       text-decoration: underline;
     }
+    .columns:empty {
+      display: none;
+    }
     p {
-      display: -webkit-box;
       margin-top: 2px;
+    }
+    /* A card with no button has only its words to say what to do. */
+    p.brief {
+      display: -webkit-box;
       overflow: hidden;
       -webkit-box-orient: vertical;
       -webkit-line-clamp: 3;

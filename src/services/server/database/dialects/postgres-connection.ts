@@ -1,16 +1,11 @@
 import type { CompiledQuery, DatabaseConnection, QueryResult } from 'kysely';
-import type { ReservedSql, Row, RowList, Sql } from 'postgres';
+import type { ReservedSql, Row, RowList } from 'postgres';
 import { isOutdatedStatement } from '../errors';
+import type { Pool } from './postgres-pool';
 
 const MAX_PREPARED_LENGTH = 4_000;
 
 type Statement = Pick<CompiledQuery, 'sql' | 'parameters'> & Partial<CompiledQuery>;
-
-export interface Pool {
-  sql: Sql;
-  /** Ends each statement's text. Raising it makes every connection prepare its statements anew. */
-  generation: number;
-}
 
 /** Outside a transaction it holds nothing, and shares the pool's connections with other requests. */
 export class PostgresConnection implements DatabaseConnection {
@@ -31,7 +26,9 @@ export class PostgresConnection implements DatabaseConnection {
 
   async begin(mode: string): Promise<void> {
     await this.reserve();
-    this.opening = [{ sql: `begin ${mode}`, parameters: [] }];
+    const { preamble } = this.pool;
+    const opening = [`begin ${mode}`, ...(preamble ? [preamble] : [])];
+    this.opening = opening.map((sql) => ({ sql, parameters: [] }));
   }
 
   async end(sql: 'commit' | 'rollback'): Promise<void> {

@@ -1,4 +1,3 @@
-import { randomUUID } from 'node:crypto';
 import {
   type BinaryOperationNode,
   type Dialect,
@@ -9,14 +8,11 @@ import {
   PostgresIntrospector,
   PostgresQueryCompiler,
 } from 'kysely';
-import postgres from 'postgres';
 import { listComparisonOf } from './list-comparison';
-import { type Pool, PostgresConnection } from './postgres-connection';
+import { PostgresConnection } from './postgres-connection';
+import { openPool, type Patience, type Pool } from './postgres-pool';
 
-/** With a suffix for each process, it shows a restore that a server is still running. */
-export const APPLICATION_NAME = 'nurse-scheduling';
-const POOL_SIZE = 10;
-const INT8 = 20;
+const CLOSING_SECONDS = 5;
 
 class Compiler extends PostgresQueryCompiler {
   protected override visitBinaryOperation(node: BinaryOperationNode): void {
@@ -43,29 +39,10 @@ class Adapter extends PostgresAdapter {
   }
 }
 
-function openPool(url: string): postgres.Sql {
-  return postgres(url, {
-    max: POOL_SIZE,
-    connect_timeout: 10,
-    queue_timeout: 10,
-    idle_timeout: 300,
-    // The default waits up to 20 s to reconnect, and refuses every request meanwhile.
-    backoff: (attempts) => Math.min(attempts / 1_000, 1),
-    onnotice: () => undefined,
-    transform: { undefined: null },
-    // Times and counts are `bigint`, and all fit a number.
-    types: { bigint: { to: INT8, from: [INT8], parse: Number, serialize: String } },
-    connection: {
-      application_name: `${APPLICATION_NAME} ${randomUUID()}`,
-      // Queries here are short, and compiling one takes longer than running it.
-      jit: 'off',
-    },
-  });
-}
-
-function driverFor(pool: Pool): Driver {
+function driverFor(url: string, patience: Patience): Driver {
+  let pool: Pool;
   return {
-    init: () => Promise.resolve(),
+    init: async () => void (pool = await openPool(url, patience)),
     acquireConnection: () => Promise.resolve(new PostgresConnection(pool)),
     beginTransaction: (connection: PostgresConnection, { isolationLevel, accessMode = '' }) =>
       connection.begin(
@@ -74,13 +51,13 @@ function driverFor(pool: Pool): Driver {
     commitTransaction: (connection: PostgresConnection) => connection.end('commit'),
     rollbackTransaction: (connection: PostgresConnection) => connection.end('rollback'),
     releaseConnection: (connection: PostgresConnection) => Promise.resolve(connection.release()),
-    destroy: () => pool.sql.end(),
+    destroy: () => pool.sql.end({ timeout: CLOSING_SECONDS }),
   };
 }
 
-export function postgresDialect(url: string): Dialect {
+export function postgresDialect(url: string, patience: Patience): Dialect {
   return {
-    createDriver: () => driverFor({ sql: openPool(url), generation: 0 }),
+    createDriver: () => driverFor(url, patience),
     createAdapter: () => new Adapter(),
     createQueryCompiler: () => new Compiler(),
     createIntrospector: (db) => new PostgresIntrospector(db),

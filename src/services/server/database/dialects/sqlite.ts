@@ -12,6 +12,7 @@ import {
   type TransactionSettings,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import { DriverNotBuilt } from '../errors';
 import { listComparisonOf } from './list-comparison';
 
 class Driver extends SqliteDriver {
@@ -63,8 +64,17 @@ function forKysely(statement: BetterSqlite.Statement): SqliteStatement {
   };
 }
 
+function open(file: string): BetterSqlite.Database {
+  try {
+    return new BetterSqlite(file, { timeout: 10_000 });
+  } catch (error) {
+    const isUnbuilt = /bindings file|NODE_MODULE_VERSION|self-register/.test(String(error));
+    throw isUnbuilt ? new DriverNotBuilt() : error;
+  }
+}
+
 export function sqliteDialect(file: string): Dialect {
-  const database = new BetterSqlite(file, { timeout: 10_000 });
+  const database = open(file);
   database.pragma('journal_mode = WAL');
   // WAL's default skips the sync at most commits, and a power cut would lose acknowledged visits.
   database.pragma('synchronous = FULL');

@@ -17,6 +17,8 @@ export interface AccountTables {
     passwordHash: string | null;
     codeHash: string | null;
     codeExpiresAt: Moment | null;
+    /** The coordinator who saw the code. Null for the command line. */
+    codeIssuedBy: string | null;
     consentAt: Moment | null;
     deletionRequestedAt: Moment | null;
     /** The row stays, so that the history keeps its actors apart. */

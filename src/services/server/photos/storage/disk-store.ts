@@ -1,5 +1,6 @@
-import { mkdir, open, readFile, rm, writeFile } from 'node:fs/promises';
-import { dirname, join } from 'node:path';
+import { readFile, rm } from 'node:fs/promises';
+import { join } from 'node:path';
+import { DRAFT, writeWhole } from '../../core/disk';
 import type { PhotoStore } from '../../core/photo-store';
 
 export function diskStore(folder: string): PhotoStore {
@@ -7,29 +8,14 @@ export function diskStore(folder: string): PhotoStore {
   const fileOf = (id: string): string => join(folder, id.slice(0, 2), `${id}.jpg`);
 
   return {
-    async put(id, jpeg) {
-      const file = fileOf(id);
-      await mkdir(dirname(file), { recursive: true, mode: 0o700 });
-      try {
-        await writeFile(file, jpeg, { mode: 0o600, flush: true });
-      } catch (error) {
-        await rm(file, { force: true });
-        throw error;
-      }
-      await syncFolder(dirname(file));
-    },
+    put: (id, jpeg) => writeWhole(fileOf(id), jpeg),
     get: (id) =>
       readFile(fileOf(id)).catch((error: NodeJS.ErrnoException) => {
         if (error.code === 'ENOENT') return null;
         throw error;
       }),
-    delete: (id) => rm(fileOf(id), { force: true }),
+    async delete(id) {
+      for (const file of [fileOf(id), fileOf(id) + DRAFT]) await rm(file, { force: true });
+    },
   };
-}
-
-/** A new file's name is durable only once its folder is synced, which Windows cannot do. */
-async function syncFolder(folder: string): Promise<void> {
-  if (process.platform === 'win32') return;
-  const handle = await open(folder);
-  await handle.sync().finally(() => handle.close());
 }
