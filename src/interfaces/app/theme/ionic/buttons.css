@@ -250,6 +250,11 @@ ion-segment-button {
   white-space: nowrap;
 }
 
+/* A segment reads its new value from what was tapped, which must not be the label. */
+ion-segment-button * {
+  pointer-events: none;
+}
+
 ion-segment-button::part(native) {
   /* What has the role takes the tap, as voice control and tests expect. */
   pointer-events: auto;
