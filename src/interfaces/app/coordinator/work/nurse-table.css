@@ -6,18 +6,24 @@ app-search-box {
   padding-block: 0;
 }
 
-thead button {
-  min-height: var(--target);
-  padding: 0;
-  border: 0;
-  background: none;
+thead ion-button {
+  --color: var(--muted);
+  --padding-start: 4px;
+  --padding-end: 4px;
+  min-width: 0;
+  margin-inline: -4px;
+  font: inherit;
   line-height: 1.2;
   text-align: inherit;
 }
 
-thead [aria-sort] button {
-  color: var(--text);
+thead [aria-sort] ion-button {
+  --color: var(--text);
   font-weight: 700;
+}
+
+td {
+  white-space: nowrap;
 }
 
 tbody tr {

@@ -6,7 +6,7 @@
       <thead>
         <tr>
           <th scope="col" [attr.aria-sort]="sortedBy() ? null : 'ascending'">
-            <button type="button" (click)="sortedBy.set(null)">{{ t().nurse }}</button>
+            <ion-button fill="clear" (click)="sortedBy.set(null)">{{ t().nurse }}</ion-button>
           </th>
           @for (column of columns; track column) {
             <th
@@ -15,12 +15,12 @@
               [class.laptop-only]="$index > 1"
               [attr.aria-sort]="sortedBy() === column ? 'descending' : null"
             >
-              <button type="button" (click)="sortedBy.set(column)">
+              <ion-button fill="clear" (click)="sortedBy.set(column)">
                 {{ words()[column] }}
                 @if (sortedBy() === column) {
-                  <ion-icon name="down" />
+                  <ion-icon slot="end" name="down" />
                 }
-              </button>
+              </ion-button>
             </th>
           }
         </tr>
