@@ -1,6 +1,6 @@
 import { newSession } from '#tests/support/company';
 import { jpeg } from '#tests/support/photos';
-import { box, button, checkbox, radio, tab } from '../support/controls';
+import { box, button, checkbox, radio, row, tab } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
 test('the list is searched without accents, and a reload keeps search and filter', async ({
@@ -17,10 +17,10 @@ test('the list is searched without accents, and a reload keeps search and filter
   await page.getByRole('searchbox').fill('dang hue');
   await expect(rows).toHaveCount(2);
   await tab(page, 'Đang chăm sóc').click();
-  await expect(rows).toHaveAccessibleName(/Đặng Thị Huệ/);
+  await expect(row(page, 'Quận 3')).toHaveText([/Đặng Thị Huệ/]);
   await page.reload();
   await expect(page.getByRole('searchbox')).toHaveValue('dang hue');
-  await expect(rows).toHaveAccessibleName(/Đặng Thị Huệ/);
+  await expect(row(page, 'Quận 3')).toHaveText([/Đặng Thị Huệ/]);
   await expectAccessible(page);
 
   await page.getByRole('searchbox').fill('minh anh');

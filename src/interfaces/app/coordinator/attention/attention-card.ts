@@ -33,14 +33,9 @@ const looks: Record<AttentionKind, Look> = {
   selector: 'app-attention-card',
   imports: [Disc, IonButton, IonCard, IonRouterLink, RouterLink],
   changeDetection: ChangeDetectionStrategy.OnPush,
+  host: { role: 'article', '[attr.aria-label]': 'words().title' },
   template: `
-    <ion-card
-      class="stack"
-      role="article"
-      [class.featured]="urgent()"
-      [class.tone-red]="urgent()"
-      [attr.aria-label]="words().title"
-    >
+    <ion-card class="stack" [class.featured]="urgent()" [class.tone-red]="urgent()">
       <div class="top">
         <app-disc [icon]="look().icon" [tone]="look().tone" />
         <div class="grow">
