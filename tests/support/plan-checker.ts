@@ -14,15 +14,49 @@ function roadKm(a, b) {
   return 2 * 6371 * Math.asin(Math.sqrt(haversine)) * 1.35;
 }
 
+const clockOf = (time) => inVietnam(time).toISOString().slice(11, 16);
+
+/** Checked at every five minutes of the session. */
+function leavesHours({ from, until }, { start, end }) {
+  for (let time = start; time < end; time += HOUR / 12) {
+    const [opened, open] = [clockOf(time) >= from, clockOf(time) < until];
+    if (from < until ? !(opened && open) : !(opened || open)) return true;
+  }
+  return false;
+}
+
 function brokenBySession(nurse, { need, visit: session }) {
-  const day = dayOf(session.start);
+  const ends = [session.start, session.end - 1];
+  const isOff = (leave) =>
+    ends.map(dayOf).some((day) => leave.firstDay <= day && day <= leave.lastDay);
   return [
     !nurse.active && 'inactive',
+    nurse.blockedAt?.includes(session.customerId) && 'blocked',
     !nurse.districts.includes(need.district) && 'district',
     need.skills.some((skill) => !nurse.skills.includes(skill)) && 'skill',
-    !nurse.availableDays.includes(inVietnam(session.start).getUTCDay()) && 'weekday',
-    nurse.leave.some((leave) => leave.firstDay <= day && day <= leave.lastDay) && 'leave',
+    ends.some((time) => !nurse.availableDays.includes(inVietnam(time).getUTCDay())) && 'weekday',
+    nurse.leave.some(isOff) && 'leave',
+    nurse.availableHours && leavesHours(nurse.availableHours, session) && 'hours',
   ];
+}
+
+function brokenByShifts(all, added) {
+  const shifts = all.filter(({ start, end }) => end - start >= 8 * HOUR);
+  const tired = shifts.some((shift) =>
+    all.some(
+      (next) =>
+        (added.includes(shift) || added.includes(next)) &&
+        next.start >= shift.end &&
+        next.start < shift.end + 12 * HOUR,
+    ),
+  );
+  const overworked = shifts.some((first) => {
+    const week = [0, 1, 2, 3, 4, 5, 6].map((days) =>
+      shifts.filter(({ start }) => dayOf(start) === dayOf(first.start + days * 24 * HOUR)),
+    );
+    return week.every((day) => day.length > 0) && week.flat().some((one) => added.includes(one));
+  });
+  return [tired && 'rest', overworked && 'seventh shift'];
 }
 
 function brokenByCalendar(nurse, added) {
@@ -37,7 +71,7 @@ function brokenByCalendar(nurse, added) {
     const minutes = (roadKm(from.point, to.point) / 20) * 60 + 5;
     return (to.start - from.end) / 60_000 < minutes - 0.001;
   });
-  return [overlapping && 'overlap', rushed && 'ride'];
+  return [overlapping && 'overlap', rushed && 'ride', ...brokenByShifts(all, added)];
 }
 
 /** Each nurse with the visits that `nurseOf`, a map from session id to nurse id, gives her. */

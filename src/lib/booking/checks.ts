@@ -1,100 +1,85 @@
 import type { SessionCheck, SessionEdit } from '#types/booking/change';
-import type { Fit } from '#types/booking/fit';
-import type { DayRange } from '#types/leave/leave';
-import type { NurseProfile } from '#types/nurses/nurse';
-import { mismatches } from '../offers/matching';
-import { isClosed } from '../packages/expand';
-import { spanOfRow } from '../sessions/overlap';
+import { groupBy } from '../core/collections';
 import { isBusy } from '../sessions/status';
-import { dayOf, overlaps } from '../time/vietnam-time';
-import { isCancelled, isMoved, isReassigned, type Move, type Planned } from './moves';
+import { toIso } from '../time/vietnam-time';
+import { type Finding, slotsOf } from './assessment';
+import { isCancelled, type Move, type Planned } from './moves';
+import { assessTiming, type Surroundings } from './timing';
 
 /** A booking that has been worked out but not saved, and what is known around it. */
-interface Trial {
+interface Trial extends Omit<Surroundings, 'sessions'> {
   moves: readonly Move[];
-  fit: Fit;
-  now: number;
-  customer: { motherName: string; district: string };
+  findings: readonly Finding[];
   /** All the customer's sessions, as they are now. */
   sessions: readonly Planned[];
-  nurses: readonly NurseProfile[];
-  closures: readonly (DayRange & { name: string })[];
-  /** Whose the clashing sessions are, by their ids. */
-  customerNames: ReadonlyMap<string, string>;
+  customerNameOf: (customerId: string) => string;
 }
 
-const allClear: SessionCheck = {
+export const allClear: SessionCheck = {
   clash: null,
+  blocked: false,
+  inactive: false,
   tightRide: null,
   dayOff: null,
+  outsideHours: false,
+  unrested: null,
   closure: null,
   outsideDistricts: false,
   outsideSkills: false,
   familyBusy: false,
   past: false,
+  beforeBirth: false,
+  farAhead: false,
 };
 
 /** One check for each requested change, in the same order. */
-export function checkSessions(sessions: readonly SessionEdit[], trial: Trial): SessionCheck[] {
+export function checkSessions(edits: readonly SessionEdit[], trial: Trial): SessionCheck[] {
   const added = trial.moves.filter((move) => !move.before);
   const moves = new Map(trial.moves.map((move) => [move.after.id, move]));
-  const customer = [
+  const sessions = [
     ...trial.sessions.filter((session) => !moves.has(session.id)),
     ...trial.moves.map((move) => move.after),
   ].filter(isBusy);
+  const findings = groupBy(
+    trial.findings.flatMap((finding) => slotsOf(finding).map((slot) => ({ slot, finding }))),
+    ({ slot }) => slot.sessionId,
+  );
 
-  return sessions.map((session) => {
-    const move = session.kind === 'add' ? added.shift() : moves.get(session.sessionId);
+  return edits.map((edit) => {
+    const move = edit.kind === 'add' ? added.shift() : moves.get(edit.sessionId);
     if (!move || isCancelled(move)) return allClear;
-    return {
-      ...allClear,
-      ...checkFit(move.after, trial),
-      ...(isReassigned(move) && checkNurse(move.after, trial)),
-      ...(isMoved(move) && checkTime(move.after, customer, trial)),
-    };
+    return (findings.get(move.after.id) ?? []).reduce<SessionCheck>(
+      (check, { finding }) => ({ ...check, ...checkOf(finding, trial.customerNameOf) }),
+      { ...allClear, ...assessTiming(move.after, { ...trial, sessions }) },
+    );
   });
 }
 
-function checkFit({ id }: Planned, { fit, customer, customerNames }: Trial): Partial<SessionCheck> {
-  const isThis = ({ sessionId }: { sessionId: string }): boolean => sessionId === id;
-  const clash = fit.clashes.find(isThis);
-  const ride = fit.tightRides.find(isThis);
-  return {
-    clash: clash
-      ? {
-          // A visit that is being added with this one is not saved, so it has no name on file.
-          customerName: customerNames.get(clash.otherSessionId) ?? customer.motherName,
-          startAt: clash.otherStartAt,
-          endAt: clash.otherEndAt,
-        }
-      : null,
-    tightRide: ride ? { gapMin: ride.gapMin, rideMin: ride.rideMin } : null,
-    dayOff: fit.daysOff.find(isThis)?.reason ?? null,
-  };
-}
-
-function checkNurse(session: Planned, { nurses, customer }: Trial): Partial<SessionCheck> {
-  const nurse = nurses.find(({ userId }) => userId === session.nurseId);
-  const need = { district: customer.district, skills: [session.service] };
-  const reasons = nurse ? mismatches(nurse, need) : [];
-  return {
-    outsideDistricts: reasons.includes('district'),
-    outsideSkills: reasons.includes('skill'),
-  };
-}
-
-function checkTime(
-  session: Planned,
-  customer: readonly Planned[],
-  { closures, now }: Trial,
+export function checkOf(
+  finding: Finding,
+  customerNameOf: Trial['customerNameOf'],
 ): Partial<SessionCheck> {
-  const { id, startAt } = session;
-  const day = dayOf(startAt);
-  return {
-    closure: closures.find((closure) => isClosed(day, [closure]))?.name ?? null,
-    familyBusy: customer.some(
-      (other) => other.id !== id && overlaps(spanOfRow(session), spanOfRow(other)),
-    ),
-    past: startAt < now,
-  };
+  switch (finding.code) {
+    case 'overlap': {
+      const { customerId, start, end } = finding.other;
+      const customerName = customerNameOf(customerId);
+      return { clash: { customerName, startAt: toIso(start), endAt: toIso(end) } };
+    }
+    case 'ride':
+      return { tightRide: { gapMin: finding.gapMin, rideMin: finding.rideMin } };
+    case 'rest':
+      return { unrested: finding.reason };
+    case 'hours':
+      return { outsideHours: true };
+    case 'leave':
+    case 'not_available':
+      return { dayOff: finding.code };
+    case 'district':
+      return { outsideDistricts: true };
+    case 'skill':
+      return { outsideSkills: true };
+    case 'blocked':
+    case 'inactive':
+      return { [finding.code]: true };
+  }
 }

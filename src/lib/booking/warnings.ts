@@ -3,7 +3,9 @@ import type { SessionCheck } from '#types/booking/change';
 import { warningMessages } from '#shared/messages/booking/preview';
 import { formatClock } from '../text/format/dates';
 
-export function describeClash({ clash }: SessionCheck, language: Language): string | null {
+/** Why a visit cannot be booked, if it cannot. */
+export function describeClash({ clash, blocked }: SessionCheck, language: Language): string | null {
+  if (blocked) return warningMessages[language].blocked;
   if (!clash) return null;
   const span = `${formatClock(clash.startAt)}–${formatClock(clash.endAt)}`;
   return warningMessages[language].clash(clash.customerName, span);
@@ -14,8 +16,13 @@ export function describeWarnings(check: SessionCheck, language: Language): strin
   const words = warningMessages[language];
   return [
     check.past && words.past,
+    check.farAhead && words.farAhead,
+    check.beforeBirth && words.beforeBirth,
+    check.inactive && words.inactive,
     check.closure && words.closure(check.closure),
     check.dayOff && (check.dayOff === 'leave' ? words.leave : words.notAvailable),
+    check.outsideHours && words.outsideHours,
+    check.unrested && words.unrested[check.unrested],
     check.tightRide && words.tightRide(check.tightRide.gapMin, check.tightRide.rideMin),
     check.familyBusy && !check.clash && words.familyBusy,
     check.outsideDistricts && words.outsideDistricts,

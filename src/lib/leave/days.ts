@@ -1,7 +1,7 @@
 import type { FieldError } from '#types/core/problem';
 import type { DayRange, Leave } from '#types/leave/leave';
 import { limits } from '#shared/limits';
-import { addDays, daysBetween } from '../time/vietnam-time';
+import { addDays, daysBetween, daysTouched, type Span } from '../time/vietnam-time';
 
 /** Long enough for maternity leave, short enough to catch a mistyped year. */
 const LONGEST_LEAVE_DAYS = 366;
@@ -16,6 +16,16 @@ export function daysOf(range: DayRange): string[] {
 
 export function holdsDay({ firstDay, lastDay }: DayRange, day: string): boolean {
   return firstDay <= day && day <= lastDay;
+}
+
+/** A night shift runs into a closure that begins on its second day. */
+export function closureDuring<Closure extends DayRange>(
+  span: Span,
+  closures: readonly Closure[],
+): Closure | undefined {
+  if (closures.length === 0) return undefined;
+  const days = daysTouched(span);
+  return closures.find((closure) => days.some((day) => holdsDay(closure, day)));
 }
 
 export function rangeErrors(range: DayRange, maxDays: number = limits.rangeDays): FieldError[] {

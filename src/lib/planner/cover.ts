@@ -1,6 +1,5 @@
-import type { Slot } from '../booking/fit';
+import type { Slot } from '../booking/route';
 import { groupBy } from '../core/collections';
-import { mismatches } from '../offers/matching';
 import { type Budget, partOf } from './engine/problem';
 import { solve } from './engine/solve';
 import { type Proposal, toProposal, whyUnplaced } from './proposal';
@@ -12,15 +11,23 @@ const ROUND_SHARE = 0.6;
 
 /** As many of the family's visits as any one nurse can take: all of them, where possible. */
 function largestPart(demand: Demand, nurses: readonly Nurse[]): Slot[] {
-  const sessions = demand.slots.map((slot) => toJob(demand, [slot]));
-  let largest: Job[] = [];
+  const { slots } = toJob(demand);
+  let largest: Slot[] = [];
   for (const nurse of nurses) {
-    if (largest.length === sessions.length) break;
-    if (mismatches(nurse, demand.need).length > 0) continue;
-    const possible = sessions.filter((session) => canTake(nurse, session));
-    if (possible.length > largest.length) largest = possible;
+    if (largest.length === slots.length) break;
+    const takes = (part: Slot[]): boolean => canTake(nurse, { ...demand, slots: part });
+    if (!takes([])) continue;
+    let part = slots.filter((slot) => takes([slot]));
+    if (part.length <= largest.length) continue;
+    // Shifts that suit her one by one may be too many together.
+    if (!takes(part))
+      part = part.reduce<Slot[]>(
+        (kept, slot) => (takes([...kept, slot]) ? [...kept, slot] : kept),
+        [],
+      );
+    if (part.length > largest.length) largest = part;
   }
-  return largest.flatMap((session) => session.slots);
+  return largest;
 }
 
 /** The family's visits, grouped by why nobody takes them. */

@@ -1,13 +1,12 @@
 import type { ServiceType } from '#types/sessions/service';
 import type { Planned } from '../booking/moves';
+import { type SessionToStaff, slotOf } from '../booking/bookings';
 import { distinct } from '../core/collections';
-import { needOf } from '../offers/matching';
-import { type Place, pointOf } from '../places/point';
+import type { Place } from '../places/point';
 import { isBusy } from '../sessions/status';
 import type { Demand } from './staff';
 
 export type PlacedCustomer = Place & { id: string; service: ServiceType; nurseId: string | null };
-export type SessionToStaff = Pick<Planned, 'id' | 'service' | 'startAt' | 'endAt'>;
 
 /** A customer whose `visits` need a nurse. Her `otherSessions` tell who knows her. */
 export function demandOf(
@@ -15,18 +14,14 @@ export function demandOf(
   sessions: readonly SessionToStaff[],
   otherSessions: readonly Planned[],
 ): Demand {
-  const { id: customerId } = customer;
-  const point = pointOf(customer);
+  const services = distinct(sessions.map((session) => session.service));
   return {
-    customerId,
-    need: needOf(customer, sessions),
-    slots: sessions.map(({ id, startAt, endAt }) => ({
-      sessionId: id,
-      customerId,
-      point,
-      start: startAt,
-      end: endAt,
-    })),
+    customerId: customer.id,
+    need: {
+      district: customer.district,
+      skills: services.length > 0 ? services : [customer.service],
+    },
+    slots: sessions.map((session) => slotOf(session, customer)),
     mainNurseId: customer.nurseId,
     knownBy: distinct(otherSessions.filter(isBusy).map((session) => session.nurseId)),
   };

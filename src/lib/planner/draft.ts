@@ -1,9 +1,9 @@
 import type { Problem } from '#types/core/problem';
 import type { Plan, PlanRow, Suggestion, UnplacedReason } from '#types/planner/plan';
-import type { Slot } from '../booking/fit';
+import { byStart, hindrancesAlong, type Slot } from '../booking/route';
 import { distinct, groupBy } from '../core/collections';
-import { spanOf, toIso } from '../time/vietnam-time';
-import { byStart, obstacleIn } from './route';
+import { spanOf } from '../time/vietnam-time';
+import { obstaclesAmong } from './choice';
 
 // A proposal while the coordinator edits it.
 
@@ -74,11 +74,9 @@ export function besideOtherRows(
   const wanted = slotsOf(row);
   return (suggestion) => {
     const route = (rowsOf.get(suggestion.nurseId) ?? []).flatMap(slotsOf).sort(byStart);
-    const added = (['overlap', 'ride'] as const).flatMap((code) => {
-      const stopped = wanted.find((slot) => obstacleIn(route, slot) === code);
-      const isKnown = suggestion.obstacles.some((obstacle) => obstacle.code === code);
-      return stopped && !isKnown ? { code, at: toIso(stopped.start) } : [];
-    });
+    const added = obstaclesAmong(hindrancesAlong(route, wanted)).filter(
+      ({ code }) => !suggestion.obstacles.some((known) => known.code === code),
+    );
     return { ...suggestion, obstacles: [...suggestion.obstacles, ...added] };
   };
 }

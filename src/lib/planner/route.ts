@@ -1,49 +1,6 @@
-import { rideBetween, type Slot } from '../booking/fit';
+import { byStart, positionAt, reachOf, type Stop } from '../booking/route';
 import { type Point, rideKm } from '../places/ride';
-import { DAY, MINUTE, overlaps, type Span, timeAt } from '../time/vietnam-time';
-
-// A route is one nurse's visits in order of their start.
-
-/** A visit's time and place. */
-export type Stop = Omit<Slot, 'sessionId'>;
-
-const A_MIDNIGHT = timeAt('1970-01-01');
-
-export function byStart(a: Stop, b: Stop): number {
-  return a.start - b.start;
-}
-
-function midnightBefore(time: number): number {
-  return Math.floor((time - A_MIDNIGHT) / DAY) * DAY + A_MIDNIGHT;
-}
-
-/** The position of the first visit that starts at `time` or later. */
-function positionAt(route: readonly Stop[], time: number): number {
-  let [low, high] = [0, route.length];
-  while (low < high) {
-    const middle = (low + high) >> 1;
-    if ((route[middle]?.start ?? Infinity) < time) low = middle + 1;
-    else high = middle;
-  }
-  return low;
-}
-
-function canRide(from: Stop | undefined, to: Stop | undefined): boolean {
-  return !from || !to || to.start - from.end >= rideBetween(from, to) * MINUTE;
-}
-
-/** What keeps a visit out of a route: another at the same time, or too short a ride. */
-export function obstacleIn(route: readonly Stop[], slot: Stop): 'overlap' | 'ride' | null {
-  const position = positionAt(route, slot.start);
-  // No visit lasts longer than a day.
-  for (let index = Math.min(position, route.length - 1); index >= 0; index--) {
-    const other = route[index];
-    if (!other || other.start <= slot.start - DAY) break;
-    if (overlaps(slot, other)) return 'overlap';
-  }
-  const before = position > 0 ? route[position - 1] : undefined;
-  return canRide(before, slot) && canRide(slot, route[position]) ? null : 'ride';
-}
+import { DAY, midnightBefore, type Span } from '../time/vietnam-time';
 
 export interface Detour {
   km: number;
@@ -82,15 +39,17 @@ export function detourOf(
   return detour;
 }
 
-/** The stretches of whole days on which there are visits, so that the gaps need not be loaded. */
+/** The stretches of time that bear on these visits, so that the gaps need not be loaded. */
 export function busyStretches(slots: readonly Stop[], longestGap: number): Span[] {
+  const spans = slots.map((slot) => {
+    const [midnight, { start, end }] = [midnightBefore(slot.start), reachOf(slot)];
+    return { start: Math.min(midnight, start), end: Math.max(midnight + DAY, end) };
+  });
   const stretches: Span[] = [];
-  for (const slot of slots.toSorted(byStart)) {
-    const start = midnightBefore(slot.start);
-    const end = Math.max(start + DAY, slot.end);
+  for (const span of spans.sort(byStart)) {
     const last = stretches.at(-1);
-    if (last && start - last.end <= longestGap) last.end = Math.max(last.end, end);
-    else stretches.push({ start, end });
+    if (last && span.start - last.end <= longestGap) last.end = Math.max(last.end, span.end);
+    else stretches.push(span);
   }
   return stretches;
 }

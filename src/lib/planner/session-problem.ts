@@ -1,20 +1,35 @@
-import { mismatches } from '../offers/matching';
-import { overlapEachOther } from '../sessions/overlap';
+import { assess } from '../booking/assessment';
+import { hindrancesOf, isLongShift, isShiftTooMany } from '../booking/route';
 import type { Problem } from './engine/problem';
-import { detourOf, obstacleIn } from './route';
-import { familiarityOf, type Job, type Nurse, worksThroughout } from './staff';
+import { detourOf } from './route';
+import { familiarityOf, type Job, type Nurse } from './staff';
 
 // The aims as one cost in kilometres a visit, each far enough above the next to decide first.
 const UNFAMILIARITY_KM = { main_nurse: 0, visited: 1_000, none: 2_000 };
 const LOAD_KM = 0.01;
 
-/** The hard rules, against what the nurse already has. */
+/** The planner overrules nothing that the assessment finds. */
 export function canTake(nurse: Nurse, job: Job): boolean {
-  return (
-    mismatches(nurse, job.need).length === 0 &&
-    worksThroughout(nurse, job) &&
-    job.slots.every((slot) => !obstacleIn(nurse.slots, slot))
-  );
+  // Most pairs end here, which spares millions of assessments.
+  if (!nurse.districts.includes(job.need.district)) return false;
+  return assess(nurse, [job]).next().done === true;
+}
+
+function conflict(a: Job, b: Job): boolean {
+  const routes = [b.slots];
+  return a.slots.some((slot) => hindrancesOf(slot, routes).length > 0);
+}
+
+/** The jobs that a nurse must give up for this one's shifts not to make too long a run. */
+function crowdedOut(job: Job, nurse: Nurse, others: readonly Job[]): Job[] {
+  const routes = [nurse.slots, job.slots];
+  const heaviestFirst = others.toSorted((a, b) => b.slots.length - a.slots.length);
+  return heaviestFirst.filter((other) => {
+    routes.push(other.slots);
+    const isTooMuch = job.slots.some((slot) => isShiftTooMany(slot, routes));
+    if (isTooMuch) routes.pop();
+    return isTooMuch;
+  });
 }
 
 /** Continuity first, then riding, then load. */
@@ -33,9 +48,9 @@ export function sessionProblem(
   return {
     tasks: jobs,
     weightOf: (job) => job.slots.length,
-    candidatesOf: (job) =>
-      overlapEachOther(job.slots) ? [] : nurses.filter((nurse) => canTake(nurse, job)),
-    conflict: (a, b) => a.slots.some((slot) => obstacleIn(b.slots, slot) !== null),
+    candidatesOf: (job) => nurses.filter((nurse) => canTake(nurse, job)),
+    conflict,
+    crowding: { appliesTo: (job) => job.slots.some(isLongShift), crowdedOut },
     addedCost: costOf,
   };
 }

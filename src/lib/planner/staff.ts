@@ -1,41 +1,29 @@
-import type { NurseProfile } from '#types/nurses/nurse';
 import type { Familiarity } from '#types/planner/plan';
 import { districtCentres } from '#shared/places/district-centres';
-import type { Calendar, Slot } from '../booking/fit';
-import { distinct } from '../core/collections';
-import { holdsDay } from '../leave/days';
-import type { Need } from '../offers/matching';
+import type { Availability, Booking, Calendar } from '../booking/assessment';
+import { byStart, type Slot, type Stop } from '../booking/route';
 import type { Point } from '../places/ride';
-import { dayOf, weekdayOf } from '../time/vietnam-time';
-import { byStart, type Stop } from './route';
 
 /** A nurse without her visits. */
-export type RosterEntry = Omit<Calendar, 'slots'> &
-  Pick<NurseProfile, 'fullName' | 'active' | 'districts' | 'skills'>;
+export interface RosterEntry extends Availability {
+  fullName: string;
+}
 
 /** A nurse as the planner sees her. Her slots are in order. */
-export interface Nurse extends RosterEntry {
-  slots: readonly Stop[];
+export interface Nurse extends RosterEntry, Calendar<Stop> {
   /** The nurse's home is not on record, so her days begin and end in the middle of her districts. */
   base: Point;
 }
 
-export interface Demand {
-  customerId: string;
-  need: Need;
-  /** The visits that need a nurse. */
-  slots: readonly Slot[];
+/** A customer's visits that need a nurse. */
+export interface Demand extends Booking {
   mainNurseId: string | null;
   /** The nurses who have visited the family, or are booked to. */
   knownBy: readonly string[];
 }
 
 /** Visits of one family that go to one nurse. Its slots are in order. */
-export interface Job extends Demand {
-  /** Each slot's day. */
-  days: readonly string[];
-  weekdays: readonly number[];
-}
+export type Job = Demand;
 
 function middleOf(districts: readonly string[]): Point {
   const middle = { lat: 0, lng: 0 };
@@ -48,7 +36,7 @@ function middleOf(districts: readonly string[]): Point {
 }
 
 export function toNurse(entry: RosterEntry, slots: readonly Stop[]): Nurse {
-  const { nurseId, fullName, active, districts, skills, availableDays, leave } = entry;
+  const { nurseId, fullName, active, districts, skills, availableDays, availableHours } = entry;
   // Spelled out, since a thousand spreads take milliseconds and give slower objects.
   return {
     nurseId,
@@ -57,23 +45,16 @@ export function toNurse(entry: RosterEntry, slots: readonly Stop[]): Nurse {
     districts,
     skills,
     availableDays,
-    leave,
+    availableHours,
+    leave: entry.leave,
+    blockedAt: entry.blockedAt,
     slots: slots.toSorted(byStart),
     base: middleOf(districts),
   };
 }
 
 export function toJob(demand: Demand, slots = demand.slots): Job {
-  const inOrder = slots.toSorted(byStart);
-  const days = inOrder.map((slot) => dayOf(slot.start));
-  return { ...demand, slots: inOrder, days, weekdays: distinct(days.map(weekdayOf)) };
-}
-
-export function worksThroughout({ availableDays, leave }: Nurse, { days, weekdays }: Job): boolean {
-  return (
-    weekdays.every((weekday) => availableDays.includes(weekday)) &&
-    !leave.some((range) => days.some((day) => holdsDay(range, day)))
-  );
+  return { ...demand, slots: slots.toSorted(byStart) };
 }
 
 export function withSessions(nurse: Nurse, slots: readonly Slot[]): Nurse {

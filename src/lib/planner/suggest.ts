@@ -1,33 +1,15 @@
-import { type Obstacle, obstacles, type Suggestion } from '#types/planner/plan';
-import { type Slot, whyDayOff } from '../booking/fit';
-import { mismatches } from '../offers/matching';
-import { toIso } from '../time/vietnam-time';
-import { fits } from './choice';
-import { detourOf, obstacleIn } from './route';
+import type { Obstacle } from '#types/booking/obstacle';
+import type { Suggestion } from '#types/planner/plan';
+import { assess } from '../booking/assessment';
+import { fits, obstaclesAmong } from './choice';
+import { detourOf } from './route';
 import { costOf } from './session-problem';
-import { familiarityOf, type Job, type Nurse, worksThroughout } from './staff';
-
-/** Each kind of obstacle once, the gravest first, with the first visit that it stops. */
-export function obstaclesOf(nurse: Nurse, job: Job): Suggestion['obstacles'] {
-  const found = new Map<Obstacle, number | null>(
-    mismatches(nurse, job.need).map((code) => [code, null]),
-  );
-  const note = (code: Obstacle | null, slot: Slot): void => {
-    if (code && !found.has(code)) found.set(code, slot.start);
-  };
-  for (const slot of job.slots) note(obstacleIn(nurse.slots, slot), slot);
-  if (!worksThroughout(nurse, job)) {
-    job.slots.forEach((slot, index) => note(whyDayOff(job.days[index] ?? '', nurse), slot));
-  }
-  return obstacles
-    .filter((code) => found.has(code))
-    .map((code) => ({ code, at: toIso(found.get(code) ?? null) }));
-}
+import { familiarityOf, type Job, type Nurse } from './staff';
 
 export const toTenths = (value: number): number => Math.round(value * 10) / 10;
 
-function assess(nurse: Nurse, job: Job): Suggestion {
-  const found = obstaclesOf(nurse, job);
+function suggestionOf(nurse: Nurse, job: Job): Suggestion {
+  const found = obstaclesAmong(assess(nurse, [job]));
   const detour = found.length > 0 ? null : detourOf(job.slots, [nurse.slots], nurse.base);
   return {
     nurseId: nurse.nurseId,
@@ -41,13 +23,16 @@ function assess(nurse: Nurse, job: Job): Suggestion {
 
 /** Each outweighs all that are smaller, so a coordinator's likeliest exceptions come first. */
 const DISTANCE: Record<Obstacle | 'stranger', number> = {
-  inactive: 32,
+  inactive: 64,
+  blocked: 32,
   stranger: 16,
   skill: 8,
   district: 4,
   overlap: 2,
   leave: 1,
   not_available: 0.5,
+  rest: 0.25,
+  hours: 0.125,
   ride: 0,
 };
 
@@ -60,7 +45,7 @@ function distanceFromFitting({ obstacles: found, familiarity }: Suggestion): num
 export function suggest(job: Job, nurses: readonly Nurse[]): Suggestion[] {
   return nurses
     .map((nurse) => {
-      const suggestion = assess(nurse, job);
+      const suggestion = suggestionOf(nurse, job);
       const rank = fits(suggestion) ? costOf(job, nurse) : distanceFromFitting(suggestion);
       return { suggestion, rank };
     })

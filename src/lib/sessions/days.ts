@@ -1,4 +1,4 @@
-import { dayOf, spanOf } from '../time/vietnam-time';
+import { dayOf, daysTouched, spanOf } from '../time/vietnam-time';
 
 interface Timed {
   startAt: string;
@@ -7,8 +7,7 @@ interface Timed {
 
 /** Ending at midnight is not yet the next day. */
 export function isOvernight(session: Timed): boolean {
-  const { start, end } = spanOf(session);
-  return dayOf(start) !== dayOf(end - 1);
+  return daysTouched(spanOf(session)).length > 1;
 }
 
 export function startDayOf(session: Pick<Timed, 'startAt'>): string {

@@ -14,3 +14,11 @@ export function makeUpOf(
   if (isBooked) return 'booked';
   return session.makeUp === 'waived' ? 'waived' : 'owed';
 }
+
+/** Where a missed visit's make-ups have got to: the one that stands, or the last to be missed. */
+export function lastInLine<Link extends MakeUpLink>(missed: Link, sessions: readonly Link[]): Link {
+  const next = sessions.find(
+    (other) => other.makeUpFor === missed.id && other.status !== 'cancelled',
+  );
+  return next ? lastInLine(next, sessions) : missed;
+}

@@ -5,7 +5,7 @@ export function spanOfRow({ startAt, endAt }: { startAt: number; endAt: number }
 }
 
 /** No session is longer than a day, so it touches two at most. */
-function daysTouched({ start, end }: Span): number[] {
+function pagesOf({ start, end }: Span): number[] {
   const [first, last] = [Math.floor(start / DAY), Math.floor(end / DAY)];
   return first === last ? [first] : [first, last];
 }
@@ -19,7 +19,7 @@ export class Diary<Booked extends Span> {
   }
 
   add(session: Booked): void {
-    for (const day of daysTouched(session)) {
+    for (const day of pagesOf(session)) {
       const filed = this.days.get(day);
       if (filed) filed.push(session);
       else this.days.set(day, [session]);
@@ -28,7 +28,7 @@ export class Diary<Booked extends Span> {
 
   /** A filed session that shares some of this time. */
   clashWith(span: Span): Booked | undefined {
-    return daysTouched(span)
+    return pagesOf(span)
       .flatMap((day) => this.days.get(day) ?? [])
       .find((session) => overlaps(span, session));
   }

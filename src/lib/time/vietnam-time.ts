@@ -23,6 +23,21 @@ export function dayOf(time: number): string {
   return toIso(time + OFFSET).slice(0, 10);
 }
 
+/** Days since 1970, for loops in which `dayOf` would be too slow. */
+export function dayNumberOf(time: number): number {
+  return Math.floor((time + OFFSET) / DAY);
+}
+
+export function midnightBefore(time: number): number {
+  return dayNumberOf(time) * DAY - OFFSET;
+}
+
+/** No session is longer than a day, so it touches two at most. Ending at midnight is not the next. */
+export function daysTouched({ start, end }: Span): string[] {
+  const isOvernight = dayNumberOf(start) !== dayNumberOf(end - 1);
+  return isOvernight ? [dayOf(start), dayOf(end - 1)] : [dayOf(start)];
+}
+
 export function clockOf(time: number): string {
   return toIso(time + OFFSET).slice(11, 16);
 }

@@ -23,8 +23,9 @@ import { moveApplication } from './applications/transitions';
 import { listAttention } from './attention/list';
 import { getBackupStatus } from './backup/status';
 import { applyChange } from './booking/apply';
+import { addBlock, listBlocks, removeBlock } from './booking/blocks';
 import { claimOffer } from './booking/claim';
-import { assignCustomer, cancelCustomer } from './booking/customers';
+import { assignCustomer, cancelCustomer, setMainNurse } from './booking/customers';
 import { previewChange } from './booking/preview';
 import { addSessions, assignSession, cancelSession, moveSession } from './booking/sessions';
 import { getCalendarSummary, listCalendarLanes, listCalendarVisits } from './calendar/read';
@@ -74,7 +75,7 @@ import { publishOffer, withdrawOffer } from './offers/write';
 import { listPackages } from './packages/read';
 import { getPhoto, uploadPhoto } from './photos/photos';
 import { acceptPlan } from './planner/accept';
-import { proposeCover, proposeFill } from './planner/propose';
+import { proposeCover, proposeFill, refreshPlanRows } from './planner/propose';
 import { suggestNurses } from './planner/suggest';
 import {
   deleteAccount,
@@ -132,6 +133,10 @@ export const useCases: UseCases = {
   claimOffer,
   updateCustomer,
   assignCustomer,
+  setMainNurse,
+  addBlock,
+  listBlocks,
+  removeBlock,
   cancelCustomer,
   previewChange,
   addSessions,
@@ -222,6 +227,7 @@ export const useCases: UseCases = {
   acceptPlan,
   proposeFill,
   proposeCover,
+  refreshPlanRows,
   suggestNurses,
 
   // privacy

@@ -5,6 +5,7 @@ import { Id, optionalText, requiredText, Time } from '../core/fields';
 import { Pattern } from '../packages/package';
 import { Duration, NewSession } from '../sessions/session';
 import { DayOff, TightRide } from './fit';
+import { Unrested } from './obstacle';
 
 /** A visit as the sender saw it. If its time or nurse has changed since, the answer is `stale`. */
 const Seen = z.optional(z.object({ startAt: Time, nurseId: z.nullable(Id) }));
@@ -49,18 +50,28 @@ export const ScheduleChange = z.object({
 });
 export type ScheduleChange = z.infer<typeof ScheduleChange>;
 
-/** What stands against one visit's change. A clash refuses it; the rest only warn. */
+/** What stands against one visit's change. A clash or a block refuses it; the rest only warn. */
 export const SessionCheck = z.object({
   clash: z.nullable(z.object({ customerName: z.string(), startAt: Time, endAt: Time })),
+  /** The family is never to be sent this nurse. */
+  blocked: z.boolean(),
+  /** Its nurse has left, so it still needs handing over. */
+  inactive: z.boolean(),
   tightRide: z.nullable(z.pick(TightRide, { gapMin: true, rideMin: true })),
   dayOff: z.nullable(DayOff.shape.reason),
-  /** The name of the company closure that it falls in. */
+  outsideHours: z.boolean(),
+  unrested: z.nullable(Unrested),
+  /** The name of the company closure that it touches. */
   closure: z.nullable(z.string()),
   outsideDistricts: z.boolean(),
   outsideSkills: z.boolean(),
   /** The family has another visit at that time. */
   familyBusy: z.boolean(),
   past: z.boolean(),
+  /** The baby is not due until a later day. */
+  beforeBirth: z.boolean(),
+  /** So long after the family's last visit, or after today, that the year is probably mistyped. */
+  farAhead: z.boolean(),
 });
 export type SessionCheck = z.infer<typeof SessionCheck>;
 

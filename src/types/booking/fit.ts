@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { Day, Id, Time } from '../core/fields';
+import { Unrested } from './obstacle';
 
 /** Two visits that one nurse would have at once. */
 export const Clash = z.object({
@@ -30,10 +31,14 @@ export const DayOff = z.object({
 });
 export type DayOff = z.infer<typeof DayOff>;
 
+const Warned = z.object({ nurseId: Id, sessionId: Id, startAt: Time });
+
 /** How visits suit their nurses' calendars. A clash refuses a booking; the rest only warn. */
 export const Fit = z.object({
   clashes: z.array(Clash),
   tightRides: z.array(TightRide),
   daysOff: z.array(DayOff),
+  outsideHours: z.array(Warned),
+  unrested: z.array(z.extend(Warned, { reason: Unrested })),
 });
 export type Fit = z.infer<typeof Fit>;

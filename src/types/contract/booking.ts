@@ -1,8 +1,9 @@
 import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
+import { Block, NewBlock } from '../booking/block';
 import { ScheduleChange, SessionCheck } from '../booking/change';
 import { ById, Id, SeenVersion, Time } from '../core/fields';
-import { pageOf } from '../core/paging';
+import { pageFields, pageOf } from '../core/paging';
 import { Customer, CustomerChanges } from '../customers/customer';
 import { Offer } from '../offers/offer';
 import { Duration, NewSession, Session } from '../sessions/session';
@@ -46,6 +47,45 @@ export const assignCustomer = operation({
   params: ById,
   body: z.object({ nurseId: Id }),
   response: Customer,
+});
+
+export const setMainNurse = operation({
+  summary: 'Change a customer’s main nurse, or leave her with none; no session changes',
+  method: 'PUT',
+  path: '/customers/:id/main-nurse',
+  roles: ['coordinator'],
+  params: ById,
+  body: z.object({ nurseId: z.nullable(Id) }),
+  response: Customer,
+});
+
+export const addBlock = operation({
+  summary: 'Never send this nurse to this customer again; her sessions there wait for a handover',
+  method: 'POST',
+  path: '/customers/:id/blocks',
+  roles: ['coordinator'],
+  params: ById,
+  body: NewBlock,
+  status: 201,
+  response: Block,
+});
+
+export const listBlocks = operation({
+  summary: 'The nurses who are blocked at a customer',
+  method: 'GET',
+  path: '/customers/:id/blocks',
+  roles: ['coordinator'],
+  params: ById,
+  query: z.object(pageFields),
+  response: pageOf(Block),
+});
+
+export const removeBlock = operation({
+  summary: 'Let a blocked nurse be booked at a customer again',
+  method: 'DELETE',
+  path: '/customers/:id/blocks/:nurseId',
+  roles: ['coordinator'],
+  params: z.extend(ById, { nurseId: Id }),
 });
 
 export const cancelCustomer = operation({

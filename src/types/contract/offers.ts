@@ -1,5 +1,5 @@
 import * as z from 'zod/mini';
-import { ById } from '../core/fields';
+import { ById, Id } from '../core/fields';
 import { pageFields, pageOf } from '../core/paging';
 import { Offer } from '../offers/offer';
 import { operation } from './operation';
@@ -28,6 +28,6 @@ export const listOffers = operation({
   method: 'GET',
   path: '/offers',
   roles: ['nurse', 'coordinator'],
-  query: z.object(pageFields),
+  query: z.object({ customerId: z.optional(Id), ...pageFields }),
   response: pageOf(Offer),
 });

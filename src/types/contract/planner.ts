@@ -1,9 +1,10 @@
 import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
+import { Obstacle } from '../booking/obstacle';
 import { Day, Id, setOf } from '../core/fields';
 import { pageOf } from '../core/paging';
 import { NewCustomer } from '../customers/customer';
-import { CoverPlan, Obstacle, Plan, Suggestion } from '../planner/plan';
+import { CoverPlan, Plan, PlanRow, Suggestion } from '../planner/plan';
 import { NewSession } from '../sessions/session';
 import { operation } from './operation';
 
@@ -74,4 +75,19 @@ export const acceptPlan = operation({
     /** A nurse who is leaving: each family's chief substitute becomes main nurse in her place. */
     handOverFrom: z.optional(Id),
   }),
+});
+
+export const refreshPlanRows = operation({
+  summary: 'Stale rows of a proposal as they are now, in order; null where no nurse is needed',
+  method: 'POST',
+  path: '/plans/rows',
+  roles: ['coordinator'],
+  body: z.object({
+    rows: z
+      .array(z.object({ customerId: Id, sessionIds: setOf(Id), stamp: z.string() }))
+      .check(z.maxLength(limits.planCustomers)),
+    /** The nurse whom the proposal covers for, if any. */
+    nurseId: z.optional(Id),
+  }),
+  response: z.object({ rows: z.array(z.nullable(PlanRow)) }),
 });

@@ -8,6 +8,8 @@ export const HistoryAction = z.enum([
   'customer_exported',
   'customer_erased',
   'main_nurse_changed',
+  'nurse_blocked',
+  'nurse_unblocked',
   'offer_published',
   'offer_withdrawn',
   'offer_claimed',

@@ -12,6 +12,7 @@ export const problemStatus = {
   not_found: 404,
   taken: 409,
   overlap: 409,
+  blocked: 409,
   too_early: 409,
   wrong_status: 409,
   stale: 409,

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import {
+  ClockTime,
   Day,
   DistrictCode,
   Id,
@@ -13,6 +14,12 @@ import {
 } from '../core/fields';
 import { Kit, ServiceType } from '../sessions/service';
 
+/** The part of each day in which a nurse works. With `until` before `from`, it passes midnight. */
+export const Hours = z
+  .object({ from: ClockTime, until: ClockTime })
+  .check(z.refine(({ from, until }) => from !== until, { error: 'invalid', path: ['until'] }));
+export type Hours = z.infer<typeof Hours>;
+
 export const NurseProfile = z.object({
   userId: Id,
   fullName: z.string(),
@@ -21,6 +28,8 @@ export const NurseProfile = z.object({
   districts: z.array(z.string()),
   skills: z.array(ServiceType),
   availableDays: z.array(Weekday),
+  /** Null for any time of day. */
+  availableHours: z.nullable(Hours),
   contractDate: Day,
   kits: z.array(Kit),
   active: z.boolean(),
@@ -43,6 +52,7 @@ const ownFields = {
   districts: setOf(DistrictCode).check(z.minLength(1)),
   skills: setOf(ServiceType).check(z.minLength(1)),
   availableDays: setOf(Weekday),
+  availableHours: z.optional(z.nullable(Hours)),
 };
 
 export const NewNurse = z.object({ ...ownFields, fullName: Name, contractDate: Day, kits: Kits });

@@ -21,6 +21,8 @@ export const Offer = z.object({
   sessions: z.array(NewSession),
   /** How they suit the nurse who asks; null for a coordinator. */
   fit: z.nullable(Fit),
+  /** How many nurses it matches while it is open; null for a nurse. */
+  audience: z.nullable(z.int()),
   createdAt: Time,
   /** Rises whenever the visits on offer change. */
   version: z.int(),

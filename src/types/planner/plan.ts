@@ -1,19 +1,7 @@
 import * as z from 'zod/mini';
+import { Obstacle } from '../booking/obstacle';
 import { Id, Time } from '../core/fields';
 import { ServiceType } from '../sessions/service';
-
-/** Why a nurse does not fit, the gravest first. Only the first two refuse a booking. */
-export const obstacles = [
-  'inactive',
-  'overlap',
-  'leave',
-  'not_available',
-  'ride',
-  'skill',
-  'district',
-] as const;
-export const Obstacle = z.enum(obstacles);
-export type Obstacle = z.infer<typeof Obstacle>;
 
 /** `visited` also holds for a nurse who is booked to visit. */
 export const Familiarity = z.enum(['main_nurse', 'visited', 'none']);
@@ -35,8 +23,10 @@ export type Suggestion = z.infer<typeof Suggestion>;
 
 const unplacedReasons = [
   'visits_overlap',
+  'shifts_need_two',
   'no_nurse_in_district',
   'no_nurse_with_skills',
+  'nurses_blocked',
   'nurses_off',
   'nurses_busy',
   'nurses_given_to_others',
@@ -53,7 +43,7 @@ export const PlanRow = z.object({
   services: z.array(ServiceType),
   point: z.object({ lat: z.number(), lng: z.number() }),
   visits: z.array(z.object({ sessionId: Id, startAt: Time, durationMin: z.int() })),
-  /** Changes whenever the visits or their place do. */
+  /** Changes whenever the visits or their place do, or their nurse's absence ends. */
   stamp: z.string(),
 });
 export type PlanRow = z.infer<typeof PlanRow>;

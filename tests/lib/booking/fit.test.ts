@@ -1,6 +1,8 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
-import { assessFit, findClashes } from '#lib/booking/fit';
+import { assess } from '#lib/booking/assessment';
+import { fitOf } from '#lib/booking/fit';
+import { byStart } from '#lib/booking/route';
 import { pointOf } from '#lib/places/point';
 import { rideKm, rideMinutes } from '#lib/places/ride';
 import { MINUTE, timeAt } from '#lib/time/vietnam-time';
@@ -23,10 +25,23 @@ function slot(fromMinute, length, { customerId = 'a', point = here } = {}) {
 const calendar = (slots, fields) => ({
   nurseId: 'nurse',
   availableDays: [0, 1, 2, 3, 4, 5, 6],
+  availableHours: null,
+  active: true,
+  districts: ['770'],
+  skills: [],
   leave: [],
-  slots,
+  blockedAt: [],
+  slots: slots.toSorted(byStart),
   ...fields,
 });
+const assessFit = (slots, nurse) =>
+  fitOf(
+    'nurse',
+    assess(nurse, [{ customerId: 'a', need: { district: '770', skills: [] }, slots }]),
+  );
+const HOURS = 60;
+/** 19:00 to 07:00, from that many days after Tuesday. */
+const night = (day) => slot((11 + 24 * day) * HOURS, 12 * HOURS);
 
 test('a ride is the straight line × 1.35 at 20 km/h, plus 5 minutes', () => {
   expect(rideKm(here, there)).toBeCloseTo(6.75);
@@ -59,6 +74,57 @@ test('leave and a weekday that she does not work are days off', () => {
   expect(reasons({ leave: [{ firstDay: '2027-01-06', lastDay: '2027-01-06' }] })).toEqual([]);
 });
 
+test('a night shift is judged by both of its days, and one that ends at midnight by one', () => {
+  const wednesdayOff = [
+    { availableDays: [2] },
+    { leave: [{ firstDay: '2027-01-06', lastDay: '2027-01-06' }] },
+  ];
+  for (const fields of wednesdayOff) {
+    expect(assessFit([night(0)], calendar([], fields)).daysOff).toMatchObject([
+      { day: '2027-01-06' },
+    ]);
+    expect(assessFit([slot(14 * HOURS, 2 * HOURS)], calendar([], fields)).daysOff).toEqual([]);
+  }
+});
+
+test.each([
+  ['08:00', '09:00', slot(0, 60), true],
+  ['08:01', '17:00', slot(0, 60), false],
+  ['07:00', '08:59', slot(0, 60), false],
+  ['18:00', '07:00', night(0), true],
+  ['18:00', '06:00', night(0), false],
+  ['18:00', '09:00', slot(0, 60), true],
+  ['07:00', '22:00', night(0), false],
+])('hours from %s until %s', (from, until, wanted, fits) => {
+  const hers = calendar([], { availableHours: { from, until } });
+  expect(assessFit([wanted], hers).outsideHours).toHaveLength(fits ? 0 : 1);
+});
+
+test('twelve hours’ rest follow a shift of eight, whichever of the two is booked last', () => {
+  const reasons = (wanted, held) =>
+    assessFit([wanted], calendar([held])).unrested.map(({ reason }) => reason);
+  const [shift, shorter] = [slot(0, 8 * HOURS), slot(0, 8 * HOURS - 1)];
+  const [early, rested] = [slot(20 * HOURS - 1, 45), slot(20 * HOURS, 45)];
+
+  expect([reasons(early, shift), reasons(shift, early)]).toEqual([
+    ['short_break'],
+    ['short_break'],
+  ]);
+  expect([reasons(rested, shift), reasons(early, shorter)]).toEqual([[], []]);
+  expect(reasons(slot(-60, 45), shift)).toEqual([]);
+});
+
+test('the seventh long shift in a row warns, also where it joins two runs', () => {
+  const warned = (wanted, held) =>
+    assessFit(wanted.map(night), calendar(held.map(night))).unrested.map(
+      ({ sessionId }) => sessionId,
+    );
+
+  expect(warned([0, 1, 2, 3, 4, 5, 6], [])).toEqual([night(6).sessionId]);
+  expect(warned([3], [0, 1, 2, 4, 5, 6])).toEqual([night(3).sessionId]);
+  expect(warned([0, 1, 2, 3, 4, 5, 7], [])).toEqual([]);
+});
+
 test('there is a clash exactly when a wanted minute would be taken twice', () => {
   const slots = fc.array(
     fc
@@ -76,7 +142,7 @@ test('there is a clash exactly when a wanted minute would be taken twice', () =>
       const twice =
         new Set(minutes).size < minutes.length ||
         minutesOf(held).some((minute) => minutes.includes(minute));
-      expect(findClashes(wanted, calendar(held)).length > 0).toBe(twice);
+      expect(assessFit(wanted, calendar(held)).clashes.length > 0).toBe(twice);
     }),
     { numRuns: 500 },
   );

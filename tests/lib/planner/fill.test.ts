@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
+import { cover } from '#lib/planner/cover';
 import { fill } from '#lib/planner/fill';
 import { addedKm, brokenRules } from '#tests/support/plan-checker';
 import {
@@ -78,6 +79,9 @@ test.each([
   ['no_nurse_in_district', { districts: ['760'] }],
   ['no_nurse_in_district', { active: false }],
   ['no_nurse_with_skills', { skills: ['elderly_care'] }],
+  ['nurses_blocked', { blockedAt: ['Hoa'] }],
+  ['nurses_off', { availableHours: { from: '12:00', until: '18:00' } }],
+  ['nurses_busy', { slots: [session('A', 0, '19:00', { minutes: 720 })] }],
   ['nurses_off', { leave: daysOff(1) }],
   ['nurses_off', { availableDays: [1] }],
   ['nurses_busy', { slots: [session('A', 1, '08:00', { point: north(1) })] }],
@@ -100,4 +104,41 @@ test('one home needs no ride between its visits, but they may not overlap', () =
     demand('Hoa', [], '', { slots: [session('Hoa', 0, '09:00'), session('Hoa', 0, clock)] });
   expect(proposed([at('10:00')], [nurse('Lan')])).toEqual(['Hoa ×2: Lan']);
   expect(proposed([at('09:30')], [nurse('Lan')])).toEqual(['Hoa ×2: visits_overlap']);
+});
+
+const nights = (name, first, count) =>
+  demand(name, [], '', {
+    slots: Array.from({ length: count }, (_, day) =>
+      session(name, first + day, '19:00', { minutes: 720 }),
+    ),
+  });
+
+test('seven nights in a row go to no one nurse, and Cover shares them out', () => {
+  const [demands, nurses] = [[nights('Hoa', 0, 14)], [nurse('Lan'), nurse('Mai')]];
+  const covered = cover(demands, nurses, unhurried);
+
+  expect(proposed(demands, nurses)).toEqual(['Hoa ×14: shifts_need_two']);
+  expect(nurseOfSession(covered).size).toBe(14);
+  expect(brokenRules({ demands, nurses }, nurseOfSession(covered))).toEqual([]);
+});
+
+test('short runs of nights never add up to seven, and cover as many as trying every plan does', () => {
+  const run = fc.tuple(fc.nat(9), fc.integer({ min: 1, max: 4 }));
+  fc.assert(
+    fc.property(fc.array(run, { minLength: 4, maxLength: 6 }), (runs) => {
+      const demands = runs.map(([first, count], index) => nights(`family ${index}`, first, count));
+      const nurses = [nurse('Lan'), nurse('Mai', { slots: nights('booked', -2, 2).slots })];
+      const most = ([job, ...rest], placed) => {
+        if (brokenRules({ demands, nurses }, nurseOfSession({ placed })).length > 0) return 0;
+        if (!job) return nurseOfSession({ placed }).size;
+        const ways = nurses.map(({ nurseId }) => most(rest, [...placed, { job, nurseId }]));
+        return Math.max(most(rest, placed), ...ways);
+      };
+      const nurseOf = nurseOfSession(fill(demands, nurses, unhurried));
+
+      expect(brokenRules({ demands, nurses }, nurseOf)).toEqual([]);
+      expect(nurseOf.size).toBe(most(demands, []));
+    }),
+    { numRuns: 15 },
+  );
 });

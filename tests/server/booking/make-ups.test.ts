@@ -63,3 +63,35 @@ test('a waived make-up stays waived through later changes, with its reason on re
     'Đã hoàn tiền',
   );
 });
+
+test.each([
+  ['done', { motherNotes: 'Mẹ ổn' }, ['completed']],
+  ['a wasted trip', { missedReason: 'Vắng nhà' }, ['scheduled']],
+])(
+  'a held report that a cancelled make-up was %s leaves one make-up',
+  async (_, body, statuses) => {
+    const world = await companyWithCustomer([newSession('09:00')]);
+    const { coordinator, nurse, clock, apply, sessionsNow } = world;
+    const [missed] = world.sessions;
+    const makeUp = (time) =>
+      apply({
+        visits: [{ kind: 'add', ...newSession(time), nurseId: nurse.id, makeUpFor: missed.id }],
+      });
+    clock.set(missed.startAt);
+    await nurse.call('missSession', { params: missed, body: { missedReason: 'Vắng nhà' } });
+    await makeUp('2027-01-06 09:00');
+    const [, first] = await sessionsNow();
+    await coordinator.call('cancelSession', { params: first });
+    await makeUp('2027-01-08 09:00');
+    clock.set(first.startAt);
+    await nurse.call('holdReport', { params: first, body });
+
+    const { items } = await coordinator.call('listAttention');
+    const { heldReportId: id } = items.find(({ kind }) => kind === 'held_report');
+    await coordinator.call('acceptHeldReport', { params: { id }, body: {} });
+    const makeUps = (await sessionsNow()).filter(
+      (row) => row.makeUpFor && row.status !== 'cancelled',
+    );
+    expect(makeUps.map(({ status }) => status)).toEqual(statuses);
+  },
+);

@@ -65,3 +65,32 @@ test('a nurse from another district is a warning, and an unknown one a refusal',
   });
   expect(body.errors).toEqual([{ field: 'nurseId', code: 'unknown_nurse' }]);
 });
+
+test('an overdue reassignment, a bath before the birth, a wrong year and a night into a closure warn', async () => {
+  const world = await companyWithCustomer([newSession('05:00')]);
+  const { coordinator, customer, sessions, preview } = world;
+  const mai = await world.addNurse();
+  expect(findings(await preview({ visits: [update(sessions[0], { nurseId: mai.id })] }))).toEqual([
+    { past: true },
+  ]);
+
+  await coordinator.call('updateCustomer', {
+    params: customer,
+    body: { babyBirthDate: '2027-01-20' },
+  });
+  await coordinator.call('addClosure', {
+    body: { name: 'Tết', firstDay: '2027-02-05', lastDay: '2027-02-10' },
+  });
+  const wanted = [
+    newSession('2027-01-19 09:00'),
+    newSession('2027-01-20 09:00'),
+    newSession('2027-02-04 19:00', { durationMin: 720 }),
+    newSession('2028-01-20 09:00'),
+  ].map((session) => ({ kind: 'add', ...session }));
+  expect(findings(await preview({ visits: wanted }))).toEqual([
+    { beforeBirth: true },
+    {},
+    { closure: 'Tết' },
+    { farAhead: true },
+  ]);
+});

@@ -12,10 +12,12 @@ const NURSE_LINK = /^(?:\w*[nN]urseId|userId|uploaderId|actorId|claimedBy|subjec
 
 const notExported = {
   keptVisits: 'two ids',
+  misfits: 'an id and a code',
   photos: 'the files are exported, by the ids on their records',
 };
 const notErasedWithCustomer = {
   keptVisits: 'two ids',
+  misfits: 'an id and a code',
   offers: 'ids, times and a status',
   packages: 'a service, times and counts',
 };

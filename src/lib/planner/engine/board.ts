@@ -17,6 +17,8 @@ export interface Piece<Task, Worker> {
   readonly weight: number;
   readonly mark: number;
   readonly lanes: Lane<Task, Worker>[];
+  /** The problem's `crowding` applies to it. */
+  readonly crowds: boolean;
   /** By the other piece's index, worked out when first needed. */
   readonly conflicts: Uint8Array;
   lane: Lane<Task, Worker> | null;
@@ -54,6 +56,7 @@ export class Board<Task, Worker> {
         weight: problem.weightOf(task),
         mark: newMark(random),
         lanes,
+        crowds: problem.crowding?.appliesTo(task) ?? false,
         conflicts: new Uint8Array(all.length),
         lane: null,
         price: problem.weightOf(task),
@@ -71,11 +74,27 @@ export class Board<Task, Worker> {
   }
 
   fits(piece: Piece<Task, Worker>, lane: Lane<Task, Worker>): boolean {
-    return !lane.pieces.some((other) => this.conflict(piece, other));
+    if (lane.pieces.some((other) => this.conflict(piece, other))) return false;
+    return !piece.crowds || this.crowdedOut(piece, lane.worker, lane.pieces).length === 0;
   }
 
   blockers(piece: Piece<Task, Worker>, lane: Lane<Task, Worker>): Piece<Task, Worker>[] {
-    return lane.pieces.filter((other) => this.conflict(piece, other));
+    const conflicting = lane.pieces.filter((other) => this.conflict(piece, other));
+    if (!piece.crowds) return conflicting;
+    const rest = lane.pieces.filter((other) => !conflicting.includes(other));
+    return [...conflicting, ...this.crowdedOut(piece, lane.worker, rest)];
+  }
+
+  crowdedOut(
+    piece: Piece<Task, Worker>,
+    worker: Worker,
+    others: readonly Piece<Task, Worker>[],
+  ): Piece<Task, Worker>[] {
+    const crowd = others.filter((other) => other.crowds && other !== piece);
+    if (crowd.length === 0) return crowd;
+    const tasks = crowd.map((other) => other.task);
+    const out = this.problem.crowding?.crowdedOut(piece.task, worker, tasks) ?? [];
+    return crowd.filter((other) => out.includes(other.task));
   }
 
   /** What the piece adds to the lane's cost, whether or not it is there now. */

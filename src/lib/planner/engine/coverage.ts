@@ -59,6 +59,10 @@ function bid<Task, Worker>(
       if (board.conflict(piece, other)) price += other.price;
       if (price >= lowestPrice) break;
     }
+    if (piece.crowds && price < lowestPrice) {
+      for (const other of board.blockers(piece, lane))
+        if (!board.conflict(piece, other)) price += other.price;
+    }
     if (price < lowestPrice) [cheapest, lowestPrice] = [lane, price];
   }
   if (!cheapest) return;

@@ -23,5 +23,12 @@ export function exchangeFor<Task, Worker>(
       chain.push(other);
     }
   }
+  const isCrowded = (piece: Piece<Task, Worker>): boolean => {
+    const lane = opposite(piece);
+    const staying = lane.pieces.filter((other) => !chain.includes(other));
+    const arriving = chain.filter((other) => other.lane === piece.lane);
+    return board.crowdedOut(piece, lane.worker, [...staying, ...arriving]).length > 0;
+  };
+  if (chain.some((piece) => piece.crowds && isCrowded(piece))) return null;
   return chain.map((piece) => [piece, opposite(piece)]);
 }

@@ -6,6 +6,12 @@ export interface Problem<Task, Worker> {
   candidatesOf(task: Task): readonly Worker[];
   /** Whether no worker can have both. */
   conflict(a: Task, b: Task): boolean;
+  /** A limit that only several tasks together can pass, such as on shifts in a row. */
+  crowding?: {
+    appliesTo(task: Task): boolean;
+    /** Those of `others`, which conflict with nothing, that the worker must give up for the task. */
+    crowdedOut(task: Task, worker: Worker, others: readonly Task[]): Task[];
+  };
   /** What the task adds to the cost of a worker who also has `others`, in any order. */
   addedCost(task: Task, worker: Worker, others: readonly Task[]): number;
 }

@@ -1,12 +1,17 @@
-import type { Fit } from '#types/booking/fit';
-import { assessFit } from '#lib/booking/fit';
-import { type Change, isCancelled, isReassigned, type Move, planMoves } from '#lib/booking/moves';
+import { assess, type Finding } from '#lib/booking/assessment';
+import { bookingsOf, vacating } from '#lib/booking/bookings';
+import { fitOf } from '#lib/booking/fit';
+import { type Change, isReassigned, type Move, type Planned, planMoves } from '#lib/booking/moves';
 import { distinct, groupBy } from '#lib/core/collections';
 import type { Work } from '../core/context';
 import { newId } from '../core/ids';
 import { found, invalid, Refusal } from '../core/refusal';
-import { loadCalendars, slotOf, spanAround } from '../sessions/calendars';
+import { toProfile } from '../nurses/profiles';
+import { loadCalendars, selectBlocksAt } from '../sessions/calendars';
 import type { Schedule } from '../sessions/schedule';
+
+/** By the id of the nurse whom they concern. */
+export type Findings = Map<string, Finding[]>;
 
 export function movesOf(schedule: Schedule, changes: readonly Change[]): Move[] {
   for (const change of changes) {
@@ -35,38 +40,80 @@ function refuseIfUnassignable(
   }
 }
 
-/** How the moves suit their nurses, all taken together, so that two visits may swap times. */
-async function assessMoves({ db }: Work, schedule: Schedule, moves: readonly Move[]): Promise<Fit> {
-  const wanted = moves
-    .filter((move) => !isCancelled(move) && move.after.nurseId !== null)
-    .map((move) => move.after);
-  if (wanted.length === 0) return { clashes: [], tightRides: [], daysOff: [] };
-
-  const wantedByNurse = groupBy(wanted, (session) => session.nurseId);
-  const nurses = [...schedule.nurses.values()].filter((nurse) => wantedByNurse.has(nurse.userId));
-  const vacated = new Set(moves.map((move) => move.after.id));
-  const fits = [...(await loadCalendars(db, nurses, spanAround(wanted))).values()].map((calendar) =>
-    assessFit(
-      (wantedByNurse.get(calendar.nurseId) ?? []).map((session) =>
-        slotOf(session, found(schedule.customers.get(session.customerId))),
-      ),
-      { ...calendar, slots: calendar.slots.filter((slot) => !vacated.has(slot.sessionId)) },
-    ),
-  );
-  return {
-    clashes: fits.flatMap((fit) => fit.clashes),
-    tightRides: fits.flatMap((fit) => fit.tightRides),
-    daysOff: fits.flatMap((fit) => fit.daysOff),
-  };
+async function refuseIfMainNurseBlocked({ db }: Work, changes: readonly Change[]): Promise<void> {
+  const named = changes.filter((change) => change.kind === 'main_nurse');
+  if (named.length === 0) return;
+  const blocks = await selectBlocksAt(db, named).execute();
+  const isNamed = (block: (typeof blocks)[number]): boolean =>
+    named.some((main) => main.customerId === block.customerId && main.nurseId === block.nurseId);
+  if (blocks.some(isNamed)) throw new Refusal('blocked');
 }
 
-/** What `book` would do with these changes, and how it would fit. It writes nothing. */
+/** How sessions would suit their nurses, all taken together, so that two may swap times. */
+async function assessSessions(
+  { db }: Work,
+  schedule: Schedule,
+  sessions: readonly Planned[],
+): Promise<Findings> {
+  const wanted = sessions.filter(({ status, nurseId }) => status !== 'cancelled' && nurseId);
+  if (wanted.length === 0) return new Map();
+  const bookings = new Map(
+    [...groupBy(wanted, (session) => found(session.nurseId))].map(([nurseId, hers]) => [
+      nurseId,
+      bookingsOf(hers, (id) => found(schedule.customers.get(id))),
+    ]),
+  );
+  const nurses = [...bookings.keys()].map((id) => toProfile(found(schedule.nurses.get(id))));
+  const calendars = await loadCalendars(db, nurses, [...bookings.values()].flat());
+  const vacated = new Set(sessions.map(({ id }) => id));
+  return new Map(
+    [...calendars].map(([nurseId, calendar]) => [
+      nurseId,
+      [...assess(vacating(calendar, vacated), found(bookings.get(nurseId)))],
+    ]),
+  );
+}
+
+/** What `book` would do with these changes, and what speaks against it. It writes nothing. */
 export async function previewBooking(
   work: Work,
   schedule: Schedule,
   changes: readonly Change[],
-): Promise<{ moves: Move[]; fit: Fit }> {
+): Promise<{ moves: Move[]; findings: Findings }> {
   const moves = movesOf(schedule, changes);
   refuseIfUnassignable(schedule, changes, moves);
-  return { moves, fit: await assessMoves(work, schedule, moves) };
+  await refuseIfMainNurseBlocked(work, changes);
+  const sessions = moves.map((move) => move.after);
+  return { moves, findings: await assessSessions(work, schedule, sessions) };
+}
+
+export function refuseIfForbidden(findings: Findings): void {
+  if ([...findings.values()].flat().some(({ code }) => code === 'blocked'))
+    throw new Refusal('blocked');
+  const clashes = [...findings].flatMap(([nurseId, hers]) => fitOf(nurseId, hers).clashes);
+  if (clashes.length > 0) throw new Refusal('overlap', { clashes });
+}
+
+/**
+ * For a result that the office credits to someone other than the session's own nurse. She may have
+ * left since, but must have been free to do it then. A wasted trip takes up none of her time.
+ */
+export async function refuseIfNotCreditable(
+  work: Work,
+  schedule: Schedule,
+  session: Planned & { nurseId: string },
+): Promise<void> {
+  const nurse = schedule.nurses.get(session.nurseId);
+  const present = await work.db
+    .selectFrom('users')
+    .select('id')
+    .where('id', '=', session.nurseId)
+    .where('removedAt', 'is', null)
+    .executeTakeFirst();
+  if (!nurse || !present) throw invalid('nurseId', 'unknown_nurse');
+  if (!nurse.active && (nurse.deactivatedAt ?? 0) <= session.startAt)
+    throw invalid('nurseId', 'inactive_nurse');
+  const hers = found((await assessSessions(work, schedule, [session])).get(nurse.userId));
+  const binding = hers.filter(({ code }) => code !== 'overlap' || session.status !== 'missed');
+  refuseIfForbidden(new Map([[nurse.userId, binding]]));
 }

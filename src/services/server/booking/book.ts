@@ -1,17 +1,18 @@
-import type { Fit } from '#types/booking/fit';
 import type { Notice } from '#types/push/notice';
+import { gainsOf, mainNurseAfterBooking } from '#lib/booking/main-nurse';
 import { type Change, isCancelled, isReassigned, type Move } from '#lib/booking/moves';
 import { groupBy } from '#lib/core/collections';
 import { isOnOffer } from '#lib/offers/matching';
 import type { Work } from '../core/context';
 import { record } from '../core/history';
 import { notify } from '../core/notices';
-import { found, Refusal } from '../core/refusal';
+import { found } from '../core/refusal';
+import type { CustomerRow } from '../database/tables/customers';
 import { followWithOffer } from '../offers/lifecycle';
 import { type Patterns, savePackages } from '../packages/write';
 import type { Schedule, ScheduledSession } from '../sessions/schedule';
 import { saveSessions, settleCustomer } from '../sessions/settle';
-import { movesOf, previewBooking } from './assess';
+import { type Findings, movesOf, previewBooking, refuseIfForbidden } from './assess';
 import { historyOf, noticesOf } from './news';
 
 interface Options {
@@ -27,7 +28,7 @@ interface Options {
 
 /**
  * The one way to book. Claims, assignments, moves, cancellations, imports and accepted plans all
- * come through here, with a schedule from `lockSchedule`. It refuses any overlap, then writes the
+ * come through here, with a schedule from `lockSchedule`. It refuses an overlap or a block, then writes the
  * packages, the sessions, their customers' status and offers, the history and the nurses' pushes.
  */
 export async function book(
@@ -35,11 +36,11 @@ export async function book(
   schedule: Schedule,
   changes: readonly Change[],
   { reason, patterns = new Map(), alreadyDone = false, holdPushes = false }: Options = {},
-): Promise<{ moves: Move[]; fit: Fit; notices: Notice[] }> {
-  const { moves, fit } = alreadyDone
-    ? { moves: movesOf(schedule, changes), fit: { clashes: [], tightRides: [], daysOff: [] } }
+): Promise<{ moves: Move[]; notices: Notice[] }> {
+  const { moves, findings } = alreadyDone
+    ? { moves: movesOf(schedule, changes), findings: new Map() as Findings }
     : await previewBooking(work, schedule, changes);
-  if (fit.clashes.length > 0) throw new Refusal('overlap', { clashes: fit.clashes });
+  refuseIfForbidden(findings);
 
   await savePackages(
     work,
@@ -73,7 +74,7 @@ export async function book(
     await settleCustomer(work, customer, hers.sessions, {
       nurseId: mainNurses.has(id)
         ? mainNurses.get(id)
-        : (customer.nurseId ?? (alreadyDone ? null : firstNurseIn(hers.moves))),
+        : await mainNurseOf(work, schedule, customer, alreadyDone ? [] : hers.moves, hers.sessions),
       reopen: !alreadyDone && hers.moves.some((move) => !move.before),
     });
   }
@@ -81,13 +82,27 @@ export async function book(
   await record(work, ...historyOf(moves, reason));
   const notices = noticesOf(moves.filter(isNews), work.now);
   if (!holdPushes) await notify(work, ...notices);
-  return { moves, fit, notices };
+  return { moves, notices };
 }
 
-function firstNurseIn(moves: readonly Move[]): string | null {
-  return (
-    moves.find((move) => isReassigned(move) && move.after.nurseId !== null)?.after.nurseId ?? null
-  );
+async function mainNurseOf(
+  { db }: Work,
+  schedule: Schedule,
+  { nurseId }: CustomerRow,
+  moves: readonly Move[],
+  sessions: readonly ScheduledSession[],
+): Promise<string | null> {
+  if (gainsOf(moves).length === 0) return nurseId;
+  if (!nurseId) return mainNurseAfterBooking(null, moves, sessions);
+  // A main nurse with no session left there is not among those that were locked.
+  const { active } =
+    schedule.nurses.get(nurseId) ??
+    (await db
+      .selectFrom('nurses')
+      .select('active')
+      .where('userId', '=', nurseId)
+      .executeTakeFirstOrThrow());
+  return mainNurseAfterBooking({ id: nurseId, active: active === 1 }, moves, sessions);
 }
 
 /** With `changedAt`, the row says what changed, for the nurse's screen. */

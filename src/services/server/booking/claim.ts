@@ -5,6 +5,7 @@ import { toProfile } from '../nurses/profiles';
 import { closeOffer } from '../offers/lifecycle';
 import { readOffer } from '../offers/read';
 import { lockOffer } from '../offers/write';
+import { selectBlocksAt } from '../sessions/calendars';
 import { book } from './book';
 
 export const claimOffer = command('claimOffer', {
@@ -15,7 +16,11 @@ export const claimOffer = command('claimOffer', {
 
     const nurse = toProfile(found(schedule.nurses.get(nurseId)));
     const sessions = schedule.sessions.filter((session) => isOnOffer(session, context.now));
-    const matches = mismatches(nurse, needOf(customer, sessions)).length === 0;
+    const blocks = selectBlocksAt(context.db, [offer]).where('nurseId', '=', nurseId);
+    // A blocked nurse gets the answer of one who does not match, which tells her nothing.
+    const matches =
+      mismatches(nurse, needOf(customer, sessions)).length === 0 &&
+      !(await blocks.executeTakeFirst());
     if (matches && offer.status === 'claimed') throw new Refusal('taken');
     if (!matches || offer.status !== 'open' || sessions.length === 0)
       throw new Refusal('not_found');

@@ -21,6 +21,15 @@ export const assignCustomer = command('assignCustomer', {
   answer: readCustomer,
 });
 
+export const setMainNurse = command('setMainNurse', {
+  async run(context, { params: { id }, body: { nurseId } }) {
+    const schedule = await lockSchedule(context, { customerIds: [id], nurseIds: [nurseId] });
+    await book(context, schedule, [{ kind: 'main_nurse', customerId: id, nurseId }]);
+    return id;
+  },
+  answer: readCustomer,
+});
+
 export const cancelCustomer = command('cancelCustomer', {
   async run(context, { params: { id } }) {
     const schedule = await lockSchedule(context, { customerIds: [id] });

@@ -1,41 +1,34 @@
 import { checkSessions } from '#lib/booking/checks';
 import { found } from '../core/refusal';
 import { useCase } from '../core/use-case';
-import type { Db } from '../database/database';
-import { toProfile } from '../nurses/profiles';
+import { loadClosures } from '../leave/closures';
 import { readSchedule } from '../sessions/schedule';
 import { previewBooking } from './assess';
 import { bookingOf, scopeOf } from './request';
 
-async function customerNamesOf(db: Db, sessionIds: string[]): Promise<Map<string, string>> {
-  const rows = await db
-    .selectFrom('sessions')
-    .innerJoin('customers', 'customers.id', 'sessions.customerId')
-    .select(['sessions.id', 'motherName'])
-    .where('sessions.id', 'in', sessionIds)
-    .execute();
-  return new Map(rows.map((row) => [row.id, row.motherName]));
-}
-
 export const previewChange = useCase('previewChange', async (context, { params: { id }, body }) => {
   const { db, now } = context;
   const schedule = await readSchedule(context, scopeOf(id, body));
-  const { moves, fit } = await previewBooking(
-    context,
-    schedule,
-    bookingOf(schedule, id, body).changes,
+  const trial = await previewBooking(context, schedule, bookingOf(schedule, id, body).changes);
+  const findings = [...trial.findings.values()].flat();
+  const clashingIds = findings.flatMap((finding) =>
+    finding.code === 'overlap' ? finding.other.customerId : [],
   );
-  const clashingIds = fit.clashes.map((clash) => clash.otherSessionId);
+  const clashing = await db
+    .selectFrom('customers')
+    .select(['id', 'motherName'])
+    .where('id', 'in', clashingIds)
+    .execute();
+  const names = new Map(clashing.map((customer) => [customer.id, customer.motherName]));
   return {
     checks: checkSessions(body.visits, {
-      moves,
-      fit,
+      moves: trial.moves,
+      findings,
       now,
-      customer: found(schedule.customers.get(id)),
+      babyBirthDate: found(schedule.customers.get(id)).babyBirthDate,
       sessions: schedule.sessions,
-      nurses: [...schedule.nurses.values()].map(toProfile),
-      closures: await db.selectFrom('closures').selectAll().execute(),
-      customerNames: await customerNamesOf(db, clashingIds),
+      closures: await loadClosures(db, ''),
+      customerNameOf: (customerId) => found(names.get(customerId)),
     }),
   };
 });

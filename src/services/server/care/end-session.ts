@@ -1,4 +1,5 @@
 import type { Outcome } from '#types/care/outcome';
+import { mainNurseAfterEnding } from '#lib/booking/main-nurse';
 import { isOnOffer } from '#lib/offers/matching';
 import type { Work } from '../core/context';
 import { found } from '../core/refusal';
@@ -53,7 +54,10 @@ export async function endSession(
   await saveSessions(work, schedule, []);
   const sessions = schedule.sessions.filter(({ customerId }) => customerId === customer.id);
   await followWithOffer(work, customer, sessions, wasOnOffer);
-  await settleCustomer(work, customer, sessions);
+  const isMain = nurseId !== null && nurseId === customer.nurseId;
+  await settleCustomer(work, customer, sessions, {
+    nurseId: isMain ? mainNurseAfterEnding(nurseId, sessions) : undefined,
+  });
   const time = work.actor?.id === nurseId ? endedAt : work.now;
   await noteTap(work, `session_${status}`, session, time, reason);
   return ended;

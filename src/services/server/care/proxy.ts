@@ -1,5 +1,6 @@
 import { outcomeErrors } from '#lib/care/outcome';
 import { proxyRefusal, proxyTimes } from '#lib/care/proxy-outcome';
+import { refuseIfNotCreditable } from '../booking/assess';
 import { hasChangedSince } from '../booking/request';
 import { found, invalid, Refusal, refuseIfInvalid } from '../core/refusal';
 import { command } from '../core/use-case';
@@ -21,7 +22,8 @@ export const recordSession = command('recordSession', {
     if (customer.erasedAt !== null) throw new Refusal('wrong_status');
 
     const nurseId = body.nurseId ?? session.nurseId;
-    if (nurseId && !schedule.nurses.has(nurseId)) throw invalid('nurseId', 'unknown_nurse');
+    if (nurseId && nurseId !== session.nurseId)
+      await refuseIfNotCreditable(context, schedule, { ...session, nurseId, status });
     const { startedAt, endedAt } = proxyTimes(session, context.now);
     if (status === 'missed') {
       const ending = { status, nurseId, endedAt, reason, missedReason: reason };

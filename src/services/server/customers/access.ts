@@ -8,7 +8,7 @@ type Viewing = Pick<Context, 'actor' | 'now'>;
 /**
  * Whether the actor may see the row of `customers` that a query is at. Coordinators see all. A
  * nurse sees the families whose main nurse she is, and a substitute sees one while she has an
- * unfinished session there or finished one in the last days.
+ * unfinished session there or, unless she is blocked there, finished one in the last days.
  */
 export function maySeeCustomer({ actor, now }: Viewing): Expression<SqlBool> {
   if (actor.role === 'coordinator') return sql`(1 = 1)`;
@@ -19,7 +19,12 @@ export function maySeeCustomer({ actor, now }: Viewing): Expression<SqlBool> {
   return sql`(customers."nurseId" = ${actor.id} or (
     select 1 from sessions hers
     where hers."customerId" = customers.id and hers."nurseId" || '' = ${actor.id}
-      and ((hers."endedAt" is null and hers.status <> 'cancelled') or hers."endedAt" > ${since})
+      and ((hers."endedAt" is null and hers.status <> 'cancelled') or (
+        hers."endedAt" > ${since} and (
+          select 1 from blocks
+          where blocks."customerId" = customers.id and blocks."nurseId" = ${actor.id}
+        ) is null
+      ))
     limit 1
   ) is not null)`;
 }

@@ -22,6 +22,7 @@ import {
   sessionIn,
 } from '../sessions/schedule';
 import { saveSessions } from '../sessions/settle';
+import { reinstateMakeUp } from './make-up';
 import { acceptObservation } from './observations';
 import { passPhotoToSession } from './photo';
 import { readHeldReport } from './read';
@@ -133,7 +134,11 @@ async function acceptOutcome(
   const { slot, ...times } = timesFor(report, planned, held.heldAt);
   const completed = report.status === 'completed';
   const wasOnPlan = placement === 'replace' && named.status !== 'cancelled';
-  const session = await (placement === 'replace'
+  const missedId = named.status === 'cancelled' && named.makeUpFor;
+  const replaces = missedId
+    ? completed && (await reinstateMakeUp(context, schedule, named, missedId))
+    : placement === 'replace';
+  const session = await (replaces
     ? replacePlan(context, schedule, reported, slot)
     : addExtraSession(context, schedule, reported, slot, completed));
 

@@ -13,7 +13,11 @@ async function setActive(work: Work, nurseId: string, active: boolean): Promise<
   await refuseIfErased(work, nurseId);
   await work.db
     .updateTable('nurses')
-    .set({ active: toFlag(active), version: nurse.version + 1 })
+    .set({
+      active: toFlag(active),
+      deactivatedAt: active ? null : work.now,
+      version: nurse.version + 1,
+    })
     .where('userId', '=', nurseId)
     .execute();
   await record(work, {

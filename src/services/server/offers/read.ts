@@ -1,8 +1,9 @@
 import type { SelectQueryBuilder } from 'kysely';
-import type { Fit } from '#types/booking/fit';
 import type { NurseProfile } from '#types/nurses/nurse';
 import type { Offer } from '#types/offers/offer';
-import { assessFit } from '#lib/booking/fit';
+import { assess } from '#lib/booking/assessment';
+import { bookingsOf, vacating } from '#lib/booking/bookings';
+import { fitOf } from '#lib/booking/fit';
 import { groupBy } from '#lib/core/collections';
 import { isOnOffer, mismatches, needOf } from '#lib/offers/matching';
 import { isUnfinished } from '#lib/sessions/status';
@@ -11,13 +12,13 @@ import type { Context, Work } from '../core/context';
 import { paginate } from '../core/paging';
 import { found } from '../core/refusal';
 import { useCase } from '../core/use-case';
-import { toJson } from '../database/columns';
 import type { Db } from '../database/database';
 import type { Tables } from '../database/tables';
 import type { CustomerRow } from '../database/tables/customers';
 import type { OfferRow, SessionRow } from '../database/tables/sessions';
 import { readProfile } from '../nurses/profiles';
-import { loadCalendars, slotOf, spanAround } from '../sessions/calendars';
+import { loadCalendars } from '../sessions/calendars';
+import { audiencesOf } from './audience';
 
 const placeAndNeed = ['service', 'offerNote', 'district', 'ward', 'lat', 'lng'] as const;
 const sessionColumns = [
@@ -82,26 +83,27 @@ async function present(
   offers: OfferWithSessions[],
   nurse: NurseProfile | null,
 ): Promise<Offer[]> {
-  const sessions = offers.flatMap((offer) => offer.sessions);
-  if (!nurse || sessions.length === 0) return offers.map((offer) => toOffer(offer, null));
+  if (!nurse) {
+    const needs = offers.map((offer) => ({ ...offer, need: needOf(offer, offer.sessions) }));
+    const audiences = await audiencesOf(db, needs);
+    return offers.map((offer, index) => ({
+      ...toOffer(offer),
+      audience: audiences[index]?.length ?? 0,
+    }));
+  }
+  const bookings = offers.map((offer) => bookingsOf(offer.sessions, () => offer));
+  if (bookings.flat().length === 0) return offers.map(toOffer);
 
-  const row = { userId: nurse.userId, availableDays: toJson(nurse.availableDays) };
-  const calendar = found((await loadCalendars(db, [row], spanAround(sessions))).get(nurse.userId));
-  return offers.map((offer) => {
+  const calendar = found((await loadCalendars(db, [nurse], bookings.flat())).get(nurse.userId));
+  return offers.map((offer, index) => {
     const offered = new Set(offer.sessions.map((session) => session.id));
-    const slots = calendar.slots.filter((slot) => !offered.has(slot.sessionId));
-    return toOffer(
-      offer,
-      assessFit(
-        offer.sessions.map((session) => slotOf(session, offer)),
-        { ...calendar, slots },
-      ),
-    );
+    const findings = assess(vacating(calendar, offered), bookings[index] ?? []);
+    return { ...toOffer(offer), fit: fitOf(nurse.userId, findings) };
   });
 }
 
 /** Field by field, so that nothing private can slip into an offer. */
-function toOffer(offer: OfferWithSessions, fit: Fit | null): Offer {
+function toOffer(offer: OfferWithSessions): Offer {
   return {
     id: offer.id,
     customerId: offer.customerId,
@@ -116,7 +118,8 @@ function toOffer(offer: OfferWithSessions, fit: Fit | null): Offer {
       startAt: toIso(startAt),
       durationMin: (endAt - startAt) / MINUTE,
     })),
-    fit,
+    fit: null,
+    audience: null,
     createdAt: toIso(offer.createdAt),
     version: offer.version,
   };
@@ -138,8 +141,17 @@ export async function readOffer(context: Context, id: string): Promise<Offer> {
 export const listOffers = useCase('listOffers', async (context, { query }) => {
   const nurse = await askingNurse(context);
   let open = selectOffers(context.db).where('offers.status', '=', 'open');
-  if (nurse)
-    open = open.where('district', 'in', nurse.districts).where('service', 'in', nurse.skills);
+  if (query.customerId) open = open.where('customerId', '=', query.customerId);
+  if (nurse) {
+    const blocked = context.db
+      .selectFrom('blocks')
+      .select('blocks.customerId')
+      .where('blocks.nurseId', '=', nurse.userId);
+    open = open
+      .where('district', 'in', nurse.districts)
+      .where('service', 'in', nurse.skills)
+      .where('customerId', 'not in', blocked);
+  }
 
   const newestFirst = {
     by: 'offers.createdAt',

@@ -1,17 +1,19 @@
+import type { Obstacle } from '#types/booking/obstacle';
 import type { InputOf } from '#types/contract/operation';
+import { assess, refusesBooking, slotsOf } from '#lib/booking/assessment';
 import type { Change } from '#lib/booking/moves';
+import type { Stop } from '#lib/booking/route';
 import { distinct, groupBy } from '#lib/core/collections';
 import { isOnOffer } from '#lib/offers/matching';
-import { refusesBooking } from '#lib/planner/choice';
-import { type Nurse, toJob } from '#lib/planner/staff';
-import { obstaclesOf } from '#lib/planner/suggest';
+import type { Nurse, RosterEntry } from '#lib/planner/staff';
 import { book } from '../booking/book';
 import type { Work } from '../core/context';
 import { found, invalid, Refusal } from '../core/refusal';
 import { command, type Contract } from '../core/use-case';
 import { lockSchedule, type Schedule } from '../sessions/schedule';
 import { listNurses, spansToLoad, withCalendars } from './nurses';
-import { type Case, caseOf, stampOf } from './rows';
+import { type Case, caseOf } from './rows';
+import { stampOf, stillHolds } from './stamp';
 
 type Accepted = InputOf<Contract['acceptPlan']>['body']['assignments'][number];
 
@@ -25,8 +27,7 @@ export const acceptPlan = command('acceptPlan', {
       nurseIds: assignments.map((row) => row.nurseId),
     });
     const rows = rowsIn(schedule, assignments, context.now);
-    const staleIds = await findStale(context, rows);
-    if (staleIds.length > 0) throw new Refusal('stale', { staleIds });
+    await refuseIfOutdated(context, rows);
 
     const reassignments = rows.flatMap(({ sessions, nurseId }) =>
       sessions.map(({ id }): Change => ({ kind: 'update', sessionId: id, nurseId })),
@@ -53,27 +54,47 @@ function rowsIn(schedule: Schedule, assignments: readonly Accepted[], now: numbe
   return rows;
 }
 
-async function findStale({ db }: Work, rows: readonly Row[]): Promise<string[]> {
-  const slots = rows.flatMap((row) => row.demand.slots);
-  const listed = await listNurses(db, slots, distinct(rows.map((row) => row.nurseId)));
+async function refuseIfOutdated({ db }: Work, rows: readonly Row[]): Promise<void> {
+  const demands = rows.map((row) => row.demand);
+  const slots = demands.flatMap((demand) => demand.slots);
+  const rowsOf = groupBy(rows, (row) => row.nurseId);
+  const absentIds = distinct(rows.flatMap((row) => row.sessions.map(({ nurseId }) => nurseId)));
+  const roster = await listNurses(db, demands, [...rowsOf.keys(), ...absentIds]);
+  const absent = roster.filter(({ nurseId }) => absentIds.includes(nurseId));
+  const chosen = roster.filter(({ nurseId }) => rowsOf.has(nurseId));
   const vacated = slots.map((slot) => slot.sessionId);
-  const nurses = await withCalendars(db, listed, spansToLoad(slots), vacated);
-  const byId = new Map(nurses.map((nurse) => [nurse.nurseId, nurse]));
-  const stale = rows.filter(
-    (row) => hasChanged(row) || noLongerFits(row, found(byId.get(row.nurseId))),
-  );
-  return distinct(stale.map((row) => row.customerId));
+  const nurses = await withCalendars(db, chosen, spansToLoad(slots), vacated);
+
+  const unseen = nurses.flatMap((nurse) => unseenIn(found(rowsOf.get(nurse.nurseId)), nurse));
+  const stale = new Set(unseen.map(({ row }) => row));
+  const outdated = rows.filter((row) => stale.has(row) || hasChanged(row, absent));
+  if (outdated.length === 0) return;
+  throw new Refusal(unseen.some(({ code }) => code === 'blocked') ? 'blocked' : 'stale', {
+    staleIds: distinct(outdated.map((row) => row.customerId)),
+  });
 }
 
-function hasChanged({ customer, sessions, sessionIds, stamp }: Row): boolean {
+function hasChanged(row: Row, absent: readonly RosterEntry[]): boolean {
+  const { customer, sessions, sessionIds, stamp } = row;
   if (sessions.length < (sessionIds?.length ?? 1)) return true;
-  return stamp !== undefined && stamp !== stampOf(customer, sessions);
+  return stamp !== undefined && !stillHolds(stamp, stampOf(customer, sessions, absent));
 }
 
-function noLongerFits({ demand, obstacles: seen }: Row, nurse: Nurse): boolean {
-  return obstaclesOf(nurse, toJob(demand)).some(
-    ({ code }) => refusesBooking(code) || (seen && !seen.includes(code)),
+/** What refuses one nurse's rows, taken together, or was not among their warnings. */
+function unseenIn(rows: readonly Row[], nurse: Nurse): { row: Row; code: Obstacle }[] {
+  const rowOf = new Map<Stop, Row>(
+    rows.flatMap((row) => row.demand.slots.map((slot) => [slot, row])),
   );
+  const demands = rows.map((row) => row.demand);
+  return [...assess(nurse, demands)].flatMap((finding) => {
+    const { code } = finding;
+    const [slot] = slotsOf(finding);
+    const row = slot && rowOf.get(slot);
+    // Two rows that overlap each other are not out of date: `book` refuses them as an overlap.
+    if (!row || (finding.code === 'overlap' && rowOf.has(finding.other))) return [];
+    const isUnseen = row.obstacles && !row.obstacles.includes(code);
+    return refusesBooking(code) || isUnseen ? { row, code } : [];
+  });
 }
 
 /** The substitute with the most visits follows the leaving nurse as a family's main nurse. */

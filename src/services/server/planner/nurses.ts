@@ -1,45 +1,44 @@
+import type { Booking } from '#lib/booking/assessment';
+import type { Stop } from '#lib/booking/route';
 import { groupBy } from '#lib/core/collections';
-import { busyStretches, type Stop } from '#lib/planner/route';
+import { busyStretches } from '#lib/planner/route';
 import { type Nurse, type RosterEntry, toNurse } from '#lib/planner/staff';
-import { dayOf, type Span } from '#lib/time/vietnam-time';
+import type { Span } from '#lib/time/vietnam-time';
 import { fromJson } from '../database/columns';
 import type { Db } from '../database/database';
+import { executeTogether } from '../database/together';
+import { selectBlocksAt, selectLeaveAround, toRoster } from '../sessions/calendars';
 import { LONGEST_SESSION } from '../sessions/conditions';
 import { loadStops } from './stops';
 
-const columns = ['userId', 'fullName', 'active', 'districts', 'skills', 'availableDays'] as const;
-
-/** Everyone, or those named, by given name, with the leave that could touch these visits. */
+/** Everyone, or those named, by given name, with the leave and blocks that bear on these bookings. */
 export async function listNurses(
   db: Db,
-  slots: readonly Stop[],
+  bookings: readonly Booking[],
   nurseIds?: readonly string[],
 ): Promise<RosterEntry[]> {
-  const everyone = db.selectFrom('nurses').select(columns).orderBy('sortName').orderBy('userId');
-  const rows = await (nurseIds ? everyone.where('userId', 'in', nurseIds) : everyone).execute();
-  const leaveOf = groupBy(await leaveAround(db, slots), (days) => days.nurseId);
-  return rows.map((row) => ({
-    nurseId: row.userId,
+  const everyone = db
+    .selectFrom('nurses')
+    .select(['userId', 'fullName', 'active', 'districts', 'skills'])
+    .select(['availableDays', 'availableHours'])
+    .orderBy('sortName')
+    .orderBy('userId');
+  const [rows, leave, blocks] = await executeTogether(
+    db,
+    nurseIds ? everyone.where('userId', 'in', nurseIds) : everyone,
+    selectLeaveAround(db, bookings),
+    selectBlocksAt(db, bookings),
+  );
+  const nurses = rows.map((row) => ({
+    userId: row.userId,
     fullName: row.fullName,
     active: row.active === 1,
     districts: fromJson(row.districts),
     skills: fromJson(row.skills),
     availableDays: fromJson(row.availableDays),
-    leave: leaveOf.get(row.userId) ?? [],
+    availableHours: row.availableHours ? fromJson(row.availableHours) : null,
   }));
-}
-
-async function leaveAround(
-  db: Db,
-  slots: readonly Stop[],
-): Promise<{ nurseId: string; firstDay: string; lastDay: string }[]> {
-  if (slots.length === 0) return [];
-  const firstStart = slots.reduce((first, slot) => Math.min(first, slot.start), Infinity);
-  return db
-    .selectFrom('leave')
-    .select(['nurseId', 'firstDay', 'lastDay'])
-    .where('lastDay', '>=', dayOf(firstStart))
-    .execute();
+  return toRoster(nurses, leave, blocks);
 }
 
 /** Far enough apart that loading around two of them never finds one session twice. */

@@ -1,15 +1,14 @@
 import type { PlanRow } from '#types/planner/plan';
+import type { Availability } from '#lib/booking/assessment';
 import type { Planned } from '#lib/booking/moves';
 import { distinct, groupBy } from '#lib/core/collections';
 import { pointOf } from '#lib/places/point';
 import { demandOf } from '#lib/planner/demand';
 import type { Demand } from '#lib/planner/staff';
 import { MINUTE, toIso } from '#lib/time/vietnam-time';
-import { digest } from '../core/secrets';
 import type { CustomerRow } from '../database/tables/customers';
 import type { Schedule } from '../sessions/schedule';
-
-const STAMP_LENGTH = 12;
+import { stampOf } from './stamp';
 
 /** A family that needs a nurse, with the records behind it. */
 export interface Case {
@@ -36,17 +35,12 @@ export function casesIn(schedule: Schedule, needsNurse: (session: Planned) => bo
     .filter(({ sessions }) => sessions.length > 0);
 }
 
-/** Everything about a row that its proposal rested on, the nurse's own calendar aside. */
-export function stampOf(customer: CustomerRow, sessions: readonly Planned[]): string {
-  const facts = sessions.map(({ id, nurseId, service, startAt, endAt }) =>
-    [id, nurseId, service, startAt, endAt].join(),
-  );
-  const { lat, lng } = pointOf(customer);
-  return digest([lat, lng, customer.district, ...facts.sort()].join()).slice(0, STAMP_LENGTH);
-}
-
 /** The whole case, or only its `part`. */
-export function toPlanRow({ customer, demand, sessions }: Case, part = demand): PlanRow {
+export function toPlanRow(
+  { customer, demand, sessions }: Case,
+  absent: readonly Availability[],
+  part = demand,
+): PlanRow {
   const ids = new Set(part.slots.map((slot) => slot.sessionId));
   const chosen = sessions.filter((session) => ids.has(session.id));
   const { lat, lng } = pointOf(customer);
@@ -61,6 +55,6 @@ export function toPlanRow({ customer, demand, sessions }: Case, part = demand): 
       startAt: toIso(startAt),
       durationMin: (endAt - startAt) / MINUTE,
     })),
-    stamp: stampOf(customer, chosen),
+    stamp: stampOf(customer, chosen, absent),
   };
 }

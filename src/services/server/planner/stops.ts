@@ -1,10 +1,9 @@
 import { sql } from 'kysely';
+import type { Stop } from '#lib/booking/route';
 import { pointOf } from '#lib/places/point';
-import type { Stop } from '#lib/planner/route';
 import { busyStatuses } from '#lib/sessions/status';
 import type { Span } from '#lib/time/vietnam-time';
 import type { Db } from '../database/database';
-import { RIDE_MARGIN } from '../sessions/calendars';
 import { LONGEST_SESSION } from '../sessions/conditions';
 
 export interface RouteScope {
@@ -36,15 +35,14 @@ export async function findBusy(db: Db, scope: RouteScope): Promise<Set<string | 
 }
 
 /**
- * Where the nurses have to be in and around the span. Hundreds of calendars are read at once, so
+ * Where the nurses have to be during the span. Hundreds of calendars are read at once, so
  * a row holds all of one nurse's visits to one family: a row a visit takes three times as long.
  */
 export async function loadStops(
   db: Db,
   scope: RouteScope,
 ): Promise<{ nurseId: string | null; stops: Stop[] }[]> {
-  const span = { start: scope.span.start - RIDE_MARGIN, end: scope.span.end + RIDE_MARGIN };
-  const sessions = sessionsIn(db, { ...scope, span })
+  const sessions = sessionsIn(db, scope)
     .select(['nurseId', 'customerId'])
     .select(sql<string>`string_agg('[' || "startAt" || ',' || "endAt" || ']', ',')`.as('times'))
     .groupBy(['nurseId', 'customerId']);

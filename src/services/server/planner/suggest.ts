@@ -1,8 +1,9 @@
 import type { InputOf } from '#types/contract/operation';
 import type { NewSession } from '#types/sessions/session';
 import { districts } from '#shared/places/districts';
+import type { SessionToStaff } from '#lib/booking/bookings';
 import { mismatches } from '#lib/offers/matching';
-import { demandOf, type PlacedCustomer, type SessionToStaff } from '#lib/planner/demand';
+import { demandOf, type PlacedCustomer } from '#lib/planner/demand';
 import {
   type Demand,
   type Job,
@@ -27,7 +28,7 @@ export const suggestNurses = useCase('suggestNurses', async (context, { body }) 
   const { db } = context;
   const { demand, vacated = [] } = await demandIn(context, body);
   const job = toJob(demand);
-  const roster = await listNurses(db, job.slots, body.nurseId ? [body.nurseId] : undefined);
+  const roster = await listNurses(db, [job], body.nurseId ? [body.nurseId] : undefined);
   const nurses = body.nurseId
     ? await withCalendars(db, roster, spansToLoad(job.slots), vacated)
     : await withCalendarsThatMatter(db, roster, job, vacated);
@@ -56,9 +57,10 @@ async function demandIn(
   work: Work,
   { customerId, customer, sessionIds, sessions }: Question,
 ): Promise<{ demand: Demand; vacated?: string[] }> {
-  const unsaved = sessions?.map(toBriefSession);
-  if (!customerId && !sessionIds)
-    return { demand: demandOf(toPlacedCustomer(customer), unsaved ?? [], []) };
+  if (!customerId && !sessionIds) {
+    const placed = toPlacedCustomer(customer);
+    return { demand: demandOf(placed, toStaff(placed, sessions ?? []), []) };
+  }
 
   const schedule = await readSchedule(work, {
     customerIds: customerId ? [customerId] : [],
@@ -66,6 +68,7 @@ async function demandIn(
   });
   if (schedule.customers.size > 1) throw invalid('sessionIds', 'invalid');
   const placed = found([...schedule.customers.values()][0]);
+  const unsaved = sessions && toStaff(placed, sessions);
   const scheduled = unsaved
     ? []
     : schedule.sessions.filter((session) => session.status === 'scheduled');
@@ -76,9 +79,11 @@ async function demandIn(
   return { demand: demandOf(placed, unsaved ?? saved, others), vacated: [...vacated] };
 }
 
-function toBriefSession(session: NewSession, index: number): SessionToStaff {
-  const { start, end } = spanOf(session);
-  return { id: `new ${index}`, service: session.service, startAt: start, endAt: end };
+function toStaff({ id: customerId }: PlacedCustomer, sessions: NewSession[]): SessionToStaff[] {
+  return sessions.map((session, index) => {
+    const { start, end } = spanOf(session);
+    return { id: `new ${index}`, customerId, service: session.service, startAt: start, endAt: end };
+  });
 }
 
 function toPlacedCustomer(customer: Question['customer']): PlacedCustomer {

@@ -71,6 +71,7 @@ export const eraseFamily = command('eraseFamily', {
       id,
       sessions.map((session) => session.id),
     );
+    await db.deleteFrom('blocks').where('customerId', '=', id).execute();
     await blankHistoryOf(context, id);
     await record(context, { action: 'customer_erased', subjectId: id });
     return id;

@@ -1,5 +1,6 @@
 import { Customer } from '#types/customers/customer';
 import { dayOf, toIso } from '#lib/time/vietnam-time';
+import { selectBlocks, toBlock } from '../booking/blocks';
 import type { Context } from '../core/context';
 import { record } from '../core/history';
 import { Download, useCase } from '../core/use-case';
@@ -52,6 +53,7 @@ async function recordsOf(
     .execute();
   const records = {
     customer: Customer.parse(customer),
+    blocks: (await selectBlocks(db, id).execute()).map(toBlock),
     packages: packages.map(toPackage),
     sessions: sessions.map(toSession),
     alerts: alerts.map(({ sessionId, level, findings, raisedAt, acknowledgementNote }) => ({

@@ -1,8 +1,8 @@
 import type { Notice } from '#types/push/notice';
-import { mismatches, needOf } from '#lib/offers/matching';
+import { needOf } from '#lib/offers/matching';
 import type { News } from '#lib/push/announce';
 import type { Work } from '../core/context';
-import { fromJson } from '../database/columns';
+import { audiencesOf } from '../offers/audience';
 import { selectOffers, withSessions } from '../offers/read';
 
 export interface Audience {
@@ -36,19 +36,10 @@ async function offerAudience(work: Work, offerId: string): Promise<Audience | nu
   if (!offer || startAt === undefined) return null;
 
   const { service, district, sessions } = offer;
-  const need = needOf(offer, sessions);
-  const nurses = await work.db
-    .selectFrom('nurses')
-    .select(['userId', 'districts', 'skills'])
-    .where('active', '=', 1)
-    .execute();
-  const matching = nurses.filter(({ districts, skills }) => {
-    const nurse = { active: true, districts: fromJson(districts), skills: fromJson(skills) };
-    return mismatches(nurse, need).length === 0;
-  });
+  const [userIds = []] = await audiencesOf(work.db, [{ ...offer, need: needOf(offer, sessions) }]);
   return {
     news: { kind: 'offer', service, district, startAt, count: sessions.length },
-    userIds: matching.map((nurse) => nurse.userId),
+    userIds,
   };
 }
 

@@ -1,77 +1,101 @@
-import type { Calendar, Slot } from '#lib/booking/fit';
-import { groupBy } from '#lib/core/collections';
-import { type Place, pointOf } from '#lib/places/point';
+import type { SelectQueryBuilder } from 'kysely';
+import type { DayRange } from '#types/leave/leave';
+import type { NurseProfile } from '#types/nurses/nurse';
+import type { Booking, Calendar } from '#lib/booking/assessment';
+import { slotOf } from '#lib/booking/bookings';
+import { byStart, reachOf } from '#lib/booking/route';
+import { distinct, groupBy } from '#lib/core/collections';
+import type { RosterEntry } from '#lib/planner/staff';
 import { isBusy } from '#lib/sessions/status';
-import { dayOf, HOUR, type Span } from '#lib/time/vietnam-time';
-import { fromJson } from '../database/columns';
+import { dayOf, type Span } from '#lib/time/vietnam-time';
 import type { Db } from '../database/database';
-import type { NurseRow } from '../database/tables/nurses';
-import type { SessionRow } from '../database/tables/sessions';
+import type { Tables } from '../database/tables/index';
+import { executeTogether } from '../database/together';
 import { LONGEST_SESSION } from './conditions';
 
-/** Visits this close to the span can still make a ride tight. */
-export const RIDE_MARGIN = 6 * HOUR;
+export type Staff = Pick<
+  NurseProfile,
+  'userId' | 'fullName' | 'active' | 'districts' | 'skills' | 'availableDays' | 'availableHours'
+>;
+type Leave = DayRange & { nurseId: string };
+type Block = { nurseId: string; customerId: string };
 
-export function slotOf(
-  session: Pick<SessionRow, 'id' | 'customerId' | 'startAt' | 'endAt'>,
-  place: Place,
-): Slot {
-  const { id, customerId, startAt, endAt } = session;
-  return { sessionId: id, customerId, start: startAt, end: endAt, point: pointOf(place) };
-}
-
-/** From the first start to the last end. */
-export function spanAround(sessions: readonly { startAt: number; endAt: number }[]): Span {
-  return sessions.reduce(
-    ({ start, end }, session) => ({
-      start: Math.min(start, session.startAt),
-      end: Math.max(end, session.endAt),
-    }),
-    { start: Infinity, end: -Infinity },
+/** The time that bears on these bookings. With no session, none does. */
+function spanAround(bookings: readonly Booking[]): Span {
+  const [first = { start: 0, end: 0 }, ...rest] = bookings.flatMap(({ slots }) =>
+    slots.map(reachOf),
+  );
+  return rest.reduce(
+    (all, { start, end }) => ({ start: Math.min(all.start, start), end: Math.max(all.end, end) }),
+    first,
   );
 }
 
-/** What each nurse has in and around a span, by her id. */
-export async function loadCalendars(
+export function selectLeaveAround(
   db: Db,
-  nurses: readonly Pick<NurseRow, 'userId' | 'availableDays'>[],
-  span: Span,
-): Promise<Map<string, Calendar>> {
-  const nurseIds = nurses.map((nurse) => nurse.userId);
-  const sessions = await db
-    .selectFrom('sessions')
-    .innerJoin('customers', 'customers.id', 'sessions.customerId')
-    .select([
-      'sessions.id',
-      'customerId',
-      'sessions.nurseId',
-      'sessions.status',
-      'startAt',
-      'endAt',
-    ])
-    .select(['lat', 'lng', 'ward', 'district'])
-    .where('sessions.nurseId', 'in', nurseIds)
-    .where('startAt', '>', span.start - LONGEST_SESSION - RIDE_MARGIN)
-    .where('startAt', '<', span.end + RIDE_MARGIN)
-    .execute();
-  const leave = await db
+  bookings: readonly Booking[],
+): SelectQueryBuilder<Tables, 'leave', Leave> {
+  const { start, end } = spanAround(bookings);
+  return db
     .selectFrom('leave')
     .select(['nurseId', 'firstDay', 'lastDay'])
-    .where('nurseId', 'in', nurseIds)
-    .where('lastDay', '>=', dayOf(span.start))
-    .execute();
+    .where('lastDay', '>=', dayOf(start))
+    .where('firstDay', '<=', dayOf(end));
+}
 
-  const sessionsByNurse = groupBy(sessions.filter(isBusy), (session) => session.nurseId);
-  const leaveByNurse = groupBy(leave, (days) => days.nurseId);
+export function selectBlocksAt(
+  db: Db,
+  customers: readonly { customerId: string }[],
+): SelectQueryBuilder<Tables, 'blocks', Block> {
+  const customerIds = distinct(customers.map(({ customerId }) => customerId));
+  return db
+    .selectFrom('blocks')
+    .select(['nurseId', 'customerId'])
+    .where('customerId', 'in', customerIds);
+}
+
+export function toRoster(nurses: readonly Staff[], leave: Leave[], blocks: Block[]): RosterEntry[] {
+  const leaveOf = groupBy(leave, (days) => days.nurseId);
+  const blocksOf = groupBy(blocks, (block) => block.nurseId);
+  return nurses.map((nurse) => ({
+    nurseId: nurse.userId,
+    fullName: nurse.fullName,
+    active: nurse.active,
+    districts: nurse.districts,
+    skills: nurse.skills,
+    availableDays: nurse.availableDays,
+    availableHours: nurse.availableHours,
+    leave: leaveOf.get(nurse.userId) ?? [],
+    blockedAt: blocksOf.get(nurse.userId)?.map((block) => block.customerId) ?? [],
+  }));
+}
+
+/** All that `assess` needs to know of each nurse for these bookings, by her id. */
+export async function loadCalendars(
+  db: Db,
+  nurses: readonly Staff[],
+  bookings: readonly Booking[],
+): Promise<Map<string, Calendar>> {
+  const nurseIds = nurses.map((nurse) => nurse.userId);
+  const { start, end } = spanAround(bookings);
+  const [sessions, leave, blocks] = await executeTogether(
+    db,
+    db
+      .selectFrom('sessions')
+      .innerJoin('customers', 'customers.id', 'sessions.customerId')
+      .select(['sessions.id', 'customerId', 'sessions.nurseId', 'sessions.status'])
+      .select(['startAt', 'endAt', 'lat', 'lng', 'ward', 'district'])
+      .where('sessions.nurseId', 'in', nurseIds)
+      .where('startAt', '>', start - LONGEST_SESSION)
+      .where('startAt', '<', end),
+    selectLeaveAround(db, bookings).where('nurseId', 'in', nurseIds),
+    selectBlocksAt(db, bookings),
+  );
+  const sessionsOf = groupBy(sessions.filter(isBusy), (session) => session.nurseId);
   return new Map(
-    nurses.map(({ userId, availableDays }) => [
-      userId,
-      {
-        nurseId: userId,
-        availableDays: fromJson(availableDays),
-        leave: leaveByNurse.get(userId) ?? [],
-        slots: (sessionsByNurse.get(userId) ?? []).map((session) => slotOf(session, session)),
-      },
-    ]),
+    toRoster(nurses, leave, blocks).map((nurse) => {
+      const slots = (sessionsOf.get(nurse.nurseId) ?? []).map((row) => slotOf(row, row));
+      return [nurse.nurseId, { ...nurse, slots: slots.sort(byStart) }];
+    }),
   );
 }

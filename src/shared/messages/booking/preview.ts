@@ -3,7 +3,16 @@ import { defineMessages, plural } from '../define';
 export const warningMessages = defineMessages({
   vi: {
     clash: (name: string, span: string) => `Trùng giờ với ca ${span} của ${name}`,
+    blocked: 'Điều dưỡng này đã bị chặn ở khách này',
     past: 'Giờ này đã qua',
+    farAhead: 'Còn gần một năm hoặc hơn nữa: hãy kiểm tra lại năm',
+    beforeBirth: 'Trước ngày dự sinh của bé',
+    inactive: 'Điều dưỡng đã ngừng làm việc',
+    outsideHours: 'Ngoài giờ làm của điều dưỡng',
+    unrested: {
+      short_break: 'Điều dưỡng nghỉ chưa đủ 12 giờ sau ca dài',
+      seventh_shift: 'Điều dưỡng làm ca dài từ 7 ngày liền trở lên',
+    },
     closure: (name: string) => `Công ty nghỉ: ${name}`,
     leave: 'Điều dưỡng nghỉ ngày này',
     notAvailable: 'Điều dưỡng không làm vào thứ này',
@@ -14,7 +23,16 @@ export const warningMessages = defineMessages({
   },
   en: {
     clash: (name, span) => `Clashes with ${name}’s session at ${span}`,
+    blocked: 'This nurse is blocked at this customer',
     past: 'This time has passed',
+    farAhead: 'Nearly a year away, or more: check the year',
+    beforeBirth: 'Before the baby’s due date',
+    inactive: 'The nurse is no longer active',
+    outsideHours: 'Outside the nurse’s hours',
+    unrested: {
+      short_break: 'Less than 12 hours’ rest after a long shift',
+      seventh_shift: 'Seven or more long shifts in a row',
+    },
     closure: (name) => `The company is closed: ${name}`,
     leave: 'The nurse is on leave that day',
     notAvailable: 'The nurse does not work on that weekday',

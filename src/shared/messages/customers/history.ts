@@ -18,6 +18,8 @@ const viDeeds = {
   sessions_cancelled: (sessions) => `đã hủy ${sessions}`,
   main_nurse_changed: (_, nurse) =>
     nurse ? `đã đặt ${nurse} làm điều dưỡng chính` : 'đã gỡ điều dưỡng chính',
+  nurse_blocked: (_, nurse) => `đã chặn ${nurse} ở khách này`,
+  nurse_unblocked: (_, nurse) => `đã bỏ chặn ${nurse}`,
   offer_withdrawn: () => 'đã thu hồi ca đang đăng',
   offer_published: () => 'đã đăng ca',
   session_started: (sessions) => `đã bắt đầu ${sessions}`,
@@ -76,6 +78,8 @@ export const historyMessages = defineMessages({
       sessions_cancelled: (sessions) => `cancelled ${sessions}`,
       main_nurse_changed: (_, nurse) =>
         nurse ? `made ${nurse} the main nurse` : 'removed the main nurse',
+      nurse_blocked: (_, nurse) => `blocked ${nurse} at this customer`,
+      nurse_unblocked: (_, nurse) => `lifted the block on ${nurse}`,
       offer_withdrawn: () => 'withdrew the offer',
       offer_published: () => 'published the offer',
       session_started: (sessions) => `started ${sessions}`,

@@ -1,4 +1,5 @@
-import type { Familiarity, Obstacle } from '#types/planner/plan';
+import type { Obstacle } from '#types/booking/obstacle';
+import type { Familiarity } from '#types/planner/plan';
 import { defineMessages } from '../define';
 
 export const nursePickerMessages = defineMessages({
@@ -20,9 +21,12 @@ export const nursePickerMessages = defineMessages({
     } satisfies Record<Familiarity, string>,
     obstacles: {
       inactive: 'Đã ngừng làm việc',
+      blocked: 'Bị chặn ở khách này',
       overlap: 'Trùng giờ',
       leave: 'Đang nghỉ',
       not_available: 'Không nhận ca',
+      hours: 'Ngoài giờ làm',
+      rest: 'Chưa nghỉ đủ',
       ride: 'Không kịp di chuyển',
       skill: 'Chưa có kỹ năng này',
       district: 'Ngoài khu vực',
@@ -49,9 +53,12 @@ export const nursePickerMessages = defineMessages({
     familiarity: { main_nurse: 'Main nurse', visited: 'Knows the family', none: '' },
     obstacles: {
       inactive: 'No longer active',
+      blocked: 'Blocked at this customer',
       overlap: 'Clash on',
       leave: 'On leave',
       not_available: 'Does not work',
+      hours: 'Outside her hours on',
+      rest: 'Too little rest on',
       ride: 'No time to ride on',
       skill: 'Lacks the skill',
       district: 'Outside her districts',

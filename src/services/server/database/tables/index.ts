@@ -1,6 +1,7 @@
 import type { AccountTables } from './accounts';
 import type { AlertTables } from './alerts';
 import type { ApplicationTables } from './applications';
+import type { BookingTables } from './booking';
 import type { CompanyTables } from './company';
 import type { CustomerTables } from './customers';
 import type { HeldReportTables } from './held-reports';
@@ -16,6 +17,7 @@ export interface Tables
     AccountTables,
     AlertTables,
     ApplicationTables,
+    BookingTables,
     CompanyTables,
     CustomerTables,
     HeldReportTables,

@@ -1,4 +1,5 @@
 import type { Generated, Selectable } from 'kysely';
+import type { Hours } from '#types/nurses/nurse';
 import type { Kit, ServiceType } from '#types/sessions/service';
 import type { Flag, Json, Moment } from '../columns';
 
@@ -11,9 +12,12 @@ export interface NurseTables {
     districts: Json<string[]>;
     skills: Json<ServiceType[]>;
     availableDays: Json<number[]>;
+    availableHours: Json<Hours> | null;
     contractDate: string;
     kits: Json<Kit[]>;
     active: Generated<Flag>;
+    /** It counts only while she is inactive. */
+    deactivatedAt: Moment | null;
     confirmed: Flag;
     searchText: string;
     sortName: string;
