@@ -3,7 +3,7 @@
 import { execSync, spawnSync } from 'node:child_process';
 import { createHash } from 'node:crypto';
 import { existsSync, readdirSync, readFileSync, statSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { dirname, join } from 'node:path';
 import { findChromium, findPgBouncer, findPostgres } from './test-tools.js';
 
 const appSources = [
@@ -15,11 +15,17 @@ const appSources = [
 const serverSources = ['src/services/server', 'src/interfaces/http', 'src/interfaces/cli'];
 const commonSources = ['src/types', 'src/shared', 'src/lib', 'package-lock.json'];
 
-function run(purpose, command) {
+/** Native packages are compiled against this Node's own headers, and not another version's. */
+function headers() {
+  const prefix = dirname(dirname(process.execPath));
+  return existsSync(join(prefix, 'include/node/node.h')) ? { npm_config_nodedir: prefix } : {};
+}
+
+function run(purpose, command, extraEnv = {}) {
   console.log(`${purpose}: ${command}`);
   execSync(command, {
     stdio: 'inherit',
-    env: { ...process.env, NG_CLI_ANALYTICS: 'false', ENSURING: 'yes' },
+    env: { ...process.env, ...extraEnv, NG_CLI_ANALYTICS: 'false', ENSURING: 'yes' },
   });
 }
 
@@ -74,7 +80,7 @@ runIfChanged({
   output: 'node_modules',
 });
 if (!canLoadSqlite())
-  run(`Building SQLite for Node.js ${process.version}`, 'npm rebuild better-sqlite3');
+  run(`Building SQLite for Node.js ${process.version}`, 'npm rebuild better-sqlite3', headers());
 if (wanted.includes('test-tools')) installTestTools();
 if (wanted.includes('build')) {
   runIfChanged({

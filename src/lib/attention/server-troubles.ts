@@ -49,6 +49,10 @@ function judgeFault(trouble: ServerTrouble, { firstAt, code }: Fault): Judged {
   return { trouble, since: firstAt, code: code || null };
 }
 
+export function isBackupOverdue(lastAt: number | null, now: number): boolean {
+  return lastAt !== null && now - lastAt > BACKUP_OVERDUE_AFTER;
+}
+
 export function judgeBackup(job: JobState, fault: Fault | undefined, now: number): Judged | null {
   if (fault?.code === 'FOREIGN_BACKUPS') return judgeFault('backup_foreign', fault);
   if (fault)
@@ -57,7 +61,7 @@ export function judgeBackup(job: JobState, fault: Fault | undefined, now: number
       fault,
     );
   const { succeededAt, startedAt } = job;
-  if (succeededAt !== null && now - succeededAt > BACKUP_OVERDUE_AFTER)
+  if (succeededAt !== null && isBackupOverdue(succeededAt, now))
     return { trouble: 'backup_overdue', since: succeededAt, code: null };
   if (startedAt !== null && now - startedAt > BACKUP_STUCK_AFTER)
     return { trouble: 'job_stuck', since: startedAt, code: null };

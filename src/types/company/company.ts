@@ -64,5 +64,7 @@ export const BackupStatus = z.object({
   lastAt: z.nullable(Time),
   /** Set while the latest attempt is a failure. */
   failedAt: z.nullable(Time),
+  /** The last one is well over a day old. */
+  overdue: z.boolean(),
 });
 export type BackupStatus = z.infer<typeof BackupStatus>;

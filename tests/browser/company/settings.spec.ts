@@ -42,10 +42,10 @@ test('an applicant who calls about her password gets a code', async ({ company, 
   const { phone, id } = await company.addApplicant();
   const page = await open(company.coordinator, '/coordinator/settings', { screen: 'small' });
   await button(page, /Trợ giúp đăng nhập/).click();
-  await box(page, 'Số đăng nhập').fill('0999999999');
+  await box(page, 'Số đăng nhập hoặc số liên hệ').fill('0999999999');
   await button(page, 'Tìm tài khoản').click();
   await expect(topDialog(page)).toContainText('Không có tài khoản nào');
-  await box(page, 'Số đăng nhập').fill(phone);
+  await box(page, 'Số đăng nhập hoặc số liên hệ').fill(phone);
   await button(page, 'Tìm tài khoản').click();
   await button(page, /Cấp mã đăng nhập/).click();
   await button(page, 'Cấp mã đăng nhập').click();

@@ -126,5 +126,6 @@ test('of two processes one makes the daily backup, old ones go, and Settings sho
     keptDays: 2,
     lastAt: new Date(clock.now()).toISOString(),
     failedAt: null,
+    overdue: false,
   });
 });

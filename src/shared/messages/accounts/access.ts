@@ -38,8 +38,9 @@ export const accessMessages = defineMessages({
     seeHolder: 'Xem tài khoản đang dùng số này',
     lookUp: 'Trợ giúp đăng nhập',
     lookUpText: 'Tìm tài khoản theo số điện thoại, kể cả ứng viên',
+    eitherNumber: 'Số đăng nhập hoặc số liên hệ',
     find: 'Tìm tài khoản',
-    nobody: 'Không có tài khoản nào đăng nhập bằng số này.',
+    nobody: 'Không có tài khoản nào dùng số này.',
     code: 'Mã đăng nhập',
     codeText: (phone: string) =>
       `Trong ứng dụng, chọn Đăng nhập, rồi “Quên mật khẩu hoặc có mã đăng nhập”, và nhập mã này cùng số ${phone}.`,
@@ -80,8 +81,9 @@ export const accessMessages = defineMessages({
     seeHolder: 'See whose number it is',
     lookUp: 'Help someone sign in',
     lookUpText: 'Find any account by its phone number, applicants’ too',
+    eitherNumber: 'Sign-in or contact number',
     find: 'Find the account',
-    nobody: 'No account signs in with this number.',
+    nobody: 'No account has this number.',
     code: 'Sign-in code',
     codeText: (phone: string) =>
       `In the app, choose Sign in, then “Forgot password, or have a code”, and enter this code with the number ${phone}.`,

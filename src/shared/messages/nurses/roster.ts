@@ -40,6 +40,11 @@ export const rosterMessages = defineMessages({
       'Điều dưỡng sẽ mất quyền xem khách hàng ngay. Lịch sử làm việc được giữ nguyên.',
     deactivateHandover: (count: number) => `Sau đó bạn cần bàn giao ${count} ca sắp tới.`,
     reactivate: 'Cho làm việc lại',
+    rejected: (day: string) => `Hồ sơ bị từ chối ngày ${day}`,
+    reactivateQuestion: (name: string) => `Cho ${name} làm việc lại?`,
+    reactivateRejected: (reason: string) =>
+      `Hồ sơ của điều dưỡng này đã bị từ chối, với lý do: “${reason}”. Nếu làm việc lại, điều dưỡng sẽ nhận được khách và xem được thông tin của khách.`,
+    reactivateAnyway: 'Vẫn cho làm lại',
     reactivated: 'Điều dưỡng đã có thể làm việc lại',
   },
   en: {
@@ -82,6 +87,11 @@ export const rosterMessages = defineMessages({
     deactivateHandover: (count: number) =>
       `You will then need to hand over ${plural(count, 'session')}.`,
     reactivate: 'Reactivate',
+    rejected: (day) => `Application rejected on ${day}`,
+    reactivateQuestion: (name) => `Reactivate ${name}?`,
+    reactivateRejected: (reason) =>
+      `Her application was rejected, with the reason: “${reason}”. Once reactivated, she can take customers and see their details.`,
+    reactivateAnyway: 'Reactivate anyway',
     reactivated: 'She can work again',
   },
 });

@@ -25,7 +25,7 @@ import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { AccessPanel } from './access-panel';
 
-/** Finds who signs in with a number, whatever the person's role. */
+/** Finds who signs in with a number or is reached on it, whatever the person's role. */
 @Component({
   selector: 'app-look-up-dialog',
   imports: [
@@ -43,7 +43,7 @@ import { AccessPanel } from './access-panel';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-dialog [heading]="t().lookUp">
-      @if (holder(); as holder) {
+      @for (holder of holders(); track holder.id) {
         <ion-list>
           <ion-item>
             <app-disc slot="start" icon="person" />
@@ -56,10 +56,10 @@ import { AccessPanel } from './access-panel';
           </ion-item>
         </ion-list>
         <app-access-panel [accountId]="holder.id" />
-      } @else {
+      } @empty {
         <form [appForm]="finding">
-          <app-text-field kind="phone" [control]="form.controls.phone" [label]="t().number" />
-          @if (holder() === null) {
+          <app-text-field kind="phone" [control]="form.controls.phone" [label]="t().eitherNumber" />
+          @if (holders()) {
             <app-notice tone="grey">{{ t().nobody }}</app-notice>
           }
           <app-submit icon="search" [submission]="finding">{{ t().find }}</app-submit>
@@ -75,14 +75,14 @@ export class LookUpDialog implements OnInit {
   private readonly api = inject(Api);
   protected readonly t = injectMessages(accessMessages);
   protected readonly terms = injectMessages(termMessages);
-  protected readonly holder = signal<AccountAccess | null | undefined>(undefined);
+  protected readonly holders = signal<AccountAccess[] | undefined>(undefined);
 
   protected readonly form = inject(NonNullableFormBuilder).group({ phone: '' });
   protected readonly finding = injectSubmission({
     form: this.form,
     schema: findAccount.query,
     send: (query) => this.api.call(findAccount, { query }),
-    done: ({ items }) => this.holder.set(items[0] ?? null),
+    done: ({ items }) => this.holders.set(items),
   });
 
   ngOnInit(): void {

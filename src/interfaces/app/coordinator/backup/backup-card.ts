@@ -26,10 +26,10 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
         <app-notice tone="grey" [heading]="t().off" />
       } @else {
         <app-notice
-          [tone]="status.lastAt ? 'green' : 'amber'"
+          [tone]="status.lastAt && !status.overdue ? 'green' : 'amber'"
           [heading]="status.lastAt ? t().last(status.lastAt | dayTime) : t().none"
         >
-          {{ t().kept(status.keptDays) }}
+          {{ status.overdue ? t().overdue : t().kept(status.keptDays) }}
         </app-notice>
       }
     }

@@ -18,6 +18,11 @@
         t().toHandOverText
       }}</app-notice>
     }
+    @if (!nurse.active && nurse.rejection; as rejection) {
+      <app-notice tone="red" [heading]="t().rejected(rejection.at | day: 'date')">{{
+        rejection.reason
+      }}</app-notice>
+    }
     <app-nurse-erasure [nurse]="nurse" (erased)="navigation.back('/coordinator/nurses')" />
 
     <!-- An erased nurse has no phone, and nothing else left to show. -->
@@ -60,7 +65,7 @@
             <ion-button
               fill="outline"
               [attr.aria-busy]="switching.busy()"
-              (click)="switching.run(true)"
+              (click)="reactivate(nurse)"
             >
               {{ t().reactivate }}
             </ion-button>

@@ -3,6 +3,7 @@ import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { deactivateNurse, getNurse, reactivateNurse } from '#types/contract/nurses';
+import type { ResponseOf } from '#types/contract/operation';
 import { listHandover } from '#types/contract/sessions';
 import type { NurseProfile } from '#types/nurses/nurse';
 import { limits } from '#shared/limits';
@@ -21,6 +22,7 @@ import { Page } from '#interfaces/app/ui/page/page';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { injectAction } from '#interfaces/app/ui/saving/action';
+import { DayPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { AccessPanel } from '../accounts/access-panel';
 import { NurseErasure } from '../privacy/nurse-erasure';
@@ -34,6 +36,7 @@ const FIRST_SESSIONS = 5;
   imports: [
     AccessPanel,
     ComingSessions,
+    DayPipe,
     Icon,
     IonButton,
     IonRouterLink,
@@ -79,6 +82,19 @@ export class NursePage {
 
   protected showMoreSessions(): void {
     this.sessionsShown.update((count) => Math.min(count * FIRST_SESSIONS, limits.pageSize.max));
+  }
+
+  protected async reactivate({ fullName, rejection }: ResponseOf<typeof getNurse>): Promise<void> {
+    const t = this.t();
+    const agreed =
+      !rejection ||
+      (await this.confirm({
+        heading: t.reactivateQuestion(fullName),
+        text: t.reactivateRejected(rejection.reason),
+        confirm: t.reactivateAnyway,
+        danger: true,
+      }));
+    if (agreed) await this.switching.run(true);
   }
 
   protected async deactivate(nurse: NurseProfile, sessionCount: number): Promise<void> {
