@@ -76,7 +76,7 @@ test('the app opens while the server is silent, and the server learns her langua
   await expect(silent.getByRole('tab', { name: 'Lịch' })).toBeVisible();
 
   const page = await open(nurse, '/account');
-  await page.getByRole('radio', { name: 'English' }).check();
+  await page.getByRole('tab', { name: 'English' }).click();
   await expect.poll(async () => (await nurse.call('getMe')).language).toBe('en');
   await button(page, 'Back').click();
   await expect(page.getByRole('tab', { name: 'Schedule' })).toBeVisible();

@@ -121,6 +121,7 @@ test('a new account goes through all five steps to her first accepted offer', as
   await button(phone, 'Xác nhận').click();
   await phone.getByRole('tab', { name: 'Khách mới' }).click();
   await button(phone, 'Nhận khách').click();
+  await button(topDialog(phone), 'Nhận ca này').click();
   await expect(phone.getByText('Bạn đã nhận khách')).toBeVisible();
   expect(await company.coordinator.call('getCustomer', { params: customer })).toMatchObject({
     status: 'active',

@@ -3,7 +3,7 @@ import { addApplication } from '#tests/support/applications';
 import { fetchPhoto, jpeg, picture } from '#tests/support/photos';
 import { findChromium } from '../../../scripts/test-tools.js';
 import { chooseFile } from '../applications/steps';
-import { button } from '../support/controls';
+import { button, dialogs, topDialog } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
 // Chromium's own test camera.
@@ -90,7 +90,7 @@ test('the coordinator zooms into a degree and turns it', async ({ company, open 
   const { application } = await addApplication(company);
   const page = await open(company.coordinator, `/coordinator/applications/${application.id}`);
   await button(page, 'Xem lớn: Ảnh bằng cấp').click();
-  const degree = page.getByRole('dialog').getByRole('img');
+  const degree = topDialog(page).getByRole('img', { name: 'Ảnh bằng cấp' });
   const width = async () => (await degree.boundingBox()).width;
   const whole = await width();
   await expectAccessible(page);
@@ -100,5 +100,5 @@ test('the coordinator zooms into a degree and turns it', async ({ company, open 
   await button(page, 'Xoay ảnh').click();
   await expect(degree).toHaveCSS('rotate', '90deg');
   await page.keyboard.press('Escape');
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(dialogs(page)).toHaveCount(0);
 });

@@ -1,6 +1,7 @@
 import { addDays, HOUR } from '#lib/time/vietnam-time';
 import { newSession } from '#tests/support/company';
 import { at } from '#tests/support/server';
+import { dialogs, topDialog } from '../support/controls';
 import { fakePhone } from '../support/fake-phone';
 import { expect, expectAccessible, test } from '../support/fixtures';
 import { notice, switchPushOn } from './pushing';
@@ -140,7 +141,7 @@ test('a renewed token reaches the server, and signing out with no signal ends pu
 
   await page.route('**/api/**', (route) => route.abort());
   await page.getByRole('button', { name: 'Đăng xuất' }).click();
-  await page.getByRole('dialog').getByRole('button', { name: 'Đăng xuất' }).click();
+  await topDialog(page).getByRole('button', { name: 'Đăng xuất' }).click();
   await expect.poll(() => phone.reminders.size).toBe(0);
   await expect.poll(() => phone.pushToken).toMatch(/^after-/);
 });
@@ -163,9 +164,9 @@ test('on a phone the status bar follows the theme, a refused camera offers setti
 
   const back = () => page.evaluate(() => document.dispatchEvent(new Event('backbutton')));
   await page.getByRole('button', { name: 'Quận/huyện' }).click();
-  await expect(page.getByRole('dialog')).toBeVisible();
+  await expect(topDialog(page)).toBeVisible();
   await back();
-  await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(dialogs(page)).toHaveCount(0);
   await back();
   await expect(page.locator('app-form-page')).toHaveCount(0);
   await back();

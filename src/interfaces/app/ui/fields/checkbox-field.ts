@@ -3,6 +3,7 @@ import { IonCheckbox } from '@ionic/angular/ion-checkbox';
 import { Field } from './field';
 import { FieldNote } from './field-note';
 
+/** Ionic replaces `aria-describedby` with its own, so the note is given as a description. */
 @Component({
   selector: 'app-checkbox-field',
   imports: [FieldNote, IonCheckbox],
@@ -14,12 +15,12 @@ import { FieldNote } from './field-note';
       [checked]="value()"
       [disabled]="disabled()"
       [attr.aria-invalid]="!!error()"
-      [attr.aria-describedby]="noteId"
+      [attr.aria-description]="error() ?? hint()"
       (ionChange)="change($event.detail.checked)"
     >
       {{ label() }} <ng-content />
     </ion-checkbox>
-    <app-field-note [id]="noteId" [error]="error()" [hint]="hint()" />
+    <app-field-note [error]="error()" [hint]="hint()" />
   `,
 })
 export class CheckboxField extends Field<boolean> {}

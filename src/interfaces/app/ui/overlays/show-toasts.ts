@@ -15,6 +15,9 @@ export function showToasts(): void {
       cssClass: failed ? 'failed' : undefined,
       buttons: action ? [{ text: action.label, handler: () => void action.run() }] : [],
     });
+    // Ionic gives Escape and Android's Back to the last overlay with an index. A toast would keep
+    // them from the sheet beneath it.
+    toast.overlayIndex = 0;
     await toast.present();
     return toast;
   }
