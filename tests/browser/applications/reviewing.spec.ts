@@ -45,7 +45,7 @@ test('Contract without kit', async ({ company, open, setTime }) => {
   await expectAccessible(desk);
   expect((await applicant.call('getMe')).role).toBe('applicant');
 
-  await desk.getByRole('checkbox', { name: 'Bộ dụng cụ tắm bé' }).check();
+  await desk.getByRole('checkbox', { name: 'Bộ dụng cụ tắm bé' }).click();
   await button(desk, 'Lưu hợp đồng').click();
   await expect(desk.getByRole('link', { name: 'Xem hồ sơ điều dưỡng' })).toBeVisible();
   await setTime(at('07:01'));
@@ -112,7 +112,7 @@ test('a new account goes through all five steps to her first accepted offer', as
     await expect(currentStep(phone)).toContainText(step);
   }
   await button(desk, 'Ghi nhận hợp đồng').click();
-  await desk.getByRole('checkbox', { name: 'Bộ dụng cụ tắm bé' }).check();
+  await desk.getByRole('checkbox', { name: 'Bộ dụng cụ tắm bé' }).click();
   await button(desk, 'Lưu hợp đồng').click();
   await expect(currentStep(desk)).toContainText('Nhận ca và bắt đầu làm việc');
 

@@ -36,7 +36,7 @@ export async function fillForm(page, answers?) {
 
 export async function setVideoInterview(desk) {
   await button(desk, 'Hẹn phỏng vấn').click();
-  await desk.getByRole('radio', { name: 'Qua cuộc gọi video' }).check();
+  await desk.getByRole('radio', { name: 'Qua cuộc gọi video' }).click();
   await desk.getByLabel('Ngày', { exact: true }).fill('2027-01-08');
   await desk.getByLabel('Giờ', { exact: true }).fill('09:00');
   await desk.getByLabel('Đường dẫn cuộc gọi').fill('Mời bạn vào https://meet.example/hue.');

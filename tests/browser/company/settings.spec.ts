@@ -5,7 +5,7 @@ test('turning a province on offers its districts', async ({ company, open }) => 
   const page = await open(company.coordinator, '/coordinator/settings');
   await link(page, 'Sửa').click();
   await box(page, 'Điện thoại văn phòng').fill('1900 1234');
-  await checkbox(page, 'Hà Nội').check();
+  await checkbox(page, 'Hà Nội').click();
   await expectAccessible(page);
   await button(page, 'Lưu').click();
   await expect(page.getByText('TP. Hồ Chí Minh, Hà Nội')).toBeVisible();
@@ -23,7 +23,7 @@ test('coordinators are added and removed, all but the last', async ({ company, o
   async function remove(name) {
     await button(page, name).click();
     await button(page, 'Xóa điều phối viên').click();
-    await button(page.getByRole('dialog', { name: /^Xóa/ }), 'Xóa điều phối viên').click();
+    await button(page.getByRole('alertdialog'), 'Xóa điều phối viên').click();
   }
   await expectAccessible(page);
   await button(page, 'Thêm điều phối viên').click();

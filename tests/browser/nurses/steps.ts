@@ -7,7 +7,7 @@ export async function fillNurse(page, phone) {
   await page.getByRole('searchbox', { name: 'Tên quận, huyện hoặc phường' }).fill('ban co');
   await checkbox(page, /Quận 3/).click();
   await button(page, 'Xong (1)').click();
-  await checkbox(page, 'Tắm bé').check();
-  await checkbox(page, 'Chủ Nhật').uncheck();
-  await checkbox(page, 'Bộ dụng cụ tắm bé').check();
+  await checkbox(page, 'Tắm bé').click();
+  await checkbox(page, 'Chủ Nhật').click();
+  await checkbox(page, 'Bộ dụng cụ tắm bé').click();
 }
