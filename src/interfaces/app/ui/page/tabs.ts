@@ -10,11 +10,11 @@ import { Router } from '@angular/router';
 import { IonBadge } from '@ionic/angular/ion-badge';
 import { IonTabBar } from '@ionic/angular/ion-tab-bar';
 import { IonTabButton } from '@ionic/angular/ion-tab-button';
-import { IonTabs } from '@ionic/angular/ion-tabs';
 import { navigationMessages } from '#shared/messages/core/navigation';
 import { Icon } from '../parts/icon';
 import type { IconName } from '../parts/icons';
 import { injectMessages } from '../text/messages';
+import { IonTabs } from './ion-tabs';
 import { tabOf, TabStacks } from './tab-stacks';
 
 export interface Tab {
