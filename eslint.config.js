@@ -171,10 +171,13 @@ export default defineConfig(
     files: ['src/interfaces/app/**/*.html'],
     extends: [angular.configs.templateRecommended, angular.configs.templateAccessibility],
     rules: {
-      // These components supply their element's words.
-      '@angular-eslint/template/elements-content': [
+      'no-restricted-syntax': [
         'error',
-        { allowList: ['appCall', 'appDirections', 'appPickerBox', 'appRow'] },
+        {
+          selector:
+            'Element[name=/^(button|input|select|textarea|dialog|details|progress)$/]:not(:has(TextAttribute[value="file"]))',
+          message: 'Use Ionic’s component. LOOK.md lists them.',
+        },
       ],
     },
   },

@@ -7,8 +7,9 @@ export function describeDays(
   { firstDay, lastDay }: DayRange,
   language: Language,
   style?: DayStyle,
+  today?: string,
 ): string {
   return [...new Set([firstDay, lastDay])]
-    .map((day) => formatDay(day, language, style))
+    .map((day) => formatDay(day, language, style, today))
     .join(' – ');
 }

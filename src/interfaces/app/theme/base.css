@@ -60,17 +60,10 @@ a {
   color: var(--teal);
 }
 
-button,
-input,
-select,
-textarea {
+button {
   color: inherit;
-  font: inherit;
-}
-
-button,
-summary {
   cursor: pointer;
+  font: inherit;
 }
 
 hr {
@@ -157,25 +150,4 @@ ion-icon {
     animation: none !important;
     transition: none !important;
   }
-}
-
-:where(app-icon) {
-  display: inline-flex;
-  flex: none;
-  vertical-align: -0.25em;
-}
-
-.ionicon {
-  width: 1.25em;
-  height: 1.25em;
-  fill: currentColor;
-  stroke: currentColor;
-}
-
-.ionicon-fill-none {
-  fill: none;
-}
-
-.ionicon-stroke-width {
-  stroke-width: 36px;
 }

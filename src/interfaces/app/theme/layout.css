@@ -55,20 +55,6 @@
   min-width: 0;
 }
 
-.card {
-  padding: 16px;
-  border: 1px solid var(--line);
-  border-radius: var(--radius);
-  background: var(--surface);
-  color: var(--text);
-  text-decoration: none;
-}
-
-.card.featured {
-  border-color: var(--tone);
-  box-shadow: inset 0 0 0 1px var(--tone);
-}
-
 .panel {
   padding: 12px 16px;
   border-radius: var(--radius-sm);
@@ -85,44 +71,6 @@
 .facts dt {
   color: var(--muted);
   font-size: var(--text-sm);
-}
-
-details.card {
-  padding-block: 0;
-}
-
-details.card[open] {
-  padding-bottom: 16px;
-}
-
-details.card > summary {
-  display: flex;
-  align-items: center;
-  justify-content: space-between;
-  gap: 12px;
-  min-height: var(--main-target);
-  font-weight: 500;
-  list-style: none;
-}
-
-details.card > summary::-webkit-details-marker {
-  display: none;
-}
-
-details.card > summary::after {
-  flex: none;
-  width: 0.6em;
-  height: 0.6em;
-  margin: -0.3em 4px 0;
-  border: solid currentColor;
-  border-width: 0 2px 2px 0;
-  content: '';
-  rotate: 45deg;
-}
-
-details.card[open] > summary::after {
-  margin-top: 0.3em;
-  rotate: 225deg;
 }
 
 .table {

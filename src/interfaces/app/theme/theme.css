@@ -8,4 +8,3 @@
 @import './ionic/fields.css';
 @import './ionic/overlays.css';
 @import './layout.css';
-@import './legacy.css';

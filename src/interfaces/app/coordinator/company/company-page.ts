@@ -100,10 +100,7 @@ export class CompanyPage {
       this.toasts.show(this.actions().saved);
       await this.navigation.back('/coordinator/settings');
     },
-    explain: ({ code }) => {
-      if (code !== 'stale') return undefined;
-      void this.edited.catchUp();
-      return this.t().stale;
-    },
+    catchUp: () => this.edited.catchUp(),
+    explain: ({ code }) => (code === 'stale' ? this.t().stale : undefined),
   });
 }

@@ -86,6 +86,7 @@ export class NurseFormPage {
     draft: () => (this.id() ? this.edited.draftName(`nurse.${this.id()}`) : 'new-nurse'),
     send: (body, options) => this.send(body, options),
     done: (nurse) => this.finish(nurse),
+    catchUp: () => this.edited.catchUp(),
     explain: (problem) => this.explain(problem),
   });
 
@@ -108,8 +109,6 @@ export class NurseFormPage {
 
   private explain({ code }: Problem): string | undefined {
     if (code === 'duplicate') return this.access().taken;
-    if (code !== 'stale') return undefined;
-    void this.edited.catchUp();
-    return this.t().stale;
+    return code === 'stale' ? this.t().stale : undefined;
   }
 }

@@ -1,36 +1,40 @@
 import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { navigationMessages } from '#shared/messages/core/navigation';
 import { Account } from '#services/device/accounts/account';
 import { SignOutButton } from '#interfaces/app/ui/accounts/sign-out-button';
 import { Page } from '#interfaces/app/ui/page/page';
 import { Disc } from '#interfaces/app/ui/parts/disc';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { injectPlaces } from './places';
 
 @Component({
   selector: 'app-more-page',
-  imports: [Disc, Page, RouterLink, Row, SignOutButton],
+  imports: [Disc, IonItem, IonLabel, IonList, IonRouterLink, Page, RouterLink, SignOutButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page [heading]="t().more">
-      <a
-        appRow
-        class="card"
-        routerLink="/coordinator/account"
-        [heading]="me()?.name ?? ''"
-        [detail]="t().account"
+      <ion-list
+        ><ion-item routerLink="/coordinator/account" [detail]="true"
+          ><app-disc slot="start" [name]="me()?.name" /><ion-label
+            >{{ me()?.name }}
+            <p>{{ t().account }}</p></ion-label
+          ></ion-item
+        ></ion-list
       >
-        <app-disc start [name]="me()?.name" />
-      </a>
-      <div class="list">
+      <ion-list>
         @for (place of places().more; track place.path) {
-          <a appRow [routerLink]="place.path" [heading]="place.label">
-            <app-disc start [icon]="place.icon" />
-          </a>
+          <ion-item [routerLink]="place.path" [detail]="true"
+            ><app-disc slot="start" [icon]="place.icon" /><ion-label>{{
+              place.label
+            }}</ion-label></ion-item
+          >
         }
-      </div>
+      </ion-list>
       <app-sign-out />
     </app-page>
   `,

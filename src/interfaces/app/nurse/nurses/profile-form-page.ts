@@ -76,9 +76,6 @@ export class ProfileFormPage {
       this.toasts.show(this.actions().saved);
       await this.navigation.back('/nurse/profile');
     },
-    explain: ({ code }) => {
-      if (code === 'stale') void this.edited.catchUp();
-      return undefined;
-    },
+    catchUp: () => this.edited.catchUp(),
   });
 }

@@ -1,5 +1,9 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonItem } from '@ionic/angular/ion-item';
+import { IonLabel } from '@ionic/angular/ion-label';
+import { IonList } from '@ionic/angular/ion-list';
+import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { statusMessages } from '#shared/messages/applications/status';
 import { actionMessages } from '#shared/messages/core/actions';
 import { navigationMessages } from '#shared/messages/core/navigation';
@@ -9,33 +13,50 @@ import { CompanyStore } from '#services/device/company/company-store';
 import { SignOutButton } from '#interfaces/app/ui/accounts/sign-out-button';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { Page } from '#interfaces/app/ui/page/page';
-import { CallLink } from '#interfaces/app/ui/parts/call-link';
+import { CallButton } from '#interfaces/app/ui/parts/call-button';
 import { Disc } from '#interfaces/app/ui/parts/disc';
-import { Row } from '#interfaces/app/ui/parts/row';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 
 @Component({
   selector: 'app-inactive-page',
-  imports: [CallLink, Disc, EmptyState, Page, RouterLink, Row, SignOutButton],
+  imports: [
+    CallButton,
+    Disc,
+    EmptyState,
+    IonItem,
+    IonLabel,
+    IonList,
+    IonRouterLink,
+    Page,
+    RouterLink,
+    SignOutButton,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page [heading]="t().title">
       <app-empty icon="lock" tone="grey" [heading]="t().heading" [text]="t().text" />
-      <div class="list">
+      <ion-list>
         @if (hasApplication()) {
-          <a appRow routerLink="/applicant/status" [heading]="application().heading"
-            ><app-disc start icon="document"
-          /></a>
+          <ion-item routerLink="/applicant/status" [detail]="true"
+            ><app-disc slot="start" icon="document" /><ion-label>{{
+              application().heading
+            }}</ion-label></ion-item
+          >
         }
-        <a appRow routerLink="/nurse/sync" [heading]="t().unsent"
-          ><app-disc start icon="cloud-upload"
-        /></a>
-        <a appRow routerLink="/account" [heading]="names().account"
-          ><app-disc start icon="settings"
-        /></a>
-      </div>
+        <ion-item routerLink="/nurse/sync" [detail]="true"
+          ><app-disc slot="start" icon="cloud-upload" /><ion-label>{{
+            t().unsent
+          }}</ion-label></ion-item
+        ><ion-item routerLink="/account" [detail]="true"
+          ><app-disc slot="start" icon="settings" /><ion-label>{{
+            names().account
+          }}</ion-label></ion-item
+        ></ion-list
+      >
       <app-sign-out />
-      <a footer class="button main" [appCall]="officePhone()">{{ actions().callOffice }}</a>
+      <app-call-button footer look="main" [phone]="officePhone()">{{
+        actions().callOffice
+      }}</app-call-button>
     </app-page>
   `,
 })

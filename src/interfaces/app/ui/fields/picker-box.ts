@@ -5,7 +5,7 @@ import type { IconName } from '../parts/icons';
 
 /** Looks like an input and opens a picker. Its name is its label and then its text. */
 @Component({
-  selector: 'app-picker-box, button[appPickerBox]',
+  selector: 'app-picker-box',
   imports: [Icon, IonButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'field-box', '[class.invalid]': 'invalid()', '[class.off]': 'disabled()' },

@@ -31,8 +31,6 @@
       [inputmode]="traits().inputmode"
       [autocomplete]="autocomplete() ?? traits().autocomplete ?? 'off'"
       [autocapitalize]="traits().autocapitalize ?? 'sentences'"
-      [min]="min()"
-      [max]="max()"
       [appDescribedBy]="noteId"
       [invalid]="!!error()"
       (ionInput)="change($event.detail.value ?? '')"
@@ -51,4 +49,4 @@
     </ion-button>
   }
 </div>
-<app-field-note [id]="noteId" [error]="error()" [hint]="note()" />
+<app-field-note [id]="noteId" [error]="error()" [hint]="hint()" />

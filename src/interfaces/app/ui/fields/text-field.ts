@@ -9,10 +9,7 @@ import {
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonInput } from '@ionic/angular/ion-input';
 import { IonTextarea } from '@ionic/angular/ion-textarea';
-import { Day } from '#types/core/fields';
-import { formatDay } from '#lib/text/format/dates';
 import { Icon } from '../parts/icon';
-import { injectLanguage } from '../text/messages';
 import { Described } from './described';
 import { Field } from './field';
 import { FieldNote } from './field-note';
@@ -35,12 +32,9 @@ const kinds = {
   code: { type: 'text', autocomplete: 'one-time-code', autocapitalize: 'characters' },
   password: { type: 'password', autocomplete: 'current-password', autocapitalize: 'none' },
   'new-password': { type: 'password', autocomplete: 'new-password', autocapitalize: 'none' },
-  date: { type: 'date' },
-  time: { type: 'time' },
-  month: { type: 'month' },
 } satisfies Record<string, InputTraits>;
 
-/** Anything typed. Its value is always text: `2027-01-31` for a date, `09:30` for a time. */
+/** Anything typed. Its value is always text. */
 @Component({
   selector: 'app-text-field',
   imports: [Described, FieldNote, Icon, IonButton, IonInput, IonTextarea],
@@ -68,19 +62,10 @@ export class TextField extends Field<string> {
   readonly autocomplete = input<IonInput['autocomplete']>();
   /** Shown after the value, such as "g". */
   readonly unit = input<string>();
-  readonly min = input<string>();
-  readonly max = input<string>();
 
-  private readonly language = injectLanguage();
   protected readonly box = viewChild(Described);
   protected readonly revealed = signal(false);
   protected readonly traits = computed((): InputTraits => kinds[this.kind()]);
-  /** A browser orders day and month its own way, so the date is also spelled out. */
-  protected readonly note = computed(() => {
-    const isDay = this.kind() === 'date' && Day.safeParse(this.value()).success;
-    const spelled = isDay && formatDay(this.value(), this.language(), 'full');
-    return [spelled, this.hint()].filter(Boolean).join(' · ');
-  });
 
   /** Passing through an empty field is not yet a mistake. */
   protected onBlur(): void {

@@ -6,7 +6,7 @@ import { type IconName, icons } from './icons';
  * `ion-icon` with the app's own checked names. Ionic's `IonIcon` would bring a second runtime.
  * Decoration only: the words beside it, or the button's `aria-label`, carry the meaning.
  */
-@Directive({ selector: 'ion-icon, app-icon', host: { 'aria-hidden': 'true' } })
+@Directive({ selector: 'ion-icon', host: { 'aria-hidden': 'true' } })
 export class Icon {
   readonly name = input.required<IconName>();
 
@@ -15,9 +15,6 @@ export class Icon {
     const host = inject<ElementRef<HTMLIonIconElement>>(ElementRef).nativeElement;
     // Ionic would fetch a file by this name.
     host.removeAttribute('name');
-    effect(() => {
-      if (host.localName === 'app-icon') host.innerHTML = icons[this.name()].replace(/^[^<]*/, '');
-      else host.icon = icons[this.name()];
-    });
+    effect(() => (host.icon = icons[this.name()]));
   }
 }

@@ -7,7 +7,7 @@ import { injectAction } from './action';
 
 /** Fetches a file and saves it. It is busy meanwhile, and a failure shows as a toast. */
 @Component({
-  selector: 'app-download-button, button[appDownload]',
+  selector: 'app-download-button',
   imports: [Icon, IonButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
@@ -24,12 +24,9 @@ import { injectAction } from './action';
   `,
 })
 export class DownloadButton extends LookedButton {
-  readonly file = input<() => File | Promise<File>>();
-  readonly appDownload = input<() => File | Promise<File>>();
+  readonly file = input.required<() => File | Promise<File>>();
   readonly disabled = input(false);
 
   private readonly downloads = inject(Downloads);
-  protected readonly saving = injectAction(async () =>
-    this.downloads.save(await (this.file() ?? this.appDownload())!()),
-  );
+  protected readonly saving = injectAction(async () => this.downloads.save(await this.file()()));
 }

@@ -134,7 +134,6 @@ export function injectSubmission<
 
 function focusFirstInvalid(formId: string): void {
   const field = document.querySelector(`#${formId} .has-error`);
-  field?.closest('details')?.setAttribute('open', '');
   const folds = field?.closest('ion-accordion-group');
   if (folds) folds.value = field?.closest('ion-accordion')?.value;
   const control = field?.querySelector<HTMLElement>(CONTROLS);

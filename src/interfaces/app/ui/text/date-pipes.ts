@@ -1,5 +1,4 @@
-import { inject, Pipe, type PipeTransform } from '@angular/core';
-import type { Language } from '#types/accounts/account';
+import { Pipe, type PipeTransform } from '@angular/core';
 import {
   type DayStyle,
   formatClock,
@@ -10,7 +9,6 @@ import {
   formatWeekdays,
   type When,
 } from '#lib/text/format/dates';
-import { Clock } from '#services/device/core/clock';
 import { LanguagePipe } from './language-pipe';
 
 @Pipe({ name: 'clock' })
@@ -29,20 +27,12 @@ export class SpanPipe implements PipeTransform {
 
 @Pipe({ name: 'day', pure: false })
 export class DayPipe extends LanguagePipe<When, DayStyle> implements PipeTransform {
-  private readonly today = inject(Clock).today;
-
-  protected format(when: When, language: Language, style?: DayStyle): string {
-    return formatDay(when, language, style, this.today());
-  }
+  protected readonly format = formatDay;
 }
 
 @Pipe({ name: 'dayTime', pure: false })
 export class DayTimePipe extends LanguagePipe<When, DayStyle> implements PipeTransform {
-  private readonly today = inject(Clock).today;
-
-  protected format(when: When, language: Language, style?: DayStyle): string {
-    return formatDayTime(when, language, style, this.today());
-  }
+  protected readonly format = formatDayTime;
 }
 
 @Pipe({ name: 'duration', pure: false })

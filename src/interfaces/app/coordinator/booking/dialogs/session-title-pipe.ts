@@ -7,7 +7,14 @@ import { LanguagePipe } from '#interfaces/app/ui/text/language-pipe';
 /** "Trần Thu Hà · T5 07/01 · 09:30" */
 @Pipe({ name: 'sessionTitle', pure: false })
 export class SessionTitlePipe extends LanguagePipe<Session> implements PipeTransform {
-  protected format({ customer, startAt }: Session, language: Language): string {
-    return [customer?.motherName, formatDayTime(startAt, language)].filter(Boolean).join(' · ');
+  protected format(
+    { customer, startAt }: Session,
+    language: Language,
+    style?: never,
+    today?: string,
+  ): string {
+    return [customer?.motherName, formatDayTime(startAt, language, style, today)]
+      .filter(Boolean)
+      .join(' · ');
   }
 }

@@ -59,6 +59,7 @@
             [class.absent]="row.absence"
             [attr.aria-label]="names.full(lane.nurse.id, lane.nurse.fullName)"
           >
+            <!-- eslint-disable-next-line no-restricted-syntax -- the lanes are our own, and too many for Ionic's -->
             <button
               type="button"
               class="name pressable"
