@@ -3,7 +3,7 @@ import { MINUTE } from '#lib/time/vietnam-time';
 import { newSession } from '#tests/support/company';
 import { sessionUnderWay } from '../agenda/steps';
 import { cutApi } from '../outbox/steps';
-import { box, button, link, shown } from '../support/controls';
+import { box, button, link, shown, topDialog } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
 /** Runs in the page: counts the notes that are played, and lets the test hide the tab. */
@@ -105,7 +105,7 @@ test('a coordinator who corrects a reading that was just corrected sees it first
   await button(desk, 'Gõ nhầm').click();
   await nurse.call('correctReport', { params, body: { babyTempC: 38.2, reason: 'Đã đo lại' } });
   await button(desk, 'Lưu bản sửa').click();
-  await expect(desk.getByRole('dialog')).toContainText('38,2 °C');
+  await expect(topDialog(desk)).toContainText('38,2 °C');
   await button(desk, 'Lưu bản sửa').click();
 
   await expect(shown(desk, 'Báo cáo đã sửa, trước đó ghi: Bé Bông sốt 38,2 °C')).toBeVisible();

@@ -141,6 +141,11 @@ ion-modal.dialog:not(.modal-sheet):has(app-dialog.wide) {
   color: inherit;
 }
 
+/* Centred lines with icons of their own look ragged. */
+:root ion-action-sheet.ios .action-sheet-icon {
+  display: none;
+}
+
 ion-popover {
   --background: var(--surface);
 }

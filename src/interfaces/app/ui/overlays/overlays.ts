@@ -6,6 +6,7 @@ interface Overlay<Result> extends HTMLElement {
   present(): Promise<void>;
   dismiss(): Promise<boolean>;
   onWillDismiss(): Promise<{ data?: Result }>;
+  onDidDismiss(): Promise<unknown>;
 }
 
 /** What sheets, alerts and action sheets have in common. */
@@ -31,6 +32,7 @@ export class Overlays {
     try {
       const overlay = await creating;
       const answer = overlay.onWillDismiss();
+      void overlay.onDidDismiss().then(() => releasePage(overlay));
       await Promise.race([overlay.present(), answer]);
       const { data } = await answer;
       // It is still on screen for a moment, and must not be answered again.
@@ -41,4 +43,12 @@ export class Overlays {
       this.open.delete(kind);
     }
   }
+}
+
+/** When two overlays leave together, Ionic leaves the page hidden from screen readers. */
+function releasePage(gone: HTMLElement): void {
+  const overlays = document.querySelectorAll('ion-modal, ion-alert, ion-action-sheet');
+  if ([...overlays].some((overlay) => overlay !== gone)) return;
+  document.querySelector('ion-router-outlet')?.removeAttribute('aria-hidden');
+  document.body.classList.remove('backdrop-no-scroll');
 }
