@@ -39,6 +39,14 @@ export function judgeOutcome(
   return [...findings, ...judgeVitals(outcome.vitals, adult), ...findingsBeyond(signs, findings)];
 }
 
+/** What an outcome shows with no birth weights or earlier weights to go by. */
+export function judgeByItself(outcome: Outcome, babyNames: readonly unknown[]): Finding[] {
+  return judgeOutcome(
+    outcome,
+    babyNames.map(() => ({})),
+  );
+}
+
 export function isBabySign(sign: DangerSign): boolean {
   return sign.startsWith('baby_');
 }

@@ -1,13 +1,13 @@
 import type { Language } from '#types/accounts/account';
 import type { Outcome } from '#types/care/outcome';
 import { findingMessages } from '#shared/messages/care/findings';
-import { judgeOutcome } from './alerts';
+import { judgeByItself } from './alerts';
 import { describeBaby, describeFinding, describeReadings, describeVitals } from './describe';
 import { allReadings } from './outcome';
 import type { BabyNames } from './subjects';
 
 /** "Bé Na: 2.400 g · 36,8 °C" for each baby who was measured. An only child needs no name. */
-export function describeEachBaby(outcome: Outcome, names: BabyNames, language: Language): string[] {
+function describeEachBaby(outcome: Outcome, names: BabyNames, language: Language): string[] {
   const named = names.length > 1 || outcome.otherBabies.length > 0;
   return allReadings(outcome).flatMap((readings, position) => {
     const measured = describeReadings(readings, language);
@@ -29,10 +29,7 @@ export function describeMeasurements(
 
 /** "Bé Na: co giật" for each ticked sign. */
 export function describeSigns(outcome: Outcome, names: BabyNames, language: Language): string[] {
-  return judgeOutcome(
-    outcome,
-    names.map(() => ({})),
-  )
+  return judgeByItself(outcome, names)
     .filter(({ kind }) => kind === 'danger_sign')
     .map((finding) => describeFinding(finding, names, language));
 }

@@ -1,14 +1,15 @@
-import type { Readings } from '#types/care/outcome';
+import type { Readings, Vitals } from '#types/care/outcome';
 import type { Baby } from '#types/customers/customer';
 import type { Session } from '#types/sessions/session';
 import { isUnfinished } from '../sessions/status';
 import { measurementsOf, sessionTime } from './measurements';
-import { observationsOf } from './records';
+import { observationsOf, recordsOf } from './records';
 
 /** What a nurse wants to know before she rings the bell, whoever did the earlier visits. */
 export interface DoorSummary {
   /** Each baby's latest weight and latest temperature, which may be from different visits. */
   lastReadings: Readings[];
+  lastVitals: Vitals | undefined;
   /** The latest visit with notes or issues. */
   lastNoted: Session | undefined;
   /** The visit before this one, ended or not, if it has observations: the last shift's handover. */
@@ -33,6 +34,9 @@ export function doorSummary(
         measurements.findLast((measurement) => measurement[name] !== null)?.[name] ?? null;
       return { babyWeightG: last('babyWeightG'), babyTempC: last('babyTempC') };
     }),
+    lastVitals: recordsOf(earlier)
+      .flatMap(({ outcome }) => outcome.vitals ?? [])
+      .at(-1),
     lastNoted: earlier.findLast((other) => other.motherNotes ?? other.issues),
     lastObserved: previous && observationsOf(previous).length > 0 ? previous : undefined,
   };

@@ -1,6 +1,7 @@
 import type { Observation } from '#types/care/observation';
 import type { Outcome } from '#types/care/outcome';
 import type { Session } from '#types/sessions/session';
+import { changesBetween } from '../core/changes';
 import { outcomeOf } from './outcome';
 
 /** One thing that was written down: an observation, or a completed session's outcome. */
@@ -16,6 +17,12 @@ export interface CareRecord {
 /** An agenda that 1.0.0 left on a phone has no observations. */
 export function observationsOf(session: Pick<Session, 'observations'>): Observation[] {
   return (session.observations as Observation[] | undefined) ?? [];
+}
+
+/** Whether the session's last observation says just this, as after "Tell the office now". */
+export function wasJustSent(outcome: Outcome, session: Session): boolean {
+  const last = observationsOf(session).at(-1);
+  return !!last && Object.keys(changesBetween(outcomeOf(last), outcome)).length === 0;
 }
 
 /** Earliest first. */

@@ -1,8 +1,9 @@
 import type { Alert, Finding } from '#types/care/alert';
+import type { Outcome } from '#types/care/outcome';
 import type { Session } from '#types/sessions/session';
-import { findingsBeyond, judgeOutcome, stillSpeaksAt } from './alerts';
+import { findingsBeyond, judgeByItself, judgeOutcome, stillSpeaksAt } from './alerts';
 import { type CareRecord, observationsOf, recordsOf } from './records';
-import { babiesInCare, type CareSubjects } from './subjects';
+import { babiesInCare, type BabyNames, type CareSubjects } from './subjects';
 
 /** What a session's records found, set against what the office has made of it. */
 export interface SessionWarning {
@@ -47,6 +48,34 @@ export function sessionWarning(
     untold: untold.length > 0,
     acknowledged: own.filter((alert) => alert.acknowledgedAt !== null),
   };
+}
+
+/** Whether the office has been told of what is urgent in a form, and what it answered. */
+export function tellingOf(
+  outcome: Outcome,
+  session: Session,
+  names: BabyNames,
+  alerts: readonly Alert[],
+  now: number,
+): { told: boolean; answer: Alert | undefined } {
+  const urgent = judgeByItself(outcome, names).filter(({ level }) => level === 'urgent');
+  const recent = observationsOf(session).filter(({ occurredAt }) =>
+    stillSpeaksAt(now, Date.parse(occurredAt)),
+  );
+  const told =
+    findingsBeyond(
+      urgent,
+      recent.flatMap((one) => judgeByItself(one, names)),
+    ).length === 0;
+  const lastTime = recent.at(-1)?.occurredAt ?? '';
+  const answer = alerts.find(
+    ({ sessionId, acknowledgedAt, findings }) =>
+      sessionId === session.id &&
+      acknowledgedAt !== null &&
+      acknowledgedAt >= lastTime &&
+      findingsBeyond(urgent, findings).length === 0,
+  );
+  return { told, answer };
 }
 
 function hasArrived({ observationId }: CareRecord, session: Session): boolean {

@@ -1,4 +1,4 @@
-import { babySigns, type DangerSign, motherSigns } from '#types/care/outcome';
+import { type DangerSign, motherSigns } from '#types/care/outcome';
 import type { BabyRecord, Customer } from '#types/customers/customer';
 import type { ServiceType } from '#types/sessions/service';
 import { allBabies, type Babies, babyOf, isAdultCare } from '../customers/babies';
@@ -31,20 +31,7 @@ export function isMotherCare(service: ServiceType): boolean {
 
 const afterBirthOnly: readonly DangerSign[] = ['mother_breast', 'mother_discharge'];
 
-export interface SignGroup {
-  subject: 'baby' | 'mother' | 'patient';
-  signs: readonly DangerSign[];
-}
-
-/** The checklist for a service. A patient has those of the mother's signs that fit any adult. */
-export function signGroupsFor(service: ServiceType): SignGroup[] {
-  if (isAdultCare(service))
-    return [
-      { subject: 'patient', signs: motherSigns.filter((sign) => !afterBirthOnly.includes(sign)) },
-    ];
-  const groups: SignGroup[] = [
-    { subject: 'baby', signs: babySigns },
-    { subject: 'mother', signs: motherSigns },
-  ];
-  return isMotherCare(service) ? groups.reverse() : groups;
+/** A patient has those of the mother's signs that fit any adult. */
+export function adultSignsFor(service: ServiceType): DangerSign[] {
+  return motherSigns.filter((sign) => !isAdultCare(service) || !afterBirthOnly.includes(sign));
 }

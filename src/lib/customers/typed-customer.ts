@@ -1,16 +1,20 @@
 import type { Language } from '#types/accounts/account';
 import type { FieldError } from '#types/core/problem';
-import type { Baby, Customer, NewCustomer, Sex } from '#types/customers/customer';
+import type { BabyAway, BabyInput, Customer, NewCustomer, Sex } from '#types/customers/customer';
 import type { ServiceType } from '#types/sessions/service';
 import { limits } from '#shared/limits';
 import { type Parsed, parseWeight } from '../care/readings';
 import { changesBetween, type FieldChanges } from '../core/changes';
 import { formatNumber } from '../text/format/numbers';
-import { babyOf, isAdultCare } from './babies';
+import { babyField, isAdultCare } from './babies';
 import { detailsOf } from './details';
 import { formatPoint, readMapLink } from './map-link';
 
 export interface TypedBaby {
+  /** Null for a baby who is being added. */
+  babyId: string | null;
+  /** Blank while she is in care. */
+  babyAway: BabyAway | '';
   babyName: string;
   babyBirthDate: string;
   babySex: Sex | null;
@@ -47,7 +51,7 @@ export function typeCustomer(customer: Customer, language: Language): TypedCusto
     ...typeBaby(customer, language),
     babyCount: customer.otherBabies.length + 1,
     otherBabies: Array.from({ length: limits.otherBabies }, (_, index) =>
-      typeBaby(customer.otherBabies[index] ?? babyOf({}), language),
+      typeBaby(customer.otherBabies[index] ?? {}, language),
     ),
     notes: customer.notes,
     offerNote: customer.offerNote,
@@ -84,8 +88,7 @@ export function typedCustomerErrors(typed: TypedCustomer): FieldError[] {
   const babies = isAdultCare(typed.service) ? [] : [typed, ...otherBabiesOf(typed)];
   const errors = babies.flatMap((baby, index): FieldError[] => {
     const { error } = parseBirthWeight(baby);
-    const path = index === 0 ? '' : `otherBabies.${index - 1}.`;
-    return error ? [{ field: `${path}birthWeightG`, code: error }] : [];
+    return error ? [{ field: babyField(index, 'birthWeightG'), code: error }] : [];
   });
   const unreadable = typed.mapLink.trim() && readMapLink(typed.mapLink).problem;
   return unreadable ? [...errors, { field: 'mapLink', code: 'coordinates' }] : errors;
@@ -125,17 +128,20 @@ function parseBirthWeight(baby: TypedBaby): Parsed {
   return parseWeight(baby.birthWeightG, limits.birthWeightG);
 }
 
-function typeBaby(baby: Baby, language: Language): TypedBaby {
+function typeBaby(baby: BabyInput, language: Language): TypedBaby {
   return {
+    babyId: baby.babyId ?? null,
+    babyAway: baby.babyAway ?? '',
     babyName: baby.babyName ?? '',
     babyBirthDate: baby.babyBirthDate ?? '',
-    babySex: baby.babySex,
-    birthWeightG: baby.birthWeightG === null ? '' : formatNumber(baby.birthWeightG, language),
+    babySex: baby.babySex ?? null,
+    birthWeightG: baby.birthWeightG ? formatNumber(baby.birthWeightG, language) : '',
   };
 }
 
-function readBaby(baby: TypedBaby): Baby {
+function readBaby(baby: TypedBaby): BabyInput {
   return {
+    ...(baby.babyId && { babyId: baby.babyId, babyAway: baby.babyAway || null }),
     babyName: baby.babyName,
     babyBirthDate: baby.babyBirthDate || null,
     babySex: baby.babySex,

@@ -54,6 +54,7 @@ export const fieldCodes = [
   'use_grams',
   'outcome_required',
   'pressure_order',
+  'unconfirmed',
   'unknown_baby',
   'baby_repeated',
   'baby_moved',

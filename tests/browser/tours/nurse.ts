@@ -36,6 +36,7 @@ export async function nurseStops({ nurse }, language) {
     `customers/${next.customerId}`,
     `sessions/${next.id}`,
     `sessions/${next.id}/complete`,
+    `sessions/${next.id}/observe`,
     `sessions/${later.id}/problem`,
     `sessions/${done.id}/correct`,
   ]);

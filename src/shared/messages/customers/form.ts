@@ -27,6 +27,11 @@ export const customerFormMessages = defineMessages({
     babies: 'Em bé',
     babyCount: 'Số bé',
     babyCounts: ['Một bé', 'Sinh đôi', 'Sinh ba', 'Sinh tư'],
+    babyCountHint:
+      'Hồ sơ của mỗi bé luôn được giữ. Nếu một bé không còn được chăm sóc, hãy chọn ở mục Chăm sóc của bé đó.',
+    care: 'Chăm sóc',
+    inCare: 'Đang chăm sóc',
+    careHint: 'Khi bé vắng, điều dưỡng sẽ không được hỏi về bé.',
     nthBaby: (number: number) => `Bé ${number}`,
     birthDate: 'Ngày sinh hoặc dự sinh',
     sameBirthDate: 'Để trống nếu cùng ngày với bé 1.',
@@ -70,6 +75,11 @@ export const customerFormMessages = defineMessages({
     babies: 'Baby',
     babyCount: 'How many',
     babyCounts: ['One', 'Twins', 'Triplets', 'Quadruplets'],
+    babyCountHint:
+      'Each baby’s record is always kept. If one is no longer cared for, say so under her Care.',
+    care: 'Care',
+    inCare: 'In our care',
+    careHint: 'While she is away, the nurse’s form does not ask about her.',
     nthBaby: (number) => `Baby ${number}`,
     birthDate: 'Born or due',
     sameBirthDate: 'Leave blank if the same as baby 1.',

@@ -1,7 +1,9 @@
 @let alert = item().alert;
 <app-dialog [heading]="t().heading" [subheading]="item().customer?.motherName">
   <app-notice [tone]="alert.level === 'urgent' ? 'red' : 'amber'" [heading]="findings()">
-    @if (item().nurse; as nurse) {
+    @if (alert.recordedByName; as name) {
+      {{ t().recordedBy(name, alert.receivedAt | dayTime) }}
+    } @else if (item().nurse; as nurse) {
       {{ t().reportedBy(nurse.fullName, alert.raisedAt | dayTime) }}
     } @else {
       {{ alert.raisedAt | dayTime }}

@@ -1,9 +1,11 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonCard } from '@ionic/angular/ion-card';
+import { observationMessages } from '#shared/messages/care/observations';
 import { outcomeMessages } from '#shared/messages/care/outcome';
 import { deskSessionMessages } from '#shared/messages/sessions/desk';
 import { babyNamesOf } from '#lib/care/subjects';
+import { ObservationList } from '#interfaces/app/ui/care/observation-list';
 import { OutcomeView } from '#interfaces/app/ui/care/outcome-view';
 import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
 import { Badge } from '#interfaces/app/ui/parts/badge';
@@ -13,10 +15,10 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 import type { SessionInSchedule } from '../booking/customer-schedule';
 import { CustomerAlerts } from './customer-alerts';
 
-/** A closed visit's report, with its alerts and the way to correct it. */
+/** A visit's alerts and observations and, once it is closed, its report with the way to correct it. */
 @Component({
   selector: 'app-session-outcome',
-  imports: [Badge, CustomerAlerts, Icon, IonButton, IonCard, OutcomeView, Photo],
+  imports: [Badge, CustomerAlerts, Icon, IonButton, IonCard, ObservationList, OutcomeView, Photo],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
@@ -26,25 +28,33 @@ import { CustomerAlerts } from './customer-alerts';
       [sessionId]="session.id"
       (acknowledged)="changed.emit()"
     />
-    <ion-card class="stack">
-      <div class="spread">
-        <h2>{{ t().report }}</h2>
-        @if (session.makeUp; as makeUp) {
-          <app-badge [tone]="makeUp === 'owed' ? 'amber' : 'grey'">
-            {{ t().makeUps[makeUp] }}
-          </app-badge>
+    @if (session.observations.length > 0) {
+      <ion-card class="stack">
+        <h2>{{ observationWords().heading }}</h2>
+        <app-observation-list [session]="session" [babyNames]="babyNames()" />
+      </ion-card>
+    }
+    @if (session.reportedAt) {
+      <ion-card class="stack">
+        <div class="spread">
+          <h2>{{ t().report }}</h2>
+          @if (session.makeUp; as makeUp) {
+            <app-badge [tone]="makeUp === 'owed' ? 'amber' : 'grey'">
+              {{ t().makeUps[makeUp] }}
+            </app-badge>
+          }
+        </div>
+        <app-outcome [report]="session" [service]="session.service" [babyNames]="babyNames()" />
+        @if (session.photoUrl; as url) {
+          <app-photo [src]="url" [label]="t().photo" />
         }
-      </div>
-      <app-outcome [report]="session" [service]="session.service" [babyNames]="babyNames()" />
-      @if (session.photoUrl; as url) {
-        <app-photo [src]="url" [label]="t().photo" />
-      }
-      @if (!loaded().customer.erasedAt) {
-        <ion-button (click)="correct()">
-          <ion-icon slot="start" name="edit" /> {{ words().correct }}
-        </ion-button>
-      }
-    </ion-card>
+        @if (!loaded().customer.erasedAt) {
+          <ion-button (click)="correct()">
+            <ion-icon slot="start" name="edit" /> {{ words().correct }}
+          </ion-button>
+        }
+      </ion-card>
+    }
   `,
 })
 export class SessionOutcome {
@@ -54,6 +64,7 @@ export class SessionOutcome {
   private readonly dialogs = inject(Dialogs);
   protected readonly t = injectMessages(deskSessionMessages);
   protected readonly words = injectMessages(outcomeMessages);
+  protected readonly observationWords = injectMessages(observationMessages);
   protected readonly babyNames = computed(() =>
     babyNamesOf(this.loaded().customer, this.loaded().session.service),
   );

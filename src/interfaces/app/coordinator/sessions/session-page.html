@@ -53,7 +53,6 @@
           <div class="person">
             <ion-item
               class="grow"
-             
               [detail]="true"
               [routerLink]="['/coordinator/customers', customer.id]"
             >
@@ -69,7 +68,6 @@
             <div class="person">
               <ion-item
                 class="grow"
-               
                 [detail]="true"
                 [routerLink]="['/coordinator/nurses', nurse.userId]"
               >
@@ -98,7 +96,7 @@
       </div>
 
       <div class="stack">
-        @if (session.reportedAt) {
+        @if (session.reportedAt || session.observations.length > 0) {
           <app-session-outcome [loaded]="loaded" (changed)="schedule.reload()" />
         }
         @if (!customer.erasedAt) {

@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, inject } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
 import { FormGroup } from '@angular/forms';
 import { MissedOutcome } from '#types/care/outcome';
 import { alertMessages } from '#shared/messages/care/alerts';
@@ -15,15 +15,21 @@ import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { SessionScreen } from '../sessions/session-screen';
 import { FormClosed } from './form-closed';
+import { LeftDrafts } from './left-drafts';
 
 @Component({
   selector: 'app-problem-page',
-  imports: [CallButton, Form, FormClosed, NotesField, Page, SubmitButton],
+  imports: [CallButton, Form, FormClosed, LeftDrafts, NotesField, Page, SubmitButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page [heading]="t().reportProblem" [subheading]="caption()" [back]="address()">
-      @if (open()) {
+      @if (open(); as session) {
         <form [appForm]="saving">
+          <app-left-drafts
+            [session]="session"
+            [babyNames]="babyNames()"
+            [forms]="['observation', 'report']"
+          />
           <app-notes-field
             [control]="form.controls.missedReason"
             [label]="words().missedReason"
@@ -45,6 +51,7 @@ import { FormClosed } from './form-closed';
 })
 export class ProblemPage extends SessionScreen {
   private readonly outbox = inject(Outbox);
+  private readonly leftDrafts = viewChild(LeftDrafts);
 
   protected readonly alertWords = injectMessages(alertMessages);
   protected readonly officePhone = inject(CompanyStore).officePhone;
@@ -56,8 +63,10 @@ export class ProblemPage extends SessionScreen {
     draft: () => `problem.${this.id()}`,
     send: async ({ missedReason }) => {
       const session = this.open();
+      const findings = (await this.leftDrafts()?.send()) ?? [];
       if (session) await this.outbox.reportProblem(session, missedReason);
+      return findings;
     },
-    done: () => this.returnToSchedule(this.t().problemSent),
+    done: (findings) => this.leaveEnded(findings, this.t().problemSent),
   });
 }

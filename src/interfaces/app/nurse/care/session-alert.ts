@@ -9,7 +9,7 @@ import { AlertNotice } from '#interfaces/app/ui/care/alert-notice';
 import { CareWarning } from '#interfaces/app/ui/care/care-warning';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 
-/** The warning after saving: what the nurse's report found, and whether the office knows or has seen it. */
+/** The warning after saving: what the session's records found, and whether the office knows or has seen it. */
 @Component({
   selector: 'app-session-alert',
   imports: [AlertNotice, CareWarning],
@@ -26,6 +26,7 @@ export class SessionAlert {
   readonly session = input.required<AgendaSession>();
   readonly customer = input.required<Customer | undefined>();
   readonly alerts = input.required<readonly Alert[]>();
+  readonly customerSessions = input<readonly AgendaSession[]>();
 
   private readonly t = injectMessages(alertMessages);
 
@@ -33,9 +34,9 @@ export class SessionAlert {
     babyNamesOf(this.customer(), this.session().service),
   );
   protected readonly warning = computed(() =>
-    sessionWarning(this.session(), this.customer(), this.alerts()),
+    sessionWarning(this.session(), this.customer(), this.alerts(), this.customerSessions()),
   );
   protected readonly status = computed(() =>
-    this.session().sync === 'pending' ? this.t().unsent : this.t().sent,
+    this.warning().untold && this.session().sync === 'pending' ? this.t().unsent : this.t().sent,
   );
 }

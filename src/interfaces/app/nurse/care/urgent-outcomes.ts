@@ -24,7 +24,7 @@ import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages
         <a [routerLink]="['/nurse/sessions', outcome.session.id]">{{
           outcome.session.customer?.motherName
         }}</a>
-        · {{ outcome.session.sync === 'pending' ? t().unsent : t().waiting }}
+        · {{ outcome.unsent ? t().unsent : t().waiting }}
         <app-call-button action [phone]="officePhone()" look="primary">{{
           t().callCoordinator
         }}</app-call-button>
@@ -43,14 +43,19 @@ export class UrgentOutcomes {
   protected readonly outcomes = computed(() => {
     const since = this.clock.now() - DAY;
     return this.agenda.sessions().flatMap((session) => {
-      if (!session.completedAt || Date.parse(session.completedAt) < since) return [];
+      const recordedAt = session.completedAt ?? session.observations.at(-1)?.occurredAt;
+      if (!recordedAt || Date.parse(recordedAt) < since) return [];
       const customer = this.agenda.customer(session.customerId);
       // Without the family, the phone learns that an alert was seen only for a held report.
       if (!customer && !session.sync) return [];
-      const { open } = sessionWarning(session, customer, this.agenda.alerts());
+      const { open, untold } = sessionWarning(session, customer, this.agenda.alerts());
       if (levelOf(open) !== 'urgent') return [];
       const names = babyNamesOf(customer, session.service);
-      return { session, words: describeFindings(open, names, this.language()) };
+      return {
+        session,
+        unsent: untold && session.sync === 'pending',
+        words: describeFindings(open, names, this.language()),
+      };
     });
   });
 }

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { IonCard } from '@ionic/angular/ion-card';
-import type { Baby } from '#types/customers/customer';
+import type { BabyRecord } from '#types/customers/customer';
+import { findingMessages } from '#shared/messages/care/findings';
 import { nurseCustomerMessages } from '#shared/messages/customers/own-list';
 import { sessionMessages } from '#shared/messages/sessions/own';
 import { describeAge, describeBaby } from '#lib/care/describe';
@@ -83,10 +84,12 @@ export class CustomerPage {
       .filter(({ facts, isNamed }) => facts || isNamed),
   );
 
-  private factsOf({ babyBirthDate, babySex, birthWeightG }: Baby): string {
+  private factsOf({ babyBirthDate, babySex, birthWeightG, babyAway }: BabyRecord): string {
     const [t, language] = [this.t(), this.language()];
     return [
-      describeAge(babyBirthDate, this.today(), language),
+      babyAway
+        ? findingMessages[language].away[babyAway]
+        : describeAge(babyBirthDate, this.today(), language),
       babySex && t.sexes[babySex],
       babyBirthDate && t.born(formatDay(babyBirthDate, language, 'date')),
       birthWeightG && t.birthWeight(formatNumber(birthWeightG, language)),

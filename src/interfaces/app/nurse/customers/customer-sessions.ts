@@ -10,8 +10,9 @@ import { nurseCustomerMessages } from '#shared/messages/customers/own-list';
 import { sessionMessages } from '#shared/messages/sessions/own';
 import { sessionsAtHand } from '#lib/agenda/next-session';
 import type { AgendaSession } from '#lib/agenda/view';
-import { describeReadings } from '#lib/care/describe';
-import { allReadings } from '#lib/care/outcome';
+import { describeMeasurements } from '#lib/care/describe-outcome';
+import { outcomeOf } from '#lib/care/outcome';
+import { babyNamesOf } from '#lib/care/subjects';
 import { Account } from '#services/device/accounts/account';
 import { inParts } from '#interfaces/app/ui/loading/in-parts';
 import { LoadMore } from '#interfaces/app/ui/loading/load-more';
@@ -78,7 +79,11 @@ export class CustomerSessions {
     return [
       service !== this.record().customer.service && this.terms().shortServices[service],
       nurseId !== this.account.id() && (nurseName ?? this.t().unassigned),
-      ...allReadings(session).map((readings) => describeReadings(readings, this.language())),
+      ...describeMeasurements(
+        outcomeOf(session),
+        babyNamesOf(this.record().customer, service),
+        this.language(),
+      ),
     ]
       .filter(Boolean)
       .join(' · ');

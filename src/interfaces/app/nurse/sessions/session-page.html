@@ -14,16 +14,16 @@
     @if (session.sync === 'declined') {
       <app-notice tone="amber" [heading]="t().declined">{{ session.declineReason }}</app-notice>
     }
+    <app-session-alert
+      [session]="session"
+      [customer]="customer()"
+      [alerts]="alerts()"
+      [customerSessions]="record()?.sessions"
+    />
     @if (isOpen()) {
       @for (alert of customerAlerts(); track alert.id) {
         <app-alert-notice [alert]="alert" [babyNames]="babyNames()" />
       }
-    } @else {
-      <app-session-alert
-        [session]="session"
-        [customer]="customer()"
-        [alerts]="record()?.alerts ?? agenda.alerts()"
-      />
     }
 
     <ion-card class="stack">
@@ -62,13 +62,35 @@
       }
     </ion-card>
 
+    @if (showsObservations()) {
+      <ion-card class="stack">
+        <h2>{{ observationWords().heading }}</h2>
+        @if (hasObservations()) {
+          <app-observation-list [session]="session" [babyNames]="babyNames()" />
+        } @else {
+          <p class="muted">{{ observationWords().none }}</p>
+        }
+      </ion-card>
+    }
+
     @if (isOpen()) {
       @if (summary(); as summary) {
         <app-door-card
           [summary]="summary"
-          [babyNames]="babyNames()"
+          [babies]="babies()"
           [officeNotes]="customer()?.notes ?? ''"
         />
+        @if (summary.lastObserved; as previous) {
+          <ion-card class="stack">
+            <div>
+              <h2>{{ observationWords().handover(previous.nurseName ?? '') }}</h2>
+              <p class="small muted">
+                {{ previous.startAt | day: 'long' }} · {{ previous | span }}
+              </p>
+            </div>
+            <app-observation-list [session]="previous" [babyNames]="babyNames()" />
+          </ion-card>
+        }
       }
     } @else if (session.customer && session.status !== 'cancelled') {
       <ion-card class="stack">
@@ -95,6 +117,15 @@
           >
         </ion-item>
       }
+      @if (mayObserve() && !showsObservations()) {
+        <ion-item routerLink="observe" [detail]="true">
+          <app-disc slot="start" icon="thermometer" />
+          <ion-label
+            >{{ observationWords().add }}
+            <p>{{ observationWords().addHint }}</p></ion-label
+          >
+        </ion-item>
+      }
       @if (customer(); as customer) {
         <ion-item [routerLink]="['/nurse/customers', customer.id]" [detail]="true"
           ><app-disc slot="start" icon="people" /><ion-label>{{ t().customerRecord }}</ion-label>
@@ -114,6 +145,11 @@
     <app-agenda-gate />
   }
 
+  @if (mayObserve() && showsObservations()) {
+    <ion-button footer routerLink="observe">
+      <ion-icon slot="start" name="add" /> {{ observationWords().add }}
+    </ion-button>
+  }
   @if (isOpen() && isHers() && session(); as session) {
     <app-session-action footer [session]="session" />
   }

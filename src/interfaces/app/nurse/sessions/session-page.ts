@@ -1,10 +1,12 @@
 import { ChangeDetectionStrategy, Component, computed, inject } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { IonCard } from '@ionic/angular/ion-card';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonLabel } from '@ionic/angular/ion-label';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonRouterLink } from '@ionic/angular/ion-router-link';
+import { observationMessages } from '#shared/messages/care/observations';
 import { correctableUntil } from '#lib/care/correction';
 import { describeBabies } from '#lib/care/describe';
 import { isOvernight, startDayOf } from '#lib/sessions/days';
@@ -12,11 +14,13 @@ import { isUnfinished } from '#lib/sessions/status';
 import { DAY, spanOf } from '#lib/time/vietnam-time';
 import { Outbox } from '#services/device/outbox/outbox';
 import { AlertNotice } from '#interfaces/app/ui/care/alert-notice';
+import { ObservationList } from '#interfaces/app/ui/care/observation-list';
 import { OutcomeView } from '#interfaces/app/ui/care/outcome-view';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { Page } from '#interfaces/app/ui/page/page';
 import { Disc } from '#interfaces/app/ui/parts/disc';
+import { Icon } from '#interfaces/app/ui/parts/icon';
 import { IconLine } from '#interfaces/app/ui/parts/icon-line';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { SessionBadge } from '#interfaces/app/ui/parts/status-badges';
@@ -24,6 +28,7 @@ import { serviceIcon } from '#interfaces/app/ui/parts/tone';
 import { Photo } from '#interfaces/app/ui/photos/photo';
 import { AddressPipe } from '#interfaces/app/ui/text/address-pipe';
 import { DayPipe, DayTimePipe, SpanPipe } from '#interfaces/app/ui/text/date-pipes';
+import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 import { AgendaGate } from '../agenda/agenda-gate';
@@ -39,6 +44,9 @@ import { SessionScreen } from './session-screen';
 /** An answered alert is still worth knowing at the next visits. */
 const ALERT_MATTERS_FOR = 3 * DAY;
 
+/** In a session this long, observations are the main work and get a card from the start. */
+const SHIFT_FROM_MINUTES = 180;
+
 @Component({
   selector: 'app-session-page',
   imports: [
@@ -50,7 +58,9 @@ const ALERT_MATTERS_FOR = 3 * DAY;
     DayTimePipe,
     Disc,
     DoorCard,
+    Icon,
     IconLine,
+    IonButton,
     IonCard,
     IonItem,
     IonLabel,
@@ -58,6 +68,7 @@ const ALERT_MATTERS_FOR = 3 * DAY;
     IonRouterLink,
     LoadState,
     Notice,
+    ObservationList,
     OutcomeView,
     Page,
     PhonePipe,
@@ -80,7 +91,16 @@ export class SessionPage extends SessionScreen {
 
   protected readonly refresh = injectAgendaRefresh();
   protected readonly serviceIcon = serviceIcon;
-  protected readonly babyNames = computed(() => this.babies().map((baby) => baby.babyName));
+  protected readonly observationWords = injectMessages(observationMessages);
+  protected readonly mayObserve = computed(
+    () => this.isHers() && this.session()?.status === 'in_progress',
+  );
+  protected readonly hasObservations = computed(() => !!this.session()?.observations.length);
+  protected readonly showsObservations = computed(
+    () =>
+      this.hasObservations() ||
+      (this.mayObserve() && (this.session()?.durationMin ?? 0) >= SHIFT_FROM_MINUTES),
+  );
   protected readonly isOpen = computed(() => {
     const session = this.session();
     return session !== undefined && isUnfinished(session);
@@ -100,8 +120,10 @@ export class SessionPage extends SessionScreen {
   protected readonly customerAlerts = computed(() => {
     const since = this.clock.now() - ALERT_MATTERS_FOR;
     return (this.record()?.alerts ?? []).filter(
-      ({ acknowledgedAt, correctedAt, raisedAt }) =>
-        !correctedAt && (!acknowledgedAt || Date.parse(raisedAt) > since),
+      ({ sessionId, acknowledgedAt, correctedAt, raisedAt }) =>
+        sessionId !== this.id() &&
+        !correctedAt &&
+        (!acknowledgedAt || Date.parse(raisedAt) > since),
     );
   });
   /** The phone's own copy shows until the photo has reached the server. */

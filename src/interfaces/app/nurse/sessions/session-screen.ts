@@ -1,9 +1,12 @@
 import { computed, Directive, inject, input, linkedSignal, type Signal } from '@angular/core';
+import type { Finding } from '#types/care/alert';
 import { outcomeMessages } from '#shared/messages/care/outcome';
 import { sessionMessages } from '#shared/messages/sessions/own';
 import type { AgendaSession } from '#lib/agenda/view';
+import { isWorthACall } from '#lib/care/alerts';
 import { mayCorrect } from '#lib/care/correction';
 import { doorSummary } from '#lib/care/door-summary';
+import { recordsOf } from '#lib/care/records';
 import { babiesInCare } from '#lib/care/subjects';
 import { formatClock } from '#lib/text/format/dates';
 import { Account } from '#services/device/accounts/account';
@@ -20,8 +23,8 @@ export abstract class SessionScreen {
   readonly id = input.required<string>();
 
   private readonly account = inject(Account);
-  private readonly toasts = inject(Toasts);
 
+  protected readonly toasts = inject(Toasts);
   protected readonly t = injectMessages(sessionMessages);
   protected readonly words = injectMessages(outcomeMessages);
   protected readonly language = injectLanguage();
@@ -39,6 +42,14 @@ export abstract class SessionScreen {
   protected readonly babies = computed(() =>
     babiesInCare(this.customer(), this.session()?.service),
   );
+  protected readonly babyNames = computed(() => this.babies().map((baby) => baby.babyName));
+  protected readonly alerts = computed(() => this.record()?.alerts ?? this.agenda.alerts());
+  private readonly records = computed(() => recordsOf(this.record()?.sessions ?? []));
+  /** For judging what is being typed now. */
+  protected readonly occasion = computed(() => ({
+    time: this.clock.now(),
+    records: this.records(),
+  }));
   protected readonly summary = computed(() => {
     const session = this.session();
     return session && doorSummary(session, this.babies(), this.record()?.sessions ?? []);
@@ -60,8 +71,14 @@ export abstract class SessionScreen {
       .join(' · ');
   });
 
+  /** A finding that is worth a call keeps the nurse on the visit, with its warning. */
+  protected leaveEnded(findings: readonly Finding[], confirmation: string): Promise<void> {
+    if (isWorthACall(findings)) return this.navigation.replace(this.address());
+    return this.returnToSchedule(confirmation);
+  }
+
   /** The confirmation is drawn first: bringing Schedule back takes a slow phone several frames. */
-  protected async returnToSchedule(confirmation: string): Promise<void> {
+  private async returnToSchedule(confirmation: string): Promise<void> {
     this.toasts.show(confirmation);
     await new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
     await this.navigation.root('/nurse/schedule', { replaceUrl: true });

@@ -1,6 +1,7 @@
 import type { Routes } from '@angular/router';
 import { CompletePage } from '../care/complete-page';
 import { CorrectionPage } from '../care/correction-page';
+import { ObservationPage } from '../care/observation-page';
 import { ProblemPage } from '../care/problem-page';
 import { SessionPage } from './session-page';
 
@@ -8,6 +9,7 @@ import { SessionPage } from './session-page';
 export default [
   { path: ':id', component: SessionPage },
   { path: ':id/complete', component: CompletePage },
+  { path: ':id/observe', component: ObservationPage },
   { path: ':id/problem', component: ProblemPage },
   { path: ':id/correct', component: CorrectionPage },
 ] satisfies Routes;

@@ -21,6 +21,9 @@ import { injectLanguage, injectMessages } from '../text/messages';
       } @else {
         <p>{{ alert().raisedAt | dayTime }} · {{ t().waiting }}</p>
       }
+      @if (alert().recordedByName; as name) {
+        <p>{{ t().recordedBy(name, alert().receivedAt | dayTime) }}</p>
+      }
       <ng-content select="[action]" ngProjectAs="[action]" />
     </app-notice>
   `,

@@ -1,8 +1,16 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import { NgTemplateOutlet } from '@angular/common';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  type TemplateRef,
+} from '@angular/core';
 import type { Finding } from '#types/care/alert';
 import { alertMessages } from '#shared/messages/care/alerts';
 import { outcomeMessages } from '#shared/messages/care/outcome';
-import { levelOf } from '#lib/care/alerts';
+import { isWorthACall, levelOf } from '#lib/care/alerts';
 import { describeFinding, urgentFirst } from '#lib/care/describe';
 import type { BabyNames } from '#lib/care/subjects';
 import { Account } from '#services/device/accounts/account';
@@ -11,10 +19,10 @@ import { CallButton } from '../parts/call-button';
 import { Notice } from '../parts/notice';
 import { injectLanguage, injectMessages } from '../text/messages';
 
-/** Findings in words. An urgent one gives a nurse the office's number and the ambulance's. */
+/** Findings in words. Those worth a call give a nurse the office's number, and urgent ones the ambulance's. */
 @Component({
   selector: 'app-care-warning',
-  imports: [CallButton, Notice],
+  imports: [CallButton, NgTemplateOutlet, Notice],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @if (lines().length > 0) {
@@ -23,17 +31,24 @@ import { injectLanguage, injectMessages } from '../text/messages';
           <p class="strong finding">{{ line }}</p>
         }
         @if (isNurse()) {
-          <p>{{ urgent() ? t().contactCoordinator : t().keepWatching }}</p>
+          <p>{{ advice() }}</p>
         }
-        @if (urgent() && status()) {
+        @if (worthACall() && status()) {
           <p class="status">{{ status() }}</p>
         }
-        @if (urgent() && isNurse()) {
+        @if (worthACall() && isNurse()) {
           <div action class="calls">
-            <app-call-button [phone]="officePhone()" look="primary">{{
-              alertWords().callCoordinator
-            }}</app-call-button>
-            <app-call-button phone="115">{{ t().callAmbulance }}</app-call-button>
+            @if (urgent() && tellOffice(); as tellOffice) {
+              <div class="tell"><ng-container [ngTemplateOutlet]="tellOffice" /></div>
+            }
+            <app-call-button
+              [phone]="officePhone()"
+              [look]="tellOffice() && urgent() ? 'tinted' : 'primary'"
+              >{{ alertWords().callCoordinator }}</app-call-button
+            >
+            @if (urgent()) {
+              <app-call-button phone="115">{{ t().callAmbulance }}</app-call-button>
+            }
           </div>
         }
       </app-notice>
@@ -58,6 +73,9 @@ import { injectLanguage, injectMessages } from '../text/messages';
     .calls > * {
       flex: 1 1 auto;
     }
+    .calls > .tell {
+      flex-basis: 100%;
+    }
     .calls ::ng-deep ion-button {
       --padding-start: 8px;
       --padding-end: 8px;
@@ -69,6 +87,7 @@ export class CareWarning {
   readonly babyNames = input.required<BabyNames>();
   /** Whether the office knows yet. */
   readonly status = input<string>();
+  readonly tellOffice = input<TemplateRef<unknown>>();
 
   private readonly account = inject(Account);
   private readonly language = injectLanguage();
@@ -77,6 +96,11 @@ export class CareWarning {
   protected readonly officePhone = inject(CompanyStore).officePhone;
   protected readonly isNurse = computed(() => this.account.me()?.role === 'nurse');
   protected readonly urgent = computed(() => levelOf(this.findings()) === 'urgent');
+  protected readonly worthACall = computed(() => isWorthACall(this.findings()));
+  protected readonly advice = computed(() => {
+    if (this.urgent()) return this.t().contactCoordinator;
+    return this.worthACall() ? this.t().askCoordinator : this.t().keepWatching;
+  });
   protected readonly lines = computed(() =>
     urgentFirst(this.findings()).map((finding) =>
       describeFinding(finding, this.babyNames(), this.language()),

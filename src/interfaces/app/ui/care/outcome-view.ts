@@ -1,10 +1,16 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
+import type { Finding } from '#types/care/alert';
 import type { Outcome } from '#types/care/outcome';
 import type { ServiceType } from '#types/sessions/service';
 import { outcomeMessages } from '#shared/messages/care/outcome';
-import { judgeOutcome } from '#lib/care/alerts';
-import { describeBaby, describeFinding, describeReadings } from '#lib/care/describe';
-import { allReadings } from '#lib/care/outcome';
+import { judgeByItself } from '#lib/care/alerts';
+import {
+  describeBaby,
+  describeFinding,
+  describeReadings,
+  describeVitals,
+} from '#lib/care/describe';
+import { allReadings, outcomeOf } from '#lib/care/outcome';
 import type { BabyNames } from '#lib/care/subjects';
 import { isAdultCare } from '#lib/customers/babies';
 import { injectLanguage, injectMessages } from '../text/messages';
@@ -48,33 +54,37 @@ export class OutcomeView {
   private readonly t = injectMessages(outcomeMessages);
 
   protected readonly facts = computed((): Fact[] => {
-    const [report, service, language, t] = [
-      this.report(),
-      this.service(),
-      this.language(),
-      this.t(),
-    ];
+    const [service, language, t] = [this.service(), this.language(), this.t()];
+    const report = outcomeOf(this.report());
     const adult = service ? isAdultCare(service) : false;
     const names = adult ? [] : this.babyNames();
-    const urgent = judgeOutcome(report, []).filter(({ level }) => level === 'urgent');
-    const signs = urgent
-      .filter(({ baby }) => baby === undefined)
-      .map((finding) => describeFinding(finding, names, language));
+    const findings = judgeByItself(report, names);
+    const inWords = (wanted: (finding: Finding) => unknown): string =>
+      findings
+        .filter(wanted)
+        .map((finding) => describeFinding(finding, names, language))
+        .join('\n');
     const facts: Fact[] = [
       ...allReadings(report).map((readings, index): Fact => {
         const name = describeBaby(names, index, language);
-        if (!urgent.some(({ baby }) => baby === index))
+        if (
+          !findings.some(({ baby, sign, level }) => baby === index && !sign && level === 'urgent')
+        )
           return { name, text: describeReadings(readings, language) };
         return {
           name,
-          text: describeReadings({ ...readings, babyTempC: null }, language),
+          text: describeReadings({ babyWeightG: readings.babyWeightG }, language),
           alarming: describeReadings({ ...readings, babyWeightG: null }, language),
         };
       }),
-      { name: t.dangerSigns, alarming: signs.join('\n') },
+      {
+        name: adult ? t.vitalsHeading : t.vitalsOfMother,
+        text: describeVitals(report.vitals, language),
+      },
+      { name: t.dangerSigns, alarming: inWords(({ baby, sign }) => sign ?? baby === undefined) },
       { name: adult ? t.careNotes : t.motherNotes, text: report.motherNotes },
       { name: t.issues, text: report.issues },
-      { name: t.missedReason, text: report.missedReason },
+      { name: t.missedReason, text: this.report().missedReason },
     ];
     return facts.filter(({ text, alarming }) => text || alarming);
   });

@@ -34,6 +34,7 @@
             [controls]="form.controls"
             [service]="loaded.session.service"
             [customer]="loaded.customer"
+            [occasion]="occasion()"
           />
         }
       }

@@ -7,7 +7,9 @@ import { termMessages } from '#shared/messages/core/terms';
 import { seenOf } from '#lib/booking/requests';
 import type { ChosenNurse } from '#lib/booking/rows';
 import { proxyRefusal } from '#lib/care/proxy-outcome';
+import { recordsOf } from '#lib/care/records';
 import { readOutcome, typedOutcomeErrors } from '#lib/care/typed-outcome';
+import { spanOf } from '#lib/time/vietnam-time';
 import { Api } from '#services/device/api/api';
 import { Clock } from '#services/device/core/clock';
 import { outcomeControls, textControl } from '#interfaces/app/ui/care/form/outcome-controls';
@@ -78,6 +80,10 @@ export class RecordDialog {
     const planned = { status: session.status, startAt: Date.parse(session.startAt) };
     return proxyRefusal(planned, this.status(), this.clock.now());
   });
+  protected readonly occasion = computed(() => {
+    const loaded = this.session.value();
+    return loaded && { time: spanOf(loaded.session).end, records: recordsOf(loaded.sessions) };
+  });
   private readonly filled = onceLoaded(this.session.value, () => {
     if (this.refusal() === 'too_early') this.form.patchValue({ status: 'missed' });
   });
@@ -90,7 +96,8 @@ export class RecordDialog {
       const done = status === 'completed' && { ...readOutcome(outcome), nurseId: nurse?.nurseId };
       return { status, reason, seen: session && seenOf(session), ...done };
     },
-    check: (typed) => (typed.status === 'completed' ? typedOutcomeErrors(typed) : []),
+    check: (typed) =>
+      typed.status === 'completed' ? typedOutcomeErrors(typed, this.occasion()) : [],
     controls: { nurseId: 'nurse' },
     draft: () => (this.filled() ? `record ${this.sessionId()}` : undefined),
     send: (body, options) =>

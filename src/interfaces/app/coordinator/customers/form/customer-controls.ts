@@ -18,6 +18,8 @@ export type CustomerControls = ControlsOf<Omit<TypedCustomer, 'otherBabies'>> & 
 
 function babyControls(): BabyControls {
   return {
+    babyId: new FormControl<string | null>(null),
+    babyAway: new FormControl<TypedBaby['babyAway']>('', { nonNullable: true }),
     babyName: textControl(),
     babyBirthDate: textControl(),
     babySex: new FormControl<Sex | null>(null),

@@ -68,12 +68,13 @@
                 [control]="controls.babyCount"
                 [label]="t().babyCount"
                 [choices]="babyCounts()"
+                [hint]="keptBabies() > 1 ? t().babyCountHint : undefined"
               />
               <fieldset>
                 <legend class="strong toned" [hidden]="typed().babyCount === 1">
                   {{ t().nthBaby(1) }}
                 </legend>
-                <app-baby-fields [controls]="controls" />
+                <app-baby-fields [controls]="controls" [mayLeave]="!!typed().babyId" />
               </fieldset>
               @for (
                 baby of controls.otherBabies.controls.slice(0, typed().babyCount - 1);
@@ -84,6 +85,7 @@
                   <legend class="strong toned">{{ t().nthBaby($index + 2) }}</legend>
                   <app-baby-fields
                     [controls]="baby.controls"
+                    [mayLeave]="!!baby.value.babyId"
                     [birthDateHint]="baby.value.babyBirthDate ? undefined : t().sameBirthDate"
                   />
                 </fieldset>

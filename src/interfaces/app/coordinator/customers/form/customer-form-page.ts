@@ -98,9 +98,6 @@ export class CustomerFormPage {
   protected readonly actions = injectMessages(actionMessages);
   protected readonly words = injectMessages(formMessages);
   protected readonly services = computed(() => choicesOf(serviceTypes, this.terms().services));
-  protected readonly babyCounts = computed(() =>
-    this.t().babyCounts.map((label, index) => ({ value: index + 1, label })),
-  );
 
   protected readonly form = new FormGroup(customerControls());
   protected readonly typed = injectFormValue(this.form);
@@ -113,6 +110,16 @@ export class CustomerFormPage {
   });
   protected readonly leftOver = injectLeftOverDraft(this.form);
   protected readonly theirChanges = signal<string[]>([]);
+  /** The babies on record once a nurse has the family. None of them can be taken off the list. */
+  protected readonly keptBabies = computed(() => {
+    const { opened } = this.typed();
+    return opened && opened.status !== 'open' ? opened.otherBabies.length + 1 : 0;
+  });
+  protected readonly babyCounts = computed(() =>
+    this.t()
+      .babyCounts.map((label, index) => ({ value: index + 1, label }))
+      .filter(({ value }) => value >= this.keptBabies()),
+  );
   protected readonly adult = computed(() => isAdultCare(this.typed().service));
 
   private readonly link = computed(() => readMapLink(this.typed().mapLink));

@@ -1,6 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { IonCard } from '@ionic/angular/ion-card';
-import type { Baby, Customer } from '#types/customers/customer';
+import type { BabyRecord, Customer } from '#types/customers/customer';
+import { findingMessages } from '#shared/messages/care/findings';
 import { customerFormMessages } from '#shared/messages/customers/form';
 import { changedFieldMessages, valueMessages } from '#shared/messages/customers/history';
 import { customerPageMessages } from '#shared/messages/customers/page';
@@ -65,12 +66,14 @@ export class CustomerDetails {
   });
 
   /** "Bé gái · 9 ngày tuổi · sinh 27/12/2026 · 3.100 g" */
-  private describe({ babySex, babyBirthDate, birthWeightG }: Baby): string {
+  private describe({ babySex, babyBirthDate, birthWeightG, babyAway }: BabyRecord): string {
     const [language, today] = [this.language(), this.today()];
     const birth = babyBirthDate && babyBirthDate > today ? this.t().due : this.t().born;
     return [
       babySex && valueMessages[language].sexes[babySex],
-      describeAge(babyBirthDate, today, language),
+      babyAway
+        ? findingMessages[language].away[babyAway]
+        : describeAge(babyBirthDate, today, language),
       babyBirthDate && birth(formatDay(babyBirthDate, language, 'date')),
       birthWeightG && `${formatNumber(birthWeightG, language)}\u00a0g`,
     ]

@@ -5,6 +5,7 @@ import { IonLabel } from '@ionic/angular/ion-label';
 import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import type { Customer } from '#types/customers/customer';
 import type { Session } from '#types/sessions/session';
+import { observationMessages } from '#shared/messages/care/observations';
 import { termMessages } from '#shared/messages/core/terms';
 import { customerPageMessages } from '#shared/messages/customers/page';
 import { deskSessionMessages } from '#shared/messages/sessions/desk';
@@ -34,12 +35,7 @@ import { DeskNames } from '../../nurses/desk-names';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let session = this.session();
-    <ion-item
-     
-      [detail]="true"
-      class="numeric"
-      [routerLink]="['/coordinator/sessions', session.id]"
-    >
+    <ion-item [detail]="true" class="numeric" [routerLink]="['/coordinator/sessions', session.id]">
       <ion-label
         >{{ session.startAt | dayTime }}
         <p>{{ detail() }}</p></ion-label
@@ -94,16 +90,18 @@ export class SessionRow {
   private readonly names = inject(DeskNames);
   private readonly t = injectMessages(customerPageMessages);
   private readonly terms = injectMessages(termMessages);
+  private readonly observationWords = injectMessages(observationMessages);
   protected readonly words = injectMessages(deskSessionMessages);
   protected readonly babyNames = computed(() =>
     babyNamesOf(this.customer(), this.session().service),
   );
   protected readonly detail = computed(() => {
-    const { number, makeUpFor, service, nurseId, nurseName } = this.session();
+    const { number, observations, makeUpFor, service, nurseId, nurseName } = this.session();
     return [
       number > 0 && (makeUpFor ? this.t().makeUp : this.t().sessionNumber(number)),
       service !== this.customer().service && this.terms().shortServices[service],
       nurseName ? this.names.short(nurseId, nurseName) : this.words().noNurse,
+      observations.length > 0 && this.observationWords().count(observations.length),
     ]
       .filter(Boolean)
       .join(' · ');

@@ -52,7 +52,7 @@ export function injectCorrection(
     const { missedReason } = report;
     untracked(() =>
       form.patchValue({
-        ...typeOutcome(report, language()),
+        ...typeOutcome(outcomeOf(report), language()),
         missedReason: missedReason ?? '',
         firstSeen: { ...outcomeOf(report), missedReason },
       }),
@@ -67,7 +67,7 @@ export function injectCorrection(
     toInput({ reason, missedReason, firstSeen, ...typed }) {
       const changes = changesToOutcome<SeenOutcome>(
         firstSeen,
-        isMissed() ? { missedReason } : readOutcome(typed),
+        isMissed() ? { missedReason } : readOutcome(typed, firstSeen.otherBabies?.length),
         latest(),
       );
       return { ...changes, ...(isMissed() && { missedReason }), reason };

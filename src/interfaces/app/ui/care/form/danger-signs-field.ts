@@ -1,48 +1,36 @@
 import { NgTemplateOutlet } from '@angular/common';
-import {
-  ChangeDetectionStrategy,
-  Component,
-  computed,
-  input,
-  type TemplateRef,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, input, type TemplateRef } from '@angular/core';
 import { IonCheckbox } from '@ionic/angular/ion-checkbox';
 import type { DangerSign } from '#types/care/outcome';
-import type { ServiceType } from '#types/sessions/service';
 import { findingMessages } from '#shared/messages/care/findings';
-import { signGroupsFor } from '#lib/care/subjects';
 import { toggled } from '#lib/core/toggled';
 import { Field } from '../../fields/field';
 import { injectMessages } from '../../text/messages';
 
+/** One person's checklist. */
 @Component({
   selector: 'app-danger-signs-field',
   imports: [IonCheckbox, NgTemplateOutlet],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    @for (group of groups(); track group.subject) {
-      <fieldset>
-        <legend class="field-label">{{ label() }}: {{ t().subjects[group.subject] }}</legend>
-        @for (sign of group.signs; track sign) {
-          <ion-checkbox
-            labelPlacement="end"
-            justify="start"
-            [checked]="value().includes(sign)"
-            (ionChange)="toggle(sign)"
-          >
-            {{ t().signs[sign] }}
-          </ion-checkbox>
-          @if (sign === value()[0]) {
-            <ng-container [ngTemplateOutlet]="warning()" />
-          }
+    <fieldset>
+      <legend class="field-label">{{ label() }}</legend>
+      @for (sign of signs(); track sign) {
+        <ion-checkbox
+          labelPlacement="end"
+          justify="start"
+          [checked]="value().includes(sign)"
+          (ionChange)="toggle(sign)"
+        >
+          {{ t().signs[sign] }}
+        </ion-checkbox>
+        @if (sign === value()[0]) {
+          <ng-container [ngTemplateOutlet]="warning()" />
         }
-      </fieldset>
-    }
+      }
+    </fieldset>
   `,
   styles: `
-    :host {
-      gap: 12px;
-    }
     ion-checkbox {
       --checkbox-background-checked: var(--red);
       --border-color-checked: var(--red);
@@ -52,15 +40,14 @@ import { injectMessages } from '../../text/messages';
     }
   `,
 })
-export class DangerSignsField extends Field<DangerSign[]> {
-  readonly service = input.required<ServiceType>();
+export class DangerSignsField<Sign extends DangerSign> extends Field<Sign[]> {
+  readonly signs = input.required<readonly Sign[]>();
   /** Shown under the sign that was ticked first: the list is longer than a screen. */
   readonly warning = input<TemplateRef<unknown> | null>(null);
 
   protected readonly t = injectMessages(findingMessages);
-  protected readonly groups = computed(() => signGroupsFor(this.service()));
 
-  protected toggle(sign: DangerSign): void {
+  protected toggle(sign: Sign): void {
     this.change(toggled(this.value(), sign));
   }
 }

@@ -1,12 +1,14 @@
 import { FormArray, FormControl, FormGroup } from '@angular/forms';
-import type { DangerSign } from '#types/care/outcome';
+import type { BabySign, DangerSign, Vitals } from '#types/care/outcome';
 import { limits } from '#shared/limits';
-import type { TypedReadings } from '#lib/care/typed-outcome';
+import type { TypedBaby } from '#lib/care/typed-outcome';
 
-export type ReadingControls = Record<keyof TypedReadings, FormControl<string>>;
+export type BabyControls = { [Name in keyof TypedBaby]: FormControl<TypedBaby[Name]> };
+export type VitalControls = Record<keyof Vitals, FormControl<string>>;
 
-export interface OutcomeControls extends ReadingControls {
-  otherBabies: FormArray<FormGroup<ReadingControls>>;
+export interface OutcomeControls extends BabyControls {
+  otherBabies: FormArray<FormGroup<BabyControls>>;
+  vitals: FormGroup<VitalControls>;
   motherNotes: FormControl<string>;
   issues: FormControl<string>;
   dangerSigns: FormControl<DangerSign[]>;
@@ -17,20 +19,33 @@ export function textControl(): FormControl<string> {
   return new FormControl('', { nonNullable: true });
 }
 
-function readingControls(): ReadingControls {
-  return { babyWeightG: textControl(), babyTempC: textControl() };
+function babyControls(): BabyControls {
+  return {
+    babyWeightG: textControl(),
+    babyTempC: textControl(),
+    babySigns: new FormControl<BabySign[]>([], { nonNullable: true }),
+    confirmedWeightG: new FormControl<number | null>(null),
+    confirmedTempC: new FormControl<number | null>(null),
+  };
 }
 
 /**
  * Spread these into a form, whose value is then a `TypedOutcome`. They are named as in the API, so
- * errors find their fields, and there is room for every possible baby, so any draft fits.
+ * errors find their fields, and each baby has her position's, so any draft fits.
  */
 export function outcomeControls(): OutcomeControls {
   return {
-    ...readingControls(),
+    ...babyControls(),
     otherBabies: new FormArray(
-      Array.from({ length: limits.otherBabies }, () => new FormGroup(readingControls())),
+      Array.from({ length: limits.otherBabies }, () => new FormGroup(babyControls())),
     ),
+    vitals: new FormGroup({
+      tempC: textControl(),
+      pulse: textControl(),
+      systolic: textControl(),
+      diastolic: textControl(),
+      spo2: textControl(),
+    }),
     motherNotes: textControl(),
     issues: textControl(),
     dangerSigns: new FormControl<DangerSign[]>([], { nonNullable: true }),

@@ -1,10 +1,10 @@
 <ng-template #notes>
   <app-notes-field
     [control]="controls().motherNotes"
-    [label]="adult() ? t().careNotes : t().motherNotes"
-    [phrases]="t().phrases[service()] || []"
+    [label]="rows().length === 0 ? t().careNotes : t().motherNotes"
+    [phrases]="phrases()"
     [placeholder]="t().notePlaceholder"
-    [errors]="adult() ? { outcome_required: t().careNotesRequired } : {}"
+    [errors]="notesErrors()"
   />
 </ng-template>
 
@@ -12,36 +12,67 @@
   <app-care-warning
     [findings]="findings()"
     [babyNames]="babyNames()"
-    [status]="online() ? undefined : alertWords().unsentOffline"
+    [status]="online() || tellOffice() ? undefined : alertWords().unsentOffline"
+    [tellOffice]="tellOffice()"
   />
 </ng-template>
 
-@if (notesFirst()) {
+<ng-template #vitals>
+  <app-vitals-fields [controls]="controls().vitals.controls" (keydown.enter)="focusNext($event)" />
+</ng-template>
+
+<ng-template #adultSigns>
+  <app-danger-signs-field
+    [control]="controls().dangerSigns"
+    [label]="t().dangerSigns + ': ' + findingWords().subjects[adult() ? 'patient' : 'mother']"
+    [signs]="adultSignList()"
+    [warning]="warnsAt() === 'adultSigns' ? warning : null"
+  />
+</ng-template>
+
+@if (adult()) {
+  <ng-container [ngTemplateOutlet]="vitals" />
+} @else if (notesFirst()) {
   <ng-container [ngTemplateOutlet]="notes" />
 }
-@for (row of rows(); track $index) {
+@for (row of rows(); track row.position) {
   <app-readings-fields
-    [controls]="row.controls"
-    [baby]="row.baby"
-    [named]="$count > 1 || notesFirst()"
-    [last]="lastReadings()[$index]"
-    [alarming]="row.alarming"
-    [outOfRange]="row.outOfRange"
+    [row]="row"
+    [named]="babyNames().length > 1 || notesFirst()"
+    [last]="lastReadings()[row.position]"
+    [occasion]="occasion()"
     (moved)="moveToIssues(row, $event)"
     (keydown.enter)="focusNext($event)"
   />
 }
-@if (warnsAtReadings()) {
+@if (warnsAt() === 'readings') {
   <ng-container [ngTemplateOutlet]="warning" />
 }
 @if (!notesFirst()) {
   <ng-container [ngTemplateOutlet]="notes" />
 }
 
-<ion-accordion-group [value]="unfolded() ? 'open' : undefined" (ionChange)="followFold($event)"
-  ><ion-accordion value="open"
-    ><ion-item slot="header"
-      ><ion-label>{{ t().more }}</ion-label>
+@if (!adult()) {
+  <ion-accordion-group>
+    <ion-accordion value="open">
+      <ion-item slot="header">
+        <ion-label>{{ t().vitalsOfMother }}</ion-label>
+        @if (vitalsCount(); as count) {
+          <app-badge tone="grey">{{ count }}</app-badge>
+        }
+      </ion-item>
+      <div slot="content" class="stack"><ng-container [ngTemplateOutlet]="vitals" /></div>
+    </ion-accordion>
+  </ion-accordion-group>
+  @if (warnsAt() === 'motherVitals') {
+    <ng-container [ngTemplateOutlet]="warning" />
+  }
+}
+
+<ion-accordion-group [value]="unfolded() ? 'open' : undefined" (ionChange)="followFold($event)">
+  <ion-accordion value="open">
+    <ion-item slot="header">
+      <ion-label>{{ t().more }}</ion-label>
       @if (foldedCount(); as count) {
         <app-badge tone="amber">{{ count }}</app-badge>
       }
@@ -54,14 +85,31 @@
           [label]="findingWords().tempOutOfRange"
         />
       }
-      <app-danger-signs-field
-        [control]="controls().dangerSigns"
-        [label]="t().dangerSigns"
-        [service]="service()"
-        [warning]="warnsAtReadings() ? null : warning"
-      />
-    </div> </ion-accordion
-></ion-accordion-group>
-@if (!warnsAtReadings() && !unfolded()) {
+      @if (unnamedSigns().length > 0) {
+        <app-danger-signs-field
+          [control]="controls().dangerSigns"
+          [label]="t().dangerSigns + ': ' + unnamedBaby()"
+          [signs]="unnamedSigns()"
+          [warning]="warnsAt() === 'adultSigns' ? warning : null"
+        />
+      }
+      @if (notesFirst()) {
+        <ng-container [ngTemplateOutlet]="adultSigns" />
+      }
+      @for (row of rows(); track row.position) {
+        <app-danger-signs-field
+          [control]="row.controls.babySigns"
+          [label]="t().dangerSigns + ': ' + row.name"
+          [signs]="babySigns"
+          [warning]="warnsAt() === row.position ? warning : null"
+        />
+      }
+      @if (!notesFirst()) {
+        <ng-container [ngTemplateOutlet]="adultSigns" />
+      }
+    </div>
+  </ion-accordion>
+</ion-accordion-group>
+@if (warnsAt() === 'end') {
   <ng-container [ngTemplateOutlet]="warning" />
 }

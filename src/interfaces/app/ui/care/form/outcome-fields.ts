@@ -8,28 +8,30 @@ import {
   inject,
   input,
   signal,
+  type TemplateRef,
 } from '@angular/core';
 import { toObservable, toSignal } from '@angular/core/rxjs-interop';
 import { IonAccordion } from '@ionic/angular/ion-accordion';
 import { IonAccordionGroup } from '@ionic/angular/ion-accordion-group';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonLabel } from '@ionic/angular/ion-label';
-import { switchMap } from 'rxjs';
-import type { Readings } from '#types/care/outcome';
+import { debounceTime, switchMap } from 'rxjs';
+import { babySigns, type Readings } from '#types/care/outcome';
 import type { ServiceType } from '#types/sessions/service';
 import { alertMessages } from '#shared/messages/care/alerts';
 import { findingMessages } from '#shared/messages/care/findings';
 import { outcomeMessages } from '#shared/messages/care/outcome';
-import { judgeOutcome, levelOf } from '#lib/care/alerts';
+import { isBabySign, judgeOutcome, levelOf } from '#lib/care/alerts';
 import { describeBaby, urgentFirst } from '#lib/care/describe';
-import { babiesInCare, type CareSubjects, isMotherCare } from '#lib/care/subjects';
+import { adultSignsFor, babiesInCare, type CareSubjects, isMotherCare } from '#lib/care/subjects';
 import {
-  readingNames,
-  readingParsers,
   readingUnits,
   readOutcome,
+  typedBabies,
   type TypedOutcome,
+  weightToConfirm,
 } from '#lib/care/typed-outcome';
+import type { Occasion } from '#lib/care/weights';
 import { isAdultCare } from '#lib/customers/babies';
 import { Connectivity } from '#services/device/core/connectivity';
 import { Haptics } from '#services/device/platform/haptics';
@@ -40,17 +42,17 @@ import { Badge } from '../../parts/badge';
 import { injectLanguage, injectMessages } from '../../text/messages';
 import { CareWarning } from '../care-warning';
 import { DangerSignsField } from './danger-signs-field';
-import type { OutcomeControls, ReadingControls } from './outcome-controls';
-import { ReadingsFields } from './readings-fields';
+import type { OutcomeControls } from './outcome-controls';
+import { type BabyRow, ReadingsFields } from './readings-fields';
+import { VitalsFields } from './vitals-fields';
 
-interface BabyRow {
-  controls: ReadingControls;
-  baby: string;
-  alarming: boolean;
-  outOfRange: (keyof Readings)[];
-}
+/** A pulse of 80 is 8 for a moment. Vitals are judged once the typing has paused. */
+const VITALS_SETTLE_MS = 700;
 
-/** The fields of a completed visit, in the words of its service, with the warning while typing. */
+/** Next to what caused it. A number is the position of the baby among whose signs it stands. */
+type WarningPlace = 'readings' | 'motherVitals' | 'adultSigns' | 'end' | number;
+
+/** The fields of an outcome or an observation, in the words of its service, with the warning while typing. */
 @Component({
   selector: 'app-outcome-fields',
   imports: [
@@ -66,6 +68,7 @@ interface BabyRow {
     NotesField,
     ReadingsFields,
     TextField,
+    VitalsFields,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
@@ -79,6 +82,12 @@ export class OutcomeFields {
   /** The customer. Without her there is one baby, with no name. */
   readonly customer = input<CareSubjects | null>();
   readonly lastReadings = input<readonly Readings[]>([]);
+  /** With it, a weight is set against the last week's. */
+  readonly occasion = input<Occasion>();
+  /** Stands in an urgent warning, and says itself whether the office knows. */
+  readonly tellOffice = input<TemplateRef<unknown>>();
+  /** What to say when too little is filled in, if not the usual. */
+  readonly requiredText = input<string>();
 
   private readonly host = inject<ElementRef<HTMLElement>>(ElementRef).nativeElement;
   private readonly language = injectLanguage();
@@ -92,6 +101,7 @@ export class OutcomeFields {
   protected readonly alertWords = injectMessages(alertMessages);
   protected readonly findingWords = injectMessages(findingMessages);
   protected readonly online = inject(Connectivity).online;
+  protected readonly babySigns = babySigns;
   protected readonly unfolded = signal(false);
   protected readonly adult = computed(() => isAdultCare(this.service()));
   protected readonly notesFirst = computed(() => isMotherCare(this.service()));
@@ -100,31 +110,69 @@ export class OutcomeFields {
     this.lastEvent();
     return this.form().getRawValue() as TypedOutcome;
   });
-  protected readonly findings = computed(() =>
-    judgeOutcome(readOutcome(this.typed()), this.babies()),
+  private readonly settledVitals = toSignal(
+    toObservable(computed(() => this.typed().vitals)).pipe(debounceTime(VITALS_SETTLE_MS)),
   );
-  /** The warning stands next to what caused it: under the readings, or else under the signs. */
-  protected readonly warnsAtReadings = computed(() =>
-    urgentFirst(this.findings())
-      .slice(0, 1)
-      .some(({ kind }) => kind !== 'danger_sign'),
+  readonly findings = computed(() => {
+    const vitals = this.settledVitals();
+    const typed = { ...this.typed(), ...(vitals && { vitals }) };
+    const rows = typedBabies(typed);
+    // Until a fall is confirmed, the form asks about it instead.
+    return judgeOutcome(readOutcome(typed), this.babies(), this.occasion()).filter(
+      ({ kind, baby = 0 }) =>
+        kind !== 'weight_fall' || !weightToConfirm(rows[baby] ?? typed, baby, this.occasion()),
+    );
+  });
+  protected readonly warnsAt = computed((): WarningPlace => {
+    const [first] = urgentFirst(this.findings());
+    if (first?.kind !== 'danger_sign')
+      return first?.adult === 'mother' ? 'motherVitals' : 'readings';
+    if (!this.unfolded()) return 'end';
+    const isBabys = first.sign && !this.typed().dangerSigns.includes(first.sign);
+    return isBabys ? (first.baby ?? 0) : 'adultSigns';
+  });
+  protected readonly foldedCount = computed(() => {
+    const typed = this.typed();
+    const signs = [typed.dangerSigns, ...typedBabies(typed).map((baby) => baby.babySigns)].flat();
+    return signs.length + (typed.issues.trim() ? 1 : 0);
+  });
+  protected readonly vitalsCount = computed(
+    () => Object.values(this.typed().vitals).filter((text) => text.trim()).length,
   );
-  protected readonly foldedCount = computed(
-    () => this.typed().dangerSigns.length + (this.typed().issues.trim() ? 1 : 0),
+  protected readonly adultSignList = computed(() => adultSignsFor(this.service()));
+  /** A report or a draft of 1.0.0 may hold a baby's signs that name no baby. */
+  protected readonly unnamedSigns = computed(() => this.typed().dangerSigns.filter(isBabySign));
+  protected readonly unnamedBaby = computed(() => {
+    const { whichBaby, subjects } = this.findingWords();
+    return this.babies().length > 1 ? whichBaby : subjects.baby;
+  });
+  /** With no baby left in care, no phrase may speak of one. */
+  protected readonly phrases = computed(() =>
+    this.adult() || this.rows().length > 0 ? (this.t().phrases[this.service()] ?? []) : [],
   );
+  protected readonly notesErrors = computed(() => {
+    const words = this.requiredText() ?? (this.rows().length === 0 && this.t().careNotesRequired);
+    return words ? { outcome_required: words } : {};
+  });
 
+  /** A baby who has left care is not asked about, but what the form holds of her is never hidden. */
   protected readonly rows = computed((): BabyRow[] => {
     const others = this.controls().otherBabies.controls.map((group) => group.controls);
-    const findings = this.findings();
-    return [this.controls(), ...others].slice(0, this.babies().length).map((controls, index) => ({
-      controls,
-      baby: describeBaby(this.babyNames(), index, this.language()),
-      alarming: findings.some(({ baby, level }) => baby === index && level === 'urgent'),
-      outOfRange: readingNames.filter((name) => {
-        const { value, touched } = controls[name];
-        return touched && readingParsers[name](value).error === 'out_of_range';
-      }),
-    }));
+    const allTyped = typedBabies(this.typed());
+    return [this.controls(), ...others].flatMap((controls, position) => {
+      const [baby, typed] = [this.babies()[position], allTyped[position]];
+      if (!typed) return [];
+      const { babyWeightG, babyTempC, babySigns } = controls;
+      const isInUse = [babyWeightG, babyTempC, babySigns].some(
+        ({ value, dirty }) => dirty || value.length > 0,
+      );
+      if ((!baby || baby.babyAway) && !isInUse) return [];
+      const alarming = this.findings().some(
+        (finding) => finding.baby === position && ['fever', 'cold'].includes(finding.kind),
+      );
+      const name = describeBaby(this.babyNames(), position, this.language());
+      return { position, name, controls, typed, alarming };
+    });
   });
 
   constructor() {
@@ -136,7 +184,7 @@ export class OutcomeFields {
   }
 
   /** A reading that the record cannot hold may still be true, so it is kept as typed. */
-  protected moveToIssues({ controls, baby }: BabyRow, name: keyof Readings): void {
+  protected moveToIssues({ controls, name: baby }: BabyRow, name: keyof Readings): void {
     const { issues, tempOutOfRange } = this.controls();
     const reading = `${controls[name].value.trim()} ${readingUnits[name]}`;
     const line = this.t().movedReading(baby, this.t().readings[name], reading);
@@ -156,7 +204,10 @@ export class OutcomeFields {
   protected focusNext(event: Event): void {
     if (!(event.target instanceof HTMLInputElement)) return;
     event.preventDefault();
-    const boxes = [...this.host.querySelectorAll<HTMLElement>('app-readings-fields input')];
+    const group = event.target.closest('app-vitals-fields')
+      ? 'app-vitals-fields'
+      : 'app-readings-fields';
+    const boxes = [...this.host.querySelectorAll<HTMLElement>(`${group} input`)];
     const next = boxes[boxes.indexOf(event.target) + 1];
     if (next) next.focus();
     else event.target.blur();
