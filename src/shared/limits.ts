@@ -68,6 +68,7 @@ export const lifetimes = {
   unusedTokenDays: 30,
   idempotencyDays: 90,
   substituteAccessDays: 7,
+  fetchedChangeDays: 3,
   unattachedPhotoDays: 30,
   offlineCacheDays: 14,
   sentEntryDays: 7,

@@ -3,6 +3,7 @@ import type { AttentionItem } from '#types/attention/attention';
 import type { NurseContact } from '#types/calendar/calendar';
 import type { DayRange } from '#types/leave/leave';
 import { attentionMessages } from '#shared/messages/attention/today';
+import { warningMessages } from '#shared/messages/booking/preview';
 import { termMessages } from '#shared/messages/core/terms';
 import { calendarMessages } from '#shared/messages/time/calendar';
 import { describeAlert } from '../care/describe';
@@ -86,6 +87,16 @@ export function describeItem(
     }
     case 'nurse_inactive':
       return words(t.inactive(nameOf(item.nurse)), uncovered(item.visits));
+    case 'no_longer_fits':
+      return words(t.noLongerFits(nameOf(item.visit.nurse), item.visit.customerName), [
+        ...item.obstacles.map((code) =>
+          code === 'ride' && item.tightRide
+            ? warningMessages[language].tightRide(item.tightRide.gapMin, item.tightRide.rideMin)
+            : t.misfits[code],
+        ),
+        t.sessions(item.visits),
+        t.firstSession(time),
+      ]);
     case 'closure':
       return words(t.closure(item.closure.name), [
         t.undecided(describeCount(item.visits, language)),

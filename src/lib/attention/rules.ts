@@ -47,6 +47,7 @@ const worstFirst: readonly AttentionKind[] = [
   'nurse_on_leave',
   'nurse_inactive',
   'late_start',
+  'no_longer_fits',
   'unassigned',
   'watch_alert',
   'server_trouble',

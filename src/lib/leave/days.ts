@@ -43,6 +43,13 @@ export function closureErrors(closure: DayRange, today: string): FieldError[] {
   return closure.lastDay < today ? [{ field: 'lastDay', code: 'in_past' }] : rangeErrors(closure);
 }
 
+/** The days of a closure that have passed stay as they were. Ending it today makes yesterday its last. */
+export function closureEditErrors(before: DayRange, after: DayRange, today: string): FieldError[] {
+  if (before.firstDay >= today) return closureErrors(after, today);
+  if (after.firstDay !== before.firstDay) return [{ field: 'firstDay', code: 'in_past' }];
+  return closureErrors(after, addDays(today, -1));
+}
+
 /**
  * A nurse who is sick one more day, or whose leave both she and the office record, has one leave
  * and not two: it takes in those of its kind that it overlaps or adjoins.
@@ -69,7 +76,7 @@ export function joinLeave(
   return { joined: { ...joined, note: [...notes].join('\n') || null }, replaced };
 }
 
-/** The days of a leave that have passed, if any. */
+/** The days of a leave or a closure that have passed, if any. */
 export function daysTaken({ firstDay, lastDay }: DayRange, today: string): DayRange | null {
   if (firstDay >= today) return null;
   return { firstDay, lastDay: lastDay < today ? lastDay : addDays(today, -1) };

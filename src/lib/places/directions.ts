@@ -26,5 +26,10 @@ function targetOf(destination: Destination): string {
 function fullAddress({ address, district: code }: Destination): string {
   const district = districts.get(code);
   const areas = district ? [district.name, provinces.get(district.province) ?? ''] : [];
-  return [address, ...areas.filter((area) => !fold(address).includes(fold(area)))].join(', ');
+  return [address, ...areas.filter((area) => !wordsOf(address).includes(wordsOf(area)))].join(', ');
+}
+
+/** With a space on each side of every word, so that "Quận 10" does not hold "Quận 1". */
+function wordsOf(text: string): string {
+  return ` ${fold(text)} `.replace(/[^a-z0-9]+/g, ' ');
 }

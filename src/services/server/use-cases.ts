@@ -26,6 +26,8 @@ import { applyChange } from './booking/apply';
 import { addBlock, listBlocks, removeBlock } from './booking/blocks';
 import { claimOffer } from './booking/claim';
 import { assignCustomer, cancelCustomer, setMainNurse } from './booking/customers';
+import { keepSessions } from './booking/misfits';
+import { updateNurse, updateProfile } from './booking/nurses';
 import { previewChange } from './booking/preview';
 import { addSessions, assignSession, cancelSession, moveSession } from './booking/sessions';
 import { getCalendarSummary, listCalendarLanes, listCalendarVisits } from './calendar/read';
@@ -58,18 +60,11 @@ import {
   listClosureFamilies,
   listClosures,
   removeClosure,
+  updateClosure,
 } from './leave/closures';
 import { addLeave, listLeave, removeLeave } from './leave/leave';
 import { deactivateNurse, reactivateNurse } from './nurses/activity';
-import {
-  addNurse,
-  getNurse,
-  getProfile,
-  listNamesakes,
-  listNurses,
-  updateNurse,
-  updateProfile,
-} from './nurses/roster';
+import { addNurse, getNurse, getProfile, listNamesakes, listNurses } from './nurses/roster';
 import { listOffers } from './offers/read';
 import { publishOffer, withdrawOffer } from './offers/write';
 import { listPackages } from './packages/read';
@@ -143,6 +138,9 @@ export const useCases: UseCases = {
   assignSession,
   moveSession,
   cancelSession,
+  keepSessions,
+  updateProfile,
+  updateNurse,
 
   // calendar
   getCalendarSummary,
@@ -193,6 +191,7 @@ export const useCases: UseCases = {
   getClosure,
   listClosures,
   addClosure,
+  updateClosure,
   removeClosure,
   listClosureFamilies,
   keepClosureVisits,
@@ -204,12 +203,10 @@ export const useCases: UseCases = {
   deactivateNurse,
   reactivateNurse,
   getProfile,
-  updateProfile,
   addNurse,
   listNamesakes,
   listNurses,
   getNurse,
-  updateNurse,
 
   // offers
   listOffers,

@@ -15,13 +15,23 @@ const AgendaWindow = z.object({
   olderCustomers: z.boolean(),
 });
 
-/** A session that was hers until lately. It says nothing of the family. */
+/** A session that was hers until lately, at the time that she knew. It says nothing of the family. */
 export const TakenSession = z.object({
   ...z.pick(Session, { id: true, startAt: true, durationMin: true, service: true }).shape,
   district: z.string(),
   takenAt: Time,
 });
 export type TakenSession = z.infer<typeof TakenSession>;
+
+/** A session as her phone held it before the office changed it. */
+export const FormerSession = z.object({
+  sessionId: Id,
+  changedAt: Time,
+  startAt: Time,
+  durationMin: z.int(),
+  addressChanged: z.boolean(),
+});
+export type FormerSession = z.infer<typeof FormerSession>;
 
 /** All that a nurse's phone needs to work with no signal. */
 export const Agenda = z.object({
@@ -38,6 +48,8 @@ export const Agenda = z.object({
   reviews: z.array(OwnHeldReport),
   leave: z.array(Leave),
   taken: z.array(TakenSession),
+  /** For the changes of the last days, and any that she has not fetched; earliest first. */
+  former: z.array(FormerSession),
   /** The nurse's sessions with customers that have been erased: the phone drops its copies of the reports. */
   erasedSessionIds: z.array(Id),
 });

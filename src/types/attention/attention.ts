@@ -1,4 +1,6 @@
 import * as z from 'zod/mini';
+import { TightRide } from '../booking/fit';
+import { Obstacle } from '../booking/obstacle';
 import { BriefSession, NurseContact } from '../calendar/calendar';
 import { Alert } from '../care/alert';
 import { Id, Time } from '../core/fields';
@@ -82,6 +84,15 @@ export const AttentionItem = z.discriminatedUnion('kind', [
     visits: z.int(),
   }),
   z.object({ ...item, kind: z.literal('nurse_inactive'), nurse: NurseContact, visits: z.int() }),
+  z.object({
+    ...item,
+    kind: z.literal('no_longer_fits'),
+    /** The first of one nurse's visits to one family that something has come to stand against. */
+    visit: BriefSession,
+    visits: z.int(),
+    obstacles: z.array(Obstacle),
+    tightRide: z.nullable(z.pick(TightRide, { gapMin: true, rideMin: true })),
+  }),
   z.object({ ...item, kind: z.literal('closure'), closure: Closure, visits: z.int() }),
   z.object({
     ...item,

@@ -149,3 +149,11 @@ export const cancelSession = operation({
   params: ById,
   response: Session,
 });
+
+export const keepSessions = operation({
+  summary: 'Let this session’s nurse keep those at its customer that no longer fit; a block stays',
+  method: 'POST',
+  path: '/sessions/:id/keep',
+  roles: ['coordinator'],
+  params: ById,
+});

@@ -61,8 +61,18 @@ export const getClosure = operation({
   response: ClosureWithSessions,
 });
 
+export const updateClosure = operation({
+  summary: 'Rename a closure or change its days; those that have passed stay',
+  method: 'PATCH',
+  path: '/closures/:id',
+  roles: ['coordinator'],
+  params: ById,
+  body: z.partial(NewClosure),
+  response: ClosureWithSessions,
+});
+
 export const removeClosure = operation({
-  summary: 'Open the company again on a closure’s days',
+  summary: 'Open the company again from today; a closure’s days that have passed stay on record',
   method: 'DELETE',
   path: '/closures/:id',
   roles: ['coordinator'],

@@ -48,6 +48,7 @@ export const HistoryAction = z.enum([
   'account_deleted',
   'company_edited',
   'closure_added',
+  'closure_edited',
   'closure_removed',
   'imported',
   'exported',

@@ -1,6 +1,6 @@
 import type { ApplicationStatus } from '../applications/application';
 
-export type SessionNews = 'assigned' | 'moved' | 'cancelled' | 'removed';
+export type SessionNews = 'assigned' | 'moved' | 'cancelled' | 'removed' | 'relocated';
 
 /** Something to push. It holds ids and times only: a push never names a family. */
 export type Notice =

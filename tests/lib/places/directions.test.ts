@@ -22,3 +22,10 @@ test('a district that was typed is not repeated', () => {
     '5 Lê Lợi, quan 3, TP. Hồ Chí Minh',
   );
 });
+
+test('"Quận 10" in an address does not stand for "Quận 1"', () => {
+  const address = '5 Lê Lợi, giáp Quận 10';
+  expect(target(appleDirectionsUrl({ ...home, district: '760', address }), 'daddr')).toBe(
+    `${address}, Quận 1, TP. Hồ Chí Minh`,
+  );
+});

@@ -3,6 +3,7 @@ import { expandPackage } from '#lib/packages/expand';
 import { dayOf } from '#lib/time/vietnam-time';
 import { newSession } from '#tests/support/company';
 import { company } from '#tests/support/fixture';
+import { at } from '#tests/support/server';
 
 const tet = { name: 'Tết Đinh Mùi', firstDay: '2027-02-05', lastDay: '2027-02-10' };
 const tenBaths = {
@@ -78,4 +79,41 @@ test('a closure that overlaps another, runs backwards or is over is refused', as
   expect((await add({ firstDay: '2026-02-05', lastDay: '2026-02-10' })).errors).toEqual([
     { field: 'lastDay', code: 'in_past' },
   ]);
+});
+
+test('a closure can be edited and ended early, and keeps the days that have passed', async () => {
+  const { coordinator, clock } = await company();
+  const params = await coordinator.call('addClosure', { body: tet });
+  const later = { name: 'Giỗ Tổ', firstDay: '2027-02-15', lastDay: '2027-02-15' };
+  await coordinator.call('addClosure', { body: later });
+  const edit = async (body) => (await coordinator.attempt('updateClosure', { params, body })).body;
+
+  expect(await edit({ name: 'Tết', firstDay: '2027-02-04' })).toMatchObject({
+    name: 'Tết',
+    firstDay: '2027-02-04',
+  });
+  expect((await edit({ lastDay: '2027-02-15' })).code).toBe('duplicate');
+  // A token that goes unused for 30 days expires.
+  clock.set(at('2027-02-01 08:00'));
+  await coordinator.call('getMe');
+  clock.set(at('2027-02-08 08:00'));
+  expect((await edit({ firstDay: '2027-02-08' })).errors).toEqual([
+    { field: 'firstDay', code: 'in_past' },
+  ]);
+  expect((await edit({ lastDay: '2027-02-06' })).errors).toEqual([
+    { field: 'lastDay', code: 'in_past' },
+  ]);
+
+  await coordinator.call('removeClosure', { params });
+  expect(await coordinator.call('getClosure', { params })).toMatchObject({
+    firstDay: '2027-02-04',
+    lastDay: '2027-02-07',
+  });
+});
+
+test('a night shift that runs into a closure waits for a decision', async () => {
+  const { coordinator, addCustomer } = await company();
+  await addCustomer({ sessions: [newSession('2027-02-04 19:00', { durationMin: 720 })] });
+
+  expect((await coordinator.call('addClosure', { body: tet })).affectedVisits).toBe(1);
 });

@@ -13,11 +13,13 @@ const NURSE_LINK = /^(?:\w*[nN]urseId|userId|uploaderId|actorId|claimedBy|subjec
 const notExported = {
   keptVisits: 'two ids',
   misfits: 'an id and a code',
+  sessionChanges: 'ids and times',
   photos: 'the files are exported, by the ids on their records',
 };
 const notErasedWithCustomer = {
   keptVisits: 'two ids',
   misfits: 'an id and a code',
+  sessionChanges: 'ids and times',
   offers: 'ids, times and a status',
   packages: 'a service, times and counts',
 };

@@ -48,6 +48,7 @@ export class AgendaStore {
   readonly alerts = computed(() => this.agenda()?.alerts ?? []);
   readonly leave = computed(() => this.snapshot()?.leave ?? []);
   readonly taken = computed(() => this.agenda()?.taken ?? []);
+  readonly former = computed(() => this.agenda()?.former ?? []);
 
   session(id: string): AgendaSession | undefined {
     return this.sessionsById().get(id);

@@ -69,6 +69,7 @@ async function fillIn(context: Context, outline: Outline, known: Set<string>): P
     reviews,
     leave,
     taken,
+    former: outline.former,
     erasedSessionIds: await loadErasedSessionIds(context, outline),
   };
 }

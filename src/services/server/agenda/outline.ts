@@ -1,16 +1,15 @@
 import { sql } from 'kysely';
-import type { Agenda, TakenSession } from '#types/agenda/agenda';
+import type { Agenda } from '#types/agenda/agenda';
 import { type Days, daysAround } from '#lib/agenda/window';
-import { DAY, dayOf, MINUTE, spanOfDays, toIso } from '#lib/time/vietnam-time';
+import { spanOfDays } from '#lib/time/vietnam-time';
 import type { Context } from '../core/context';
 import { maySeeCustomer } from '../customers/access';
 import type { Flag } from '../database/columns';
 import { loadLeave } from '../leave/leave';
 import { readProfile } from '../nurses/profiles';
 import { LONGEST_SESSION } from '../sessions/conditions';
+import { fetchChanges } from './changes';
 import { loadOwnHeldReports, type OwnHeldReports } from './held-reports';
-
-const TAKEN_DAYS = 3;
 
 export interface CustomerRevision {
   id: string;
@@ -25,7 +24,7 @@ export interface CustomerRevision {
  * changes whenever the agenda would, and none of its queries reads further back than the window.
  */
 export interface Outline
-  extends Pick<Agenda, 'epoch' | 'profile' | 'leave' | 'taken'>, OwnHeldReports {
+  extends Pick<Agenda, 'epoch' | 'profile' | 'leave' | 'taken' | 'former'>, OwnHeldReports {
   days: Days;
   customers: CustomerRevision[];
 }
@@ -39,8 +38,9 @@ export async function loadOutline(context: Context): Promise<Outline> {
     days,
     profile: await readProfile(context, actor.id),
     leave: await loadLeave(db, actor.id, days.firstDay),
+    // Before the customers, so that a change which is marked as fetched is in the answer.
+    ...(actor.active ? await fetchChanges(context) : { taken: [], former: [] }),
     customers: actor.active ? await loadCustomers(context, days) : [],
-    taken: actor.active ? await loadTaken(context) : [],
     ...(await loadOwnHeldReports(context)),
   };
 }
@@ -61,28 +61,4 @@ function loadCustomers(context: Context, { firstDay, lastDay }: Days): Promise<C
     .where('id', 'in', ids)
     .orderBy('id')
     .execute();
-}
-
-async function loadTaken({ db, actor, now }: Context): Promise<TakenSession[]> {
-  const since = spanOfDays(dayOf(now)).start - TAKEN_DAYS * DAY;
-  const rows = await db
-    .selectFrom('sessions')
-    .innerJoin('customers', 'customers.id', 'sessions.customerId')
-    .select(['sessions.id', 'sessions.nurseId', 'sessions.service', 'district'])
-    .select(['startAt', 'endAt', 'changedAt'])
-    .where('previousNurseId', '=', actor.id)
-    .where('changedAt', '>', since)
-    .orderBy('startAt')
-    .orderBy('sessions.id')
-    .execute();
-  return rows
-    .filter((row) => row.nurseId !== actor.id)
-    .map(({ id, service, district, startAt, endAt, changedAt }) => ({
-      id,
-      service,
-      district,
-      startAt: toIso(startAt),
-      durationMin: (endAt - startAt) / MINUTE,
-      takenAt: toIso(changedAt ?? now),
-    }));
 }

@@ -3,7 +3,7 @@ import type { AttentionItem } from '#types/attention/attention';
 import { MOST_ROWS } from '#lib/attention/rules';
 import { addDays, dayOf, toIso } from '#lib/time/vietnam-time';
 import type { Work } from '../core/context';
-import { affectedByClosure, affectedByLeave } from '../leave/affected';
+import { affectedByClosure, firstAffectedByLeave } from '../leave/affected';
 import { loadClosures } from '../leave/closures';
 import { selectLeave } from '../leave/leave';
 import { stillToDo } from '../sessions/conditions';
@@ -50,7 +50,7 @@ export async function nursesOnLeave(work: Work): Promise<AttentionItem[]> {
   const rows = await selectLeave(work.db)
     .innerJoin('nurses', 'nurses.userId', 'leave.nurseId')
     .select(['fullName', 'phone'])
-    .select(affected(affectedByLeave(work)))
+    .select(affected(firstAffectedByLeave(work)))
     .where('lastDay', '>=', yesterday(work.now))
     .where('active', '=', 1)
     .orderBy('lastDay')

@@ -4,6 +4,7 @@ import { invalid } from '../core/refusal';
 import { useCase } from '../core/use-case';
 import { closuresWithSessions, inactiveNurses, nursesOnLeave } from './absences';
 import { heldReports, openAlerts } from './findings';
+import { sessionsThatNoLongerFit } from './misfits';
 import { deletionRequests, newApplications } from './people';
 import { serverTroubles } from './server';
 import { missedSessions, overdueSessions, unassignedSessions } from './sessions';
@@ -18,6 +19,7 @@ const sources = [
   unassignedSessions,
   nursesOnLeave,
   inactiveNurses,
+  sessionsThatNoLongerFit,
   closuresWithSessions,
   unfetchedChanges,
   newApplications,

@@ -28,7 +28,9 @@ function about(
 export async function overdueSessions({ db, now }: Work): Promise<AttentionItem[]> {
   const isNurseOff = sql<Flag>`case
     when exists (select 1 from leave where ${duringLeave(db)}) then 1
-    when (select active from nurses where "userId" = sessions."nurseId") = 0 then 1
+    when (
+      select "deactivatedAt" from nurses where "userId" = sessions."nurseId" and active = 0
+    ) < sessions."endAt" then 1
     else 0 end`;
   const items: AttentionItem[] = [];
   for (const status of unfinishedStatuses) {

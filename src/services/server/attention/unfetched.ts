@@ -1,4 +1,4 @@
-import { sql, type SqlBool } from 'kysely';
+import { type RawBuilder, sql, type SqlBool } from 'kysely';
 import type { AttentionItem } from '#types/attention/attention';
 import type { NurseContact } from '#types/calendar/calendar';
 import { FETCH_HORIZON, MOST_ROWS } from '#lib/attention/rules';
@@ -8,37 +8,51 @@ import type { Work } from '../core/context';
 
 type Unfetched = NurseContact & { fetchedAt: number | null; sessionId: string; time: number };
 
-/**
- * Changed visits with a time in the coming day, for each nurse whose phone has not heard. Both a
- * visit's new time and its old one matter, and both its new nurse and the one who lost it.
- */
-function findUnfetched(
-  { db, now }: Work,
-  column: 'startAt' | 'previousStartAt',
-): Promise<Unfetched[]> {
-  const time = sql.ref<number>(`sessions.${column}`);
+const nurseColumns = ['userId as id', 'fullName', 'phone', 'nurses.fetchedAt'] as const;
+
+/** Sessions of the coming day that are new to a nurse whose phone has not heard. */
+function unfetchedGains({ db, now }: Work): Promise<Unfetched[]> {
   return db
     .selectFrom('sessions')
-    .crossJoin('nurses')
-    .select(['userId as id', 'fullName', 'phone', 'fetchedAt', 'sessions.id as sessionId'])
-    .select(time.as('time'))
-    .where(time, '>=', now)
-    .where(time, '<', now + FETCH_HORIZON)
+    .innerJoin('nurses', 'nurses.userId', 'sessions.nurseId')
+    .select([...nurseColumns, 'sessions.id as sessionId', 'startAt as time'])
+    .where('startAt', '>=', now)
+    .where('startAt', '<', now + FETCH_HORIZON)
     .where('changedAt', 'is not', null)
-    .where(sql<SqlBool>`"userId" in (sessions."nurseId", "previousNurseId")`)
     .where(sql<SqlBool>`"changedAt" > coalesce("fetchedAt", 0)`)
-    .where(sql<SqlBool>`sessions.status || '' in ('scheduled', 'cancelled')`)
+    .where('changeKind', '=', 'assigned')
+    .where(sql<SqlBool>`sessions.status || '' = 'scheduled'`)
     .where('active', '=', 1)
-    .orderBy(time)
+    .orderBy('startAt')
+    .limit(MOST_ROWS)
+    .execute();
+}
+
+/** Sessions that a phone holds wrongly. Both the time that it shows matters, and the true one. */
+function unfetchedEdits({ db, now }: Work): Promise<Unfetched[]> {
+  const until = now + FETCH_HORIZON;
+  const isSoon = (column: string): RawBuilder<SqlBool> =>
+    sql`(${sql.ref(column)} >= ${now} and ${sql.ref(column)} < ${until})`;
+  const time = sql<number | null>`case
+    when ${isSoon('formerStartAt')} then "formerStartAt"
+    when sessions."nurseId" = "userId" and status = 'scheduled' and ${isSoon('startAt')} then "startAt"
+  end`;
+  return db
+    .selectFrom('sessionChanges as changes')
+    .innerJoin('sessions', 'sessions.id', 'changes.sessionId')
+    .innerJoin('nurses', 'nurses.userId', 'changes.nurseId')
+    .select([...nurseColumns, 'sessionId', time.$notNull().as('time')])
+    .where('changes.fetchedAt', 'is', null)
+    .where(time, 'is not', null)
+    .where('active', '=', 1)
+    .orderBy('time')
     .limit(MOST_ROWS)
     .execute();
 }
 
 export async function unfetchedChanges(work: Work): Promise<AttentionItem[]> {
-  const rows = [
-    ...(await findUnfetched(work, 'startAt')),
-    ...(await findUnfetched(work, 'previousStartAt')),
-  ].sort((a, b) => a.time - b.time);
+  const rows = [...(await unfetchedGains(work)), ...(await unfetchedEdits(work))];
+  rows.sort((a, b) => a.time - b.time);
   return [...groupBy(rows, (row) => row.id).values()].flatMap((hers) =>
     hers.slice(0, 1).map(({ sessionId, time, fetchedAt, ...nurse }) => ({
       kind: 'unfetched_change',

@@ -12,6 +12,7 @@ import type { Db } from '../database/database';
 import type { Tables } from '../database/tables/index';
 import { lockSchedule } from '../sessions/schedule';
 import { settleCustomer } from '../sessions/settle';
+import { noteMisfits } from './misfits';
 
 type BlockRow = Omit<Block, 'createdAt'> & { createdAt: number };
 
@@ -48,6 +49,9 @@ export const addBlock = command('addBlock', {
       .onConflict((conflict) => conflict.columns(['customerId', 'nurseId']).doUpdateSet({ reason }))
       .execute();
     await record(context, { action: 'nurse_blocked', subjectId: id, nurseId, reason });
+    await noteMisfits(context, { customerId: id }, ({ calendar }) => ({
+      calendar: { ...calendar, blockedAt: [] },
+    }));
 
     if (customer.nurseId === nurseId) {
       const blockedIds = (await selectBlocks(context.db, id).execute()).map((row) => row.nurseId);

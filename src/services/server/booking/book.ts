@@ -1,6 +1,7 @@
 import type { Notice } from '#types/push/notice';
 import { gainsOf, mainNurseAfterBooking } from '#lib/booking/main-nurse';
-import { type Change, isCancelled, isReassigned, type Move } from '#lib/booking/moves';
+import type { Change, Move } from '#lib/booking/moves';
+import { lastChangeOf, unchanged } from '#lib/booking/telling';
 import { groupBy } from '#lib/core/collections';
 import { isOnOffer } from '#lib/offers/matching';
 import type { Work } from '../core/context';
@@ -13,7 +14,9 @@ import { type Patterns, savePackages } from '../packages/write';
 import type { Schedule, ScheduledSession } from '../sessions/schedule';
 import { saveSessions, settleCustomer } from '../sessions/settle';
 import { type Findings, movesOf, previewBooking, refuseIfForbidden } from './assess';
+import { forgetMisfits } from './misfits';
 import { historyOf, noticesOf } from './news';
+import { Phones } from './telling';
 
 interface Options {
   /** For the history. */
@@ -25,6 +28,8 @@ interface Options {
   /** Leaves the pushes to the caller, who merges those of many bookings and queues them. */
   holdPushes?: boolean;
 }
+
+const blankRow = { number: 0, total: 0, startedAt: null, makeUp: null, ...unchanged };
 
 /**
  * The one way to book. Claims, assignments, moves, cancellations, imports and accepted plans all
@@ -51,10 +56,18 @@ export async function book(
 
   // A nurse needs no telling of what she claimed herself.
   const isNews = (move: Move): boolean => !alreadyDone && move.after.nurseId !== work.actor?.id;
-  await saveSessions(
+  const changedIds = moves.flatMap(({ before }) => before?.id ?? []);
+  const phones = await Phones.read(work, schedule, changedIds);
+  const rows = moves.map((move) => {
+    const held = phones.held(move.after.id, move.after.nurseId);
+    return { ...blankRow, ...move.after, ...(isNews(move) && lastChangeOf(move, held, work.now)) };
+  });
+  await saveSessions(work, schedule, rows);
+  await phones.tell(rows);
+  // Whoever changes a booked session has been shown all that stands against it.
+  await forgetMisfits(
     work,
-    schedule,
-    moves.map((move) => toRow(move, isNews(move) ? work.now : null)),
+    moves.flatMap(({ before }) => (before?.nurseId ? before.id : [])),
   );
 
   const mainNurses = new Map(
@@ -103,25 +116,6 @@ async function mainNurseOf(
       .where('userId', '=', nurseId)
       .executeTakeFirstOrThrow());
   return mainNurseAfterBooking({ id: nurseId, active: active === 1 }, moves, sessions);
-}
-
-/** With `changedAt`, the row says what changed, for the nurse's screen. */
-function toRow(move: Move, changedAt: number | null): ScheduledSession {
-  const { before, after } = move;
-  const blank = { changeKind: null, changedAt: null, previousStartAt: null, previousNurseId: null };
-  const row = { number: 0, total: 0, startedAt: null, makeUp: null, ...blank, ...after };
-  if (changedAt === null || (after.nurseId === null && !before?.nurseId)) return row;
-  if (isCancelled(move)) return { ...row, changedAt, changeKind: 'cancelled' };
-  const previousStartAt = before?.startAt ?? null;
-  if (!isReassigned(move)) return { ...row, changedAt, changeKind: 'moved', previousStartAt };
-  const changeKind = after.nurseId === null ? null : 'assigned';
-  return {
-    ...row,
-    changedAt,
-    changeKind,
-    previousStartAt,
-    previousNurseId: before?.nurseId ?? row.previousNurseId,
-  };
 }
 
 function touchesOffer(moves: readonly Move[], now: number): boolean {

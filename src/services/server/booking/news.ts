@@ -50,10 +50,13 @@ function newsOf(move: Move): [SessionNews, Planned | undefined][] {
   ];
 }
 
-/** One push for each nurse and kind of news, however many visits it covers. None for the past. */
 export function noticesOf(moves: readonly Move[], now: number): Notice[] {
-  const items = moves
-    .flatMap(newsOf)
+  return noticesFor(moves.flatMap(newsOf), now);
+}
+
+/** One push for each nurse and kind of news, however many visits it covers. None for the past. */
+export function noticesFor(told: [SessionNews, Planned | undefined][], now: number): Notice[] {
+  const items = told
     .flatMap(([news, session]) =>
       session?.nurseId && session.endAt > now
         ? { news, nurseId: session.nurseId, sessionId: session.id, startAt: session.startAt }

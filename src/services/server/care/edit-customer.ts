@@ -3,6 +3,7 @@ import { changesBetween } from '#lib/core/changes';
 import type { Babies } from '#lib/customers/babies';
 import { editBabies } from '#lib/customers/baby-edits';
 import { applyChanges, detailsOf } from '#lib/customers/details';
+import { followRelocation } from '../booking/relocate';
 import { refuseIfNotServed } from '../company/service-area';
 import { record } from '../core/history';
 import { found, invalid, Refusal, refuseIfStale } from '../core/refusal';
@@ -32,7 +33,8 @@ function babiesAfter(
 export const updateCustomer = command('updateCustomer', {
   async run(context, { params: { id }, body }) {
     const { db, now } = context;
-    const { customers, sessions } = await lockSchedule(context, { customerIds: [id] });
+    const schedule = await lockSchedule(context, { customerIds: [id] });
+    const { customers, sessions } = schedule;
     const customer = found(customers.get(id));
     if (customer.erasedAt !== null) throw new Refusal('wrong_status');
     refuseIfStale(body.version, customer);
@@ -56,6 +58,7 @@ export const updateCustomer = command('updateCustomer', {
       })
       .where('id', '=', id)
       .execute();
+    await followRelocation(context, schedule, customer, after);
     if (changes.district || changes.service)
       await reviseOffer(context, customer, { announce: true });
     if (changes.birthWeightG || changes.babyBirthDate || changes.otherBabies) {

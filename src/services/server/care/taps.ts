@@ -56,6 +56,7 @@ export const completeSession = command('completeSession', {
       outcome: toJson(outcome),
       observations,
       missedReason: null,
+      formerPlace: null,
       photoId,
     };
     return { id, answer: presentSession(Object.assign(reported, session), customer) };

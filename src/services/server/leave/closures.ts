@@ -1,6 +1,7 @@
-import type { Closure, ClosureWithSessions } from '#types/leave/leave';
+import type { Closure, ClosureWithSessions, DayRange } from '#types/leave/leave';
+import { changesBetween } from '#lib/core/changes';
 import { groupBy } from '#lib/core/collections';
-import { closureErrors } from '#lib/leave/days';
+import { closureEditErrors, closureErrors, daysTaken } from '#lib/leave/days';
 import { dayOf } from '#lib/time/vietnam-time';
 import type { Work } from '../core/context';
 import { record } from '../core/history';
@@ -52,14 +53,30 @@ export const listClosures = useCase('listClosures', async (context, { query }) =
   return { ...page, items: await Promise.all(page.items.map((row) => withSessions(context, row))) };
 });
 
+/** The company's one row makes two coordinators who add Tết together take turns. */
+async function lockClosures(db: Db): Promise<void> {
+  await db.selectFrom('company').select('id').forNoKeyUpdate().execute();
+}
+
+async function refuseIfOverlapping(db: Db, closure: DayRange & { id?: string }): Promise<void> {
+  const others = await loadClosures(db, closure.firstDay);
+  if (others.some((other) => other.id !== closure.id && other.firstDay <= closure.lastDay))
+    throw new Refusal('duplicate');
+}
+
+async function lockUnended(work: Work, id: string): Promise<Closure> {
+  await lockClosures(work.db);
+  const closure = await findClosure(work, id);
+  if (closure.lastDay < dayOf(work.now)) throw new Refusal('wrong_status');
+  return closure;
+}
+
 export const addClosure = command('addClosure', {
   async run(context, { body }) {
     const { db, now } = context;
     refuseIfInvalid(closureErrors(body, dayOf(now)));
-    // The company's one row makes two coordinators who add Tết together take turns.
-    await db.selectFrom('company').select('id').forNoKeyUpdate().execute();
-    const others = await loadClosures(db, body.firstDay);
-    if (others.some((other) => other.firstDay <= body.lastDay)) throw new Refusal('duplicate');
+    await lockClosures(db);
+    await refuseIfOverlapping(db, body);
 
     const id = newId();
     await db
@@ -72,10 +89,28 @@ export const addClosure = command('addClosure', {
   answer: readClosure,
 });
 
+export const updateClosure = command('updateClosure', {
+  async run(context, { params: { id }, body }) {
+    const { db, now } = context;
+    const before = await lockUnended(context, id);
+    const after = { ...before, ...body };
+    refuseIfInvalid(closureEditErrors(before, after, dayOf(now)));
+    await refuseIfOverlapping(db, after);
+    await db.updateTable('closures').set(after).where('id', '=', id).execute();
+    const changes = changesBetween(before, after);
+    await record(context, { action: 'closure_edited', subjectId: 'company', changes });
+    return id;
+  },
+  answer: readClosure,
+});
+
 export const removeClosure = command('removeClosure', {
   async run(context, { params }) {
-    const { id, ...facts } = await findClosure(context, params.id);
-    await context.db.deleteFrom('closures').where('id', '=', id).execute();
+    const { db, now } = context;
+    const { id, ...facts } = await lockUnended(context, params.id);
+    const passed = daysTaken(facts, dayOf(now));
+    if (passed) await db.updateTable('closures').set(passed).where('id', '=', id).execute();
+    else await db.deleteFrom('closures').where('id', '=', id).execute();
     await record(context, { action: 'closure_removed', subjectId: 'company', facts });
     return id;
   },

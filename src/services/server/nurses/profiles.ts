@@ -119,11 +119,12 @@ export async function enrolNurse(
   return { userId, signInCode: await issueCode(work, userId) };
 }
 
+/** Gives the profile as it was. */
 export async function editProfile(
   context: Context,
   userId: string,
   { version, ...edits }: NurseChanges,
-): Promise<string> {
+): Promise<NurseProfile> {
   const { db, actor } = context;
   const row = await lockNurse(context, userId);
   await refuseIfErased(context, userId);
@@ -156,7 +157,7 @@ export async function editProfile(
     subjectId: userId,
     changes: changesBetween(before, edits),
   });
-  return userId;
+  return before;
 }
 
 /** For a change of her name, which phones hold beside her sessions and her customers. */

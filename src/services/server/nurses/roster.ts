@@ -3,16 +3,11 @@ import { mapPage, paginate } from '../core/paging';
 import { command, useCase } from '../core/use-case';
 import { searchIn, toFlag } from '../database/columns';
 import { rejectionOf } from './activity';
-import { editProfile, enrolNurse, readProfile, toProfile } from './profiles';
+import { enrolNurse, readProfile, toProfile } from './profiles';
 
 export const getProfile = useCase('getProfile', (context) =>
   readProfile(context, context.actor.id),
 );
-
-export const updateProfile = command('updateProfile', {
-  run: (context, { body }) => editProfile(context, context.actor.id, body),
-  answer: readProfile,
-});
 
 export const addNurse = command('addNurse', {
   async run(context, { body }) {
@@ -50,8 +45,3 @@ export const getNurse = useCase('getNurse', async (context, { params }) => ({
   ...(await readProfile(context, params.id)),
   rejection: await rejectionOf(context, params.id),
 }));
-
-export const updateNurse = command('updateNurse', {
-  run: (context, { params, body }) => editProfile(context, params.id, body),
-  answer: readProfile,
-});

@@ -158,6 +158,7 @@ export const eraseNurse = command('eraseNurse', {
       .where('userId', '=', id)
       .execute();
     await db.deleteFrom('leave').where('nurseId', '=', id).execute();
+    await db.deleteFrom('sessionChanges').where('nurseId', '=', id).execute();
     await db.deleteFrom('blocks').where('nurseId', '=', id).execute();
     await lockCustomersNaming(context, id);
     await eraseAccount(context, id);

@@ -18,7 +18,13 @@ async function eraseOutcomes(
 ): Promise<void> {
   await db
     .updateTable('sessions')
-    .set({ outcome: null, observations: null, missedReason: null, photoId: null })
+    .set({
+      outcome: null,
+      observations: null,
+      missedReason: null,
+      photoId: null,
+      formerPlace: null,
+    })
     .where('customerId', '=', customerId)
     .execute();
   await db.deleteFrom('alerts').where('customerId', '=', customerId).execute();

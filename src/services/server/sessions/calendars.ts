@@ -8,6 +8,7 @@ import { distinct, groupBy } from '#lib/core/collections';
 import type { RosterEntry } from '#lib/planner/staff';
 import { isBusy } from '#lib/sessions/status';
 import { dayOf, type Span } from '#lib/time/vietnam-time';
+import { fromJson } from '../database/columns';
 import type { Db } from '../database/database';
 import type { Tables } from '../database/tables/index';
 import { executeTogether } from '../database/together';
@@ -84,7 +85,7 @@ export async function loadCalendars(
       .selectFrom('sessions')
       .innerJoin('customers', 'customers.id', 'sessions.customerId')
       .select(['sessions.id', 'customerId', 'sessions.nurseId', 'sessions.status'])
-      .select(['startAt', 'endAt', 'lat', 'lng', 'ward', 'district'])
+      .select(['startAt', 'endAt', 'lat', 'lng', 'ward', 'district', 'formerPlace'])
       .where('sessions.nurseId', 'in', nurseIds)
       .where('startAt', '>', start - LONGEST_SESSION)
       .where('startAt', '<', end),
@@ -94,7 +95,9 @@ export async function loadCalendars(
   const sessionsOf = groupBy(sessions.filter(isBusy), (session) => session.nurseId);
   return new Map(
     toRoster(nurses, leave, blocks).map((nurse) => {
-      const slots = (sessionsOf.get(nurse.nurseId) ?? []).map((row) => slotOf(row, row));
+      const slots = (sessionsOf.get(nurse.nurseId) ?? []).map((row) =>
+        slotOf(row, row.formerPlace ? fromJson(row.formerPlace) : row),
+      );
       return [nurse.nurseId, { ...nurse, slots: slots.sort(byStart) }];
     }),
   );

@@ -34,6 +34,7 @@ export function presentSession(row: NamedSession, customer: SessionCustomer | nu
       district: customer.district,
       lat: customer.lat,
       lng: customer.lng,
+      ...(row.formerPlace && whereaboutsIn(row.formerPlace)),
     },
     nurseId: row.nurseId,
     nurseName: row.nurseName,
@@ -72,4 +73,9 @@ export function presentSession(row: NamedSession, customer: SessionCustomer | nu
     photoUrl: customer && photoUrlOf(row.photoId),
     missedReason: customer && row.missedReason,
   };
+}
+
+function whereaboutsIn(place: NonNullable<SessionRow['formerPlace']>): Partial<SessionCustomer> {
+  const { address, district, lat, lng } = fromJson(place);
+  return { address, district, lat, lng };
 }

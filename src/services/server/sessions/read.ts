@@ -1,7 +1,6 @@
 import { type SelectQueryBuilder, sql } from 'kysely';
 import type { Session } from '#types/sessions/session';
 import { limits } from '#shared/limits';
-import { unfinishedStatuses } from '#lib/sessions/status';
 import { DAY, type Span } from '#lib/time/vietnam-time';
 import type { Context } from '../core/context';
 import { mapPage, type Order, paginate } from '../core/paging';
@@ -11,7 +10,7 @@ import { maySeeCustomer } from '../customers/access';
 import type { Flag } from '../database/columns';
 import type { Tables } from '../database/tables';
 import { readProfile } from '../nurses/profiles';
-import { endsAfter } from './conditions';
+import { endsAfter, stillToDo } from './conditions';
 import { nurseNameOfSession, type SessionView, toSession } from './present';
 
 type SessionQuery = SelectQueryBuilder<Tables, 'sessions' | 'customers', SessionView>;
@@ -75,8 +74,7 @@ export const listHandover = useCase('listHandover', async (context, { params, qu
   await readProfile(context, params.id);
   const toCome = selectSessions(context)
     .where('sessions.nurseId', '=', params.id)
-    .where(endsAfter(context.now))
-    .where('sessions.status', 'in', unfinishedStatuses);
+    .where(stillToDo(context.now));
   const page = await paginate(toCome, earliestFirst, query);
   const { total } = await toCome
     .clearSelect()

@@ -1,3 +1,4 @@
+import type { Obstacle } from '#types/booking/obstacle';
 import { defineMessages, plural } from '../define';
 
 export const todayMessages = defineMessages({
@@ -16,6 +17,8 @@ export const todayMessages = defineMessages({
       callCustomer: 'Gọi gia đình',
       review: 'Xem và quyết định',
       suggest: 'Gợi ý điều dưỡng',
+      keep: 'Vẫn giữ',
+      handOver: 'Giao người khác',
       seeSessions: 'Xem ca',
       openApplication: 'Xem hồ sơ',
     },
@@ -35,6 +38,8 @@ export const todayMessages = defineMessages({
       callCustomer: 'Call family',
       review: 'Review',
       suggest: 'Suggest a nurse',
+      keep: 'Keep anyway',
+      handOver: 'Hand over',
       seeSessions: 'See sessions',
       openApplication: 'Open application',
     },
@@ -96,6 +101,16 @@ export const attentionMessages = defineMessages({
     inactive: (nurse: string) => `${nurse} đã ngừng làm việc`,
     uncovered: (count: string) => `${count} ca chưa có người thay`,
     firstSession: (time: string) => `sớm nhất ${time}`,
+    noLongerFits: (nurse: string, customer: string) =>
+      `${nurse} không còn hợp với ca của ${customer}`,
+    misfits: {
+      blocked: 'Đã bị chặn ở khách này',
+      not_available: 'Không còn làm vào thứ đó',
+      hours: 'Ngoài giờ làm',
+      skill: 'Không còn nhận dịch vụ này',
+      district: 'Ngoài khu vực',
+    } as Partial<Record<Obstacle, string>>,
+    sessions: (count: number) => `${count} ca`,
     closure: (name: string) => `Có ca rơi vào kỳ nghỉ ${name}`,
     undecided: (count: string) => `${count} ca cần quyết định`,
     unfetched: (nurse: string) => `Máy của ${nurse} chưa nhận lịch mới`,
@@ -131,6 +146,15 @@ export const attentionMessages = defineMessages({
     inactive: (nurse) => `${nurse} has left`,
     uncovered: (count) => `${count} ${count === '1' ? 'session' : 'sessions'} without cover`,
     firstSession: (time) => `first at ${time}`,
+    noLongerFits: (nurse, customer) => `${nurse} no longer fits ${customer}’s sessions`,
+    misfits: {
+      blocked: 'Blocked at this customer',
+      not_available: 'No longer works that weekday',
+      hours: 'Outside her hours',
+      skill: 'No longer gives this service',
+      district: 'Outside her districts',
+    },
+    sessions: (count) => plural(count, 'session'),
     closure: (name) => `Sessions fall in the closure for ${name}`,
     undecided: (count) => `${count} to decide on`,
     unfetched: (nurse) => `${nurse}’s phone has not fetched a change`,

@@ -17,6 +17,7 @@ const looks: Record<AttentionKind, Look> = {
   watch_alert: { tone: 'amber', icon: 'thermometer' },
   nurse_on_leave: { tone: 'amber', icon: 'medkit' },
   nurse_inactive: { tone: 'amber', icon: 'person' },
+  no_longer_fits: { tone: 'amber', icon: 'swap' },
   late_start: { tone: 'red', icon: 'hourglass' },
   unassigned: { tone: 'blue', icon: 'sparkles' },
   closure: { tone: 'amber', icon: 'office' },

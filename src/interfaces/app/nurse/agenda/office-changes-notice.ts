@@ -69,10 +69,15 @@ export class OfficeChangesNotice {
   /** Nothing is news until the phone has said what the nurse saw last. */
   private readonly seenAt = signal<number | null>(Infinity);
   private readonly changes = computed(() =>
-    officeChanges(this.agenda.sessions(), this.agenda.taken(), {
-      seenAt: this.seenAt(),
-      now: this.clock.now(),
-    }),
+    officeChanges(
+      this.agenda.sessions(),
+      this.agenda.taken(),
+      {
+        seenAt: this.seenAt(),
+        now: this.clock.now(),
+      },
+      this.agenda.former(),
+    ),
   );
 
   protected readonly t = injectMessages(scheduleMessages);

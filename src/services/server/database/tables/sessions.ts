@@ -1,6 +1,7 @@
 import type { Generated, Selectable } from 'kysely';
 import type { Observation } from '#types/care/observation';
 import type { Outcome } from '#types/care/outcome';
+import type { Customer } from '#types/customers/customer';
 import type { OfferStatus } from '#types/offers/offer';
 import type { ServiceType } from '#types/sessions/service';
 import type { MakeUp, SessionChange, SessionStatus } from '#types/sessions/session';
@@ -35,6 +36,8 @@ export interface SessionTables {
     outcome: Json<Outcome> | null;
     /** Earliest first. They are read with their session and never alone, so they have no table. */
     observations: Json<StoredObservation[]> | null;
+    /** Where it took place, once the customer's address has changed since. */
+    formerPlace: Json<Pick<Customer, 'address' | 'district' | 'ward' | 'lat' | 'lng'>> | null;
     missedReason: string | null;
     photoId: string | null;
   };
