@@ -1,5 +1,6 @@
 import { newSession } from '#tests/support/company';
 import { at } from '#tests/support/server';
+import { cutApi } from '../outbox/steps';
 import { box, button, heading, link, shown } from '../support/controls';
 import { expect, expectAccessible, tapsOn, test } from '../support/fixtures';
 
@@ -146,7 +147,7 @@ test('days that the phone does not keep come from the server, and say so without
   const page = await open(nurse, '/nurse/schedule?day=2027-06-06');
   await expect(link(page, /09:00 10:00 Trần Thu Hà/)).toBeVisible();
 
-  await page.context().setOffline(true);
+  await cutApi(page);
   await button(page, 'T2 07/06').click();
   await expect(shown(page, 'Máy không lưu sẵn những ngày này')).toBeVisible();
 });

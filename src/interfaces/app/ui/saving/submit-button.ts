@@ -17,12 +17,12 @@ import type { Submission } from './submission';
     @if (submission().failureText(); as text) {
       <app-notice tone="red">{{ text }}</app-notice>
     }
+    <!-- For Enter in a field. A tap on a submit button would send a quick save twice. -->
+    <ion-button hidden type="submit" [form]="submission().formId" [disabled]="disabled()" />
     <ion-button
-      type="submit"
       class="main"
       [class.tone-red]="danger()"
       [disabled]="disabled()"
-      [form]="submission().formId"
       [attr.aria-busy]="submission().busy()"
       (mousedown)="keepFocus($event)"
       (click)="submission().submit()"
