@@ -51,7 +51,7 @@ const ADDRESS_KEY = 'interviewAddress';
           }}</app-notice>
         }
         <app-chips-field [control]="form.controls.mode" [label]="t().mode" [choices]="modes()" />
-        <div class="columns">
+        <div class="columns" style="--min: 9.5rem">
           <app-date-field [control]="form.controls.day" [label]="t().day" />
           <app-time-field [control]="form.controls.clock" [label]="t().time" />
         </div>

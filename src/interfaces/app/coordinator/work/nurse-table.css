@@ -10,11 +10,15 @@ thead ion-button {
   --color: var(--muted);
   --padding-start: 4px;
   --padding-end: 4px;
-  min-width: 0;
+  min-width: min-content;
   margin-inline: -4px;
   font: inherit;
   line-height: 1.2;
   text-align: inherit;
+}
+
+thead ion-button::part(native) {
+  overflow-wrap: normal;
 }
 
 thead [aria-sort] ion-button {
@@ -31,7 +35,7 @@ tbody tr {
 }
 
 tbody th {
-  width: 36%;
+  width: 26%;
   height: var(--main-target);
   font-weight: 400;
 }
