@@ -6,3 +6,7 @@ export function startWorker(source, workerData, resourceLimits) {
   const built = resolve('dist/server', basename(source).replace(/ts$/, 'js'));
   return new Worker(built, { workerData, resourceLimits });
 }
+
+export function workerArguments(source) {
+  return [`dist/server/${basename(source, '.ts')}.js`];
+}

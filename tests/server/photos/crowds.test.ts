@@ -1,10 +1,11 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
+import sharp from 'sharp';
 import { expect, onTestFinished, test } from 'vitest';
 import { limits } from '#shared/limits';
 import { urlOf } from '#tests/support/client';
 import { company } from '#tests/support/fixture';
-import { jpeg, picture } from '#tests/support/photos';
+import { fetchPhoto, jpeg, picture } from '#tests/support/photos';
 
 /** Announces the largest photo, and sends only its start. It resolves once the server has seen it. */
 async function stallUpload(address, { token }) {
@@ -53,5 +54,18 @@ test('a progressive JPEG that would take too much memory is refused from its hea
   file.writeUInt16BE(12_000, frame + 7);
   expect((await applicant.attempt('uploadPhoto', { file })).body.errors).toEqual([
     { field: 'file', code: 'image_too_large' },
+  ]);
+});
+
+test('a large picture is shrunk in a process of its own, and a damaged one is refused', async () => {
+  const nurse = await (await company()).addNurse();
+  const file = await jpeg(4_000, 3_000);
+  const { url } = await nurse.call('uploadPhoto', { file });
+  const stored = await sharp((await fetchPhoto(nurse, url)).body).metadata();
+  expect(stored).toMatchObject({ width: 2_400, height: 1_800 });
+
+  const cutOff = file.subarray(0, file.length / 2);
+  expect((await nurse.attempt('uploadPhoto', { file: cutOff })).body.errors).toEqual([
+    { field: 'file', code: 'image_damaged' },
   ]);
 });
