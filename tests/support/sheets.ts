@@ -38,7 +38,7 @@ function rowsOf(usual, changes) {
     'Số điện thoại': phone(index),
     ...change,
   }));
-  return [Object.keys(usual), ...records.map(Object.values)];
+  return [Object.keys(records[0] ?? usual), ...records.map(Object.values)];
 }
 
 export const customerRows = (changes) => rowsOf(customer, changes);

@@ -13,6 +13,8 @@ export function detailsOf(customer: Required & CustomerChanges): CustomerDetails
     ...babyOf(customer),
     otherBabies: (customer.otherBabies ?? []).map(babyOf),
     phone: customer.phone,
+    contactName: customer.contactName ?? null,
+    contactPhone: customer.contactPhone ?? null,
     address: customer.address,
     district: customer.district,
     ward: customer.ward ?? null,

@@ -28,6 +28,7 @@ const signNames = (signs: DangerSign[], language: Language): string =>
 
 const formats: Record<string, Format> = {
   phone: formatPhone,
+  contactPhone: formatPhone,
   district: districtName,
   ward: (code: string) => wards.get(code)?.name ?? code,
   service: (service: ServiceType, language) => termMessages[language].services[service],
@@ -52,6 +53,15 @@ export function describeChanges(changes: FieldChanges, language: Language): stri
     const values = changes[field]?.map((value) => describeValue(field, value, language) || blank);
     return values ? `${name}: ${values.join(' → ')}` : [];
   });
+}
+
+/** A record's named fields, each as its name and its value in words. */
+export function describeFields(record: object, language: Language): [string, string][] {
+  const values = new Map(Object.entries(record));
+  return Object.entries(changedFieldMessages[language]).map(([field, name]) => [
+    name,
+    describeValue(field, values.get(field), language),
+  ]);
 }
 
 function describeValues(record: object, language: Language): string {

@@ -3,8 +3,9 @@ import { searchTextOf } from '../text/search';
 import type { Babies } from './babies';
 
 export function customerSearchText(
-  customer: Pick<Customer, 'motherName' | 'phone'> & Babies,
+  customer: Pick<Customer, 'motherName' | 'phone' | 'contactName' | 'contactPhone'> & Babies,
 ): string {
-  const { motherName, babyName, otherBabies, phone } = customer;
-  return searchTextOf(motherName, babyName, ...otherBabies.map((baby) => baby.babyName), phone);
+  const { motherName, babyName, otherBabies, phone, contactName, contactPhone } = customer;
+  const twins = otherBabies.map((baby) => baby.babyName);
+  return searchTextOf(motherName, babyName, ...twins, phone, contactName, contactPhone);
 }

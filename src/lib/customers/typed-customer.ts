@@ -26,6 +26,8 @@ export interface TypedCustomer extends TypedBaby {
   service: ServiceType;
   motherName: string;
   phone: string;
+  contactName: string;
+  contactPhone: string;
   address: string;
   district: string;
   ward: string | null;
@@ -44,6 +46,8 @@ export function typeCustomer(customer: Customer, language: Language): TypedCusto
     service,
     motherName,
     phone,
+    contactName: customer.contactName ?? '',
+    contactPhone: customer.contactPhone ?? '',
     address,
     district,
     ward,
@@ -81,7 +85,11 @@ export function readCustomer(typed: TypedCustomer): NewCustomer {
     offerNote,
     consent,
   };
-  return { ...customer, ...point, ...babies };
+  const contact = {
+    contactName: typed.contactName,
+    contactPhone: typed.contactPhone.trim() || null,
+  };
+  return { ...customer, ...contact, ...point, ...babies };
 }
 
 export function typedCustomerErrors(typed: TypedCustomer): FieldError[] {

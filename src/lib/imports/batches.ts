@@ -1,27 +1,34 @@
-import type { CustomerEntry } from './customer-row';
+import type { CustomerPlan } from './customer-plan';
 
 /** A batch writes about this many sessions, where a customer costs as much as a few of them. */
-const BATCH_WEIGHT = 200;
+const BATCH_WEIGHT = 750;
 const CUSTOMER_WEIGHT = 5;
 
-function placeOf({ nurse, pattern }: CustomerEntry): string {
-  return `${pattern?.firstDay} ${pattern?.clock} ${nurse?.userId}`;
+function placeOf({ additions: [first] }: CustomerPlan): string {
+  const [plan] = first?.packages ?? [];
+  return `${plan?.firstDay} ${first?.nurse?.userId} ${plan?.clock}`;
 }
 
-/** Short batches of visits at like times, which lie together in the indexes and so write few pages. */
-export function batchesOf(entries: readonly CustomerEntry[]): CustomerEntry[][] {
-  const inOrder = entries
-    .map((entry) => ({ entry, place: placeOf(entry) }))
+function weightOf({ additions }: CustomerPlan): number {
+  return additions
+    .flatMap(({ packages }) => packages)
+    .reduce((sum, { count }) => sum + count, CUSTOMER_WEIGHT);
+}
+
+/** Short batches of like days and few nurses, which read few calendars and write few pages. */
+export function batchesOf<Plan extends CustomerPlan>(plans: readonly Plan[]): Plan[][] {
+  const inOrder = plans
+    .map((plan) => ({ plan, place: placeOf(plan) }))
     .sort((a, b) => Number(a.place > b.place) - Number(a.place < b.place));
-  const batches: CustomerEntry[][] = [];
+  const batches: Plan[][] = [];
   let weight = Infinity;
-  for (const { entry } of inOrder) {
+  for (const { plan } of inOrder) {
     if (weight >= BATCH_WEIGHT) {
       batches.push([]);
       weight = 0;
     }
-    batches.at(-1)?.push(entry);
-    weight += CUSTOMER_WEIGHT + (entry.pattern?.count ?? 0);
+    batches.at(-1)?.push(plan);
+    weight += weightOf(plan);
   }
   return batches;
 }

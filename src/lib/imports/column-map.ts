@@ -16,3 +16,8 @@ export function withColumn(
     columns: { ...Object.fromEntries(others), ...(field && { [field]: index }) },
   };
 }
+
+/** Names a row in a request, by its sheet's position from 0 and its own number. */
+export function markOf(sheet: number, row: number): string {
+  return `${sheet}:${row}`;
+}

@@ -1,106 +1,122 @@
-import { everyWeekday } from '#types/core/fields';
 import { NewCustomer } from '#types/customers/customer';
-import { ImportedPackage } from '#types/imports/import';
 import type { ServiceType } from '#types/sessions/service';
 import { remembering } from '../core/remembering';
-import { isAdultCare } from '../customers/babies';
-import type { PackagePattern } from '../packages/expand';
-import { readOtherBabies } from '../spreadsheets/cells/babies';
-import { type Reading, Unreadable } from '../spreadsheets/cells/cell';
-import { readCoordinates, readCount, readGrams, readPhone } from '../spreadsheets/cells/numbers';
+import { readBabyNames, readOtherBabies } from '../spreadsheets/cells/babies';
+import type { Reading } from '../spreadsheets/cells/cell';
+import { readCoordinates, readGrams } from '../spreadsheets/cells/numbers';
+import { readPhone, readPhones } from '../spreadsheets/cells/phones';
 import { type Area, readArea, readWard } from '../spreadsheets/cells/places';
 import type { Roster, RosterNurse } from '../spreadsheets/cells/roster';
-import { readService, readSex } from '../spreadsheets/cells/terms';
-import { countsHours, readClock, readDuration } from '../spreadsheets/cells/times';
+import { readServices, readSex, readTick } from '../spreadsheets/cells/terms';
+import { readHours } from '../spreadsheets/cells/times';
 import { readWeekdays } from '../spreadsheets/cells/weekdays';
+import { addDays } from '../time/vietnam-time';
+import { type PackageReaders, readPackages, type RowPackage } from './package-cells';
 import type { Row } from './row';
 
-const USUAL_MINUTES = 60;
+/** In days from today. A date without a year lies in the twelve months from its `earliest`. */
+const days = { earliestStart: -182, earliestBirth: -270, oldestBaby: -12 * 365, latestDue: 366 };
 
-/** For a shift with a patient, a bare number up to this is as likely hours as minutes. */
-export const MOST_HOURS = 24;
-
+/** What one row says: who the customer is, and her package for each service that it names. */
 export interface CustomerEntry {
   row: Row;
   customer: NewCustomer;
-  pattern: PackagePattern | undefined;
+  packages: RowPackage[];
   nurse: RosterNurse | undefined;
+  /** The office says that this is a further package, and not an earlier row corrected. */
+  isRenewal: boolean;
 }
 
 type CellReader<Value> = (cell: string) => Reading<Value>;
 
 /** For the columns that repeat a few values. */
-interface Readers {
+interface Readers extends PackageReaders {
+  births: { earliest: string; oldest: string; latest: string };
   area: CellReader<Area>;
-  service: CellReader<ServiceType>;
-  weekdays: CellReader<number[]>;
+  services: CellReader<ServiceType[]>;
   nurse: CellReader<RosterNurse>;
 }
 
-function readCustomer(row: Row, readers: Readers): NewCustomer | undefined {
-  const area = row.read('district', readers.area);
-  return row.check(NewCustomer, {
-    motherName: row.line('motherName'),
-    babyName: row.line('babyName'),
-    babyBirthDate: row.day('babyBirthDate'),
-    phone: row.read('phone', readPhone),
-    address: row.line('address'),
-    district: area?.district,
-    service: row.read('service', readers.service),
-    notes: row.text('notes'),
-    ward: area && (row.read('ward', (cell) => readWard(cell, area.district)) ?? area.ward),
-    ...row.read('coordinates', readCoordinates),
+/** "Ngày sinh" may as well be the mother's. */
+function readBirthDate(row: Row, { births }: Readers): string | undefined {
+  const day = row.day('babyBirthDate', births.earliest);
+  const isBabys = day === undefined || (day >= births.oldest && day <= births.latest);
+  return isBabys ? day : row.refuse('babyBirthDate', 'not_a_baby');
+}
+
+function readBabies(row: Row, readers: Readers): object {
+  const [babyName, ...twins] = readBabyNames(row.name('babyName'));
+  const babyBirthDate = readBirthDate(row, readers);
+  return {
+    babyName,
+    babyBirthDate,
     babySex: row.read('babySex', readSex),
     birthWeightG: row.read('birthWeightG', readGrams),
-    otherBabies: row.read('otherBabies', readOtherBabies),
-    offerNote: row.text('offerNote'),
-  });
-}
-
-function readLength(row: Row, service: ServiceType | undefined): number | undefined {
-  return row.read('durationMin', (cell) => {
-    if (countsHours(row.sheet.titleOf('durationMin'))) return readDuration(cell, 60);
-    const isUnclear = service && isAdultCare(service) && Number(cell) <= MOST_HOURS;
-    return isUnclear ? new Unreadable('duration') : readDuration(cell);
-  });
-}
-
-/** A row may have no package, but not a part of one. */
-function readPackage(
-  row: Row,
-  readers: Readers,
-  service: ServiceType | undefined,
-): ImportedPackage | undefined {
-  const needed = {
-    firstDay: row.day('firstDay'),
-    clock: row.read('clock', readClock),
-    count: row.read('count', readCount),
+    otherBabies: [
+      ...twins.map((twin) => ({ babyName: twin, babyBirthDate })),
+      ...(row.read('otherBabies', readOtherBabies) ?? []),
+    ],
   };
-  const durationMin = readLength(row, service) ?? USUAL_MINUTES;
-  const weekdays = row.read('weekdays', readers.weekdays) ?? everyWeekday;
-  if (Object.values(needed).every((value) => value === undefined)) return undefined;
-  for (const field of ['firstDay', 'clock', 'count'] as const) {
-    if (needed[field] === undefined) row.refuse(field, 'incomplete_package');
-  }
-  return row.check(ImportedPackage, { ...needed, durationMin, weekdays });
+}
+
+/** Words in the phone's cell that name no contact are kept in the notes. */
+function readContacts(row: Row): object {
+  const phones = row.read('phone', readPhones);
+  const second = row.read('contactPhone', readPhone);
+  if (second && (phones?.contactPhone ?? second) !== second) row.refuse('phone', 'three_phones');
+  return {
+    phone: phones?.phone,
+    contactPhone: second ?? phones?.contactPhone,
+    contactName: row.name('contactName') || phones?.contactName,
+    notes: [row.note('notes'), phones?.hasRemark && row.line('phone')].filter(Boolean).join('\n'),
+  };
+}
+
+function readCustomer(
+  row: Row,
+  service: ServiceType | undefined,
+  readers: Readers,
+): NewCustomer | undefined {
+  const area = row.read('district', readers.area);
+  return row.check(NewCustomer, {
+    motherName: row.name('motherName'),
+    ...readBabies(row, readers),
+    ...readContacts(row),
+    address: row.line('address'),
+    district: area?.district,
+    service,
+    ward: area && (row.read('ward', (cell) => readWard(cell, area.district)) ?? area.ward),
+    ...row.read('coordinates', readCoordinates),
+    offerNote: row.note('offerNote'),
+  });
 }
 
 /** Reads rows into what the customer form and the package form would send. */
 export function customerReader(
   served: readonly string[],
   roster: Roster,
+  today: string,
 ): (row: Row) => CustomerEntry | undefined {
-  const readers = {
+  const readers: Readers = {
+    earliestStart: addDays(today, days.earliestStart),
+    births: {
+      earliest: addDays(today, days.earliestBirth),
+      oldest: addDays(today, days.oldestBaby),
+      latest: addDays(today, days.latestDue),
+    },
     area: remembering((cell) => readArea(cell, served)),
-    service: remembering(readService),
+    services: remembering(readServices),
+    hours: remembering(readHours),
     weekdays: remembering(readWeekdays),
     nurse: remembering((cell) => roster.read(cell)),
   };
   return (row) => {
-    const customer = readCustomer(row, readers);
-    const pattern = readPackage(row, readers, customer?.service);
+    const services = row.read('service', readers.services) ?? [];
+    const customer = readCustomer(row, services[0], readers);
+    const packages = readPackages(row, services, readers);
+    if (services.length > 1 && packages.length === 0) row.warn('service', 'first_service_only');
     const nurse = row.read('nurse', readers.nurse);
-    if (!customer || !row.isGood) return undefined;
-    return { row, customer, pattern: pattern && { ...pattern, service: customer.service }, nurse };
+    const isRenewal = row.read('renewal', readTick) === true || row.isMarked;
+    return customer && row.isGood ? { row, customer, packages, nurse, isRenewal } : undefined;
   };
 }

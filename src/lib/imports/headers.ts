@@ -3,11 +3,14 @@ import {
   type ImportField,
   importFields,
   type ImportKind,
+  importKinds,
 } from '#types/imports/import';
 import { otherHeaders } from '#shared/imports/headers';
+import { headerAbbreviations } from '#shared/imports/words';
 import { columnMessages } from '#shared/messages/spreadsheets/columns';
+import { fileMessages } from '#shared/messages/spreadsheets/files';
 import { groupBy } from '../core/collections';
-import { keyOf, keysOf } from '../spreadsheets/cells/cell';
+import { keyOf, plain } from '../spreadsheets/cells/cell';
 import type { TableRow } from '../spreadsheets/table';
 
 /** A title, a logo and a few notes may stand above the header. */
@@ -20,24 +23,33 @@ interface Meaning {
   rank: number;
 }
 
-function meaningsOf(kind: ImportKind): Map<string, Meaning> {
-  return new Map(
-    importFields[kind].flatMap((field) => {
-      const own = [columnMessages.vi[field], columnMessages.en[field], field].join();
-      return [own, ...(otherHeaders[field] ?? [])].flatMap((headers, rank) =>
-        keysOf(headers).map((key) => [key, { field, rank }] as const),
-      );
-    }),
-  );
+const exportHeaders = [fileMessages.vi.irregular, fileMessages.en.irregular];
+const abbreviations = new Map(Object.entries(headerAbbreviations));
+
+/** "ĐD phụ trách" and "Điều dưỡng phụ trách" share one key. */
+function headerKey(header: string): string {
+  return keyOf(plain(header).replace(/[a-z]+/g, (word) => abbreviations.get(word) ?? word));
 }
 
-const meanings = { customers: meaningsOf('customers'), nurses: meaningsOf('nurses') };
+function meaningsOf(kind: ImportKind): Map<string, Meaning> {
+  const all = importFields[kind].flatMap((field) => {
+    const own = [columnMessages.vi[field], columnMessages.en[field], field].join();
+    return [own, ...(otherHeaders[field] ?? [])].flatMap((headers, rank) =>
+      headers.split(',').map((header) => [headerKey(header), { field, rank }] as const),
+    );
+  });
+  return new Map(all.sort(([, a], [, b]) => b.rank - a.rank));
+}
+
+const meanings = new Map(importKinds.map((kind) => [kind, meaningsOf(kind)]));
 
 /** "Thời lượng (phút)" is "Thời lượng", though less surely than the bare words. */
 function meaningOf(header: string, kind: ImportKind): Meaning | undefined {
   if (header.length > LONGEST_HEADER) return undefined;
-  const exact = meanings[kind].get(keyOf(header));
-  const loose = exact ? undefined : meanings[kind].get(keyOf(header.replace(/\(.*\)/s, '')));
+  const exact = meanings.get(kind)?.get(headerKey(header));
+  const loose = exact
+    ? undefined
+    : meanings.get(kind)?.get(headerKey(header.replace(/\(.*\)/s, '')));
   return exact ?? (loose && { ...loose, rank: loose.rank + 0.5 });
 }
 
@@ -57,6 +69,8 @@ function readHeader({ number, cells }: TableRow, kind: ImportKind): Header {
     header.columns[field] = best?.index;
     if (next && next.rank === best?.rank) header.rivals[field] = next.index;
   }
+  // In a customer export, "Số buổi" is what is left already.
+  if (cells.some((cell) => exportHeaders.includes(cell))) delete header.columns.doneCount;
   return header;
 }
 

@@ -1,7 +1,7 @@
 import { everyWeekday } from '#types/core/fields';
 import { NewNurse } from '#types/nurses/nurse';
 import { remembering } from '../core/remembering';
-import { readPhone } from '../spreadsheets/cells/numbers';
+import { readPhone } from '../spreadsheets/cells/phones';
 import { readDistricts } from '../spreadsheets/cells/places';
 import { readKits, readSkills } from '../spreadsheets/cells/terms';
 import { readApiWeekdays, readWeekdays } from '../spreadsheets/cells/weekdays';
@@ -24,7 +24,7 @@ export function nurseReader(served: readonly string[]): (row: Row) => NurseEntry
   const readAreas = remembering((cell) => readDistricts(cell, served));
   return (row) => {
     const nurse = row.check(NewNurse, {
-      fullName: row.line('fullName'),
+      fullName: row.name('fullName'),
       phone: row.read('phone', readPhone),
       districts: row.read('districts', readAreas),
       skills: row.read('skills', readSkills),

@@ -1,28 +1,42 @@
 import { everyWeekday } from '#types/core/fields';
 import type { DayRange } from '#types/leave/leave';
 import type { ServiceType } from '#types/sessions/service';
-import type { SessionStatus } from '#types/sessions/session';
 import { distinct } from '../core/collections';
+import { isAdultCare } from '../customers/babies';
 import { expandPackage, type PackagePattern } from '../packages/expand';
-import { clockOf, dayOf, MINUTE, spanOf, timeAt, weekdayOf } from '../time/vietnam-time';
+import { clockOf, dayOf, MINUTE, type Span, spanOf, weekdayOf } from '../time/vietnam-time';
 
-interface Booked {
+export interface Booked {
   service: ServiceType;
   startAt: number;
   endAt: number;
 }
 
-function givesExactly(
+/** A row's sessions. They skip closures, but a closure leaves no gap in a patient's care. */
+export function spansOf(plan: PackagePattern, closures: readonly DayRange[]): Span[] {
+  return expandPackage(plan, isAdultCare(plan.service) ? [] : closures).map(spanOf);
+}
+
+/** The closures that make a row's package longer. */
+export function closuresSkippedBy<Closure extends DayRange>(
+  plan: PackagePattern,
+  closures: readonly Closure[],
+): Closure[] {
+  const ahead = closures.filter(({ lastDay }) => lastDay >= plan.firstDay);
+  if (ahead.length === 0 || isAdultCare(plan.service)) return [];
+  const lastDay = dayOf(spansOf(plan, closures).at(-1)?.start ?? 0);
+  return ahead.filter(({ firstDay }) => firstDay < lastDay);
+}
+
+export function givesExactly(
   plan: PackagePattern,
   closures: readonly DayRange[],
   booked: readonly Booked[],
 ): boolean {
   if (booked.length !== plan.count) return false;
-  return expandPackage(plan, closures)
-    .map(spanOf)
-    .every(
-      ({ start, end }, index) => start === booked[index]?.startAt && end === booked[index].endAt,
-    );
+  return spansOf(plan, closures).every(
+    ({ start, end }, index) => start === booked[index]?.startAt && end === booked[index].endAt,
+  );
 }
 
 /** The package that gives exactly these visits, earliest first, if there is one. */
@@ -54,7 +68,7 @@ export function hasStarted(
 ): boolean {
   const today = dayOf(now);
   if (plan.firstDay !== today) return plan.firstDay < today;
-  return expandPackage({ ...plan, count: 1 }, closures).some((first) => spanOf(first).start < now);
+  return spansOf({ ...plan, count: 1 }, closures).some(({ start }) => start < now);
 }
 
 /** What is still to come of a package that has started. */
@@ -63,41 +77,6 @@ export function restOf(
   closures: readonly DayRange[],
   now: number,
 ): { firstDay: string; count: number } | undefined {
-  const rest = expandPackage(plan, closures)
-    .map(spanOf)
-    .filter(({ start }) => start >= now);
+  const rest = spansOf(plan, closures).filter(({ start }) => start >= now);
   return rest[0] && { firstDay: dayOf(rest[0].start), count: rest.length };
-}
-
-/** The row that a customer was imported from. */
-export interface Origin {
-  service?: unknown;
-  firstDay?: unknown;
-}
-
-export type PastSession = Booked & { status: SessionStatus };
-
-/** A customer's past, as far as it tells whether she has a row's package already. */
-interface PackageHistory {
-  origin: Origin | undefined;
-  sessions: readonly PastSession[];
-}
-
-/** True if the start dates match, or if the row is just the customer's remaining sessions, as in an export. */
-export function hasPackage(
-  { origin, sessions }: PackageHistory,
-  plan: PackagePattern,
-  closures: readonly DayRange[],
-): boolean {
-  const booked = sessions
-    .filter(({ service }) => service === plan.service)
-    .sort((a, b) => a.startAt - b.startAt);
-  // An imported start date outlasts any change to the customer's visits.
-  const imported = origin?.service === plan.service && origin.firstDay;
-  const firstDay = imported || (booked[0] && dayOf(booked[0].startAt));
-  if (firstDay === plan.firstDay) return true;
-
-  const start = timeAt(plan.firstDay, plan.clock);
-  const rest = booked.filter(({ startAt, status }) => startAt >= start && status !== 'cancelled');
-  return givesExactly(plan, closures, rest);
 }

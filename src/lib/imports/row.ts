@@ -8,8 +8,14 @@ import {
   saysNone,
   Unreadable,
 } from '../spreadsheets/cells/cell';
-import { readDay } from '../spreadsheets/cells/dates';
-import { columnLetter, isFormulaError, isUndecodable, type TableRow } from '../spreadsheets/table';
+import { readDay, readsBothWays } from '../spreadsheets/cells/dates';
+import {
+  hasLostLetters,
+  isFormulaError,
+  isRetyped,
+  isUndecodable,
+} from '../spreadsheets/cells/text';
+import { columnLetter, type TableRow } from '../spreadsheets/table';
 import { type Sheet, shorten } from './sheet';
 
 /** No date, list or name is longer, and reading one that is would only take time. */
@@ -18,10 +24,14 @@ const LONGEST_VALUE = 2_000;
 /** One record of a sheet. Reading it gathers its problems, at most one for each cell. */
 export class Row {
   readonly problems: ImportProblem[] = [];
+  /** What the coordinator should know, though it does not keep the row out. */
+  readonly warnings: ImportProblem[] = [];
 
   constructor(
     readonly sheet: Sheet,
     readonly source: TableRow,
+    /** The coordinator has answered this row's question on screen. */
+    readonly isMarked = false,
   ) {
     // A comma without quotes pushes the cells after it into the wrong columns.
     const width = sheet.titles.length || Infinity;
@@ -44,15 +54,34 @@ export class Row {
 
   /** Free text, as it was typed. */
   text(field: ImportField): string {
-    const cell = this.sheet.cell(this.source, field).replace(/\r\n?/g, '\n');
+    const cell = this.sheet.cell(this.source, field);
+    if (isBlank(cell)) return '';
+    if (hasLostLetters(cell)) this.refuse(field, 'lost_letters');
     if (isUndecodable(cell)) this.refuse(field, 'undecodable');
     if (isFormulaError(cell)) this.refuse(field, 'formula_error');
-    return isBlank(cell) ? '' : cell.trim();
+    return cell.replace(/\r\n?/g, '\n').trim();
+  }
+
+  /** A note that the spreadsheet made a date is written day first again, and pointed out. */
+  note(field: ImportField): string {
+    const note = this.text(field);
+    if (!this.sheet.isDateCell(this.source, field)) return note;
+    this.warn(field, 'retyped');
+    return note.replace(/^(\d{4})-(\d\d)-(\d\d)/, '$3/$2/$1');
+  }
+
+  /** A person's name, in which a question mark can only be a lost letter. */
+  name(field: ImportField): string {
+    const name = this.line(field);
+    if (/\p{L}\?|\?\?/u.test(name)) this.refuse(field, 'lost_letters');
+    return name;
   }
 
   /** Text for a field of one line, without the breaks that made it fit its column. */
   line(field: ImportField): string {
-    return this.text(field)
+    const text = this.text(field);
+    if (isRetyped(text)) this.refuse(field, 'retyped');
+    return text
       .split(/[\n\t\u00A0]/)
       .map((part) => part.trim())
       .filter(Boolean)
@@ -68,8 +97,14 @@ export class Row {
     return value instanceof Unreadable ? this.refuse(field, value.code, value.hints) : value;
   }
 
-  day(field: ImportField): string | undefined {
-    return this.read(field, (cell) => readDay(cell, this.sheet.isMonthFirst));
+  /** With `earliest`, a date may leave out its year. */
+  day(field: ImportField, earliest?: string): string | undefined {
+    const { sheet, source } = this;
+    return this.read(field, (cell) =>
+      sheet.isDateCell(source, field) && readsBothWays(cell) && sheet.hasSwappedDates(field)
+        ? new Unreadable('swapped_date')
+        : readDay(cell, sheet.isMonthFirst, earliest),
+    );
   }
 
   /** Holds what was read to a form's own schema. */
@@ -84,9 +119,18 @@ export class Row {
   }
 
   refuse(field: ImportField, code: ImportProblem['code'], hints: Hints = {}): undefined {
-    if (this.problems.some((problem) => problem.field === field)) return;
+    if (!this.problems.some((problem) => problem.field === field))
+      this.problems.push(this.remark(field, code, hints));
+  }
+
+  warn(field: ImportField, code: ImportProblem['code'], hints: Hints = {}): void {
+    if (!this.warnings.some((warning) => warning.code === code))
+      this.warnings.push(this.remark(field, code, hints));
+  }
+
+  private remark(field: ImportField, code: ImportProblem['code'], hints: Hints): ImportProblem {
     const value = shorten(this.sheet.cell(this.source, field));
     const column = this.sheet.titleOf(field);
-    this.problems.push({ ...this.place, column, code, field, ...(value && { value }), ...hints });
+    return { ...this.place, column, code, field, ...(value && { value }), ...hints };
   }
 }

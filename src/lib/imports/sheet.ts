@@ -10,23 +10,19 @@ import {
 } from '#types/imports/import';
 import { columnMessages } from '#shared/messages/spreadsheets/columns';
 import { isBlank, plain } from '../spreadsheets/cells/cell';
-import { looksMonthFirst } from '../spreadsheets/cells/dates';
-import { columnLetter, isUndecodable, type Table, type TableRow } from '../spreadsheets/table';
+import { looksMonthFirst, looksSwapped } from '../spreadsheets/cells/dates';
+import { hasLostLetters, isUndecodable } from '../spreadsheets/cells/text';
+import { columnLetter, type Table, type TableRow } from '../spreadsheets/table';
 import { findHeader, type Header, ROWS_SEARCHED } from './headers';
+import { footerOf, holdsPhone, isTotal } from './left-out';
 
 const MAX_COLUMNS_SHOWN = 100;
 const SHOWN_LENGTH = 80;
 const dateFields: readonly ImportField[] = ['babyBirthDate', 'firstDay', 'contractDate'];
-
-const TOTAL_LABEL =
-  /^(?:tong|cong|total|totals|subtotal|grand total|sum)(?:[ :]+(?:cong|so|khach|hang|buoi|ca|nguoi|dieu duong|customers|nurses|sessions|\d+))*[ :]*$/;
+const countFields: readonly ImportField[] = ['count', 'leftCount'];
 
 export function shorten(cell: string): string {
   return cell.trim().slice(0, SHOWN_LENGTH).toWellFormed();
-}
-
-function holdsPhone(cell: string): boolean {
-  return /(?:\d[ .-]?){9}/.test(cell);
 }
 
 /** With no header that we know, the widest of the top rows is one, unless it is a record. */
@@ -44,9 +40,12 @@ function unknownHeader(rows: readonly TableRow[]): Header {
 export class Sheet {
   readonly name: string | null;
   readonly titles: readonly string[];
+  readonly fields: readonly ImportField[];
   private readonly header: Header;
   private readonly body: readonly TableRow[];
+  private readonly footer: readonly TableRow[];
   private monthFirst: boolean | undefined;
+  private readonly swapped = new Map<ImportField, boolean>();
 
   constructor(
     readonly table: Table,
@@ -57,13 +56,12 @@ export class Sheet {
     this.header = byHand
       ? { ...byHand, rivals: {} }
       : (findHeader(table.rows, kind) ?? unknownHeader(table.rows));
-    const { headerRow } = this.header;
+    const { headerRow, columns } = this.header;
     this.titles = table.rows.find((row) => row.number === headerRow)?.cells ?? [];
-    this.body = table.rows.filter((row) => row.number > headerRow);
-  }
-
-  get fields(): ImportField[] {
-    return importFields[this.kind].filter((field) => this.header.columns[field] !== undefined);
+    this.fields = importFields[kind].filter((field) => columns[field] !== undefined);
+    const below = table.rows.filter((row) => row.number > headerRow);
+    this.footer = footerOf(below);
+    this.body = below.slice(0, below.length - this.footer.length);
   }
 
   get missingFields(): ImportField[] {
@@ -76,6 +74,21 @@ export class Sheet {
       looksMonthFirst(
         dateFields.flatMap((field) => this.body.map((row) => this.cell(row, field))),
       ));
+  }
+
+  /** Whether the spreadsheet has made the days of this column's date cells months. */
+  hasSwappedDates(field: ImportField): boolean {
+    const cellsThat = (areDates: boolean): string[] =>
+      this.body
+        .filter((row) => this.isDateCell(row, field) === areDates)
+        .map((row) => this.cell(row, field));
+    const swapped = this.swapped.get(field) ?? looksSwapped(cellsThat(true), cellsThat(false));
+    this.swapped.set(field, swapped);
+    return swapped;
+  }
+
+  isDateCell(row: TableRow, field: ImportField): boolean {
+    return row.dateCells?.includes(this.header.columns[field] ?? -1) ?? false;
   }
 
   cell(row: TableRow, field: ImportField): string {
@@ -106,6 +119,8 @@ export class Sheet {
     const place = { sheet: this.name, row: this.header.headerRow || 1, wholeSheet: true } as const;
     const garbled = this.titles.findIndex(isUndecodable);
     if (garbled >= 0) return [{ ...place, column: columnLetter(garbled), code: 'undecodable' }];
+    const lost = this.titles.findIndex(hasLostLetters);
+    if (lost >= 0) return [{ ...place, column: columnLetter(lost), code: 'lost_letters' }];
     if (this.table.fault) return [{ ...place, ...this.table.fault }];
 
     const missing = this.missingFields.map((field): ImportProblem => {
@@ -120,16 +135,9 @@ export class Sheet {
     return [...missing, ...twice];
   }
 
-  /** The rows that stand for someone: no totals, repeated headers or bare row numbers. */
+  /** The rows that stand for someone: no totals, hidden rows, signatures or repeated headers. */
   records(): TableRow[] {
-    const { fields } = this;
-    const header = { number: 0, cells: [...this.titles] };
-    return this.body.filter(
-      (row) =>
-        fields.some((field) => !isBlank(this.cell(row, field))) &&
-        fields.some((field) => this.cell(row, field) !== this.cell(header, field)) &&
-        !this.isTotal(row),
-    );
+    return this.filled.filter((row) => !row.hidden && !this.isTotal(row));
   }
 
   layout(used: boolean): SheetLayout {
@@ -139,21 +147,47 @@ export class Sheet {
       title: shorten(this.titles[index] ?? ''),
       example: shorten(top.find((row) => row.cells[index])?.cells[index] ?? ''),
     }));
+    const numbersOf = (rows: readonly TableRow[]): number[] =>
+      used ? rows.map((row) => row.number) : [];
     return {
       name: this.name,
       used,
       headerRow: this.header.headerRow,
       columns: this.header.columns,
       headers: headers.filter(({ title, example }) => title || example),
-      totalRows: used ? this.body.filter((row) => this.isTotal(row)).map((row) => row.number) : [],
+      totalRows: numbersOf(this.body.filter((row) => this.isTotal(row))),
+      hiddenRows: numbersOf(this.filled.filter((row) => row.hidden)),
+      footerRows: numbersOf(this.footer),
+      ignoredColumns: used ? this.ignoredColumns() : [],
+      mayHideRows: this.table.mayHideRows ?? false,
     };
   }
 
-  /** "Tổng cộng" and figures, or figures alone. Mrs Tống has more to her row than that. */
+  /** The rows with anything in a column that is read. */
+  private get filled(): TableRow[] {
+    const header = { number: 0, cells: [...this.titles] };
+    return this.body.filter(
+      (row) =>
+        this.fields.some((field) => !isBlank(this.cell(row, field))) &&
+        this.fields.some((field) => this.cell(row, field) !== this.cell(header, field)),
+    );
+  }
+
+  /** Those that hold anything in any row, however far down. */
+  private ignoredColumns(): string[] {
+    const read = new Set(Object.values(this.header.columns));
+    const ignored = new Set<number>();
+    for (const { cells } of this.body)
+      for (const [index, cell] of cells.entries())
+        if (!read.has(index) && !isBlank(cell)) ignored.add(index);
+    return [...ignored]
+      .sort((a, b) => a - b)
+      .slice(0, MAX_COLUMNS_SHOWN)
+      .map((index) => this.titleAt(index));
+  }
+
   private isTotal(row: TableRow): boolean {
-    if (holdsPhone(this.cell(row, 'phone'))) return false;
-    const words = row.cells.filter((cell) => /\p{L}/u.test(cell)).map(plain);
-    if (words.length === 0) return !row.cells.some(holdsPhone) && !isBlank(this.cell(row, 'count'));
-    return TOTAL_LABEL.test(words.join(' ').replace(/\b\d+ /g, ''));
+    const hasCount = countFields.some((field) => !isBlank(this.cell(row, field)));
+    return !holdsPhone(this.cell(row, 'phone')) && isTotal(row, hasCount);
   }
 }

@@ -1,5 +1,6 @@
 import type { ImportKind, ImportProblem, Mapping, SheetLayout } from '#types/imports/import';
 import type { Table } from '../spreadsheets/table';
+import { markOf } from './column-map';
 import { Row } from './row';
 import { Sheet } from './sheet';
 
@@ -29,13 +30,21 @@ export function openWorkbook(
   tables: readonly Table[],
   kind: ImportKind,
   mapping: Mapping = {},
+  marked: ReadonlySet<string> = new Set(),
 ): Workbook {
   const sheets = tables.map((table, index) => new Sheet(table, kind, mapping[index]));
   const chosen = chooseSheets(sheets);
   const problems = chosen.flatMap((sheet) => sheet.problems());
   const rows = chosen
     .filter((sheet) => sheet.problems().length === 0)
-    .flatMap((sheet) => sheet.records().map((record) => new Row(sheet, record)));
+    .flatMap((sheet) =>
+      sheet
+        .records()
+        .map(
+          (record) =>
+            new Row(sheet, record, marked.has(markOf(sheets.indexOf(sheet), record.number))),
+        ),
+    );
   if (rows.length === 0 && problems.length === 0)
     problems.push({ sheet: null, row: 1, column: 'A', code: 'no_rows', wholeSheet: true });
   return { layouts: sheets.map((sheet) => sheet.layout(chosen.includes(sheet))), rows, problems };

@@ -5,6 +5,10 @@ export interface TableRow {
   number: number;
   /** A date cell reads `2027-04-03` and a time cell `09:30`. */
   cells: string[];
+  /** The columns whose cell the spreadsheet holds as a date or a time, and not as text. */
+  dateCells?: number[];
+  /** By hand or by a filter. */
+  hidden?: boolean;
 }
 
 /** One sheet as text, without its blank rows. */
@@ -12,6 +16,8 @@ export interface Table {
   name: string | null;
   rows: TableRow[];
   hidden?: boolean;
+  /** From an .xls, whose hidden rows and sheets cannot be told from the others. */
+  mayHideRows?: boolean;
   /** Why the sheet cannot be trusted from some cell on. */
   fault?: Pick<ImportProblem, 'row' | 'column' | 'code'>;
 }
@@ -20,16 +26,6 @@ export interface Table {
 export function columnLetter(index: number): string {
   const letter = String.fromCharCode(65 + (index % 26));
   return index < 26 ? letter : columnLetter(Math.floor(index / 26) - 1) + letter;
-}
-
-/** Bytes that are not text in the file's encoding arrive as U+FFFD or as NUL. */
-export function isUndecodable(cell: string): boolean {
-  return /[\uFFFD\0]/.test(cell);
-}
-
-/** What Excel shows for a formula that failed, or for a value too wide for its column. */
-export function isFormulaError(cell: string): boolean {
-  return /^#(?:N\/A|(?:REF|VALUE|DIV\/0|NUM|NULL|SPILL|ERROR)!|NAME\?|#{3,})$/.test(cell);
 }
 
 const FORMULA_START = /^'*[=+\-@\t\r＝＋－＠]/;

@@ -3,6 +3,7 @@ import { repeatUrgentAlerts } from './care/jobs';
 import { watchClock } from './core/clock-watch';
 import { dropExpiredRecords } from './core/housekeeping';
 import type { Job } from './core/job';
+import { releaseImportNotices } from './imports/held-notices';
 import { withdrawLapsedOffers } from './offers/jobs';
 import { sweepPhotos } from './photos/jobs';
 import { eraseRejectedApplications } from './privacy/retention';
@@ -11,6 +12,7 @@ import { sendPushes } from './push/jobs';
 export const jobs: readonly Job[] = [
   watchClock,
   repeatUrgentAlerts,
+  releaseImportNotices,
   sendPushes,
   sweepPhotos,
   dropExpiredRecords,

@@ -52,7 +52,7 @@ import { attachHeldPhoto, holdReport } from './held-reports/hold';
 import { getHeldReport } from './held-reports/read';
 import { getBadRows } from './imports/bad-rows';
 import { getImportTemplate } from './imports/template';
-import { importCustomers, importNurses } from './imports/upload';
+import { continueImport, importCustomers, importNurses, listImportRows } from './imports/upload';
 import {
   addClosure,
   getClosure,
@@ -80,6 +80,7 @@ import {
 } from './privacy/erase-account';
 import { eraseFamily } from './privacy/erase-customer';
 import { exportFamily } from './privacy/export-customer';
+import { mergeCustomers } from './privacy/merge-customers';
 import { getPushSettings, setPushToken } from './push/devices';
 import { waiveMakeUp } from './sessions/make-ups';
 import { getSession, listHandover, listSessions } from './sessions/read';
@@ -186,6 +187,8 @@ export const useCases: UseCases = {
   getImportTemplate,
   importCustomers,
   importNurses,
+  continueImport,
+  listImportRows,
 
   // leave
   getClosure,
@@ -234,6 +237,7 @@ export const useCases: UseCases = {
   eraseNurse,
   eraseFamily,
   exportFamily,
+  mergeCustomers,
 
   // push
   getPushSettings,

@@ -14,6 +14,7 @@ export const otherHeaders: Partial<Record<ImportField, readonly string[]>> = {
   babyName: ['họ tên bé, tên em bé, tên con, bé, baby name, baby, child name'],
   babyBirthDate: [
     'ngày sinh của bé, ngày bé sinh, NS bé, baby birth date, baby DOB, baby date of birth',
+    'ngày sinh con, ngày sinh em bé, ngày đẻ',
     'ngày sinh, birth date, date of birth, DOB, birthday',
   ],
   phone: [
@@ -28,7 +29,18 @@ export const otherHeaders: Partial<Record<ImportField, readonly string[]>> = {
   clock: ['giờ bắt đầu, giờ hẹn, giờ làm, giờ tắm, start time, hour', 'khung giờ'],
   count: [
     'số ca, số lần, number of sessions, no of sessions, session count, visits, number of visits',
-    'số buổi còn lại, buổi còn lại, remaining sessions, sessions left, remaining visits',
+    'tổng số buổi, tổng buổi, số buổi mua, số buổi đăng ký, số buổi của gói, total sessions',
+  ],
+  leftCount: [
+    'buổi còn lại, số buổi còn, số ca còn lại, số lần còn lại, remaining sessions, remaining visits, visits left',
+  ],
+  doneCount: [
+    'buổi đã làm, đã làm, số buổi đã dùng, số buổi đã thực hiện, số buổi đã xong, số ca đã làm, visits done, sessions used',
+  ],
+  renewal: ['gói gia hạn, gói tiếp theo, mua thêm, renew, renewed'],
+  contactName: ['người liên hệ, người nhà, người thân, tên chồng, tên bố, contact name, husband'],
+  contactPhone: [
+    'SĐT 2, điện thoại 2, SĐT phụ, SĐT khác, SĐT người nhà, SĐT người thân, SĐT chồng, SĐT bố, phone 2, other phone, contact phone',
   ],
   durationMin: ['số phút, phút, minutes, duration minutes, length'],
   weekdays: [
@@ -36,7 +48,7 @@ export const otherHeaders: Partial<Record<ImportField, readonly string[]>> = {
   ],
   nurse: [
     'tên điều dưỡng, điều dưỡng phụ trách, điều dưỡng viên, ĐD, nurse name, assigned nurse',
-    'nhân viên, người phụ trách, y tá, hộ sinh',
+    'nhân viên, nhân viên phụ trách, người phụ trách, phụ trách, người làm, y tá, hộ sinh, điều dưỡng chính, điều dưỡng thực hiện, điều dưỡng viên phụ trách',
   ],
   fullName: ['họ và tên, tên điều dưỡng, điều dưỡng, nurse name, nurse', 'tên, nhân viên, name'],
   districts: [

@@ -44,3 +44,25 @@ export const everyDayWords =
   'hằng ngày, mỗi ngày, mọi ngày, cả tuần, tất cả, tất cả các ngày, daily, every day, all, all week';
 export const allWords = 'tất cả, đủ, đầy đủ, all';
 export const noneWords = 'không, không có, chưa, chưa có, chưa giao, none, null, unassigned';
+export const yesWords = 'x, v, 1, có, đúng, gia hạn, yes, y, true, renewal';
+
+/** How a line under the table starts. */
+export const footerWords =
+  'người lập, lập bảng, lập biểu, người duyệt, người kiểm tra, giám đốc, kế toán, trưởng phòng, quản lý, xác nhận, ký tên, chữ ký, đã ký, ghi chú, lưu ý, prepared by, approved by, signed, signature, notes?';
+
+/** Short forms in headers, by their folded spelling. */
+export const headerAbbreviations: Readonly<Record<string, string>> = {
+  dd: 'điều dưỡng',
+  ddv: 'điều dưỡng viên',
+  nv: 'nhân viên',
+  kh: 'khách hàng',
+  bn: 'bệnh nhân',
+  dv: 'dịch vụ',
+  bd: 'bắt đầu',
+  hd: 'hợp đồng',
+  ns: 'ngày sinh',
+  sdt: 'số điện thoại',
+  dt: 'điện thoại',
+  dc: 'địa chỉ',
+  sl: 'số',
+};

@@ -1,7 +1,8 @@
 import * as z from 'zod/mini';
 import { Credentials } from '../accounts/account';
-import { ById, Time } from '../core/fields';
+import { ById, Id, SeenVersion, Time } from '../core/fields';
 import { Customer } from '../customers/customer';
+import { FileLanguage } from '../exports/export';
 import { operation } from './operation';
 
 export const deleteAccount = operation({
@@ -44,12 +45,23 @@ export const eraseNurse = operation({
 });
 
 export const exportFamily = operation({
-  summary: 'Everything stored about one family, as a zip of JSON and photos',
+  summary: 'Everything stored about one family, as a zip; or only the page that she can read',
   method: 'GET',
   path: '/customers/:id/export',
   roles: ['coordinator'],
   params: ById,
+  query: z.object({ format: z.optional(z.enum(['zip', 'page'])), language: FileLanguage }),
   download: true,
+});
+
+export const mergeCustomers = operation({
+  summary: 'Give another customer’s records to this one, and delete the other',
+  method: 'POST',
+  path: '/customers/:id/merge',
+  roles: ['coordinator'],
+  params: ById,
+  body: z.object({ otherId: Id, version: SeenVersion }),
+  response: Customer,
 });
 
 export const eraseFamily = operation({

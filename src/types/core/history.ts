@@ -7,6 +7,7 @@ export const HistoryAction = z.enum([
   'customer_cancelled',
   'customer_exported',
   'customer_erased',
+  'customers_merged',
   'main_nurse_changed',
   'nurse_blocked',
   'nurse_unblocked',

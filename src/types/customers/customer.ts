@@ -49,6 +49,9 @@ export const Customer = z.object({
   ...NamedBaby.shape,
   otherBabies: z.array(NamedBaby),
   phone: z.string(),
+  /** Someone else to call, such as the father. */
+  contactName: z.nullable(z.string()),
+  contactPhone: z.nullable(z.string()),
   address: z.string(),
   district: z.string(),
   ward: z.nullable(z.string()),
@@ -91,6 +94,8 @@ export type BabyInput = z.infer<typeof BabyInput>;
 export const NewCustomer = z.object({
   motherName: Name,
   phone: AnyPhone,
+  contactName: z.optional(optionalText(limits.nameLength)),
+  contactPhone: z.optional(z.nullable(AnyPhone)),
   address: requiredText(limits.lineLength),
   district: DistrictCode,
   service: ServiceType,

@@ -1,8 +1,10 @@
 import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
-import { Day, Time, Weekday, within } from '../core/fields';
+import { SessionCheck } from '../booking/change';
+import { Day, Id, Time, Weekday, within } from '../core/fields';
 import { fieldCodes } from '../core/problem';
-import { ServiceType } from '../sessions/service';
+import { Baby, Customer } from '../customers/customer';
+import { Kit, ServiceType } from '../sessions/service';
 import { Duration } from '../sessions/session';
 
 export const importKinds = ['nurses', 'customers'] as const;
@@ -40,6 +42,11 @@ export const importFields = {
     'birthWeightG',
     'otherBabies',
     'offerNote',
+    'contactName',
+    'contactPhone',
+    'leftCount',
+    'doneCount',
+    'renewal',
   ],
   nurses: templateFields.nurses,
 } as const;
@@ -62,7 +69,13 @@ const sheetCodes = [
   'extra_cells',
   'formula_error',
   'phone_rounded',
+  'three_phones',
   'retyped',
+  'lost_letters',
+  'swapped_date',
+  'tick',
+  'not_a_baby',
+  'counts_differ',
   'date',
   'month_first',
   'time',
@@ -77,8 +90,42 @@ const sheetCodes = [
   'repeated',
   'overlap',
   'duplicate',
+  'too_long_for_hours',
+  'past_midnight',
+  'shared_phone',
+  'second_package',
+  'still_booked',
+  'erased',
+  'shares_bad_row',
+  'blocked',
 ] as const;
-export type SheetCode = (typeof sheetCodes)[number];
+
+/** What does not keep a row out. */
+const warningCodes = [
+  'known_customer',
+  'differs',
+  'rows_differ',
+  'same_phone',
+  'maybe_erased',
+  'one_after_another',
+  'first_service_only',
+  'none_left',
+  'booking',
+  'closure_skipped',
+] as const;
+export type SheetCode = (typeof sheetCodes | typeof warningCodes)[number];
+
+/** The problems that marking the row as a renewal answers. */
+export const renewalCodes: readonly string[] = [
+  'repeated',
+  'second_package',
+  'still_booked',
+  'erased',
+] satisfies SheetCode[];
+
+/** One value as the records have it and as the file does, each as the API writes it. */
+export const Difference = z.object({ field: ImportField, stored: z.string(), inFile: z.string() });
+export type Difference = z.infer<typeof Difference>;
 
 export const ImportProblem = z.object({
   /** Null for a file that has no sheets. */
@@ -87,7 +134,7 @@ export const ImportProblem = z.object({
   row: z.int(),
   /** The header as the file spells it, or the column's letter if it has none. */
   column: z.string(),
-  code: z.enum([...fieldCodes, ...sheetCodes]),
+  code: z.enum([...fieldCodes, ...sheetCodes, ...warningCodes]),
   /** It keeps every row of its sheet from being read. */
   wholeSheet: z.optional(z.literal(true)),
   field: z.optional(ImportField),
@@ -97,10 +144,15 @@ export const ImportProblem = z.object({
   names: z.optional(z.array(z.string())),
   /** The row that this one repeats or overlaps. */
   otherRow: z.optional(z.int()),
-  /** When the overlap is. */
+  /** When the overlap is, or the first session that a `booking` warning is about. */
   at: z.optional(Time),
   /** What is left of a package that started in the past. */
   remaining: z.optional(z.object({ firstDay: Day, count: z.int() })),
+  /** The customer whom the row is about, or who has its phone. */
+  customerId: z.optional(Id),
+  differences: z.optional(z.array(Difference)),
+  /** The booking form's findings, of all the row's sessions together. */
+  check: z.optional(SessionCheck),
 });
 export type ImportProblem = z.infer<typeof ImportProblem>;
 
@@ -125,6 +177,14 @@ export const SheetLayout = z.extend(ColumnMap, {
   headers: z.array(z.object({ index: z.int(), title: z.string(), example: z.string() })),
   /** Rows that were left out as totals. */
   totalRows: z.array(z.int()),
+  /** Left out because they are hidden, by hand or by a filter. */
+  hiddenRows: z.array(z.int()),
+  /** Left out as the date and signatures under the table. */
+  footerRows: z.array(z.int()),
+  /** The columns that hold something and are not read. */
+  ignoredColumns: z.array(z.string()),
+  /** An .xls does not tell which rows are hidden, so all were read. */
+  mayHideRows: z.boolean(),
 });
 export type SheetLayout = z.infer<typeof SheetLayout>;
 
@@ -137,16 +197,46 @@ export const ImportedPackage = z.object({
 });
 export type ImportedPackage = z.infer<typeof ImportedPackage>;
 
-/** A good row as it was understood, to check by eye. */
+const SampleBaby = z.pick(Baby, {
+  babyName: true,
+  babyBirthDate: true,
+  babySex: true,
+  birthWeightG: true,
+});
+
+const SampleCustomer = z.extend(
+  z.pick(Customer, {
+    address: true,
+    ward: true,
+    lat: true,
+    lng: true,
+    contactName: true,
+    contactPhone: true,
+    notes: true,
+    offerNote: true,
+  }),
+  { babies: z.array(SampleBaby) },
+);
+
+/** A good row with all that will be stored from it, to check by eye. */
 export const SampleRow = z.object({
+  sheet: z.nullable(z.string()),
   row: z.int(),
   name: z.string(),
   phone: z.string(),
   districts: z.array(z.string()),
   services: z.array(ServiceType),
+  /** Left out for a customer who has a record already: it stays as it is. */
+  customer: z.optional(SampleCustomer),
+  /** The first of `packages`. */
   visits: z.optional(ImportedPackage),
+  packages: z.optional(
+    z.array(z.extend(ImportedPackage, { service: ServiceType, usedBefore: z.int() })),
+  ),
   nurseName: z.optional(z.string()),
   availableDays: z.optional(z.array(Weekday)),
+  contractDate: z.optional(Day),
+  kits: z.optional(z.array(Kit)),
 });
 export type SampleRow = z.infer<typeof SampleRow>;
 
@@ -157,14 +247,22 @@ export const IssuedCode = z.object({
 });
 export type IssuedCode = z.infer<typeof IssuedCode>;
 
+export const SAMPLE_SIZE = 20;
+
 export const ImportResult = z.object({
   /** Rows that were created or, in a preview, would be. */
   created: z.int(),
+  /** The customers or nurses whom the file's new rows are about. */
+  people: z.int(),
   /** Rows that are there already. */
   skipped: z.int(),
   /** Good rows that `limit` left for the next request. */
   remaining: z.int(),
   problems: z.array(ImportProblem),
+  /** What to look at before importing, though it keeps no row out. */
+  warnings: z.array(ImportProblem),
+  /** Names the judged file for `continueImport` and `listImportRows`, while rows remain. */
+  runId: z.nullable(z.string()),
   sheets: z.array(SheetLayout),
   /** The first of the good rows. */
   sample: z.array(SampleRow),

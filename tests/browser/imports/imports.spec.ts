@@ -19,7 +19,7 @@ test('a company moves in: pasted nurses get codes, then a workbook of families g
   const cells = csvOf(nurseRows([{}]), { delimiter: '\t' }).toString();
   await page.evaluate((text) => navigator.clipboard.writeText(text), cells);
   await page.getByRole('textbox').press('ControlOrMeta+v');
-  await button(page, 'Nhập 1 điều dưỡng').click();
+  await button(page, 'Nhập 1 điều dưỡng').evaluate((start) => [start.click(), start.click()]);
   const code = await row(page, 'Võ Hải Yến').locator('code').innerText();
   expect((await download(page, 'Tải danh sách mã')).bytes.toString()).toContain(code);
   await company.anonymous.call('redeemCode', {
@@ -70,7 +70,9 @@ test('an import that loses its connection shows how far it got, and goes on with
 }) => {
   const page = await open(company.coordinator, '/coordinator/imports');
   let commits = 0;
-  await page.route(/commit=true/, (route) => (++commits === 2 ? route.abort() : route.continue()));
+  await page.route(/imports\/runs/, (route) =>
+    ++commits === 2 ? route.abort() : route.continue(),
+  );
   await chooseFile(page, csvOf(customerRows(Array(130).fill({}))));
   await button(page, 'Nhập 130 khách').click();
 
@@ -79,4 +81,31 @@ test('an import that loses its connection shows how far it got, and goes on with
   await button(page, 'Nhập tiếp').click();
   await expect(page.getByText('Đã nhập 130 khách')).toBeVisible();
   expect(await customers(company)).toHaveLength(130);
+});
+
+test('an office’s sheet names what it leaves out, and its questions are answered on screen', async ({
+  company,
+  open,
+}) => {
+  const file = csvOf(customerRows([{}]));
+  await company.coordinator.call('importCustomers', { file, query: { commit: true } });
+  const page = await open(company.coordinator, '/coordinator/imports');
+  const renewed = { 'Ngày bắt đầu': '20/1', 'Ngày sinh bé': '12/5/1994', Giá: '500' };
+  const others = Array(25).fill({ 'Ngày sinh bé': '', 'Ghi chú': 'Cổng xanh', Giá: '' });
+  await chooseFile(page, csvOf(customerRows([renewed, ...others])));
+
+  await expect(page.getByText('Cột bị bỏ qua: Giá')).toBeVisible();
+  await button(page, 'Bỏ qua cột này').click();
+  await expect(page.getByText('Ngày bắt đầu: 07/01/2027 → 20/01/2027')).toBeVisible();
+  await expectAccessible(page);
+  await button(page, 'Đây là gói gia hạn').click();
+  await expect(page.getByText('Thêm vào hồ sơ đã có')).toBeVisible();
+  await page.getByRole('searchbox').fill('27');
+  await expect(page.getByRole('listitem').filter({ hasText: 'Dòng 27' })).toContainText(
+    'Cổng xanh',
+  );
+
+  await button(page, 'Nhập 26 khách').dblclick();
+  await expect(page.getByText('Đã nhập 26 khách')).toBeVisible();
+  expect(await customers(company)).toHaveLength(26);
 });

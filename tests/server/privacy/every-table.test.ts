@@ -4,10 +4,12 @@ import { connect } from '#services/server/database/database';
 import { newSession } from '#tests/support/company';
 import { company } from '#tests/support/fixture';
 
-// A new table that refers to a customer or a nurse fails here, until export, erasure and backup
-// handle it or it is listed below with the reason why they need not.
+// A new table that refers to a customer or a nurse fails here, until export, erasure, merging and
+// backup handle it or it is listed below with the reason why they need not.
 
 const CUSTOMER_LINK = /^(?:\w*[cC]ustomerId|\w*[sS]essionId|\w*[pP]ackageId|subjectId|ownerId)$/;
+/** A session, package or photo keeps its id in a merge, so only these links need carrying. */
+const DIRECT_LINK = /^(?:\w*[cC]ustomerId|subjectId)$/;
 const NURSE_LINK = /^(?:\w*[nN]urseId|userId|uploaderId|actorId|claimedBy|subjectId|ownerId)$/;
 
 const notExported = {
@@ -55,14 +57,14 @@ async function watchedCompany() {
   await server.doSession(nurse, customer.sessions[0]);
   await server.coordinator.call('deactivateNurse', { params: nurse });
 
-  async function missedBy(operation, params, link, verb) {
+  async function missedBy(operation, params, link, verb, body) {
     statements.length = 0;
-    await server.coordinator.call(operation, { params });
+    await server.coordinator.call(operation, { params, body });
     const isHandled = (table) =>
       statements.some((text) => new RegExp(`(?:${verb}) "${table}"`).test(text));
     return (await tablesLinkedBy(db, link)).filter((table) => !isHandled(table)).sort();
   }
-  return { db, nurse, customer, missedBy };
+  return { ...server, db, nurse, customer, missedBy };
 }
 
 const namesIn = (reasons) => Object.keys(reasons).sort();
@@ -82,6 +84,13 @@ test('a customer’s erasure reaches every table that refers to her', async () =
   expect(await missedBy('eraseFamily', customer, CUSTOMER_LINK, ERASING)).toEqual(
     namesIn(notErasedWithCustomer),
   );
+});
+
+test('a merge carries every table that refers to a customer', async () => {
+  const { customer, addCustomer, missedBy } = await watchedCompany();
+  const [kept, body] = [await addCustomer(), { otherId: customer.id }];
+
+  expect(await missedBy('mergeCustomers', kept, DIRECT_LINK, '^update', body)).toEqual([]);
 });
 
 test('a nurse’s erasure reaches every table that refers to her', async () => {

@@ -1,21 +1,8 @@
 import { strToU8, unzipSync, zipSync } from 'fflate';
 import { describe, expect, test } from 'vitest';
-import { customerReader } from '#lib/imports/customer-row';
-import { openWorkbook } from '#lib/imports/workbook';
-import { Roster } from '#lib/spreadsheets/cells/roster';
 import { readTables } from '#services/server/spreadsheets/read-tables';
 import { csvOf, customerRows, nurseRows, xlsxOf } from '#tests/support/sheets';
-
-async function read(bytes, mapping) {
-  const workbook = openWorkbook(await readTables(bytes, 'customers'), 'customers', mapping);
-  const entries = workbook.rows.map(customerReader(['79'], new Roster([]))).filter(Boolean);
-  return {
-    records: entries.map(({ customer, pattern }) => ({ customer, pattern })),
-    numbers: workbook.rows.map((row) => row.number),
-    problems: [...workbook.problems, ...workbook.rows.flatMap((row) => row.problems)],
-    layouts: workbook.layouts,
-  };
-}
+import { read } from './read';
 
 function edited(workbook, path, change) {
   const parts = unzipSync(workbook);
@@ -240,7 +227,7 @@ describe('a file is refused whole', () => {
     withRow(`<!--${Array.from({ length: 60_000 }, (_, index) => index * 7919).join()}-->`);
 
   const cases = {
-    'an .xls, or one with a password': [
+    'a workbook with a password': [
       () => Buffer.from('d0cf11e0a1b11ae1', 'hex'),
       fileError('spreadsheet_format'),
     ],
@@ -261,7 +248,10 @@ describe('a file is refused whole', () => {
       () => withRow('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'),
       tooLarge,
     ],
-    'a row past the end of Excel': [() => withRow('<row r="999999999"></row>'), tooLarge],
+    'a row past the end of Excel': [
+      () => withRow('<row r="999999999"><c><v>1</v></c></row>'),
+      tooLarge,
+    ],
     'too many rows': [() => Buffer.from('a,b\n'.repeat(30_000)), fileError('too_many')],
   };
   test.each(Object.keys(cases))('%s', async (name) => {

@@ -14,6 +14,12 @@ export function writeOtherBabies(babies: readonly Baby[], sexes: Record<string, 
     .join('\n');
 }
 
+/** "Bông & Na" are twins. */
+export function readBabyNames(cell: string): string[] {
+  const names = cell.normalize().split(/ ?[&+,/] ?| và /);
+  return names.every((name) => /^\p{L}[\p{L} ]*$/u.test(name)) ? names : [cell];
+}
+
 function readBaby(line: string): Reading<Baby> {
   const parts = line.split('|');
   const [day, sex, grams] = parts.splice(Math.max(1, parts.length - 3)).map((part) => part.trim());

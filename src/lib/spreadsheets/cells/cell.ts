@@ -2,7 +2,10 @@ import type { ImportProblem } from '#types/imports/import';
 import { noneWords } from '#shared/imports/words';
 import { fold } from '../../text/search';
 
-export type Hints = Pick<ImportProblem, 'names' | 'otherRow' | 'at' | 'remaining'>;
+export type Hints = Pick<
+  ImportProblem,
+  'names' | 'otherRow' | 'at' | 'remaining' | 'customerId' | 'differences' | 'check'
+>;
 
 /** Why a cell gives no value. */
 export class Unreadable {
@@ -27,24 +30,6 @@ export function keyOf(cell: string): string {
 /** The keys of a list with commas between. */
 export function keysOf(words: string): string[] {
   return words.split(',').map(keyOf);
-}
-
-/** A key that tells "Thúy" from "Thủy", but not "Thuỷ" from "Thủy", which differ only in style. */
-export function spellingOf(name: string): string {
-  const words =
-    name
-      .toLowerCase()
-      .normalize('NFKD')
-      .replace(/[ðɖ]/g, 'đ')
-      .replace(/\p{Cf}/gu, '')
-      .match(/[\p{L}\p{M}\d]+/gu) ?? [];
-  return words
-    .map((word) => fold(word) + (word.match(/[\p{M}đ]/gu) ?? []).sort().join(''))
-    .join(' ');
-}
-
-export function hasAccents(text: string): boolean {
-  return /[\p{M}đðɖ]/iu.test(text.normalize('NFD'));
 }
 
 export function isBlank(cell: string): boolean {

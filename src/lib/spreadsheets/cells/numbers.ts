@@ -1,19 +1,4 @@
-import { normalizePhone } from '#types/core/fields';
 import { plain, type Reading, Unreadable } from './cell';
-
-/** Gives back the zero that Excel takes from a number. The forms' schemas judge the result. */
-export function readPhone(cell: string): Reading<string> {
-  let text = plain(cell).replace(/^['’]/, '');
-  const [, digits, exponent] = /^(\d[.,]\d+)e\+?(\d+)$/.exec(text) ?? [];
-  if (digits) {
-    // "9.12E+08" has lost its last digits for good.
-    if (digits.length - 2 < Number(exponent)) return new Unreadable('phone_rounded');
-    text = String(Number(text.replace(',', '.')));
-  }
-  const whole = text.replace(/^(\d{9,}|\d+(?:[,. ]\d{3}){2,})[.,]00?$/, '$1');
-  const phone = normalizePhone(whole.replace(/[,'’]/g, ''));
-  return /^(?:[35789]\d{8}|2\d{9})$/.test(phone) ? `0${phone}` : phone;
-}
 
 /** "1,5", "1.5" or "1.5E+01". "1.000" is one to some and a thousand to others, so it is neither. */
 export function readNumber(text: string): number | undefined {

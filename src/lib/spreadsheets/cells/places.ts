@@ -3,7 +3,8 @@ import { formerWards } from '#shared/places/former-wards';
 import { provinces } from '#shared/places/provinces';
 import { wards } from '#shared/places/wards';
 import { distinct, groupBy } from '../../core/collections';
-import { hasAccents, keyOf, plain, type Reading, readList, spellingOf, Unreadable } from './cell';
+import { hasAccents, spellingOf } from '../../text/spelling';
+import { keyOf, plain, type Reading, readList, Unreadable } from './cell';
 
 export interface Area {
   district: string;

@@ -1,7 +1,8 @@
 import { groupBy } from '../../core/collections';
 import { formatPhone } from '../../text/format/numbers';
-import { hasAccents, plain, type Reading, spellingOf, Unreadable } from './cell';
-import { readPhone } from './numbers';
+import { hasAccents, spellingOf } from '../../text/spelling';
+import { plain, type Reading, Unreadable } from './cell';
+import { readPhone } from './phones';
 
 export interface RosterNurse {
   userId: string;

@@ -1,10 +1,12 @@
 import type { Sex } from '#types/customers/customer';
 import { type Kit, kits, type ServiceType, serviceTypes } from '#types/sessions/service';
-import { allWords, kitWords, serviceWords, sexWords } from '#shared/imports/words';
+import { allWords, kitWords, serviceWords, sexWords, yesWords } from '#shared/imports/words';
 import { termMessages } from '#shared/messages/core/terms';
+import { distinct } from '../../core/collections';
 import { keyOf, keysOf, plain, type Reading, readList, Unreadable } from './cell';
 
 const { vi, en } = termMessages;
+const yesKeys = new Set(keysOf(yesWords));
 const allKeys = new Set(keysOf(allWords));
 
 /** "Bộ dụng cụ tắm bé" and "Tắm bé tại nhà" say no more than "tắm bé". */
@@ -35,6 +37,14 @@ export const readService = termReader<ServiceType>(
   serviceWords,
 );
 
+/** One service, or several: "Tắm bé + chăm mẹ". */
+export function readServices(cell: string): Reading<ServiceType[]> {
+  const service = readService(cell);
+  if (!(service instanceof Unreadable)) return [service];
+  const services = readList(cell.replace(/ \p{Pd} /gu, ','), readService);
+  return services instanceof Unreadable ? services : distinct(services);
+}
+
 const readKit = termReader<Kit>('kit', vi.kits, en.kits, kitWords);
 
 export const readSex = termReader<Sex>('invalid', sexWords);
@@ -45,4 +55,10 @@ export function readSkills(cell: string): Reading<ServiceType[]> {
 
 export function readKits(cell: string): Reading<Kit[]> {
   return allKeys.has(keyOf(cell)) ? [...kits] : readList(cell, readKit);
+}
+
+/** A tick in a column of ticks. A cell that says "không" never gets here. */
+export function readTick(cell: string): Reading<boolean> {
+  if (/^(?:0|no|false|mới|new)$/i.test(cell)) return false;
+  return yesKeys.has(keyOf(cell)) || /^[✓✔☑]/.test(cell) || new Unreadable('tick');
 }

@@ -1,20 +1,29 @@
 import { computed, inject, Injectable, signal } from '@angular/core';
 import type { Language } from '#types/accounts/account';
-import { getBadRows, importCustomers, importNurses } from '#types/contract/imports';
+import {
+  continueImport,
+  getBadRows,
+  importCustomers,
+  importNurses,
+  listImportRows,
+} from '#types/contract/imports';
 import type {
   ColumnMap,
   ImportKind,
+  ImportProblem,
   ImportResult,
   IssuedCode,
   Mapping,
+  SampleRow,
 } from '#types/imports/import';
 import { limits } from '#shared/limits';
+import { markOf, withColumn } from '#lib/imports/column-map';
 import { Account } from '../accounts/account';
 import { Api } from '../api/api';
 import { ApiFailure } from '../api/api-failure';
 
-/** Each request sends and judges the whole file again, so a large one goes in few slices. */
-const SLICES = 10;
+/** Progress is the server's own count after each slice. */
+const SLICES = 40;
 const SMALLEST_SLICE = 100;
 
 export type ImportStage = 'reading' | 'previewed' | 'importing' | 'paused' | 'finished';
@@ -24,6 +33,8 @@ export interface ImportJob {
   file: File;
   stage: ImportStage;
   mapping: Mapping;
+  /** The rows marked on screen, as `markOf` names them. */
+  renewals: string[];
   /** The latest preview. */
   preview?: ImportResult;
   /** The latest slice's answer. */
@@ -56,7 +67,7 @@ export class ImportRun {
   }
 
   async open(kind: ImportKind, chosen: File): Promise<void> {
-    this.state.set({ kind, file: chosen, stage: 'reading', mapping: {}, codes: [] });
+    this.state.set({ kind, file: chosen, stage: 'reading', mapping: {}, renewals: [], codes: [] });
     await this.attempt('previewed', async () => {
       if (chosen.size > limits.spreadsheetBytes)
         throw new ApiFailure('refused', { title: 'Too large', status: 413, code: 'too_large' });
@@ -67,7 +78,7 @@ export class ImportRun {
   }
 
   async preview(): Promise<void> {
-    this.update({ stage: 'reading' });
+    this.update({ stage: 'reading', outcome: undefined });
     await this.attempt('previewed', async (isWanted) => {
       const preview = await this.send({});
       if (isWanted()) this.update({ preview, stage: 'previewed' });
@@ -81,8 +92,33 @@ export class ImportRun {
     await this.preview();
   }
 
+  async markRenewal(problem: ImportProblem): Promise<void> {
+    const mark = markOf(this.sheetIndexOf(problem), problem.row);
+    this.update({ renewals: [...this.current().renewals, mark] });
+    await this.preview();
+  }
+
+  async ignoreColumn(problem: ImportProblem): Promise<void> {
+    const index = this.sheetIndexOf(problem);
+    const sheet = this.current().preview?.sheets[index];
+    const column = problem.field && sheet?.columns[problem.field];
+    if (sheet && column !== undefined)
+      await this.remap(index, withColumn(sheet, column, undefined));
+  }
+
+  /** If the server no longer has the judged file, it is sent again. */
+  findRows(query: { q: string; offset: number }): Promise<{ items: SampleRow[]; total: number }> {
+    const find = ({ runId }: Partial<ImportResult> = {}): ReturnType<ImportRun['findRows']> =>
+      runId
+        ? this.api.call(listImportRows, { params: { runId }, query })
+        : Promise.resolve({ items: [], total: 0 });
+    return orIfGone(find(this.current().preview), async () => find(await this.send({})));
+  }
+
   /** Repeats one request until no row remains: the server skips what it has. */
   async commit({ renewCodes = false } = {}): Promise<void> {
+    // A second start would drop the first one's answer, and with it the nurses' codes.
+    if (this.state()?.stage === 'importing') return;
     const limit = Math.max(
       SMALLEST_SLICE,
       Math.ceil((this.state()?.preview?.created ?? 0) / SLICES),
@@ -91,11 +127,7 @@ export class ImportRun {
     this.update({ stage: 'importing' });
     await this.attempt('paused', async (isWanted) => {
       for (let slice = 0; this.state()?.stage === 'importing'; slice++) {
-        const outcome = await this.send({
-          commit: 'true',
-          limit,
-          renewCodes: renewCodes && slice === 0 ? 'true' : undefined,
-        });
+        const outcome = await this.sendSlice(limit, renewCodes && slice === 0);
         if (!isWanted()) return;
         const unfinished = this.pauseAsked ? 'paused' : 'importing';
         const codes = latestCodes([...(this.state()?.codes ?? []), ...outcome.codes]);
@@ -115,9 +147,31 @@ export class ImportRun {
   }
 
   badRows(language: Language): Promise<File> {
-    const { kind, file, mapping } = this.current();
-    const query = { language, mapping: JSON.stringify(mapping) };
+    const { kind, file } = this.current();
+    const query = { language, ...this.choices() };
     return this.api.exchangeFile(getBadRows, file, { params: { kind }, query });
+  }
+
+  private sheetIndexOf({ sheet }: ImportProblem): number {
+    return this.current().preview?.sheets.findIndex(({ name }) => name === sheet) ?? 0;
+  }
+
+  private choices(): { mapping: string; renewals: string } {
+    const { mapping, renewals } = this.current();
+    return { mapping: JSON.stringify(mapping), renewals: renewals.join() };
+  }
+
+  /** Nurses always go with their file, whose answer also counts those who still lack a code. */
+  private sendSlice(limit: number, renewCodes: boolean): Promise<ImportResult> {
+    const { kind, preview, outcome } = this.current();
+    const runId = kind === 'customers' && (outcome ?? preview)?.runId;
+    const withFile = (): Promise<ImportResult> =>
+      this.send({ commit: 'true', limit, renewCodes: renewCodes ? 'true' : undefined });
+    if (!runId) return withFile();
+    return orIfGone(
+      this.api.call(continueImport, { params: { runId }, query: { limit } }),
+      withFile,
+    );
   }
 
   private send(query: {
@@ -125,10 +179,10 @@ export class ImportRun {
     limit?: number;
     renewCodes?: 'true';
   }): Promise<ImportResult> {
-    const { kind, file, mapping } = this.current();
+    const { kind, file } = this.current();
     const operation = kind === 'nurses' ? importNurses : importCustomers;
     return this.api.upload(operation, file, {
-      query: { ...query, mapping: JSON.stringify(mapping) },
+      query: { ...query, ...this.choices() },
     });
   }
 
@@ -155,6 +209,16 @@ export class ImportRun {
   private update(changes: Partial<ImportJob>): void {
     this.state.update((job) => job && { ...job, ...changes });
   }
+}
+
+function orIfGone<Answer>(
+  answer: Promise<Answer>,
+  instead: () => Promise<Answer>,
+): Promise<Answer> {
+  return answer.catch((failure: unknown) => {
+    if (failure instanceof ApiFailure && failure.code === 'not_found') return instead();
+    throw failure;
+  });
 }
 
 /** A renewed code voids the one before it. */

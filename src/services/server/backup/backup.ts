@@ -19,6 +19,7 @@ export const leftOutOfBackups: readonly string[] = [
   'faults',
   'clockWatch',
   'notices',
+  'importNotices',
   'pushTokens',
   'deliveries',
 ];

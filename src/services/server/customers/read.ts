@@ -10,6 +10,7 @@ import type { Tables } from '../database/tables';
 import type { CustomerRow } from '../database/tables/customers';
 import { customerIdsOf, maySeeCustomer } from './access';
 import { toCustomer } from './present';
+import { hasPhoneIn } from './same-phone';
 
 /** Rows for `toCustomer`. The caller scopes them. */
 export function selectCustomers(
@@ -44,7 +45,7 @@ export const listCustomers = useCase('listCustomers', async (context, { query })
       .where(maySeeCustomer(context));
   if (query.q) customers = customers.where(searchIn('searchText', query.q));
   if (query.status) customers = customers.where('status', '=', query.status);
-  if (query.phone) customers = customers.where('phone', '=', query.phone);
+  if (query.phone) customers = customers.where(hasPhoneIn([query.phone]));
   if (query.nurseId) customers = customers.where('nurseId', '=', query.nurseId);
   const newestFirst = { by: 'createdAt', type: 'number', id: 'id', descending: true } as const;
   return mapPage(await paginate(customers, newestFirst, query), toCustomer);

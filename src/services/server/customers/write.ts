@@ -1,5 +1,6 @@
 import type { NewCustomer } from '#types/customers/customer';
 import { wards } from '#shared/places/wards';
+import { chunked } from '#lib/core/collections';
 import { type CustomerDetails, detailsOf } from '#lib/customers/details';
 import { customerSearchText } from '#lib/customers/search';
 import { refuseIfNotServed } from '../company/service-area';
@@ -8,7 +9,7 @@ import { record } from '../core/history';
 import { newId } from '../core/ids';
 import { invalid } from '../core/refusal';
 import { command } from '../core/use-case';
-import { toJson } from '../database/columns';
+import { ROWS_PER_INSERT, toJson } from '../database/columns';
 import type { CustomerRow } from '../database/tables/customers';
 import { readCustomer } from './read';
 
@@ -28,19 +29,39 @@ export function refuseIfMisplaced({ district, ward, lat, lng }: CustomerDetails)
   if ((lat === null) !== (lng === null)) throw invalid(lat === null ? 'lat' : 'lng', 'coordinates');
 }
 
-export async function insertCustomer(context: Context, customer: NewCustomer): Promise<string> {
+/** Takes the new customers by the ids that they are to have. */
+export async function insertCustomers(
+  context: Context,
+  customers: ReadonlyMap<string, NewCustomer>,
+): Promise<void> {
   const { db, actor, now } = context;
-  const details = detailsOf(customer);
-  await refuseIfNotServed(db, 'district', [details.district]);
-  refuseIfMisplaced(details);
+  await refuseIfNotServed(
+    db,
+    'district',
+    [...customers.values()].map(({ district }) => district),
+  );
+  const rows = [...customers].map(([id, customer]) => {
+    const details = detailsOf(customer);
+    refuseIfMisplaced(details);
+    const consentAt = customer.consent ? now : null;
+    return Object.assign(customerColumns(details), {
+      id,
+      consentAt,
+      createdBy: actor.id,
+      createdAt: now,
+    });
+  });
+  for (const chunk of chunked(rows, ROWS_PER_INSERT))
+    await db.insertInto('customers').values(chunk).execute();
+  await record(
+    context,
+    ...rows.map(({ id }) => ({ action: 'customer_created' as const, subjectId: id })),
+  );
+}
 
+export async function insertCustomer(context: Context, customer: NewCustomer): Promise<string> {
   const id = newId();
-  const consentAt = customer.consent ? now : null;
-  await db
-    .insertInto('customers')
-    .values({ ...customerColumns(details), id, consentAt, createdBy: actor.id, createdAt: now })
-    .execute();
-  await record(context, { action: 'customer_created', subjectId: id });
+  await insertCustomers(context, new Map([[id, customer]]));
   return id;
 }
 

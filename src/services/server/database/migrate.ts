@@ -6,6 +6,7 @@ import * as deviceLanguage from './migrations/0002-device-language';
 import * as unattended from './migrations/0003-unattended';
 import * as careRecord from './migrations/0004-care-record';
 import * as packages from './migrations/0005-packages/index';
+import * as contacts from './migrations/0006-contacts';
 
 /** In order. A released migration never changes: a later one follows it. */
 export const migrations: Record<string, Migration> = {
@@ -14,6 +15,7 @@ export const migrations: Record<string, Migration> = {
   '0003-unattended': unattended,
   '0004-care-record': careRecord,
   '0005-packages': packages,
+  '0006-contacts': contacts,
 };
 
 /** The database's format version: how many migrations it has had. */

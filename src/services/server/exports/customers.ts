@@ -1,11 +1,12 @@
 import type { Language } from '#types/accounts/account';
+import type { DayRange } from '#types/leave/leave';
 import { termMessages } from '#shared/messages/core/terms';
 import { columnMessages } from '#shared/messages/spreadsheets/columns';
 import { fileMessages } from '#shared/messages/spreadsheets/files';
 import { wards } from '#shared/places/wards';
 import { groupBy } from '#lib/core/collections';
 import { remembering } from '#lib/core/remembering';
-import { MOST_HOURS } from '#lib/imports/customer-row';
+import { MOST_HOURS } from '#lib/imports/package-cells';
 import { packageBehind } from '#lib/imports/remaining-package';
 import type { PackagePattern } from '#lib/packages/expand';
 import { writeOtherBabies } from '#lib/spreadsheets/cells/babies';
@@ -18,20 +19,48 @@ import { loadProvincesServed } from '../company/service-area';
 import type { Work } from '../core/context';
 import { fromJson } from '../database/columns';
 import type { CustomerRow } from '../database/tables/customers';
+import type { SessionRow } from '../database/tables/sessions';
 import { loadClosures } from '../leave/closures';
 import { loadNurses } from '../nurses/directory';
 import { type Column, type OutputSheet, sheetOf } from '../spreadsheets/output';
 import { allPages } from './pages';
 
+/** A row: a customer, with what is left of one of her packages if a row can say it. */
 interface ExportedCustomer extends CustomerRow {
-  /** What is left of the nurse's package, if one row can say it. */
   pattern: PackagePattern | undefined;
-  sessionsLeft: number;
+  /** A row above has a package of the same service. */
+  isRenewal: boolean;
+  /** On her first row: the sessions left that no row can say. */
+  irregular: number;
 }
+
+type SessionLeft = Pick<SessionRow, 'packageId' | 'nurseId' | 'service' | 'startAt' | 'endAt'>;
 
 interface Names {
   district: (code: string) => string;
   nurse: (id: string) => string;
+}
+
+function rowsOf(
+  customer: CustomerRow,
+  left: readonly SessionLeft[],
+  closures: readonly DayRange[],
+): ExportedCustomer[] {
+  const packages = [...groupBy(left, ({ packageId }) => packageId).values()].flatMap((sessions) => {
+    const [{ service, nurseId } = customer] = sessions;
+    const hasOneNurse = sessions.every((session) => session.nurseId === nurseId);
+    const pattern = hasOneNurse ? packageBehind(sessions, service, closures) : undefined;
+    return pattern ? { pattern, service, nurseId } : [];
+  });
+  const irregular = packages.reduce((rest, { pattern }) => rest - pattern.count, left.length);
+  if (packages.length === 0)
+    return [{ ...customer, pattern: undefined, isRenewal: false, irregular }];
+  return packages.map((row, index) => ({
+    ...customer,
+    ...row,
+    isRenewal: packages.findIndex(({ service }) => service === row.service) < index,
+    irregular: index === 0 ? irregular : 0,
+  }));
 }
 
 async function* customers({ db, now }: Work): AsyncGenerator<ExportedCustomer[], void> {
@@ -40,7 +69,7 @@ async function* customers({ db, now }: Work): AsyncGenerator<ExportedCustomer[],
   for await (const page of allPages(customers, { by: 'createdAt', type: 'number', id: 'id' })) {
     const sessions = await db
       .selectFrom('sessions')
-      .select(['customerId', 'nurseId', 'service', 'status', 'startAt', 'endAt'])
+      .select(['customerId', 'packageId', 'nurseId', 'service', 'status', 'startAt', 'endAt'])
       .where(
         'customerId',
         'in',
@@ -52,12 +81,7 @@ async function* customers({ db, now }: Work): AsyncGenerator<ExportedCustomer[],
       .filter(({ status }) => status === 'scheduled')
       .sort((a, b) => a.startAt - b.startAt);
     const byCustomer = groupBy(scheduled, (session) => session.customerId);
-    yield page.map((customer) => {
-      const left = byCustomer.get(customer.id) ?? [];
-      const hasOneNurse = left.every(({ nurseId }) => nurseId === customer.nurseId);
-      const pattern = hasOneNurse ? packageBehind(left, customer.service, closures) : undefined;
-      return { ...customer, pattern, sessionsLeft: left.length };
-    });
+    yield page.flatMap((customer) => rowsOf(customer, byCustomer.get(customer.id) ?? [], closures));
   }
 }
 
@@ -117,8 +141,14 @@ function columns(language: Language, names: Names): Column<ExportedCustomer>[] {
     {
       title: words.irregular,
       type: 'number',
-      value: ({ pattern, sessionsLeft }) => (pattern ? null : sessionsLeft || null),
+      value: ({ irregular }) => irregular || null,
     },
+    { title: titles.contactName, value: (customer) => customer.contactName },
+    {
+      title: titles.contactPhone,
+      value: ({ contactPhone }) => contactPhone && formatPhone(contactPhone),
+    },
+    { title: titles.renewal, value: ({ isRenewal }) => (isRenewal ? 'x' : null) },
   ];
 }
 

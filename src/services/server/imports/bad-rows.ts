@@ -2,7 +2,7 @@ import { type Language, languages } from '#types/accounts/account';
 import { importProblemMessages } from '#shared/messages/imports/problems';
 import { fileMessages } from '#shared/messages/spreadsheets/files';
 import { groupBy } from '#lib/core/collections';
-import { explain } from '#lib/imports/explain';
+import { describeDifference, explain } from '#lib/imports/explain';
 import type { Row } from '#lib/imports/row';
 import type { Sheet } from '#lib/imports/sheet';
 import { inSlices } from '../core/pacing';
@@ -12,15 +12,18 @@ import { xlsxDownload } from '../spreadsheets/download';
 import { type Column, type OutputSheet, sheetOf } from '../spreadsheets/output';
 import { customerImporter } from './customers';
 import { nurseImporter } from './nurses';
-import { openUpload, preview } from './preview';
+import { openUpload } from './open-upload';
 
 const ROWS_AT_ONCE = 200;
 const problemTitles = languages.map((language) => fileMessages[language].problem);
 
 function describe(row: Row, language: Language): string {
-  const problems = row.problems.map(
-    (problem) => `${problem.column}: ${explain(problem, language)}`,
-  );
+  const problems = row.problems.flatMap((problem) => [
+    `${problem.column}: ${explain(problem, language)}`,
+    ...(problem.differences ?? []).map(
+      (difference) => `${describeDifference(difference, language)}.`,
+    ),
+  ]);
   return `${importProblemMessages[language].row(row.number)}. ${problems.join(' ')}`;
 }
 
@@ -46,10 +49,10 @@ function sheetToMend(name: string, sheet: Sheet, rows: Row[], language: Language
 export const getBadRows = useCase(
   'getBadRows',
   async (context, { params: { kind }, query, file }) => {
-    const { mapping, language = context.actor.language } = query;
-    const workbook = await openUpload(kind, file, mapping);
-    if (kind === 'nurses') await preview(context, workbook, await nurseImporter(context));
-    else await preview(context, workbook, await customerImporter(context));
+    const { language = context.actor.language } = query;
+    const workbook = await openUpload(kind, file, query);
+    const importer = await { nurses: nurseImporter, customers: customerImporter }[kind](context);
+    await importer.judge(context, workbook.rows);
 
     const words = fileMessages[language];
     const bySheet = groupBy(

@@ -1,106 +1,105 @@
-import { ImportedPackage, type SampleRow } from '#types/imports/import';
-import type { DayRange } from '#types/leave/leave';
-import type { Change } from '#lib/booking/moves';
 import { batchesOf } from '#lib/imports/batches';
+import {
+  type CustomerPlan,
+  goodAdditions,
+  planCustomer,
+  type Records,
+} from '#lib/imports/customer-plan';
 import { type CustomerEntry, customerReader } from '#lib/imports/customer-row';
-import { hasStarted, restOf } from '#lib/imports/remaining-package';
-import { Repeats } from '#lib/imports/repeats';
-import { expandPackage } from '#lib/packages/expand';
+import type { Row } from '#lib/imports/row';
+import { groupByCustomer, type Rows } from '#lib/imports/same-customer';
+import { customerSamples } from '#lib/imports/samples';
 import { Roster } from '#lib/spreadsheets/cells/roster';
-import { book } from '../booking/book';
+import { dayOf } from '#lib/time/vietnam-time';
 import { loadProvincesServed } from '../company/service-area';
 import type { Context, Work } from '../core/context';
-import { record } from '../core/history';
 import { inSlices } from '../core/pacing';
 import type { Refusal } from '../core/refusal';
-import { insertCustomer } from '../customers/write';
 import { loadClosures } from '../leave/closures';
 import { loadNurses } from '../nurses/directory';
-import { lockSchedule } from '../sessions/schedule';
-import type { BatchResult, Importer } from './importer';
-import { findKnownCustomers, identityOf, importedEvent } from './known-customers';
-import { refuseOverlaps } from './overlaps';
+import { assessPlans } from './assess';
+import { loadErased } from './erased-customers';
+import { type Importer, type Item, rowsIn, type Written } from './importer';
+import { loadWithPhone } from './known-customers';
+import { writePlans } from './write-customers';
 
 const ROWS_AT_ONCE = 200;
 
-async function check(
+interface ReadyCustomer extends CustomerPlan, Item {}
+
+type Lookups = Pick<Records, 'wasErased' | 'nurseName'>;
+
+function readyOf(plan: CustomerPlan): ReadyCustomer[] {
+  const additions = goodAdditions(plan);
+  const rows = additions.map(({ row }) => row);
+  return rows.length > 0 ? [{ known: plan.known, additions, rows }] : [];
+}
+
+async function judge(
   work: Work,
   entries: readonly CustomerEntry[],
-  closures: readonly DayRange[],
-): Promise<void> {
-  for await (const slice of inSlices(entries, ROWS_AT_ONCE)) {
-    for (const { row, pattern } of slice) {
-      if (pattern && hasStarted(pattern, closures, work.now))
-        row.refuse('firstDay', 'in_past', { remaining: restOf(pattern, closures, work.now) });
-    }
+  lookups: Lookups,
+): Promise<ReadyCustomer[]> {
+  const records = { ...lookups, now: work.now, closures: await loadClosures(work.db, '') };
+  const plans: CustomerPlan[] = [];
+  for await (const groups of inSlices(groupByCustomer(entries), ROWS_AT_ONCE)) {
+    for (const [rows, withPhone] of await loadWithPhone(work, groups))
+      plans.push(planCustomer(rows, { ...records, withPhone }));
   }
-  await refuseOverlaps(
-    work,
-    entries.filter(({ row }) => row.isGood),
-    closures,
-  );
+  await assessPlans(work, plans, records.closures);
+  return plans.flatMap(readyOf);
 }
 
-function changesFor(
-  customerId: string,
-  { pattern, nurse }: CustomerEntry,
-  closures: readonly DayRange[],
-): Change[] {
-  const nurseId = nurse?.userId ?? null;
-  if (!pattern) return nurse ? [{ kind: 'main_nurse', customerId, nurseId }] : [];
-  return expandPackage(pattern, closures).map((session) => {
-    return { kind: 'add', ...session, startAt: Date.parse(session.startAt), customerId, nurseId };
-  });
-}
-
+/** Judges again each customer who has a record by now, or had one then. */
 async function write(
   context: Context,
-  entries: readonly CustomerEntry[],
-  closures: readonly DayRange[],
-): Promise<BatchResult> {
-  const created = new Map<string, CustomerEntry>();
-  for (const entry of entries) created.set(await insertCustomer(context, entry.customer), entry);
-  await record(context, ...[...created].map(([id, entry]) => importedEvent(id, entry)));
-
-  const schedule = await lockSchedule(context, {
-    customerIds: [...created.keys()],
-    nurseIds: entries.map(({ nurse }) => nurse?.userId),
+  items: readonly ReadyCustomer[],
+  lookups: Lookups,
+): Promise<Written> {
+  const records = { ...lookups, now: context.now, closures: await loadClosures(context.db, '') };
+  const found = await loadWithPhone(
+    context,
+    items.map(({ additions }) => additions as Rows),
+  );
+  const ready = items.flatMap((item) => {
+    const rows = item.additions as Rows;
+    const withPhone = found.get(rows) ?? [];
+    if (withPhone.length === 0 && !item.known) return item;
+    const plan = planCustomer(rows, { ...records, withPhone });
+    if (item.known && !plan.known) for (const row of item.rows) row.refuse('motherName', 'erased');
+    return readyOf(plan);
   });
-  const changes = [...created].flatMap(([id, entry]) => changesFor(id, entry, closures));
-  const { notices } = await book(context, schedule, changes, { holdPushes: true });
-  return { notices };
+  if (ready.length > 0) await writePlans(context, ready, records.closures);
+  return { created: rowsIn(ready) };
 }
 
-function refuse({ row }: CustomerEntry, { code, details }: Refusal): void {
+function refuse({ rows }: ReadyCustomer, { code, details }: Refusal): void {
   const [error] = details.errors ?? [];
-  if (code === 'overlap') row.refuse('nurse', code);
-  else row.refuse(error?.field === 'nurseId' ? 'nurse' : 'district', error?.code ?? 'invalid');
+  for (const row of rows) {
+    if (code === 'overlap' || code === 'blocked') row.refuse('nurse', code);
+    else row.refuse(error?.field === 'nurseId' ? 'nurse' : 'district', error?.code ?? 'invalid');
+  }
 }
 
-function sampleOf({ row, customer, pattern, nurse }: CustomerEntry): SampleRow {
-  const { motherName: name, phone, district, service } = customer;
-  return {
-    row: row.number,
-    name,
-    phone,
-    districts: [district],
-    services: [service],
-    visits: pattern && ImportedPackage.parse(pattern),
-    nurseName: nurse?.fullName,
+export async function customerImporter(work: Work): Promise<Importer<ReadyCustomer>> {
+  const nurses = await loadNurses(work.db);
+  const served = await loadProvincesServed(work.db);
+  const read = customerReader(served, new Roster([...nurses.values()]), dayOf(work.now));
+  const lookups: Lookups = {
+    wasErased: await loadErased(work),
+    nurseName: (id) => nurses.get(id ?? '')?.fullName,
   };
-}
-
-export async function customerImporter({ db }: Work): Promise<Importer<CustomerEntry>> {
-  const roster = new Roster([...(await loadNurses(db)).values()]);
-  const closures = await loadClosures(db, '');
+  async function readAll(rows: readonly Row[]): Promise<CustomerEntry[]> {
+    const entries: CustomerEntry[] = [];
+    for await (const slice of inSlices(rows, ROWS_AT_ONCE))
+      entries.push(...slice.flatMap((row) => read(row) ?? []));
+    return entries;
+  }
   return {
-    read: customerReader(await loadProvincesServed(db), roster),
-    repeats: new Repeats(identityOf, 'motherName'),
-    findKnown: (work, entries) => findKnownCustomers(work, entries, closures),
-    check: (work, entries) => check(work, entries, closures),
-    sampleOf,
+    judge: async (work, rows) => judge(work, await readAll(rows), lookups),
+    samplesOf: customerSamples,
     batches: batchesOf,
-    write: (context, entries) => write(context, entries, closures),
+    write: (context, items) => write(context, items, lookups),
     refuse,
   };
 }

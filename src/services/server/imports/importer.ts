@@ -1,33 +1,32 @@
 import type { IssuedCode, SampleRow } from '#types/imports/import';
-import type { Notice } from '#types/push/notice';
-import type { Repeats } from '#lib/imports/repeats';
 import type { Row } from '#lib/imports/row';
 import type { Context, Work } from '../core/context';
 import type { Refusal } from '../core/refusal';
 
-export interface Entry {
-  row: Row;
+/** What is written as one: a nurse, or a customer with her packages. */
+export interface Item {
+  rows: readonly Row[];
 }
 
-export interface BatchResult {
+export interface Written {
+  /** In rows. */
+  created: number;
   codes?: IssuedCode[];
-  /** Pushes that are still to be queued. */
-  notices?: Notice[];
 }
 
-/** What differs between importing customers and importing nurses. */
-export interface Importer<Item extends Entry> {
-  /** Nothing, if the row has problems; it keeps them itself. */
-  read(row: Row): Item | undefined;
-  repeats: Repeats<Item>;
-  /** Those that are in the company's records already. */
-  findKnown(work: Work, entries: readonly Item[]): Promise<Set<Item>>;
-  /** Gives a problem to each new entry that the records, or the rows above it, leave no room for. */
-  check(work: Work, entries: readonly Item[]): Promise<void>;
-  sampleOf(entry: Item): SampleRow;
+/** What differs between kinds of sheet. Reading the file, pacing and going on are the same for all. */
+export interface Importer<Ready extends Item> {
+  /** Gives each row its problems and warnings, and finds what is new. It writes nothing. */
+  judge(work: Work, rows: readonly Row[]): Promise<Ready[]>;
+  samplesOf(item: Ready): SampleRow[];
   /** Each is one short transaction. */
-  batches(entries: readonly Item[]): Item[][];
-  write(context: Context, entries: readonly Item[]): Promise<BatchResult>;
-  /** Gives a problem to an entry that passed the check, and met a change made since. */
-  refuse(entry: Item, refusal: Refusal): void;
+  batches(items: readonly Ready[]): Ready[][];
+  /** Skips what someone else has written since it was judged. */
+  write(context: Context, items: readonly Ready[]): Promise<Written>;
+  /** Gives a problem to an item that was judged good, and met a change made since. */
+  refuse(item: Ready, refusal: Refusal): void;
+}
+
+export function rowsIn(items: readonly Item[]): number {
+  return items.reduce((sum, { rows }) => sum + rows.length, 0);
 }

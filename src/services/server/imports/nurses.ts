@@ -2,6 +2,8 @@ import type { IssuedCode } from '#types/imports/import';
 import { chunked } from '#lib/core/collections';
 import { type NurseEntry, nurseReader } from '#lib/imports/nurse-row';
 import { Repeats } from '#lib/imports/repeats';
+import type { Row } from '#lib/imports/row';
+import { nurseSample } from '#lib/imports/samples';
 import { plain } from '#lib/spreadsheets/cells/cell';
 import { issueCode } from '../accounts/codes';
 import { loadProvincesServed } from '../company/service-area';
@@ -9,7 +11,7 @@ import type { Context, Work } from '../core/context';
 import { inSlices } from '../core/pacing';
 import { inTransaction } from '../database/transaction';
 import { enrolNurse } from '../nurses/profiles';
-import type { BatchResult, Importer } from './importer';
+import type { Importer, Item, Written } from './importer';
 
 const BATCH_SIZE = 25;
 const LOOKED_UP_AT_ONCE = 500;
@@ -79,29 +81,45 @@ async function refuseTakenPhones({ db }: Work, entries: readonly NurseEntry[]): 
   }
 }
 
-async function enrolAll(work: Work, entries: readonly NurseEntry[]): Promise<BatchResult> {
+interface ReadyNurse extends NurseEntry, Item {}
+
+async function enrolAll(work: Work, entries: readonly NurseEntry[]): Promise<Written> {
+  const accounts = await findAccounts(work, entries);
   const codes: IssuedCode[] = [];
-  for (const { nurse } of entries) {
+  for (const { nurse } of entries.filter((entry) => !accounts.has(entry))) {
     const { signInCode } = await enrolNurse(work, nurse);
     codes.push({ fullName: nurse.fullName, phone: nurse.phone, signInCode });
   }
-  return { codes };
+  return { created: codes.length, codes };
 }
 
-export async function nurseImporter({ db }: Work): Promise<Importer<NurseEntry>> {
+/** `known` gathers the rows of nurses who are there already. */
+export async function nurseImporter({
+  db,
+}: Work): Promise<Importer<ReadyNurse> & { known: NurseEntry[] }> {
+  const read = nurseReader(await loadProvincesServed(db));
+  const known: NurseEntry[] = [];
+
+  async function judge(work: Work, rows: readonly Row[]): Promise<ReadyNurse[]> {
+    const repeats = new Repeats<NurseEntry>(({ nurse }) => nurse.phone, 'phone');
+    const unknown: NurseEntry[] = [];
+    for await (const slice of inSlices(rows, LOOKED_UP_AT_ONCE)) {
+      const entries = slice
+        .flatMap((row) => read(row) ?? [])
+        .filter((entry) => !repeats.isRepeat(entry));
+      const accounts = await findAccounts(work, entries);
+      for (const entry of entries) (accounts.has(entry) ? known : unknown).push(entry);
+    }
+    await refuseTakenPhones(work, unknown);
+    return unknown
+      .filter(({ row }) => row.isGood)
+      .map((entry) => ({ ...entry, rows: [entry.row] }));
+  }
+
   return {
-    read: nurseReader(await loadProvincesServed(db)),
-    repeats: new Repeats(({ nurse }) => nurse.phone, 'phone'),
-    findKnown: async (work, entries) => new Set((await findAccounts(work, entries)).keys()),
-    check: refuseTakenPhones,
-    sampleOf: ({ row, nurse }) => ({
-      row: row.number,
-      name: nurse.fullName,
-      phone: nurse.phone,
-      districts: nurse.districts,
-      services: nurse.skills,
-      availableDays: nurse.availableDays,
-    }),
+    known,
+    judge,
+    samplesOf: (entry) => [nurseSample(entry)],
     batches: (entries) => chunked(entries, BATCH_SIZE),
     write: enrolAll,
     refuse: ({ row }, { code }) =>

@@ -9,10 +9,11 @@ import { isUniqueViolation } from '../database/errors';
 export async function once<Result>(
   context: Context,
   operation: string,
-  input: { query: { commit?: string } },
+  input: object,
+  isWrite: boolean,
   run: (isRepeat: boolean) => Promise<Result>,
 ): Promise<Result> {
-  const intent = input.query.commit === 'true' ? intentOf(context, operation, input) : null;
+  const intent = isWrite ? intentOf(context, operation, input) : null;
   if (!intent) return run(false);
   if (await findEarlierResult(context.db, intent)) return run(true);
 

@@ -1,80 +1,92 @@
 import type { ImportKind, ImportResult } from '#types/imports/import';
-import type { Workbook } from '#lib/imports/workbook';
 import type { Context } from '../core/context';
-import { record } from '../core/history';
-import { useCase } from '../core/use-case';
-import { commit } from './commit';
+import { found } from '../core/refusal';
+import { type Upload, useCase } from '../core/use-case';
 import { customerImporter } from './customers';
-import type { Entry, Importer } from './importer';
+import { releaseNotices } from './held-notices';
+import type { Importer, Item } from './importer';
 import { findWithoutPassword, nurseImporter, renewCodes } from './nurses';
 import { once } from './once';
-import { openUpload, preview } from './preview';
+import { type Choices, openUpload } from './open-upload';
+import { findRun, forgetRun, Run, runIdOf } from './run';
 
-const SAMPLE_SIZE = 20;
+/** The next slice of a file this long, sent this soon, goes on without judging it again. */
+const resumable = { rows: 1_000, withinMs: 30_000 };
 
-interface Options {
-  kind: ImportKind;
-  commit?: 'true' | 'false';
-  limit?: number;
-  isRepeat: boolean;
+interface Request {
+  file: Upload;
+  query: Choices & { commit?: 'true' | 'false'; limit?: number };
 }
 
-async function runImport<Item extends Entry>(
-  context: Context,
-  workbook: Workbook,
-  importer: Importer<Item>,
-  options: Options,
-): Promise<{ result: ImportResult; known: Item[] }> {
-  const { fresh, known } = await preview(context, workbook, importer);
-  const taken = options.isRepeat ? [] : fresh.slice(0, options.limit);
-  const isCommit = options.commit === 'true';
-  const { created, codes } = isCommit
-    ? await commit(context, importer, taken)
-    : { created: taken.length, codes: [] };
-  if (isCommit && created > 0) {
-    const facts = { kind: options.kind, rows: created };
-    await record(context, { action: 'imported', subjectId: 'company', facts });
-  }
+function isResumable(run: Run, now: number): boolean {
+  return run.size >= resumable.rows && now - (run.writtenAt ?? -Infinity) <= resumable.withinMs;
+}
 
-  const remaining = fresh.length - taken.length;
-  const result = {
-    created,
-    skipped: workbook.rows.filter((row) => row.isGood).length - created - remaining,
-    remaining,
-    problems: [...workbook.problems, ...workbook.rows.flatMap((row) => row.problems)],
-    sheets: workbook.layouts,
-    sample: taken.slice(0, SAMPLE_SIZE).map((entry) => importer.sampleOf(entry)),
-    codes,
-    withoutPassword: 0,
-  };
-  return { result, known };
+async function judge<Ready extends Item>(
+  context: Context,
+  id: string,
+  kind: ImportKind,
+  importer: Importer<Ready>,
+  { file, query }: Request,
+): Promise<Run<Ready>> {
+  forgetRun(id);
+  const workbook = await openUpload(kind, file, query);
+  const items = await importer.judge(context, workbook.rows);
+  return new Run(context.actor.id, { id, kind, workbook, importer, items });
+}
+
+/** A preview or, with `commit`, an import, for any kind of sheet. */
+export async function runImport<Ready extends Item>(
+  context: Context,
+  kind: ImportKind,
+  importer: Importer<Ready>,
+  request: Request,
+  isRepeat: boolean,
+): Promise<ImportResult> {
+  const { commit, limit, mapping, renewals } = request.query;
+  const id = runIdOf(context, request.file.bytes, kind, mapping, renewals);
+  const isWrite = commit === 'true' && !isRepeat;
+  const earlier = isWrite ? findRun(context, id) : undefined;
+  const run =
+    earlier && isResumable(earlier, context.now)
+      ? earlier
+      : await judge(context, id, kind, importer, request);
+  if (!isWrite) return run.preview(isRepeat ? 0 : limit);
+  try {
+    return await run.write(context, limit);
+  } finally {
+    // Whoever sends the file itself may never ask for the rest.
+    await releaseNotices(context);
+  }
 }
 
 export const importCustomers = useCase('importCustomers', (context, input) =>
-  once(context, 'importCustomers', input, async (isRepeat) => {
-    const { query, file } = input;
-    const workbook = await openUpload('customers', file, query.mapping);
-    const options = { ...query, kind: 'customers', isRepeat } as const;
-    return (await runImport(context, workbook, await customerImporter(context), options)).result;
+  once(context, 'importCustomers', input, input.query.commit === 'true', async (isRepeat) =>
+    runImport(context, 'customers', await customerImporter(context), input, isRepeat),
+  ),
+);
+
+export const importNurses = useCase('importNurses', (context, input) => {
+  const isCommit = input.query.commit === 'true';
+  return once(context, 'importNurses', input, isCommit, async (isRepeat) => {
+    const importer = await nurseImporter(context);
+    const result = await runImport(context, 'nurses', importer, input, isRepeat);
+
+    // Codes are never stored, so a list that was lost with its answer can only be made anew.
+    const waiting = await findWithoutPassword(context, importer.known);
+    const isRenewal = isCommit && input.query.renewCodes === 'true' && !isRepeat;
+    const renewed = isRenewal ? await renewCodes(context, waiting) : [];
+    return { ...result, codes: [...renewed, ...result.codes], withoutPassword: waiting.length };
+  });
+});
+
+export const continueImport = useCase('continueImport', (context, input) =>
+  once(context, 'continueImport', input, true, async (isRepeat) => {
+    const run = found(findRun(context, input.params.runId));
+    return isRepeat ? run.preview(0) : run.write(context, input.query.limit);
   }),
 );
 
-export const importNurses = useCase('importNurses', (context, input) =>
-  once(context, 'importNurses', input, async (isRepeat) => {
-    const { query, file } = input;
-    const workbook = await openUpload('nurses', file, query.mapping);
-    const options = { ...query, kind: 'nurses', isRepeat } as const;
-    const { result, known } = await runImport(
-      context,
-      workbook,
-      await nurseImporter(context),
-      options,
-    );
-
-    // Codes are never stored, so a list that was lost with its answer can only be made anew.
-    const waiting = await findWithoutPassword(context, known);
-    const isRenewal = query.commit === 'true' && query.renewCodes === 'true' && !isRepeat;
-    const renewed = isRenewal ? await renewCodes(context, waiting) : [];
-    return { ...result, codes: [...renewed, ...result.codes], withoutPassword: waiting.length };
-  }),
+export const listImportRows = useCase('listImportRows', (context, { params, query }) =>
+  Promise.resolve(found(findRun(context, params.runId)).find(query.q, query.offset)),
 );

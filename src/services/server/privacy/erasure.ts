@@ -6,12 +6,13 @@ import { deleteDiscardedPhotos } from '../photos/discard';
 /** Stands where a name was, in either language. */
 export const ERASED_NAME = '—';
 
-/** Keeps who did what and when, and drops the values and reasons. */
+/** Keeps who did what and when, and drops the values and reasons. An import noted only a schedule. */
 export async function blankHistoryOf({ db }: Work, subjectId: string): Promise<void> {
   await db
     .updateTable('history')
     .set({ details: toJson({}) })
     .where('subjectId', '=', subjectId)
+    .where('action', '!=', 'imported')
     .execute();
 }
 

@@ -1,20 +1,28 @@
 import { Customer } from '#types/customers/customer';
+import { phonesOf } from '#lib/customers/identity';
+import type { CustomerRecords } from '#lib/privacy/copy';
 import { dayOf, toIso } from '#lib/time/vietnam-time';
 import { selectBlocks, toBlock } from '../booking/blocks';
 import type { Context } from '../core/context';
 import { record } from '../core/history';
 import { Download, useCase } from '../core/use-case';
 import { readCustomer } from '../customers/read';
+import { hasPhoneIn } from '../customers/same-phone';
 import { fromJson } from '../database/columns';
 import { inTransaction } from '../database/transaction';
 import { toPackage } from '../packages/read';
+import { photoUrlOf } from '../photos/attach';
 import { toSession } from '../sessions/present';
 import { selectSessions } from '../sessions/read';
+import { copyPageOf } from './copy-page';
 
 async function recordsOf(
   context: Context,
   id: string,
-): Promise<{ records: object; photoIds: (string | null)[] }> {
+): Promise<{
+  records: CustomerRecords & { otherRecordsWithPhone: number };
+  photoIds: (string | null)[];
+}> {
   const { db } = context;
   const customer = await readCustomer(context, id);
   const sessions = await selectSessions(context)
@@ -51,7 +59,15 @@ async function recordsOf(
     .where('subjectId', '=', id)
     .orderBy('at')
     .execute();
+  const others = await db
+    .selectFrom('customers')
+    .select('id')
+    .where(hasPhoneIn(phonesOf(customer).filter(Boolean)))
+    .where('id', '!=', id)
+    .execute();
   const records = {
+    // Only their number: they may be a sister's.
+    otherRecordsWithPhone: others.length,
     customer: Customer.parse(customer),
     blocks: (await selectBlocks(db, id).execute()).map(toBlock),
     packages: packages.map(toPackage),
@@ -84,24 +100,29 @@ async function recordsOf(
   return { records, photoIds: [...sessions, ...held].map(({ photoId }) => photoId) };
 }
 
-export const exportFamily = useCase('exportFamily', async (context, { params: { id } }) => {
+export const exportFamily = useCase('exportFamily', async (context, { params: { id }, query }) => {
+  const { format = 'zip', language = 'vi' } = query;
   const { records, photoIds } = await recordsOf(context, id);
-  const files: Record<string, Buffer> = {
-    'family.json': Buffer.from(JSON.stringify(records, null, 2)),
-  };
+  const files: Record<string, Buffer> = {};
+  const photos = new Map<string, string>();
   for (const photoId of photoIds) {
     const jpeg = photoId && (await context.services.photoStore.get(photoId));
-    if (jpeg) files[`photos/${photoId}.jpg`] = jpeg;
+    if (!jpeg) continue;
+    const path = `photos/${photoId}.jpg`;
+    files[path] = jpeg;
+    const source = format === 'zip' ? path : `data:image/jpeg;base64,${jpeg.toString('base64')}`;
+    photos.set(photoUrlOf(photoId) ?? '', source);
   }
+  const page = await copyPageOf(context, records, photos, language);
   await inTransaction(context.db, (db) =>
     record({ ...context, db }, { action: 'customer_exported', subjectId: id }),
   );
 
+  const day = dayOf(context.now);
+  if (format === 'page') return new Download('text/html; charset=utf-8', page, `ho-so-${day}.html`);
+  const json = Buffer.from(JSON.stringify(records, null, 2));
   const { zipSync } = await import('fflate');
   // Stored as they are: nearly all the bytes are JPEG, which does not shrink.
-  return new Download(
-    'application/zip',
-    Buffer.from(zipSync(files, { level: 0 })),
-    `family-${dayOf(context.now)}.zip`,
-  );
+  const zip = zipSync({ 'ho-so.html': page, 'family.json': json, ...files }, { level: 0 });
+  return new Download('application/zip', Buffer.from(zip), `family-${day}.zip`);
 });

@@ -47,7 +47,7 @@ export const fieldErrorMessages = defineMessages<Record<FieldCode, string>>({
     image_damaged: 'Ảnh bị hỏng. Hãy chụp hoặc chọn lại.',
     image_too_large: 'Ảnh quá lớn. Hãy chọn ảnh nhỏ hơn.',
     spreadsheet_format:
-      'Chỉ đọc được tệp .xlsx hoặc .csv không đặt mật khẩu. Hãy mở bằng Excel và lưu lại dạng .xlsx.',
+      'Chỉ đọc được tệp .xlsx, .xls hoặc .csv không đặt mật khẩu. Hãy mở bằng Excel và lưu lại dạng .xlsx.',
     spreadsheet_damaged: 'Tệp bị hỏng hoặc không phải bảng tính Excel.',
   },
   en: {
@@ -91,7 +91,7 @@ export const fieldErrorMessages = defineMessages<Record<FieldCode, string>>({
     image_damaged: 'This image is damaged. Take or choose it again.',
     image_too_large: 'This image is too large. Choose a smaller one.',
     spreadsheet_format:
-      'Only .xlsx and .csv files without a password can be read. Open it in Excel and save it as .xlsx.',
+      'Only .xlsx, .xls and .csv files without a password can be read. Open it in Excel and save it as .xlsx.',
     spreadsheet_damaged: 'The file is damaged, or is not an Excel workbook.',
   },
 });

@@ -34,6 +34,7 @@ const viDeeds = {
   held_report_declined: () => 'đã từ chối báo cáo chờ duyệt',
   alert_acknowledged: () => 'đã xử lý cảnh báo',
   customer_cancelled: () => 'đã hủy khách',
+  customers_merged: () => 'đã gộp một hồ sơ khác vào đây',
   customer_exported: () => 'đã xuất dữ liệu của khách',
   customer_erased: () => 'đã xóa dữ liệu cá nhân của khách',
 } satisfies Partial<Record<HistoryAction, Deed>>;
@@ -94,6 +95,7 @@ export const historyMessages = defineMessages({
       held_report_declined: () => 'declined a held report',
       alert_acknowledged: () => 'acknowledged an alert',
       customer_cancelled: () => 'cancelled the customer',
+      customers_merged: () => 'merged another record into this one',
       customer_exported: () => 'exported the customer’s data',
       customer_erased: () => 'erased the customer’s personal data',
     },
@@ -117,6 +119,8 @@ export const changedFieldMessages = defineMessages<Record<RecordedField, string>
   vi: {
     motherName: 'Tên',
     phone: 'Số điện thoại',
+    contactName: 'Người liên hệ thứ hai',
+    contactPhone: 'Số điện thoại thứ hai',
     address: 'Địa chỉ',
     district: 'Quận/huyện',
     ward: 'Phường/xã',
@@ -146,6 +150,8 @@ export const changedFieldMessages = defineMessages<Record<RecordedField, string>
   en: {
     motherName: 'Name',
     phone: 'Phone',
+    contactName: 'Second contact',
+    contactPhone: 'Second phone',
     address: 'Address',
     district: 'District',
     ward: 'Ward',

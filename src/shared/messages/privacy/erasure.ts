@@ -7,7 +7,11 @@ export const erasureMessages = defineMessages({
     erase: 'Xóa vĩnh viễn',
     customer: {
       hint: 'Dùng khi gia đình xin bản sao hoặc yêu cầu xóa dữ liệu.',
+      page: 'Tải trang để in',
       export: 'Tải bản sao',
+      othersStay: (names: string) =>
+        `Hồ sơ khác cùng số điện thoại (${names}) sẽ không bị xóa; nếu là cùng một người, hãy gộp trước.`,
+      ownSheets: 'Các tệp Excel của văn phòng vẫn còn thông tin này: hãy xóa cả ở đó.',
       question: (name: string) => `Xóa vĩnh viễn dữ liệu của ${name}?`,
       warning:
         'Tên, số điện thoại, địa chỉ, ghi chú, chỉ số và ảnh sẽ mất hẳn. Số ca đã làm vẫn được tính trong báo cáo.',
@@ -31,7 +35,11 @@ export const erasureMessages = defineMessages({
     erase: 'Erase for good',
     customer: {
       hint: 'For when the family asks for a copy of its data, or for its erasure.',
+      page: 'Download a page to print',
       export: 'Download a copy',
+      othersStay: (names) =>
+        `Other records with this phone (${names}) will not be erased; if they are the same person, merge them first.`,
+      ownSheets: 'The office’s own spreadsheets still hold her: delete her there too.',
       question: (name) => `Erase the data of ${name} for good?`,
       warning:
         'Names, phone, address, notes, readings and photos will be gone. The visits still count in reports.',

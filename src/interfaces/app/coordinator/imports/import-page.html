@@ -35,7 +35,7 @@
       </app-notice>
     }
     @if (job.stage === 'finished' && run.imported() > 0) {
-      <app-notice tone="green" [heading]="t().finished(job.kind, run.imported())" />
+      <app-notice tone="green" [heading]="t().finished(job.kind, finishedCount())" />
     }
     @if (job.codes.length > 0) {
       <app-code-list [codes]="job.codes" />
@@ -48,11 +48,14 @@
       @let total = job.preview.created;
       @if (job.stage === 'finished') {
         <div class="columns">
-          <ion-button class="main" [routerLink]="['/coordinator', job.kind]">
+          <ion-button
+            class="main"
+            (click)="isFirst($event) && navigation.forward('/coordinator/' + job.kind)"
+          >
             {{ t().see[job.kind] }}
           </ion-button>
           @if (job.kind === 'nurses') {
-            <ion-button (click)="startOver('customers')">
+            <ion-button (click)="isFirst($event) && startOver('customers')">
               {{ t().nowCustomers }}
             </ion-button>
           }
@@ -67,7 +70,7 @@
             {{ t().goOn }}
           </ion-button>
         } @else {
-          <ion-button aria-busy="true" (click)="run.pause()">
+          <ion-button aria-busy="true" (click)="isFirst($event) && run.pause()">
             {{ t().stop }}
           </ion-button>
         }
@@ -77,7 +80,7 @@
           [disabled]="job.stage === 'reading' || !!job.failure"
           (click)="run.commit()"
         >
-          {{ t().start(job.kind, total) }}
+          {{ t().start(job.kind, job.preview.people) }}
         </ion-button>
       }
     </div>

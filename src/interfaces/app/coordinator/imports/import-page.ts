@@ -6,13 +6,11 @@ import {
   input,
   linkedSignal,
 } from '@angular/core';
-import { RouterLink } from '@angular/router';
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonLabel } from '@ionic/angular/ion-label';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonProgressBar } from '@ionic/angular/ion-progress-bar';
-import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { ImportKind, importKinds } from '#types/imports/import';
 import { actionMessages } from '#shared/messages/core/actions';
 import { fieldErrorMessages } from '#shared/messages/core/field-errors';
@@ -20,6 +18,7 @@ import { importMessages } from '#shared/messages/imports/imports';
 import { ApiFailure, isRefusal } from '#services/device/api/api-failure';
 import { ImportRun } from '#services/device/imports/import-run';
 import { injectConfirm } from '#interfaces/app/ui/overlays/confirm';
+import { Navigation } from '#interfaces/app/ui/page/navigation';
 import { Page } from '#interfaces/app/ui/page/page';
 import { choicesOf } from '#interfaces/app/ui/parts/choice';
 import { Disc } from '#interfaces/app/ui/parts/disc';
@@ -44,10 +43,8 @@ import { SourcePicker } from './source-picker';
     IonLabel,
     IonList,
     IonProgressBar,
-    IonRouterLink,
     Notice,
     Page,
-    RouterLink,
     Segment,
     SourcePicker,
   ],
@@ -61,6 +58,7 @@ export class ImportPage {
 
   private readonly confirm = injectConfirm();
   private readonly language = injectLanguage();
+  protected readonly navigation = inject(Navigation);
   protected readonly run = inject(ImportRun);
   protected readonly t = injectMessages(importMessages);
   protected readonly actions = injectMessages(actionMessages);
@@ -69,6 +67,16 @@ export class ImportPage {
     () => ImportKind.safeParse(this.kind()).data ?? 'customers',
   );
   protected readonly isRefusal = isRefusal;
+  /** Several rows may be one customer, and only the preview knows how many there are. */
+  protected readonly finishedCount = computed(() => {
+    const [preview, rows] = [this.run.job()?.preview, this.run.imported()];
+    return preview && rows === preview.created ? preview.people : rows;
+  });
+
+  /** The footer's button changes under a double click, whose second half is not meant for the new one. */
+  protected isFirst(click: MouseEvent): boolean {
+    return click.detail < 2;
+  }
 
   protected explain(failure: unknown): string {
     const problem = failure instanceof ApiFailure ? failure.problem : undefined;

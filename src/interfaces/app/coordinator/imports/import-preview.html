@@ -31,6 +31,13 @@
         </ion-button>
       </app-notice>
     }
+    @if (leftOut().length > 0) {
+      <app-notice tone="amber" [heading]="t().notRead">
+        @for (text of leftOut(); track $index) {
+          <p>{{ text }}</p>
+        }
+      </app-notice>
+    }
     @if (isPreview()) {
       @for (sheet of preview.sheets; track $index) {
         @if (sheet.headers.length > 0) {
@@ -49,8 +56,11 @@
   @if (badRows.length > 0) {
     <app-problem-list [rows]="badRows" [namesSheets]="preview.sheets.length > 1" />
   }
+  @if (warnedRows().length > 0) {
+    <app-problem-list areWarnings [rows]="warnedRows()" [namesSheets]="preview.sheets.length > 1" />
+  }
   @if (isPreview() && preview.sample.length > 0) {
-    <app-sample-list [rows]="preview.sample" [total]="preview.created" />
+    <app-sample-list [preview]="preview" />
   }
 } @else if (job().stage === 'reading') {
   <app-skeleton />

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { importMessages } from '#shared/messages/imports/imports';
-import { explainSheets, sortProblems } from '#lib/imports/explain';
+import { describeLeftOut, explainSheets, sortProblems } from '#lib/imports/explain';
 import { type ImportJob, ImportRun } from '#services/device/imports/import-run';
 import { Skeleton } from '#interfaces/app/ui/loading/skeleton';
 import { Notice } from '#interfaces/app/ui/parts/notice';
@@ -31,6 +31,12 @@ export class ImportPreview {
   );
   protected readonly result = computed(() => this.job().outcome ?? this.job().preview);
   protected readonly problems = computed(() => sortProblems(this.result()?.problems ?? []));
+  protected readonly warnedRows = computed(
+    () => sortProblems(this.job().preview?.warnings ?? []).byRow,
+  );
+  protected readonly leftOut = computed(() =>
+    describeLeftOut(this.job().preview?.sheets ?? [], this.language()),
+  );
   protected readonly sheetTexts = computed(() =>
     explainSheets(this.problems().ofSheets, this.language()),
   );

@@ -1,82 +1,130 @@
-import { ChangeDetectionStrategy, Component, input } from '@angular/core';
-import type { SampleRow } from '#types/imports/import';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  input,
+  linkedSignal,
+  signal,
+} from '@angular/core';
+import { IonButton } from '@ionic/angular/ion-button';
+import { type ImportResult, SAMPLE_SIZE } from '#types/imports/import';
 import { importMessages } from '#shared/messages/imports/imports';
-import { DayPipe, DurationPipe, WeekdaysPipe } from '#interfaces/app/ui/text/date-pipes';
-import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { factsOf } from '#lib/imports/sample-facts';
+import { ImportRun } from '#services/device/imports/import-run';
+import { injectLoader } from '#interfaces/app/ui/loading/loader';
+import { Badge } from '#interfaces/app/ui/parts/badge';
+import { Notice } from '#interfaces/app/ui/parts/notice';
+import { SearchBox } from '#interfaces/app/ui/parts/search-box';
+import { failureText } from '#interfaces/app/ui/text/failure-text';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { AmountPipe, PhonePipe } from '#interfaces/app/ui/text/number-pipes';
-import { DistrictPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 
-/** The first good rows in the app's own words, with weekdays, so that a misread date stands out. */
+/** Any good row with all that will be stored from it, so that a misread cell stands out. */
 @Component({
   selector: 'app-sample-list',
-  imports: [AmountPipe, DayPipe, DistrictPipe, DurationPipe, PhonePipe, ServicePipe, WeekdaysPipe],
+  imports: [AmountPipe, Badge, IonButton, Notice, PhonePipe, SearchBox],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
-    <div class="spread">
-      <h2>{{ t().sample }}</h2>
-      @if (total() > rows().length) {
-        <p class="small muted">{{ t().firstOf(rows().length, total() | amount) }}</p>
-      }
-    </div>
-    <ul class="list numeric">
-      @for (row of rows(); track $index) {
-        <li>
-          <p>
-            <span class="strong">{{ row.name }}</span>
-            <span class="small muted">{{ t().row(row.row) }} · {{ row.phone | phone }}</span>
-          </p>
-          <p>
-            <span>
-              @for (service of row.services; track service) {
-                {{ service | service: 'short' }}{{ $last ? '' : ',' }}
+    <h2>{{ t().sample }}</h2>
+    @if (preview().created > pageSize) {
+      <app-search-box [label]="t().findRow" [(query)]="query" />
+    }
+    @if (page.failure(); as failure) {
+      <app-notice tone="red">{{ failureText(failure, language()) }}</app-notice>
+    }
+    @if (rows().length > 0) {
+      <ul class="list numeric">
+        @for (row of rows(); track $index) {
+          <li>
+            <div class="who">
+              <span class="strong">{{ row.name }}</span>
+              <span class="small muted">{{ t().row(row.row) }} · {{ row.phone | phone }}</span>
+              @if (row.packages && !row.customer) {
+                <app-badge tone="blue">{{ t().hasRecord }}</app-badge>
               }
-            </span>
-            <span class="small muted">{{ row.districts | district }}</span>
-          </p>
-          @if (row.availableDays; as days) {
-            <p>{{ days | weekdays }}</p>
-          } @else {
-            <p>
-              @if (row.visits; as sessions) {
-                <span>{{ t().sessionsFrom(sessions.count, sessions.firstDay | day: 'full') }}</span>
-                <span class="small muted">
-                  {{ sessions.clock }} · {{ sessions.durationMin | duration }} ·
-                  {{ sessions.weekdays | weekdays }} ·
-                  {{ row.nurseName ?? t().noNurse }}
-                </span>
-              } @else {
-                <span>{{ t().noSessions }}</span>
-                <span class="small muted">{{ row.nurseName ?? t().noNurse }}</span>
+            </div>
+            <dl class="small">
+              @for (fact of row.facts; track $index) {
+                <dt class="muted">{{ fact[0] }}</dt>
+                <dd>{{ fact[1] }}</dd>
               }
-            </p>
-          }
-        </li>
-      }
-    </ul>
+            </dl>
+          </li>
+        }
+      </ul>
+    } @else if (query()) {
+      <p class="muted" role="status">{{ t().noRowFound }}</p>
+    }
+    @if (total() > pageSize) {
+      <div class="spread">
+        <ion-button [disabled]="offset() === 0" (click)="offset.set(offset() - pageSize)">
+          {{ t().earlierRows }}
+        </ion-button>
+        <p class="small muted numeric" role="status">
+          {{ offset() + 1 | amount }}–{{ offset() + rows().length | amount }} /
+          {{ total() | amount }}
+        </p>
+        <ion-button
+          [disabled]="offset() + pageSize >= total()"
+          (click)="offset.set(offset() + pageSize)"
+        >
+          {{ t().laterRows }}
+        </ion-button>
+      </div>
+    }
   `,
   styles: `
     li {
       display: flex;
       flex-wrap: wrap;
       gap: 6px 16px;
-      padding: 10px 14px;
-    }
-    li > p {
-      display: flex;
-      flex: 1 1 8rem;
-      flex-direction: column;
-      min-width: 0;
+      padding: 12px 14px;
       overflow-wrap: anywhere;
     }
-    li > p:last-child {
-      flex: 1.4 1 16rem;
+    .who {
+      display: flex;
+      flex: 1 1 12rem;
+      flex-direction: column;
+      align-items: start;
+    }
+    dl {
+      display: grid;
+      flex: 4 1 20rem;
+      grid-template-columns: min(35%, 11rem) 1fr;
+      gap: 2px 12px;
+      margin: 0;
+    }
+    dd {
+      margin: 0;
+      white-space: pre-line;
     }
   `,
 })
 export class SampleList {
-  readonly rows = input.required<readonly SampleRow[]>();
-  readonly total = input.required<number>();
+  readonly preview = input.required<ImportResult>();
 
+  private readonly run = inject(ImportRun);
+  protected readonly language = injectLanguage();
   protected readonly t = injectMessages(importMessages);
+  protected readonly failureText = failureText;
+  protected readonly pageSize = SAMPLE_SIZE;
+  protected readonly query = signal('');
+  protected readonly offset = linkedSignal({
+    source: () => [this.query(), this.preview()],
+    computation: () => 0,
+  });
+
+  protected readonly page = injectLoader(async () => {
+    const [{ sample, created }, q, offset] = [this.preview(), this.query(), this.offset()];
+    return q || offset ? this.run.findRows({ q, offset }) : { items: sample, total: created };
+  });
+  protected readonly total = computed(() => this.page.value()?.total ?? 0);
+  protected readonly rows = computed(() =>
+    (this.page.value()?.items ?? []).map((row) => ({
+      ...row,
+      facts: factsOf(row, this.language()),
+    })),
+  );
 }

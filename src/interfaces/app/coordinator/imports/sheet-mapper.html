@@ -3,15 +3,16 @@
     <ion-item slot="header">
       <ion-label>{{ t().mapping }}{{ isOnly() ? '' : ': ' + sheet().name }}</ion-label>
       @if (sheet().used) {
-        <app-badge [tone]="hasProblems() ? 'red' : 'teal'">{{
-          t().mapped(mapped(), columns().length)
-        }}</app-badge>
+        <app-badge
+          [tone]="hasProblems() ? 'red' : sheet().ignoredColumns.length > 0 ? 'amber' : 'teal'"
+          >{{ t().mapped(mapped(), columns().length) }}</app-badge
+        >
       } @else {
         <app-badge>{{ t().leftOut }}</app-badge>
       }
     </ion-item>
     <div slot="content" class="stack loose">
-      <ion-card class="-grid">
+      <div class="card-grid">
         @for (column of columns(); track column.index) {
           <app-select-field
             [control]="column.control"
@@ -21,7 +22,7 @@
             (ionChange)="assign(column.index, column.control.value)"
           />
         }
-      </ion-card>
+      </div>
       <app-text-field
         kind="integer"
         class="header-row"
@@ -29,9 +30,6 @@
         [label]="t().headerRow"
         (ionChange)="moveHeader()"
       />
-      @if (sheet().totalRows.length > 0) {
-        <p class="small muted">{{ t().totalRows(sheet().totalRows.join(', ')) }}</p>
-      }
       @if (byHand() || (sheet().used && !isOnly())) {
         <div class="cluster">
           @if (sheet().used && !isOnly()) {

@@ -10,7 +10,6 @@ import { FormControl } from '@angular/forms';
 import { IonAccordion } from '@ionic/angular/ion-accordion';
 import { IonAccordionGroup } from '@ionic/angular/ion-accordion-group';
 import { IonButton } from '@ionic/angular/ion-button';
-import { IonCard } from '@ionic/angular/ion-card';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonLabel } from '@ionic/angular/ion-label';
 import {
@@ -38,7 +37,6 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
     IonAccordion,
     IonAccordionGroup,
     IonButton,
-    IonCard,
     IonItem,
     IonLabel,
     SelectField,

@@ -14,6 +14,8 @@ export interface CustomerTables {
     babyAway: BabyAway | null;
     otherBabies: Generated<Json<BabyRecord[]>>;
     phone: string;
+    contactName: string | null;
+    contactPhone: string | null;
     address: string;
     district: string;
     ward: string | null;

@@ -1,4 +1,4 @@
-import type { Selectable } from 'kysely';
+import type { Generated, Selectable } from 'kysely';
 import type { ServiceType } from '#types/sessions/service';
 import type { Json, Moment } from '../columns';
 
@@ -11,6 +11,8 @@ export interface PackageTables {
     time: string;
     durationMin: number;
     count: number;
+    /** Sessions that were bought and done before it was imported. `count` leaves them out. */
+    usedBefore: Generated<number>;
     createdAt: Moment;
   };
 }

@@ -4,6 +4,8 @@ import type { Announcement } from '#types/push/push';
 import type { Flag, Json, Moment } from '../columns';
 
 export interface PushTables {
+  /** An import's pushes, which wait here until they can be made one for each nurse. */
+  importNotices: PushTables['notices'];
   /** What is still to be pushed, one row however many people will hear of it. */
   notices: { id: string; notice: Json<Notice>; createdAt: Moment };
   /** A device's address at Firebase. It lasts as long as the sign-in that gave it. */

@@ -32,6 +32,8 @@ export function customerControls(): CustomerControls {
     service: new FormControl<ServiceType>('newborn_bath', { nonNullable: true }),
     motherName: textControl(),
     phone: textControl(),
+    contactName: textControl(),
+    contactPhone: textControl(),
     address: textControl(),
     district: textControl(),
     ward: new FormControl<string | null>(null),

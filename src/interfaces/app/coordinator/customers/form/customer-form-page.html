@@ -56,6 +56,18 @@
               [hint]="t().pinLost"
             />
           }
+          <app-text-field
+            optional
+            kind="name"
+            [control]="controls.contactName"
+            [label]="names().contactName"
+          />
+          <app-text-field
+            optional
+            kind="phone"
+            [control]="controls.contactPhone"
+            [label]="names().contactPhone"
+          />
         </ion-card>
 
         <div class="stack loose">

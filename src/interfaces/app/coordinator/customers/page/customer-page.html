@@ -24,7 +24,7 @@
           }
         }
         <app-customer-history [schedule]="loaded" />
-        <app-customer-privacy [customer]="customer" (erased)="schedule.reload()" />
+        <app-customer-privacy [customer]="customer" (changed)="schedule.reload()" />
         @if (!customer.erasedAt && (customer.status === 'open' || customer.status === 'active')) {
           <ion-button
             fill="outline"

@@ -6,6 +6,7 @@ import { customerPageMessages } from '#shared/messages/customers/page';
 import { CallButton } from '#interfaces/app/ui/parts/call-button';
 import { DirectionsButton } from '#interfaces/app/ui/parts/directions-button';
 import { IconLine } from '#interfaces/app/ui/parts/icon-line';
+import { SecondContact } from '#interfaces/app/ui/parts/second-contact';
 import { CustomerBadge } from '#interfaces/app/ui/parts/status-badges';
 import { AddressPipe } from '#interfaces/app/ui/text/address-pipe';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
@@ -26,6 +27,7 @@ import { Progress } from '../progress';
     PhonePipe,
     Progress,
     RouterLink,
+    SecondContact,
     ServicePipe,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -59,6 +61,7 @@ import { Progress } from '../progress';
           }}</app-call-button>
           <app-directions-button [to]="schedule" />
         </div>
+        <app-second-contact [of]="schedule" />
       }
     </ion-card>
   `,

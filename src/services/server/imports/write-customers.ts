@@ -1,0 +1,95 @@
+import type { DayRange } from '#types/leave/leave';
+import type { Pattern } from '#types/packages/package';
+import type { Change } from '#lib/booking/moves';
+import { groupBy } from '#lib/core/collections';
+import { type CustomerPlan, detailsFrom } from '#lib/imports/customer-plan';
+import type { RowPackage } from '#lib/imports/package-cells';
+import { spansOf } from '#lib/imports/remaining-package';
+import { book } from '../booking/book';
+import type { Context, Work } from '../core/context';
+import { record } from '../core/history';
+import { newId } from '../core/ids';
+import { insertCustomers } from '../customers/write';
+import { lockSchedule } from '../sessions/schedule';
+import { holdNotices } from './held-notices';
+import { importedEvent } from './known-customers';
+
+interface Booking extends RowPackage {
+  customerId: string;
+  packageId: string;
+  nurseId: string | undefined;
+}
+
+function sessionsOf(booking: Booking, closures: readonly DayRange[]): Change[] {
+  const { customerId, packageId, nurseId = null, service, durationMin } = booking;
+  return spansOf(booking, closures).map(({ start: startAt }) => {
+    return { kind: 'add', customerId, packageId, nurseId, service, startAt, durationMin };
+  });
+}
+
+function patternOf({ packageId, weekdays, clock, durationMin }: Booking): [string, Pattern] {
+  return [packageId, { weekdays: [...weekdays], time: clock, durationMin }];
+}
+
+async function noteUsed({ db }: Work, bookings: readonly Booking[]): Promise<void> {
+  for (const [usedBefore, alike] of groupBy(bookings, (booking) => booking.usedBefore)) {
+    const ids = alike.map(({ packageId }) => packageId);
+    if (usedBefore > 0)
+      await db.updateTable('packages').set({ usedBefore }).where('id', 'in', ids).execute();
+  }
+}
+
+/** Creates the customers who are new, and books every package, through the forms' own functions. */
+export async function writePlans(
+  context: Context,
+  plans: readonly CustomerPlan[],
+  closures: readonly DayRange[],
+): Promise<void> {
+  const placed = plans.map((plan) => ({ ...plan, customerId: plan.known?.id ?? newId() }));
+  const created = placed.filter(({ known }) => !known);
+  await insertCustomers(
+    context,
+    new Map(created.map(({ customerId, additions }) => [customerId, detailsFrom(additions)])),
+  );
+
+  const bookings = placed.flatMap(({ customerId, additions }) =>
+    additions.flatMap(({ packages, nurse }) =>
+      packages.map((plan) => ({ ...plan, customerId, packageId: newId(), nurseId: nurse?.userId })),
+    ),
+  );
+  const unbooked = created.flatMap(({ customerId, additions }) =>
+    additions.some(({ packages }) => packages.length > 0)
+      ? []
+      : additions
+          .slice(0, 1)
+          .map(({ customer, nurse }) => ({
+            customerId,
+            service: customer.service,
+            nurseId: nurse?.userId,
+          })),
+  );
+  await record(
+    context,
+    ...bookings.map(({ customerId, service, firstDay, clock, packageId, nurseId }) =>
+      importedEvent(customerId, { service, firstDay, clock, packageId, nurseId }),
+    ),
+    ...unbooked.map(({ customerId, service }) =>
+      importedEvent(customerId, { service, firstDay: '' }),
+    ),
+  );
+
+  const schedule = await lockSchedule(context, {
+    customerIds: placed.map(({ customerId }) => customerId),
+    nurseIds: [...bookings, ...unbooked].map(({ nurseId }) => nurseId),
+  });
+  const changes = [
+    ...bookings.flatMap((booking) => sessionsOf(booking, closures)),
+    ...unbooked.flatMap(({ customerId, nurseId }): Change[] =>
+      nurseId ? [{ kind: 'main_nurse', customerId, nurseId }] : [],
+    ),
+  ];
+  const patterns = new Map(bookings.map(patternOf));
+  const { notices } = await book(context, schedule, changes, { patterns, holdPushes: true });
+  await noteUsed(context, bookings);
+  await holdNotices(context, notices);
+}

@@ -1,0 +1,103 @@
+import { changesBetween } from '#lib/core/changes';
+import { type CustomerDetails, detailsOf } from '#lib/customers/details';
+import { mergeDetails } from '#lib/customers/merge';
+import { canBeOffered } from '#lib/offers/matching';
+import { loadRecords } from '../care/records';
+import { rejudge } from '../care/rejudge';
+import type { Context, Work } from '../core/context';
+import { record } from '../core/history';
+import { found, invalid, Refusal, refuseIfStale } from '../core/refusal';
+import { command } from '../core/use-case';
+import { readCustomer } from '../customers/read';
+import { customerColumns } from '../customers/write';
+import { fromJson } from '../database/columns';
+import type { CustomerRow } from '../database/tables/customers';
+import { closeOffer, followWithOffer, openOffer } from '../offers/lifecycle';
+import { lockSchedule } from '../sessions/schedule';
+import { saveSessions, settleCustomer } from '../sessions/settle';
+import { carryRecords } from './carry-records';
+
+function detailsIn(customer: CustomerRow): CustomerDetails {
+  return detailsOf({ ...customer, otherBabies: fromJson(customer.otherBabies) });
+}
+
+/** A held report names its babies as the record that it was written for does. */
+async function refuseIfReportHeld({ db }: Work, customerId: string): Promise<void> {
+  const undecided = await db
+    .selectFrom('heldReports')
+    .select('id')
+    .where('customerId', '=', customerId)
+    .where('status', '=', 'held')
+    .executeTakeFirst();
+  if (undecided) throw new Refusal('wrong_status');
+}
+
+/** The main nurse of a record that still has work comes first. */
+function mainNurseOf(kept: CustomerRow, other: CustomerRow): string | null {
+  const prefersOther = kept.status !== 'active' && other.status === 'active';
+  return prefersOther ? (other.nurseId ?? kept.nurseId) : (kept.nurseId ?? other.nurseId);
+}
+
+/** Brings the merged record's status, progress, offer and alerts into line with all its sessions. */
+async function settle(
+  context: Context,
+  kept: CustomerRow,
+  other: CustomerRow,
+  wasOnOffer: boolean,
+): Promise<void> {
+  const schedule = await lockSchedule(context, { customerIds: [kept.id] });
+  const customer = found(schedule.customers.get(kept.id));
+  await saveSessions(context, schedule, []);
+  const { sessions } = schedule;
+  const nurseId = mainNurseOf(kept, other);
+  const blocks = await context.db
+    .selectFrom('blocks')
+    .select('nurseId')
+    .where('customerId', '=', kept.id)
+    .execute();
+  await settleCustomer(context, customer, sessions, {
+    nurseId: blocks.some((block) => block.nurseId === nurseId) ? null : nurseId,
+    reopen: other.status !== 'cancelled',
+  });
+  await followWithOffer(context, customer, sessions, true);
+  if (wasOnOffer && canBeOffered(sessions, context.now))
+    await openOffer(context, schedule, kept.id);
+
+  const records = await loadRecords(context, sessions);
+  const before = { ...customer, ...customerColumns(detailsIn(kept)) };
+  await rejudge(context, { customer: before, records }, { customer, records });
+}
+
+export const mergeCustomers = command('mergeCustomers', {
+  async run(context, { params: { id }, body: { otherId, version } }) {
+    const { db } = context;
+    if (otherId === id) throw invalid('otherId', 'invalid');
+    const { customers } = await lockSchedule(context, { customerIds: [id, otherId] });
+    const [kept, other] = [found(customers.get(id)), found(customers.get(otherId))];
+    if (kept.erasedAt !== null || other.erasedAt !== null) throw new Refusal('wrong_status');
+    refuseIfStale(version, kept);
+    await refuseIfReportHeld(context, otherId);
+    const { details, positions, isTooLarge } = mergeDetails(detailsIn(kept), detailsIn(other));
+    if (isTooLarge) throw invalid('otherId', 'too_many');
+
+    const wasOnOffer = other.openOfferId !== null;
+    await closeOffer(context, other, 'withdrawn');
+    await carryRecords(context, { from: otherId, to: id, positions });
+    await db.deleteFrom('customers').where('id', '=', otherId).execute();
+    await db
+      .updateTable('customers')
+      .set({
+        ...customerColumns(details),
+        consentAt: kept.consentAt ?? other.consentAt,
+        version: kept.version + 1,
+      })
+      .where('id', '=', id)
+      .execute();
+    await settle(context, kept, other, wasOnOffer);
+    // What only the other record said, such as an older address, lives on in the history.
+    const changes = changesBetween(detailsIn(other), details);
+    await record(context, { action: 'customers_merged', subjectId: id, changes });
+    return id;
+  },
+  answer: readCustomer,
+});

@@ -1,0 +1,53 @@
+import { defineMessages } from '../define';
+
+/** The page of a customer's own copy of her data. */
+export const copyMessages = defineMessages({
+  vi: {
+    title: (name: string) => `Hồ sơ chăm sóc của ${name}`,
+    issued: (company: string, day: string) =>
+      `${company} cấp ngày ${day}. Giờ ghi theo giờ Việt Nam.`,
+    questions: (phone: string) => `Cần sửa hoặc xóa thông tin, xin gọi ${phone}.`,
+    otherRecord: 'Công ty còn hồ sơ khác dùng cùng số điện thoại. Hồ sơ đó không có trong bản này.',
+    details: 'Thông tin gia đình',
+    mainNurse: 'Điều dưỡng chính',
+    consent: 'Đồng ý lưu thông tin ngày',
+    packages: 'Các gói dịch vụ',
+    sessionCount: (count: number) => `${count} buổi`,
+    sessions: 'Các buổi chăm sóc',
+    nurse: 'Điều dưỡng',
+    vitals: 'Chỉ số của mẹ hoặc bệnh nhân',
+    signs: 'Dấu hiệu cần chú ý',
+    notes: 'Ghi chú',
+    issues: 'Vấn đề',
+    missedReason: 'Lý do không thực hiện',
+    observedAt: (time: string) => `Ghi lúc ${time}`,
+    photo: 'Ảnh của buổi chăm sóc',
+    alerts: 'Các cảnh báo đã báo về văn phòng',
+    handled: 'Văn phòng đã xử lý',
+    rest: 'Lịch sử thay đổi và các ghi chép kỹ thuật khác có trong bản sao đầy đủ (tệp family.json).',
+  },
+  en: {
+    title: (name) => `Care record of ${name}`,
+    issued: (company, day) => `Issued by ${company} on ${day}. Times are Vietnam’s.`,
+    questions: (phone) => `To have anything corrected or erased, please call ${phone}.`,
+    otherRecord:
+      'The company has another record with the same phone number. It is not in this copy.',
+    details: 'Family details',
+    mainNurse: 'Main nurse',
+    consent: 'Agreed to this record on',
+    packages: 'Packages',
+    sessionCount: (count) => (count === 1 ? '1 visit' : `${count} visits`),
+    sessions: 'Visits',
+    nurse: 'Nurse',
+    vitals: 'The mother’s or patient’s readings',
+    signs: 'Danger signs',
+    notes: 'Notes',
+    issues: 'Issues',
+    missedReason: 'Why it did not take place',
+    observedAt: (time) => `Recorded at ${time}`,
+    photo: 'Photo of the visit',
+    alerts: 'Alerts sent to the office',
+    handled: 'What the office did',
+    rest: 'The history of changes and other technical records are in the full copy (family.json).',
+  },
+});
