@@ -17,6 +17,6 @@ export function inParts<Item>(
     items: computed(() => all().slice(0, count())),
     hasMore: computed(() => all().length > count()),
     loadingMore: signal(false),
-    loadMore: async () => count.update((shown) => shown + partSize),
+    loadMore: () => Promise.resolve(count.update((shown) => shown + partSize)),
   };
 }
