@@ -163,3 +163,8 @@ ion-datetime {
   inset: 0 0 0 auto;
   width: var(--target);
 }
+
+/* Material's underline. The box shows the focus. */
+.field-box :is(.input-highlight, .textarea-highlight) {
+  display: none;
+}
