@@ -63,3 +63,32 @@ test('a refused observation is held and alerts, and accepting it ends nothing', 
   expect(await record(session)).toMatchObject({ status: 'cancelled', observations: accepted });
   expect(app.session(session).observations).toMatchObject(accepted);
 });
+
+test.each([
+  ['before', [0, 1]],
+  ['after', [1, 0]],
+])(
+  'an observation accepted %s its visit, which becomes an extra session, goes with it',
+  async (_, order) => {
+    const { app, coordinator, session, goTo, reconnect, record, rows } = await sessionUnderWay();
+    await coordinator.call('moveSession', { params: session, body: { startAt: at('15:00') } });
+    goTo('09:10');
+    await app.observe(session, { babyTempC: 39.2 });
+    goTo('09:40');
+    await app.complete(session);
+    await reconnect();
+
+    const held = (await rows('heldReports')).sort((a, b) => a.kind.localeCompare(b.kind));
+    for (const index of order) {
+      const placement = ['observation', 'extra'][index];
+      await coordinator.call('acceptHeldReport', { params: held[index], body: { placement } });
+    }
+
+    const [{ sessionId }] = await rows('alerts');
+    expect(await record({ id: sessionId })).toMatchObject({
+      status: 'completed',
+      observations: [{ babyTempC: 39.2 }],
+    });
+    expect(await record(session)).toMatchObject({ status: 'scheduled', observations: [] });
+  },
+);

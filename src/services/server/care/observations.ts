@@ -6,14 +6,34 @@ import { newId } from '../core/ids';
 import { found, invalid, refuseIfInvalid } from '../core/refusal';
 import { command } from '../core/use-case';
 import { fromJson, toJson } from '../database/columns';
+import type { StoredObservation } from '../database/tables/sessions';
 import { readSession } from '../sessions/read';
 import { historyAround, judgeArrival } from './arrival';
 import { outcomeFrom, type StoredRecord } from './records';
 import { acceptTap, noteTap } from './tap';
 
+async function loadObservations({ db }: Work, sessionId: string): Promise<StoredObservation[]> {
+  const session = db.selectFrom('sessions').select('observations').where('id', '=', sessionId);
+  const { observations } = found(await session.executeTakeFirst());
+  return observations ? fromJson(observations) : [];
+}
+
+async function saveObservations(
+  { db }: Work,
+  sessionId: string,
+  all: StoredObservation[],
+): Promise<void> {
+  const inOrder = [...all].sort((a, b) => a.occurredAt.localeCompare(b.occurredAt));
+  await db
+    .updateTable('sessions')
+    .set({ observations: toJson(inOrder) })
+    .where('id', '=', sessionId)
+    .execute();
+}
+
 /** Adds to the observations of a locked session. The caller raises any alert. */
 export async function storeObservation(
-  { db, now }: Work,
+  work: Work,
   {
     sessionId,
     observationId: id,
@@ -23,24 +43,40 @@ export async function storeObservation(
   }: StoredRecord & { observationId: string },
   reportKey: string | null,
 ): Promise<void> {
-  const session = db.selectFrom('sessions').select('observations').where('id', '=', sessionId);
-  const { observations } = found(await session.executeTakeFirst());
-  const earlier = observations ? fromJson(observations) : [];
+  const earlier = await loadObservations(work, sessionId);
   if (earlier.length >= limits.observationsPerSession) throw invalid('observations', 'too_many');
+  const times = { occurredAt: toIso(time), reportedAt: toIso(work.now) };
+  await saveObservations(work, sessionId, [
+    ...earlier,
+    { id, reportKey, nurseId, ...times, ...outcome },
+  ]);
+}
 
-  const added = {
-    id,
-    reportKey,
-    nurseId,
-    occurredAt: toIso(time),
-    reportedAt: toIso(now),
-    ...outcome,
-  };
-  const all = [...earlier, added].sort((a, b) => a.occurredAt.localeCompare(b.occurredAt));
-  await db
-    .updateTable('sessions')
-    .set({ observations: toJson(all) })
-    .where('id', '=', sessionId)
+/** Passes some of a locked session's observations, with their alerts, to a new session. */
+export async function moveObservations(
+  work: Work,
+  fromId: string,
+  toId: string,
+  belongs: (observation: StoredObservation) => boolean,
+): Promise<void> {
+  const all = await loadObservations(work, fromId);
+  const moved = all.filter(belongs);
+  if (moved.length === 0) return;
+  await saveObservations(
+    work,
+    fromId,
+    all.filter((one) => !belongs(one)),
+  );
+  await saveObservations(work, toId, moved);
+  await work.db
+    .updateTable('alerts')
+    .set({ sessionId: toId })
+    .where('sessionId', '=', fromId)
+    .where(
+      'observationId',
+      'in',
+      moved.map(({ id }) => id),
+    )
     .execute();
 }
 

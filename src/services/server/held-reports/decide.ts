@@ -6,6 +6,7 @@ import { isUnfinished } from '#lib/sessions/status';
 import { MINUTE, type Span } from '#lib/time/vietnam-time';
 import { book } from '../booking/book';
 import { endSession } from '../care/end-session';
+import { moveObservations } from '../care/observations';
 import { outcomeCustomerOf } from '../care/records';
 import type { Context } from '../core/context';
 import { record } from '../core/history';
@@ -149,6 +150,14 @@ async function acceptOutcome(
       ? { status: 'completed', outcome: outcomeFor(report) }
       : { status: 'missed', missedReason: report.missedReason ?? '' }),
   });
+  // What the nurse observed during the visit goes with it.
+  if (placement === 'extra')
+    await moveObservations(context, named.id, session.id, ({ nurseId, occurredAt }) => {
+      const time = Date.parse(occurredAt);
+      return (
+        nurseId === held.nurseId && time >= (times.startedAt ?? Infinity) && time <= times.endedAt
+      );
+    });
   // A wasted trip to a visit that was moved or cancelled leaves the family owed nothing.
   if (!completed && !wasOnPlan) await waive(context, [session]);
   if (held.photoId) await passPhotoToSession(context, held.photoId, session.id);
