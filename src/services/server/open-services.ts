@@ -34,7 +34,8 @@ export async function openServices(
   const location = databaseLocationOf(settings);
   const db = overrides.db ?? connect(location, patience);
   try {
-    await ('postgresUrl' in location ? withPatientConnection(location, migrate) : migrate(db));
+    const hasTimeLimits = 'postgresUrl' in location && !overrides.db;
+    await (hasTimeLimits ? withPatientConnection(location, migrate) : migrate(db));
   } catch (error) {
     await db.destroy();
     throw error;

@@ -59,6 +59,7 @@ test('once a newer release has migrated the database, nothing writes to it, and 
     await anonymous.attempt('signIn', { body: { phone: nurse.phone, password: 'any password' } }),
   ])
     expect(refused.body).toMatchObject({ status: 503, detail: why });
+  expect((await nurse.attempt('getHealth')).status).toBe(503);
   await expect(runIfDue(services, dropExpiredRecords)).rejects.toThrow('newer release');
   expect(await runCommand(['coordinator', '0912345678'], env)).toMatchObject({
     exitCode: 1,

@@ -9,6 +9,7 @@ const sessionEnd = sql<number>`(select "endAt" from sessions where sessions.id =
 export const dropOldNews: Job = {
   name: 'drop-old-news',
   everyMs: HOUR,
+  needsSteadyClock: true,
   async run({ db, clock }) {
     const now = clock();
     const since = now - (lifetimes.fetchedChangeDays + 1) * DAY;

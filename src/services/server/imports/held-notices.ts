@@ -42,7 +42,7 @@ export const releaseImportNotices: Job = {
       .orderBy('createdAt', 'desc')
       .limit(1)
       .executeTakeFirst();
-    return last !== undefined && last.createdAt <= clock() - QUIET_MS;
+    return last !== undefined && Math.abs(clock() - last.createdAt) >= QUIET_MS;
   },
   run: ({ db, clock }) => releaseNotices({ db, now: clock() }),
 };
