@@ -1,17 +1,6 @@
-import type { SessionEdit } from '#types/booking/change';
-import type { DayRange } from '#types/leave/leave';
+import type { ScheduleChange, SessionEdit } from '#types/booking/change';
 import type { Session } from '#types/sessions/session';
-import { type Shift, shiftSessions } from '../packages/shift';
-import { clockOf, dayOf, daysBetween, timeAt } from '../time/vietnam-time';
-
-/** Where one visit should go. Those that are changed with it follow. */
-export interface Target extends Pick<Shift, 'weekdays' | 'keepWeekdays'> {
-  day: string;
-  clock: string;
-  durationMin: number;
-  /** Left out, each visit keeps its own nurse. */
-  nurseId?: string | null;
-}
+import { reschedule, type Rhythms, type Target } from '../packages/reschedule';
 
 export function seenOf({ startAt, nurseId }: Session): Pick<Session, 'startAt' | 'nurseId'> {
   return { startAt, nurseId };
@@ -25,29 +14,26 @@ export function cancelling(sessions: readonly Session[]): SessionEdit[] {
   }));
 }
 
-/** Moves the anchor to the target and the other visits by as much, so a bath still precedes mother care. */
+/** Moves the anchor to the target, and the other visits after it. Without `nurseId`, each keeps its own. */
 export function updating(
   sessions: readonly Session[],
   anchor: Session,
-  target: Target,
-  closures: readonly DayRange[],
-): SessionEdit[] {
-  const start = Date.parse(anchor.startAt);
-  const shift = {
-    days: daysBetween(dayOf(start), target.day),
-    time: timeAt(target.day, target.clock) - timeAt(target.day, clockOf(start)),
-    weekdays: target.weekdays,
-    keepWeekdays: target.keepWeekdays,
-  };
-  const moved = shift.days !== 0 || shift.time !== 0;
-  const starts = moved ? shiftSessions(sessions, shift, closures) : [];
-  const resized = target.durationMin !== anchor.durationMin;
-  return sessions.map((session, index) => ({
-    kind: 'update',
-    sessionId: session.id,
-    seen: seenOf(session),
-    startAt: starts[index],
-    durationMin: resized && session.service === anchor.service ? target.durationMin : undefined,
-    nurseId: target.nurseId,
-  }));
+  target: Target & { nurseId?: string | null },
+  rhythms: Rhythms,
+): Required<Pick<ScheduleChange, 'visits' | 'patterns'>> {
+  const { starts, patterns } = reschedule(sessions, anchor, target, rhythms);
+  const isResized = ({ packageId }: Session): boolean =>
+    packageId === anchor.packageId && target.durationMin !== anchor.durationMin;
+  const visits = sessions.map((session): SessionEdit => {
+    const startAt = starts.get(session.id);
+    return {
+      kind: 'update',
+      sessionId: session.id,
+      seen: seenOf(session),
+      startAt: startAt === session.startAt ? undefined : startAt,
+      durationMin: isResized(session) ? target.durationMin : undefined,
+      nurseId: target.nurseId,
+    };
+  });
+  return { visits, patterns };
 }

@@ -1,6 +1,7 @@
 import type { SessionEdit } from '#types/booking/change';
 import type { NewSession, Session } from '#types/sessions/session';
 import { canBeOffered, isOnOffer } from '../offers/matching';
+import { startDayOf } from '../sessions/days';
 import { spanOf } from '../time/vietnam-time';
 
 export interface ChosenNurse {
@@ -12,6 +13,8 @@ export interface ChosenNurse {
 /** What a coordinator has changed about one visit in a preview. */
 export interface RowEdit {
   startAt?: string;
+  /** The proposed start that `startAt` replaces. It lapses when the form proposes another. */
+  insteadOf?: string;
   nurse?: ChosenNurse;
   /** Left out of the change. */
   skipped?: boolean;
@@ -23,6 +26,10 @@ export interface ChangeRow extends NewSession, ChosenNurse {
   key: string;
   change: SessionEdit;
   before: Session | undefined;
+  /** The start that the form proposes, before any edit. */
+  proposedAt: string | undefined;
+  /** Its place in its package, from 0, by which nurses take turns. */
+  position: number;
   skipped: boolean;
   moved: boolean;
   reassigned: boolean;
@@ -34,14 +41,23 @@ export interface Proposal {
   sessions: readonly Session[];
   /** Whom the changes give the visits to, if anyone. */
   nurse: ChosenNurse | null;
+  /** They take turns with her, visit by visit. */
+  alternates?: readonly ChosenNurse[];
 }
 
 export function rowsOf(proposal: Proposal, edits: ReadonlyMap<string, RowEdit>): ChangeRow[] {
   const sessions = new Map(proposal.sessions.map((session) => [session.id, session]));
+  const rota = proposal.nurse?.nurseId ? [proposal.nurse, ...(proposal.alternates ?? [])] : [];
+  const counts = new Map<string | undefined, number>();
   return proposal.changes.flatMap((proposed) => {
     const before = proposed.kind === 'add' ? undefined : sessions.get(proposed.sessionId);
-    const key = `${before?.id} ${proposed.kind === 'cancel' ? '' : proposed.startAt}`;
-    const edit = edits.get(key) ?? {};
+    const key = proposed.kind === 'add' ? startDayOf(proposed) : proposed.sessionId;
+    const proposedAt = proposed.kind === 'cancel' ? undefined : proposed.startAt;
+    const position = counts.get(before?.packageId) ?? 0;
+    counts.set(before?.packageId, position + 1);
+    const { insteadOf, ...edit } = edits.get(key) ?? {};
+    if (insteadOf !== proposedAt) edit.startAt = undefined;
+    edit.nurse ??= rota[position % rota.length];
     const change = edited(proposed, edit);
     const session = change.kind === 'add' ? change : before && afterwards(before, change);
     if (!session) return [];
@@ -52,6 +68,8 @@ export function rowsOf(proposal: Proposal, edits: ReadonlyMap<string, RowEdit>):
       key,
       change,
       before,
+      proposedAt,
+      position,
       startAt,
       durationMin,
       service,
@@ -84,6 +102,11 @@ export function leavesOverlapToOffer(
     ...rows.filter((row) => row.change.kind !== 'cancel'),
   ].map(offerable);
   return left.some((session) => isOnOffer(session, now)) && !canBeOffered(left, now);
+}
+
+/** The visits of one of several nurses who take turns. */
+export function turnOf(rows: readonly ChangeRow[], turn: number, nurses: number): ChangeRow[] {
+  return rows.filter((row) => row.position % nurses === turn);
 }
 
 /** What the nurse picker needs to know of these visits. */

@@ -1,7 +1,7 @@
 import type { Session } from '#types/sessions/session';
 
-/** One visit, the family's from it on, what is left of its package, or all that lack a nurse like it. */
-const changeScopes = ['one', 'remaining', 'package', 'unassigned'] as const;
+/** One visit, the family's from it on, the rest of its package, or all with its nurse or with none. */
+const changeScopes = ['one', 'remaining', 'package', 'nurse', 'unassigned'] as const;
 export type ChangeScope = (typeof changeScopes)[number];
 
 /** The visits that a change reaches, from a customer's sessions. Only scheduled ones can change. */
@@ -14,16 +14,12 @@ export function sessionsInScope(
     one: (session) => session.id === anchor.id,
     remaining: (session) => session.startAt >= anchor.startAt,
     package: (session) => session.packageId === anchor.packageId,
+    nurse: (session) =>
+      anchor.nurseId === null ? session.id === anchor.id : session.nurseId === anchor.nurseId,
     unassigned: (session) =>
       anchor.nurseId === null ? session.nurseId === null : session.id === anchor.id,
   };
   return sessions.filter((session) => session.status === 'scheduled' && reaches[scope](session));
-}
-
-/** Every visit of the packages that these belong to, whatever its status. */
-export function packagesOf(members: readonly Session[], sessions: readonly Session[]): Session[] {
-  const packageIds = new Set(members.map((session) => session.packageId));
-  return sessions.filter((session) => packageIds.has(session.packageId));
 }
 
 /** The scopes worth a choice: of those that reach the same visits, `preferred` or else the first. */
@@ -54,5 +50,6 @@ export function isHandover(
   const ids = new Set(givenAwayIds);
   const kept = sessions.filter(({ id, nurseId }) => nurseId === mainNurseId && !ids.has(id));
   if (kept.some((session) => session.status === 'scheduled')) return false;
-  return ids.size > 1 || kept.every((session) => session.status === 'cancelled');
+  const isNewWork = sessions.some((one) => ids.has(one.id) && !one.nurseId && !one.makeUpFor);
+  return isNewWork || ids.size > 1 || kept.every((session) => session.status === 'cancelled');
 }

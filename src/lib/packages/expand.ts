@@ -1,8 +1,8 @@
 import type { DayRange } from '#types/leave/leave';
 import type { ServiceType } from '#types/sessions/service';
 import type { NewSession } from '#types/sessions/session';
-import { holdsDay } from '../leave/days';
-import { DAY, dayOf, timeAt, toIso, weekdayOf } from '../time/vietnam-time';
+import { closureDuring, holdsDay } from '../leave/days';
+import { DAY, dayOf, MINUTE, timeAt, toIso, weekdayOf } from '../time/vietnam-time';
 
 export interface PackagePattern {
   service: ServiceType;
@@ -18,7 +18,7 @@ export function isClosed(day: string, closures: readonly DayRange[]): boolean {
   return closures.some((closure) => holdsDay(closure, day));
 }
 
-/** A package's visits: one on each chosen weekday from the first day on, skipping closures. */
+/** A package's visits: one on each chosen weekday from the first day on, none touching a closure. */
 export function expandPackage(
   plan: PackagePattern,
   closures: readonly DayRange[] = [],
@@ -27,8 +27,8 @@ export function expandPackage(
   const sessions: NewSession[] = [];
   if (plan.weekdays.length === 0) return sessions;
   for (let start = timeAt(plan.firstDay, plan.clock); sessions.length < plan.count; start += DAY) {
-    const day = dayOf(start);
-    if (plan.weekdays.includes(weekdayOf(day)) && !isClosed(day, closures)) {
+    const span = { start, end: start + durationMin * MINUTE };
+    if (plan.weekdays.includes(weekdayOf(dayOf(start))) && !closureDuring(span, closures)) {
       sessions.push({ startAt: toIso(start), durationMin, service });
     }
   }

@@ -1,14 +1,14 @@
 import * as z from 'zod/mini';
-import type { SessionEdit } from '#types/booking/change';
-import { Day, everyWeekday, optionalText, Weekday, within } from '#types/core/fields';
+import type { ScheduleChange, SessionEdit } from '#types/booking/change';
+import { ClockTime, Day, everyWeekday, optionalText, Weekday, within } from '#types/core/fields';
 import type { DayRange } from '#types/leave/leave';
+import type { Package } from '#types/packages/package';
 import { ServiceType } from '#types/sessions/service';
 import { Duration, type Session } from '#types/sessions/session';
 import { limits } from '#shared/limits';
-import { isBought } from '../sessions/numbering';
 import { addDays, clockOf, dayOf } from '../time/vietnam-time';
 import { expandPackage } from './expand';
-import { weekdaysOf } from './shift';
+import { firstUsualDay, usualDays } from './shift';
 
 const USUAL_COUNT = 10;
 const USUAL_EXTENSION = 5;
@@ -29,7 +29,7 @@ const TypedInteger = z.pipe(
   z.transform(Number),
 );
 
-export const TypedStart = z.object({ day: Day, clock: z.iso.time({ precision: -1 }) });
+export const TypedStart = z.object({ day: Day, clock: ClockTime });
 
 export const TypedTiming = z.extend(TypedStart, { durationMin: z.pipe(TypedInteger, Duration) });
 
@@ -68,34 +68,33 @@ export function usualPackage(service: ServiceType, today: string): PackageAsType
   };
 }
 
-/** More visits like `model`: at its time and on its package's weekdays, after all that is booked. */
+/** More visits on a package's pattern, after all that is booked of its service. */
 export function packageAfter(
-  model: Session,
+  model: Package,
   sessions: readonly Session[],
   { today, closures, single }: { today: string; closures: readonly DayRange[]; single: boolean },
 ): PackageAsTyped {
-  const alike = sessions.filter(
-    (session) => session.service === model.service && session.status !== 'cancelled',
-  );
-  const bought = alike.filter(
-    (session) => session.packageId === model.packageId && isBought(session),
-  );
-  const lastDay = alike
+  const { service, weekdays, time, durationMin } = model;
+  const lastDay = sessions
+    .filter((session) => session.service === service && session.status !== 'cancelled')
     .map((session) => startOf(session).day)
     .reduce((a, b) => (a > b ? a : b), today);
-  const weekdays = weekdaysOf(bought, closures);
-  const timing = timingOf(model);
-  const [next = model] = expandPackage(
-    { ...model, clock: timing.clock, firstDay: addDays(lastDay, 1), weekdays, count: 1 },
-    closures,
-  );
   return {
-    ...timing,
-    service: model.service,
-    day: startOf(next).day,
+    service,
+    day: firstUsualDay(addDays(lastDay, 1), usualDays(model, closures)),
+    clock: time,
+    durationMin: String(durationMin),
     weekdays,
     count: String(single ? 1 : USUAL_EXTENSION),
   };
+}
+
+/** What a form has its package remember. One visit more is an exception, and changes no pattern. */
+export function patternsOf(
+  { weekdays, clock, durationMin, count }: z.output<typeof TypedPackage>,
+  packageId: string | undefined,
+): ScheduleChange['patterns'] {
+  return packageId && count === 1 ? [] : [{ packageId, weekdays, time: clock, durationMin }];
 }
 
 /** A single visit goes on the very day that was chosen; only a package steps over days. */

@@ -73,7 +73,10 @@ test('visits booked in Tết wait for a decision: moved together, moved one fami
   await expectAccessible(page);
 
   await button(page, 'Dời tất cả qua kỳ nghỉ').click();
-  await button(dialog, 'Dời tất cả qua kỳ nghỉ').click();
+  await expect(dialog).toContainText('6 ca, sang T5 11/02 – T3 16/02');
+  await expect(dialog).toContainText('Trùng giờ với ca 14:00–15:00 của Lý Mai');
+  await expectAccessible(page);
+  await button(dialog, 'Dời 1 gia đình').click();
   await expect(customer(plain)).toBeHidden();
   expect(await datesOf(plain)).toEqual([1, 2, 3, 4, 11, 12, 13, 14, 15, 16]);
   expect(await datesOf(clashing)).toEqual([1, 2, 3, 4, 5, 6, 7, 8, 9, 10]);

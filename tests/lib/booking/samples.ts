@@ -16,3 +16,15 @@ export function session(time, fields = {}) {
     ...fields,
   };
 }
+
+/** The package of `session`: baths at 09:00 on these weekdays. */
+export function packageOn(weekdays, fields = {}) {
+  return {
+    id: 'first',
+    service: 'newborn_bath',
+    weekdays,
+    time: '09:00',
+    durationMin: 45,
+    ...fields,
+  };
+}

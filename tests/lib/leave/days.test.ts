@@ -56,7 +56,10 @@ test.each([
       packageId: 'p',
     }));
     const first = sessions.find(({ startAt }) => dayOf(Date.parse(startAt)) >= '2027-02-05');
-    const { sessions: wanted } = movePastClosure(sessions, first, tet);
+    const { sessions: wanted } = movePastClosure(sessions, first, {
+      packages: [{ ...plan, id: 'p', time: plan.clock }],
+      closures: tet,
+    });
 
     expect(wanted.map(({ startAt }) => startAt)).toEqual(
       expandPackage(plan, tet)

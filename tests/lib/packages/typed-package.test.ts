@@ -3,7 +3,7 @@ import { updating } from '#lib/booking/requests';
 import { changesAnything, rowsOf } from '#lib/booking/rows';
 import { validate } from '#lib/core/validation';
 import { adding, packageAfter, TypedPackage, usualPackage } from '#lib/packages/typed-package';
-import { session } from '../booking/samples';
+import { packageOn, session } from '../booking/samples';
 
 const TET = [{ firstDay: '2027-02-05', lastDay: '2027-02-10' }];
 const typed = (fields) => ({ ...usualPackage('newborn_bath', '2027-01-05'), ...fields });
@@ -33,7 +33,7 @@ describe('a package as it is typed', () => {
     const sessions = ['01-27', '01-29', '02-01', '02-03'].map((day) => session(`${day} 15:30`));
     const options = { today: '2027-01-05', closures: TET, single: false };
 
-    expect(packageAfter(sessions[0], sessions, options)).toMatchObject({
+    expect(packageAfter(packageOn([1, 3, 5], { time: '15:30' }), sessions, options)).toMatchObject({
       day: '2027-02-12',
       clock: '15:30',
       weekdays: [1, 3, 5],
@@ -44,7 +44,7 @@ describe('a package as it is typed', () => {
     const missed = session('01-04 09:00', { status: 'missed' });
     const options = { today: '2027-01-20', closures: [], single: true };
 
-    expect(packageAfter(missed, [missed], options)).toMatchObject({
+    expect(packageAfter(packageOn([0, 1, 2, 3, 4, 5, 6]), [missed], options)).toMatchObject({
       day: '2027-01-21',
       count: '1',
     });
@@ -54,14 +54,40 @@ describe('a package as it is typed', () => {
 describe('a preview', () => {
   test('mother care still follows the bath after a move, and keeps its own length', () => {
     const bath = session('01-06 09:00');
-    const care = session('01-06 09:45', { service: 'postpartum_care', durationMin: 90 });
+    const care = session('01-06 09:45', { packageId: 'care', durationMin: 90 });
     const target = { day: '2027-01-07', clock: '23:30', durationMin: 30, keepWeekdays: true };
-    const changes = updating([bath, care], bath, target, []);
+    const packages = [packageOn([3, 4]), packageOn([3, 4], { id: 'care', time: '09:45' })];
+    const changes = updating([bath, care], bath, target, { packages, closures: [] }).visits;
 
     expect(rowsOf({ changes, sessions: [bath, care], nurse: null }, new Map())).toMatchObject([
       { startAt: session('01-07 23:30').startAt, durationMin: 30, nurseId: 'lan' },
       { startAt: session('01-08 00:15').startAt, durationMin: 90, nurseId: 'lan' },
     ]);
+  });
+
+  test('a visit that was left out stays out when the time changes', () => {
+    const propose = (clock) => ({
+      changes: adding(plan({ count: '3', clock }), [], {}),
+      sessions: [],
+      nurse: null,
+    });
+    const edits = new Map([[rowsOf(propose('09:00'), new Map())[1].key, { skipped: true }]]);
+
+    expect(rowsOf(propose('15:00'), edits).map((row) => row.skipped)).toEqual([false, true, false]);
+  });
+
+  test('nurses who alternate take the visits in turn', () => {
+    const [nurse, ...alternates] = ['lan', 'yen'].map((nurseId) => ({
+      nurseId,
+      nurseName: nurseId,
+    }));
+    const changes = adding(plan({ count: '4' }), [], { nurseId: 'lan' });
+
+    expect(
+      rowsOf({ changes, sessions: [], nurse, alternates }, new Map()).map(
+        (row) => row.change.nurseId,
+      ),
+    ).toEqual(['lan', 'yen', 'lan', 'yen']);
   });
 
   test('edits to single visits outlive a longer package and a choice of nurse', () => {
@@ -73,7 +99,7 @@ describe('a preview', () => {
     const [first, second] = rowsOf(propose('2', null), new Map());
     const { startAt } = session('01-06 14:00');
     const edits = new Map([
-      [first.key, { startAt }],
+      [first.key, { startAt, insteadOf: first.proposedAt }],
       [second.key, { skipped: true }],
     ]);
 

@@ -20,7 +20,7 @@ describe('moving visits', () => {
       nurse,
     });
     const target = { day: '2027-01-08', clock: '09:00', durationMin: 60, keepWeekdays: true };
-    const wanted = updating(sessions, sessions[0], target, []);
+    const wanted = updating(sessions, sessions[0], target, await world.rhythms()).visits;
     const pushesBefore = (await notices()).length;
     clock.advance(1);
 
@@ -47,9 +47,11 @@ describe('moving visits', () => {
   });
 
   test('daily visits shift by one day into each other’s places', async () => {
-    const { sessions, apply, sessionsNow } = await companyWithCustomer(dailyBaths('2027-01-06', 3));
+    const { sessions, apply, sessionsNow, rhythms } = await companyWithCustomer(
+      dailyBaths('2027-01-06', 3),
+    );
     const target = { day: '2027-01-07', clock: '09:00', durationMin: 60, keepWeekdays: true };
-    await apply({ visits: updating(sessions, sessions[0], target, []) });
+    await apply(updating(sessions, sessions[0], target, await rhythms()));
 
     expect(daysOf(await sessionsNow())).toEqual(['01-07', '01-08', '01-09']);
   });

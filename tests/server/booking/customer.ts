@@ -12,6 +12,7 @@ export async function companyWithCustomer(sessions) {
   const nurse = await world.addNurse();
   const customer = await world.addCustomer({ sessions, nurse });
   const params = { id: customer.id };
+  const packagesNow = async () => (await coordinator.call('listPackages', { params })).items;
   return {
     ...world,
     nurse,
@@ -20,7 +21,11 @@ export async function companyWithCustomer(sessions) {
     apply: (body, request) => coordinator.attempt('applyChange', { params, body, ...request }),
     preview: async (body) => (await coordinator.call('previewChange', { params, body })).checks,
     customerNow: () => coordinator.call('getCustomer', { params }),
-    packagesNow: async () => (await coordinator.call('listPackages', { params })).items,
+    packagesNow,
+    rhythms: async () => ({
+      packages: await packagesNow(),
+      closures: (await coordinator.call('listClosures')).items,
+    }),
     sessionsNow: () =>
       coordinator
         .call('listSessions', { query: { customerId: customer.id } })

@@ -1,4 +1,5 @@
 import { expect, test } from 'vitest';
+import { packageAfter } from '#lib/packages/typed-package';
 import { newSession } from '#tests/support/company';
 import { companyWithCustomer } from '../booking/customer';
 
@@ -56,4 +57,16 @@ test('another customer’s package cannot be given a pattern', async () => {
   expect((await apply({ visits: adding(on([12])), patterns })).body.errors).toEqual([
     { field: 'patterns.0.packageId', code: 'invalid' },
   ]);
+});
+
+test('with its only Wednesday cancelled, a package is still extended from Monday to Saturday', async () => {
+  const world = await companyWithCustomer(on([11, 12, 13, 14, 15, 16, 18]));
+  await world.coordinator.call('cancelSession', { params: world.sessions[2] });
+  const [bought] = await world.packagesNow();
+  const options = { today: '2027-01-05', closures: [], single: false };
+
+  expect(packageAfter(bought, await world.sessionsNow(), options)).toMatchObject({
+    day: '2027-01-19',
+    weekdays: [1, 2, 3, 4, 5, 6],
+  });
 });

@@ -1,7 +1,7 @@
 import { defineMessages, plural } from '../define';
 
 type ScopeLabels = Record<
-  'one' | 'remaining' | 'package' | 'unassigned',
+  'one' | 'remaining' | 'package' | 'nurse' | 'unassigned',
   (count: number) => string
 >;
 
@@ -11,6 +11,7 @@ const viScopes: ScopeLabels = {
   one: () => 'Chỉ ca này',
   remaining: (count: number) => `Từ ca này (${count})`,
   package: (count: number) => `Cả gói (${count})`,
+  nurse: (count: number) => `Cùng điều dưỡng (${count})`,
   unassigned: (count: number) => `Chưa có người (${count})`,
 };
 
@@ -80,6 +81,7 @@ export const changeMessages = defineMessages({
       one: () => 'This one',
       remaining: (count) => `From here on (${count})`,
       package: (count) => `Package (${count})`,
+      nurse: (count) => `Same nurse (${count})`,
       unassigned: (count) => `Unassigned (${count})`,
     },
     earlier: (days) => `${plural(days, 'day')} earlier`,

@@ -1,13 +1,16 @@
 import { inject } from '@angular/core';
 import type { AttentionItem } from '#types/attention/attention';
 import type { NurseContact } from '#types/calendar/calendar';
+import { keepSessions } from '#types/contract/booking';
 import { todayMessages } from '#shared/messages/attention/today';
 import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
 import { actionMessages } from '#shared/messages/core/actions';
 import { leaveMessages } from '#shared/messages/leave/leave';
 import { deskSessionMessages } from '#shared/messages/sessions/desk';
 import { dayOf } from '#lib/time/vietnam-time';
+import { Api } from '#services/device/api/api';
 import { coverAddress } from '#interfaces/app/ui/leave/record-leave';
+import { injectAction } from '#interfaces/app/ui/saving/action';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { SessionChanges } from '../booking/session-changes';
 import { Desk } from '../calendar/desk';
@@ -25,6 +28,10 @@ export interface NextAction {
 export function injectNextActions(): (item: AttentionItem) => NextAction[] {
   const changes = inject(SessionChanges);
   const desk = inject(Desk);
+  const api = inject(Api);
+  const keeping = injectAction<string>((id, options) =>
+    api.call(keepSessions, { params: { id } }, options),
+  );
   const acknowledge = injectAcknowledge();
   const today = injectMessages(todayMessages);
   const calendar = injectMessages(deskCalendarMessages);
@@ -79,6 +86,14 @@ export function injectNextActions(): (item: AttentionItem) => NextAction[] {
         return [herWeek(item), { label: leave().findCover, address: coverAddress(item.leave) }];
       case 'nurse_inactive':
         return [herWeek(item), link(leave().findCover, `planner/cover?nurseId=${item.nurse.id}`)];
+      case 'no_longer_fits': {
+        const { visit, obstacles } = item;
+        const holdsForAll = obstacles.some((code) => ['blocked', 'district'].includes(code));
+        const scope = holdsForAll ? 'nurse' : 'one';
+        const handOver = change(t.handOver, () => changes.reassign(visit.id, scope));
+        if (obstacles.includes('blocked')) return [handOver];
+        return [{ label: t.keep, run: () => desk.refreshAfter(keeping.run(visit.id)) }, handOver];
+      }
       case 'closure':
         return [link(t.review, `closures/${item.closure.id}`)];
       case 'unfetched_change':

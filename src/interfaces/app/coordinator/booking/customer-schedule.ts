@@ -1,8 +1,10 @@
 import { getCustomer } from '#types/contract/customers';
 import { listClosures } from '#types/contract/leave';
+import { listPackages } from '#types/contract/packages';
 import { getSession, listSessions } from '#types/contract/sessions';
 import type { Customer } from '#types/customers/customer';
 import type { DayRange } from '#types/leave/leave';
+import type { Package } from '#types/packages/package';
 import type { Session } from '#types/sessions/session';
 import type { Api } from '#services/device/api/api';
 
@@ -39,9 +41,19 @@ export async function loadSessionInSchedule(
   return { ...(await loadCustomerSchedule(api, session.customerId)), session };
 }
 
-export async function withClosures<Data>(api: Api, data: Promise<Data>): Promise<Data & Closures> {
+export interface Rhythms extends Closures {
+  packages: Package[];
+}
+
+/** With all that decides on which days a customer's visits fall. */
+export async function withRhythms<Data extends CustomerSchedule>(
+  api: Api,
+  data: Promise<Data>,
+): Promise<Data & Rhythms> {
   const [loaded, closures] = await Promise.all([data, api.all(listClosures)]);
-  return { ...loaded, closures };
+  // After the sessions, so that none lacks its package.
+  const packages = await api.all(listPackages, { params: { id: loaded.customer.id } });
+  return { ...loaded, closures, packages };
 }
 
 /** How often a family's pages look for what nurses and colleagues have done. */

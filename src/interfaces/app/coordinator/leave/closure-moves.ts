@@ -1,20 +1,19 @@
 import { inject, Injectable } from '@angular/core';
+import type { SessionCheck, SessionEdit } from '#types/booking/change';
 import type { BriefSession } from '#types/calendar/calendar';
 import { applyChange, previewChange } from '#types/contract/booking';
-import { listClosureFamilies, listClosures } from '#types/contract/leave';
-import { listSessions } from '#types/contract/sessions';
-import type { Closure } from '#types/leave/leave';
 import { isPlainMove, movePastClosure } from '#lib/booking/past-closure';
-import { isAdultCare } from '#lib/customers/babies';
+import { type ChangeRow, rowsOf } from '#lib/booking/rows';
 import { Api } from '#services/device/api/api';
 import { isRefusal } from '#services/device/api/api-failure';
+import { loadCustomerSchedule, withRhythms } from '../booking/customer-schedule';
 import { SessionChanges } from '../booking/session-changes';
 
-type Move = ReturnType<typeof movePastClosure>;
-
-export interface Progress {
-  moved: number;
-  customers: number;
+export interface ClosureMove {
+  /** The family's first visit in the closure. */
+  first: BriefSession;
+  startAt: string;
+  rows: ChangeRow[];
 }
 
 /** Moves families' visits past a closure, through the same checks and booking as any other change. */
@@ -25,68 +24,43 @@ export class ClosureMoves {
 
   /** Opens the preview for one family, from her first visit in the closure. */
   async propose(first: BriefSession): Promise<boolean> {
-    const move = await this.plan(first, await this.api.all(listClosures));
+    const move = await this.plan(first);
     return this.changes.move(first.id, { startAt: move?.startAt, scope: 'remaining' });
   }
 
-  /**
-   * Moves, one by one, every family whose new times raise no warning. Adult care is left for the
-   * coordinator: a patient cannot wait for the end of a holiday.
-   */
-  async moveAll(closure: Closure, report: (progress: Progress) => void): Promise<Progress> {
-    const closures = await this.api.all(listClosures);
-    const customers = await this.api.all(listClosureFamilies, { params: { id: closure.id } });
-    const waiting = new Set(
-      customers
-        .filter(({ visits: sessions }) => !sessions.some((session) => isAdultCare(session.service)))
-        .flatMap(({ visits: sessions }) => sessions.slice(0, 1)),
-    );
-    const progress = { moved: 0, customers: customers.length };
-    report({ ...progress });
-    // One family's move can free the times that another needs, so go round until none moves.
-    for (let before = -1; progress.moved > before;) {
-      before = progress.moved;
-      for (const first of [...waiting].reverse()) {
-        if (!(await this.moveIfPlain(first, closure, closures))) continue;
-        waiting.delete(first);
-        report({ ...progress, moved: ++progress.moved });
-      }
-    }
-    return progress;
-  }
-
-  private async moveIfPlain(
-    first: BriefSession,
-    { name }: Closure,
-    closures: Closure[],
-  ): Promise<boolean> {
-    const move = await this.plan(first, closures);
-    if (!move) return false;
-    const request = {
-      params: { id: first.customerId },
-      body: { visits: move.sessions, reason: name },
-    };
-    try {
-      const { checks } = await this.api.call(previewChange, request);
-      if (!checks.every(isPlainMove)) return false;
-      await this.api.call(applyChange, request);
-      return true;
-    } catch (error) {
-      // Someone else changed her visits meanwhile: she stays on the list.
-      if (isRefusal(error)) return false;
-      throw error;
-    }
-  }
-
   /** Undefined if the visit has been changed since it was listed. */
-  private async plan(session: BriefSession, closures: Closure[]): Promise<Move | undefined> {
-    const sessions = await this.api.all(listSessions, {
-      query: { customerId: session.customerId },
-    });
-    const first = sessions.find(
-      ({ id, status, startAt }) =>
-        id === session.id && status === 'scheduled' && startAt === session.startAt,
-    );
-    return first && movePastClosure(sessions, first, closures);
+  async plan(first: BriefSession): Promise<ClosureMove | undefined> {
+    const schedule = await withRhythms(this.api, loadCustomerSchedule(this.api, first.customerId));
+    const { sessions } = schedule;
+    const anchor = sessions.find(({ id, status }) => id === first.id && status === 'scheduled');
+    const move = anchor && movePastClosure(sessions, anchor, schedule);
+    if (!move) return undefined;
+    const rows = rowsOf({ changes: move.sessions, sessions, nurse: null }, new Map());
+    return { first, startAt: move.startAt, rows };
   }
+
+  /** The checks that need a coordinator's eye. Undefined if someone has changed the visits. */
+  async troublesOf(move: ClosureMove): Promise<SessionCheck[] | undefined> {
+    const preview = await this.api.call(previewChange, requestFor(move)).catch(unlessRefused);
+    return preview?.checks.filter((check) => !isPlainMove(check));
+  }
+
+  /** It is checked again first, since the families moved before it may now be in its way. */
+  async applyIfPlain(move: ClosureMove, reason: string): Promise<boolean> {
+    if ((await this.troublesOf(move))?.length !== 0) return false;
+    const { params, body } = requestFor(move);
+    const saving = this.api.call(applyChange, { params, body: { ...body, reason } });
+    return (await saving.catch(unlessRefused)) !== undefined;
+  }
+}
+
+function requestFor({ first, rows }: ClosureMove): {
+  params: { id: string };
+  body: { visits: SessionEdit[] };
+} {
+  return { params: { id: first.customerId }, body: { visits: rows.map((row) => row.change) } };
+}
+
+function unlessRefused(error: unknown): undefined {
+  if (!isRefusal(error)) throw error;
 }

@@ -1,9 +1,10 @@
-import { ChangeDetectionStrategy, Component, inject, input, signal } from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
 import { getClosure, listClosureFamilies, removeClosure } from '#types/contract/leave';
 import type { Closure } from '#types/leave/leave';
 import { closureMessages } from '#shared/messages/leave/closures';
 import { Api } from '#services/device/api/api';
+import { Clock } from '#services/device/core/clock';
 import { DaysPipe } from '#interfaces/app/ui/leave/days-pipe';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { LoadMore } from '#interfaces/app/ui/loading/load-more';
@@ -11,7 +12,7 @@ import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { injectPagedList } from '#interfaces/app/ui/loading/paged-list';
 import { injectConfirm } from '#interfaces/app/ui/overlays/confirm';
-import { Toasts } from '#interfaces/app/ui/overlays/toasts';
+import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
 import { Navigation } from '#interfaces/app/ui/page/navigation';
 import { Page } from '#interfaces/app/ui/page/page';
 import { Icon } from '#interfaces/app/ui/parts/icon';
@@ -19,7 +20,8 @@ import { injectAction } from '#interfaces/app/ui/saving/action';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { Desk } from '../calendar/desk';
 import { ClosureCustomer } from './closure-customer';
-import { ClosureMoves, type Progress } from './closure-moves';
+import { ClosureDialog } from './closure-dialog';
+import { MoveAllDialog } from './move-all-dialog';
 
 /** The visits that were booked in a closure, for a decision family by family. */
 @Component({
@@ -39,9 +41,20 @@ import { ClosureMoves, type Progress } from './closure-moves';
         <ion-button
           actions
           fill="clear"
+          [title]="t().edit"
+          [attr.aria-label]="t().edit"
+          (click)="edit(shown)"
+        >
+          <ion-icon slot="icon-only" name="edit" />
+        </ion-button>
+      }
+      @if (shown) {
+        <ion-button
+          actions
+          fill="clear"
           class="tone-red"
-          [title]="t().remove"
-          [attr.aria-label]="t().remove"
+          [title]="hasBegun() ? t().end : t().remove"
+          [attr.aria-label]="hasBegun() ? t().end : t().remove"
           (click)="remove(shown)"
         >
           <ion-icon slot="icon-only" name="trash" />
@@ -67,18 +80,7 @@ import { ClosureMoves, type Progress } from './closure-moves';
         <app-load-more [list]="customers" />
       }
       @if (shown && customers.items().length > 1) {
-        <ion-button
-          footer
-          class="main"
-          [attr.aria-busy]="movingAll.busy()"
-          (click)="moveAll(shown)"
-        >
-          @if (progress(); as progress) {
-            {{ t().moved(progress.moved, progress.customers) }}
-          } @else {
-            {{ t().moveAll }}
-          }
-        </ion-button>
+        <ion-button footer class="main" (click)="moveAll(shown)">{{ t().moveAll }}</ion-button>
       }
     </app-page>
   `,
@@ -89,8 +91,8 @@ export class ClosurePage {
 
   private readonly api = inject(Api);
   private readonly confirm = injectConfirm();
-  private readonly moves = inject(ClosureMoves);
-  private readonly toasts = inject(Toasts);
+  private readonly dialogs = inject(Dialogs);
+  private readonly today = inject(Clock).today;
   private readonly navigation = inject(Navigation);
   protected readonly t = injectMessages(closureMessages);
   protected readonly desk = inject(Desk);
@@ -102,31 +104,28 @@ export class ClosurePage {
     this.desk.follow();
     return this.api.call(listClosureFamilies, { params: { id: this.id() }, query });
   });
+  protected readonly hasBegun = computed(
+    () => (this.closure.value()?.firstDay ?? '') < this.today(),
+  );
   private readonly removing = injectAction<string>(async (id, options) => {
     await this.api.call(removeClosure, { params: { id } }, options);
     await this.navigation.back('/coordinator/closures');
   });
 
-  protected readonly progress = signal<Progress | null>(null);
-  protected readonly movingAll = injectAction<Closure>(async (closure) => {
-    const { moved, customers } = await this.moves.moveAll(closure, (step) =>
-      this.progress.set(step),
-    );
-    this.toasts.show(this.t().moved(moved, customers));
-  });
-
   protected async moveAll(closure: Closure): Promise<void> {
-    const t = this.t();
-    const question = { heading: t.moveAllQuestion, text: t.moveAllText, confirm: t.moveAll };
-    if (this.movingAll.busy() || !(await this.confirm(question))) return;
-    await this.movingAll.run(closure);
-    this.progress.set(null);
+    await this.dialogs.open(MoveAllDialog, { closure });
     await this.desk.reload();
   }
 
-  protected async remove({ id, name }: Closure): Promise<void> {
-    const t = this.t();
-    const question = { heading: t.removeQuestion(name), text: t.removeText, confirm: t.remove };
+  protected async edit(closure: Closure): Promise<void> {
+    if (await this.dialogs.open(ClosureDialog, { closure })) await this.desk.reload();
+  }
+
+  protected async remove(closure: Closure): Promise<void> {
+    const [t, { id, name }] = [this.t(), closure];
+    const question = this.hasBegun()
+      ? { heading: t.endQuestion(name), text: t.endText, confirm: t.end }
+      : { heading: t.removeQuestion(name), text: t.removeText, confirm: t.remove };
     if (await this.confirm({ ...question, danger: true })) await this.removing.run(id);
   }
 }

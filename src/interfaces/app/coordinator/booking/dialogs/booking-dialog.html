@@ -54,6 +54,14 @@
             [question]="question()"
             [allowClash]="preview.rows().length > 1"
           />
+          @if (!single() && nurse(); as first) {
+            <app-alternates
+              [first]="first"
+              [rows]="preview.rows()"
+              [customerId]="loaded.customer.id"
+              [(nurses)]="alternates"
+            />
+          }
         </div>
         <app-preview-list [preview]="preview" [customerId]="loaded.customer.id">
           @if (skippedClosures(); as names) {

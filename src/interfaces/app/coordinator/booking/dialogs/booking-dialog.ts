@@ -4,11 +4,12 @@ import {
   computed,
   inject,
   input,
+  signal,
   viewChild,
 } from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { FormControl, NonNullableFormBuilder } from '@angular/forms';
-import type { SessionEdit } from '#types/booking/change';
+import type { ScheduleChange, SessionEdit } from '#types/booking/change';
 import { applyChange } from '#types/contract/booking';
 import { type ServiceType, serviceTypes } from '#types/sessions/service';
 import type { Session } from '#types/sessions/session';
@@ -16,16 +17,16 @@ import { limits } from '#shared/limits';
 import { bookingMessages } from '#shared/messages/booking/changes';
 import { previewMessages } from '#shared/messages/booking/preview';
 import { termMessages } from '#shared/messages/core/terms';
-import { type ChosenNurse, questionAbout } from '#lib/booking/rows';
+import { type ChosenNurse, questionAbout, turnOf } from '#lib/booking/rows';
 import {
   adding,
   closuresSkipped,
   packageAfter,
+  patternsOf,
   TypedPackage,
   usualMinutes,
   usualPackage,
 } from '#lib/packages/typed-package';
-import { isBought } from '#lib/sessions/numbering';
 import { Api } from '#services/device/api/api';
 import { Clock } from '#services/device/core/clock';
 import { ChipsField } from '#interfaces/app/ui/fields/chips-field';
@@ -44,12 +45,13 @@ import type { SendOptions } from '#interfaces/app/ui/saving/action';
 import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { Alternates } from '../alternates';
 import {
-  type Closures,
   type CustomerSchedule,
   loadCustomerSchedule,
   loadSessionInSchedule,
-  withClosures,
+  type Rhythms,
+  withRhythms,
 } from '../customer-schedule';
 import { NurseField } from '../nurse-field';
 import { onceLoaded } from '../once-loaded';
@@ -66,12 +68,13 @@ export type BookingRequest =
 const staffings = ['offer', 'assign', 'later'] as const;
 type Staffing = (typeof staffings)[number];
 
-type Loaded = CustomerSchedule & Closures & { session?: Session };
+type Loaded = CustomerSchedule & Rhythms & { session?: Session };
 
 /** Adds a single visit, a package, more visits to a package, or a make-up. */
 @Component({
   selector: 'app-booking-dialog',
   imports: [
+    Alternates,
     ChipsField,
     Dialog,
     Form,
@@ -141,13 +144,18 @@ export class BookingDialog {
   protected readonly nurse = computed(() =>
     this.typed().staffing === 'assign' ? this.typed().nurse : null,
   );
+  protected readonly alternates = signal<readonly ChosenNurse[]>([]);
   protected readonly single = computed(() => Number(this.typed().count) === 1);
   protected readonly preview = injectPreview(this.schedule, () => ({
     changes: this.propose(),
     nurse: this.nurse(),
+    alternates: this.alternates(),
   }));
   protected readonly question = computed(() =>
-    questionAbout(this.schedule.value()?.customer.id ?? '', this.preview.rows()),
+    questionAbout(
+      this.schedule.value()?.customer.id ?? '',
+      turnOf(this.preview.rows(), 0, this.alternates().length + 1),
+    ),
   );
   protected readonly skippedClosures = computed(() =>
     closuresSkipped(this.typed().day, this.preview.rows(), this.schedule.value()?.closures ?? [])
@@ -171,7 +179,8 @@ export class BookingDialog {
       const request = this.request();
       return this.filled() && request.kind === 'book' ? `booking ${request.customerId}` : undefined;
     },
-    send: (_plan, options) => this.send(options),
+    send: (plan, options) =>
+      this.send(patternsOf(plan, this.schedule.value()?.session?.packageId), options),
     done: (message) => {
       this.toasts.show(message);
       this.dialog.close(true);
@@ -191,7 +200,7 @@ export class BookingDialog {
 
   private load(request: BookingRequest): Promise<Loaded> {
     const { api } = this;
-    return withClosures<CustomerSchedule>(
+    return withRhythms<CustomerSchedule>(
       api,
       request.kind === 'book'
         ? loadCustomerSchedule(api, request.customerId)
@@ -199,11 +208,13 @@ export class BookingDialog {
     );
   }
 
-  private fill({ customer, sessions, session, closures }: Loaded): void {
+  private fill({ customer, sessions, session, packages, closures }: Loaded): void {
     const { nurseId, nurseName } = customer;
     const today = this.clock.today();
     const single = this.request().kind !== 'extend';
-    const model = session ?? sessions.findLast(isBought);
+    const model = packages.find(({ id }) => id === session?.packageId) ?? packages.at(-1);
+    // A package has one service.
+    if (session) this.form.controls.service.disable();
     this.form.setValue({
       ...(model
         ? packageAfter(model, sessions, { today, closures, single })
@@ -223,10 +234,11 @@ export class BookingDialog {
     });
   }
 
-  private async send(options: SendOptions): Promise<string> {
+  private async send(patterns: ScheduleChange['patterns'], options: SendOptions): Promise<string> {
     const { staffing } = this.typed();
     const body = {
       visits: this.preview.sessions(),
+      patterns,
       publish: staffing === 'offer' && this.preview.mayPublish(),
     };
     await this.api.call(applyChange, { params: { id: this.question().customerId }, body }, options);

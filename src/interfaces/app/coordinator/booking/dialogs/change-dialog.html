@@ -28,7 +28,7 @@
               [controls]="form.controls"
               [day]="typed().day"
               [session]="loaded.session"
-              [weekdays]="inScope().length > 1 ? weekdays() : null"
+              [weekdays]="inScope().length > 1 ? weekdays() : []"
             />
           }
           @if (kind === 'move' || kind === 'reassign') {
@@ -41,11 +41,19 @@
               [allowClash]="preview.rows().length > 1"
             />
           }
+          @let incoming = typed().nurse;
+          @if (incoming && incoming.nurseId && inScope().length > 1) {
+            <app-alternates
+              [first]="incoming"
+              [rows]="preview.rows()"
+              [customerId]="loaded.customer.id"
+              [(nurses)]="alternates"
+            />
+          }
           @if (mayPublish() && !loaded.customer.openOfferId) {
             <app-checkbox-field [control]="form.controls.publish" [label]="t().publish" />
           }
           @if (outgoing(); as outgoing) {
-            @let incoming = typed().nurse;
             <app-checkbox-field
               [control]="form.controls.handover"
               [label]="

@@ -8,6 +8,7 @@ import {
   inject,
   input,
   linkedSignal,
+  signal,
   untracked,
   viewChild,
 } from '@angular/core';
@@ -16,21 +17,14 @@ import { IonAccordion } from '@ionic/angular/ion-accordion';
 import { IonAccordionGroup } from '@ionic/angular/ion-accordion-group';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonLabel } from '@ionic/angular/ion-label';
-import type { SessionEdit } from '#types/booking/change';
+import type { ScheduleChange } from '#types/booking/change';
 import { applyChange } from '#types/contract/booking';
 import { getNurse } from '#types/contract/nurses';
 import { changeMessages } from '#shared/messages/booking/changes';
 import { previewMessages } from '#shared/messages/booking/preview';
 import { cancelling, updating } from '#lib/booking/requests';
-import { type ChosenNurse, questionAbout } from '#lib/booking/rows';
-import {
-  type ChangeScope,
-  distinctScopes,
-  isHandover,
-  packagesOf,
-  sessionsInScope,
-} from '#lib/booking/scope';
-import { weekdaysOf } from '#lib/packages/shift';
+import { type ChosenNurse, questionAbout, turnOf } from '#lib/booking/rows';
+import { type ChangeScope, distinctScopes, isHandover, sessionsInScope } from '#lib/booking/scope';
 import { startOf, timingOf, TypedMove } from '#lib/packages/typed-package';
 import { Api } from '#services/device/api/api';
 import { CheckboxField } from '#interfaces/app/ui/fields/checkbox-field';
@@ -48,11 +42,12 @@ import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { DeskNames } from '../../nurses/desk-names';
+import { Alternates } from '../alternates';
 import {
-  type Closures,
   loadSessionInSchedule,
   type SessionInSchedule,
-  withClosures,
+  type Rhythms,
+  withRhythms,
 } from '../customer-schedule';
 import { NurseField } from '../nurse-field';
 import { onceLoaded } from '../once-loaded';
@@ -72,12 +67,13 @@ export interface ChangeRequest {
   nurseId?: string | null;
 }
 
-type Loaded = SessionInSchedule & Closures & { nurse: ChosenNurse | null };
+type Loaded = SessionInSchedule & Rhythms & { nurse: ChosenNurse | null };
 
 /** Moves, reassigns, offers again or cancels one visit, the remaining ones or a package. */
 @Component({
   selector: 'app-change-dialog',
   imports: [
+    Alternates,
     CheckboxField,
     Dialog,
     Form,
@@ -150,17 +146,28 @@ export class ChangeDialog {
     const [first, ...others] = this.inScope().map((session) => session.nurseId);
     return others.every((nurseId) => nurseId === first) ? first : null;
   });
-  protected readonly weekdays = computed(() => {
-    const { sessions = [], closures = [] } = this.session.value() ?? {};
-    return weekdaysOf(packagesOf(this.inScope(), sessions), closures);
-  });
+  /** Of each package that the change reaches, unless that is every day. */
+  protected readonly weekdays = computed(() =>
+    (this.session.value()?.packages ?? [])
+      .filter(
+        ({ id, weekdays }) =>
+          weekdays.length < 7 && this.inScope().some((one) => one.packageId === id),
+      )
+      .map(({ weekdays }) => weekdays),
+  );
 
+  protected readonly alternates = signal<readonly ChosenNurse[]>([]);
+  private readonly proposal = computed(() => this.propose());
   protected readonly preview = injectPreview(this.session, () => ({
-    changes: this.propose(),
+    changes: this.proposal().visits,
     nurse: this.typed().nurse,
+    alternates: this.alternates(),
   }));
   protected readonly question = computed(() =>
-    questionAbout(this.session.value()?.customer.id ?? '', this.preview.rows()),
+    questionAbout(
+      this.session.value()?.customer.id ?? '',
+      turnOf(this.preview.rows(), 0, this.alternates().length + 1),
+    ),
   );
   protected readonly mayPublish = computed(
     () => this.typed().nurse?.nurseId === null && this.preview.mayPublish(),
@@ -219,7 +226,7 @@ export class ChangeDialog {
 
   private async load({ sessionId, nurseId }: ChangeRequest): Promise<Loaded> {
     const [session, profile] = await Promise.all([
-      withClosures(this.api, loadSessionInSchedule(this.api, sessionId)),
+      withRhythms(this.api, loadSessionInSchedule(this.api, sessionId)),
       nurseId ? this.api.call(getNurse, { params: { id: nurseId } }) : null,
     ]);
     const isNew = nurseId !== undefined && nurseId !== session.session.nurseId;
@@ -233,25 +240,33 @@ export class ChangeDialog {
     this.form.patchValue({ ...timingOf(session), ...startOf({ startAt }), nurse });
   }
 
-  private propose(): SessionEdit[] {
+  private propose(): Pick<ScheduleChange, 'visits' | 'patterns'> {
     const [session, { kind }] = [this.session.value(), this.request()];
-    if (kind === 'cancel') return cancelling(this.inScope());
+    if (kind === 'cancel') return { visits: cancelling(this.inScope()) };
     // Where no time is asked for, one that a colleague has set meanwhile must stand.
     const timing = kind !== 'move' && session ? timingOf(session.session) : {};
     const move = TypedMove.safeParse({ ...this.typed(), ...timing, reason: '' }).data;
-    if (!session || !move) return [];
-    const target = { ...move, weekdays: this.weekdays(), nurseId: this.typed().nurse?.nurseId };
-    return updating(this.inScope(), session.session, target, session.closures);
+    if (!session || !move) return { visits: [] };
+    const target = { ...move, nurseId: this.typed().nurse?.nurseId };
+    return updating(this.inScope(), session.session, target, session);
+  }
+
+  /** Left out, the server decides; so a box that she has unticked must say that the main nurse stays. */
+  private mainNurseId(): string | null | undefined {
+    if (!this.outgoing()) return undefined;
+    if (this.typed().handover) return this.typed().nurse?.nurseId;
+    return this.form.controls.handover.dirty ? this.session.value()?.customer.nurseId : undefined;
   }
 
   private async send(reason: string | null, options: SendOptions): Promise<void> {
-    const { nurse, handover, publish } = this.typed();
+    const { publish } = this.typed();
     const sessions = this.preview.sessions();
     const done = this.t().done[this.deed()](sessions.length);
     const body = {
       visits: sessions,
+      patterns: this.proposal().patterns,
       reason,
-      mainNurseId: handover && this.outgoing() ? nurse?.nurseId : undefined,
+      mainNurseId: this.mainNurseId(),
       publish: publish && this.mayPublish() && !this.overlap(),
     };
     await this.api.call(applyChange, { params: { id: this.question().customerId }, body }, options);

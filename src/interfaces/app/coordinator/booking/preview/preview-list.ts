@@ -17,7 +17,9 @@ import { PreviewRow } from './preview-row';
       <div class="cluster" role="status">
         @if (preview().checked()) {
           @if (preview().clashing().length; as count) {
-            <app-badge tone="red" icon="warning">{{ t().clashes(count) }}</app-badge>
+            <app-badge tone="red" icon="warning">{{
+              preview().anyBlocked() ? t().refused(count) : t().clashes(count)
+            }}</app-badge>
           }
           @if (preview().warnings().length; as count) {
             <app-badge tone="amber" icon="alert">{{ t().warnings(count) }}</app-badge>

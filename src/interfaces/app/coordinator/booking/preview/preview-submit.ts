@@ -30,7 +30,8 @@ import type { ChangePreview } from './preview';
     @let clashing = toResolve();
     @if (clashing[0]; as first) {
       <ion-button class="tone-red" (click)="preview().editing.set(first.key)">
-        <ion-icon slot="start" name="warning" /> {{ t().resolve(clashing.length) }}
+        <ion-icon slot="start" name="warning" />
+        {{ preview().anyBlocked() ? t().blocked(clashing.length) : t().resolve(clashing.length) }}
       </ion-button>
     } @else if (preview().warnings()[0]; as warnings) {
       <!-- The preview may be scrolled out of sight, and nobody should confirm a warning unseen. -->

@@ -28,7 +28,9 @@ export interface ChangePreview {
   readonly checks: Signal<ReadonlyMap<string, SessionCheck>>;
   /** The checks are those of the rows on screen. */
   readonly checked: Signal<boolean>;
+  /** Those that cannot be booked, for a clash or a block. */
   readonly clashing: Signal<ChangeRow[]>;
+  readonly anyBlocked: Signal<boolean>;
   /** The warnings of each visit that has any, in words. */
   readonly warnings: Signal<string[][]>;
   /** Some of the rows are still to come and have no nurse. */
@@ -41,6 +43,7 @@ export interface ChangePreview {
   edit(key: string, edit: RowEdit): void;
 }
 
+const isRefused = (check?: SessionCheck): boolean => !!check && (check.blocked || !!check.clash);
 const sameJson = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON.stringify(b);
 
 export function injectPreview(
@@ -85,7 +88,8 @@ export function injectPreview(
     loader,
     sessions: computed(() => included().map((row) => row.change)),
     checked: computed(() => loader.value()?.asked === included()),
-    clashing: computed(() => included().filter((row) => checks().get(row.key)?.clash)),
+    clashing: computed(() => included().filter((row) => isRefused(checks().get(row.key)))),
+    anyBlocked: computed(() => [...checks().values()].some((check) => check.blocked)),
     warnings: computed(() =>
       [...checks().values()]
         .map((check) => describeWarnings(check, language()))
@@ -94,6 +98,10 @@ export function injectPreview(
     mayPublish: computed(() => leavesSessionsToOffer(included(), now())),
     overlapsItself: computed(() => leavesOverlapToOffer(included(), sessions(), now())),
     editing: signal(null),
-    edit: (key, edit) => edits.update((all) => new Map(all).set(key, { ...all.get(key), ...edit })),
+    edit(key, edit) {
+      const insteadOf = rows().find((row) => row.key === key)?.proposedAt;
+      const edited = { ...edits().get(key), ...edit, ...(edit.startAt && { insteadOf }) };
+      edits.update((all) => new Map(all).set(key, edited));
+    },
   };
 }

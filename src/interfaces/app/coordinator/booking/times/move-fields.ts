@@ -3,11 +3,12 @@ import type { FormControl } from '@angular/forms';
 import { Day } from '#types/core/fields';
 import type { Session } from '#types/sessions/session';
 import { changeMessages } from '#shared/messages/booking/changes';
+import { distinct } from '#lib/core/collections';
 import { startOf } from '#lib/packages/typed-package';
+import { formatWeekdays } from '#lib/text/format/dates';
 import { daysBetween } from '#lib/time/vietnam-time';
 import { CheckboxField } from '#interfaces/app/ui/fields/checkbox-field';
-import { WeekdaysPipe } from '#interfaces/app/ui/text/date-pipes';
-import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { type TimingControls, TimingFields } from './timing-fields';
 
 type Controls = TimingControls & { keepWeekdays: FormControl<boolean> };
@@ -15,16 +16,15 @@ type Controls = TimingControls & { keepWeekdays: FormControl<boolean> };
 /** Where a visit goes, and by how many days that shifts it. */
 @Component({
   selector: 'app-move-fields',
-  imports: [CheckboxField, TimingFields, WeekdaysPipe],
+  imports: [CheckboxField, TimingFields],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
     <app-timing-fields [controls]="controls()" [dayHint]="dayHint()" />
-    @let days = weekdays();
-    @if (days && days.length < 7 && shift() % 7 !== 0) {
+    @if (weekdays().length > 0 && shift() % 7 !== 0) {
       <app-checkbox-field
         [control]="controls().keepWeekdays"
-        [label]="t().keepWeekdays(days | weekdays)"
+        [label]="t().keepWeekdays(weekdaysText())"
       />
     }
   `,
@@ -34,10 +34,14 @@ export class MoveFields {
   /** As typed. */
   readonly day = input.required<string>();
   readonly session = input.required<Session>();
-  /** Those that the visits moving with it keep to, if there are any. */
-  readonly weekdays = input.required<readonly number[] | null>();
+  /** Those of each package that moves with it. */
+  readonly weekdays = input.required<readonly (readonly number[])[]>();
 
   protected readonly t = injectMessages(changeMessages);
+  private readonly language = injectLanguage();
+  protected readonly weekdaysText = computed(() =>
+    distinct(this.weekdays().map((days) => formatWeekdays(days, this.language()))).join('; '),
+  );
   private readonly firstDay = computed(() => startOf(this.session()).day);
   protected readonly shift = computed(() =>
     daysBetween(this.firstDay(), Day.safeParse(this.day()).data ?? this.firstDay()),
