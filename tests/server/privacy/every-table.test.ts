@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { leftOutOfBackups } from '#services/server/backup/backup';
 import { connect } from '#services/server/database/database';
+import { migrate } from '#services/server/database/migrate';
 import { newSession } from '#tests/support/company';
 import { company } from '#tests/support/fixture';
 
@@ -44,6 +45,7 @@ async function tablesLinkedBy(db, link) {
 async function watchedCompany() {
   const statements = [];
   const db = connect({ sqliteFile: ':memory:' });
+  await migrate(db);
   const watched = db.withPlugin({
     transformQuery({ node, queryId }) {
       statements.push(db.getExecutor().compileQuery(node, queryId).sql);

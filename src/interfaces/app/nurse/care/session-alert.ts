@@ -26,7 +26,7 @@ export class SessionAlert {
   readonly session = input.required<AgendaSession>();
   readonly customer = input.required<Customer | undefined>();
   readonly alerts = input.required<readonly Alert[]>();
-  readonly customerSessions = input<readonly AgendaSession[]>();
+  readonly customerSessions = input.required<readonly AgendaSession[]>();
 
   private readonly t = injectMessages(alertMessages);
 

@@ -18,7 +18,7 @@
       [session]="session"
       [customer]="customer()"
       [alerts]="alerts()"
-      [customerSessions]="record()?.sessions"
+      [customerSessions]="record()?.sessions ?? []"
     />
     @if (isOpen()) {
       @for (alert of customerAlerts(); track alert.id) {
