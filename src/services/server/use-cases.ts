@@ -67,6 +67,12 @@ import { deactivateNurse, reactivateNurse } from './nurses/activity';
 import { addNurse, getNurse, getProfile, listNamesakes, listNurses } from './nurses/roster';
 import { listOffers } from './offers/read';
 import { publishOffer, withdrawOffer } from './offers/write';
+import {
+  addNamedPackage,
+  listNamedPackages,
+  removeNamedPackage,
+  updateNamedPackage,
+} from './packages/named-packages';
 import { listPackages } from './packages/read';
 import { getPhoto, uploadPhoto } from './photos/photos';
 import { acceptPlan } from './planner/accept';
@@ -217,6 +223,10 @@ export const useCases: UseCases = {
   withdrawOffer,
 
   // packages
+  listNamedPackages,
+  addNamedPackage,
+  updateNamedPackage,
+  removeNamedPackage,
   listPackages,
 
   // photos

@@ -13,6 +13,7 @@ export * from './exports';
 export * from './held-reports';
 export * from './imports';
 export * from './leave';
+export * from './named-packages';
 export * from './nurses';
 export * from './offers';
 export * from './packages';

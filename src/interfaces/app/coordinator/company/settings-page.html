@@ -32,6 +32,13 @@
         }
       </section>
       <ion-list>
+        <ion-item [detail]="true" routerLink="packages">
+          <app-disc slot="start" icon="list" />
+          <ion-label>
+            {{ packages().heading }}
+            <p>{{ packages().summary }}</p>
+          </ion-label>
+        </ion-item>
         <ion-item [detail]="true" routerLink="/coordinator/closures">
           <app-disc slot="start" icon="calendar" />
           <ion-label>

@@ -10,6 +10,7 @@ import { accessMessages } from '#shared/messages/accounts/access';
 import { settingsMessages } from '#shared/messages/company/settings';
 import { actionMessages } from '#shared/messages/core/actions';
 import { closureMessages } from '#shared/messages/leave/closures';
+import { namedPackageMessages } from '#shared/messages/packages/named-packages';
 import { provinces } from '#shared/places/provinces';
 import { CompanyStore } from '#services/device/company/company-store';
 import { quietly } from '#services/device/core/polling';
@@ -50,6 +51,7 @@ export class SettingsPage {
   protected readonly actions = injectMessages(actionMessages);
   protected readonly access = injectMessages(accessMessages);
   protected readonly closures = injectMessages(closureMessages);
+  protected readonly packages = injectMessages(namedPackageMessages);
   protected readonly company = this.store.company;
   protected readonly provinceNames = computed(() =>
     this.company()

@@ -1,8 +1,10 @@
 import type { Routes } from '@angular/router';
+import { NamedPackagesPage } from '../packages/named-packages-page';
 import { CompanyPage } from './company-page';
 import { SettingsPage } from './settings-page';
 
 export default [
   { path: '', pathMatch: 'full', component: SettingsPage },
   { path: 'company', component: CompanyPage },
+  { path: 'packages', component: NamedPackagesPage },
 ] satisfies Routes;

@@ -1,5 +1,6 @@
 import type { ColumnType, Generated, Selectable } from 'kysely';
 import type { BabyAway, BabyRecord, CustomerStatus, Sex } from '#types/customers/customer';
+import type { Believed } from '#types/outreach/outreach';
 import type { ServiceType } from '#types/sessions/service';
 import type { Json, Moment } from '../columns';
 
@@ -31,6 +32,15 @@ export interface CustomerTables {
     visitsTotal: Generated<number>;
     /** When her last session ends, so that a search by district can pass over past families. */
     visitsUntil: Generated<Moment>;
+    /** Her baby's birth date for as long as that is only expected, also once it has passed. */
+    dueDate: string | null;
+    /** What the family believes of sessions that have changed since, and when the last one did. */
+    untold: Json<Believed[]> | null;
+    untoldAt: Moment | null;
+    /** When the last of her packages that await a word on renewal ends. */
+    renewalAt: Moment | null;
+    /** For each package that she will not renew, the last session that it had when she said so. */
+    notRenewing: Json<string[]> | null;
     searchText: string;
     consentAt: Moment | null;
     erasedAt: Moment | null;

@@ -4,6 +4,7 @@ import type { ApplicationTables } from './applications';
 import type { BookingTables } from './booking';
 import type { CompanyTables } from './company';
 import type { CustomerTables } from './customers';
+import type { EnquiryTables } from './enquiries';
 import type { HeldReportTables } from './held-reports';
 import type { LeaveTables } from './leave';
 import type { NurseTables } from './nurses';
@@ -20,6 +21,7 @@ export interface Tables
     BookingTables,
     CompanyTables,
     CustomerTables,
+    EnquiryTables,
     HeldReportTables,
     LeaveTables,
     NurseTables,

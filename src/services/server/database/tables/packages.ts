@@ -1,4 +1,5 @@
 import type { Generated, Selectable } from 'kysely';
+import type { PackagePart } from '#types/packages/named-package';
 import type { ServiceType } from '#types/sessions/service';
 import type { Json, Moment } from '../columns';
 
@@ -15,6 +16,14 @@ export interface PackageTables {
     usedBefore: Generated<number>;
     createdAt: Moment;
   };
+  namedPackages: {
+    id: string;
+    name: string;
+    parts: Json<PackagePart[]>;
+    createdAt: Moment;
+    version: Generated<number>;
+  };
 }
 
 export type PackageRow = Selectable<PackageTables['packages']>;
+export type NamedPackageRow = Selectable<PackageTables['namedPackages']>;

@@ -5,7 +5,7 @@ import type { Customer } from '#types/customers/customer';
 import type { OfferStatus } from '#types/offers/offer';
 import type { ServiceType } from '#types/sessions/service';
 import type { MakeUp, SessionChange, SessionStatus } from '#types/sessions/session';
-import type { Json, Moment } from '../columns';
+import type { Flag, Json, Moment } from '../columns';
 
 export type StoredObservation = Omit<Observation, keyof Outcome | 'babyId'> & Outcome;
 
@@ -47,6 +47,7 @@ export interface SessionTables {
     status: OfferStatus;
     claimedBy: string | null;
     claimedAt: Moment | null;
+    urgent: Generated<Flag>;
     createdAt: Moment;
     version: Generated<number>;
   };

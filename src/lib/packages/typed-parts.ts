@@ -1,0 +1,26 @@
+import type { PackagePart } from '#types/packages/named-package';
+import { type ServiceType, serviceTypes } from '#types/sessions/service';
+import { usualMinutes } from './typed-package';
+
+export interface TypedPart {
+  service: ServiceType;
+  count: string;
+  durationMin: string;
+}
+
+export function typePart({ service, count, durationMin }: PackagePart): TypedPart {
+  return { service, count: String(count), durationMin: String(durationMin) };
+}
+
+/** What is not a whole number reads as 0, which no count or length may be. */
+export function readPart({ service, count, durationMin }: TypedPart): PackagePart {
+  const read = (typed: string): number => (/^\s*\d+\s*$/.test(typed) ? Number(typed) : 0);
+  return { service, count: read(count), durationMin: read(durationMin) };
+}
+
+/** The first service that is not yet among them, as many times as the last. */
+export function partAfter(parts: readonly TypedPart[]): TypedPart | undefined {
+  const service = serviceTypes.find((type) => parts.every((part) => part.service !== type));
+  const count = parts.at(-1)?.count ?? '10';
+  return service && { service, count, durationMin: String(usualMinutes[service]) };
+}
