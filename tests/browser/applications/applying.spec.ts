@@ -104,6 +104,7 @@ test('a nurse who was rejected after her contract applies again from her first s
   await button(page, 'Nộp hồ sơ').click();
   await expect(currentStep(page)).toContainText('Đăng ký thông tin');
 
+  await expect(button(page, 'Nộp hồ sơ')).toBeHidden();
   await button(page, 'Quay lại').click();
   await expect(page).toHaveURL('/nurse/inactive');
 });

@@ -73,7 +73,7 @@ test('with no signal, screens that she has never opened still open, and say how 
   await page.goto('/');
   await expect(shown(page, /Cập nhật (19|20) phút trước/)).toBeVisible();
   await openSync(page);
-  await expect(shown(page, 'Máy này giữ lịch từ 22/12 đến 06/03')).toBeVisible();
+  await expect(shown(page, 'Máy này giữ lịch từ 22/12/2026 đến 06/03')).toBeVisible();
   await expectAccessible(page);
 });
 

@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import { IonCard } from '@ionic/angular/ion-card';
 
-/** One large number with its name. Put several in `.columns`. */
+/** One large number with its name. */
 @Component({
   selector: 'app-figure',
   imports: [IonCard],

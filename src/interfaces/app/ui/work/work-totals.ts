@@ -15,7 +15,7 @@ import { OnTimePipe } from './on-time-pipe';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     @let work = totals();
-    <div class="columns">
+    <div class="figures">
       <app-figure class="tone-teal" [label]="t().completed" [value]="work.completed | amount" />
       <app-figure [label]="t().hours" [value]="work.minutes | duration" />
     </div>
@@ -41,8 +41,15 @@ import { OnTimePipe } from './on-time-pipe';
       gap: 8px;
       container-type: inline-size;
     }
-    .columns {
-      flex: 1 1 20rem;
+    /* Each is as wide as its value needs: hours and minutes are longer than a count. */
+    .figures {
+      display: flex;
+      flex: 1 1 22rem;
+      flex-wrap: wrap;
+      gap: 8px;
+    }
+    app-figure {
+      flex: 1 1 auto;
     }
     ion-card {
       flex: 2 1 44rem;
