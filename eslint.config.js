@@ -41,6 +41,8 @@ const serverNouns = [
   'nurses',
   'applications',
   'sessions',
+  'requests',
+  'office-log',
   'leave',
   'packages',
   'offers',

@@ -52,6 +52,10 @@ export const limits = {
   /** One nurse's held reports. An urgent finding on a session that was hers is taken beyond it. */
   undecidedReports: 100,
 
+  /** One nurse's requests that the office has not answered. */
+  openRequests: 100,
+  lateMinutes: { min: 1, max: 720 },
+
   planCustomers: 5_000,
   plansAtOnce: 4,
 
@@ -72,6 +76,7 @@ export const lifetimes = {
   unattachedPhotoDays: 30,
   offlineCacheDays: 14,
   sentEntryDays: 7,
+  closedRequestDays: 14,
   correctionHours: 24,
   rejectedApplicationDays: 90,
 } as const;

@@ -1,10 +1,18 @@
-import { type Action, OUTBOX_FORMAT, type OutboxEntry } from '#types/outbox/entry';
+import {
+  type Action,
+  OUTBOX_FORMAT,
+  type OutboxEntry,
+  type SeenSession,
+} from '#types/outbox/entry';
 import type { Session } from '#types/sessions/session';
 import { lifetimes } from '#shared/limits';
 import { DAY, toIso } from '../time/vietnam-time';
 
+/** What an entry needs of its session, which need not be in the agenda. */
+export type TappedSession = Omit<SeenSession, 'name'> & Partial<Pick<Session, 'customer'>>;
+
 export interface TapOnPhone {
-  session: Session;
+  session: TappedSession;
   action: Action;
   hasPhoto: boolean;
   key: string;

@@ -7,6 +7,8 @@ const statusAfter = {
   observe: null,
   complete: 'completed',
   miss: 'missed',
+  ask: null,
+  withdraw: null,
 } as const satisfies Record<Action['kind'], SessionStatus | null>;
 
 /** An entry that moves its session to another status. */

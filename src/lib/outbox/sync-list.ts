@@ -6,6 +6,7 @@ import { isStep } from './kinds';
 const groups = {
   stuck: 'attention',
   start_refused: 'attention',
+  request_refused: 'attention',
   photo_refused: 'attention',
   declined: 'attention',
   waiting: 'waiting',
@@ -18,7 +19,7 @@ const groups = {
 export type SyncState = keyof typeof groups;
 export type SyncGroup = (typeof groups)[SyncState];
 
-/** One line of the sync screen: a report, an observation, or a Start that no report has followed yet. */
+/** One line of the sync screen: a report, an observation, a request, or a Start that no report has followed yet. */
 export interface SyncLine {
   id: string;
   sessionId: string;
@@ -51,7 +52,7 @@ export function syncList(
 
 function lineOf(entry: OutboxEntry, heldReport: OwnHeldReport | undefined): SyncLine | [] {
   const state = stateOf(entry, heldReport);
-  if (state === 'start_refused' && entry.dismissed) return [];
+  if (entry.stage === 'refused' && entry.dismissed) return [];
   return {
     id: entry.key,
     sessionId: entry.visit.id,
@@ -64,9 +65,12 @@ function lineOf(entry: OutboxEntry, heldReport: OwnHeldReport | undefined): Sync
   };
 }
 
-function stateOf({ stage, photo }: OutboxEntry, heldReport: OwnHeldReport | undefined): SyncState {
+function stateOf(
+  { kind, stage, photo }: OutboxEntry,
+  heldReport: OwnHeldReport | undefined,
+): SyncState {
   if (stage === 'waiting' || stage === 'stuck') return stage;
-  if (stage === 'refused') return 'start_refused';
+  if (stage === 'refused') return kind === 'start' ? 'start_refused' : 'request_refused';
   if (photo?.stage === 'refused') return 'photo_refused';
   if (photo?.stage === 'waiting') return 'photo_waiting';
   if (heldReport) return knownStatus(heldReport);

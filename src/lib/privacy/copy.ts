@@ -2,6 +2,7 @@ import type { Language } from '#types/accounts/account';
 import type { Finding } from '#types/care/alert';
 import type { DangerSign, Outcome } from '#types/care/outcome';
 import type { Customer } from '#types/customers/customer';
+import type { LogEntry } from '#types/office-log/log-entry';
 import type { Package } from '#types/packages/package';
 import type { Session } from '#types/sessions/session';
 import { findingMessages } from '#shared/messages/care/findings';
@@ -25,6 +26,7 @@ export interface CustomerRecords {
   customer: Customer;
   packages: readonly Package[];
   sessions: readonly Session[];
+  log: readonly LogEntry[];
   alerts: readonly { raisedAt: string; findings: Finding[]; acknowledgementNote: string | null }[];
 }
 
@@ -99,7 +101,7 @@ function packageFact(
 
 /** A customer's records in words that she can read: no ids, and Vietnam's times. */
 export function describeRecords(records: CustomerRecords, language: Language): CopySection[] {
-  const { customer, packages, sessions, alerts } = records;
+  const { customer, packages, sessions, alerts, log } = records;
   const words = copyMessages[language];
   const names = babyNamesOf(customer, 'newborn_bath');
   const details: Fact[] = [
@@ -124,6 +126,12 @@ export function describeRecords(records: CustomerRecords, language: Language): C
           [formatDayTime(raisedAt, language, 'date'), describeFindings(findings, names, language)],
           [words.handled, acknowledgementNote],
         ],
+      })),
+    },
+    {
+      heading: words.log,
+      entries: log.map(({ createdAt, text }): CopyEntry => ({
+        facts: [[formatDayTime(createdAt, language, 'date'), text]],
       })),
     },
   ].filter(({ entries }) => entries.length > 0);

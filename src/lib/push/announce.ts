@@ -1,15 +1,17 @@
 import type { Language } from '#types/accounts/account';
 import type { Notice } from '#types/push/notice';
 import type { Announcement } from '#types/push/push';
+import type { RequestKind } from '#types/requests/request';
 import type { ServiceType } from '#types/sessions/service';
 import { termMessages } from '#shared/messages/core/terms';
 import { announcementMessages } from '#shared/messages/push/announcements';
 import { districtName } from '../places/district-name';
 import { formatDayTime } from '../text/format/dates';
 
-/** A notice with all that its text needs. An offer's is looked up when it is sent. */
+/** A notice with all that its text needs. An offer's or a request's is looked up when it is sent. */
 export type News =
-  | Exclude<Notice, { kind: 'offer' }>
+  | Exclude<Notice, { kind: 'offer' | 'request' }>
+  | { kind: 'request'; about: RequestKind; startAt: number }
   | { kind: 'offer'; service: ServiceType; district: string; startAt: number; count: number };
 
 export function announce(news: News, language: Language): Announcement {
@@ -35,6 +37,20 @@ export function announce(news: News, language: Language): Announcement {
         channel: 'schedule',
       };
     }
+    case 'request':
+      return {
+        title: words.request[news.about],
+        body: words.aboutSession(formatDayTime(news.startAt, language, 'long')),
+        link: '/coordinator/today',
+        channel: 'schedule',
+      };
+    case 'request_closed':
+      return {
+        title: words.requestClosed[news.status],
+        body: words.aboutSession(formatDayTime(news.startAt, language, 'long')),
+        link: '/nurse/requests',
+        channel: 'schedule',
+      };
     case 'application_step':
       return {
         title: words.application,

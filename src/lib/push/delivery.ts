@@ -7,6 +7,8 @@ export const pushLifetimes: Record<Notice['kind'], number> = {
   warm_alert: 6 * HOUR,
   offer: 6 * HOUR,
   visits: DAY,
+  request: 6 * HOUR,
+  request_closed: DAY,
   new_application: DAY,
   application_step: 7 * DAY,
 };

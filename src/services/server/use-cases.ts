@@ -68,6 +68,14 @@ import { addNurse, getNurse, getProfile, listNamesakes, listNurses } from './nur
 import { listOffers } from './offers/read';
 import { publishOffer, withdrawOffer } from './offers/write';
 import {
+  addCustomerLogEntry,
+  addNurseLogEntry,
+  changeFollowUp,
+  listCustomerLog,
+  listNurseLog,
+  removeLogEntry,
+} from './office-log/log';
+import {
   addNamedPackage,
   listNamedPackages,
   removeNamedPackage,
@@ -88,6 +96,9 @@ import { eraseFamily } from './privacy/erase-customer';
 import { exportFamily } from './privacy/export-customer';
 import { mergeCustomers } from './privacy/merge-customers';
 import { getPushSettings, setPushToken } from './push/devices';
+import { listRequests } from './requests/read';
+import { markIssueRead } from './requests/reported-issues';
+import { answerRequest, askOffice, withdrawRequest } from './requests/write';
 import { waiveMakeUp } from './sessions/make-ups';
 import { getSession, listHandover, listSessions } from './sessions/read';
 import { getMyMonth, getNurseMonth, getWorkReport } from './work/read';
@@ -222,6 +233,14 @@ export const useCases: UseCases = {
   publishOffer,
   withdrawOffer,
 
+  // office-log
+  listCustomerLog,
+  addCustomerLogEntry,
+  listNurseLog,
+  addNurseLogEntry,
+  changeFollowUp,
+  removeLogEntry,
+
   // packages
   listNamedPackages,
   addNamedPackage,
@@ -252,6 +271,13 @@ export const useCases: UseCases = {
   // push
   getPushSettings,
   setPushToken,
+
+  // requests
+  askOffice,
+  listRequests,
+  answerRequest,
+  withdrawRequest,
+  markIssueRead,
 
   // sessions
   waiveMakeUp,

@@ -5,6 +5,7 @@ import { Customer } from '../customers/customer';
 import { OwnHeldReport } from '../held-reports/held-report';
 import { Leave } from '../leave/leave';
 import { NurseProfile } from '../nurses/nurse';
+import { NurseRequest } from '../requests/request';
 import { Session } from '../sessions/session';
 
 /** The days for which an agenda holds all of a nurse's sessions, both included. */
@@ -46,6 +47,8 @@ export const Agenda = z.object({
   customers: z.array(Customer),
   alerts: z.array(Alert),
   reviews: z.array(OwnHeldReport),
+  /** What she has asked the office: all that is open, and what was closed lately. Oldest first. */
+  requests: z.array(NurseRequest),
   leave: z.array(Leave),
   taken: z.array(TakenSession),
   /** For the changes of the last days, and any that she has not fetched; earliest first. */

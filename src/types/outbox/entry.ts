@@ -1,5 +1,6 @@
 import type { OutcomeInput } from '../care/outcome';
 import type { ProblemCode } from '../core/problem';
+import type { Asking } from '../requests/request';
 import type { Session } from '../sessions/session';
 
 /**
@@ -19,7 +20,10 @@ export type Action =
   | { kind: 'start' }
   | { kind: 'observe'; outcome: OutcomeInput }
   | { kind: 'complete'; outcome: OutcomeInput }
-  | { kind: 'miss'; missedReason: string };
+  | { kind: 'miss'; missedReason: string }
+  | { kind: 'ask'; request: Asking }
+  /** `ref` is the request's idempotency key or, if it came with none, its id. */
+  | { kind: 'withdraw'; ref: string };
 
 /**
  * - `waiting`: on the phone only.

@@ -16,7 +16,14 @@ export type Notice =
       count: number;
     }
   | { kind: 'application_step'; userId: string; status: ApplicationStatus }
+  | {
+      kind: 'request_closed';
+      nurseId: string;
+      startAt: number;
+      status: 'done' | 'answered' | 'declined';
+    }
   /** To every coordinator. */
+  | { kind: 'request'; requestId: string }
   | { kind: 'new_application'; applicationId: string }
   | { kind: 'urgent_alert'; alertId: string }
   /** A watch alert about a baby's temperature, pushed once. */

@@ -17,6 +17,7 @@ const notExported = {
   keptVisits: 'two ids',
   misfits: 'an id and a code',
   sessionChanges: 'ids and times',
+  reportedIssues: 'ids and a time; the text is its session’s',
   photos: 'the files are exported, by the ids on their records',
 };
 const notErasedWithCustomer = {

@@ -1,5 +1,6 @@
 import { applyEntries } from '#lib/agenda/view';
 import { syncList } from '#lib/outbox/sync-list';
+import { ownRequests } from '#lib/requests/own';
 import { Replica } from '#services/device/agenda/replica';
 import { ApiFailure } from '#services/device/api/api-failure';
 import { apiOver } from '../api-client';
@@ -62,6 +63,9 @@ async function openApp(server, phone, nurse) {
       replica.save(shown(session), { kind: 'complete', outcome }, photo && new Blob([photo])),
     miss: (session, missedReason = 'Không ai ở nhà') =>
       replica.save(shown(session), { kind: 'miss', missedReason }),
+    ask: (session, request) => replica.save(shown(session), { kind: 'ask', request }),
+    withdraw: (session, { ref }) => replica.save(session, { kind: 'withdraw', ref }),
+    requests: () => ownRequests(replica.state.agenda?.requests ?? [], replica.state.entries),
     kill: () => void (killed = true),
 
     /** One whole attempt. Gives the failure that stopped it, or null. */

@@ -1,7 +1,6 @@
 import type { Agenda } from '#types/agenda/agenda';
 import { getAgenda } from '#types/contract/agenda';
 import type { Action, OutboxEntry } from '#types/outbox/entry';
-import type { Session } from '#types/sessions/session';
 import { knownCustomers, mergeAgenda } from '#lib/agenda/merge';
 import { fitAgenda } from '#lib/agenda/window';
 import {
@@ -11,6 +10,7 @@ import {
   isExpired,
   needsResending,
   resent,
+  type TappedSession,
 } from '#lib/outbox/entries';
 import { isSecondTap } from '#lib/outbox/second-tap';
 import { ApiFailure } from '../api/api-failure';
@@ -76,7 +76,7 @@ export class Replica {
   }
 
   /** Resolves once the phone has it. A second tap is ignored. */
-  save(session: Session, action: Action, photo?: Blob | null): Promise<void> {
+  save(session: TappedSession, action: Action, photo?: Blob | null): Promise<void> {
     const tap = `${session.id} ${action.kind}`;
     const saved =
       this.saving.get(tap) ??
@@ -102,7 +102,7 @@ export class Replica {
     return this.log.update(key, dismissed);
   }
 
-  private async append(seen: Session, action: Action, photo?: Blob | null): Promise<void> {
+  private async append(seen: TappedSession, action: Action, photo?: Blob | null): Promise<void> {
     const time = this.phone.now();
     const tap = { session: seen, action, hasPhoto: !!photo, key: newIdempotencyKey(), time };
     const { agenda, entries } = this.state;

@@ -1,9 +1,11 @@
 import { computed, inject, Injectable } from '@angular/core';
 import type { OutcomeInput } from '#types/care/outcome';
 import type { Action } from '#types/outbox/entry';
+import type { Asking } from '#types/requests/request';
 import type { Session } from '#types/sessions/session';
-import { countUnsentSessions } from '#lib/outbox/entries';
+import { countUnsentSessions, type TappedSession } from '#lib/outbox/entries';
 import { syncList } from '#lib/outbox/sync-list';
+import { type OwnRequest, ownRequests } from '#lib/requests/own';
 import { Sync } from '../agenda/sync';
 
 /** On a slow phone, sending at once would delay the frame that shows the save. */
@@ -23,6 +25,11 @@ export class Outbox {
     syncList(this.entries(), this.sync.state()?.agenda?.reviews ?? []),
   );
   readonly unsentSessions = computed(() => countUnsentSessions(this.entries()));
+  /** What she has asked the office, from any phone, oldest first. */
+  readonly requests = computed(() => {
+    const state = this.sync.state();
+    return state?.locked ? [] : ownRequests(state?.agenda?.requests ?? [], this.entries());
+  });
 
   start(session: Session): Promise<void> {
     return this.save(session, { kind: 'start' });
@@ -40,6 +47,16 @@ export class Outbox {
     return this.save(session, { kind: 'miss', missedReason });
   }
 
+  ask(session: TappedSession, request: Asking): Promise<void> {
+    return this.save(session, { kind: 'ask', request });
+  }
+
+  withdraw({ ref, sessionId, startAt, service }: OwnRequest): Promise<void> {
+    // A request may have outlasted its session's place in the agenda, and needs no more of it.
+    const unknown = { customerId: '', durationMin: 0, number: 0, total: 0, startedAt: null };
+    return this.save({ ...unknown, id: sessionId, startAt, service }, { kind: 'withdraw', ref });
+  }
+
   /** The phone's own copy of a report's photo. */
   async photoOf(sessionId: string): Promise<Blob | null> {
     return (await this.sync.replica()).photoOf(sessionId);
@@ -54,7 +71,7 @@ export class Outbox {
     await (await this.sync.replica()).dismiss(entryKey);
   }
 
-  private async save(session: Session, action: Action, photo?: Blob | null): Promise<void> {
+  private async save(session: TappedSession, action: Action, photo?: Blob | null): Promise<void> {
     await (await this.sync.replica()).save(session, action, photo);
     setTimeout(() => void this.sync.run(), SEND_AFTER_MS);
   }

@@ -1,4 +1,5 @@
 import { addObservation, completeSession, missSession, startSession } from '#types/contract/care';
+import { askOffice, withdrawRequest } from '#types/contract/requests';
 import type { RefusedReport } from '#types/held-reports/held-report';
 import type { OutboxEntry } from '#types/outbox/entry';
 import type { ApiClient } from '../api/api-client';
@@ -36,6 +37,14 @@ export function routeOf(entry: OutboxEntry): Route {
         send: (api, options) => api.call(missSession, { params, body }, options),
         held: body,
       };
+    }
+    case 'ask': {
+      const body = { ...entry.request, ...tap };
+      return { send: (api, options) => api.call(askOffice, { params, body }, options) };
+    }
+    case 'withdraw': {
+      const request = { params: { id: entry.ref } };
+      return { send: (api, options) => api.call(withdrawRequest, request, options) };
     }
   }
 }

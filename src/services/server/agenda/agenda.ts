@@ -70,6 +70,7 @@ async function fillIn(context: Context, outline: Outline, known: Set<string>): P
     leave,
     taken,
     former: outline.former,
+    requests: outline.requests,
     erasedSessionIds: await loadErasedSessionIds(context, outline),
   };
 }

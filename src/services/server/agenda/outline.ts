@@ -7,6 +7,7 @@ import { maySeeCustomer } from '../customers/access';
 import type { Flag } from '../database/columns';
 import { loadLeave } from '../leave/leave';
 import { readProfile } from '../nurses/profiles';
+import { loadOwnRequests } from '../requests/read';
 import { LONGEST_SESSION } from '../sessions/conditions';
 import { fetchChanges } from './changes';
 import { loadOwnHeldReports, type OwnHeldReports } from './held-reports';
@@ -24,7 +25,9 @@ export interface CustomerRevision {
  * changes whenever the agenda would, and none of its queries reads further back than the window.
  */
 export interface Outline
-  extends Pick<Agenda, 'epoch' | 'profile' | 'leave' | 'taken' | 'former'>, OwnHeldReports {
+  extends
+    Pick<Agenda, 'epoch' | 'profile' | 'leave' | 'taken' | 'former' | 'requests'>,
+    OwnHeldReports {
   days: Days;
   customers: CustomerRevision[];
 }
@@ -42,6 +45,7 @@ export async function loadOutline(context: Context): Promise<Outline> {
     ...(actor.active ? await fetchChanges(context) : { taken: [], former: [] }),
     customers: actor.active ? await loadCustomers(context, days) : [],
     ...(await loadOwnHeldReports(context)),
+    requests: actor.active ? await loadOwnRequests(context) : [],
   };
 }
 

@@ -11,6 +11,7 @@ import { found } from '../core/refusal';
 import type { CustomerRow } from '../database/tables/customers';
 import { followWithOffer } from '../offers/lifecycle';
 import { type Patterns, savePackages } from '../packages/write';
+import { settleRequests } from '../requests/settle';
 import type { Schedule, ScheduledSession } from '../sessions/schedule';
 import { saveSessions, settleCustomer } from '../sessions/settle';
 import { type Findings, movesOf, previewBooking, refuseIfForbidden } from './assess';
@@ -92,6 +93,7 @@ export async function book(
     });
   }
 
+  if (changedIds.length > 0) await settleRequests(work, schedule, alreadyDone ? 'lapsed' : 'done');
   await record(work, ...historyOf(moves, reason));
   const notices = noticesOf(moves.filter(isNews), work.now);
   if (!holdPushes) await notify(work, ...notices);

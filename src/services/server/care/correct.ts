@@ -10,6 +10,8 @@ import { found, invalid, Refusal, refuseIfInvalid } from '../core/refusal';
 import { command } from '../core/use-case';
 import { toJson } from '../database/columns';
 import type { CustomerRow } from '../database/tables/customers';
+import { forgetIssue, reportIssue } from '../requests/reported-issues';
+import { fulfilRequests } from '../requests/settle';
 import { readSession } from '../sessions/read';
 import { lockSchedule, type Schedule } from '../sessions/schedule';
 import { loadRecords, outcomeFrom } from './records';
@@ -56,6 +58,11 @@ async function correctOutcome(
       : record,
   );
   await rejudge(context, { customer, records }, { customer, records: corrected });
+  if (outcome.issues !== before.issues) {
+    await forgetIssue(context, session.id);
+    if (actor.role === 'nurse')
+      await reportIssue(context, { sessionId: session.id, observationId: null, outcome });
+  }
   return changesBetween(before, outcome);
 }
 
@@ -92,6 +99,7 @@ export const correctReport = command('correctReport', {
         : await correctOutcome(context, corrected, body);
     if (Object.keys(changes).length === 0) return id;
 
+    await fulfilRequests(context, 'correction', { customerId: customer.id, sessionId: id });
     await record(context, {
       action: 'report_corrected',
       subjectId: customer.id,

@@ -14,6 +14,7 @@ import { customerColumns, refuseIfMisplaced } from '../customers/write';
 import { fromJson } from '../database/columns';
 import type { CustomerRow } from '../database/tables/customers';
 import { reviseOffer } from '../offers/lifecycle';
+import { fulfilRequests } from '../requests/settle';
 import { lockSchedule, type ScheduledSession } from '../sessions/schedule';
 import { loadRecords } from './records';
 import { rejudge } from './rejudge';
@@ -59,6 +60,8 @@ export const updateCustomer = command('updateCustomer', {
       .where('id', '=', id)
       .execute();
     await followRelocation(context, schedule, customer, after);
+    if (changes.address || changes.district || changes.ward || changes.lat || changes.lng)
+      await fulfilRequests(context, 'wrong_address', { customerId: id });
     if (changes.district || changes.service)
       await reviseOffer(context, customer, { announce: true });
     if (changes.birthWeightG || changes.babyBirthDate || changes.otherBabies) {

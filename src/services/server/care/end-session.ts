@@ -6,6 +6,7 @@ import { found } from '../core/refusal';
 import { toJson } from '../database/columns';
 import type { SessionRow } from '../database/tables/sessions';
 import { followWithOffer } from '../offers/lifecycle';
+import { settleRequests } from '../requests/settle';
 import type { Schedule, ScheduledSession } from '../sessions/schedule';
 import { saveSessions, settleCustomer } from '../sessions/settle';
 import { noteTap } from './tap';
@@ -33,6 +34,7 @@ export async function endSession(
   const { status, nurseId, startedAt, endedAt, photoId, reason } = ending;
   const customer = found(schedule.customers.get(session.customerId));
   const wasOnOffer = isOnOffer(session, work.now);
+  const hadBegun = session.status === 'in_progress';
   const ended = await work.db
     .updateTable('sessions')
     .set({
@@ -58,6 +60,8 @@ export async function endSession(
   await settleCustomer(work, customer, sessions, {
     nurseId: isMain ? mainNurseAfterEnding(nurseId, sessions) : undefined,
   });
+  // A Start has settled them already, which spares the commonest write a query.
+  if (!hadBegun) await settleRequests(work, schedule, 'lapsed');
   const time = work.actor?.id === nurseId ? endedAt : work.now;
   await noteTap(work, `session_${status}`, session, time, reason);
   return ended;

@@ -7,6 +7,7 @@ import { found, invalid, refuseIfInvalid } from '../core/refusal';
 import { command } from '../core/use-case';
 import { fromJson, toJson } from '../database/columns';
 import type { StoredObservation } from '../database/tables/sessions';
+import { reportIssue } from '../requests/reported-issues';
 import { readSession } from '../sessions/read';
 import { historyAround, judgeArrival } from './arrival';
 import { outcomeFrom, type StoredRecord } from './records';
@@ -94,6 +95,7 @@ export const addObservation = command('addObservation', {
     const history = await historyAround(context, observed, customer, schedule.sessions);
     await storeObservation(context, observed, context.idempotencyKey ?? null);
     await judgeArrival(context, observed, history);
+    await reportIssue(context, observed);
     await noteTap(context, 'session_observed', session, time);
     return id;
   },

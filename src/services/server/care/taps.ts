@@ -4,6 +4,8 @@ import { command } from '../core/use-case';
 import { toJson } from '../database/columns';
 import { attachPhoto } from '../photos/attach';
 import { earmarkPhoto } from '../photos/earmark';
+import { reportIssue } from '../requests/reported-issues';
+import { settleRequests } from '../requests/settle';
 import { presentSession } from '../sessions/present';
 import { readSession } from '../sessions/read';
 import { historyAround, judgeArrival } from './arrival';
@@ -13,12 +15,14 @@ import { acceptTap, lockOwnSession, noteTap } from './tap';
 
 export const startSession = command('startSession', {
   async run(context, { params: { id }, body }) {
-    const { session, time } = await acceptTap(context, id, 'start', body);
+    const { schedule, session, time } = await acceptTap(context, id, 'start', body);
     await context.db
       .updateTable('sessions')
       .set({ status: 'in_progress', startedAt: time })
       .where('id', '=', id)
       .execute();
+    session.status = 'in_progress';
+    await settleRequests(context, schedule, 'lapsed');
 
     await noteTap(context, 'session_started', session, time);
     return id;
@@ -48,6 +52,7 @@ export const completeSession = command('completeSession', {
       photoId,
     });
     await judgeArrival(context, completed, history);
+    await reportIssue(context, completed);
     // The commonest write of all answers from what it has, with no further read.
     const reported = {
       nurseName: found(schedule.nurses.get(nurseId)).fullName,

@@ -3,7 +3,15 @@ import type { Work } from '../core/context';
 import { fromJson, toJson } from '../database/columns';
 
 /** Tables whose rows need only a new `customerId`. every-table.test.ts fails for one that is missing. */
-const carried = ['alerts', 'heldReports', 'offers', 'packages', 'sessions'] as const;
+const carried = [
+  'alerts',
+  'heldReports',
+  'logEntries',
+  'offers',
+  'packages',
+  'requests',
+  'sessions',
+] as const;
 
 /** Readings are stored by a baby's position, so they follow a twin who takes another. */
 async function moveReadings({ db }: Work, customerId: string, positions: Positions): Promise<void> {

@@ -157,9 +157,8 @@ export const eraseNurse = command('eraseNurse', {
       })
       .where('userId', '=', id)
       .execute();
-    await db.deleteFrom('leave').where('nurseId', '=', id).execute();
-    await db.deleteFrom('sessionChanges').where('nurseId', '=', id).execute();
-    await db.deleteFrom('blocks').where('nurseId', '=', id).execute();
+    for (const table of ['leave', 'sessionChanges', 'blocks', 'requests', 'logEntries'] as const)
+      await db.deleteFrom(table).where('nurseId', '=', id).execute();
     await lockCustomersNaming(context, id);
     await eraseAccount(context, id);
     return id;

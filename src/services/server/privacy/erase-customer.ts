@@ -28,6 +28,7 @@ async function eraseOutcomes(
     .where('customerId', '=', customerId)
     .execute();
   await db.deleteFrom('alerts').where('customerId', '=', customerId).execute();
+  await db.deleteFrom('reportedIssues').where('sessionId', 'in', sessionIds).execute();
   // Their rows stay, empty: through them a nurse's phone learns to drop its copies.
   const held = await db
     .updateTable('heldReports')
@@ -77,7 +78,8 @@ export const eraseFamily = command('eraseFamily', {
       id,
       sessions.map((session) => session.id),
     );
-    await db.deleteFrom('blocks').where('customerId', '=', id).execute();
+    for (const table of ['blocks', 'requests', 'logEntries'] as const)
+      await db.deleteFrom(table).where('customerId', '=', id).execute();
     await blankHistoryOf(context, id);
     await record(context, { action: 'customer_erased', subjectId: id });
     return id;

@@ -10,8 +10,10 @@ import { readCustomer } from '../customers/read';
 import { hasPhoneIn } from '../customers/same-phone';
 import { fromJson } from '../database/columns';
 import { inTransaction } from '../database/transaction';
+import { selectLog, toLogEntry } from '../office-log/log';
 import { toPackage } from '../packages/read';
 import { photoUrlOf } from '../photos/attach';
+import { toRequest } from '../requests/read';
 import { toSession } from '../sessions/present';
 import { selectSessions } from '../sessions/read';
 import { copyPageOf } from './copy-page';
@@ -53,6 +55,16 @@ async function recordsOf(
     .where('customerId', '=', id)
     .orderBy('createdAt')
     .execute();
+  const requests = await db
+    .selectFrom('requests')
+    .selectAll()
+    .where('customerId', '=', id)
+    .orderBy('askedAt')
+    .execute();
+  const log = await selectLog(db)
+    .where('customerId', '=', id)
+    .orderBy('logEntries.createdAt')
+    .execute();
   const history = await db
     .selectFrom('history')
     .selectAll()
@@ -91,6 +103,8 @@ async function recordsOf(
       createdAt: toIso(createdAt),
       claimedAt: toIso(claimedAt),
     })),
+    requests: requests.map(toRequest),
+    log: log.map(toLogEntry),
     history: history.map(({ at, action, details }) => ({
       at: toIso(at),
       action,

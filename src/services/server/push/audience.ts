@@ -15,7 +15,10 @@ export async function audienceOf(work: Work, notice: Notice): Promise<Audience |
   switch (notice.kind) {
     case 'offer':
       return offerAudience(work, notice.offerId);
+    case 'request':
+      return requestAudience(work, notice.requestId);
     case 'visits':
+    case 'request_closed':
       return { news: notice, userIds: await activeNurse(work, notice.nurseId) };
     case 'application_step':
       return { news: notice, userIds: [notice.userId] };
@@ -41,6 +44,16 @@ async function offerAudience(work: Work, offerId: string): Promise<Audience | nu
     news: { kind: 'offer', service, district, startAt, count: sessions.length },
     userIds,
   };
+}
+
+async function requestAudience(work: Work, requestId: string): Promise<Audience | null> {
+  const open = await work.db
+    .selectFrom('requests')
+    .select(['kind as about', 'startAt'])
+    .where('id', '=', requestId)
+    .where('closedAt', 'is', null)
+    .executeTakeFirst();
+  return open ? { news: { kind: 'request', ...open }, userIds: await coordinators(work) } : null;
 }
 
 async function activeNurse({ db }: Work, nurseId: string): Promise<string[]> {

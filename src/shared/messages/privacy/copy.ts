@@ -24,6 +24,7 @@ export const copyMessages = defineMessages({
     photo: 'Ảnh của buổi chăm sóc',
     alerts: 'Các cảnh báo đã báo về văn phòng',
     handled: 'Văn phòng đã xử lý',
+    log: 'Ghi chép của văn phòng',
     rest: 'Lịch sử thay đổi và các ghi chép kỹ thuật khác có trong bản sao đầy đủ (tệp family.json).',
   },
   en: {
@@ -48,6 +49,7 @@ export const copyMessages = defineMessages({
     photo: 'Photo of the visit',
     alerts: 'Alerts sent to the office',
     handled: 'What the office did',
+    log: 'The office’s notes',
     rest: 'The history of changes and other technical records are in the full copy (family.json).',
   },
 });

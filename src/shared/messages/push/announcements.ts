@@ -13,6 +13,20 @@ export const announcementMessages = defineMessages({
     },
     series: (count: number, first: string) => `${count} ca, từ ${first}`,
     firstOfThem: (time: string) => `Ca sớm nhất: ${time}`,
+    request: {
+      late: 'Điều dưỡng báo đến trễ',
+      hand_back: 'Điều dưỡng xin trả ca',
+      other_time: 'Gia đình muốn đổi giờ',
+      wrong_address: 'Điều dưỡng báo sai địa chỉ',
+      correction: 'Điều dưỡng nhờ sửa báo cáo',
+      other: 'Điều dưỡng hỏi văn phòng',
+    },
+    requestClosed: {
+      done: 'Văn phòng đã xử lý yêu cầu của bạn',
+      answered: 'Văn phòng đã trả lời bạn',
+      declined: 'Văn phòng từ chối yêu cầu của bạn',
+    },
+    aboutSession: (time: string) => `Về ca ${time}`,
     application: 'Hồ sơ của bạn',
     steps: {
       submitted: 'Công ty đã nhận được hồ sơ của bạn.',
@@ -47,6 +61,20 @@ export const announcementMessages = defineMessages({
     },
     series: (count: number, first: string) => `${count} sessions, from ${first}`,
     firstOfThem: (time: string) => `The first: ${time}`,
+    request: {
+      late: 'A nurse is running late',
+      hand_back: 'A nurse asks to hand back a session',
+      other_time: 'A family wants another time',
+      wrong_address: 'A nurse reports a wrong address',
+      correction: 'A nurse asks for a correction',
+      other: 'A nurse has a question',
+    },
+    requestClosed: {
+      done: 'The office has dealt with your request',
+      answered: 'The office has answered you',
+      declined: 'The office has declined your request',
+    },
+    aboutSession: (time: string) => `About the session on ${time}`,
     application: 'Your application',
     steps: {
       submitted: 'The office has received your application.',

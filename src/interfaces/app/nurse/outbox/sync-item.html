@@ -38,6 +38,7 @@
           {{ t().skipPhoto }}
         </ion-button>
       }
+      @case ('request_refused')
       @case ('declined') {
         <app-call-button [phone]="officePhone()">{{ actions().callOffice }}</app-call-button>
         <ion-button fill="outline" (click)="outbox.dismiss(item.id)">

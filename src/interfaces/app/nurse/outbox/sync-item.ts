@@ -53,7 +53,7 @@ export class SyncItem {
   protected readonly look = computed(() => syncLooks[this.line().state]);
   protected readonly known = computed(() => this.agenda.session(this.line().sessionId));
   protected readonly name = computed(() => {
-    const name = this.line().session?.name ?? this.known()?.customer?.motherName;
+    const name = this.line().session?.name || this.known()?.customer?.motherName;
     return this.agenda.state() === 'locked' ? undefined : name;
   });
   protected readonly advice = computed(() => {

@@ -5,6 +5,7 @@ import type { Tone } from '#interfaces/app/ui/parts/tone';
 export const syncLooks: Record<SyncState, { tone: Tone; icon: IconName }> = {
   stuck: { tone: 'red', icon: 'warning' },
   start_refused: { tone: 'red', icon: 'swap' },
+  request_refused: { tone: 'red', icon: 'chat' },
   photo_refused: { tone: 'red', icon: 'image' },
   declined: { tone: 'red', icon: 'ban' },
   waiting: { tone: 'amber', icon: 'cloud-upload' },

@@ -8,9 +8,11 @@ import type { EnquiryTables } from './enquiries';
 import type { HeldReportTables } from './held-reports';
 import type { LeaveTables } from './leave';
 import type { NurseTables } from './nurses';
+import type { OfficeLogTables } from './office-log';
 import type { PackageTables } from './packages';
 import type { PhotoTables } from './photos';
 import type { PushTables } from './push';
+import type { RequestTables } from './requests';
 import type { SessionTables } from './sessions';
 
 export interface Tables
@@ -25,7 +27,9 @@ export interface Tables
     HeldReportTables,
     LeaveTables,
     NurseTables,
+    OfficeLogTables,
     PackageTables,
     PhotoTables,
     PushTables,
+    RequestTables,
     SessionTables {}
