@@ -63,8 +63,8 @@ export function requestOf(
 
 /** One warning for a row: each thing that speaks against it, and the first session that any does. */
 function warnOf({ addition: { row } }: Request, found: Partial<SessionCheck>, start: number): void {
+  if (!Object.values(found).some(Boolean)) return;
   const facts = Object.entries(found).filter(([, value]) => value);
-  if (facts.length === 0) return;
   const earlier = row.warnings.find(({ code }) => code === 'booking');
   const at = toIso(start);
   const check = { ...allClear, ...Object.fromEntries(facts) };

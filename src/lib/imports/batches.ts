@@ -1,7 +1,7 @@
 import type { CustomerPlan } from './customer-plan';
 
 /** A batch writes about this many sessions, where a customer costs as much as a few of them. */
-const BATCH_WEIGHT = 750;
+const BATCH_WEIGHT = 1_500;
 const CUSTOMER_WEIGHT = 5;
 
 function placeOf({ additions: [first] }: CustomerPlan): string {

@@ -1,7 +1,7 @@
-import { NewCustomer } from '#types/customers/customer';
+import { type BabyAway, NewCustomer } from '#types/customers/customer';
 import type { ServiceType } from '#types/sessions/service';
 import { remembering } from '../core/remembering';
-import { readBabyNames, readOtherBabies } from '../spreadsheets/cells/babies';
+import { readBabiesAway, readBabyNames, readOtherBabies } from '../spreadsheets/cells/babies';
 import type { Reading } from '../spreadsheets/cells/cell';
 import { readCoordinates, readGrams } from '../spreadsheets/cells/numbers';
 import { readPhone, readPhones } from '../spreadsheets/cells/phones';
@@ -47,15 +47,22 @@ function readBirthDate(row: Row, { births }: Readers): string | undefined {
 function readBabies(row: Row, readers: Readers): object {
   const [babyName, ...twins] = readBabyNames(row.name('babyName'));
   const babyBirthDate = readBirthDate(row, readers);
+  const otherBabies = [
+    ...twins.map((twin) => ({ babyName: twin, babyBirthDate })),
+    ...(row.read('otherBabies', readOtherBabies) ?? []),
+  ];
+  const away = row.read('babyAway', readBabiesAway) ?? [];
+  if (away.some(([position]) => position > otherBabies.length))
+    row.refuse('babyAway', 'unknown_baby');
+  const awayAt = (at: number): BabyAway | undefined =>
+    away.find(([position]) => position === at)?.[1];
   return {
     babyName,
     babyBirthDate,
     babySex: row.read('babySex', readSex),
     birthWeightG: row.read('birthWeightG', readGrams),
-    otherBabies: [
-      ...twins.map((twin) => ({ babyName: twin, babyBirthDate })),
-      ...(row.read('otherBabies', readOtherBabies) ?? []),
-    ],
+    babyAway: awayAt(0),
+    otherBabies: otherBabies.map((baby, index) => ({ ...baby, babyAway: awayAt(index + 1) })),
   };
 }
 

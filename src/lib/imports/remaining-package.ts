@@ -12,9 +12,20 @@ export interface Booked {
   endAt: number;
 }
 
+/** Many rows of a file have one schedule, which is worked out once for each list of closures. */
+const expansions = new WeakMap<readonly DayRange[], Map<string, Span[]>>();
+const MOST_EXPANSIONS = 200;
+
 /** A row's sessions. They skip closures, but a closure leaves no gap in a patient's care. */
-export function spansOf(plan: PackagePattern, closures: readonly DayRange[]): Span[] {
-  return expandPackage(plan, isAdultCare(plan.service) ? [] : closures).map(spanOf);
+export function spansOf(plan: PackagePattern, closures: readonly DayRange[]): readonly Span[] {
+  const { service, firstDay, clock, durationMin, count, weekdays } = plan;
+  const key = `${service} ${firstDay} ${clock} ${durationMin} ${count} ${weekdays.join()}`;
+  const known = expansions.get(closures) ?? new Map<string, Span[]>();
+  if (known.size >= MOST_EXPANSIONS) known.clear();
+  const spans =
+    known.get(key) ?? expandPackage(plan, isAdultCare(service) ? [] : closures).map(spanOf);
+  expansions.set(closures, known.set(key, spans));
+  return spans;
 }
 
 /** The closures that make a row's package longer. */

@@ -8,7 +8,7 @@ import {
   saysNone,
   Unreadable,
 } from '../spreadsheets/cells/cell';
-import { readDay, readsBothWays } from '../spreadsheets/cells/dates';
+import { readsBothWays } from '../spreadsheets/cells/dates';
 import {
   hasLostLetters,
   isFormulaError,
@@ -103,7 +103,7 @@ export class Row {
     return this.read(field, (cell) =>
       sheet.isDateCell(source, field) && readsBothWays(cell) && sheet.hasSwappedDates(field)
         ? new Unreadable('swapped_date')
-        : readDay(cell, sheet.isMonthFirst, earliest),
+        : sheet.readDay(cell, earliest),
     );
   }
 

@@ -1,6 +1,5 @@
 import type { SampleRow } from '#types/imports/import';
-import { knownBabies } from '../customers/combine';
-import { babyOf } from '../customers/babies';
+import { allBabies } from '../customers/babies';
 import { detailsOf } from '../customers/details';
 import { type CustomerPlan, detailsFrom } from './customer-plan';
 import type { NurseEntry } from './nurse-row';
@@ -18,7 +17,7 @@ export function customerSamples({ known, additions }: CustomerPlan): SampleRow[]
       phone: details.phone,
       districts: [details.district],
       services: packages.length > 0 ? packages.map(({ service }) => service) : [customer.service],
-      customer: known ? undefined : { ...details, babies: knownBabies(details).map(babyOf) },
+      customer: known ? undefined : { ...details, babies: allBabies(details) },
       visits: listed[0],
       packages: listed,
       nurseName: nurse?.fullName,

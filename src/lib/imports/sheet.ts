@@ -9,8 +9,8 @@ import {
   type SheetLayout,
 } from '#types/imports/import';
 import { columnMessages } from '#shared/messages/spreadsheets/columns';
-import { isBlank, plain } from '../spreadsheets/cells/cell';
-import { looksMonthFirst, looksSwapped } from '../spreadsheets/cells/dates';
+import { isBlank, plain, type Reading } from '../spreadsheets/cells/cell';
+import { looksMonthFirst, looksSwapped, readDay } from '../spreadsheets/cells/dates';
 import { hasLostLetters, isUndecodable } from '../spreadsheets/cells/text';
 import { columnLetter, type Table, type TableRow } from '../spreadsheets/table';
 import { findHeader, type Header, ROWS_SEARCHED } from './headers';
@@ -45,6 +45,7 @@ export class Sheet {
   private readonly body: readonly TableRow[];
   private readonly footer: readonly TableRow[];
   private monthFirst: boolean | undefined;
+  private readonly days = new Map<string, Reading<string>>();
   private readonly swapped = new Map<ImportField, boolean>();
 
   constructor(
@@ -85,6 +86,14 @@ export class Sheet {
     const swapped = this.swapped.get(field) ?? looksSwapped(cellsThat(true), cellsThat(false));
     this.swapped.set(field, swapped);
     return swapped;
+  }
+
+  /** A column repeats a few days thousands of times, so each is read once. */
+  readDay(cell: string, earliest?: string): Reading<string> {
+    const key = `${earliest} ${cell}`;
+    const day = this.days.get(key) ?? readDay(cell, this.isMonthFirst, earliest);
+    this.days.set(key, day);
+    return day;
   }
 
   isDateCell(row: TableRow, field: ImportField): boolean {

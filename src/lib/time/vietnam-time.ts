@@ -19,8 +19,18 @@ export function toIso(time: number | null): string | null {
   return time === null ? null : new Date(time).toISOString();
 }
 
+/** Writing a date is slow, and a calendar or an import asks for the same few again and again. */
+const dayNames = new Map<number, string>();
+const MOST_DAY_NAMES = 10_000;
+
 export function dayOf(time: number): string {
-  return toIso(time + OFFSET).slice(0, 10);
+  const number = dayNumberOf(time);
+  const known = dayNames.get(number);
+  if (known) return known;
+  if (dayNames.size >= MOST_DAY_NAMES) dayNames.clear();
+  const day = toIso(time + OFFSET).slice(0, 10);
+  dayNames.set(number, day);
+  return day;
 }
 
 /** Days since 1970, for loops in which `dayOf` would be too slow. */

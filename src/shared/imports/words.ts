@@ -1,4 +1,4 @@
-import type { Sex } from '#types/customers/customer';
+import type { BabyAway, Sex } from '#types/customers/customer';
 import type { Kit, ServiceType } from '#types/sessions/service';
 
 // What people write in a cell, besides the app's own names, with commas between.
@@ -65,4 +65,11 @@ export const headerAbbreviations: Readonly<Record<string, string>> = {
   dt: 'điện thoại',
   dc: 'địa chỉ',
   sl: 'số',
+};
+
+/** In Vietnamese and then in English, as an export writes them. */
+export const awayWords: Record<BabyAway, string> = {
+  in_hospital: 'nằm viện, in hospital',
+  passed_away: 'đã mất, passed away',
+  other: 'lý do khác, other',
 };

@@ -3,7 +3,7 @@ import { limits } from '#shared/limits';
 import { SessionCheck } from '../booking/change';
 import { Day, Id, Time, Weekday, within } from '../core/fields';
 import { fieldCodes } from '../core/problem';
-import { Baby, Customer } from '../customers/customer';
+import { BabyRecord, Customer } from '../customers/customer';
 import { Kit, ServiceType } from '../sessions/service';
 import { Duration } from '../sessions/session';
 
@@ -41,6 +41,7 @@ export const importFields = {
     'babySex',
     'birthWeightG',
     'otherBabies',
+    'babyAway',
     'offerNote',
     'contactName',
     'contactPhone',
@@ -197,7 +198,8 @@ export const ImportedPackage = z.object({
 });
 export type ImportedPackage = z.infer<typeof ImportedPackage>;
 
-const SampleBaby = z.pick(Baby, {
+const SampleBaby = z.pick(BabyRecord, {
+  babyAway: true,
   babyName: true,
   babyBirthDate: true,
   babySex: true,

@@ -155,6 +155,39 @@ test('a twin’s row falls with the row whose package it shares', async () => {
   expect(await stored()).toHaveLength(1);
 });
 
+test('an export brings her packages, her contact and a baby out of care to another company', async () => {
+  const [{ importAll, coordinator }, other] = [await office(), await office()];
+  const her = {
+    'Tên bé': 'Bông & Na',
+    'Bé đã ngừng chăm sóc': '2: nằm viện',
+    'SĐT 2': '+82 10 5550 0123',
+  };
+  await importAll([
+    { ...her, 'Gia hạn': '' },
+    { ...her, ...CARE },
+    { ...her, Giờ: '16h', 'Gia hạn': 'x' },
+  ]);
+  const file = await coordinator.call('exportRecords', {
+    params: { kind: 'customers' },
+    query: { format: 'csv' },
+  });
+
+  const request = { file, query: { commit: true } };
+  expect(await coordinator.call('importCustomers', request)).toMatchObject({
+    skipped: 3,
+    problems: [],
+  });
+  await other.coordinator.call('importCustomers', request);
+  expect(await other.stored()).toMatchObject([
+    {
+      babyAway: null,
+      otherBabies: [{ babyName: 'Na', babyAway: 'in_hospital' }],
+      contactPhone: '+821055500123',
+      visitsTotal: 9,
+    },
+  ]);
+});
+
 async function erase({ coordinator, stored }) {
   const [customer] = await stored();
   await coordinator.call('cancelCustomer', { params: customer, body: { reason: 'Đổi ý' } });

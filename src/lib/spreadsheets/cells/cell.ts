@@ -40,6 +40,7 @@ const noneKeys = new Set(keysOf(noneWords));
 
 /** "-", "không" and the like, in a column that holds no free text. */
 export function saysNone(cell: string): boolean {
+  if (/\d/.test(cell)) return false;
   const text = plain(cell);
   return /^(?:[- ]*|n\/a)$/.test(text) || noneKeys.has(keyOf(text));
 }

@@ -1,6 +1,13 @@
-import type { Sex } from '#types/customers/customer';
+import type { BabyAway, Sex } from '#types/customers/customer';
 import { type Kit, kits, type ServiceType, serviceTypes } from '#types/sessions/service';
-import { allWords, kitWords, serviceWords, sexWords, yesWords } from '#shared/imports/words';
+import {
+  allWords,
+  awayWords,
+  kitWords,
+  serviceWords,
+  sexWords,
+  yesWords,
+} from '#shared/imports/words';
 import { termMessages } from '#shared/messages/core/terms';
 import { distinct } from '../../core/collections';
 import { keyOf, keysOf, plain, type Reading, readList, Unreadable } from './cell';
@@ -48,6 +55,8 @@ export function readServices(cell: string): Reading<ServiceType[]> {
 const readKit = termReader<Kit>('kit', vi.kits, en.kits, kitWords);
 
 export const readSex = termReader<Sex>('invalid', sexWords);
+
+export const readAwayReason = termReader<BabyAway>('invalid', awayWords);
 
 export function readSkills(cell: string): Reading<ServiceType[]> {
   return allKeys.has(keyOf(cell)) ? [...serviceTypes] : readList(cell, readService);

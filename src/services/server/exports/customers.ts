@@ -9,7 +9,7 @@ import { remembering } from '#lib/core/remembering';
 import { MOST_HOURS } from '#lib/imports/package-cells';
 import { packageBehind } from '#lib/imports/remaining-package';
 import type { PackagePattern } from '#lib/packages/expand';
-import { writeOtherBabies } from '#lib/spreadsheets/cells/babies';
+import { writeBabiesAway, writeOtherBabies } from '#lib/spreadsheets/cells/babies';
 import { writeDistrict } from '#lib/spreadsheets/cells/places';
 import { Roster } from '#lib/spreadsheets/cells/roster';
 import { formatDuration, formatWeekdays } from '#lib/text/format/dates';
@@ -17,6 +17,7 @@ import { formatPhone } from '#lib/text/format/numbers';
 import { dayOf } from '#lib/time/vietnam-time';
 import { loadProvincesServed } from '../company/service-area';
 import type { Work } from '../core/context';
+import { babiesOf } from '../customers/present';
 import { fromJson } from '../database/columns';
 import type { CustomerRow } from '../database/tables/customers';
 import type { SessionRow } from '../database/tables/sessions';
@@ -148,6 +149,7 @@ function columns(language: Language, names: Names): Column<ExportedCustomer>[] {
       title: titles.contactPhone,
       value: ({ contactPhone }) => contactPhone && formatPhone(contactPhone),
     },
+    { title: titles.babyAway, value: (customer) => writeBabiesAway(babiesOf(customer), language) },
     { title: titles.renewal, value: ({ isRenewal }) => (isRenewal ? 'x' : null) },
   ];
 }

@@ -18,6 +18,19 @@ const TIME_LIMIT = 60_000;
 const YOUNG_HEAP_MEGABYTES = 6;
 const overLimit = ['ERR_WORKER_OUT_OF_MEMORY', 'ABORT_ERR'];
 
+/** Each cell arrives as a string of its own, though most repeat the one above. */
+function sharingTexts(tables: Table[]): Table[] {
+  const texts = new Map<string, string>();
+  for (const { cells } of tables.flatMap(({ rows }) => rows)) {
+    for (const [index, cell] of cells.entries()) {
+      const known = texts.get(cell);
+      if (known === undefined) texts.set(cell, cell);
+      else cells[index] = known;
+    }
+  }
+  return tables;
+}
+
 async function readInWorker(request: ReadRequest): Promise<Table[]> {
   const worker = startWorker('spreadsheets/spreadsheet.worker.ts', request, {
     maxOldGenerationSizeMb: HEAP_MEGABYTES,
@@ -27,7 +40,7 @@ async function readInWorker(request: ReadRequest): Promise<Table[]> {
     const signal = AbortSignal.timeout(TIME_LIMIT);
     const [answer] = (await once(worker, 'message', { signal })) as [ReadAnswer];
     if ('refusal' in answer) throw new Refusal(answer.refusal.code, answer.refusal.details);
-    return answer.tables;
+    return sharingTexts(answer.tables);
   } catch (error) {
     throw overLimit.includes((error as { code: string }).code) ? new Refusal('too_large') : error;
   } finally {
