@@ -101,15 +101,17 @@ export function assessTimes(request: Request, closures: readonly Closure[], now:
 /** Takes one nurse's rows in order. A good row joins her calendar before the next is assessed. */
 export class NurseAssessor {
   private readonly slots: Slot[];
+  private readonly calendar: Calendar;
   private readonly fromFile = new Map<Slot, Request>();
 
-  constructor(private readonly calendar: Calendar) {
+  constructor(calendar: Calendar) {
     this.slots = calendar.slots.toSorted(byStart);
+    this.calendar = { ...calendar, slots: this.slots };
   }
 
   /** What refuses the row, if anything does. */
   take(request: Request): Finding | undefined {
-    const findings = [...assess({ ...this.calendar, slots: this.slots }, request.bookings)];
+    const findings = [...assess(this.calendar, request.bookings)];
     const refusal = findings.find(({ code }) => refusesBooking(code));
     if (refusal) return refusal;
 

@@ -21,8 +21,6 @@ import type { Rows } from './same-customer';
 export interface Records {
   now: number;
   closures: readonly DayRange[];
-  /** The customers who have one of the rows' phones, oldest first. */
-  withPhone: readonly KnownCustomer[];
   /** Whether an erased customer was booked as this row is. */
   wasErased: (entry: CustomerEntry) => boolean;
   nurseName: (id: string | null | undefined) => string | undefined;
@@ -64,18 +62,19 @@ class Judge {
 
   constructor(
     private readonly rows: Rows,
+    /** The customers who have one of the rows' phones, oldest first. */
+    private readonly withPhone: readonly KnownCustomer[],
     private readonly records: Records,
   ) {
     const { motherName } = rows[0].customer;
-    const hers = records.withPhone.filter(({ details }) =>
-      isSameName(details.motherName, motherName),
-    );
+    const hers = withPhone.filter(({ details }) => isSameName(details.motherName, motherName));
     this.known = hers[0];
     this.stored = hers.flatMap(({ packages }) => packages);
   }
 
   take(entry: CustomerEntry): void {
-    const addition: Addition = { ...entry, packages: [] };
+    const { row, customer, nurse, isRenewal } = entry;
+    const addition: Addition = { row, customer, nurse, isRenewal, packages: [], shares: undefined };
     const differences = this.known ? customerDifferences(this.known.details, entry.customer) : [];
     for (const plan of entry.packages) {
       if (this.isStored(entry, plan, differences) || this.isAbove(addition, plan)) continue;
@@ -166,7 +165,7 @@ class Judge {
       if (packages.length > 0) row.refuse('motherName', 'erased');
       else row.warn('motherName', 'maybe_erased');
     }
-    const [other] = this.records.withPhone;
+    const [other] = this.withPhone;
     if (other && addition.row === this.rows[0].row)
       row.warn('phone', 'same_phone', { names: [other.details.motherName], customerId: other.id });
     if (!first) {
@@ -196,8 +195,12 @@ export function detailsFrom(additions: readonly Addition[]): NewCustomer {
 }
 
 /** Gives problems and warnings to one customer's rows, and finds what the good ones add. */
-export function planCustomer(rows: Rows, records: Records): CustomerPlan {
-  const judge = new Judge(rows, records);
+export function planCustomer(
+  rows: Rows,
+  withPhone: readonly KnownCustomer[],
+  records: Records,
+): CustomerPlan {
+  const judge = new Judge(rows, withPhone, records);
   for (const entry of rows) judge.take(entry);
   return { known: judge.known, additions: judge.additions };
 }

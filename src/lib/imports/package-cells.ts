@@ -92,6 +92,6 @@ export function readPackages(
     if (clock < hours.clock) row.refuse('service', 'past_midnight');
     const { count, usedBefore } = size;
     const pattern = row.check(ImportedPackage, { firstDay, clock, count, durationMin, weekdays });
-    return pattern && service ? { ...pattern, service, usedBefore } : [];
+    return pattern && service ? Object.assign(pattern, { service, usedBefore }) : [];
   });
 }

@@ -37,7 +37,12 @@ export class Row {
     const width = sheet.titles.length || Infinity;
     const extra = source.cells.findIndex((cell, index) => index >= width && !isBlank(cell));
     if (extra >= 0)
-      this.problems.push({ ...this.place, column: columnLetter(extra), code: 'extra_cells' });
+      this.problems.push({
+        sheet: sheet.name,
+        row: source.number,
+        column: columnLetter(extra),
+        code: 'extra_cells',
+      });
   }
 
   get number(): number {
@@ -46,10 +51,6 @@ export class Row {
 
   get isGood(): boolean {
     return this.problems.length === 0;
-  }
-
-  private get place(): Pick<ImportProblem, 'sheet' | 'row'> {
-    return { sheet: this.sheet.name, row: this.number };
   }
 
   /** Free text, as it was typed. */
@@ -131,6 +132,14 @@ export class Row {
   private remark(field: ImportField, code: ImportProblem['code'], hints: Hints): ImportProblem {
     const value = shorten(this.sheet.cell(this.source, field));
     const column = this.sheet.titleOf(field);
-    return { ...this.place, column, code, field, ...(value && { value }), ...hints };
+    return {
+      sheet: this.sheet.name,
+      row: this.number,
+      column,
+      code,
+      field,
+      ...(value && { value }),
+      ...hints,
+    };
   }
 }

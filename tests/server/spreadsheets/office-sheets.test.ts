@@ -99,6 +99,7 @@ test.each([
   [{ 'Tên mẹ': 'Lê Th? Hà' }, 'lost_letters'],
   [{ 'Địa chỉ': '12 ???ng Láng' }, 'lost_letters'],
   [{ 'Tên mẹ': 'Nguyá»…n Lan' }, 'undecodable'],
+  [{ 'Tên mẹ': '\u001B[32mLan' }, 'undecodable'],
   [{ 'Địa chỉ': '04-Feb' }, 'retyped'],
   [{ Quận: '1.1' }, 'retyped'],
   [{ Giờ: '8h-6h' }, 'ambiguous_time'],

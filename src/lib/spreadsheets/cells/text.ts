@@ -2,6 +2,8 @@
 
 /** UTF-8 that was opened as Windows-1252: "Nguyễn" becomes "Nguyá»…n". */
 const MISDECODED = /á[º»]|Ã[\u00A0-\u00BF]|Ä[\u0090‘ƒ]|Æ[°¡]/;
+/** Of text that was copied from a terminal. */
+const COLOUR_CODE = '\u001B[';
 const LOST_LETTER = /\?\p{L}|\p{L}\?\?+\p{L}/u;
 const LINK = /\S+[./]\S+\?\S*/g;
 
@@ -14,7 +16,7 @@ const RETYPED = [
 
 /** Bytes that are not text in the file's encoding arrive as U+FFFD, as NUL or as other letters. */
 export function isUndecodable(cell: string): boolean {
-  return /[\uFFFD\0]/.test(cell) || MISDECODED.test(cell);
+  return /[\uFFFD\0]/.test(cell) || cell.includes(COLOUR_CODE) || MISDECODED.test(cell);
 }
 
 /** Saving as ANSI turns each letter that it lacks into a question mark: "Nguy?n Th? Hà". */

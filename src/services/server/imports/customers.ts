@@ -44,7 +44,7 @@ async function judge(
   const plans: CustomerPlan[] = [];
   for await (const groups of inSlices(groupByCustomer(entries), ROWS_AT_ONCE)) {
     for (const [rows, withPhone] of await loadWithPhone(work, groups))
-      plans.push(planCustomer(rows, { ...records, withPhone }));
+      plans.push(planCustomer(rows, withPhone, records));
   }
   await assessPlans(work, plans, records.closures);
   return plans.flatMap(readyOf);
@@ -65,7 +65,7 @@ async function write(
     const rows = item.additions as Rows;
     const withPhone = found.get(rows) ?? [];
     if (withPhone.length === 0 && !item.known) return item;
-    const plan = planCustomer(rows, { ...records, withPhone });
+    const plan = planCustomer(rows, withPhone, records);
     if (item.known && !plan.known) for (const row of item.rows) row.refuse('motherName', 'erased');
     return readyOf(plan);
   });

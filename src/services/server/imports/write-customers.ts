@@ -45,7 +45,11 @@ export async function writePlans(
   plans: readonly CustomerPlan[],
   closures: readonly DayRange[],
 ): Promise<void> {
-  const placed = plans.map((plan) => ({ ...plan, customerId: plan.known?.id ?? newId() }));
+  const placed = plans.map(({ known, additions }) => ({
+    known,
+    additions,
+    customerId: known?.id ?? newId(),
+  }));
   const created = placed.filter(({ known }) => !known);
   await insertCustomers(
     context,
@@ -54,19 +58,17 @@ export async function writePlans(
 
   const bookings = placed.flatMap(({ customerId, additions }) =>
     additions.flatMap(({ packages, nurse }) =>
-      packages.map((plan) => ({ ...plan, customerId, packageId: newId(), nurseId: nurse?.userId })),
+      packages.map((plan) => ({ customerId, packageId: newId(), nurseId: nurse?.userId, ...plan })),
     ),
   );
   const unbooked = created.flatMap(({ customerId, additions }) =>
     additions.some(({ packages }) => packages.length > 0)
       ? []
-      : additions
-          .slice(0, 1)
-          .map(({ customer, nurse }) => ({
-            customerId,
-            service: customer.service,
-            nurseId: nurse?.userId,
-          })),
+      : additions.slice(0, 1).map(({ customer, nurse }) => ({
+          customerId,
+          service: customer.service,
+          nurseId: nurse?.userId,
+        })),
   );
   await record(
     context,
