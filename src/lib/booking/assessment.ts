@@ -98,7 +98,7 @@ function dayOffIn(nurse: Availability, slot: Span): Absence | undefined {
   return daysOff.find(({ code }) => code === 'leave') ?? daysOff[0];
 }
 
-function isWithin({ from, until }: Hours, { start, end }: Span): boolean {
+export function isWithin({ from, until }: Hours, { start, end }: Span): boolean {
   const opening = timeAt('1970-01-01', from);
   const sinceOpening = (time: number): number => (((time - opening) % DAY) + DAY) % DAY;
   return sinceOpening(start) + end - start <= sinceOpening(timeAt('1970-01-01', until));

@@ -1,8 +1,19 @@
 import type { BriefSession } from '#types/calendar/calendar';
+import type { Hours } from '#types/nurses/nurse';
 import { distinct } from '../core/collections';
 import { pointOf } from '../places/point';
 import { type Point, rideMinutes } from '../places/ride';
-import { addDays, clockOf, MINUTE, overlaps, spanOf, timeAt } from '../time/vietnam-time';
+import {
+  addDays,
+  clockOf,
+  MINUTE,
+  overlaps,
+  type Span,
+  spanOf,
+  timeAt,
+} from '../time/vietnam-time';
+import { isWithin } from './assessment';
+import { isLongShift, REST } from './route';
 
 const FIRST_CLOCK = '06:00';
 const LAST_CLOCK = '20:00';
@@ -16,6 +27,8 @@ export interface Wanted {
   durationMin: number;
   /** The family's usual time, which need not lie on a half hour. */
   clock: string;
+  /** The nurse's, if she has given any. */
+  hours?: Hours | null;
 }
 
 /** The day before, the day and the day after, but none that has passed. */
@@ -24,21 +37,24 @@ export function daysAround(day: string, today: string): string[] {
   return Array.from({ length: DAYS_OFFERED }, (_, index) => addDays(first, index));
 }
 
-/** The times of a day still to come at which the visit fits among a nurse's others, rides included. */
+/** The times of a day still to come at which the visit fits among a nurse's others, with rides and rest. */
 export function freeClocks(
   day: string,
   wanted: Wanted,
   others: readonly BriefSession[],
   now: number,
 ): string[] {
+  const length = { start: 0, end: wanted.durationMin * MINUTE };
   const taken = others.filter(takesHerTime).map((other) => {
-    const { start, end } = spanOf(other);
+    const span = spanOf(other);
     const ride = rideBetween(wanted, other);
-    return { start: start - ride, end: end + ride };
+    const gapAfter = (first: Span): number => (isLongShift(first) ? REST : ride);
+    return { start: span.start - gapAfter(length), end: span.end + gapAfter(span) };
   });
   return clocksOf(day, wanted.clock).filter((clock) => {
     const start = timeAt(day, clock);
     const span = { start, end: start + wanted.durationMin * MINUTE };
+    if (wanted.hours && !isWithin(wanted.hours, span)) return false;
     return start > now && !taken.some((other) => overlaps(span, other));
   });
 }

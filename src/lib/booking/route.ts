@@ -17,7 +17,7 @@ export interface Slot extends Stop {
 export type Route<Booked extends Stop = Stop> = readonly Booked[];
 
 const LONG_SHIFT = 8 * HOUR;
-const REST = 12 * HOUR;
+export const REST = 12 * HOUR;
 export const MOST_SHIFTS_IN_A_ROW = 6;
 
 export type Hindrance<Booked extends Stop = Stop> =

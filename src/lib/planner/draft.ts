@@ -18,6 +18,8 @@ export interface DraftRow extends PlanRow {
   included: boolean;
   /** The server said that it no longer holds. */
   stale: boolean;
+  /** Its visits need no nurse any more. */
+  settled?: boolean;
 }
 
 export function toDraft({ assignments, unplaced }: Plan): DraftRow[] {
@@ -68,7 +70,7 @@ function slotsOf({ customerId, point, visits: sessions }: PlanRow): Slot[] {
 export function besideOtherRows(
   row: DraftRow,
   rows: readonly DraftRow[],
-): (suggestion: Suggestion) => Suggestion {
+): <Chosen extends Choice>(suggestion: Chosen) => Chosen {
   const others = includedIn(rows).filter((other) => other.index !== row.index);
   const rowsOf = groupBy(others, (other) => other.choice.nurseId);
   const wanted = slotsOf(row);
@@ -79,6 +81,22 @@ export function besideOtherRows(
     );
     return { ...suggestion, obstacles: [...suggestion.obstacles, ...added] };
   };
+}
+
+/** Rows that were ticked or changed may stand in each other's way, though the planner's never do. */
+export function withRivals(rows: readonly DraftRow[], edited: readonly DraftRow[]): DraftRow[] {
+  const nurseIds = new Set(includedIn(edited).map((row) => row.choice.nurseId));
+  const rowsOf = groupBy(includedIn(rows), (row) => row.choice.nurseId);
+  return rows.map((row) => {
+    if (!row.included || !row.choice || !nurseIds.has(row.choice.nurseId)) return row;
+    const choice = besideOtherRows(row, rowsOf.get(row.choice.nurseId) ?? [])(row.choice);
+    return choice.obstacles.length > row.choice.obstacles.length ? { ...row, choice } : row;
+  });
+}
+
+/** A stale row as it is now. Its nurse must be chosen again, since she was chosen for other facts. */
+export function refreshed(row: DraftRow, present: PlanRow | null): DraftRow {
+  return { ...row, ...present, choice: null, included: false, settled: present === null };
 }
 
 /** Marks and leaves out the rows that a refusal names, so that the rest can still be accepted. */

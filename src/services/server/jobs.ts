@@ -1,4 +1,5 @@
 import { dailyBackup } from './backup/daily';
+import { dropOldNews } from './booking/jobs';
 import { repeatUrgentAlerts } from './care/jobs';
 import { watchClock } from './core/clock-watch';
 import { dropExpiredRecords } from './core/housekeeping';
@@ -16,6 +17,7 @@ export const jobs: readonly Job[] = [
   sendPushes,
   sweepPhotos,
   dropExpiredRecords,
+  dropOldNews,
   withdrawLapsedOffers,
   eraseRejectedApplications,
   dailyBackup,

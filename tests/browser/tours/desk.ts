@@ -1,5 +1,6 @@
 import { accessMessages } from '#shared/messages/accounts/access';
 import { applicationDeskMessages } from '#shared/messages/applications/review';
+import { blockMessages } from '#shared/messages/booking/blocks';
 import { previewMessages as changeMessages } from '#shared/messages/booking/preview';
 import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
 import { alertMessages } from '#shared/messages/care/alerts';
@@ -53,6 +54,7 @@ export async function customerStops({ coordinator }, language) {
       [booked.extend, editRow],
       [booked.moveRest],
       [booked.handOver],
+      [blockMessages[language].block],
       [booked.sendSchedule],
       [booked.cancel],
     ),
@@ -89,7 +91,7 @@ export async function officeStops({ coordinator, nurse }, language) {
     desk('reports/unassigned'),
     desk(`reports/${nurse.id}`),
     desk('closures', [closureMessages[language].add]),
-    desk(`closures/${closures[0].id}`),
+    desk(`closures/${closures[0].id}`, [closureMessages[language].edit]),
     desk(
       'settings',
       [new RegExp(accessMessages[language].lookUp)],

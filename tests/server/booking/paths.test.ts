@@ -1,7 +1,9 @@
 import { describe, expect, test } from 'vitest';
+import { startOf } from '#lib/packages/typed-package';
 import { CU_CHI, DISTRICT_1, newSession } from '#tests/support/company';
 import { company } from '#tests/support/fixture';
 import { at } from '#tests/support/server';
+import { csvOf, customerRows } from '#tests/support/sheets';
 import { update } from './customer';
 
 // Every way of giving Lan one session, against everything that can speak against it.
@@ -120,6 +122,24 @@ describe.each(cases)('against %s', (_, code, wanted, arrange) => {
     const row = { customerId: customer.id, nurseId: lan.id, sessionIds: [session.id] };
     const body = { assignments: [{ ...row, obstacles: found }] };
     expect((await coordinator.attempt('acceptPlan', { body })).status).toBe(refusal ? 409 : 204);
+  });
+
+  test('the import', async () => {
+    const { coordinator, lan, customer } = await setUp('unbooked');
+    const row = {
+      'Số điện thoại': customer.phone,
+      'Điều dưỡng': lan.phone,
+      'Ngày bắt đầu': '14/01/2027',
+      Giờ: startOf(wanted).clock,
+      'Thời lượng': String(wanted.durationMin),
+      'Số buổi': '1',
+    };
+    const file = csvOf(customerRows([row]));
+
+    const { problems, warnings } = await coordinator.call('importCustomers', { file });
+    expect(problems.map((problem) => problem.code)).toEqual(refusal ? [refusal] : []);
+    if (!refusal)
+      expect(warnings.flatMap(({ check }) => (check ? inCheck(check) : []))).toEqual(found);
   });
 
   test('Record result', async () => {

@@ -16,7 +16,18 @@ export const offerMessages = defineMessages({
     tightRides: (days: number, gapMin: number, rideMin: number) =>
       `${days} ngày chỉ có ${gapMin} phút di chuyển, cần khoảng ${rideMin} phút`,
     daysOff: (count: number) => `${count} ngày rơi vào ngày bạn nghỉ`,
-    marks: { clash: 'Trùng giờ', tightRide: 'Sát giờ', dayOff: 'Ngày nghỉ' },
+    outsideHours: (count: number) => `${count} ca ngoài giờ làm của bạn`,
+    unrested: {
+      short_break: 'Bạn sẽ nghỉ chưa đủ 12 giờ sau ca dài',
+      seventh_shift: 'Bạn sẽ làm ca dài từ 7 ngày liền trở lên',
+    },
+    marks: {
+      hours: 'Ngoài giờ',
+      rest: 'Thiếu giờ nghỉ',
+      clash: 'Trùng giờ',
+      tightRide: 'Sát giờ',
+      dayOff: 'Ngày nghỉ',
+    },
     accept: 'Nhận khách',
     gone: 'Không còn nhận được',
     question: 'Bạn nhận khách này?',
@@ -47,7 +58,18 @@ export const offerMessages = defineMessages({
     tightRides: (days: number, gapMin: number, rideMin: number) =>
       `Only ${gapMin} min for a ${rideMin} min ride on ${plural(days, 'day')}`,
     daysOff: (count: number) => `Falls on ${count} of your days off`,
-    marks: { clash: 'Overlap', tightRide: 'Tight ride', dayOff: 'Day off' },
+    outsideHours: (count: number) => `${plural(count, 'session')} outside your hours`,
+    unrested: {
+      short_break: 'Leaves you under 12 hours’ rest after a long shift',
+      seventh_shift: 'Makes seven or more long shifts in a row',
+    },
+    marks: {
+      hours: 'Outside hours',
+      rest: 'Little rest',
+      clash: 'Overlap',
+      tightRide: 'Tight ride',
+      dayOff: 'Day off',
+    },
     accept: 'Accept',
     gone: 'No longer available',
     question: 'Take this customer?',

@@ -42,6 +42,7 @@ export const proposalMessages = defineMessages({
     nurseFor: (name: string) => `Điều dưỡng cho ${name}`,
     choose: 'Chọn điều dưỡng',
     stale: 'Đã thay đổi, chưa được xếp',
+    settled: 'Không cần xếp nữa',
     staleHeading: 'Chưa lưu gì: lịch vừa thay đổi',
     staleHint: (names: string) =>
       `Đã bỏ chọn: ${names}. Hãy chấp nhận phần còn lại, chọn người khác hoặc đề xuất lại.`,
@@ -88,6 +89,7 @@ export const proposalMessages = defineMessages({
     nurseFor: (name) => `Nurse for ${name}`,
     choose: 'Choose a nurse',
     stale: 'Changed meanwhile, not booked',
+    settled: 'No longer needs a nurse',
     staleHeading: 'Nothing was saved: the schedule has changed',
     staleHint: (names) => `Left out: ${names}. Accept the rest, choose others, or propose again.`,
     handOver: 'The substitutes become these families’ main nurses',

@@ -75,7 +75,7 @@ interface Line {
       </ion-button>
     </app-dialog>
   `,
-  styles: 'li { padding: 2px 14px 10px; }',
+  styles: 'li { padding: 12px 14px; } ion-checkbox + p { margin-top: -12px; }',
 })
 export class MoveAllDialog {
   readonly closure = input.required<Closure>();

@@ -15,6 +15,7 @@
       <app-district-field [control]="form.controls.districts" [label]="t().districts" />
       <app-chips-field [control]="form.controls.skills" [label]="t().skills" [choices]="skills()" />
       <app-weekdays-field [control]="form.controls.availableDays" [label]="t().days" />
+      <app-hours-field [control]="form.controls.availableHours" [label]="t().hours" />
       <app-date-field [control]="form.controls.contractDate" [label]="t().contractDate" />
       <app-chips-field [control]="form.controls.kits" [label]="t().kits" [choices]="kits()" />
     </form>

@@ -3,7 +3,7 @@ import { NonNullableFormBuilder } from '@angular/forms';
 import { addNurse, getNurse, updateNurse } from '#types/contract/nurses';
 import { everyWeekday } from '#types/core/fields';
 import type { Problem } from '#types/core/problem';
-import { NewNurse, type NurseProfile } from '#types/nurses/nurse';
+import { type Hours, NewNurse, type NurseProfile } from '#types/nurses/nurse';
 import { type Kit, kits, type ServiceType, serviceTypes } from '#types/sessions/service';
 import { accessMessages } from '#shared/messages/accounts/access';
 import { actionMessages } from '#shared/messages/core/actions';
@@ -17,6 +17,7 @@ import { TextField } from '#interfaces/app/ui/fields/text-field';
 import { WeekdaysField } from '#interfaces/app/ui/fields/weekdays-field';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
+import { HoursField } from '#interfaces/app/ui/nurses/hours-field';
 import { Toasts } from '#interfaces/app/ui/overlays/toasts';
 import { Navigation } from '#interfaces/app/ui/page/navigation';
 import { Page } from '#interfaces/app/ui/page/page';
@@ -41,6 +42,7 @@ type Saved = NurseProfile & { signInCode?: string | null };
     DateField,
     DistrictField,
     Form,
+    HoursField,
     LoadState,
     NumberHolderButton,
     Page,
@@ -71,6 +73,7 @@ export class NurseFormPage {
     districts: [[] as string[]],
     skills: [[] as ServiceType[]],
     availableDays: [[...everyWeekday]],
+    availableHours: [null as Hours | null],
     contractDate: inject(Clock).today(),
     kits: [[] as Kit[]],
   });

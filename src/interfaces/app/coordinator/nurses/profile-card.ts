@@ -66,7 +66,12 @@ import { DistrictPipe, KitPipe, ServicePipe } from '#interfaces/app/ui/text/term
         </div>
         <div>
           <dt>{{ t().days }}</dt>
-          <dd>{{ (nurse().availableDays | weekdays) || t().noDays }}</dd>
+          <dd>
+            {{ (nurse().availableDays | weekdays) || t().noDays }}
+            @if (nurse().availableHours; as hours) {
+              <span class="numeric">· {{ hours.from }}–{{ hours.until }}</span>
+            }
+          </dd>
         </div>
         <div>
           <dt>{{ t().contractDate }}</dt>

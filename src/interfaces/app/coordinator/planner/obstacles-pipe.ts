@@ -10,7 +10,7 @@ export function obstaclesText(obstacles: Suggestion['obstacles'], language: Lang
   const words = nursePickerMessages[language].obstacles;
   return obstacles
     .map(({ code, at }) => {
-      const format = code === 'overlap' || code === 'ride' ? formatDayTime : formatDay;
+      const format = code === 'leave' || code === 'not_available' ? formatDay : formatDayTime;
       return [words[code], at && format(at, language)].filter(Boolean).join(' ');
     })
     .join('; ');

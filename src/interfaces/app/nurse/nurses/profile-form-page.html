@@ -22,6 +22,7 @@
         [hint]="t().matchingHint"
       />
       <app-weekdays-field [control]="form.controls.availableDays" [label]="t().days" />
+      <app-hours-field [control]="form.controls.availableHours" [label]="t().hours" />
     </form>
   } @else {
     <app-agenda-gate />

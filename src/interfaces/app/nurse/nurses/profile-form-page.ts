@@ -1,7 +1,7 @@
 import { ChangeDetectionStrategy, Component, computed, inject, viewChild } from '@angular/core';
 import { NonNullableFormBuilder } from '@angular/forms';
 import { updateProfile } from '#types/contract/nurses';
-import { ProfileChanges } from '#types/nurses/nurse';
+import { type Hours, ProfileChanges } from '#types/nurses/nurse';
 import { type ServiceType, serviceTypes } from '#types/sessions/service';
 import { actionMessages } from '#shared/messages/core/actions';
 import { termMessages } from '#shared/messages/core/terms';
@@ -12,6 +12,7 @@ import { Api } from '#services/device/api/api';
 import { ChipsField } from '#interfaces/app/ui/fields/chips-field';
 import { TextField } from '#interfaces/app/ui/fields/text-field';
 import { WeekdaysField } from '#interfaces/app/ui/fields/weekdays-field';
+import { HoursField } from '#interfaces/app/ui/nurses/hours-field';
 import { Toasts } from '#interfaces/app/ui/overlays/toasts';
 import { Navigation } from '#interfaces/app/ui/page/navigation';
 import { Page } from '#interfaces/app/ui/page/page';
@@ -32,6 +33,7 @@ import { AgendaGate } from '../agenda/agenda-gate';
     ChipsField,
     DistrictField,
     Form,
+    HoursField,
     Page,
     PhotoUploadField,
     SubmitButton,
@@ -59,6 +61,7 @@ export class ProfileFormPage {
     districts: [[] as string[]],
     skills: [[] as ServiceType[]],
     availableDays: [[] as number[]],
+    availableHours: [null as Hours | null],
   });
   protected readonly edited = injectEditedRecord(
     this.form,

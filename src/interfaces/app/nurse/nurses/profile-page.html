@@ -20,7 +20,12 @@
         </div>
         <div>
           <dt>{{ t().days }}</dt>
-          <dd>{{ (profile.availableDays | weekdays) || t().noDays }}</dd>
+          <dd>
+            {{ (profile.availableDays | weekdays) || t().noDays }}
+            @if (profile.availableHours; as hours) {
+              <span class="numeric">· {{ hours.from }}–{{ hours.until }}</span>
+            }
+          </dd>
         </div>
       </dl>
       <ion-button routerLink="edit"

@@ -26,7 +26,7 @@ export class OfferFit {
 
   protected readonly t = injectMessages(offerMessages);
   protected readonly remarks = computed(() => {
-    const { clashes, tightRides, daysOff } = this.fit();
+    const { clashes, tightRides, daysOff, outsideHours, unrested } = this.fit();
     const t = this.t();
     const remarks: (Look & { words: string })[] = [];
     if (clashes.length > 0)
@@ -44,6 +44,14 @@ export class OfferFit {
       const days = distinct(daysOff.map(({ day }) => day)).length;
       remarks.push({ tone: 'amber', icon: 'moon', words: t.daysOff(days) });
     }
+    if (outsideHours.length > 0)
+      remarks.push({
+        tone: 'amber',
+        icon: 'hourglass',
+        words: t.outsideHours(outsideHours.length),
+      });
+    if (unrested[0])
+      remarks.push({ tone: 'amber', icon: 'alert', words: t.unrested[unrested[0].reason] });
     return remarks;
   });
 }

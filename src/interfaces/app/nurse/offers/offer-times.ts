@@ -2,7 +2,7 @@ import { ChangeDetectionStrategy, Component, input } from '@angular/core';
 import type { Offer } from '#types/offers/offer';
 import type { NewSession } from '#types/sessions/session';
 import { offerMessages } from '#shared/messages/offers/offers';
-import { startDayOf } from '#lib/sessions/days';
+import { daysTouched, spanOf } from '#lib/time/vietnam-time';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { DayPipe, SpanPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
@@ -36,11 +36,16 @@ export class OfferTimes {
   readonly offer = input.required<Offer>();
   protected readonly t = injectMessages(offerMessages);
 
-  protected markOf(session: NewSession): 'clash' | 'tightRide' | 'dayOff' | null {
+  protected markOf(
+    session: NewSession,
+  ): 'clash' | 'tightRide' | 'dayOff' | 'hours' | 'rest' | null {
     const { fit } = this.offer();
     const isThis = ({ startAt }: { startAt: string }): boolean => startAt === session.startAt;
     if (fit?.clashes.some(isThis)) return 'clash';
-    if (fit?.daysOff.some(({ day }) => day === startDayOf(session))) return 'dayOff';
+    const days = daysTouched(spanOf(session));
+    if (fit?.daysOff.some(({ day }) => days.includes(day))) return 'dayOff';
+    if (fit?.outsideHours.some(isThis)) return 'hours';
+    if (fit?.unrested.some(isThis)) return 'rest';
     return fit?.tightRides.some(isThis) ? 'tightRide' : null;
   }
 }

@@ -23,6 +23,7 @@ import {
   closuresSkipped,
   packageAfter,
   patternsOf,
+  startOf,
   TypedPackage,
   usualMinutes,
   usualPackage,
@@ -212,7 +213,11 @@ export class BookingDialog {
     const { nurseId, nurseName } = customer;
     const today = this.clock.today();
     const single = this.request().kind !== 'extend';
-    const model = packages.find(({ id }) => id === session?.packageId) ?? packages.at(-1);
+    const bought = packages.find(({ id }) => id === session?.packageId) ?? packages.at(-1);
+    // A make-up is like the visit that was missed, even where that was not like its package.
+    const missed = single &&
+      session && { time: startOf(session).clock, durationMin: session.durationMin };
+    const model = bought && { ...bought, ...missed };
     // A package has one service.
     if (session) this.form.controls.service.disable();
     this.form.setValue({

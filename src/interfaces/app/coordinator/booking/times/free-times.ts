@@ -7,6 +7,7 @@ import {
   linkedSignal,
 } from '@angular/core';
 import { listCalendarLanes } from '#types/contract/calendar';
+import { getNurse } from '#types/contract/nurses';
 import { freeTimeMessages } from '#shared/messages/booking/preview';
 import { daysAround, freeClocks } from '#lib/booking/free-times';
 import type { ChosenNurse } from '#lib/booking/rows';
@@ -114,6 +115,11 @@ export class FreeTimes {
     return (await this.api.call(listCalendarLanes, { query })).items[0] ?? null;
   });
 
+  private readonly hours = injectLoader(async () => {
+    const id = this.nurseId();
+    return id ? (await this.api.call(getNurse, { params: { id } })).availableHours : null;
+  });
+
   protected readonly heading = computed(() => {
     const { nurseId = null, nurseName } = this.nurse() ?? {};
     return nurseName ? this.t().of(this.names.short(nurseId, nurseName)) : this.t().any;
@@ -141,7 +147,13 @@ export class FreeTimes {
     const { id: customerId, district } = this.schedule().customer;
     const moving = new Set(this.moving().map(({ id }) => id));
     const others = this.lane.value()?.visits.filter(({ id }) => !moving.has(id)) ?? [];
-    const wanted = { customerId, district, durationMin, clock: this.opened().clock };
+    const wanted = {
+      customerId,
+      district,
+      durationMin,
+      clock: this.opened().clock,
+      hours: this.hours.value(),
+    };
     return freeClocks(day, wanted, others, this.clock.now());
   }
 

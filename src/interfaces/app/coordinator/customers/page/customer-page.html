@@ -14,11 +14,13 @@
         <app-customer-alerts [customer]="customer" (acknowledged)="schedule.reload()" />
         <app-customer-summary [customer]="customer" />
         <app-offer-notice [schedule]="loaded" (changed)="schedule.reload()" />
+        <app-customer-packages [schedule]="loaded" (changed)="schedule.reload()" />
         <app-customer-sessions [schedule]="loaded" (changed)="schedule.reload()" />
       </div>
       <div class="stack">
         @if (!customer.erasedAt) {
           <app-customer-details [customer]="customer" />
+          <app-customer-nurses [schedule]="loaded" (changed)="schedule.reload()" />
           @if (customer.visitsDone > 0) {
             <app-growth [customer]="customer" [sessions]="loaded.sessions" />
           }

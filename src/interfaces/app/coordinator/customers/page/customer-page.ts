@@ -17,6 +17,7 @@ import { injectPageEvent } from '#interfaces/app/ui/page/page-shown';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { injectAction } from '#interfaces/app/ui/saving/action';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { CustomerNurses } from '../../booking/blocks/customer-nurses';
 import {
   type CustomerSchedule,
   loadCustomerSchedule,
@@ -24,6 +25,7 @@ import {
 } from '../../booking/customer-schedule';
 import { SessionChanges } from '../../booking/session-changes';
 import { CustomerAlerts } from '../../care/customer-alerts';
+import { CustomerPackages } from '../../packages/customer-packages';
 import { CustomerPrivacy } from '../../privacy/customer-privacy';
 import { CustomerDetails } from './customer-details';
 import { CustomerHistory } from './customer-history';
@@ -37,6 +39,8 @@ import { OfferNotice } from './offer-notice';
     CustomerAlerts,
     CustomerDetails,
     CustomerHistory,
+    CustomerNurses,
+    CustomerPackages,
     CustomerPrivacy,
     CustomerSessions,
     CustomerSummary,

@@ -1,6 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
-import { publishOffer, withdrawOffer } from '#types/contract/offers';
+import { listOffers, publishOffer, withdrawOffer } from '#types/contract/offers';
 import { previewMessages } from '#shared/messages/booking/preview';
 import { customerPageMessages } from '#shared/messages/customers/page';
 import { leavesOverlapToOffer } from '#lib/booking/rows';
@@ -8,6 +8,7 @@ import { sessionsToCome } from '#lib/customers/schedule-text';
 import { Api } from '#services/device/api/api';
 import { problemCodeOf } from '#services/device/api/api-failure';
 import { Clock } from '#services/device/core/clock';
+import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { Toasts } from '#interfaces/app/ui/overlays/toasts';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { injectAction } from '#interfaces/app/ui/saving/action';
@@ -26,13 +27,11 @@ import { SessionChanges } from '../../booking/session-changes';
     @let offerId = schedule().customer.openOfferId;
     @if (unassigned()[0]; as first) {
       <app-notice
-        [tone]="offerId ? 'blue' : 'amber'"
+        [tone]="offerId && audience.value() !== 0 ? 'blue' : 'amber'"
         [icon]="offerId ? 'megaphone' : 'help'"
         [heading]="(offerId ? t().onOffer : t().unassigned)(unassigned().length)"
       >
-        {{
-          offerId ? t().onOfferHint : overlapping() ? words().overlapsItself : t().unassignedHint
-        }}
+        {{ hint() }}
         <ion-button
           action
           [class.primary]="!offerId"
@@ -69,6 +68,18 @@ export class OfferNotice {
   protected readonly overlapping = computed(() =>
     leavesOverlapToOffer([], this.schedule().sessions, this.clock.now()),
   );
+
+  protected readonly audience = injectLoader(async () => {
+    const { id: customerId, openOfferId } = this.schedule().customer;
+    if (!openOfferId) return null;
+    return (await this.api.call(listOffers, { query: { customerId } })).items[0]?.audience ?? null;
+  });
+  protected readonly hint = computed(() => {
+    const [t, audience] = [this.t(), this.audience.value()];
+    if (!this.schedule().customer.openOfferId)
+      return this.overlapping() ? this.words().overlapsItself : t.unassignedHint;
+    return audience === 0 ? t.seenByNobody : audience && t.seenBy(audience);
+  });
 
   protected readonly toggling = injectAction(
     async (offerId: string | null, options) => {

@@ -5,6 +5,7 @@ import { proposalMessages } from '#shared/messages/planner/proposal';
 import { includedIn } from '#lib/planner/draft';
 import { Api } from '#services/device/api/api';
 import { ApiFailure } from '#services/device/api/api-failure';
+import { quietly } from '#services/device/core/polling';
 import { Toasts } from '#interfaces/app/ui/overlays/toasts';
 import { Navigation } from '#interfaces/app/ui/page/navigation';
 import { injectAction } from '#interfaces/app/ui/saving/action';
@@ -34,7 +35,7 @@ export function injectAccept(
     },
     (error) => {
       const problem = error instanceof ApiFailure ? error.problem : undefined;
-      if (problem?.staleIds ?? problem?.clashes) draft.noteRefusal(problem);
+      if (problem?.staleIds ?? problem?.clashes) void quietly(draft.noteRefusal(problem));
       else toasts.show(failureText(error, language()), { failed: true });
     },
   );

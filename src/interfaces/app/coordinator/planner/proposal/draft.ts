@@ -1,9 +1,17 @@
 import { computed, inject, linkedSignal, type Signal } from '@angular/core';
 import type { RequestOf } from '#types/contract/operation';
-import { proposeCover, proposeFill } from '#types/contract/planner';
+import { proposeCover, proposeFill, refreshPlanRows } from '#types/contract/planner';
 import type { Problem } from '#types/core/problem';
 import type { CoverPlan, Plan } from '#types/planner/plan';
-import { type DraftRow, toDraft, type Totals, totalsOf, withRefusal } from '#lib/planner/draft';
+import {
+  type DraftRow,
+  refreshed,
+  toDraft,
+  type Totals,
+  totalsOf,
+  withRefusal,
+  withRivals,
+} from '#lib/planner/draft';
 import { Api } from '#services/device/api/api';
 import { injectLoader, type Loader } from '#interfaces/app/ui/loading/loader';
 
@@ -23,11 +31,13 @@ export class Draft {
   });
   private readonly state = linkedSignal(this.proposed);
 
-  readonly rows = this.state.asReadonly();
-  readonly totals: Signal<Totals> = computed(() => totalsOf(this.rows()));
-  readonly edited = computed(() =>
-    this.rows().some((row) => !row.stale && row !== this.proposed()[row.index]),
+  private readonly touched = computed(() =>
+    this.state().filter((row) => row !== this.proposed()[row.index]),
   );
+
+  readonly rows = computed(() => withRivals(this.state(), this.touched()));
+  readonly totals: Signal<Totals> = computed(() => totalsOf(this.rows()));
+  readonly edited = computed(() => this.touched().some((row) => !row.stale));
 
   constructor(readonly absence: Signal<Absence | null>) {}
 
@@ -37,8 +47,18 @@ export class Draft {
     );
   }
 
-  noteRefusal(problem: Problem): void {
+  /** The rows that it names are read again, so that they can still be given to someone else. */
+  async noteRefusal(problem: Problem): Promise<void> {
     this.state.update((rows) => withRefusal(rows, problem));
+    const stale = this.state().filter((row) => row.stale && row.choice);
+    const asked = stale.map(({ customerId, stamp, visits }) => ({
+      customerId,
+      stamp,
+      sessionIds: visits.map((session) => session.sessionId),
+    }));
+    const body = { rows: asked, nurseId: this.absence()?.nurseId };
+    const { rows } = await this.api.call(refreshPlanRows, { body });
+    stale.forEach((row, position) => this.edit(row, refreshed(row, rows[position] ?? null)));
   }
 
   async proposeAgain(): Promise<void> {

@@ -21,11 +21,14 @@
   [label]="t().nurseFor(row().customerName) + ':'"
   [text]="nurseName()"
   [placeholder]="t().choose"
+  [disabled]="!!row().settled"
   (click)="changeNurse.emit()"
 />
 
 <div class="cluster tight notes">
-  @if (row().stale) {
+  @if (row().settled) {
+    <app-badge icon="check">{{ t().settled }}</app-badge>
+  } @else if (row().stale) {
     <app-badge tone="red" icon="alert">{{ t().stale }}</app-badge>
   } @else if (row().choice; as choice) {
     @if (choice.obstacles.length > 0) {

@@ -1,0 +1,36 @@
+import { defineMessages } from '../define';
+
+export const blockMessages = defineMessages({
+  vi: {
+    heading: 'Điều dưỡng của khách',
+    changeMain: 'Đổi người chính',
+    mainChanged: (name: string) => `${name} là điều dưỡng chính`,
+    block: 'Chặn điều dưỡng',
+    text: 'Người bị chặn sẽ không thấy và không được xếp cho khách này nữa. Ứng dụng không cho người đó biết lý do.',
+    nurse: 'Điều dưỡng',
+    someoneElse: 'Người khác',
+    reason: 'Lý do',
+    reasons: ['Gia đình yêu cầu', 'Điều dưỡng yêu cầu', 'Hay đến trễ'],
+    confirm: 'Chặn',
+    confirmAndHandOver: (count: number) => `Chặn và giao lại ${count} ca`,
+    blocked: (name: string) => `Đã chặn ${name}`,
+    lift: 'Bỏ chặn',
+    liftQuestion: (name: string) => `Bỏ chặn ${name} ở khách này?`,
+  },
+  en: {
+    heading: 'This customer’s nurses',
+    changeMain: 'Change main nurse',
+    mainChanged: (name) => `${name} is the main nurse`,
+    block: 'Block a nurse',
+    text: 'A blocked nurse no longer sees this customer’s offers and cannot be booked here. The app does not tell her why.',
+    nurse: 'Nurse',
+    someoneElse: 'Someone else',
+    reason: 'Reason',
+    reasons: ['The family asked', 'The nurse asked', 'Often late'],
+    confirm: 'Block',
+    confirmAndHandOver: (count) => `Block and hand over ${count}`,
+    blocked: (name) => `${name} is blocked`,
+    lift: 'Unblock',
+    liftQuestion: (name) => `Unblock ${name} at this customer?`,
+  },
+});
