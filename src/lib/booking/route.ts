@@ -94,19 +94,22 @@ export function hindrancesOf<Booked extends Stop>(
   return found;
 }
 
-/** Whether this shift would make a run of more long shifts, on days in a row, than is safe. */
-export function isShiftTooMany(slot: Stop, routes: readonly Route[]): boolean {
-  if (!isLongShift(slot)) return false;
-  const { start, end } = reachOf(slot);
-  const days = new Set<number>();
-  for (const route of routes) {
-    for (const other of route.slice(positionAt(route, start), positionAt(route, end)))
-      if (isLongShift(other)) days.add(dayNumberOf(other.start));
-  }
-  let [first, last] = [dayNumberOf(slot.start), dayNumberOf(slot.start)];
-  while (days.has(first - 1)) first--;
-  while (days.has(last + 1)) last++;
+/** The days, as numbers, on which a route's long shifts start. */
+export function shiftDaysIn(route: Route): number[] {
+  return route.filter(isLongShift).map((stop) => dayNumberOf(stop.start));
+}
+
+/** Whether a long shift on this day would make a longer run of them than is safe. */
+export function isShiftTooMany(day: number, otherDays: readonly number[]): boolean {
+  let [first, last] = [day, day];
+  while (otherDays.includes(first - 1)) first--;
+  while (otherDays.includes(last + 1)) last++;
   return last - first >= MOST_SHIFTS_IN_A_ROW;
+}
+
+function shiftDaysAround(slot: Stop, route: Route): number[] {
+  const { start, end } = reachOf(slot);
+  return shiftDaysIn(route.slice(positionAt(route, start), positionAt(route, end)));
 }
 
 /** The wanted sessions join the route one by one, so trouble between two is the later one's. */
@@ -118,7 +121,11 @@ export function* hindrancesAlong<Booked extends Stop>(
   const routes = [route, joined];
   for (const slot of wanted) {
     for (const hindrance of hindrancesOf<Booked | Slot>(slot, routes)) yield { ...hindrance, slot };
-    if (isShiftTooMany(slot, routes)) yield { code: 'rest', reason: 'seventh_shift', slot };
+    if (isLongShift(slot)) {
+      const days = routes.flatMap((stops) => shiftDaysAround(slot, stops));
+      if (isShiftTooMany(dayNumberOf(slot.start), days))
+        yield { code: 'rest', reason: 'seventh_shift', slot };
+    }
     joined.push(slot);
   }
 }

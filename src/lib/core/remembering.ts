@@ -1,9 +1,9 @@
-/** A column repeats a few values thousands of times, so each is worked out once. */
-export function remembering<Value>(work: (cell: string) => Value): (cell: string) => Value {
-  const known = new Map<string, Value>();
-  return (cell) => {
-    const value = known.get(cell) ?? work(cell);
-    known.set(cell, value);
+/** For work that is asked of a few values thousands of times: each is worked out once. */
+export function remembering<Value, Key = string>(work: (key: Key) => Value): (key: Key) => Value {
+  const known = new Map<Key, Value>();
+  return (key) => {
+    const value = known.get(key) ?? work(key);
+    known.set(key, value);
     return value;
   };
 }

@@ -1,5 +1,6 @@
 import { assess } from '../booking/assessment';
-import { hindrancesOf, isLongShift, isShiftTooMany } from '../booking/route';
+import { hindrancesOf, isShiftTooMany, shiftDaysIn } from '../booking/route';
+import { remembering } from '../core/remembering';
 import type { Problem } from './engine/problem';
 import { detourOf } from './route';
 import { familiarityOf, type Job, type Nurse } from './staff';
@@ -21,13 +22,19 @@ function conflict(a: Job, b: Job): boolean {
 }
 
 /** The jobs that a nurse must give up for this one's shifts not to make too long a run. */
-function crowdedOut(job: Job, nurse: Nurse, others: readonly Job[]): Job[] {
-  const routes = [nurse.slots, job.slots];
+function crowdedOut(
+  job: Job,
+  nurse: Nurse,
+  others: readonly Job[],
+  shiftDaysOf: (holder: Job | Nurse) => number[],
+): Job[] {
+  const wanted = shiftDaysOf(job);
+  let kept = wanted.concat(shiftDaysOf(nurse));
   const heaviestFirst = others.toSorted((a, b) => b.slots.length - a.slots.length);
   return heaviestFirst.filter((other) => {
-    routes.push(other.slots);
-    const isTooMuch = job.slots.some((slot) => isShiftTooMany(slot, routes));
-    if (isTooMuch) routes.pop();
+    const days = kept.concat(shiftDaysOf(other));
+    const isTooMuch = wanted.some((day) => isShiftTooMany(day, days));
+    if (!isTooMuch) kept = days;
     return isTooMuch;
   });
 }
@@ -45,12 +52,16 @@ export function sessionProblem(
   jobs: readonly Job[],
   nurses: readonly Nurse[],
 ): Problem<Job, Nurse> {
+  const shiftDaysOf = remembering((holder: Job | Nurse) => shiftDaysIn(holder.slots));
   return {
     tasks: jobs,
     weightOf: (job) => job.slots.length,
     candidatesOf: (job) => nurses.filter((nurse) => canTake(nurse, job)),
     conflict,
-    crowding: { appliesTo: (job) => job.slots.some(isLongShift), crowdedOut },
+    crowding: {
+      appliesTo: (job) => shiftDaysOf(job).length > 0,
+      crowdedOut: (job, nurse, others) => crowdedOut(job, nurse, others, shiftDaysOf),
+    },
     addedCost: costOf,
   };
 }

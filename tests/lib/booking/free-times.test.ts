@@ -52,3 +52,13 @@ test('a row opens at the usual time or the next free one, or else at its last', 
     '11:00',
   ]);
 });
+
+test('a free time keeps to her hours, and to her rest after a night', () => {
+  expect(morning([], { hours: { from: '10:00', until: '12:00' } })).toEqual([
+    '10:00',
+    '10:30',
+    '11:00',
+  ]);
+  const night = { ...other('19:00'), startAt: session('01-05 19:00').startAt, durationMin: 720 };
+  expect(freeClocks(DAY, wanted, [night], 0)).toEqual(['19:00', '19:30', '20:00']);
+});
