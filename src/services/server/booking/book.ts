@@ -13,7 +13,7 @@ import { followWithOffer } from '../offers/lifecycle';
 import { type Patterns, savePackages } from '../packages/write';
 import { settleRequests } from '../requests/settle';
 import type { Schedule, ScheduledSession } from '../sessions/schedule';
-import { saveSessions, settleCustomer } from '../sessions/settle';
+import { saveSessions, settleCustomers, type Settlement } from '../sessions/settle';
 import { type Findings, movesOf, previewBooking, refuseIfForbidden } from './assess';
 import { forgetMisfits } from './misfits';
 import { historyOf, noticesOf } from './news';
@@ -61,7 +61,9 @@ export async function book(
   const phones = await Phones.read(work, schedule, changedIds);
   const rows = moves.map((move) => {
     const held = phones.held(move.after.id, move.after.nurseId);
-    return { ...blankRow, ...move.after, ...(isNews(move) && lastChangeOf(move, held, work.now)) };
+    const news = isNews(move) ? lastChangeOf(move, held, work.now) : {};
+    // On Node 20, spreading these took a fifth of a large import's time.
+    return Object.assign({}, blankRow, move.after, news);
   });
   await saveSessions(work, schedule, rows);
   await phones.tell(rows);
@@ -78,6 +80,7 @@ export async function book(
   );
   const movesByCustomer = groupBy(moves, (move) => move.after.customerId);
   const sessionsByCustomer = groupBy(schedule.sessions, (session) => session.customerId);
+  const settlements: Settlement[] = [];
   for (const id of new Set([...movesByCustomer.keys(), ...mainNurses.keys()])) {
     const customer = found(schedule.customers.get(id));
     const hers = {
@@ -85,13 +88,16 @@ export async function book(
       sessions: sessionsByCustomer.get(id) ?? [],
     };
     await followWithOffer(work, customer, hers.sessions, touchesOffer(hers.moves, work.now));
-    await settleCustomer(work, customer, hers.sessions, {
+    settlements.push({
+      customer,
+      sessions: hers.sessions,
       nurseId: mainNurses.has(id)
         ? mainNurses.get(id)
         : await mainNurseOf(work, schedule, customer, alreadyDone ? [] : hers.moves, hers.sessions),
       reopen: !alreadyDone && hers.moves.some((move) => !move.before),
     });
   }
+  await settleCustomers(work, settlements);
 
   if (changedIds.length > 0) await settleRequests(work, schedule, alreadyDone ? 'lapsed' : 'done');
   await record(work, ...historyOf(moves, reason));

@@ -4,7 +4,7 @@ import { customerStatusOf } from '#lib/customers/status';
 import { makeUpOf } from '#lib/sessions/make-up';
 import { isBought, numberSessions } from '#lib/sessions/numbering';
 import type { Work } from '../core/context';
-import { record } from '../core/history';
+import { type HistoryEvent, record } from '../core/history';
 import { ROWS_PER_INSERT } from '../database/columns';
 import type { CustomerRow } from '../database/tables/customers';
 import { type Schedule, scheduleColumns, type ScheduledSession } from './schedule';
@@ -48,26 +48,42 @@ type Settled = Pick<
   'nurseId' | 'status' | 'visitsDone' | 'visitsTotal' | 'visitsUntil'
 >;
 
-/** Brings a customer's status and progress into line with her sessions. */
-export async function settleCustomer(
+export interface Settlement {
+  customer: CustomerRow;
+  sessions: readonly ScheduledSession[];
+  /** The main nurse, if she is to change. */
+  nurseId?: string | null;
+  reopen?: boolean;
+}
+
+/** Brings customers' status and progress into line with their sessions. */
+export async function settleCustomers(
+  work: Work,
+  settlements: readonly Settlement[],
+): Promise<void> {
+  const events: HistoryEvent[] = [];
+  for (const { customer, sessions, nurseId = customer.nurseId, reopen } of settlements) {
+    if (nurseId !== customer.nurseId)
+      events.push({ action: 'main_nurse_changed', subjectId: customer.id, nurseId });
+    const settled: Settled = {
+      nurseId,
+      status:
+        customer.status === 'cancelled' && !reopen ? customer.status : customerStatusOf(sessions),
+      visitsDone: sessions.filter((session) => session.status === 'completed').length,
+      visitsTotal: sessions.filter(isBought).length,
+      visitsUntil: sessions.reduce((latest, { endAt }) => Math.max(latest, endAt), 0),
+    };
+    await work.db.updateTable('customers').set(settled).where('id', '=', customer.id).execute();
+    Object.assign(customer, settled);
+  }
+  await record(work, ...events);
+}
+
+export function settleCustomer(
   work: Work,
   customer: CustomerRow,
   sessions: readonly ScheduledSession[],
-  {
-    nurseId = customer.nurseId,
-    reopen = false,
-  }: { nurseId?: string | null; reopen?: boolean } = {},
+  { nurseId, reopen }: Pick<Settlement, 'nurseId' | 'reopen'> = {},
 ): Promise<void> {
-  if (nurseId !== customer.nurseId)
-    await record(work, { action: 'main_nurse_changed', subjectId: customer.id, nurseId });
-  const settled: Settled = {
-    nurseId,
-    status:
-      customer.status === 'cancelled' && !reopen ? customer.status : customerStatusOf(sessions),
-    visitsDone: sessions.filter((session) => session.status === 'completed').length,
-    visitsTotal: sessions.filter(isBought).length,
-    visitsUntil: sessions.reduce((latest, { endAt }) => Math.max(latest, endAt), 0),
-  };
-  await work.db.updateTable('customers').set(settled).where('id', '=', customer.id).execute();
-  Object.assign(customer, settled);
+  return settleCustomers(work, [{ customer, sessions, nurseId, reopen }]);
 }
