@@ -58,7 +58,7 @@ ion-title {
   text-align: start;
 }
 
-/* A long name gets two lines, and the page says it in full. */
+/* A long name may not take the screen. */
 h1,
 .subheading {
   display: -webkit-box;
@@ -158,6 +158,12 @@ ion-footer > .slot {
 @media (max-width: 991.98px) {
   :host(.inner) h1 {
     font-size: min(1.3125rem, 30px);
+  }
+
+  /* Smaller before it is cut: a Vietnamese name ends with the one that she is called by. */
+  :host(.inner) h1.long {
+    -webkit-line-clamp: 3;
+    font-size: min(0.9375rem, 22px);
   }
 }
 

@@ -10,7 +10,7 @@
           />
         }
         <ion-title>
-          <h1 tabindex="-1">{{ heading() }}</h1>
+          <h1 tabindex="-1" [class.long]="heading().length > longHeading">{{ heading() }}</h1>
           @if (subheading()) {
             <p class="subheading muted">{{ subheading() }}</p>
           }

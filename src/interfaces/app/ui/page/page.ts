@@ -65,6 +65,8 @@ export class Page {
   /** What a phone reaches through More, a laptop has in its side menu. */
   protected readonly backOnPhoneOnly = computed(() => this.back()?.endsWith('/more'));
 
+  /** In letters: what two lines hold on a small phone. */
+  protected readonly longHeading = 28;
   protected readonly scrolled = signal(false);
 
   private readonly content = viewChild.required(IonContent);
