@@ -29,6 +29,8 @@ const kinds = {
   phone: { type: 'tel' },
   integer: { type: 'text', inputmode: 'numeric' },
   decimal: { type: 'text', inputmode: 'decimal' },
+  /** The whole keyboard, for the "k" and "tr" of an amount. */
+  amount: { type: 'text', autocapitalize: 'none' },
   code: { type: 'text', autocomplete: 'one-time-code', autocapitalize: 'characters' },
   password: { type: 'password', autocomplete: 'current-password', autocapitalize: 'none' },
   'new-password': { type: 'password', autocomplete: 'new-password', autocapitalize: 'none' },
