@@ -80,3 +80,6 @@ export const lifetimes = {
   correctionHours: 24,
   rejectedApplicationDays: 90,
 } as const;
+
+/** In đồng. A screen asks before it takes more than `usual`. */
+export const moneyLimits = { most: 2_000_000_000, usual: 100_000_000 } as const;

@@ -17,9 +17,12 @@ export async function setUpCompany(server) {
   let phones = 0;
   const nextPhone = () => `090${String(++phones).padStart(7, '0')}`;
 
-  async function addCoordinator(name = 'Phạm Thu Hương') {
+  async function addCoordinator(name = 'Phạm Thu Hương', { owner = true } = {}) {
     const phone = nextPhone();
-    return { phone, ...(await server.as(await createCoordinator(server.work(), { phone, name }))) };
+    return {
+      phone,
+      ...(await server.as(await createCoordinator(server.work(), { phone, name, owner }))),
+    };
   }
   const coordinator = await addCoordinator();
   await coordinator.call('updateCompany', {

@@ -5,7 +5,10 @@ import { OperatorError } from '#services/server/core/operator-error';
 import { inTransaction } from '#services/server/database/transaction';
 import { noticeOfNewCompany, withServices } from './with-services';
 
-export async function coordinator(typedPhone: string, options: { name?: string }): Promise<void> {
+export async function coordinator(
+  typedPhone: string,
+  options: { name?: string; owner?: boolean },
+): Promise<void> {
   const phone = MobilePhone.safeParse(typedPhone).data;
   if (!phone)
     throw new OperatorError(
@@ -19,7 +22,10 @@ export async function coordinator(typedPhone: string, options: { name?: string }
     const notice = await noticeOfNewCompany(services);
     if (notice) console.log(notice);
     const { created, code } = await inTransaction(services.db, (db) =>
-      createOrResetCoordinator({ db, now: services.clock() }, phone, name),
+      createOrResetCoordinator({ db, now: services.clock() }, phone, {
+        name,
+        owner: options.owner,
+      }),
     );
     console.log(created ? `Created the coordinator ${phone}.` : `Reset the coordinator ${phone}.`);
     console.log(

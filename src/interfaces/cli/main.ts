@@ -33,7 +33,8 @@ program
   .description('create a coordinator or reset one, and print her one-time code')
   .argument('<phone>', 'her mobile number')
   .option('--name <name>', 'her full name')
-  .action(async (phone: string, options: { name?: string }) =>
+  .option('--owner', 'make an existing coordinator an owner; a new one always is')
+  .action(async (phone: string, options: { name?: string; owner?: boolean }) =>
     (await import('./coordinator')).coordinator(phone, options),
   );
 

@@ -7,6 +7,10 @@ export function formatMoney(amount: number, language: Language): string {
   return `${amount < 0 ? '−' : ''}${formatNumber(Math.abs(amount), language, 0)}\u00a0₫`;
 }
 
+export function sumOf<Item>(items: readonly Item[], amountOf: (item: Item) => number): number {
+  return items.reduce((sum, item) => sum + amountOf(item), 0);
+}
+
 /** `amount` × `part` ÷ `whole`, rounded half up. It is exact where a double is not. */
 export function shareOf(amount: number, part: number, whole: number): number {
   if (amount < 0) return 0 - shareOf(-amount, part, whole);
@@ -16,7 +20,7 @@ export function shareOf(amount: number, part: number, whole: number): number {
 /** Parts in proportion to `weights` that add up to `amount`, to the đồng. */
 export function splitInProportion(amount: number, weights: readonly number[]): number[] {
   const shares = weights.some((weight) => weight > 0) ? weights : weights.map(() => 1);
-  const whole = shares.reduce((sum, share) => sum + share, 0);
+  const whole = sumOf(shares, (share) => share);
   let sharesSoFar = 0;
   let given = 0;
   return shares.map((share) => {

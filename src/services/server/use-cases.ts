@@ -15,7 +15,12 @@ import {
   releaseSignInNumber,
   signOutDevices,
 } from './accounts/sign-in-help';
-import { addCoordinator, listCoordinators, removeCoordinator } from './accounts/staff';
+import {
+  addCoordinator,
+  listCoordinators,
+  removeCoordinator,
+  updateCoordinator,
+} from './accounts/staff';
 import { getAgenda } from './agenda/agenda';
 import { getMyApplication, submitApplication, updateMyApplication } from './applications/apply';
 import { countApplications, getApplication, listApplications } from './applications/review';
@@ -121,6 +126,7 @@ export const useCases: UseCases = {
   setLanguage,
   listCoordinators,
   addCoordinator,
+  updateCoordinator,
   removeCoordinator,
 
   // agenda

@@ -6,6 +6,7 @@ import { Role } from './account';
 export const AccountAccess = z.object({
   id: Id,
   role: Role,
+  owner: z.boolean(),
   name: z.nullable(z.string()),
   /** The sign-in number. Null once it has been released. */
   phone: z.nullable(z.string()),
@@ -17,6 +18,10 @@ export const AccountAccess = z.object({
 });
 export type AccountAccess = z.infer<typeof AccountAccess>;
 
-export const NewCoordinator = z.object({ fullName: Name, phone: MobilePhone });
+export const NewCoordinator = z.object({
+  fullName: Name,
+  phone: MobilePhone,
+  owner: z.optional(z.boolean()),
+});
 
 export const SignInNumber = z.object({ phone: MobilePhone });

@@ -44,6 +44,8 @@ export const Me = z.object({
   name: z.nullable(z.string()),
   /** False only for a deactivated nurse. */
   active: z.boolean(),
+  /** A coordinator who also decides prices, pay and who the coordinators are. */
+  owner: z.boolean(),
   language: Language,
 });
 export type Me = z.infer<typeof Me>;

@@ -1,8 +1,6 @@
 import * as z from 'zod/mini';
+import { moneyLimits } from '#shared/limits';
 import { within } from '../core/fields';
-
-/** In đồng. A screen asks before it takes more than `usual`. */
-export const moneyLimits = { most: 2_000_000_000, usual: 100_000_000 } as const;
 
 /** Whole đồng, from 0. */
 export const Money = z.int().check(...within({ min: 0, max: moneyLimits.most }));

@@ -148,15 +148,28 @@ export const addCoordinator = operation({
   method: 'POST',
   path: '/coordinators',
   roles: ['coordinator'],
+  ownersOnly: true,
   body: NewCoordinator,
   status: 201,
   response: z.extend(AccountAccess, { signInCode: SignInCode }),
 });
 
+export const updateCoordinator = operation({
+  summary: 'Make a coordinator an owner, or end that, unless she is the last owner',
+  method: 'PATCH',
+  path: '/coordinators/:id',
+  roles: ['coordinator'],
+  ownersOnly: true,
+  params: ById,
+  body: z.object({ owner: z.boolean() }),
+  response: AccountAccess,
+});
+
 export const removeCoordinator = operation({
-  summary: 'Remove a coordinator, unless she is the last; the history keeps her name',
+  summary: 'Remove a coordinator, unless she is the last owner; the history keeps her name',
   method: 'DELETE',
   path: '/coordinators/:id',
   roles: ['coordinator'],
+  ownersOnly: true,
   params: ById,
 });

@@ -10,6 +10,8 @@ export interface Operation {
   /** Below `apiRoot`, with `:name` for each of `params`. */
   path: string;
   roles: 'public' | readonly Role[];
+  /** Of the coordinators, only an owner may call it. */
+  ownersOnly?: true;
   /** A deactivated nurse may call it, whatever `roles` says. */
   openToInactive?: true;
   params?: z.ZodMiniType;

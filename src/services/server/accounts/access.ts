@@ -5,5 +5,6 @@ import type { Actor } from '../core/context';
 export function whyBarred(operation: Operation, actor: Actor): 'forbidden' | 'inactive' | null {
   if (!actor.active && operation.openToInactive) return null;
   if (operation.roles !== 'public' && !operation.roles.includes(actor.role)) return 'forbidden';
+  if (operation.ownersOnly && actor.role === 'coordinator' && !actor.owner) return 'forbidden';
   return actor.active ? null : 'inactive';
 }

@@ -9,6 +9,7 @@ import type { Tables } from '../database/tables/index';
 import { hasLiveCode } from './codes';
 
 interface AccessRow extends Pick<AccountAccess, 'id' | 'role' | 'name' | 'phone' | 'devices'> {
+  owner: Flag;
   hasPassword: Flag;
   codeExpiresAt: number | null;
   createdAt: number;
@@ -21,7 +22,7 @@ export function selectAccess({ db, now }: Work): SelectQueryBuilder<Tables, 'use
   const devices = sql`select count(*) from tokens where "userId" = users.id and "lastUsedAt" >= ${usedSince}`;
   return db
     .selectFrom('users')
-    .select(['id', 'role', 'phone', 'createdAt'])
+    .select(['id', 'role', 'owner', 'phone', 'createdAt'])
     .select([
       sql<string | null>`coalesce(name, (${appliedAs}))`.as('name'),
       sql<Flag>`case when "passwordHash" is null then 0 else 1 end`.as('hasPassword'),
@@ -34,7 +35,12 @@ export function selectAccess({ db, now }: Work): SelectQueryBuilder<Tables, 'use
 }
 
 export function toAccess({ createdAt, ...row }: AccessRow): AccountAccess {
-  return { ...row, hasPassword: row.hasPassword === 1, codeExpiresAt: toIso(row.codeExpiresAt) };
+  return {
+    ...row,
+    owner: row.owner === 1,
+    hasPassword: row.hasPassword === 1,
+    codeExpiresAt: toIso(row.codeExpiresAt),
+  };
 }
 
 export async function readAccess(work: Work, userId: string): Promise<AccountAccess> {

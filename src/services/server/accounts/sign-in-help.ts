@@ -1,5 +1,7 @@
 import { type Expression, sql } from 'kysely';
+import type { AccountAccess } from '#types/accounts/access';
 import { limits } from '#shared/limits';
+import type { Context } from '../core/context';
 import { record } from '../core/history';
 import { Refusal } from '../core/refusal';
 import { command, useCase } from '../core/use-case';
@@ -30,17 +32,24 @@ export const getAccount = useCase('getAccount', (context, { params }) =>
   readAccess(context, params.id),
 );
 
+/** Whoever can give a coordinator a code or a number can become her, so that takes an owner. */
+async function lockForHelp(context: Context, userId: string): Promise<AccountAccess> {
+  const account = await lockAccess(context, userId);
+  if (account.role === 'coordinator' && !context.actor.owner) throw new Refusal('forbidden');
+  return account;
+}
+
 export const issueSignInCode = command('issueSignInCode', {
-  run: async (context, { params: { id } }) => ({
-    id,
-    answer: { signInCode: await issueCode(context, id) },
-  }),
+  async run(context, { params: { id } }) {
+    await lockForHelp(context, id);
+    return { id, answer: { signInCode: await issueCode(context, id) } };
+  },
   answer: () => Promise.resolve({ signInCode: null }),
 });
 
 export const signOutDevices = command('signOutDevices', {
   async run(context, { params: { id } }) {
-    await readAccess(context, id);
+    if (id !== context.actor.id) await lockForHelp(context, id);
     await endTokens(context, id, context.actor.tokenHash);
     await record(context, { action: 'devices_signed_out', subjectId: id });
     return id;
@@ -50,7 +59,7 @@ export const signOutDevices = command('signOutDevices', {
 
 export const changeSignInNumber = command('changeSignInNumber', {
   async run(context, { params: { id }, body: { phone } }) {
-    const account = await lockAccess(context, id);
+    const account = await lockForHelp(context, id);
     if (account.phone === phone) return id;
     // A number that is taken breaks its unique index, which is answered as `duplicate`.
     await context.db.updateTable('users').set({ phone }).where('id', '=', id).execute();
@@ -66,7 +75,7 @@ export const changeSignInNumber = command('changeSignInNumber', {
 
 export const releaseSignInNumber = command('releaseSignInNumber', {
   async run(context, { params: { id } }) {
-    const account = await lockAccess(context, id);
+    const account = await lockForHelp(context, id);
     // A coordinator without a number could be the last one, with no way back in.
     if (account.role === 'coordinator') throw new Refusal('wrong_status');
     await context.db

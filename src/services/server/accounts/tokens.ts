@@ -32,7 +32,7 @@ export function authenticator(db: Db): (token: string, now: number) => Promise<A
         .selectFrom('tokens')
         .innerJoin('users', 'users.id', 'tokens.userId')
         .leftJoin('nurses', 'nurses.userId', 'tokens.userId')
-        .select(['hash', 'users.id', 'role', 'tokens.language', 'active', 'lastUsedAt'])
+        .select(['hash', 'users.id', 'role', 'owner', 'tokens.language', 'active', 'lastUsedAt'])
         .where('hash', 'in', hashes)
         .execute();
       return hashes.map((hash) => rows.find((row) => row.hash === hash));
@@ -48,8 +48,8 @@ export function authenticator(db: Db): (token: string, now: number) => Promise<A
       throw new Refusal('unauthenticated', { signOutCause: 'unused' });
 
     if (Math.abs(now - holder.lastUsedAt) > HOUR) await markUsed({ db, now }, tokenHash);
-    const { id, role, language, active } = holder;
-    return { id, role, language, active: active !== 0, tokenHash };
+    const { id, role, language, active, owner } = holder;
+    return { id, role, language, active: active !== 0, owner: owner === 1, tokenHash };
   };
 }
 

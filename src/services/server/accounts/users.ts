@@ -36,7 +36,7 @@ export async function readMe(db: Db, userId: string): Promise<Me> {
   const me = await db
     .selectFrom('users')
     .leftJoin('nurses', 'nurses.userId', 'users.id')
-    .select(['users.id', 'role', 'users.phone', 'name', 'language', 'active'])
+    .select(['users.id', 'role', 'owner', 'users.phone', 'name', 'language', 'active'])
     .select((user) =>
       user
         .selectFrom('applications')
@@ -49,7 +49,7 @@ export async function readMe(db: Db, userId: string): Promise<Me> {
     )
     .where('users.id', '=', userId)
     .executeTakeFirstOrThrow();
-  return { ...me, active: me.active !== 0 };
+  return { ...me, active: me.active !== 0, owner: me.owner === 1 };
 }
 
 export async function signInAs(work: Work, userId: string): Promise<SignedIn> {

@@ -41,7 +41,12 @@ export const setUpCompany = useCase('setUpCompany', async (context, { body }) =>
     const work = { ...context, db };
     return signInAs(
       work,
-      await createCoordinator(work, { phone: body.phone, name: body.fullName, passwordHash }),
+      await createCoordinator(work, {
+        phone: body.phone,
+        name: body.fullName,
+        owner: true,
+        passwordHash,
+      }),
     );
   });
 });

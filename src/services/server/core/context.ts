@@ -26,6 +26,7 @@ export interface Actor {
   role: Role;
   /** False only for a deactivated nurse. */
   active: boolean;
+  owner: boolean;
   language: Language;
   tokenHash: string;
 }

@@ -9,6 +9,7 @@ import * as packages from './migrations/0005-packages/index';
 import * as contacts from './migrations/0006-contacts';
 import * as requests from './migrations/0008-requests';
 import * as enquiries from './migrations/0009-enquiries';
+import * as billing from './migrations/0010-billing/index';
 
 /** In order. A released migration never changes: a later one follows it. */
 export const migrations: Record<string, Migration> = {
@@ -20,6 +21,7 @@ export const migrations: Record<string, Migration> = {
   '0006-contacts': contacts,
   '0008-requests': requests,
   '0009-enquiries': enquiries,
+  '0010-billing': billing,
 };
 
 /** The database's format version: how many migrations it has had. */

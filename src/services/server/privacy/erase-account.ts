@@ -1,6 +1,6 @@
 import { unfinishedStatuses } from '#lib/sessions/status';
 import { toIso } from '#lib/time/vietnam-time';
-import { refuseIfLastCoordinator } from '../accounts/coordinators';
+import { refuseIfLastOwner } from '../accounts/coordinators';
 import { checkCredentials } from '../accounts/passwords';
 import { endTokens } from '../accounts/tokens';
 import type { Work } from '../core/context';
@@ -51,7 +51,7 @@ export const deleteAccount = useCase('deleteAccount', async (context, { body }) 
   const { id } = await checkCredentials(context, body);
   const status = await inTransaction(context.db, async (db) => {
     const work = { db, now: context.now, actor: { id } };
-    await refuseIfLastCoordinator(work, id);
+    await refuseIfLastOwner(work, id);
     const user = await db
       .selectFrom('users')
       .select(['role', 'deletionRequestedAt'])

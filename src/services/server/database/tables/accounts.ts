@@ -2,7 +2,7 @@ import type { Generated } from 'kysely';
 import type { Language, Role } from '#types/accounts/account';
 import type { HistoryAction, HistoryDetails } from '#types/core/history';
 import type { SignOutCause } from '#types/core/problem';
-import type { Json, Moment } from '../columns';
+import type { Flag, Json, Moment } from '../columns';
 
 export interface AccountTables {
   users: {
@@ -12,6 +12,8 @@ export interface AccountTables {
     /** A coordinator's or a nurse's, as the history shows it. */
     name: string | null;
     role: Role;
+    /** Set only on a coordinator. */
+    owner: Generated<Flag>;
     /** The last one chosen on any device: the next sign-in starts with it. */
     language: Generated<Language>;
     passwordHash: string | null;

@@ -1,0 +1,6 @@
+import type { Db } from '../../database';
+import { addOwners } from './owners';
+
+export async function up(db: Db): Promise<void> {
+  await addOwners(db);
+}
