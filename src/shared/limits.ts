@@ -48,6 +48,9 @@ export const limits = {
     spo2: { min: 1, max: 100 },
   },
   observationsPerSession: 200,
+  accuracyM: { min: 0, max: 20_000_000 },
+  /** A rougher fix would send the next nurse to another alley. */
+  pinAccuracyM: 100,
 
   /** One nurse's held reports. An urgent finding on a session that was hers is taken beyond it. */
   undecidedReports: 100,

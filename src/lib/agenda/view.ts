@@ -20,6 +20,9 @@ const unreported = {
   completedAt: null,
   missedAt: null,
   reportedAt: null,
+  recordedByOffice: false,
+  doubts: [],
+  distances: null,
   photoUrl: null,
   missedReason: null,
 };
@@ -194,6 +197,7 @@ function standIn({ visit: { name, ...seen } }: OutboxEntry): Session {
     makeUpFor: null,
     makeUp: null,
     change: null,
+    reopenedAt: null,
     observations: [],
   };
 }

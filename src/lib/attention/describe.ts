@@ -1,10 +1,11 @@
 import type { Language } from '#types/accounts/account';
 import type { AttentionItem } from '#types/attention/attention';
-import type { NurseContact } from '#types/calendar/calendar';
+import type { BriefSession, NurseContact } from '#types/calendar/calendar';
 import type { DayRange } from '#types/leave/leave';
 import { attentionMessages } from '#shared/messages/attention/today';
 import { warningMessages } from '#shared/messages/booking/preview';
 import { termMessages } from '#shared/messages/core/terms';
+import { doubtMessages } from '#shared/messages/doubts/doubts';
 import { calendarMessages } from '#shared/messages/time/calendar';
 import { describeAlert } from '../care/describe';
 import { describeDays } from '../leave/describe';
@@ -37,6 +38,8 @@ export function describeItem(
     t.uncovered(describeCount(sessions, language)),
     t.firstSession(time),
   ];
+  const reportWaits = ({ nurse, customerName }: BriefSession): ItemWords =>
+    words(t.reportWaits(time), [nameOf(nurse), customerName]);
 
   switch (item.kind) {
     case 'urgent_alert':
@@ -60,12 +63,14 @@ export function describeItem(
         item.missedReason,
       ]);
     case 'late_start':
+      if (item.heldReportId) return reportWaits(item.visit);
       return words(t.late(time), [
         nameOf(item.visit.nurse),
         t.lateBy(formatDuration(Math.floor((now - Date.parse(item.at)) / MINUTE), language)),
         item.visit.customerName,
       ]);
     case 'unfinished':
+      if (item.heldReportId) return reportWaits(item.visit);
       return words(t.unfinished(time), [
         item.nurseOff ? t.off(nameOf(item.visit.nurse)) : nameOf(item.visit.nurse) || t.nobody,
         item.visit.customerName,
@@ -96,6 +101,16 @@ export function describeItem(
         ),
         t.sessions(item.visits),
         t.firstSession(time),
+      ]);
+    case 'doubtful':
+      return words(
+        t.doubtful(describeCount(item.visits, language)),
+        item.doubts.map((doubt) => doubtMessages[language].names[doubt]),
+      );
+    case 'proposed_pin':
+      return words(t.proposedPin(item.customerName), [
+        t.notedBy(nameOf(item.nurse), time),
+        item.distanceM !== null && t.fromPin(formatNumber(item.distanceM, language)),
       ]);
     case 'closure':
       return words(t.closure(item.closure.name), [

@@ -56,6 +56,8 @@ const worstFirst: readonly AttentionKind[] = [
   'missed',
   'unfetched_change',
   'unfinished',
+  'proposed_pin',
+  'doubtful',
   'new_application',
   'deletion_request',
 ];

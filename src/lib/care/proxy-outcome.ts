@@ -1,6 +1,8 @@
 import type { ProxyOutcome } from '#types/booking/change';
+import type { FieldError } from '#types/core/problem';
 import type { SessionStatus } from '#types/sessions/session';
 import { isUnfinished, startOpensAt } from '../sessions/status';
+import { DAY } from '../time/vietnam-time';
 
 /** Why the office cannot record this result now: nobody has done a visit that could not yet start. */
 export function proxyRefusal(
@@ -12,11 +14,36 @@ export function proxyRefusal(
   return status === 'completed' && now < startOpensAt(session.startAt) ? 'too_early' : null;
 }
 
-/** The planned times stand in for the taps that the nurse did not make, but never lie ahead. */
+interface Timed {
+  startAt: number;
+  endAt: number;
+  startedAt: number | null;
+}
+
+type Told = Pick<ProxyOutcome, 'startedAt' | 'completedAt'>;
+
+/**
+ * The times that the office was told, and otherwise none but the nurse's own Start. An unknown end
+ * gets a stand-in, which only gives the outcome its place among the customer's records.
+ */
 export function proxyTimes(
-  session: { startAt: number; endAt: number; startedAt: number | null },
+  session: Timed,
+  told: Told,
   now: number,
-): { startedAt: number; endedAt: number } {
-  const startedAt = session.startedAt ?? Math.min(session.startAt, now);
-  return { startedAt, endedAt: Math.min(startedAt + session.endAt - session.startAt, now) };
+): { startedAt: number | undefined; endedAt: number; endUnknown: boolean } {
+  const startedAt = told.startedAt ? Date.parse(told.startedAt) : (session.startedAt ?? undefined);
+  const standIn = Math.min((startedAt ?? session.startAt) + session.endAt - session.startAt, now);
+  const endedAt = told.completedAt ? Date.parse(told.completedAt) : standIn;
+  return { startedAt, endedAt, endUnknown: !told.completedAt };
+}
+
+export function proxyTimeErrors(session: Timed, told: Told, now: number): FieldError[] {
+  const errors = (['startedAt', 'completedAt'] as const).flatMap((field): FieldError[] => {
+    const time = Date.parse(told[field] ?? '');
+    if (time > now) return [{ field, code: 'in_future' }];
+    return time < session.startAt - DAY ? [{ field, code: 'out_of_range' }] : [];
+  });
+  const { startedAt = -Infinity, endedAt } = proxyTimes(session, told, now);
+  if (errors.length > 0 || endedAt >= startedAt) return errors;
+  return [{ field: 'completedAt', code: 'before_start' }];
 }

@@ -61,7 +61,7 @@ export function combineDetails(first: NewCustomer, second: NewCustomer): NewCust
   const isHisNumber = (contactPhone ?? null) === (second.contactPhone ?? null);
   const place =
     first.address === second.address && first.district === second.district ? second : {};
-  const { ward, lat, lng }: Partial<NewCustomer> = place;
+  const { ward, lat, lng, landmark }: Partial<NewCustomer> = place;
   return {
     ...first,
     ...baby,
@@ -71,6 +71,7 @@ export function combineDetails(first: NewCustomer, second: NewCustomer): NewCust
     ward: first.ward ?? ward,
     lat: first.lat ?? lat,
     lng: first.lng ?? lng,
+    landmark: first.landmark ?? landmark,
     notes: combineNotes(first.notes, second.notes),
     offerNote: combineNotes(first.offerNote, second.offerNote),
   };

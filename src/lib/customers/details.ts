@@ -20,19 +20,21 @@ export function detailsOf(customer: Required & CustomerChanges): CustomerDetails
     ward: customer.ward ?? null,
     lat: customer.lat ?? null,
     lng: customer.lng ?? null,
+    landmark: customer.landmark ?? null,
     service: customer.service,
     notes: customer.notes ?? '',
     offerNote: customer.offerNote ?? '',
   };
 }
 
-/** A new address loses the old one's coordinates, and a new district its ward, unless new ones come too. */
+/** A new address loses the old one's coordinates and landmark, and a new district its ward, unless new ones come too. */
 export function applyChanges(before: CustomerDetails, changes: CustomerChanges): CustomerDetails {
   const after = detailsOf({ ...before, ...changes });
   const newDistrict = after.district !== before.district;
   const samePoint = after.lat === before.lat && after.lng === before.lng;
   const moved = (newDistrict || after.address !== before.address) && !changes.keepCoordinates;
   if (moved && samePoint) after.lat = after.lng = null;
+  if (moved && after.landmark === before.landmark) after.landmark = null;
   if (newDistrict && changes.ward === undefined) after.ward = null;
   return after;
 }

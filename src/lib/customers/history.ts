@@ -1,11 +1,13 @@
 import type { Language } from '#types/accounts/account';
 import type { HistoryAction, HistoryDetails } from '#types/core/history';
 import type { HistoryEntry } from '#types/customers/history-entry';
+import { termMessages } from '#shared/messages/core/terms';
 import { type CustomerDeed, historyMessages } from '#shared/messages/customers/history';
+import { outcomeOf } from '../care/outcome';
 import { distinct } from '../core/collections';
 import { type NurseNames, nurseNames } from '../nurses/namesakes';
-import { formatDay, formatDayTime } from '../text/format/dates';
-import { describeChanges } from './field-changes';
+import { formatClock, formatDay, formatDayTime } from '../text/format/dates';
+import { describeChanges, describeFields } from './field-changes';
 
 const MOVES_LISTED = 3;
 
@@ -86,6 +88,7 @@ function describeEntry(
     lines: [
       ...(moved ? describeMoves(sessions, language) : describeRange(sessions, language)),
       ...(replaced && !moved ? [words.instead(replaced)] : []),
+      ...(details.undone ? describeUndone(details.undone, language) : []),
       ...describeChanges(details.changes ?? {}, language),
       ...(details.receivedAt ? [words.received(formatDayTime(details.receivedAt, language))] : []),
       ...(details.reason ? [words.reason(details.reason)] : []),
@@ -96,8 +99,28 @@ function describeEntry(
 function nameSessions(sessions: NotedSessions, counted: boolean, language: Language): string {
   const words = historyMessages[language];
   const [only] = sessions;
-  if (!only || sessions.length > 1 || counted) return words.sessions(sessions.length);
+  // The first release's erasure kept no trace of them.
+  if (!only) return words.someSessions;
+  if (sessions.length > 1 || counted) return words.sessions(sessions.length);
   return words.oneSession(formatDayTime(only.startAt, language));
+}
+
+function describeUndone(
+  { status, startedAt, endedAt, observations }: NonNullable<HistoryDetails['undone']>,
+  language: Language,
+): string[] {
+  const times = [startedAt, endedAt].flatMap((time) => (time ? formatClock(time) : []));
+  const statusName = termMessages[language].sessionStatuses[status];
+  return [
+    historyMessages[language].was(statusName, times.join('–')),
+    ...observations.map(({ occurredAt, ...observed }) => {
+      const told = describeFields(
+        { ...outcomeOf(observed), tempOutOfRange: observed.tempOutOfRange || null },
+        language,
+      ).filter(([, value]) => value);
+      return `${formatClock(occurredAt)}: ${told.map((field) => field.join(' ')).join(', ')}`;
+    }),
+  ];
 }
 
 function describeRange(sessions: NotedSessions, language: Language): string[] {

@@ -6,13 +6,14 @@ import { outcomeOf } from '../care/outcome';
 import { startOpensAt } from '../sessions/status';
 import { DAY, type Span } from '../time/vietnam-time';
 
-/** The ways to accept a nurse's report. None of them overwrites what someone has recorded. */
+/** The ways to accept a nurse's report. Only her own correction overwrites what is recorded. */
 export function placementsFor(
   session: { status: SessionStatus; nurseId: string | null },
   nurseId: string,
   kind: HeldKind = 'outcome',
 ): Placement[] {
   if (kind === 'observation') return ['observation'];
+  if (kind === 'correction' && session.nurseId === nurseId && isReported(session)) return ['amend'];
   switch (session.status) {
     case 'cancelled':
       return ['replace'];
@@ -26,11 +27,17 @@ export function placementsFor(
   }
 }
 
+function isReported({ status }: { status: SessionStatus }): boolean {
+  return status === 'completed' || status === 'missed';
+}
+
 export interface SessionTimes {
   /** The visit's place in the calendar: where the nurse saw it. */
   slot: Span;
   startedAt: number | undefined;
   endedAt: number;
+  /** A time was impossible, and the planned one stands in for it. */
+  clockWrong: boolean;
 }
 
 /** The nurse's own times where they are possible. Where her clock was wrong, the planned ones. */
@@ -45,7 +52,10 @@ export function timesFor(report: SalvagedReport, planned: Span, heldAt: number):
 
   const endedAt = possible(report.occurredAt) ?? Math.min(slot.end, heldAt);
   const startedAt = possible(report.startedAt) ?? (report.status === 'missed' ? undefined : start);
-  return { slot, startedAt: startedAt && Math.min(startedAt, endedAt), endedAt };
+  const clockWrong =
+    endedAt < (startedAt ?? endedAt) ||
+    [report.startedAt, report.occurredAt].some((time) => time && possible(time) === undefined);
+  return { slot, startedAt: startedAt && Math.min(startedAt, endedAt), endedAt, clockWrong };
 }
 
 /** When a held report was measured: the nurse's time, unless her clock was plainly wrong. */

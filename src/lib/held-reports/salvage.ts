@@ -8,7 +8,7 @@ import {
   VitalsInput,
 } from '#types/care/outcome';
 import { Id, text, Time } from '#types/core/fields';
-import type { RefusedReport, SalvagedReport } from '#types/held-reports/held-report';
+import type { HeldKind, RefusedReport, SalvagedReport } from '#types/held-reports/held-report';
 import { limits } from '#shared/limits';
 import { judgeOutcome } from '../care/alerts';
 import { allReadings, babyOutcomeOf, outcomeOf, temperatureOf } from '../care/outcome';
@@ -119,8 +119,18 @@ function listOf(value: unknown, longest: number): unknown[] {
   return Array.isArray(value) ? value.slice(0, longest) : [];
 }
 
+/** What the nurse's phone calls the family. */
+export function customerNameIn({ customerName }: RefusedReport): string | null {
+  return text(limits.nameLength).safeParse(customerName).data || null;
+}
+
+export function heldKindOf(report: RefusedReport): HeldKind {
+  if (report.observation === true) return 'observation';
+  return report.correction === true ? 'correction' : 'outcome';
+}
+
 /** For a family that is erased or unknown: the readings without the words. */
 export function withoutWords(report: RefusedReport): RefusedReport {
   const missedReason = report.missedReason == null ? null : '';
-  return { ...report, motherNotes: null, issues: null, missedReason };
+  return { ...report, motherNotes: null, issues: null, customerName: null, missedReason };
 }

@@ -1,4 +1,4 @@
-import type { HeldReport } from '#types/held-reports/held-report';
+import type { HeldCause, HeldReport } from '#types/held-reports/held-report';
 
 export type Situation =
   | 'unknown'
@@ -9,16 +9,21 @@ export type Situation =
   | 'reassigned'
   | 'moved'
   | 'inactive'
+  | 'correction'
+  | `undone_${HeldCause}`
   | 'unchanged';
 
 /** What stands between a held report and its session now: the first thing a coordinator asks. */
-export function situationOf({ session, nurseId, nurseActive, report }: HeldReport): Situation {
+export function situationOf(held: HeldReport): Situation {
+  const { session, nurseId, nurseActive, report, cause } = held;
   if (!session) return 'unknown';
+  if (held.placements.includes('amend')) return 'correction';
   const hers = session.nurseId === nurseId;
   if (session.status === 'completed' || session.status === 'missed')
     return hers ? 'credited' : 'done_by_colleague';
   if (session.status === 'cancelled') return 'cancelled';
   if (!hers) return session.status === 'in_progress' ? 'started_by_colleague' : 'reassigned';
   if (report.startAt && report.startAt !== session.startAt) return 'moved';
-  return nurseActive ? 'unchanged' : 'inactive';
+  if (!nurseActive) return 'inactive';
+  return cause ? `undone_${cause}` : 'unchanged';
 }

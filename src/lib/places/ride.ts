@@ -8,11 +8,20 @@ export interface Point {
   lng: number;
 }
 
-/** By road, estimated from the straight line. A flat map is exact enough within a city. */
-export function rideKm(from: Point, to: Point): number {
+/** A flat map is exact enough within a city. */
+function straightKm(from: Point, to: Point): number {
   const north = to.lat - from.lat;
   const east = (to.lng - from.lng) * Math.cos(((from.lat + to.lat) * Math.PI) / 360);
-  return Math.sqrt(north * north + east * east) * KM_PER_DEGREE * ROAD_FACTOR;
+  return Math.sqrt(north * north + east * east) * KM_PER_DEGREE;
+}
+
+export function metresBetween(from: Point, to: Point): number {
+  return Math.round(straightKm(from, to) * 1_000);
+}
+
+/** By road, estimated from the straight line. */
+export function rideKm(from: Point, to: Point): number {
+  return straightKm(from, to) * ROAD_FACTOR;
 }
 
 export function rideMinutes(from: Point, to: Point): number {

@@ -25,6 +25,13 @@ export function isBusy(session: { status: SessionStatus }): boolean {
   return isUnfinished(session) || session.status === 'completed';
 }
 
+/** Whether something has been done to it that reopening would undo. */
+export function isReopenable<Item extends { status: SessionStatus }>(
+  session: Item,
+): session is Item & { status: 'in_progress' | 'completed' | 'missed' } {
+  return session.status !== 'scheduled' && session.status !== 'cancelled';
+}
+
 export function startOpensAt(startAt: number): number {
   return subMinutes(startAt, START_WINDOW_MINUTES).getTime();
 }

@@ -18,14 +18,16 @@ export interface Worked {
   startedAt: number | null;
   endedAt: number | null;
   reportedAt: number | null;
+  /** 1 if the office recorded it, so that its nurse sent nothing. */
+  byOffice: number;
 }
 
 export function isHoliday(day: string, closures: readonly DayRange[]): boolean {
   return fixedHolidays.includes(day.slice(5)) || isClosed(day, closures);
 }
 
-export function isLateSynced({ endedAt, reportedAt }: Worked): boolean {
-  return endedAt !== null && reportedAt !== null && reportedAt - endedAt > LATE_SYNC;
+export function isLateSynced({ endedAt, reportedAt, byOffice }: Worked): boolean {
+  return !byOffice && endedAt !== null && reportedAt !== null && reportedAt - endedAt > LATE_SYNC;
 }
 
 /** Null if it started on time, or has not started. */
@@ -109,4 +111,6 @@ export const workedColumns = [
   'startedAt',
   'endedAt',
   'reportedAt',
+  'byOffice',
+  'endUnknown',
 ] as const;

@@ -42,6 +42,7 @@ import { correctReport } from './care/correct';
 import { updateCustomer } from './care/edit-customer';
 import { addObservation } from './care/observations';
 import { recordSession } from './care/proxy';
+import { reopenSession } from './care/reopen';
 import { attachSessionPhoto, completeSession, missSession, startSession } from './care/taps';
 import { getCompany, updateCompany } from './company/company';
 import { getHealth } from './company/health';
@@ -52,6 +53,9 @@ import { getCustomer, listCustomers } from './customers/read';
 import { createCustomer } from './customers/write';
 import { listExports } from './exports/history';
 import { exportRecords } from './exports/records';
+import { locateTap } from './door/locate';
+import { decidePin, saveDoor } from './door/pins';
+import { confirmSession, listDoubtful } from './doubts/review';
 import { acceptHeldReport, declineHeldReport } from './held-reports/decide';
 import { attachHeldPhoto, holdReport } from './held-reports/hold';
 import { getHeldReport } from './held-reports/read';
@@ -176,6 +180,7 @@ export const useCases: UseCases = {
   listAlerts,
   correctReport,
   recordSession,
+  reopenSession,
   startSession,
   addObservation,
   completeSession,
@@ -193,6 +198,15 @@ export const useCases: UseCases = {
   getCustomer,
   listCustomers,
   createCustomer,
+
+  // door
+  locateTap,
+  saveDoor,
+  decidePin,
+
+  // doubts
+  listDoubtful,
+  confirmSession,
 
   // exports
   listExports,

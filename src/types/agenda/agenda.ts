@@ -53,6 +53,10 @@ export const Agenda = z.object({
   taken: z.array(TakenSession),
   /** For the changes of the last days, and any that she has not fetched; earliest first. */
   former: z.array(FormerSession),
+  /** The idempotency keys of her taps that a reopening has undone. A stored agenda may lack them. */
+  withdrawnKeys: z.optional(z.array(z.string())),
+  /** Whether Start and Complete each take a location fix. */
+  checkLocation: z.optional(z.boolean()),
   /** The nurse's sessions with customers that have been erased: the phone drops its copies of the reports. */
   erasedSessionIds: z.array(Id),
 });

@@ -4,6 +4,8 @@ import { Obstacle } from '../booking/obstacle';
 import { BriefSession, NurseContact } from '../calendar/calendar';
 import { Alert } from '../care/alert';
 import { Id, Time } from '../core/fields';
+import { Fix } from '../door/door';
+import { Doubt } from '../doubts/doubt';
 import { Closure, Leave } from '../leave/leave';
 import { SessionStatus } from '../sessions/session';
 import { ServerTrouble } from './server-trouble';
@@ -67,6 +69,8 @@ export const AttentionItem = z.discriminatedUnion('kind', [
     customerPhone: z.string(),
     /** It was never started, and its nurse was on leave or has left. */
     nurseOff: z.boolean(),
+    /** Its nurse has reported on it, and that report waits for the office. */
+    heldReportId: z.nullable(Id),
   }),
   z.object({
     ...item,
@@ -92,6 +96,17 @@ export const AttentionItem = z.discriminatedUnion('kind', [
     visits: z.int(),
     obstacles: z.array(Obstacle),
     tightRide: z.nullable(z.pick(TightRide, { gapMin: true, rideMin: true })),
+  }),
+  z.object({ ...item, kind: z.literal('doubtful'), visits: z.int(), doubts: z.array(Doubt) }),
+  z.object({
+    ...item,
+    kind: z.literal('proposed_pin'),
+    customerId: Id,
+    customerName: z.string(),
+    nurse: NurseContact,
+    pin: Fix,
+    /** From the present pin, if the customer still has one. */
+    distanceM: z.nullable(z.int()),
   }),
   z.object({ ...item, kind: z.literal('closure'), closure: Closure, visits: z.int() }),
   z.object({

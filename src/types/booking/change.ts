@@ -83,6 +83,9 @@ export const ProxyOutcome = z.object({
   seen: Seen,
   /** Who did it, if not the visit's own nurse. */
   nurseId: z.optional(Id),
+  /** The times that the office was told. Without them it has none, or only the nurse's own Start. */
+  startedAt: z.nullish(Time),
+  completedAt: z.nullish(Time),
   ...OutcomeInput.shape,
 });
 export type ProxyOutcome = z.infer<typeof ProxyOutcome>;

@@ -122,6 +122,8 @@ export const Tap = z.object({
   occurredAt: z.nullish(Time),
   /** The session's start as the nurse saw it. If it has moved since, the answer is `stale`. */
   startAt: z.nullish(Time),
+  /** The phone knows that its clock was wrong, so `occurredAt` is its best guess. */
+  clockWrong: z.optional(z.boolean()),
 });
 export type Tap = z.infer<typeof Tap>;
 

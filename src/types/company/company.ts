@@ -27,6 +27,8 @@ export const Company = z.object({
   provinces: z.array(z.string()),
   /** Rejected applications are erased after this many days. */
   rejectedApplicationDays: z.int(),
+  /** Start and Complete each take one location fix. */
+  checkLocation: z.boolean(),
   /** Daily backups are kept for this many days; 0 if the server makes none. */
   backupDays: z.int(),
   /** False until the first coordinator exists. */
@@ -45,6 +47,7 @@ export const CompanyChanges = z.partial(
     officePhone: OfficePhone,
     provinces: setOf(z.string().check(z.regex(/^\d{2}$/))).check(z.minLength(1)),
     rejectedApplicationDays: z.int().check(z.minimum(1), z.maximum(3650)),
+    checkLocation: z.boolean(),
     version: SeenVersion,
   }),
 );

@@ -1,12 +1,13 @@
 import * as z from 'zod/mini';
+import { limits } from '#shared/limits';
 import { ProxyOutcome } from '../booking/change';
 import { Acknowledgement, Alert } from '../care/alert';
 import { Correction } from '../care/correction';
 import { NewObservation } from '../care/observation';
 import { CompletedOutcome, MissedOutcome, Tap } from '../care/outcome';
-import { ById, PhotoUrl } from '../core/fields';
+import { ById, PhotoUrl, requiredText } from '../core/fields';
 import { pageFields, pageOf } from '../core/paging';
-import { Session } from '../sessions/session';
+import { Session, SessionStatus } from '../sessions/session';
 import { operation } from './operation';
 
 export const listAlerts = operation({
@@ -46,6 +47,20 @@ export const recordSession = operation({
   roles: ['coordinator'],
   params: ById,
   body: ProxyOutcome,
+  response: Session,
+});
+
+export const reopenSession = operation({
+  summary: 'Undo a session’s start or result, with a reason: it is scheduled again',
+  method: 'POST',
+  path: '/sessions/:id/reopen',
+  roles: ['coordinator'],
+  params: ById,
+  body: z.object({
+    reason: requiredText(limits.lineLength),
+    /** Its status as the sender saw it. If that has changed since, the answer is `stale`. */
+    seenStatus: z.optional(SessionStatus),
+  }),
   response: Session,
 });
 

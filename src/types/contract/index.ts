@@ -9,6 +9,8 @@ export * from './calendar';
 export * from './care';
 export * from './company';
 export * from './customers';
+export * from './door';
+export * from './doubts';
 export * from './exports';
 export * from './held-reports';
 export * from './imports';

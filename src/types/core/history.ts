@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { Observation } from '../care/observation';
 import { Id, Time } from './fields';
 
 export const HistoryAction = z.enum([
@@ -24,6 +25,12 @@ export const HistoryAction = z.enum([
   'session_completed',
   'session_missed',
   'session_photo_attached',
+  'session_reopened',
+  'session_confirmed',
+  'report_joined',
+  'door_saved',
+  'pin_proposed',
+  'pin_declined',
   'make_up_waived',
   'report_corrected',
   'report_held',
@@ -85,6 +92,14 @@ export const HistoryDetails = z.partial(
     reason: z.string(),
     /** For a tap that was sent late: when it reached the server. The entry's time is the tap's. */
     receivedAt: Time,
+    /** What a reopening took off a session, besides the outcome in `changes`. */
+    undone: z.object({
+      status: z.enum(['in_progress', 'completed', 'missed']),
+      startedAt: z.nullable(Time),
+      endedAt: z.nullable(Time),
+      photoUrl: z.nullable(z.string()),
+      observations: z.array(Observation),
+    }),
     /** Anything else worth keeping, such as an export's kind and size. */
     facts: z.record(z.string(), z.union([z.string(), z.number()])),
   }),

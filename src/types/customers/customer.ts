@@ -57,6 +57,8 @@ export const Customer = z.object({
   ward: z.nullable(z.string()),
   lat: z.nullable(z.number()),
   lng: z.nullable(z.number()),
+  /** How to know the door, such as "green gate past the pharmacy". */
+  landmark: z.nullable(z.string()),
   service: ServiceType,
   /** Private: never part of an offer. */
   notes: z.string(),
@@ -104,6 +106,7 @@ export const NewCustomer = z.object({
   ward: z.optional(z.nullable(z.string().check(z.regex(/^\d{5}$/, 'ward')))),
   lat: z.optional(z.nullable(z.number().check(...within({ min: -90, max: 90 })))),
   lng: z.optional(z.nullable(z.number().check(...within({ min: -180, max: 180 })))),
+  landmark: z.optional(optionalText(limits.lineLength)),
   notes: z.optional(blankable(limits.notesLength)),
   offerNote: z.optional(blankable(limits.notesLength)),
   /** The family agreed to the company keeping this record. */

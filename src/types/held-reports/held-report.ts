@@ -14,6 +14,9 @@ const reportFields = [
   'startedAt',
   // Names the family when a restore has lost the session.
   'customerId',
+  'customerName',
+  // True for a correction that a restore has lost, of a report that it has kept.
+  'correction',
   // True for an observation, which ends nothing.
   'observation',
 ];
@@ -44,13 +47,17 @@ export type HeldReportStatus = z.infer<typeof HeldReportStatus>;
 
 /**
  * `replace` closes the session that the report names; `extra` records a visit beside it;
- * `observation` adds to the session's observations.
+ * `observation` adds to the session's observations; `amend` puts it into the session's outcome.
  */
-export const Placement = z.enum(['replace', 'extra', 'observation']);
+export const Placement = z.enum(['replace', 'extra', 'observation', 'amend']);
 export type Placement = z.infer<typeof Placement>;
 
-export const HeldKind = z.enum(['outcome', 'observation']);
+export const HeldKind = z.enum(['outcome', 'observation', 'correction']);
 export type HeldKind = z.infer<typeof HeldKind>;
+
+/** What had become of the session or its nurse when the report was held. It may be undone since. */
+export const HeldCause = z.enum(['taken', 'inactive', 'moved', 'reopened']);
+export type HeldCause = z.infer<typeof HeldCause>;
 
 export const HeldReport = z.object({
   id: Id,
@@ -62,6 +69,10 @@ export const HeldReport = z.object({
   report: SalvagedReport,
   photoUrl: z.nullable(z.string()),
   heldAt: Time,
+  kind: HeldKind,
+  cause: z.nullable(HeldCause),
+  /** From the nurse's phone, if the records lack the family. */
+  customerName: z.nullable(z.string()),
   sessionId: Id,
   /** As it is now. Null if the report names no known session. */
   session: z.nullable(Session),
@@ -91,6 +102,7 @@ export const OwnHeldReport = z.object({
   sessionId: Id,
   status: HeldReportStatus,
   heldAt: Time,
+  cause: z.optional(z.nullable(HeldCause)),
   decidedAt: z.nullable(Time),
   declineReason: z.nullable(z.string()),
 });

@@ -4,6 +4,7 @@ import { Observation } from '../care/observation';
 import { NamedOutcome } from '../care/outcome';
 import { Id, Time, within } from '../core/fields';
 import { Customer } from '../customers/customer';
+import { Distances, Doubt } from '../doubts/doubt';
 import { ServiceType } from './service';
 
 export const sessionStatuses = [
@@ -65,6 +66,14 @@ export const Session = z.object({
   missedAt: z.nullable(Time),
   /** When the report reached the server. */
   reportedAt: z.nullable(Time),
+  /** The office recorded its result. Its times are then those that the office was told, or null. */
+  recordedByOffice: z.boolean(),
+  /** When the office last undid its start or its result. */
+  reopenedAt: z.nullable(Time),
+  /** Empty unless it is completed, and once a coordinator has confirmed it. */
+  doubts: z.array(Doubt),
+  /** How far from the door its taps were, where the company checks that. */
+  distances: z.nullable(Distances),
   ...NamedOutcome.shape,
   /** Earliest first. */
   observations: z.array(Observation),

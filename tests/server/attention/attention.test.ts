@@ -199,13 +199,22 @@ describe('reports and people', () => {
     await doSession(nurse, sessions[1], { babyTempC: 38.5 });
 
     const items = await list();
-    expect(items.map((item) => item.kind)).toEqual(['urgent_alert', 'unassigned', 'watch_alert']);
+    expect(items.map((item) => item.kind)).toEqual([
+      'urgent_alert',
+      'unassigned',
+      'watch_alert',
+      'doubtful',
+    ]);
     expect(items[0]).toMatchObject({
       sessionId: sessions[1].id,
       customer: { babyNames: ['Bông'] },
     });
     await coordinator.call('acknowledgeAlert', by(items[0].alert, { note: 'Đã gọi gia đình' }));
-    expect((await list()).map((item) => item.kind)).toEqual(['unassigned', 'watch_alert']);
+    expect((await list()).map((item) => item.kind)).toEqual([
+      'unassigned',
+      'watch_alert',
+      'doubtful',
+    ]);
   });
 
   test('a held report is listed with its session’s present state until it is decided', async () => {

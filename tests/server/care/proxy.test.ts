@@ -16,14 +16,15 @@ async function unreportedSession() {
 }
 
 describe('recording a visit for its nurse', () => {
-  test('she is credited at the planned time, and the history says who recorded it and why', async () => {
+  test('she is credited with no invented times, and the history says who recorded it and why', async () => {
     const { coordinator, nurse, customer, record, customerNow } = await unreportedSession();
 
     expect(await record(done)).toMatchObject({
       status: 'completed',
       nurseId: nurse.id,
-      startedAt: at('09:00'),
-      completedAt: at('10:00'),
+      startedAt: null,
+      completedAt: null,
+      recordedByOffice: true,
       motherNotes: 'Mẹ ổn',
     });
     expect((await customerNow()).status).toBe('finished');
@@ -32,6 +33,30 @@ describe('recording a visit for its nurse', () => {
       action: 'session_completed',
       actorName: 'Phạm Thu Hương',
       details: { reason: done.reason },
+    });
+  });
+
+  test('it keeps the times that the office was told, and refuses impossible ones', async () => {
+    const { record } = await unreportedSession();
+    const told = { startedAt: at('09:20'), completedAt: at('09:25') };
+
+    expect((await record({ ...done, completedAt: at('16:00') })).errors[0].code).toBe('in_future');
+    expect((await record({ ...done, ...told, completedAt: at('09:00') })).errors).toEqual([
+      { field: 'completedAt', code: 'before_start' },
+    ]);
+    expect(await record({ ...done, ...told })).toMatchObject({ ...told, doubts: [] });
+  });
+
+  test('the month counts it neither as on time nor as synced late', async () => {
+    const { coordinator, clock, record } = await unreportedSession();
+    clock.set(at('2027-01-07 09:00'));
+    await record(done);
+
+    const query = { month: '2027-01', format: 'json' };
+    expect((await coordinator.call('getWorkReport', { query })).totals).toMatchObject({
+      completed: 1,
+      timed: 0,
+      lateSynced: 0,
     });
   });
 

@@ -71,6 +71,8 @@ async function fillIn(context: Context, outline: Outline, known: Set<string>): P
     taken,
     former: outline.former,
     requests: outline.requests,
+    withdrawnKeys: outline.withdrawnKeys,
+    checkLocation: outline.checkLocation,
     erasedSessionIds: await loadErasedSessionIds(context, outline),
   };
 }

@@ -23,7 +23,7 @@ export async function loadOwnHeldReports({ db, actor, now }: Context): Promise<O
     .selectFrom('heldReports')
     .leftJoin('customers', 'customers.id', 'heldReports.customerId')
     .select(['reportKey', 'sessionId', 'heldReports.status', 'heldAt', 'decidedAt'])
-    .select(['heldReports.id', 'kind', 'declineReason', 'erasedAt'])
+    .select(['heldReports.id', 'kind', 'cause', 'declineReason', 'erasedAt'])
     .where('heldReports.nurseId', '=', actor.id)
     .where('heldAt', '>', now - HELD_DAYS * DAY)
     .where((held) => held('decidedAt', 'is', null).or('decidedAt', '>', now - DECIDED_DAYS * DAY))

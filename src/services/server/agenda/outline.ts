@@ -29,16 +29,23 @@ export interface Outline
     Pick<Agenda, 'epoch' | 'profile' | 'leave' | 'taken' | 'former' | 'requests'>,
     OwnHeldReports {
   days: Days;
+  checkLocation: boolean;
+  withdrawnKeys: string[];
   customers: CustomerRevision[];
 }
 
 export async function loadOutline(context: Context): Promise<Outline> {
   const { db, actor, now } = context;
   const days = daysAround(now);
-  const { epoch } = await db.selectFrom('company').select('epoch').executeTakeFirstOrThrow();
+  const { epoch, checkLocation } = await db
+    .selectFrom('company')
+    .select(['epoch', 'checkLocation'])
+    .executeTakeFirstOrThrow();
   return {
     epoch,
     days,
+    checkLocation: checkLocation === 1,
+    withdrawnKeys: await loadWithdrawnKeys(context),
     profile: await readProfile(context, actor.id),
     leave: await loadLeave(db, actor.id, days.firstDay),
     // Before the customers, so that a change which is marked as fetched is in the answer.
@@ -47,6 +54,18 @@ export async function loadOutline(context: Context): Promise<Outline> {
     ...(await loadOwnHeldReports(context)),
     requests: actor.active ? await loadOwnRequests(context) : [],
   };
+}
+
+/** They last as long as any idempotency key, which is longer than a phone keeps a sent entry. */
+async function loadWithdrawnKeys({ db, actor }: Context): Promise<string[]> {
+  const rows = await db
+    .selectFrom('idempotencyKeys')
+    .select('key')
+    .where('userId', '=', actor.id)
+    .where('withdrawnAt', 'is not', null)
+    .orderBy('withdrawnAt')
+    .execute();
+  return rows.map(({ key }) => key).sort();
 }
 
 /** The customers that she visits on those days, and those still in her care. */

@@ -2,6 +2,7 @@ import type { AttentionItem } from '#types/attention/attention';
 import { MOST_ROWS } from '#lib/attention/rules';
 import { babyNamesOf } from '#lib/care/subjects';
 import { distinct } from '#lib/core/collections';
+import { customerNameIn } from '#lib/held-reports/salvage';
 import { toIso } from '#lib/time/vietnam-time';
 import { selectAlerts, toAlert } from '../care/alerts';
 import type { Work } from '../core/context';
@@ -46,18 +47,19 @@ export async function heldReports({ db }: Work): Promise<AttentionItem[]> {
     .innerJoin('nurses', 'nurses.userId', 'heldReports.nurseId')
     .leftJoin('customers', 'customers.id', 'heldReports.customerId')
     .leftJoin('sessions', 'sessions.id', 'heldReports.sessionId')
-    .select(['heldReports.id as heldReportId', 'sessionId', 'heldAt'])
+    .select(['heldReports.id as heldReportId', 'sessionId', 'heldAt', 'report as sent'])
     .select(['userId', 'fullName', 'nurses.phone'])
     .select(['motherName as customerName', 'sessions.status as sessionStatus'])
     .where('heldReports.status', '=', 'held')
     .orderBy('heldAt')
     .limit(MOST_ROWS)
     .execute();
-  return rows.map(({ heldAt, userId, fullName, phone, ...report }) => ({
+  return rows.map(({ heldAt, userId, fullName, phone, sent, ...report }) => ({
     kind: 'held_report',
     id: `held_report:${report.heldReportId}`,
     at: toIso(heldAt),
     nurse: { id: userId, fullName, phone },
     ...report,
+    customerName: report.customerName ?? customerNameIn(fromJson(sent)),
   }));
 }

@@ -3,6 +3,7 @@ import { rankItems } from '#lib/attention/rules';
 import { invalid } from '../core/refusal';
 import { useCase } from '../core/use-case';
 import { closuresWithSessions, inactiveNurses, nursesOnLeave } from './absences';
+import { doubtfulSessions, proposedPins } from './doubts';
 import { heldReports, openAlerts } from './findings';
 import { sessionsThatNoLongerFit } from './misfits';
 import { deletionRequests, newApplications } from './people';
@@ -22,6 +23,8 @@ const sources = [
   sessionsThatNoLongerFit,
   closuresWithSessions,
   unfetchedChanges,
+  doubtfulSessions,
+  proposedPins,
   newApplications,
   deletionRequests,
   serverTroubles,

@@ -36,6 +36,17 @@ export async function overdueSessions({ db, now }: Work): Promise<AttentionItem[
   for (const status of unfinishedStatuses) {
     const rows = await selectBriefSessions(db)
       .select(['startedAt', 'customers.phone as customerPhone', isNurseOff.as('off')])
+      .select((session) =>
+        session
+          .selectFrom('heldReports')
+          .select('heldReports.id')
+          .whereRef('heldReports.sessionId', '=', 'sessions.id')
+          .whereRef('heldReports.nurseId', '=', 'sessions.nurseId')
+          .where('heldReports.decidedAt', 'is', null)
+          .where('kind', '=', 'outcome')
+          .limit(1)
+          .as('heldReportId'),
+      )
       .where('sessions.status', '=', status)
       .where('startAt', '<', now)
       // Visits that are on time must not crowd the overdue ones out of the rows read.
@@ -47,12 +58,18 @@ export async function overdueSessions({ db, now }: Work): Promise<AttentionItem[
       .orderBy('startAt', 'desc')
       .limit(MOST_ROWS)
       .execute();
-    for (const { off, customerPhone, ...row } of rows) {
+    for (const { off, customerPhone, heldReportId, ...row } of rows) {
       // A nurse who is off is not late: her visit is as good as unassigned.
       const nurseOff = off === 1 && status === 'scheduled';
       const kind = judgeProgress(nurseOff ? { ...row, nurseId: null } : row, now);
       if (kind)
-        items.push({ kind, ...about(row, `${kind}:${row.id}`, now), customerPhone, nurseOff });
+        items.push({
+          kind,
+          ...about(row, `${kind}:${row.id}`, now),
+          customerPhone,
+          nurseOff,
+          heldReportId,
+        });
     }
   }
   return items;

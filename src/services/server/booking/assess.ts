@@ -94,6 +94,12 @@ export function refuseIfForbidden(findings: Findings): void {
   if (clashes.length > 0) throw new Refusal('overlap', { clashes });
 }
 
+/** Whether neither an overlap nor a block keeps a session's nurse from it. */
+export async function isFree(work: Work, schedule: Schedule, session: Planned): Promise<boolean> {
+  const findings = [...(await assessSessions(work, schedule, [session])).values()].flat();
+  return !findings.some(({ code }) => code === 'overlap' || code === 'blocked');
+}
+
 /**
  * For a result that the office credits to someone other than the session's own nurse. She may have
  * left since, but must have been free to do it then. A wasted trip takes up none of her time.

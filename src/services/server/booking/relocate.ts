@@ -27,6 +27,13 @@ export async function followRelocation(
   }
   if (!hasMoved) return;
 
+  // It was a pin for the former door.
+  if (customer.proposedPin)
+    await work.db
+      .updateTable('customers')
+      .set({ proposedPin: null })
+      .where('id', '=', customerId)
+      .execute();
   await work.db
     .updateTable('sessions')
     .set({ formerPlace: toJson({ address, district, ward, lat, lng }) })

@@ -3,8 +3,9 @@ import { mainNurseAfterEnding } from '#lib/booking/main-nurse';
 import { isOnOffer } from '#lib/offers/matching';
 import type { Work } from '../core/context';
 import { found } from '../core/refusal';
-import { toJson } from '../database/columns';
+import { toFlag, toJson } from '../database/columns';
 import type { SessionRow } from '../database/tables/sessions';
+import { addDoubts, judgeTimes } from '../doubts/raise';
 import { followWithOffer } from '../offers/lifecycle';
 import { settleRequests } from '../requests/settle';
 import type { Schedule, ScheduledSession } from '../sessions/schedule';
@@ -16,10 +17,17 @@ export type Ending = {
   nurseId: string | null;
   startedAt?: number;
   endedAt: number;
+  /** Nobody said when it ended, so `endedAt` is a stand-in. */
+  endUnknown?: boolean;
+  /** The office's word stands for the nurse's, and is in no doubt. */
+  byOffice?: boolean;
+  clockWrong?: boolean;
   photoId?: string | null;
   /** Why someone other than the nurse recorded it. */
   reason?: string;
 } & ({ status: 'completed'; outcome: Outcome } | { status: 'missed'; missedReason: string });
+
+type Kept = Pick<SessionRow, 'observations' | 'doubts' | 'distances' | 'reopenedAt'>;
 
 /**
  * Closes a session of a locked schedule: for its nurse, on her behalf, or from a held report.
@@ -30,8 +38,8 @@ export async function endSession(
   schedule: Schedule,
   session: ScheduledSession,
   ending: Ending,
-): Promise<Pick<SessionRow, 'observations'>> {
-  const { status, nurseId, startedAt, endedAt, photoId, reason } = ending;
+): Promise<Kept> {
+  const { status, nurseId, startedAt, endedAt, photoId, reason, byOffice = false } = ending;
   const customer = found(schedule.customers.get(session.customerId));
   const wasOnOffer = isOnOffer(session, work.now);
   const hadBegun = session.status === 'in_progress';
@@ -44,13 +52,18 @@ export async function endSession(
       endedAt,
       photoId,
       reportedAt: work.now,
+      byOffice: toFlag(byOffice),
+      endUnknown: toFlag(ending.endUnknown ?? false),
+      doubts: byOffice || status === 'missed' ? null : undefined,
       outcome: ending.status === 'completed' ? toJson(ending.outcome) : undefined,
       missedReason: ending.status === 'missed' ? ending.missedReason : undefined,
     })
     .where('id', '=', session.id)
-    .returning('observations')
+    .returning(['observations', 'doubts', 'distances', 'reopenedAt'])
     .executeTakeFirstOrThrow();
   Object.assign(session, { status, nurseId, startedAt: startedAt ?? session.startedAt });
+  if (status === 'completed' && !byOffice)
+    ended.doubts = await doubtCompleted(work, session, ended.doubts, ending);
 
   // A cancelled visit that was done after all takes a number again.
   await saveSessions(work, schedule, []);
@@ -65,4 +78,16 @@ export async function endSession(
   const time = work.actor?.id === nurseId ? endedAt : work.now;
   await noteTap(work, `session_${status}`, session, time, reason);
   return ended;
+}
+
+/** Judges the times that a nurse gave a session, and gives all its doubts. */
+export async function doubtCompleted(
+  work: Work,
+  session: ScheduledSession,
+  doubts: SessionRow['doubts'],
+  { endedAt, clockWrong }: Pick<Ending, 'endedAt' | 'clockWrong'>,
+): Promise<SessionRow['doubts']> {
+  const run = { start: session.startedAt ?? endedAt, end: endedAt };
+  const found = await judgeTimes(work, session, run);
+  return addDoubts(work, { id: session.id, doubts }, clockWrong ? [...found, 'clock'] : found);
 }

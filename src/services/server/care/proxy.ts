@@ -1,5 +1,5 @@
 import { outcomeErrors } from '#lib/care/outcome';
-import { proxyRefusal, proxyTimes } from '#lib/care/proxy-outcome';
+import { proxyRefusal, proxyTimeErrors, proxyTimes } from '#lib/care/proxy-outcome';
 import { refuseIfNotCreditable } from '../booking/assess';
 import { hasChangedSince } from '../booking/request';
 import { found, invalid, Refusal, refuseIfInvalid } from '../core/refusal';
@@ -24,9 +24,10 @@ export const recordSession = command('recordSession', {
     const nurseId = body.nurseId ?? session.nurseId;
     if (nurseId && nurseId !== session.nurseId)
       await refuseIfNotCreditable(context, schedule, { ...session, nurseId, status });
-    const { startedAt, endedAt } = proxyTimes(session, context.now);
+    refuseIfInvalid(proxyTimeErrors(session, body, context.now));
+    const told = { ...proxyTimes(session, body, context.now), reason, byOffice: true };
     if (status === 'missed') {
-      const ending = { status, nurseId, endedAt, reason, missedReason: reason };
+      const ending = { ...told, status, nurseId, missedReason: reason };
       await endSession(context, schedule, session, ending);
       return id;
     }
@@ -34,14 +35,14 @@ export const recordSession = command('recordSession', {
     if (!nurseId) throw invalid('nurseId', 'required');
     const outcome = outcomeFrom(body, customer);
     refuseIfInvalid(outcomeErrors(outcome));
-    const ending = { status, nurseId, startedAt, endedAt, reason, outcome };
+    const ending = { ...told, status, nurseId, outcome };
     const { service } = session;
     const completed = {
       sessionId: id,
       observationId: null,
       nurseId,
       service,
-      time: endedAt,
+      time: told.endedAt,
       outcome,
     };
     const history = await historyAround(context, completed, customer, schedule.sessions);

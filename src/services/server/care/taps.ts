@@ -1,7 +1,9 @@
+import type { Doubt } from '#types/doubts/doubt';
 import { outcomeErrors } from '#lib/care/outcome';
+import { hasWrongClock } from '#lib/doubts/rules';
 import { found, Refusal, refuseIfInvalid } from '../core/refusal';
 import { command } from '../core/use-case';
-import { toJson } from '../database/columns';
+import { toFlag, toJson } from '../database/columns';
 import { attachPhoto } from '../photos/attach';
 import { earmarkPhoto } from '../photos/earmark';
 import { reportIssue } from '../requests/reported-issues';
@@ -16,9 +18,10 @@ import { acceptTap, lockOwnSession, noteTap } from './tap';
 export const startSession = command('startSession', {
   async run(context, { params: { id }, body }) {
     const { schedule, session, time } = await acceptTap(context, id, 'start', body);
+    const doubts = hasWrongClock(body, context.now) ? toJson<Doubt[]>(['clock']) : null;
     await context.db
       .updateTable('sessions')
-      .set({ status: 'in_progress', startedAt: time })
+      .set({ status: 'in_progress', startedAt: time, doubts })
       .where('id', '=', id)
       .execute();
     session.status = 'in_progress';
@@ -44,12 +47,13 @@ export const completeSession = command('completeSession', {
     const { service } = session;
     const completed = { sessionId: id, observationId: null, nurseId, service, time, outcome };
     const history = await historyAround(context, completed, customer, schedule.sessions);
-    const { observations } = await endSession(context, schedule, session, {
+    const kept = await endSession(context, schedule, session, {
       status: 'completed',
       nurseId,
       endedAt: time,
       outcome,
       photoId,
+      clockWrong: hasWrongClock(body, context.now),
     });
     await judgeArrival(context, completed, history);
     await reportIssue(context, completed);
@@ -59,12 +63,13 @@ export const completeSession = command('completeSession', {
       endedAt: time,
       reportedAt: context.now,
       outcome: toJson(outcome),
-      observations,
+      byOffice: toFlag(false),
+      endUnknown: toFlag(false),
       missedReason: null,
       formerPlace: null,
       photoId,
     };
-    return { id, answer: presentSession(Object.assign(reported, session), customer) };
+    return { id, answer: presentSession(Object.assign(reported, kept, session), customer) };
   },
   answer: readSession,
 });

@@ -7,6 +7,7 @@ import * as unattended from './migrations/0003-unattended';
 import * as careRecord from './migrations/0004-care-record';
 import * as packages from './migrations/0005-packages/index';
 import * as contacts from './migrations/0006-contacts';
+import * as doubts from './migrations/0007-doubts';
 import * as requests from './migrations/0008-requests';
 import * as enquiries from './migrations/0009-enquiries';
 import * as billing from './migrations/0010-billing/index';
@@ -19,6 +20,7 @@ export const migrations: Record<string, Migration> = {
   '0004-care-record': careRecord,
   '0005-packages': packages,
   '0006-contacts': contacts,
+  '0007-doubts': doubts,
   '0008-requests': requests,
   '0009-enquiries': enquiries,
   '0010-billing': billing,

@@ -56,7 +56,11 @@ function workColumns(language: Language, closures: readonly DayRange[]): Column<
     { title: words.status, width: 21, value: (session) => terms.sessionStatuses[session.status] },
     { title: words.minutes, type: 'number', value: bookedMinutes },
     { title: words.startedAt, type: 'moment', value: (session) => momentOf(session.startedAt) },
-    { title: words.endedAt, type: 'moment', value: (session) => momentOf(session.endedAt) },
+    {
+      title: words.endedAt,
+      type: 'moment',
+      value: (session) => momentOf(session.endUnknown ? null : session.endedAt),
+    },
     { title: words.reportedAt, type: 'moment', value: (session) => momentOf(session.reportedAt) },
     { title: words.lateMin, type: 'number', value: minutesLate },
     { title: words.lateSynced, width: 8, value: (session) => mark(isLateSynced(session)) },
@@ -66,6 +70,12 @@ function workColumns(language: Language, closures: readonly DayRange[]): Column<
       value: (session) => mark(isHoliday(dayOf(session.startAt), closures)),
     },
   ];
+}
+
+/** It comes last, so that the first release's columns keep their places. */
+function byOfficeColumn(language: Language): Column<ExportedSession> {
+  const { byOffice: title, yes } = fileMessages[language];
+  return { title, width: 10, value: (session) => (session.byOffice ? yes : '') };
 }
 
 async function* sessions(
@@ -101,6 +111,7 @@ export async function sessionSheet(
   const columns = [
     ...workColumns(language, await loadClosures(work.db, '')),
     ...(scope.withCare ? careColumns(language) : []),
+    byOfficeColumn(language),
   ];
   return sheetOf(fileMessages[language].sheets.sessions, columns, sessions(work, scope));
 }

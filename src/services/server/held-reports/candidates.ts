@@ -10,6 +10,7 @@ const MOST_CANDIDATES = 20;
 
 const statusesFor = {
   outcome: ['scheduled'],
+  correction: ['scheduled'],
   observation: ['scheduled', 'in_progress', 'completed', 'missed'],
 } as const;
 

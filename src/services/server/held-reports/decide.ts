@@ -23,6 +23,7 @@ import {
   sessionIn,
 } from '../sessions/schedule';
 import { saveSessions } from '../sessions/settle';
+import { amendSession } from './amend';
 import { reinstateMakeUp } from './make-up';
 import { acceptObservation } from './observations';
 import { passPhotoToSession } from './photo';
@@ -146,6 +147,7 @@ async function acceptOutcome(
   await endSession(context, schedule, session, {
     nurseId: held.nurseId,
     ...times,
+    clockWrong: times.clockWrong || fromJson(held.report).clockWrong === true,
     ...(completed
       ? { status: 'completed', outcome: outcomeFor(report) }
       : { status: 'missed', missedReason: report.missedReason ?? '' }),
@@ -173,13 +175,15 @@ export const acceptHeldReport = command('acceptHeldReport', {
     if (customer.erasedAt !== null) throw new Refusal('wrong_status');
 
     // A visit that was booked again for this report is there to be replaced.
-    const isRebooked = named.id !== held.sessionId && held.kind === 'outcome';
+    const isRebooked = named.id !== held.sessionId && held.kind !== 'observation';
     const wanted = body.placement ?? (isRebooked ? 'replace' : undefined);
     const placement = choose(placementsFor(named, held.nurseId, held.kind), wanted);
     const report = salvage(fromJson(held.report), outcomeCustomerOf(customer));
     const sessionId = await (placement === 'observation'
       ? acceptObservation(context, held, named, report)
-      : acceptOutcome(context, schedule, held, { named, placement, report }));
+      : placement === 'amend'
+        ? amendSession(context, schedule, named, report, held)
+        : acceptOutcome(context, schedule, held, { named, placement, report }));
 
     // Its alert was raised when it was held, and follows it.
     await context.db

@@ -3,7 +3,7 @@ import type { RefusedReport } from '#types/held-reports/held-report';
 import { levelOf } from '#lib/care/alerts';
 import { distinct } from '#lib/core/collections';
 import { measuredAt } from '#lib/held-reports/acceptance';
-import { salvage, withoutWords } from '#lib/held-reports/salvage';
+import { heldKindOf, salvage, withoutWords } from '#lib/held-reports/salvage';
 import { historyAround, notYetTold } from '../care/arrival';
 import { findingsIn, raiseAlert } from '../care/raise';
 import { outcomeCustomerOf } from '../care/records';
@@ -18,23 +18,25 @@ import type { HeldReportRow } from '../database/tables/held-reports';
 import { attachPhoto, photoIdOf } from '../photos/attach';
 import { discardPhotos } from '../photos/discard';
 import { earmarkPhoto } from '../photos/earmark';
-import { lockSchedule, type ScheduledSession } from '../sessions/schedule';
+import { lockSchedule, type Schedule, type ScheduledSession } from '../sessions/schedule';
+import { amendSession, isOfficesResult } from './amend';
 import { passPhotoToSession } from './photo';
-import { refuseIfBacklogged, wasHers } from './standing';
+import { causeOf, refuseIfBacklogged, wasHers } from './standing';
 
 /** The family of any session, whoever its nurse is; for an unknown one, the family named with it. */
 async function lockCustomer(
   context: Context,
   sessionId: string,
   customerId: string | null | undefined,
-): Promise<{ customer: CustomerRow | undefined; sessions: ScheduledSession[] }> {
-  const { sessions, customers } = await lockSchedule(context, {
+): Promise<{ customer: CustomerRow | undefined; named?: ScheduledSession; schedule: Schedule }> {
+  const schedule = await lockSchedule(context, {
     sessionIds: [sessionId],
     customerIds: distinct([customerId]),
     nurseIds: [context.actor.id],
   });
-  const named = sessions.find(({ id }) => id === sessionId);
-  return { customer: customers.get(named?.customerId ?? customerId ?? ''), sessions };
+  const named = schedule.sessions.find(({ id }) => id === sessionId);
+  const customer = schedule.customers.get(named?.customerId ?? customerId ?? '');
+  return { customer, named, schedule };
 }
 
 async function findHerReport(
@@ -81,7 +83,7 @@ export const holdReport = command('holdReport', {
   },
   async run(context, { params: { id: sessionId }, body }) {
     const { db, actor, now, idempotencyKey: reportKey = null } = context;
-    const { customer, sessions } = await lockCustomer(
+    const { customer, named, schedule } = await lockCustomer(
       context,
       sessionId,
       Id.safeParse(body.customerId).data,
@@ -96,20 +98,24 @@ export const holdReport = command('holdReport', {
     const id = newId();
     const nurseId = actor.id;
     const salvaged = salvage(body, customer && outcomeCustomerOf(customer));
-    const isObservation = salvaged.status === 'in_progress';
+    const kind = heldKindOf(body);
     const source = {
       sessionId,
       nurseId,
       heldReportId: id,
       // Once accepted, an observation takes the id of its held report.
-      observationId: isObservation ? id : null,
-      service: sessions.find((session) => session.id === sessionId)?.service,
+      observationId: kind === 'observation' ? id : null,
+      service: named?.service,
       time: measuredAt(salvaged, now),
       outcome: salvaged,
     };
-    const findings = findingsIn(source, await historyAround(context, source, customer, sessions));
-    const hers = await wasHers(context, sessionId);
-    if (!hers || levelOf(findings) !== 'urgent') await refuseIfBacklogged(context);
+    const history = await historyAround(context, source, customer, schedule.sessions);
+    const findings = findingsIn(source, history);
+    const hers = await wasHers(context, named);
+    // The office has nothing to decide about her own account of what it recorded for her.
+    const joins =
+      named && actor.active && !erased && (await isOfficesResult(context, named, salvaged));
+    if (!joins && (!hers || levelOf(findings) !== 'urgent')) await refuseIfBacklogged(context);
 
     const photoId = erased ? null : await attachIfHers(context, body, id);
     await db
@@ -120,13 +126,20 @@ export const holdReport = command('holdReport', {
         customerId: customer?.id,
         nurseId,
         reportKey,
-        kind: isObservation ? 'observation' : 'outcome',
+        kind,
+        cause: named && hers ? await causeOf(context, named, salvaged) : null,
         report,
         photoId,
-        status: 'held',
+        status: joins ? 'accepted' : 'held',
         heldAt: now,
+        ...(joins && { decidedAt: now, recordedSessionId: sessionId }),
       })
       .execute();
+    if (joins) {
+      const held = { kind, heldAt: now, photoId, clockWrong: body.clockWrong === true };
+      await amendSession(context, schedule, named, salvaged, held);
+      return id;
+    }
     // An active nurse may name a session that a restore has lost. One who has left rings no phone so.
     if (hers || actor.active)
       await raiseAlert(context, source, customer?.id, await notYetTold(context, source, findings));

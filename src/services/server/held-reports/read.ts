@@ -1,7 +1,7 @@
 import type { HeldReport } from '#types/held-reports/held-report';
 import { babyNamesOf } from '#lib/care/subjects';
 import { placementsFor } from '#lib/held-reports/acceptance';
-import { salvage } from '#lib/held-reports/salvage';
+import { customerNameIn, salvage } from '#lib/held-reports/salvage';
 import { toIso } from '#lib/time/vietnam-time';
 import type { Context } from '../core/context';
 import { found } from '../core/refusal';
@@ -44,6 +44,9 @@ export async function readHeldReport(context: Context, id: string): Promise<Held
     report,
     photoUrl: photoUrlOf(row.photoId),
     heldAt: toIso(row.heldAt),
+    kind: row.kind,
+    cause: row.cause,
+    customerName: customer?.motherName ?? customerNameIn(fromJson(row.report)),
     sessionId: row.sessionId,
     session,
     family: customer && { id: customer.id, motherName: customer.motherName },

@@ -24,6 +24,8 @@ async function eraseOutcomes(
       missedReason: null,
       photoId: null,
       formerPlace: null,
+      distances: null,
+      doubts: null,
     })
     .where('customerId', '=', customerId)
     .execute();
@@ -68,6 +70,7 @@ export const eraseFamily = command('eraseFamily', {
         status: status === 'open' ? 'cancelled' : status,
         nurseId: null,
         consentAt: null,
+        proposedPin: null,
         erasedAt: now,
         version: version + 1,
       })

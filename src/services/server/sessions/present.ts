@@ -21,6 +21,7 @@ export function toSession(row: SessionView): Session {
 /** Without the family, to which her access has ended, a nurse sees only time, service and status. */
 export function presentSession(row: NamedSession, customer: SessionCustomer | null): Session {
   const { changeKind, changedAt } = row;
+  const endedAt = row.endUnknown ? null : toIso(row.endedAt);
   const outcome =
     customer && row.outcome ? namedOutcomeOf(fromJson(row.outcome), row) : blankOutcome;
   return {
@@ -52,9 +53,13 @@ export function presentSession(row: NamedSession, customer: SessionCustomer | nu
         ? { kind: changeKind, at: toIso(changedAt), previousStartAt: toIso(row.previousStartAt) }
         : null,
     startedAt: toIso(row.startedAt),
-    completedAt: row.status === 'completed' ? toIso(row.endedAt) : null,
-    missedAt: row.status === 'missed' ? toIso(row.endedAt) : null,
+    completedAt: row.status === 'completed' ? endedAt : null,
+    missedAt: row.status === 'missed' ? endedAt : null,
     reportedAt: toIso(row.reportedAt),
+    recordedByOffice: row.byOffice === 1,
+    reopenedAt: toIso(row.reopenedAt),
+    doubts: row.doubts && row.status === 'completed' ? fromJson(row.doubts) : [],
+    distances: row.distances && fromJson(row.distances),
     babyId: outcome.babyId,
     babyWeightG: outcome.babyWeightG,
     babyTempC: outcome.babyTempC,

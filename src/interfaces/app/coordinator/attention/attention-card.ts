@@ -25,6 +25,8 @@ const looks: Record<AttentionKind, Look> = {
   missed: { tone: 'red', icon: 'alert' },
   unfetched_change: { tone: 'amber', icon: 'phone' },
   unfinished: { tone: 'amber', icon: 'time' },
+  doubtful: { tone: 'grey', icon: 'search' },
+  proposed_pin: { tone: 'blue', icon: 'location' },
   new_application: { tone: 'green', icon: 'document' },
   server_trouble: { tone: 'red', icon: 'settings' },
   deletion_request: { tone: 'grey', icon: 'trash' },

@@ -38,6 +38,8 @@ export interface AccountTables {
     operation: string;
     requestHash: string;
     resultId: string;
+    /** When a reopening undid the tap that came with it. */
+    withdrawnAt: Moment | null;
     createdAt: Moment;
   };
   history: {

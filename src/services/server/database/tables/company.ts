@@ -1,4 +1,4 @@
-import type { Json, Moment } from '../columns';
+import type { Flag, Json, Moment } from '../columns';
 
 export interface CompanyTables {
   /** Always one row. */
@@ -8,6 +8,7 @@ export interface CompanyTables {
     officePhone: string;
     provinces: Json<string[]>;
     rejectedApplicationDays: number;
+    checkLocation: Flag;
     /** Changes at each restore, which tells phones to send their recent entries again. */
     epoch: string;
     version: number;

@@ -1,6 +1,7 @@
 import type { ColumnType, Generated, Selectable } from 'kysely';
 import type { BabyAway, BabyRecord, CustomerStatus, Sex } from '#types/customers/customer';
 import type { Believed } from '#types/outreach/outreach';
+import type { ProposedPin } from '#types/door/door';
 import type { ServiceType } from '#types/sessions/service';
 import type { Json, Moment } from '../columns';
 
@@ -22,6 +23,9 @@ export interface CustomerTables {
     ward: string | null;
     lat: number | null;
     lng: number | null;
+    landmark: string | null;
+    /** Where a nurse says that the door really is, until the office has decided. */
+    proposedPin: Json<ProposedPin> | null;
     service: ServiceType;
     notes: Generated<string>;
     offerNote: Generated<string>;

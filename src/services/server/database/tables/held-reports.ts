@@ -1,5 +1,10 @@
 import type { Selectable } from 'kysely';
-import type { HeldKind, HeldReportStatus, RefusedReport } from '#types/held-reports/held-report';
+import type {
+  HeldCause,
+  HeldKind,
+  HeldReportStatus,
+  RefusedReport,
+} from '#types/held-reports/held-report';
 import type { Json, Moment } from '../columns';
 
 export interface HeldReportTables {
@@ -12,6 +17,7 @@ export interface HeldReportTables {
     /** The idempotency key that it came with, by which its phone knows it. */
     reportKey: string | null;
     kind: HeldKind;
+    cause: HeldCause | null;
     report: Json<RefusedReport>;
     photoId: string | null;
     status: HeldReportStatus;

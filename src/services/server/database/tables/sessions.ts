@@ -2,6 +2,7 @@ import type { Generated, Selectable } from 'kysely';
 import type { Observation } from '#types/care/observation';
 import type { Outcome } from '#types/care/outcome';
 import type { Customer } from '#types/customers/customer';
+import type { Distances, Doubt } from '#types/doubts/doubt';
 import type { OfferStatus } from '#types/offers/offer';
 import type { ServiceType } from '#types/sessions/service';
 import type { MakeUp, SessionChange, SessionStatus } from '#types/sessions/session';
@@ -40,6 +41,14 @@ export interface SessionTables {
     formerPlace: Json<Pick<Customer, 'address' | 'district' | 'ward' | 'lat' | 'lng'>> | null;
     missedReason: string | null;
     photoId: string | null;
+    /** A coordinator recorded its result, and its nurse has sent none. */
+    byOffice: Generated<Flag>;
+    /** Nobody said when it ended. `endedAt` then only orders it among the customer's records. */
+    endUnknown: Generated<Flag>;
+    /** Null once confirmed. Those that a Start raises wait here until it is completed. */
+    doubts: Json<Doubt[]> | null;
+    distances: Json<Distances> | null;
+    reopenedAt: Moment | null;
   };
   offers: {
     id: string;
