@@ -134,3 +134,36 @@ test('a row that is ticked again shows the ride that it would leave no time for'
   await button(page, 'Chấp nhận 3 ca').click();
   await expect(page.getByText('Đã giao 3 ca')).toBeVisible();
 });
+
+test('her Schedule drops leave that she takes back, and tells two moves as one', async ({
+  company,
+  open,
+}) => {
+  const { coordinator, clock } = company;
+  const lan = await company.addNurse();
+  const customer = await company.addCustomer({
+    nurse: lan,
+    sessions: [newSession('2027-01-06 12:00')],
+  });
+  await lan.call('addLeave', {
+    body: { firstDay: '2027-01-05', lastDay: '2027-01-05', kind: 'sick' },
+  });
+  const page = await open(lan, '/nurse/schedule');
+  await expect(page.getByText('Bạn nghỉ ngày này')).toBeVisible();
+
+  await tab(page, /Cá nhân/).click();
+  await page.getByRole('link', { name: /Ngày nghỉ/ }).click();
+  await button(page, 'Đi làm lại').click();
+  clock.advance(1_000);
+  for (const startAt of [at('2027-01-09 12:00'), at('2027-01-09 13:00')])
+    await coordinator.call('moveSession', { params: customer.sessions[0], body: { startAt } });
+  await coordinator.call('updateCustomer', { params: customer, body: { address: '8 Lê Lợi' } });
+  await button(topDialog(page), 'Bỏ ngày nghỉ').click();
+  await expect(button(page, 'Đi làm lại')).toBeHidden();
+  await page.goBack();
+  await tab(page, /Lịch/).click();
+
+  await expect(page.getByText('T4 06/01 · 12:00 → T7 09/01 · 13:00')).toBeVisible();
+  await expect(page.getByText('Đổi địa chỉ của 1 ca')).toBeVisible();
+  await expect(page.getByText('Bạn nghỉ ngày này')).toBeHidden();
+});
