@@ -85,17 +85,19 @@ function readCustomer(
   readers: Readers,
 ): NewCustomer | undefined {
   const area = row.read('district', readers.area);
-  return row.check(NewCustomer, {
+  const details = {
     motherName: row.name('motherName'),
-    ...readBabies(row, readers),
-    ...readContacts(row),
     address: row.line('address'),
     district: area?.district,
     service,
     ward: area && (row.read('ward', (cell) => readWard(cell, area.district)) ?? area.ward),
-    ...row.read('coordinates', readCoordinates),
     offerNote: row.note('offerNote'),
-  });
+  };
+  const point = row.read('coordinates', readCoordinates);
+  return row.check(
+    NewCustomer,
+    Object.assign(details, readBabies(row, readers), readContacts(row), point),
+  );
 }
 
 /** Reads rows into what the customer form and the package form would send. */

@@ -16,11 +16,8 @@ import { readCustomer } from './read';
 export function customerColumns(
   details: CustomerDetails,
 ): Pick<CustomerRow, keyof CustomerDetails | 'searchText'> {
-  return {
-    ...details,
-    otherBabies: toJson(details.otherBabies),
-    searchText: customerSearchText(details),
-  };
+  const searchText = customerSearchText(details);
+  return { searchText, ...details, otherBabies: toJson(details.otherBabies) };
 }
 
 export function refuseIfMisplaced({ district, ward, lat, lng }: CustomerDetails): void {

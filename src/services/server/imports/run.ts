@@ -49,21 +49,26 @@ interface Judged<Ready extends Item> {
   kind: ImportKind;
   workbook: Workbook;
   importer: Importer<Ready>;
-  items: Ready[];
 }
 
 /** A judged file, and what is still to be written of it. */
 export class Run<Ready extends Item = Item> {
   /** When a request last wrote from it. */
   writtenAt: number | undefined;
+  /** What is written leaves it, and with that the memory. */
   private readonly queue: Ready[][];
+  private readonly summary: Pick<ImportResult, 'people' | 'sample'>;
 
   constructor(
     readonly actorId: string,
     private readonly judged: Judged<Ready>,
+    items: readonly Ready[],
   ) {
-    this.queue = judged.importer.batches(judged.items);
-    if (this.queue.length > 0) runs.set(judged.id, this);
+    const { id, importer } = judged;
+    const sample = items.slice(0, SAMPLE_SIZE).flatMap((item) => importer.samplesOf(item));
+    this.summary = { people: items.length, sample: sample.slice(0, SAMPLE_SIZE) };
+    this.queue = importer.batches(items);
+    if (this.queue.length > 0) runs.set(id, this);
   }
 
   get size(): number {
@@ -112,10 +117,13 @@ export class Run<Ready extends Item = Item> {
     return this.resultOf(written, this.remaining);
   }
 
-  /** The good rows that `query` finds by their number, name or phone. */
+  /** The rows still to be written that `query` finds by their number, name or phone. */
   find(query = '', offset = 0): { items: SampleRow[]; total: number } {
-    const { importer, items } = this.judged;
-    const all = items.flatMap((item) => importer.samplesOf(item));
+    const { importer, workbook } = this.judged;
+    const byFirstRow = new Map(this.queue.flat().map((item) => [item.rows[0], item]));
+    const all = workbook.rows
+      .flatMap((row) => byFirstRow.get(row) ?? [])
+      .flatMap((item) => importer.samplesOf(item));
     const numbered = all.filter(({ row }) => String(row) === query);
     const found =
       numbered.length > 0
@@ -135,21 +143,17 @@ export class Run<Ready extends Item = Item> {
   }
 
   private resultOf({ created, codes = [] }: Written, remaining: number): ImportResult {
-    const { id, importer, items, workbook } = this.judged;
+    const { id, workbook } = this.judged;
     const good = workbook.rows.filter((row) => row.isGood);
     return {
       created,
-      people: items.length,
+      ...this.summary,
       skipped: good.length - created - remaining,
       remaining,
       problems: [...workbook.problems, ...workbook.rows.flatMap((row) => row.problems)],
       warnings: good.flatMap((row) => row.warnings),
       runId: this.queue.length > 0 ? id : null,
       sheets: workbook.layouts,
-      sample: items
-        .slice(0, SAMPLE_SIZE)
-        .flatMap((item) => importer.samplesOf(item))
-        .slice(0, SAMPLE_SIZE),
       codes,
       withoutPassword: 0,
     };

@@ -32,7 +32,7 @@ async function judge<Ready extends Item>(
   forgetRun(id);
   const workbook = await openUpload(kind, file, query);
   const items = await importer.judge(context, workbook.rows);
-  return new Run(context.actor.id, { id, kind, workbook, importer, items });
+  return new Run(context.actor.id, { id, kind, workbook, importer }, items);
 }
 
 /** A preview or, with `commit`, an import, for any kind of sheet. */

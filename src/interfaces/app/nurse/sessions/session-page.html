@@ -55,7 +55,10 @@
           <app-icon-line icon="phone"
             ><a [href]="'tel:' + customer.phone">{{ customer.phone | phone }}</a></app-icon-line
           >
-          <app-contact-buttons [withMotorbike]="isOpen()" [customer]="customer" />
+          <app-contact-buttons
+            [withMotorbike]="isOpen()"
+            [customer]="record()?.customer ?? customer"
+          />
         }
       } @else {
         <p class="small muted">{{ t().accessEnded }}</p>
