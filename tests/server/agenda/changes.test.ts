@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { officeChanges } from '#lib/agenda/office-changes';
 import { MINUTE } from '#lib/time/vietnam-time';
+import { dropOldNews } from '#services/server/booking/jobs';
 import { newSession } from '#tests/support/company';
 import { at } from '#tests/support/server';
 import { pushingCompany } from '../push/pushing-company';
@@ -97,4 +98,19 @@ test('a new address is pushed and told, and a past visit keeps the old one', asy
     customer.address,
     '8 Lê Lợi',
   ]);
+});
+
+test('a change is kept for as long as she has not fetched it, and dropped some days after', async () => {
+  const { lan, clock, services, fetchAs, office } = await offline();
+  await office('moveSession', { startAt: at('2027-01-30 12:00') });
+  const formerOn = async (day) => {
+    clock.set(at(`${day} 08:00`));
+    await dropOldNews.run(services);
+    return (await fetchAs(lan)).former;
+  };
+
+  expect(await formerOn('2027-01-20')).toMatchObject([{ startAt: at(WEDNESDAY) }]);
+  expect(await formerOn('2027-01-22')).toHaveLength(1);
+  expect(await formerOn('2027-01-26')).toEqual([]);
+  expect(await services.db.selectFrom('sessionChanges').selectAll().execute()).toEqual([]);
 });
