@@ -86,3 +86,8 @@ export const lifetimes = {
 
 /** In đồng. A screen asks before it takes more than `usual`. */
 export const moneyLimits = { most: 2_000_000_000, usual: 100_000_000 } as const;
+
+export const payLimits = {
+  rate: { min: 0, max: 100_000_000 },
+  percent: { min: 0, max: 1_000 },
+} as const;

@@ -6,7 +6,7 @@ import type { ServiceType } from '#types/sessions/service';
 import { termMessages } from '#shared/messages/core/terms';
 import { announcementMessages } from '#shared/messages/push/announcements';
 import { districtName } from '../places/district-name';
-import { formatDayTime } from '../text/format/dates';
+import { formatDay, formatDayTime } from '../text/format/dates';
 
 /** A notice with all that its text needs. An offer's or a request's is looked up when it is sent. */
 export type News =
@@ -49,6 +49,20 @@ export function announce(news: News, language: Language): Announcement {
         title: words.requestClosed[news.status],
         body: words.aboutSession(formatDayTime(news.startAt, language, 'long')),
         link: '/nurse/requests',
+        channel: 'schedule',
+      };
+    case 'payslips':
+      return {
+        title: words.payslip(formatDay(`${news.month}-01`, language, 'month')),
+        body: words.openPayslip,
+        link: `/nurse/pay?month=${news.month}`,
+        channel: 'schedule',
+      };
+    case 'pay_account':
+      return {
+        title: words.payAccount,
+        body: words.openPayAccount,
+        link: `/coordinator/pay/nurses/${news.nurseId}`,
         channel: 'schedule',
       };
     case 'application_step':

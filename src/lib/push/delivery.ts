@@ -11,6 +11,8 @@ export const pushLifetimes: Record<Notice['kind'], number> = {
   request_closed: DAY,
   new_application: DAY,
   application_step: 7 * DAY,
+  payslips: 7 * DAY,
+  pay_account: 7 * DAY,
 };
 
 const FIRST_RETRY = MINUTE;

@@ -1,10 +1,7 @@
-import type { DayRange } from '#types/leave/leave';
 import { type ServiceType, serviceTypes } from '#types/sessions/service';
 import type { SessionStatus } from '#types/sessions/session';
 import type { DayWork, ServiceWork, WorkTotals } from '#types/work/work-summary';
-import { fixedHolidays } from '#shared/work/holidays';
 import { LATE_AFTER } from '../attention/rules';
-import { isClosed } from '../packages/expand';
 import { HOUR, MINUTE } from '../time/vietnam-time';
 
 const LATE_SYNC = 12 * HOUR;
@@ -20,10 +17,6 @@ export interface Worked {
   reportedAt: number | null;
   /** 1 if the office recorded it, so that its nurse sent nothing. */
   byOffice: number;
-}
-
-export function isHoliday(day: string, closures: readonly DayRange[]): boolean {
-  return fixedHolidays.includes(day.slice(5)) || isClosed(day, closures);
 }
 
 export function isLateSynced({ endedAt, reportedAt, byOffice }: Worked): boolean {

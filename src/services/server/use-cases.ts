@@ -59,6 +59,7 @@ import { confirmSession, listDoubtful } from './doubts/review';
 import { acceptHeldReport, declineHeldReport } from './held-reports/decide';
 import { attachHeldPhoto, holdReport } from './held-reports/hold';
 import { getHeldReport } from './held-reports/read';
+import { getHolidays, setHoliday } from './holidays/holidays';
 import { getBadRows } from './imports/bad-rows';
 import { getImportTemplate } from './imports/template';
 import { continueImport, importCustomers, importNurses, listImportRows } from './imports/upload';
@@ -91,6 +92,30 @@ import {
   updateNamedPackage,
 } from './packages/named-packages';
 import { listPackages } from './packages/read';
+import {
+  addPayAdjustment,
+  getWastedTrip,
+  grantWastedTrip,
+  listPayAdjustments,
+  voidPayAdjustment,
+} from './pay/adjustments';
+import {
+  decideBankAccount,
+  getMyBankAccount,
+  getNurseBankAccount,
+  setMyBankAccount,
+  setNurseBankAccount,
+} from './pay/bank-accounts';
+import { closePayMonth, getPayMonth, getTransferSheet, markPayslipsPaid } from './pay/months';
+import { getMyPayslip, getPayslip, listPayslips } from './pay/payslips';
+import {
+  addPayRate,
+  getMyPayTerms,
+  listPayRates,
+  previewPayRate,
+  removePayRate,
+} from './pay/rates';
+import { getUnsettled } from './pay/unsettled';
 import { getPhoto, uploadPhoto } from './photos/photos';
 import { acceptPlan } from './planner/accept';
 import { proposeCover, proposeFill, refreshPlanRows } from './planner/propose';
@@ -219,6 +244,10 @@ export const useCases: UseCases = {
   attachHeldPhoto,
   getHeldReport,
 
+  // holidays
+  getHolidays,
+  setHoliday,
+
   // imports
   getBadRows,
   getImportTemplate,
@@ -267,6 +296,31 @@ export const useCases: UseCases = {
   updateNamedPackage,
   removeNamedPackage,
   listPackages,
+
+  // pay
+  addPayAdjustment,
+  getWastedTrip,
+  grantWastedTrip,
+  listPayAdjustments,
+  voidPayAdjustment,
+  decideBankAccount,
+  getMyBankAccount,
+  getNurseBankAccount,
+  setMyBankAccount,
+  setNurseBankAccount,
+  closePayMonth,
+  getPayMonth,
+  getTransferSheet,
+  markPayslipsPaid,
+  getMyPayslip,
+  getPayslip,
+  listPayslips,
+  addPayRate,
+  getMyPayTerms,
+  listPayRates,
+  previewPayRate,
+  removePayRate,
+  getUnsettled,
 
   // photos
   uploadPhoto,

@@ -19,6 +19,8 @@ export const Offer = z.object({
   offerNote: z.string(),
   /** The visits on offer, earliest first; once claimed, those that the winner has still to do. */
   sessions: z.array(NewSession),
+  /** Babies in care beyond the first, who add to a nurse's pay. */
+  extraBabies: z.int(),
   /** How they suit the nurse who asks; null for a coordinator. */
   fit: z.nullable(Fit),
   /** How many nurses it matches while it is open; null for a nurse. */

@@ -22,6 +22,10 @@ export type Notice =
       startAt: number;
       status: 'done' | 'answered' | 'declined';
     }
+  /** To the nurses who have a payslip in a month that was closed. */
+  | { kind: 'payslips'; month: string; nurseIds: string[] }
+  /** To the owners: a nurse has given a bank account. */
+  | { kind: 'pay_account'; nurseId: string }
   /** To every coordinator. */
   | { kind: 'request'; requestId: string }
   | { kind: 'new_application'; applicationId: string }

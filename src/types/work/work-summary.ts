@@ -16,7 +16,7 @@ export const WorkTotals = z.object({
   open: z.int(),
   /** Completed visits whose report reached the server over 12 hours after the tap. */
   lateSynced: z.int(),
-  /** Completed visits on a public holiday or a closure. */
+  /** Completed visits that start on a public holiday. */
   holiday: z.int(),
   /** Completed visits with a known start, and those of them that started on time. */
   timed: z.int(),

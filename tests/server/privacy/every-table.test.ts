@@ -14,6 +14,7 @@ const DIRECT_LINK = /^(?:\w*[cC]ustomerId|subjectId)$/;
 const NURSE_LINK = /^(?:\w*[nN]urseId|userId|uploaderId|actorId|claimedBy|subjectId|ownerId)$/;
 
 const notExported = {
+  payAdjustments: 'part of a nurse’s pay',
   keptVisits: 'two ids',
   misfits: 'an id and a code',
   sessionChanges: 'ids and times',
@@ -21,6 +22,7 @@ const notExported = {
   photos: 'the files are exported, by the ids on their records',
 };
 const notErasedWithCustomer = {
+  payAdjustments: 'part of a nurse’s pay',
   keptVisits: 'two ids',
   misfits: 'an id and a code',
   sessionChanges: 'ids and times',
@@ -28,6 +30,9 @@ const notErasedWithCustomer = {
   packages: 'a service, times and counts',
 };
 const notErasedWithNurse = {
+  payMarks: 'an id and a month',
+  payRates: 'amounts and dates',
+  payslips: 'amounts and dates',
   alerts: 'part of a customer’s record',
   heldReports: 'part of a customer’s record',
   offers: 'part of a customer’s record',

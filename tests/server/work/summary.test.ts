@@ -49,9 +49,7 @@ async function workedMonth() {
     body: { missedReason: 'Không có ai ở nhà' },
   });
   await coordinator.call('cancelSession', { params: cancelled.params });
-  await coordinator.call('addClosure', {
-    body: { name: 'Tết', firstDay: '2027-01-31', lastDay: '2027-01-31' },
-  });
+  await coordinator.call('setHoliday', { params: { day: '2027-01-31' }, body: { counts: true } });
   await doSession(lan, night);
   await doSession(yen, other.sessions[1]);
   return { ...server, lan, yen };

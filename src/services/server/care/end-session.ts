@@ -1,13 +1,15 @@
 import type { Outcome } from '#types/care/outcome';
 import { mainNurseAfterEnding } from '#lib/booking/main-nurse';
 import { isOnOffer } from '#lib/offers/matching';
+import { extraBabiesOf } from '#lib/pay/babies';
 import type { Work } from '../core/context';
 import { found } from '../core/refusal';
-import { toFlag, toJson } from '../database/columns';
+import { fromJson, toFlag, toJson } from '../database/columns';
 import type { SessionRow } from '../database/tables/sessions';
 import { addDoubts, judgeTimes } from '../doubts/raise';
 import { followWithOffer } from '../offers/lifecycle';
 import { settleRequests } from '../requests/settle';
+import { markSessionPay } from '../sessions/pay-marks';
 import type { Schedule, ScheduledSession } from '../sessions/schedule';
 import { saveSessions, settleCustomer } from '../sessions/settle';
 import { noteTap } from './tap';
@@ -56,11 +58,13 @@ export async function endSession(
       endUnknown: toFlag(ending.endUnknown ?? false),
       doubts: byOffice || status === 'missed' ? null : undefined,
       outcome: ending.status === 'completed' ? toJson(ending.outcome) : undefined,
+      extraBabies: extraBabiesOf(customer, fromJson(customer.otherBabies)),
       missedReason: ending.status === 'missed' ? ending.missedReason : undefined,
     })
     .where('id', '=', session.id)
     .returning(['observations', 'doubts', 'distances', 'reopenedAt'])
     .executeTakeFirstOrThrow();
+  await markSessionPay(work, session.startAt, nurseId, session.nurseId);
   Object.assign(session, { status, nurseId, startedAt: startedAt ?? session.startedAt });
   if (status === 'completed' && !byOffice)
     ended.doubts = await doubtCompleted(work, session, ended.doubts, ending);

@@ -15,6 +15,7 @@ import { command } from '../core/use-case';
 import { clearNeighbours } from '../doubts/raise';
 import { followWithOffer } from '../offers/lifecycle';
 import { waive } from '../sessions/make-ups';
+import { markSessionPay } from '../sessions/pay-marks';
 import { readSession } from '../sessions/read';
 import { lockSchedule, type Schedule, sessionIn } from '../sessions/schedule';
 import { saveSessions, settleCustomer } from '../sessions/settle';
@@ -117,6 +118,7 @@ export const reopenSession = command('reopenSession', {
     });
 
     const row = sessionIn(schedule, id);
+    await markSessionPay(context, row.startAt, nurseId);
     await undoMakeUp(context, schedule, id);
     await clearResult(context, schedule, id);
     await followWithOffer(context, customer, schedule.sessions, nurseId === null);

@@ -11,6 +11,7 @@ import * as doubts from './migrations/0007-doubts';
 import * as requests from './migrations/0008-requests';
 import * as enquiries from './migrations/0009-enquiries';
 import * as billing from './migrations/0010-billing/index';
+import * as pay from './migrations/0011-pay';
 
 /** In order. A released migration never changes: a later one follows it. */
 export const migrations: Record<string, Migration> = {
@@ -24,6 +25,7 @@ export const migrations: Record<string, Migration> = {
   '0008-requests': requests,
   '0009-enquiries': enquiries,
   '0010-billing': billing,
+  '0011-pay': pay,
 };
 
 /** The database's format version: how many migrations it has had. */

@@ -1,22 +1,16 @@
 import type { Language } from '#types/accounts/account';
-import type { DayRange } from '#types/leave/leave';
 import { termMessages } from '#shared/messages/core/terms';
 import { columnMessages } from '#shared/messages/spreadsheets/columns';
 import { fileMessages } from '#shared/messages/spreadsheets/files';
 import type { RosterNurse } from '#lib/spreadsheets/cells/roster';
+import type { IsHoliday } from '#lib/holidays/calendar';
 import { formatPhone } from '#lib/text/format/numbers';
 import { spanOfMonth } from '#lib/time/month';
 import { clockOf, dayOf } from '#lib/time/vietnam-time';
-import {
-  bookedMinutes,
-  isHoliday,
-  isLateSynced,
-  minutesLate,
-  workedColumns,
-} from '#lib/work/totals';
+import { bookedMinutes, isLateSynced, minutesLate, workedColumns } from '#lib/work/totals';
 import type { Work } from '../core/context';
 import type { SessionRow } from '../database/tables/sessions';
-import { loadClosures } from '../leave/closures';
+import { loadHolidays } from '../holidays/holidays';
 import { loadNurses } from '../nurses/directory';
 import { type Column, type OutputSheet, sheetOf } from '../spreadsheets/output';
 import { careColumns, careOf, type ExportedCare } from './care';
@@ -39,7 +33,7 @@ function momentOf(time: number | null): string | null {
   return time === null ? null : `${dayOf(time)} ${clockOf(time)}`;
 }
 
-function workColumns(language: Language, closures: readonly DayRange[]): Column<ExportedSession>[] {
+function workColumns(language: Language, isHoliday: IsHoliday): Column<ExportedSession>[] {
   const [titles, words, terms] = [
     columnMessages[language],
     fileMessages[language],
@@ -67,7 +61,7 @@ function workColumns(language: Language, closures: readonly DayRange[]): Column<
     {
       title: words.holiday,
       width: 8,
-      value: (session) => mark(isHoliday(dayOf(session.startAt), closures)),
+      value: (session) => mark(isHoliday(dayOf(session.startAt))),
     },
   ];
 }
@@ -109,7 +103,7 @@ export async function sessionSheet(
   scope: Scope,
 ): Promise<OutputSheet> {
   const columns = [
-    ...workColumns(language, await loadClosures(work.db, '')),
+    ...workColumns(language, await loadHolidays(work.db)),
     ...(scope.withCare ? careColumns(language) : []),
     byOfficeColumn(language),
   ];

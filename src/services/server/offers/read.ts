@@ -6,12 +6,14 @@ import { bookingsOf, vacating } from '#lib/booking/bookings';
 import { fitOf } from '#lib/booking/fit';
 import { groupBy } from '#lib/core/collections';
 import { isOnOffer, mismatches, needOf } from '#lib/offers/matching';
+import { extraBabiesOf } from '#lib/pay/babies';
 import { isUnfinished } from '#lib/sessions/status';
 import { MINUTE, toIso } from '#lib/time/vietnam-time';
 import type { Context, Work } from '../core/context';
 import { paginate } from '../core/paging';
 import { found } from '../core/refusal';
 import { useCase } from '../core/use-case';
+import { fromJson } from '../database/columns';
 import type { Db } from '../database/database';
 import type { Tables } from '../database/tables';
 import type { CustomerRow } from '../database/tables/customers';
@@ -20,7 +22,16 @@ import { readProfile } from '../nurses/profiles';
 import { loadCalendars } from '../sessions/calendars';
 import { audiencesOf } from './audience';
 
-const placeAndNeed = ['service', 'offerNote', 'district', 'ward', 'lat', 'lng'] as const;
+const placeAndNeed = [
+  'service',
+  'offerNote',
+  'district',
+  'ward',
+  'lat',
+  'lng',
+  'babyAway',
+  'otherBabies',
+] as const;
 const sessionColumns = [
   'id',
   'customerId',
@@ -118,6 +129,7 @@ function toOffer(offer: OfferWithSessions): Offer {
       startAt: toIso(startAt),
       durationMin: (endAt - startAt) / MINUTE,
     })),
+    extraBabies: extraBabiesOf(offer, fromJson(offer.otherBabies)),
     fit: null,
     audience: null,
     createdAt: toIso(offer.createdAt),

@@ -159,6 +159,12 @@ export const eraseNurse = command('eraseNurse', {
       .execute();
     for (const table of ['leave', 'sessionChanges', 'blocks', 'requests', 'logEntries'] as const)
       await db.deleteFrom(table).where('nurseId', '=', id).execute();
+    await db.deleteFrom('nurseBankAccounts').where('nurseId', '=', id).execute();
+    await db
+      .updateTable('payAdjustments')
+      .set({ reason: null, voidReason: null })
+      .where('nurseId', '=', id)
+      .execute();
     await lockCustomersNaming(context, id);
     await eraseAccount(context, id);
     return id;

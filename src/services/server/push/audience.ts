@@ -19,7 +19,11 @@ export async function audienceOf(work: Work, notice: Notice): Promise<Audience |
       return requestAudience(work, notice.requestId);
     case 'visits':
     case 'request_closed':
-      return { news: notice, userIds: await activeNurse(work, notice.nurseId) };
+      return { news: notice, userIds: await activeNurses(work, [notice.nurseId]) };
+    case 'payslips':
+      return { news: notice, userIds: await activeNurses(work, notice.nurseIds) };
+    case 'pay_account':
+      return { news: notice, userIds: await owners(work) };
     case 'application_step':
       return { news: notice, userIds: [notice.userId] };
     case 'new_application':
@@ -56,11 +60,11 @@ async function requestAudience(work: Work, requestId: string): Promise<Audience 
   return open ? { news: { kind: 'request', ...open }, userIds: await coordinators(work) } : null;
 }
 
-async function activeNurse({ db }: Work, nurseId: string): Promise<string[]> {
+async function activeNurses({ db }: Work, nurseIds: string[]): Promise<string[]> {
   const nurses = await db
     .selectFrom('nurses')
     .select('userId')
-    .where('userId', '=', nurseId)
+    .where('userId', 'in', nurseIds)
     .where('active', '=', 1)
     .execute();
   return nurses.map((nurse) => nurse.userId);
@@ -72,6 +76,16 @@ async function coordinators({ db }: Work): Promise<string[]> {
     .select('id')
     .where('role', '=', 'coordinator')
     .where('removedAt', 'is', null)
+    .execute();
+  return users.map((user) => user.id);
+}
+
+async function owners(work: Work): Promise<string[]> {
+  const users = await work.db
+    .selectFrom('users')
+    .select('id')
+    .where('id', 'in', await coordinators(work))
+    .where('owner', '=', 1)
     .execute();
   return users.map((user) => user.id);
 }

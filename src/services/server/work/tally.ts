@@ -4,7 +4,6 @@ import { dayOf, spanOfDays, toIso } from '#lib/time/vietnam-time';
 import {
   bookedMinutes,
   countSession,
-  isHoliday,
   isLateSynced,
   minutesLate,
   noWork,
@@ -14,7 +13,7 @@ import {
 import { letOthersIn } from '../core/pacing';
 import { found } from '../core/refusal';
 import type { Db } from '../database/database';
-import { loadClosures } from '../leave/closures';
+import { loadHolidays } from '../holidays/holidays';
 import { loadNurses } from '../nurses/directory';
 
 async function listNurses(db: Db, tallies: Map<string | null, Tally>): Promise<NurseWork[]> {
@@ -29,7 +28,7 @@ async function listNurses(db: Db, tallies: Map<string | null, Tally>): Promise<N
 
 /** A day at a time, so that a large company's month never holds up other requests. */
 export async function tallyMonth(db: Db, month: string): Promise<WorkSummary> {
-  const closures = await loadClosures(db, `${month}-01`);
+  const isHoliday = await loadHolidays(db);
   const company = new Tally();
   const byNurse = new Map<string | null, Tally>();
   const days: DayWork[] = [];
@@ -41,7 +40,7 @@ export async function tallyMonth(db: Db, month: string): Promise<WorkSummary> {
       .where('startAt', '>=', start)
       .where('startAt', '<', end)
       .execute();
-    const totals = { ...noWork(), day, isHoliday: isHoliday(day, closures) };
+    const totals = { ...noWork(), day, isHoliday: isHoliday(day) };
     for (const session of sessions) {
       const hers = byNurse.get(session.nurseId) ?? new Tally();
       byNurse.set(session.nurseId, hers);
@@ -65,7 +64,7 @@ export async function tallyNurse(
   const nurse = db.selectFrom('nurses').select('fullName').where('userId', '=', nurseId);
   const nurseName = nurseId === null ? null : found(await nurse.executeTakeFirst()).fullName;
   const { start, end } = spanOfMonth(month);
-  const closures = await loadClosures(db, `${month}-01`);
+  const isHoliday = await loadHolidays(db);
   const rows = await db
     .selectFrom('sessions')
     .innerJoin('customers', 'customers.id', 'sessions.customerId')
@@ -79,7 +78,7 @@ export async function tallyNurse(
 
   const tally = new Tally();
   const sessions = rows.map((row) => {
-    const holiday = isHoliday(dayOf(row.startAt), closures);
+    const holiday = isHoliday(dayOf(row.startAt));
     tally.add(row, holiday);
     return {
       id: row.id,

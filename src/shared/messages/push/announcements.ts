@@ -27,6 +27,10 @@ export const announcementMessages = defineMessages({
       declined: 'Văn phòng từ chối yêu cầu của bạn',
     },
     aboutSession: (time: string) => `Về ca ${time}`,
+    payslip: (month: string) => `Đã có phiếu lương ${month.toLowerCase()}`,
+    openPayslip: 'Mở để xem và lưu.',
+    payAccount: 'Một điều dưỡng đổi tài khoản nhận lương',
+    openPayAccount: 'Hãy hỏi lại điều dưỡng rồi xác nhận.',
     application: 'Hồ sơ của bạn',
     steps: {
       submitted: 'Công ty đã nhận được hồ sơ của bạn.',
@@ -75,6 +79,10 @@ export const announcementMessages = defineMessages({
       declined: 'The office has declined your request',
     },
     aboutSession: (time: string) => `About the session on ${time}`,
+    payslip: (month: string) => `Your payslip for ${month} is ready`,
+    openPayslip: 'Open it to read and save it.',
+    payAccount: 'A nurse has changed her bank account',
+    openPayAccount: 'Check with her, then confirm it.',
     application: 'Your application',
     steps: {
       submitted: 'The office has received your application.',

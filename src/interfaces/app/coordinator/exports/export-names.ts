@@ -3,14 +3,20 @@ import type { ExportFacts, FileFormat } from '#types/exports/export';
 import { workSummaryMessages } from '#shared/messages/work/summary';
 import { formatDay } from '#lib/text/format/dates';
 
-export type ExportFile = Omit<ExportFacts, 'format'>;
+export type ExportFile = Omit<ExportFacts, 'format'> & {
+  kind: Exclude<ExportFacts['kind'], 'transfers'>;
+};
 
 export const formatNames: Record<FileFormat, string> = { xlsx: 'Excel', csv: 'CSV' };
 
-export function exportName({ kind, month }: ExportFile, language: Language): string {
+export function exportName(
+  { kind, month }: Omit<ExportFacts, 'format'>,
+  language: Language,
+): string {
   const words = workSummaryMessages[language];
   if (kind === 'customers' || kind === 'nurses') return words[kind];
   if (!month) return words.allSessions;
   const monthName = formatDay(`${month}-01`, language, 'month');
+  if (kind === 'transfers') return words.transfersOf(monthName);
   return kind === 'work' ? words.workOf(monthName) : words.sessionsOf(monthName);
 }

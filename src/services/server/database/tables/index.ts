@@ -6,10 +6,12 @@ import type { CompanyTables } from './company';
 import type { CustomerTables } from './customers';
 import type { EnquiryTables } from './enquiries';
 import type { HeldReportTables } from './held-reports';
+import type { HolidayTables } from './holidays';
 import type { LeaveTables } from './leave';
 import type { NurseTables } from './nurses';
 import type { OfficeLogTables } from './office-log';
 import type { PackageTables } from './packages';
+import type { PayTables } from './pay';
 import type { PhotoTables } from './photos';
 import type { PushTables } from './push';
 import type { RequestTables } from './requests';
@@ -25,10 +27,12 @@ export interface Tables
     CustomerTables,
     EnquiryTables,
     HeldReportTables,
+    HolidayTables,
     LeaveTables,
     NurseTables,
     OfficeLogTables,
     PackageTables,
+    PayTables,
     PhotoTables,
     PushTables,
     RequestTables,

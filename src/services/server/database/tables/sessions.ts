@@ -41,6 +41,8 @@ export interface SessionTables {
     formerPlace: Json<Pick<Customer, 'address' | 'district' | 'ward' | 'lat' | 'lng'>> | null;
     missedReason: string | null;
     photoId: string | null;
+    /** The babies in care beyond the first when it was completed, for its pay. */
+    extraBabies: number | null;
     /** A coordinator recorded its result, and its nurse has sent none. */
     byOffice: Generated<Flag>;
     /** Nobody said when it ended. `endedAt` then only orders it among the customer's records. */

@@ -1,0 +1,41 @@
+import { defineMessages } from '../define';
+
+export const payFileMessages = defineMessages({
+  vi: {
+    transfersFile: 'chuyen-luong',
+    transfers: 'Chuyển lương',
+    number: 'STT',
+    account: 'Số tài khoản',
+    holder: 'Tên người nhận',
+    bank: 'Ngân hàng',
+    amount: 'Số tiền',
+    message: 'Nội dung',
+    payslipFile: 'phieu-luong',
+    payslip: 'Phiếu lương',
+    when: 'Thời gian',
+    what: 'Khoản',
+    customer: 'Khách hàng, lý do',
+    working: 'Cách tính',
+    totalOf: (month: string, closed: boolean) =>
+      `${closed ? 'Tổng' : 'Tạm tính'} ${month.toLowerCase()}`,
+    gross: 'Trước thuế và bảo hiểm',
+  },
+  en: {
+    transfersFile: 'transfers',
+    transfers: 'Transfers',
+    number: 'No.',
+    account: 'Account',
+    holder: 'Name',
+    bank: 'Bank',
+    amount: 'Amount',
+    message: 'Message',
+    payslipFile: 'payslip',
+    payslip: 'Payslip',
+    when: 'When',
+    what: 'Item',
+    customer: 'Customer or reason',
+    working: 'How it was worked out',
+    totalOf: (month: string, closed: boolean) => `${closed ? 'Total for' : 'So far in'} ${month}`,
+    gross: 'Before tax and insurance',
+  },
+});
