@@ -40,6 +40,7 @@ const serverNouns = [
   'photos',
   'nurses',
   'applications',
+  'billing',
   'sessions',
   'requests',
   'office-log',
@@ -86,7 +87,7 @@ const nounZones = serverNouns.map((noun, index) => ({
   message: `${noun} may import only the nouns before it in serverNouns.`,
 }));
 
-const purePackages = ['zod/mini$', 'date-fns', '@date-fns/', 'pure-rand'];
+const purePackages = ['zod/mini$', 'date-fns', '@date-fns/', 'pure-rand', 'uqr'];
 const devicePackages = [...purePackages, '@angular/', 'rxjs'];
 const plugins = ['@capacitor/', '@capacitor-firebase/', 'firebase/', '@ionic/pwa-elements'];
 

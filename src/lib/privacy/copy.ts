@@ -1,13 +1,16 @@
 import type { Language } from '#types/accounts/account';
+import type { CustomerAccount } from '#types/billing/account';
 import type { Finding } from '#types/care/alert';
 import type { DangerSign, Outcome } from '#types/care/outcome';
 import type { Customer } from '#types/customers/customer';
 import type { LogEntry } from '#types/office-log/log-entry';
 import type { Package } from '#types/packages/package';
 import type { Session } from '#types/sessions/session';
+import { accountMessages } from '#shared/messages/billing/account';
 import { findingMessages } from '#shared/messages/care/findings';
 import { termMessages } from '#shared/messages/core/terms';
 import { copyMessages } from '#shared/messages/privacy/copy';
+import { isUsed, ledgerOf } from '../billing/ledger';
 import { describeBaby, describeFindings, describeReadings, describeVitals } from '../care/describe';
 import { allReadings } from '../care/outcome';
 import { type BabyNames, babyNamesOf } from '../care/subjects';
@@ -25,6 +28,7 @@ import {
 export interface CustomerRecords {
   customer: Customer;
   packages: readonly Package[];
+  account: CustomerAccount;
   sessions: readonly Session[];
   log: readonly LogEntry[];
   alerts: readonly { raisedAt: string; findings: Finding[]; acknowledgementNote: string | null }[];
@@ -114,6 +118,19 @@ export function describeRecords(records: CustomerRecords, language: Language): C
     {
       heading: words.packages,
       entries: packages.map((bought) => ({ facts: [packageFact(bought, language)] })),
+    },
+    {
+      heading: accountMessages[language].heading,
+      entries: (isUsed(records.account) ? ledgerOf(records.account, language) : []).map(
+        ({ at, title, detail, amount, voided }): CopyEntry => ({
+          facts: [
+            [
+              formatDay(at, language, 'date'),
+              [title, amount, detail, voided].filter(Boolean).join(' · '),
+            ],
+          ],
+        }),
+      ),
     },
     {
       heading: words.sessions,

@@ -79,6 +79,13 @@ export function announce(news: News, language: Language): Announcement {
         link: `/coordinator/applications/${news.applicationId}`,
         channel: 'applications',
       };
+    case 'bank_account':
+      return {
+        title: words.bankAccount,
+        body: words.openBankAccount,
+        link: '/coordinator/settings/prices',
+        channel: 'alerts',
+      };
     case 'warm_alert':
       return {
         title: words.warmAlert,

@@ -10,6 +10,7 @@ export const pushLifetimes: Record<Notice['kind'], number> = {
   request: 6 * HOUR,
   request_closed: DAY,
   new_application: DAY,
+  bank_account: 7 * DAY,
   application_step: 7 * DAY,
   payslips: 7 * DAY,
   pay_account: 7 * DAY,

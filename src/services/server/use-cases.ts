@@ -27,6 +27,13 @@ import { countApplications, getApplication, listApplications } from './applicati
 import { moveApplication } from './applications/transitions';
 import { listAttention } from './attention/list';
 import { getBackupStatus } from './backup/status';
+import { getCustomerAccount, previewAccount } from './billing/account';
+import { getBalanceTotals, listBalances } from './billing/balances';
+import { addHandIn, getNurseCash, listCashHolders, voidHandIn } from './billing/cash-in-hand';
+import { askToCollect, receiveCash, withdrawCollection } from './billing/collection';
+import { addPayment, adjustCharge, voidPayment } from './billing/payments';
+import { setPackagePrice } from './billing/pricing';
+import { getBillingSettings, setBankAccount, setPrices } from './billing/settings';
 import { applyChange } from './booking/apply';
 import { addBlock, listBlocks, removeBlock } from './booking/blocks';
 import { claimOffer } from './booking/claim';
@@ -53,6 +60,7 @@ import { getCustomer, listCustomers } from './customers/read';
 import { createCustomer } from './customers/write';
 import { listExports } from './exports/history';
 import { exportRecords } from './exports/records';
+import { getTakings } from './exports/takings';
 import { locateTap } from './door/locate';
 import { decidePin, saveDoor } from './door/pins';
 import { confirmSession, listDoubtful } from './doubts/review';
@@ -176,6 +184,26 @@ export const useCases: UseCases = {
   // backup
   getBackupStatus,
 
+  // billing
+  getCustomerAccount,
+  previewAccount,
+  getBalanceTotals,
+  listBalances,
+  addHandIn,
+  getNurseCash,
+  listCashHolders,
+  voidHandIn,
+  askToCollect,
+  receiveCash,
+  withdrawCollection,
+  addPayment,
+  adjustCharge,
+  voidPayment,
+  setPackagePrice,
+  getBillingSettings,
+  setBankAccount,
+  setPrices,
+
   // booking
   applyChange,
   claimOffer,
@@ -234,6 +262,7 @@ export const useCases: UseCases = {
   confirmSession,
 
   // exports
+  getTakings,
   listExports,
   exportRecords,
 

@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { OwnCash } from '../billing/cash';
 import { Alert } from '../care/alert';
 import { Day, Id, Time } from '../core/fields';
 import { Customer } from '../customers/customer';
@@ -59,5 +60,7 @@ export const Agenda = z.object({
   checkLocation: z.optional(z.boolean()),
   /** The nurse's sessions with customers that have been erased: the phone drops its copies of the reports. */
   erasedSessionIds: z.array(Id),
+  /** An agenda that an earlier release stored on the phone has none. */
+  cash: z.optional(OwnCash),
 });
 export type Agenda = z.infer<typeof Agenda>;

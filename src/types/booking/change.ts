@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
+import { Pricing } from '../billing/price';
 import { OutcomeInput } from '../care/outcome';
 import { Id, optionalText, requiredText, Time } from '../core/fields';
 import { Pattern } from '../packages/package';
@@ -46,6 +47,7 @@ export const ScheduleChange = z.object({
   mainNurseId: z.optional(z.nullable(Id)),
   /** Offers the customer's unassigned visits afterwards. */
   publish: z.optional(z.boolean()),
+  pricing: z.optional(Pricing),
   reason: z.optional(optionalText(limits.lineLength)),
 });
 export type ScheduleChange = z.infer<typeof ScheduleChange>;

@@ -1,5 +1,7 @@
 import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
+import { Money } from '../billing/money';
+import { Quote } from '../billing/price';
 import { Block, NewBlock } from '../booking/block';
 import { ScheduleChange, SessionCheck } from '../booking/change';
 import { ById, Id, SeenVersion, Time } from '../core/fields';
@@ -16,7 +18,7 @@ export const previewChange = operation({
   roles: ['coordinator'],
   params: ById,
   body: ScheduleChange,
-  response: z.object({ checks: z.array(SessionCheck) }),
+  response: z.object({ checks: z.array(SessionCheck), quote: z.nullable(Quote) }),
 });
 
 export const applyChange = operation({
@@ -94,6 +96,8 @@ export const cancelCustomer = operation({
   path: '/customers/:id/cancel',
   roles: ['coordinator'],
   params: ById,
+  /** With `forgive`, the family does not pay for missed sessions whose make-ups are owed. */
+  body: z.object({ forgive: z.optional(z.boolean()) }),
   response: Customer,
 });
 
@@ -116,6 +120,8 @@ export const addSessions = operation({
   body: z.object({
     sessions: z.array(NewSession).check(z.minLength(1), z.maxLength(limits.sessionsPerRequest)),
     nurseId: z.optional(z.nullable(Id)),
+    /** For sessions of one service. Without it, the price list decides. */
+    price: z.optional(Money),
   }),
   status: 201,
   response: pageOf(Session),

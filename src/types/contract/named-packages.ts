@@ -18,6 +18,7 @@ export const addNamedPackage = operation({
   method: 'POST',
   path: '/named-packages',
   roles: ['coordinator'],
+  ownersOnly: true,
   body: NewNamedPackage,
   status: 201,
   response: NamedPackage,
@@ -28,6 +29,7 @@ export const updateNamedPackage = operation({
   method: 'PATCH',
   path: '/named-packages/:id',
   roles: ['coordinator'],
+  ownersOnly: true,
   params: ById,
   body: NamedPackageChanges,
   response: NamedPackage,
@@ -38,5 +40,6 @@ export const removeNamedPackage = operation({
   method: 'DELETE',
   path: '/named-packages/:id',
   roles: ['coordinator'],
+  ownersOnly: true,
   params: ById,
 });

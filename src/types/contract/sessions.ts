@@ -36,7 +36,11 @@ export const waiveMakeUp = operation({
   path: '/sessions/:id/waive-make-up',
   roles: ['coordinator'],
   params: ById,
-  body: z.object({ reason: z.optional(optionalText(limits.lineLength)) }),
+  body: z.object({
+    reason: z.optional(optionalText(limits.lineLength)),
+    /** The family does not pay for the missed session. */
+    forgive: z.optional(z.boolean()),
+  }),
   response: Session,
 });
 

@@ -32,6 +32,7 @@ export const HistoryAction = z.enum([
   'pin_proposed',
   'pin_declined',
   'make_up_waived',
+  'price_changed',
   'report_corrected',
   'report_held',
   'held_report_accepted',
@@ -101,6 +102,8 @@ export const HistoryDetails = z.partial(
     /** Each changed field's value before and after. */
     changes: z.record(z.string(), z.tuple([z.unknown(), z.unknown()])),
     nurseId: z.nullable(Id),
+    /** A package's price before and after; null if it had none. */
+    prices: z.tuple([z.nullable(z.int()), z.nullable(z.int())]),
     reason: z.string(),
     /** For a tap that was sent late: when it reached the server. The entry's time is the tap's. */
     receivedAt: Time,

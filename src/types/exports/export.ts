@@ -9,7 +9,7 @@ export type FileFormat = z.infer<typeof FileFormat>;
 
 /** What left the company as a file. `work` is the monthly report. */
 export const ExportFacts = z.object({
-  kind: z.enum([...recordKinds, 'work', 'transfers']),
+  kind: z.enum([...recordKinds, 'work', 'takings', 'transfers']),
   format: FileFormat,
   month: z.optional(z.string()),
 });

@@ -1,5 +1,6 @@
 import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
+import { Money } from '../billing/money';
 import { Id, Name, SeenVersion, within } from '../core/fields';
 import { ServiceType, serviceTypes } from '../sessions/service';
 import { Duration } from '../sessions/session';
@@ -9,6 +10,8 @@ export const PackagePart = z.object({
   service: ServiceType,
   count: z.int().check(...within({ min: 1, max: limits.sessionsPerRequest })),
   durationMin: Duration,
+  /** For all its sessions. */
+  price: z.optional(z.nullable(Money)),
 });
 export type PackagePart = z.infer<typeof PackagePart>;
 

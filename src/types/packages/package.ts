@@ -18,7 +18,7 @@ export const Package = z.object({
   ...Pattern.shape,
   /** The sessions bought. An extension raises it; a make-up or a cancellation leaves it alone. */
   count: z.int(),
-  /** In đồng; null if none has been set. */
+  /** In đồng, for all its sessions, with any used before an import; null if none has been set. */
   price: z.nullable(z.int()),
 });
 export type Package = z.infer<typeof Package>;

@@ -29,6 +29,7 @@ export type Notice =
   /** To every coordinator. */
   | { kind: 'request'; requestId: string }
   | { kind: 'new_application'; applicationId: string }
+  | { kind: 'bank_account' }
   | { kind: 'urgent_alert'; alertId: string }
   /** A watch alert about a baby's temperature, pushed once. */
   | { kind: 'warm_alert'; alertId: string };

@@ -14,6 +14,7 @@ const DIRECT_LINK = /^(?:\w*[cC]ustomerId|subjectId)$/;
 const NURSE_LINK = /^(?:\w*[nN]urseId|userId|uploaderId|actorId|claimedBy|subjectId|ownerId)$/;
 
 const notExported = {
+  formerPaymentCodes: 'a code that says nothing of her',
   payAdjustments: 'part of a nurse’s pay',
   keptVisits: 'two ids',
   misfits: 'an id and a code',
@@ -22,14 +23,15 @@ const notExported = {
   photos: 'the files are exported, by the ids on their records',
 };
 const notErasedWithCustomer = {
+  formerPaymentCodes: 'a code that says nothing of her',
   payAdjustments: 'part of a nurse’s pay',
   keptVisits: 'two ids',
   misfits: 'an id and a code',
   sessionChanges: 'ids and times',
   offers: 'ids, times and a status',
-  packages: 'a service, times and counts',
 };
 const notErasedWithNurse = {
+  payments: 'part of a customer’s record',
   payMarks: 'an id and a month',
   payRates: 'amounts and dates',
   payslips: 'amounts and dates',

@@ -70,6 +70,7 @@ async function fillIn(context: Context, outline: Outline, known: Set<string>): P
     leave,
     taken,
     former: outline.former,
+    cash: outline.cash,
     requests: outline.requests,
     withdrawnKeys: outline.withdrawnKeys,
     checkLocation: outline.checkLocation,

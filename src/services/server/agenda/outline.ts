@@ -2,6 +2,7 @@ import { sql } from 'kysely';
 import type { Agenda } from '#types/agenda/agenda';
 import { type Days, daysAround } from '#lib/agenda/window';
 import { spanOfDays } from '#lib/time/vietnam-time';
+import { loadOwnCash } from '../billing/collection';
 import type { Context } from '../core/context';
 import { maySeeCustomer } from '../customers/access';
 import type { Flag } from '../database/columns';
@@ -26,7 +27,7 @@ export interface CustomerRevision {
  */
 export interface Outline
   extends
-    Pick<Agenda, 'epoch' | 'profile' | 'leave' | 'taken' | 'former' | 'requests'>,
+    Pick<Agenda, 'epoch' | 'profile' | 'leave' | 'taken' | 'former' | 'cash' | 'requests'>,
     OwnHeldReports {
   days: Days;
   checkLocation: boolean;
@@ -41,7 +42,7 @@ export async function loadOutline(context: Context): Promise<Outline> {
     .selectFrom('company')
     .select(['epoch', 'checkLocation'])
     .executeTakeFirstOrThrow();
-  return {
+  const outline = {
     epoch,
     days,
     checkLocation: checkLocation === 1,
@@ -54,6 +55,8 @@ export async function loadOutline(context: Context): Promise<Outline> {
     ...(await loadOwnHeldReports(context)),
     requests: actor.active ? await loadOwnRequests(context) : [],
   };
+  const visibleIds = outline.customers.filter(({ visible }) => visible).map(({ id }) => id);
+  return { ...outline, cash: await loadOwnCash(context, visibleIds) };
 }
 
 /** They last as long as any idempotency key, which is longer than a phone keeps a sent entry. */

@@ -1,6 +1,6 @@
 import type { Notice } from '#types/push/notice';
 import { gainsOf, mainNurseAfterBooking } from '#lib/booking/main-nurse';
-import type { Change, Move } from '#lib/booking/moves';
+import { type Change, isCancelled, type Move } from '#lib/booking/moves';
 import { lastChangeOf, unchanged } from '#lib/booking/telling';
 import { groupBy } from '#lib/core/collections';
 import { isOnOffer } from '#lib/offers/matching';
@@ -12,7 +12,7 @@ import type { CustomerRow } from '../database/tables/customers';
 import { followWithOffer } from '../offers/lifecycle';
 import { type Patterns, savePackages } from '../packages/write';
 import { settleRequests } from '../requests/settle';
-import type { Schedule, ScheduledSession } from '../sessions/schedule';
+import { packageIdsIn, type Schedule, type ScheduledSession } from '../sessions/schedule';
 import { saveSessions, settleCustomers, type Settlement } from '../sessions/settle';
 import { type Findings, movesOf, previewBooking, refuseIfForbidden } from './assess';
 import { forgetMisfits } from './misfits';
@@ -52,7 +52,7 @@ export async function book(
     work,
     moves.flatMap(({ before, after }) => (before ? [] : after)),
     patterns,
-    new Set(schedule.sessions.map((session) => session.packageId)),
+    packageIdsIn(schedule),
   );
 
   // A nurse needs no telling of what she claimed herself.
@@ -95,6 +95,7 @@ export async function book(
         ? mainNurses.get(id)
         : await mainNurseOf(work, schedule, customer, alreadyDone ? [] : hers.moves, hers.sessions),
       reopen: !alreadyDone && hers.moves.some((move) => !move.before),
+      keepsCharge: hers.moves.every((move) => move.before && !isCancelled(move)),
     });
   }
   await settleCustomers(work, settlements);

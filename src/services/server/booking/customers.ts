@@ -31,7 +31,7 @@ export const setMainNurse = command('setMainNurse', {
 });
 
 export const cancelCustomer = command('cancelCustomer', {
-  async run(context, { params: { id } }) {
+  async run(context, { params: { id }, body: { forgive } }) {
     const schedule = await lockSchedule(context, { customerIds: [id] });
     const customer = found(schedule.customers.get(id));
     if (customer.status === 'cancelled' || customer.status === 'finished')
@@ -52,6 +52,7 @@ export const cancelCustomer = command('cancelCustomer', {
     await waive(
       context,
       schedule.sessions.filter((session) => session.makeUp === 'owed'),
+      { forgive },
     );
     await record(context, { action: 'customer_cancelled', subjectId: id });
     return id;

@@ -1,8 +1,9 @@
 import { checkSessions } from '#lib/booking/checks';
+import { quoteBooking } from '../billing/pricing';
 import { found } from '../core/refusal';
 import { useCase } from '../core/use-case';
 import { loadClosures } from '../leave/closures';
-import { readSchedule } from '../sessions/schedule';
+import { packageIdsIn, readSchedule } from '../sessions/schedule';
 import { previewBooking } from './assess';
 import { bookingOf, scopeOf } from './request';
 
@@ -20,7 +21,13 @@ export const previewChange = useCase('previewChange', async (context, { params: 
     .where('id', 'in', clashingIds)
     .execute();
   const names = new Map(clashing.map((customer) => [customer.id, customer.motherName]));
+  const booking = {
+    moves: trial.moves,
+    existingIds: packageIdsIn(schedule),
+    pricing: body.pricing,
+  };
   return {
+    quote: await quoteBooking(context, id, booking),
     checks: checkSessions(body.visits, {
       moves: trial.moves,
       findings,

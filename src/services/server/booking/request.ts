@@ -24,12 +24,15 @@ export function hasChangedSince(seen: ProxyOutcome['seen'], session: ScheduledSe
 export function bookingOf(
   schedule: Schedule,
   customerId: string,
-  { visits: sessions, patterns = [], mainNurseId }: ScheduleChange,
+  { visits: sessions, patterns = [], mainNurseId, pricing }: ScheduleChange,
 ): { changes: Change[]; patterns: Patterns } {
   found(schedule.customers.get(customerId));
   refuseIfOutdated(schedule, sessions);
   refuseIfMadeUpTwice(schedule, sessions);
   const newPackageId = newId();
+  // A package has one unit, so an extension at a price of its own starts another.
+  const hasOwnPrice = ({ service, makeUpFor }: Addition): boolean =>
+    !makeUpFor && (pricing?.prices ?? []).some((part) => part.service === service);
   const changes = sessions.map((session, index): Change => {
     if (session.kind === 'cancel') return session;
     if (session.kind === 'update')
@@ -39,7 +42,9 @@ export function bookingOf(
       customerId,
       nurseId: session.nurseId ?? null,
       startAt: Date.parse(session.startAt),
-      packageId: packageOf(schedule, session, index) ?? newPackageId,
+      packageId: hasOwnPrice(session)
+        ? newPackageId
+        : (packageOf(schedule, session, index) ?? newPackageId),
     };
   });
   if (mainNurseId !== undefined)

@@ -1,6 +1,8 @@
 import type { Change } from '#lib/booking/moves';
 import { distinct } from '#lib/core/collections';
+import { priceBooking } from '../billing/pricing';
 import type { Context } from '../core/context';
+import { found, invalid } from '../core/refusal';
 import { command } from '../core/use-case';
 import { toSession } from '../sessions/present';
 import { readSession, selectSessions } from '../sessions/read';
@@ -8,7 +10,9 @@ import { lockSchedule } from '../sessions/schedule';
 import { book } from './book';
 
 export const addSessions = command('addSessions', {
-  async run(context, { params: { id: customerId }, body: { sessions, nurseId = null } }) {
+  async run(context, { params: { id: customerId }, body: { sessions, nurseId = null, price } }) {
+    const services = distinct(sessions.map(({ service }) => service));
+    if (price !== undefined && services.length > 1) throw invalid('price', 'invalid');
     const schedule = await lockSchedule(context, {
       customerIds: [customerId],
       nurseIds: [nurseId],
@@ -24,6 +28,9 @@ export const addSessions = command('addSessions', {
         nurseId,
       })),
     );
+    const prices = price === undefined ? [] : services.map((service) => ({ service, price }));
+    const customer = found(schedule.customers.get(customerId));
+    await priceBooking(context, customer, { moves, existingIds: new Set(), pricing: { prices } });
     // A booking of several services makes a package of each.
     return distinct(moves.map((move) => move.after.packageId)).join();
   },

@@ -43,6 +43,7 @@ export async function endSession(
 ): Promise<Kept> {
   const { status, nurseId, startedAt, endedAt, photoId, reason, byOffice = false } = ending;
   const customer = found(schedule.customers.get(session.customerId));
+  const keepsCharge = session.status !== 'cancelled';
   const wasOnOffer = isOnOffer(session, work.now);
   const hadBegun = session.status === 'in_progress';
   const ended = await work.db
@@ -76,6 +77,7 @@ export async function endSession(
   const isMain = nurseId !== null && nurseId === customer.nurseId;
   await settleCustomer(work, customer, sessions, {
     nurseId: isMain ? mainNurseAfterEnding(nurseId, sessions) : undefined,
+    keepsCharge,
   });
   // A Start has settled them already, which spares the commonest write a query.
   if (!hadBegun) await settleRequests(work, schedule, 'lapsed');

@@ -160,8 +160,8 @@ async function acceptOutcome(
         nurseId === held.nurseId && time >= (times.startedAt ?? Infinity) && time <= times.endedAt
       );
     });
-  // A wasted trip to a visit that was moved or cancelled leaves the family owed nothing.
-  if (!completed && !wasOnPlan) await waive(context, [session]);
+  // A wasted trip to a visit that was moved or cancelled leaves the family owed nothing, and owing nothing.
+  if (!completed && !wasOnPlan) await waive(context, [session], { forgive: true });
   if (held.photoId) await passPhotoToSession(context, held.photoId, session.id);
   return session.id;
 }

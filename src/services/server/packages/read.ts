@@ -1,4 +1,5 @@
 import type { Package } from '#types/packages/package';
+import { priceOf } from '#lib/billing/account';
 import { mapPage, paginate } from '../core/paging';
 import { useCase } from '../core/use-case';
 import { readCustomer } from '../customers/read';
@@ -7,7 +8,8 @@ import type { PackageRow } from '../database/tables/packages';
 
 export function toPackage(row: PackageRow): Package {
   const { id, service, time, durationMin, count } = row;
-  return { id, service, weekdays: fromJson(row.weekdays), time, durationMin, count, price: null };
+  const price = priceOf(row, row.usedBefore + count);
+  return { id, service, weekdays: fromJson(row.weekdays), time, durationMin, count, price };
 }
 
 export const listPackages = useCase('listPackages', async (context, { params, query }) => {

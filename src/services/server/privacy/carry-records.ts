@@ -1,14 +1,17 @@
 import { type Positions, repositioned, repositionedFinding } from '#lib/care/reposition';
+import { keepPaymentCode } from '../billing/payment-codes';
 import type { Work } from '../core/context';
 import { fromJson, toJson } from '../database/columns';
 
 /** Tables whose rows need only a new `customerId`. every-table.test.ts fails for one that is missing. */
 const carried = [
   'alerts',
+  'formerPaymentCodes',
   'heldReports',
   'logEntries',
   'offers',
   'packages',
+  'payments',
   'requests',
   'sessions',
 ] as const;
@@ -53,6 +56,7 @@ export async function carryRecords(
     await moveReadings(work, from, positions);
   for (const table of carried)
     await db.updateTable(table).set({ customerId: to }).where('customerId', '=', from).execute();
+  await keepPaymentCode(work, from, to);
   await db.updateTable('history').set({ subjectId: to }).where('subjectId', '=', from).execute();
 
   const blockedAlready = db.selectFrom('blocks').select('nurseId').where('customerId', '=', to);

@@ -43,6 +43,11 @@ async function eraseAccount(work: Work, userId: string): Promise<void> {
       ]),
     )
     .execute();
+  await db
+    .updateTable('handIns')
+    .set({ note: null, voidReason: null })
+    .where('nurseId', '=', userId)
+    .execute();
   await blankHistoryOf(work, userId);
   await record(work, { action: 'account_deleted', subjectId: userId });
 }

@@ -47,6 +47,20 @@ async function eraseOutcomes(
     .execute();
 }
 
+/** Amounts and dates stay, so that takings still add up. */
+async function eraseAccountNotes({ db }: Work, customerId: string): Promise<void> {
+  await db
+    .updateTable('payments')
+    .set({ note: null, voidReason: null })
+    .where('customerId', '=', customerId)
+    .execute();
+  await db
+    .updateTable('packages')
+    .set({ priceNote: null })
+    .where('customerId', '=', customerId)
+    .execute();
+}
+
 /** The nurse's district, service and visits' times and statuses stay, so that reports still add up. */
 export const eraseFamily = command('eraseFamily', {
   async run(context, { params: { id } }) {
@@ -83,6 +97,7 @@ export const eraseFamily = command('eraseFamily', {
     );
     for (const table of ['blocks', 'requests', 'logEntries'] as const)
       await db.deleteFrom(table).where('customerId', '=', id).execute();
+    await eraseAccountNotes(context, id);
     await blankHistoryOf(context, id);
     await record(context, { action: 'customer_erased', subjectId: id });
     return id;

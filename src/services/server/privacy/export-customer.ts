@@ -2,6 +2,7 @@ import { Customer } from '#types/customers/customer';
 import { phonesOf } from '#lib/customers/identity';
 import type { CustomerRecords } from '#lib/privacy/copy';
 import { dayOf, toIso } from '#lib/time/vietnam-time';
+import { readAccount } from '../billing/account';
 import { selectBlocks, toBlock } from '../booking/blocks';
 import type { Context } from '../core/context';
 import { record } from '../core/history';
@@ -83,6 +84,7 @@ async function recordsOf(
     customer: Customer.parse(customer),
     blocks: (await selectBlocks(db, id).execute()).map(toBlock),
     packages: packages.map(toPackage),
+    account: await readAccount(context, id),
     sessions: sessions.map(toSession),
     alerts: alerts.map(({ sessionId, level, findings, raisedAt, acknowledgementNote }) => ({
       sessionId,

@@ -38,6 +38,22 @@ function mainNurseOf(kept: CustomerRow, other: CustomerRow): string | null {
   return prefersOther ? (other.nurseId ?? kept.nurseId) : (kept.nurseId ?? other.nurseId);
 }
 
+/** The older debt keeps its age, and a request to collect stays. `settle` then works out the balance. */
+function accountColumnsOf(
+  kept: CustomerRow,
+  other: CustomerRow,
+): Pick<CustomerRow, 'balance' | 'balanceSince' | 'collectAt' | 'collectAmount'> {
+  const [first = kept] = [kept, other]
+    .filter(({ balance }) => balance !== null)
+    .sort(
+      (a, b) =>
+        Math.sign(b.balance ?? 0) - Math.sign(a.balance ?? 0) ||
+        (a.balanceSince ?? 0) - (b.balanceSince ?? 0),
+    );
+  const { collectAt, collectAmount } = kept.collectAt ? kept : other;
+  return { balance: first.balance, balanceSince: first.balanceSince, collectAt, collectAmount };
+}
+
 /** Brings the merged record's status, progress, offer and alerts into line with all its sessions. */
 async function settle(
   context: Context,
@@ -89,6 +105,7 @@ export const mergeCustomers = command('mergeCustomers', {
       .set({
         ...customerColumns(details),
         consentAt: kept.consentAt ?? other.consentAt,
+        ...accountColumnsOf(kept, other),
         version: kept.version + 1,
       })
       .where('id', '=', id)

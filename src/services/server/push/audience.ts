@@ -27,6 +27,7 @@ export async function audienceOf(work: Work, notice: Notice): Promise<Audience |
     case 'application_step':
       return { news: notice, userIds: [notice.userId] };
     case 'new_application':
+    case 'bank_account':
     case 'urgent_alert':
     case 'warm_alert':
       return { news: notice, userIds: await coordinators(work) };

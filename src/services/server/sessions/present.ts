@@ -6,7 +6,7 @@ import { type Flag, fromJson } from '../database/columns';
 import type { SessionRow } from '../database/tables/sessions';
 import { photoUrlOf } from '../photos/attach';
 
-type NamedSession = Omit<SessionRow, 'extraBabies'> & { nurseName: string | null };
+type NamedSession = Omit<SessionRow, 'extraBabies' | 'forgiven'> & { nurseName: string | null };
 
 export type SessionView = NamedSession & SessionCustomer & { visible: Flag };
 

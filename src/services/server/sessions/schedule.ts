@@ -134,3 +134,7 @@ function nursesIn(wanted: Wanted): Ids {
 export function sessionIn(schedule: Schedule, id: string): ScheduledSession {
   return found(schedule.sessions.find((session) => session.id === id));
 }
+
+export function packageIdsIn({ sessions }: Schedule): Set<string> {
+  return new Set(sessions.map((session) => session.packageId));
+}

@@ -3,6 +3,7 @@ import { chunked, groupBy } from '#lib/core/collections';
 import { customerStatusOf } from '#lib/customers/status';
 import { makeUpOf } from '#lib/sessions/make-up';
 import { isBought, numberSessions } from '#lib/sessions/numbering';
+import { rebalance } from '../billing/records';
 import type { Work } from '../core/context';
 import { type HistoryEvent, record } from '../core/history';
 import { ROWS_PER_INSERT } from '../database/columns';
@@ -54,9 +55,11 @@ export interface Settlement {
   /** The main nurse, if she is to change. */
   nurseId?: string | null;
   reopen?: boolean;
+  /** No session was added, cancelled or brought back, so her balance need not be worked out again. */
+  keepsCharge?: boolean;
 }
 
-/** Brings customers' status and progress into line with their sessions. */
+/** Brings customers' status, progress and balance into line with their sessions. */
 export async function settleCustomers(
   work: Work,
   settlements: readonly Settlement[],
@@ -77,13 +80,20 @@ export async function settleCustomers(
     Object.assign(customer, settled);
   }
   await record(work, ...events);
+  const recharged = settlements.filter(
+    ({ customer, keepsCharge }) => customer.balance !== null && !keepsCharge,
+  );
+  await rebalance(
+    work,
+    recharged.map(({ customer }) => customer),
+  );
 }
 
 export function settleCustomer(
   work: Work,
   customer: CustomerRow,
   sessions: readonly ScheduledSession[],
-  { nurseId, reopen }: Pick<Settlement, 'nurseId' | 'reopen'> = {},
+  options: Omit<Settlement, 'customer' | 'sessions'> = {},
 ): Promise<void> {
-  return settleCustomers(work, [{ customer, sessions, nurseId, reopen }]);
+  return settleCustomers(work, [{ customer, sessions, ...options }]);
 }

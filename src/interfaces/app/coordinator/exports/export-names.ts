@@ -1,5 +1,6 @@
 import type { Language } from '#types/accounts/account';
 import type { ExportFacts, FileFormat } from '#types/exports/export';
+import { takingsMessages } from '#shared/messages/billing/takings';
 import { workSummaryMessages } from '#shared/messages/work/summary';
 import { formatDay } from '#lib/text/format/dates';
 
@@ -18,5 +19,6 @@ export function exportName(
   if (!month) return words.allSessions;
   const monthName = formatDay(`${month}-01`, language, 'month');
   if (kind === 'transfers') return words.transfersOf(monthName);
+  if (kind === 'takings') return takingsMessages[language].ofMonth(monthName);
   return kind === 'work' ? words.workOf(monthName) : words.sessionsOf(monthName);
 }

@@ -45,6 +45,13 @@ export interface CustomerTables {
     renewalAt: Moment | null;
     /** For each package that she will not renew, the last session that it had when she said so. */
     notRenewing: Json<string[]> | null;
+    /** A copy that `rebalance` keeps, for lists. Null until she has a price or a payment. */
+    balance: number | null;
+    /** Since when the balance has been on this side of zero. */
+    balanceSince: Moment | null;
+    /** The session at which its nurse is asked to collect `collectAmount`. */
+    collectAt: string | null;
+    collectAmount: number | null;
     searchText: string;
     consentAt: Moment | null;
     erasedAt: Moment | null;

@@ -1,6 +1,7 @@
 import type { AccountTables } from './accounts';
 import type { AlertTables } from './alerts';
 import type { ApplicationTables } from './applications';
+import type { BillingTables } from './billing';
 import type { BookingTables } from './booking';
 import type { CompanyTables } from './company';
 import type { CustomerTables } from './customers';
@@ -22,6 +23,7 @@ export interface Tables
     AccountTables,
     AlertTables,
     ApplicationTables,
+    BillingTables,
     BookingTables,
     CompanyTables,
     CustomerTables,

@@ -22,6 +22,9 @@ export interface NurseTables {
     searchText: string;
     sortName: string;
     /** When the nurse's phone last fetched a changed agenda. */
+    /** Families' cash that she holds, and since when: copies that `recountCash` keeps. */
+    cashInHand: number | null;
+    cashSince: Moment | null;
     fetchedAt: Moment | null;
     version: Generated<number>;
   };

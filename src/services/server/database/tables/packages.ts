@@ -14,6 +14,10 @@ export interface PackageTables {
     count: number;
     /** Sessions that were bought and done before it was imported. `count` leaves them out. */
     usedBefore: Generated<number>;
+    /** For `pricedCount` sessions: an extension changes neither. Null if it is not charged. */
+    price: number | null;
+    pricedCount: number | null;
+    priceNote: string | null;
     createdAt: Moment;
   };
   namedPackages: {

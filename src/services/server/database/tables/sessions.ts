@@ -24,6 +24,8 @@ export interface SessionTables {
     packageId: string;
     makeUpFor: string | null;
     makeUp: MakeUp | null;
+    /** Set when its make-up is waived, if the family is not to pay for it. */
+    forgiven: 1 | null;
     changeKind: SessionChange['kind'] | null;
     /** When the office last changed it under a nurse, present or previous. */
     changedAt: Moment | null;

@@ -1,0 +1,41 @@
+import { defineMessages } from '../define';
+
+/** A month's takings, on the screen and in the accountant's file. */
+export const takingsMessages = defineMessages({
+  vi: {
+    heading: 'Tiền thu trong tháng',
+    ofMonth: (month: string) => `Tiền thu ${month}`,
+    fileName: 'tien-thu',
+    byMethod: 'Theo hình thức',
+    byService: 'Theo dịch vụ',
+    payments: 'Từng khoản',
+    received: 'Đã thu',
+    refunded: 'Đã hoàn',
+    net: 'Thực thu',
+    total: 'Tổng cộng',
+    day: 'Ngày',
+    customer: 'Khách hàng',
+    kind: 'Loại',
+    recordedBy: 'Người ghi',
+    nothing: 'Tháng này chưa thu khoản nào.',
+    download: 'Tải tệp cho kế toán',
+  },
+  en: {
+    heading: 'The month’s takings',
+    ofMonth: (month) => `Takings, ${month}`,
+    fileName: 'takings',
+    byMethod: 'By method',
+    byService: 'By service',
+    payments: 'Each payment',
+    received: 'Received',
+    refunded: 'Refunded',
+    net: 'Net',
+    total: 'Total',
+    day: 'Day',
+    customer: 'Customer',
+    kind: 'Kind',
+    recordedBy: 'Recorded by',
+    nothing: 'Nothing has been taken in this month.',
+    download: 'Download for the accountant',
+  },
+});
