@@ -22,9 +22,13 @@ export interface DistrictMatch {
 }
 
 /** The districts of the given provinces, found by their own name, an older one or a ward's. */
-export function searchDistricts(query: string, provinces: readonly string[]): DistrictMatch[] {
+export function searchDistricts(
+  query: string,
+  provinces: readonly string[],
+  isOffered: (code: string) => boolean = () => true,
+): DistrictMatch[] {
   const served = [...districts.values()]
-    .filter((district) => provinces.includes(district.province))
+    .filter((district) => provinces.includes(district.province) && isOffered(district.code))
     .sort(
       (a, b) => orderOf(a, provinces) - orderOf(b, provinces) || byName.compare(a.name, b.name),
     );

@@ -54,3 +54,11 @@ export function ownRequests(
   }
   return [...requests.values()].sort((a, b) => Date.parse(a.askedAt) - Date.parse(b.askedAt));
 }
+
+/** What belongs on her schedule: all that waits, and what the office has said since `seenAt`. */
+export function requestNews(requests: readonly OwnRequest[], seenAt: number): OwnRequest[] {
+  const isAnswered = ({ state }: OwnRequest): boolean => ['done', 'answered', 'declined'].includes(state);
+  return requests.filter(
+    (request) => isPending(request) || (isAnswered(request) && Date.parse(request.closedAt ?? '') > seenAt),
+  );
+}

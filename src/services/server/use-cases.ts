@@ -82,7 +82,7 @@ import {
 } from './leave/closures';
 import { addLeave, listLeave, removeLeave } from './leave/leave';
 import { deactivateNurse, reactivateNurse } from './nurses/activity';
-import { addNurse, getNurse, getProfile, listNamesakes, listNurses } from './nurses/roster';
+import { acceptSkills, addNurse, getNurse, getProfile, listNamesakes, listNurses } from './nurses/roster';
 import { listOffers } from './offers/read';
 import { publishOffer, withdrawOffer } from './offers/write';
 import {
@@ -303,6 +303,7 @@ export const useCases: UseCases = {
   getProfile,
   addNurse,
   listNamesakes,
+  acceptSkills,
   listNurses,
   getNurse,
 

@@ -54,6 +54,8 @@ export const Application = z.object({
   interviewAt: z.nullable(Time),
   /** The office's address, or the video call's link. */
   interviewLocation: z.nullable(z.string()),
+  trainingAt: z.nullable(Time),
+  trainingLocation: z.nullable(z.string()),
   rejectReason: z.nullable(z.string()),
   version: z.int(),
   createdAt: Time,
@@ -106,6 +108,21 @@ export const InterviewTransition = z
     }),
   );
 
+/** With a time and a place it also sets the training, or moves it. */
+export const InterviewedTransition = z
+  .object({
+    status: z.literal('interviewed'),
+    trainingAt: z.optional(Time),
+    trainingLocation: z.optional(optionalText(limits.lineLength)),
+    version: SeenVersion,
+  })
+  .check(
+    z.refine(({ trainingAt, trainingLocation }) => !trainingAt || trainingLocation, {
+      path: ['trainingLocation'],
+      error: 'required',
+    }),
+  );
+
 export const ContractTransition = z.object({
   status: z.literal('contracted'),
   contractDate: Day,
@@ -121,7 +138,8 @@ export const RejectTransition = z.object({
 
 export const Transition = z.discriminatedUnion('status', [
   InterviewTransition,
-  z.object({ status: z.enum(['submitted', 'interviewed', 'trained']), version: SeenVersion }),
+  InterviewedTransition,
+  z.object({ status: z.enum(['submitted', 'trained']), version: SeenVersion }),
   ContractTransition,
   RejectTransition,
 ]);

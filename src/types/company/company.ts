@@ -1,6 +1,7 @@
 import * as z from 'zod/mini';
 import { NewPassword, Role } from '../accounts/account';
 import {
+  DistrictCode,
   MobilePhone,
   Name,
   normalizePhone,
@@ -25,6 +26,8 @@ export const Company = z.object({
   officePhone: z.string(),
   /** Codes of the provinces served. */
   provinces: z.array(z.string()),
+  /** The districts served. A province with none of its own here is served whole. */
+  districts: z.array(z.string()),
   /** Rejected applications are erased after this many days. */
   rejectedApplicationDays: z.int(),
   /** Start and Complete each take one location fix. */
@@ -46,6 +49,7 @@ export const CompanyChanges = z.partial(
     name: Name,
     officePhone: OfficePhone,
     provinces: setOf(z.string().check(z.regex(/^\d{2}$/))).check(z.minLength(1)),
+    districts: setOf(DistrictCode),
     rejectedApplicationDays: z.int().check(z.minimum(1), z.maximum(3650)),
     checkLocation: z.boolean(),
     version: SeenVersion,

@@ -1,10 +1,11 @@
 import * as z from 'zod/mini';
 import { limits } from '#shared/limits';
 import { SignInCode } from '../accounts/account';
-import { ById, text } from '../core/fields';
+import { ById, DistrictCode, setOf, text } from '../core/fields';
 import { pageFields, pageOf } from '../core/paging';
 import { Namesake } from '../nurses/namesake';
 import { NewNurse, NurseChanges, NurseProfile, NurseRecord, ProfileChanges } from '../nurses/nurse';
+import { ServiceType } from '../sessions/service';
 import { operation } from './operation';
 
 export const getProfile = operation({
@@ -43,6 +44,8 @@ export const listNurses = operation({
   query: z.object({
     q: z.optional(text(limits.nameLength)),
     active: z.optional(z.enum(['true', 'false'])),
+    skill: z.optional(ServiceType),
+    district: z.optional(DistrictCode),
     ...pageFields,
   }),
   response: pageOf(NurseProfile),
@@ -73,6 +76,15 @@ export const updateNurse = operation({
   params: ById,
   body: NurseChanges,
   response: NurseProfile,
+});
+
+export const acceptSkills = operation({
+  summary: 'Accept skills that a nurse has added to her own profile',
+  method: 'POST',
+  path: '/nurses/:id/accept-skills',
+  roles: ['coordinator'],
+  params: ById,
+  body: z.object({ skills: setOf(ServiceType) }),
 });
 
 export const deactivateNurse = operation({

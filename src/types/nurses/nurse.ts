@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { limits } from '#shared/limits';
 import {
   ClockTime,
   Day,
@@ -6,6 +7,7 @@ import {
   Id,
   MobilePhone,
   Name,
+  optionalText,
   PhotoUrl,
   SeenVersion,
   setOf,
@@ -32,6 +34,9 @@ export const NurseProfile = z.object({
   availableHours: z.nullable(Hours),
   contractDate: Day,
   kits: z.array(Kit),
+  /** Her practising licence, which only the office records. */
+  licenceNumber: z.nullable(z.string()),
+  licenceExpiresOn: z.nullable(Day),
   active: z.boolean(),
   /** False from the contract until the nurse has checked her districts, skills and days. */
   confirmed: z.boolean(),
@@ -43,7 +48,12 @@ export const Rejection = z.object({ applicationId: Id, reason: z.string(), at: T
 export type Rejection = z.infer<typeof Rejection>;
 
 /** As the office sees her. `rejection` is set when her last application that was decided was rejected. */
-export const NurseRecord = z.extend(NurseProfile, { rejection: z.nullable(Rejection) });
+export const NurseRecord = z.extend(NurseProfile, {
+  rejection: z.nullable(Rejection),
+  /** The application on which she was last contracted. Null for a nurse who was added directly. */
+  applicationId: z.nullable(Id),
+});
+export type NurseRecord = z.infer<typeof NurseRecord>;
 
 export const Kits = setOf(Kit).check(z.minLength(1, 'kit_required'));
 
@@ -55,7 +65,7 @@ const ownFields = {
   availableHours: z.optional(z.nullable(Hours)),
 };
 
-export const NewNurse = z.object({ ...ownFields, fullName: Name, contractDate: Day, kits: Kits });
+export const NewNurse = z.object({ ...ownFields, fullName: Name, contractDate: Day, kits: Kits, licenceNumber: z.optional(optionalText(limits.nameLength)), licenceExpiresOn: z.optional(z.nullable(Day)) });
 export type NewNurse = z.infer<typeof NewNurse>;
 
 /** What a nurse may change herself. */

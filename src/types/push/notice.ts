@@ -15,7 +15,7 @@ export type Notice =
       startAt: number;
       count: number;
     }
-  | { kind: 'application_step'; userId: string; status: ApplicationStatus }
+  | { kind: 'application_step'; userId: string; status: ApplicationStatus | 'training_scheduled' }
   | {
       kind: 'request_closed';
       nurseId: string;

@@ -31,13 +31,15 @@ export async function nurseStops({ nurse }, language) {
   const done = items.find(({ status }) => status === 'completed');
   const [next, later] = items.filter(({ status }) => status === 'scheduled');
   await nurse.call('startSession', { params: next, body: {} });
+  await nurse.call('askOffice', { params: next, body: { kind: 'other', note: 'Thiếu gạc' } });
   const screens = under('/nurse', [
-    ...['schedule', 'offers', 'customers', 'profile', 'profile/edit', 'work', 'sync'],
+    ...['schedule', 'offers', 'customers', 'profile', 'profile/edit', 'work', 'sync', 'requests'],
     `customers/${next.customerId}`,
     `sessions/${next.id}`,
     `sessions/${next.id}/complete`,
     `sessions/${next.id}/observe`,
     `sessions/${later.id}/problem`,
+    `sessions/${later.id}/ask`,
     `sessions/${done.id}/correct`,
   ]);
   return [...screens, stop('/nurse/leave', [leaveMessages[language].report])];

@@ -8,7 +8,8 @@ test('whatever goes wrong, every report that a nurse saved is applied or held ex
   const mishaps = ['none', 'lostReply', 'duplicate', 'lateCopy', 'killed', '401', 'twoTabs'];
   const changes = ['cancel', 'move', 'reassign', 'switchActive', 'review'];
   const arrivals = ['reports applied', 'reports held', 'observations applied', 'observations held'];
-  for (const event of [...mishaps, ...changes, ...arrivals])
+  const requests = ['open', 'answered', 'withdrawn', 'lapsed'].map((end) => `requests ${end}`);
+  for (const event of [...mishaps, ...changes, ...arrivals, ...requests])
     expect(counts[event], event).toBeGreaterThan(5);
 });
 

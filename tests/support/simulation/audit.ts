@@ -1,4 +1,5 @@
 import { hasUnsentWork } from '#lib/outbox/entries';
+import { plannedKinds } from '#lib/requests/rules';
 
 const markOf = ({ motherNotes, missedReason }) => motherNotes ?? missedReason;
 
@@ -34,7 +35,17 @@ export async function audit(history) {
   }
   if (alerts.length !== fevers) breaches.push(`${fevers} fevers raised ${alerts.length} alerts`);
 
-  const { entries } = (await history.phone.open(nurse)).replica.state;
+  const app = await history.phone.open(nurse);
+  const requests = await rows('requests');
+  for (const request of history.requests) {
+    const arrivals = requests.filter(({ note }) => note === request.mark);
+    const shown = app.requests().find(({ note }) => note === request.mark);
+    const problems = requestProblemsOf(history, request, arrivals, shown);
+    breaches.push(...problems.map((problem) => `${request.mark} ${problem}`));
+    if (arrivals[0]) count(`requests ${arrivals[0].status}`);
+  }
+
+  const { entries } = app.replica.state;
   if (entries.some(hasUnsentWork)) breaches.push('the outbox is not empty');
   return breaches.map((breach) => `seed ${history.seed}: ${breach}`);
 }
@@ -54,5 +65,21 @@ function problemsOf({ office, nurse, clockWasWrong }, report, holdings, records)
     [arrival, ...records].some((row) => report.photo !== !!row.photoId) && 'lost its photo',
     undisturbed && holdings.length > 0 && 'was held for no reason',
     !clockWasWrong && applied.some((row) => row.endedAt !== report.at) && 'has another time',
+  ].filter(Boolean);
+}
+
+/** Only a nurse who was deactivated may have a request or a withdrawal turned away. */
+function requestProblemsOf({ office }, request, [arrival, ...repeats], shown) {
+  if (!arrival) {
+    const wasTold = office.wasEverInactive && shown?.state === 'refused';
+    return request.saved && !wasTold ? ['was lost'] : [];
+  }
+  const mayBeWithdrawn = request.mayBeWithdrawn || plannedKinds.includes(arrival.kind);
+  const wasHeard = !office.wasEverInactive;
+  return [
+    repeats.length > 0 && 'arrived more than once',
+    arrival.status === 'withdrawn' && !mayBeWithdrawn && 'was withdrawn by nobody',
+    wasHeard && request.withdrawn && arrival.status === 'open' && 'is open though withdrawn',
+    wasHeard && shown?.state !== arrival.status && `is ${arrival.status}, but shows ${shown?.state}`,
   ].filter(Boolean);
 }

@@ -1,4 +1,6 @@
+import { requestKinds } from '#types/requests/request';
 import { Random } from '#lib/core/random';
+import { isPending } from '#lib/requests/own';
 import { isUnfinished, startOpensAt } from '#lib/sessions/status';
 import { DAY, HOUR, MINUTE } from '#lib/time/vietnam-time';
 import { networks } from '../phone/networks';
@@ -12,6 +14,8 @@ const faults = Object.keys(networks).filter((name) => name !== 'good');
 export class History {
   /** Each report that she tried to save. `saved` is false if the app was killed before saying so. */
   reports = [];
+  /** The same for each request, with `withdrawn` once the phone has saved her withdrawal. */
+  requests = [];
   lateCopies = [];
   clockWasWrong = false;
 
@@ -30,6 +34,7 @@ export class History {
 
     const events = Object.entries({
       work: 12,
+      ask: 3,
       sync: 8,
       changeSignal: 3,
       officeActs: 3,
@@ -107,6 +112,26 @@ export class History {
     report.saved = true;
   }
 
+  /** She asks the office about one of her sessions, or takes back what she asked. */
+  async ask() {
+    const { app, random } = this;
+    if (!app.replica.state.agenda) return;
+    const pending = app.requests().find(isPending);
+    if (pending && random.chance(0.35)) {
+      const request = this.requests.find(({ mark }) => mark === pending.note);
+      request.mayBeWithdrawn = true;
+      await app.withdraw({ ...pending, id: pending.sessionId }, pending);
+      request.withdrawn = true;
+      return;
+    }
+    const hers = app.view().sessions.filter(({ nurseId }) => nurseId === this.nurse.id);
+    if (hers.length === 0) return;
+    const request = { mark: `request ${this.seed}.${this.requests.length}`, saved: false };
+    this.requests.push(request);
+    await app.ask(random.pick(hers), { kind: random.pick(requestKinds), note: request.mark });
+    request.saved = true;
+  }
+
   async sync() {
     if ((await this.app.sync())?.code !== 'unauthenticated') return;
     this.count('401');
@@ -142,7 +167,7 @@ export class History {
     let uses = this.random.between(1, 12);
     this.phone.onUse = () => --uses === 0 && this.app.kill();
     try {
-      await this.work();
+      await (this.random.chance(0.2) ? this.ask() : this.work());
       await this.app.sync();
     } catch (error) {
       if (!(error instanceof Killed || error.cause instanceof Killed)) throw error;

@@ -28,6 +28,7 @@ export class Office {
       'reassign',
       'review',
       'review',
+      'answer',
     ]);
     const chosen = random.chance(0.08) ? 'switchActive' : action;
     const { status } = await this[chosen](session);
@@ -58,8 +59,23 @@ export class Office {
   switchActive() {
     for (const { id } of this.customer.sessions) this.touched.add(id);
     this.inactive = !this.inactive;
+    this.wasEverInactive = true;
     const name = this.inactive ? 'deactivateNurse' : 'reactivateNurse';
     return this.server.coordinator.attempt(name, { params: { id: this.nurse.id } });
+  }
+
+  async answer() {
+    const { db, coordinator } = this.server;
+    const params = await db
+      .selectFrom('requests')
+      .select('id')
+      .where('nurseId', '=', this.nurse.id)
+      .where('status', '=', 'open')
+      .orderBy('note')
+      .executeTakeFirst();
+    if (!params) return { status: 404 };
+    const body = { answer: 'Đã biết', declined: this.random.chance(0.3) };
+    return coordinator.attempt('answerRequest', { params, body });
   }
 
   async review() {

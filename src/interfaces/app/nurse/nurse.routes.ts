@@ -35,6 +35,11 @@ export default [
         canMatch: active,
         loadComponent: async () => (await import('./work/work-page')).WorkPage,
       },
+      {
+        path: 'requests',
+        canMatch: active,
+        loadComponent: async () => (await import('./requests/requests-page')).RequestsPage,
+      },
       { path: 'sync', loadComponent: async () => (await import('./outbox/sync-page')).SyncPage },
       {
         path: 'inactive',

@@ -3,6 +3,7 @@ import { formerWards } from '#shared/places/former-wards';
 import { provinces } from '#shared/places/provinces';
 import { wards } from '#shared/places/wards';
 import { distinct, groupBy } from '../../core/collections';
+import { isServed, type ServiceArea } from '../../places/service-area';
 import { hasAccents, spellingOf } from '../../text/spelling';
 import { keyOf, plain, type Reading, readList, Unreadable } from './cell';
 
@@ -69,9 +70,9 @@ function wardsNamed(name: string): NamedArea[] {
 }
 
 /** A name that a served district and a ward share means the district. */
-function areasNamed(name: string, served: readonly string[]): Area[] {
+function areasNamed(name: string, served: ServiceArea): Area[] {
   const asDistrict = spelledAs(name, districtsByKey.get(districtKey(name)));
-  return asDistrict.some((area) => served.includes(provinceOf(area)))
+  return asDistrict.some((area) => isServed(area.district, served))
     ? asDistrict
     : [...asDistrict, ...wardsNamed(name)];
 }
@@ -82,7 +83,7 @@ function isNumberedWard(name: string): boolean {
 }
 
 /** The areas that fit every part of "Phường Bàn Cờ, Q.3, TP.HCM". */
-function areasFitting(cell: string, served: readonly string[]): Area[] {
+function areasFitting(cell: string, served: ServiceArea): Area[] {
   const named = districtsByKey.get(districtKey(cell));
   if (named && /[(]/.test(cell)) return named;
   const parts = cell.split(/[,()]| - /).filter((part) => keyOf(part) !== '');
@@ -99,12 +100,12 @@ function areasFitting(cell: string, served: readonly string[]): Area[] {
   );
 }
 
-/** "Q3", "quan 3", "District 3", "Gò Vấp" or a ward's name, new or former, in the provinces served. */
-export function readArea(cell: string, served: readonly string[]): Reading<Area> {
+/** "Q3", "quan 3", "District 3", "Gò Vấp" or a ward's name, new or former, in the area served. */
+export function readArea(cell: string, served: ServiceArea): Reading<Area> {
   // A spreadsheet turns the list "1,10" into the number 1.1, whose digits would be District 11.
   if (/^\d+\.\d+$/.test(cell.trim())) return new Unreadable('retyped');
   const anywhere = areasFitting(cell, served);
-  const areas = anywhere.filter((area) => served.includes(provinceOf(area)));
+  const areas = anywhere.filter((area) => isServed(area.district, served));
   const [first] = areas;
   if (!first) return new Unreadable(anywhere.length > 0 ? 'district_not_served' : 'district');
 
@@ -118,7 +119,7 @@ export function readArea(cell: string, served: readonly string[]): Reading<Area>
 }
 
 /** "Q1, Q3, Bình Thạnh" or "Q1 Q3". */
-export function readDistricts(cell: string, served: readonly string[]): Reading<string[]> {
+export function readDistricts(cell: string, served: ServiceArea): Reading<string[]> {
   return readList(cell.replace(/(?<=\d) +(?=q)/gi, ','), (item) => {
     const area = readArea(item, served);
     return area instanceof Unreadable ? area : area.district;
@@ -133,14 +134,12 @@ export function readWard(cell: string, district: string | undefined): Reading<st
 }
 
 /** The shortest name that fits no other district served. */
-export function writeDistrict(code: string, served: readonly string[]): string {
+export function writeDistrict(code: string, served: ServiceArea): string {
   const { name = code, province = '' } = districts.get(code) ?? {};
   const isClear = (written: string): boolean => {
     const areas = areasFitting(written, served);
     const rivals = areas.filter((area) => area.district !== code);
-    return (
-      rivals.length < areas.length && !rivals.some((area) => served.includes(provinceOf(area)))
-    );
+    return rivals.length < areas.length && !rivals.some((area) => isServed(area.district, served));
   };
   return [name, `${name} (${provinces.get(province)})`].find(isClear) ?? code;
 }

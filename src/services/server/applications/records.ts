@@ -30,6 +30,7 @@ export function toApplication(row: ApplicationRow): Application {
     // None is accepted without it.
     honestyConfirmed: true,
     interviewAt: toIso(row.interviewAt),
+    trainingAt: toIso(row.trainingAt),
     createdAt: toIso(row.createdAt),
     updatedAt: toIso(row.updatedAt),
   };

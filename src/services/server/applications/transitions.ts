@@ -16,6 +16,10 @@ function columnsOf(transition: Transition, now: number): Partial<ApplicationRow>
       const { interviewMode, interviewAt, interviewLocation } = transition;
       return { interviewMode, interviewAt: Date.parse(interviewAt), interviewLocation };
     }
+    case 'interviewed': {
+      const { trainingAt, trainingLocation } = transition;
+      return trainingAt ? { trainingAt: Date.parse(trainingAt), trainingLocation } : {};
+    }
     case 'contracted':
       return { contractedAt: now };
     case 'rejected':
@@ -33,7 +37,9 @@ export const moveApplication = command('moveApplication', {
     );
     const { userId } = row;
     const { status } = body;
-    if (!mayMove(row.status, status)) throw new Refusal('wrong_status');
+    const setsTraining = status === 'interviewed' && body.trainingAt !== undefined;
+    const movesTraining = setsTraining && row.status === status;
+    if (!movesTraining && !mayMove(row.status, status)) throw new Refusal('wrong_status');
     refuseIfStale(body.version, row);
 
     if (status === 'contracted')
@@ -49,7 +55,7 @@ export const moveApplication = command('moveApplication', {
       subjectId: userId,
       changes: { status: [row.status, status] },
     });
-    await notify(context, { kind: 'application_step', userId, status });
+    await notify(context, { kind: 'application_step', userId, status: setsTraining ? 'training_scheduled' : status });
     return id;
   },
   answer: readApplication,

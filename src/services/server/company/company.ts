@@ -1,4 +1,5 @@
 import type { Company } from '#types/company/company';
+import { districts } from '#shared/places/districts';
 import { provinces } from '#shared/places/provinces';
 import { changesBetween } from '#lib/core/changes';
 import { hasCoordinator } from '../accounts/users';
@@ -11,12 +12,13 @@ import { fromJson, toFlag, toJson } from '../database/columns';
 async function readCompany({ db, services }: PublicContext): Promise<Company> {
   const company = await db
     .selectFrom('company')
-    .select(['name', 'officePhone', 'provinces', 'rejectedApplicationDays', 'version'])
+    .select(['name', 'officePhone', 'provinces', 'districts', 'rejectedApplicationDays', 'version'])
     .select('checkLocation')
     .executeTakeFirstOrThrow();
   return {
     ...company,
     provinces: fromJson(company.provinces),
+    districts: company.districts ? fromJson(company.districts) : [],
     checkLocation: company.checkLocation === 1,
     ready: await hasCoordinator(db),
     backupDays: services.settings.BACKUP_KEEP,
@@ -30,6 +32,8 @@ export const updateCompany = command('updateCompany', {
   async run(context, { body: { version, ...edits } }) {
     if (edits.provinces?.some((code) => !provinces.has(code)))
       throw invalid('provinces', 'invalid');
+    if (edits.districts?.some((code) => !districts.has(code)))
+      throw invalid('districts', 'district');
     await context.db.selectFrom('company').select('id').forNoKeyUpdate().execute();
     const company = await readCompany(context);
     refuseIfStale(version, company);
@@ -40,6 +44,7 @@ export const updateCompany = command('updateCompany', {
         ...edits,
         provinces: edits.provinces && toJson(edits.provinces),
         checkLocation: toFlag(edits.checkLocation ?? company.checkLocation),
+        districts: edits.districts && toJson(edits.districts),
         version: company.version + 1,
       })
       .execute();

@@ -1,24 +1,30 @@
 import { districts } from '#shared/places/districts';
+import { isServed, type ServiceArea, serviceAreaOf } from '#lib/places/service-area';
 import { invalid } from '../core/refusal';
 import { fromJson } from '../database/columns';
 import type { Db } from '../database/database';
 
-/** Pass only newly chosen districts: a record keeps its own when a province is turned off. */
+/** Pass only newly chosen districts: a record keeps its own when the company stops serving it. */
 export async function refuseIfNotServed(
   db: Db,
   field: string,
   codes: readonly string[],
 ): Promise<void> {
   if (codes.length === 0) return;
-  const served = await loadProvincesServed(db);
+  const served = await loadServiceArea(db);
   for (const code of codes) {
-    const district = districts.get(code);
-    if (!district) throw invalid(field, 'district');
-    if (!served.includes(district.province)) throw invalid(field, 'district_not_served');
+    if (!districts.has(code)) throw invalid(field, 'district');
+    if (!isServed(code, served)) throw invalid(field, 'district_not_served');
   }
 }
 
-export async function loadProvincesServed(db: Db): Promise<string[]> {
-  const company = await db.selectFrom('company').select('provinces').executeTakeFirstOrThrow();
-  return fromJson(company.provinces);
+export async function loadServiceArea(db: Db): Promise<ServiceArea> {
+  const company = await db
+    .selectFrom('company')
+    .select(['provinces', 'districts'])
+    .executeTakeFirstOrThrow();
+  return serviceAreaOf({
+    provinces: fromJson(company.provinces),
+    districts: company.districts ? fromJson(company.districts) : [],
+  });
 }

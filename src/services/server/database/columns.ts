@@ -35,3 +35,8 @@ export function searchIn(column: string, query: string, ...others: string[]): Ex
   );
   return sql<SqlBool>`(${sql.join([sql`1 = 1`, ...tests], sql` and `)})`;
 }
+
+/** For a JSON list of codes, none of which has a quote or a `%` in it. */
+export function listHolds(column: string, code: string): Expression<SqlBool> {
+  return sql<SqlBool>`${sql.ref(column)} like ${`%"${code}"%`}`;
+}

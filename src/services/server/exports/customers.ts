@@ -15,7 +15,7 @@ import { Roster } from '#lib/spreadsheets/cells/roster';
 import { formatDuration, formatWeekdays } from '#lib/text/format/dates';
 import { formatPhone } from '#lib/text/format/numbers';
 import { dayOf } from '#lib/time/vietnam-time';
-import { loadProvincesServed } from '../company/service-area';
+import { loadServiceArea } from '../company/service-area';
 import type { Work } from '../core/context';
 import { babiesOf } from '../customers/present';
 import { fromJson } from '../database/columns';
@@ -155,7 +155,7 @@ function columns(language: Language, names: Names): Column<ExportedCustomer>[] {
 }
 
 export async function customerSheet(work: Work, language: Language): Promise<OutputSheet> {
-  const served = await loadProvincesServed(work.db);
+  const served = await loadServiceArea(work.db);
   const nurses = await loadNurses(work.db);
   const roster = new Roster([...nurses.values()]);
   const names = {

@@ -6,7 +6,7 @@ import { remembering } from '#lib/core/remembering';
 import { writeDistrict } from '#lib/spreadsheets/cells/places';
 import { formatWeekdays } from '#lib/text/format/dates';
 import { formatPhone } from '#lib/text/format/numbers';
-import { loadProvincesServed } from '../company/service-area';
+import { loadServiceArea } from '../company/service-area';
 import type { Work } from '../core/context';
 import { fromJson, type Json } from '../database/columns';
 import type { NurseRow } from '../database/tables/nurses';
@@ -23,7 +23,7 @@ export async function nurseSheet({ db }: Work, language: Language): Promise<Outp
     fileMessages[language],
     termMessages[language],
   ];
-  const served = await loadProvincesServed(db);
+  const served = await loadServiceArea(db);
   const districtName = remembering((code) => writeDistrict(code, served));
   const columns: Column<NurseRow>[] = [
     { title: titles.fullName, width: 26, value: (nurse) => nurse.fullName },

@@ -11,7 +11,7 @@ import { groupByCustomer, type Rows } from '#lib/imports/same-customer';
 import { customerSamples } from '#lib/imports/samples';
 import { Roster } from '#lib/spreadsheets/cells/roster';
 import { dayOf } from '#lib/time/vietnam-time';
-import { loadProvincesServed } from '../company/service-area';
+import { loadServiceArea } from '../company/service-area';
 import type { Context, Work } from '../core/context';
 import { inSlices } from '../core/pacing';
 import type { Refusal } from '../core/refusal';
@@ -83,7 +83,7 @@ function refuse({ rows }: ReadyCustomer, { code, details }: Refusal): void {
 
 export async function customerImporter(work: Work): Promise<Importer<ReadyCustomer>> {
   const nurses = await loadNurses(work.db);
-  const served = await loadProvincesServed(work.db);
+  const served = await loadServiceArea(work.db);
   const read = customerReader(served, new Roster([...nurses.values()]), dayOf(work.now));
   const lookups: Lookups = {
     wasErased: await loadErased(work),

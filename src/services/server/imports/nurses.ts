@@ -6,7 +6,7 @@ import type { Row } from '#lib/imports/row';
 import { nurseSample } from '#lib/imports/samples';
 import { plain } from '#lib/spreadsheets/cells/cell';
 import { issueCode } from '../accounts/codes';
-import { loadProvincesServed } from '../company/service-area';
+import { loadServiceArea } from '../company/service-area';
 import type { Context, Work } from '../core/context';
 import { inSlices } from '../core/pacing';
 import { inTransaction } from '../database/transaction';
@@ -97,7 +97,7 @@ async function enrolAll(work: Work, entries: readonly NurseEntry[]): Promise<Wri
 export async function nurseImporter({
   db,
 }: Work): Promise<Importer<ReadyNurse> & { known: NurseEntry[] }> {
-  const read = nurseReader(await loadProvincesServed(db));
+  const read = nurseReader(await loadServiceArea(db));
   const known: NurseEntry[] = [];
 
   async function judge(work: Work, rows: readonly Row[]): Promise<ReadyNurse[]> {

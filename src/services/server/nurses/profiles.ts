@@ -1,5 +1,6 @@
 import type { NewNurse, NurseChanges, NurseProfile } from '#types/nurses/nurse';
 import { changesBetween } from '#lib/core/changes';
+import { unreviewedSkills } from '#lib/nurses/skills';
 import { sortNameOf } from '#lib/text/names';
 import { searchTextOf } from '#lib/text/search';
 import { issueCode } from '../accounts/codes';
@@ -13,6 +14,7 @@ import { lockingCustomers } from '../customers/lock';
 import { fromJson, toFlag, toJson } from '../database/columns';
 import type { NurseRow } from '../database/tables/nurses';
 import { attachPhoto, detachPhoto, photoUrlOf } from '../photos/attach';
+import { addedSkillColumns, addedSkillsOf } from './added-skills';
 
 export function toProfile(row: NurseRow): NurseProfile {
   return {
@@ -26,6 +28,8 @@ export function toProfile(row: NurseRow): NurseProfile {
     availableHours: row.availableHours ? fromJson(row.availableHours) : null,
     contractDate: row.contractDate,
     kits: fromJson(row.kits),
+    licenceNumber: row.licenceNumber,
+    licenceExpiresOn: row.licenceExpiresOn,
     active: row.active === 1,
     confirmed: row.confirmed === 1,
     version: row.version,
@@ -44,6 +48,8 @@ export function nurseColumns(
     availableHours: nurse.availableHours ? toJson(nurse.availableHours) : null,
     contractDate: nurse.contractDate,
     kits: toJson(nurse.kits),
+    licenceNumber: nurse.licenceNumber ?? null,
+    licenceExpiresOn: nurse.licenceExpiresOn ?? null,
     searchText: searchTextOf(nurse.fullName, nurse.phone),
     sortName: sortNameOf(nurse.fullName),
   };
@@ -97,7 +103,7 @@ export async function createProfile(
     .onConflict((conflict) =>
       conflict
         .column('userId')
-        .doUpdateSet((former) => ({ ...profile, version: former('nurses.version', '+', 1) })),
+        .doUpdateSet((former) => ({ ...profile, addedSkills: null, skillsAddedAt: null, version: former('nurses.version', '+', 1) })),
     )
     .execute();
   await work.db
@@ -146,9 +152,14 @@ export async function editProfile(
       after.photoUrl && (await attachPhoto(context, after.photoUrl, { kind: 'nurse', id: userId }));
   }
   const confirmed = toFlag(before.confirmed || actor.id === userId);
+  const unreviewed = unreviewedSkills(addedSkillsOf(row), {
+    before: before.skills,
+    after: after.skills,
+    byHerself: actor.id === userId,
+  });
   await db
     .updateTable('nurses')
-    .set({ ...nurseColumns(after), photoId, confirmed, version: row.version + 1 })
+    .set({ ...nurseColumns(after), ...addedSkillColumns(row, unreviewed, context.now), photoId, confirmed, version: row.version + 1 })
     .where('userId', '=', userId)
     .execute();
   await db.updateTable('users').set({ name: after.fullName }).where('id', '=', userId).execute();

@@ -158,6 +158,8 @@ export const eraseNurse = command('eraseNurse', {
         phone: '',
         photoId: null,
         districts: toJson([]),
+        licenceNumber: null,
+        licenceExpiresOn: null,
         version: nurse.version + 1,
       })
       .where('userId', '=', id)

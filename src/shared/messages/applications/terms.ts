@@ -3,6 +3,7 @@ import { defineMessages } from '../define';
 /** Hiring's words that both the applicant and the office read. */
 export const hiringMessages = defineMessages({
   vi: {
+    training: 'Lịch đào tạo',
     statuses: {
       submitted: 'Đã nộp hồ sơ',
       interview_scheduled: 'Đã hẹn phỏng vấn',
@@ -44,6 +45,7 @@ export const hiringMessages = defineMessages({
     reason: 'Lý do',
   },
   en: {
+    training: 'Training',
     statuses: {
       submitted: 'Submitted',
       interview_scheduled: 'Interview scheduled',

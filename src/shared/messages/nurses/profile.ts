@@ -2,6 +2,8 @@ import { defineMessages } from '../define';
 
 export const profileMessages = defineMessages({
   vi: {
+    requests: 'Yêu cầu gửi văn phòng',
+    licenceExpiresOn: 'Giấy phép hành nghề hết hạn',
     edit: 'Sửa hồ sơ',
     photo: 'Ảnh đại diện',
     phone: 'Số điện thoại liên lạc',
@@ -24,6 +26,8 @@ export const profileMessages = defineMessages({
     check: 'Kiểm tra hồ sơ',
   },
   en: {
+    requests: 'Requests to the office',
+    licenceExpiresOn: 'Practising licence expires',
     edit: 'Edit profile',
     photo: 'Profile photo',
     phone: 'Contact phone',

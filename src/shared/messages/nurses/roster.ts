@@ -3,6 +3,7 @@ import { defineMessages, plural } from '../define';
 export const rosterMessages = defineMessages({
   vi: {
     title: 'Điều dưỡng',
+    nurse: 'Điều dưỡng',
     add: 'Thêm điều dưỡng',
     search: 'Tên hoặc số điện thoại',
     filter: 'Tình trạng',
@@ -13,6 +14,8 @@ export const rosterMessages = defineMessages({
     noneInactive: 'Không có ai đã ngừng làm việc',
     noMatch: 'Không tìm thấy điều dưỡng',
     noMatchText: 'Hãy thử tên khác hoặc vài số cuối của điện thoại.',
+    noMatchFiltered: 'Chạm vào một bộ lọc để bỏ nó.',
+    district: 'Khu vực',
     import: 'Nhập từ Excel',
     edit: 'Sửa hồ sơ',
     fullName: 'Họ và tên',
@@ -50,6 +53,7 @@ export const rosterMessages = defineMessages({
   },
   en: {
     title: 'Nurses',
+    nurse: 'Nurse',
     add: 'Add a nurse',
     search: 'Name or phone',
     filter: 'Status',
@@ -60,6 +64,8 @@ export const rosterMessages = defineMessages({
     noneInactive: 'Nobody has been deactivated',
     noMatch: 'No nurse found',
     noMatchText: 'Try another name, or the last digits of her phone.',
+    noMatchFiltered: 'Tap a filter to turn it off.',
+    district: 'District',
     import: 'Import from Excel',
     edit: 'Edit profile',
     fullName: 'Full name',

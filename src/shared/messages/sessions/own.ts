@@ -4,6 +4,10 @@ import { defineMessages } from '../define';
 /** One visit, wherever a nurse sees it. */
 export const sessionMessages = defineMessages({
   vi: {
+    ask: 'Báo văn phòng',
+    askHint: 'Đến trễ, xin trả ca, đổi giờ, sai địa chỉ',
+    askCorrection: 'Nhờ văn phòng sửa báo cáo',
+    askCorrectionHint: 'Bạn không còn tự sửa được báo cáo này.',
     title: 'Chi tiết ca',
     number: (number: number, total: number) => `Ca ${number}/${total}`,
     makeUp: 'Ca bù',
@@ -49,6 +53,10 @@ export const sessionMessages = defineMessages({
     lockedHint: `Máy đã ${lifetimes.offlineCacheDays} ngày không liên lạc được với công ty, nên thông tin khách được khóa.`,
   },
   en: {
+    ask: 'Tell the office',
+    askHint: 'Late, hand back, another time, wrong address',
+    askCorrection: 'Ask the office to correct it',
+    askCorrectionHint: 'You can no longer correct this report yourself.',
     title: 'Session',
     number: (number: number, total: number) => `Session ${number}/${total}`,
     makeUp: 'Make-up session',

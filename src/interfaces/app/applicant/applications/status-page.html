@@ -43,6 +43,10 @@
               />
             }
           </app-interview-panel>
+        } @else if (application.status === 'interviewed' && application.trainingLocation; as address) {
+          <app-training-panel [application]="application">
+            <app-directions-button [to]="{ address, district: '', lat: null, lng: null }" look="outline" />
+          </app-training-panel>
         } @else {
           <p class="panel">{{ t().next[application.status] }}</p>
         }

@@ -20,6 +20,7 @@ import { ApplicationAnswers } from '#interfaces/app/ui/applications/application-
 import { ApplicationBadge } from '#interfaces/app/ui/applications/application-badge';
 import { InterviewPanel } from '#interfaces/app/ui/applications/interview-panel';
 import { StepTracker } from '#interfaces/app/ui/applications/step-tracker';
+import { TrainingPanel } from '#interfaces/app/ui/applications/training-panel';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { injectSavedFirst } from '#interfaces/app/ui/loading/saved-first';
@@ -54,6 +55,7 @@ import { draftNameFor } from './application-form';
     Photo,
     RouterLink,
     StepTracker,
+    TrainingPanel,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './status-page.html',

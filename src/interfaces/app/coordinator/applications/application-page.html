@@ -39,6 +39,14 @@
                   <ion-icon slot="start" name="calendar" /> {{ t().moveInterview }}
                 </ion-button>
               </app-interview-panel>
+            } @else if (application.status === 'interviewed') {
+              @if (application.trainingAt) {
+                <app-training-panel [application]="application" />
+              }
+              <ion-button fill="outline" (click)="setTraining(application)">
+                <ion-icon slot="start" name="calendar" />
+                {{ application.trainingAt ? t().moveTraining : t().setTraining }}
+              </ion-button>
             } @else if (application.status === 'contracted') {
               <ion-button [routerLink]="['/coordinator/nurses', application.userId]">
                 {{ t().openNurse }}

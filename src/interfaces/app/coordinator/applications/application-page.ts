@@ -23,6 +23,7 @@ import { ApplicationAnswers } from '#interfaces/app/ui/applications/application-
 import { ApplicationBadge } from '#interfaces/app/ui/applications/application-badge';
 import { InterviewPanel } from '#interfaces/app/ui/applications/interview-panel';
 import { StepTracker } from '#interfaces/app/ui/applications/step-tracker';
+import { TrainingPanel } from '#interfaces/app/ui/applications/training-panel';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { injectConfirm } from '#interfaces/app/ui/overlays/confirm';
@@ -38,6 +39,7 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { ContractDialog } from './contract-dialog';
 import { InterviewDialog } from './interview-dialog';
 import { RejectDialog } from './reject-dialog';
+import { TrainingDialog } from './training-dialog';
 import type { TransitionDialog } from './transition-dialog';
 
 @Component({
@@ -61,6 +63,7 @@ import type { TransitionDialog } from './transition-dialog';
     Photo,
     RouterLink,
     StepTracker,
+    TrainingPanel,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './application-page.html',
@@ -105,6 +108,10 @@ export class ApplicationPage {
 
   protected setInterview(application: Application): Promise<void> {
     return this.ask(InterviewDialog, application);
+  }
+
+  protected setTraining(application: Application): Promise<void> {
+    return this.ask(TrainingDialog, application);
   }
 
   protected reject(application: Application): Promise<void> {

@@ -5,6 +5,7 @@ import { IonItem } from '@ionic/angular/ion-item';
 import { IonLabel } from '@ionic/angular/ion-label';
 import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { listCustomers } from '#types/contract/customers';
+import { listNurses } from '#types/contract/nurses';
 import { todayMessages } from '#shared/messages/attention/today';
 import { Api } from '#services/device/api/api';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
@@ -15,10 +16,12 @@ import { CustomerBadge } from '#interfaces/app/ui/parts/status-badges';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 import { DistrictPipe } from '#interfaces/app/ui/text/term-pipes';
+import { NurseMatches } from './nurse-matches';
 
 const MATCHES_SHOWN = 6;
+const NURSES_SHOWN = 3;
 
-/** Finds the family who is on the line without leaving Today. */
+/** Finds the family or the nurse who is on the line without leaving Today. */
 @Component({
   selector: 'app-customer-search',
   imports: [
@@ -29,6 +32,7 @@ const MATCHES_SHOWN = 6;
     IonLabel,
     IonRouterLink,
     LoadState,
+    NurseMatches,
     PhonePipe,
     RouterLink,
     SearchBox,
@@ -51,7 +55,8 @@ const MATCHES_SHOWN = 6;
               >
               <app-customer-badge [status]="customer.status" />
             </ion-item>
-          } @empty {
+          }
+          @if (page.items.length + page.nurses.length === 0) {
             <p class="none" role="status">{{ t().noCustomerFound }}</p>
           }
           @if (page.nextCursor) {
@@ -62,6 +67,7 @@ const MATCHES_SHOWN = 6;
               >{{ t().allResults }}</ion-button
             >
           }
+          <app-nurse-matches [nurses]="page.nurses" />
         }
       </div>
     }
@@ -101,11 +107,15 @@ export class CustomerSearch {
   protected readonly t = injectMessages(todayMessages);
   protected readonly typed = signal('');
   protected readonly q = computed(() => this.typed().trim());
-  protected readonly matches = injectLoader(async () =>
-    this.q()
-      ? this.api.call(listCustomers, { query: { q: this.q(), limit: MATCHES_SHOWN } })
-      : undefined,
-  );
+  protected readonly matches = injectLoader(async () => {
+    const q = this.q();
+    if (!q) return undefined;
+    const [customers, nurses] = await Promise.all([
+      this.api.call(listCustomers, { query: { q, limit: MATCHES_SHOWN } }),
+      this.api.call(listNurses, { query: { q, limit: NURSES_SHOWN } }),
+    ]);
+    return { ...customers, nurses: nurses.items };
+  });
 
   constructor() {
     injectPageShown(() => this.typed.set(''));

@@ -8,12 +8,14 @@ import { provinces } from '#shared/places/provinces';
 import { Api } from '#services/device/api/api';
 import { CompanyStore } from '#services/device/company/company-store';
 import { ChipsField } from '#interfaces/app/ui/fields/chips-field';
+import { injectFormValue } from '#interfaces/app/ui/fields/field';
 import { TextField } from '#interfaces/app/ui/fields/text-field';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { Toasts } from '#interfaces/app/ui/overlays/toasts';
 import { Navigation } from '#interfaces/app/ui/page/navigation';
 import { Page } from '#interfaces/app/ui/page/page';
+import { DistrictField } from '#interfaces/app/ui/places/district-field';
 import { injectEditedRecord } from '#interfaces/app/ui/saving/edited-record';
 import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
@@ -30,7 +32,7 @@ const provinceChoices = [...provinces]
 
 @Component({
   selector: 'app-company-page',
-  imports: [ChipsField, Form, LoadState, Page, SubmitButton, TextField],
+  imports: [ChipsField, DistrictField, Form, LoadState, Page, SubmitButton, TextField],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page back="/coordinator/settings" [heading]="t().editCompany">
@@ -50,6 +52,13 @@ const provinceChoices = [...provinces]
             [label]="t().retention"
             [unit]="t().dayUnit"
             [errors]="{ invalid: t().retentionRange, out_of_range: t().retentionRange }"
+          />
+          <app-district-field
+            [control]="form.controls.districts"
+            [label]="t().districts"
+            [hint]="t().districtsHint"
+            [placeholder]="t().everyDistrict"
+            [wholeProvinces]="typed().provinces"
           />
           <app-chips-field
             [control]="form.controls.provinces"
@@ -77,7 +86,9 @@ export class CompanyPage {
     officePhone: '',
     rejectedApplicationDays: '',
     provinces: [[] as string[]],
+    districts: [[] as string[]],
   });
+  protected readonly typed = injectFormValue(this.form);
   protected readonly company = injectLoader(() => this.api.call(getCompany));
   private readonly edited = injectEditedRecord(this.form, this.company, (company) => ({
     ...company,

@@ -24,6 +24,10 @@
                 <dd>{{ provinceNames() }}</dd>
               </div>
               <div>
+                <dt>{{ t().districts }}</dt>
+                <dd>{{ (company.districts | district) || t().everyDistrict }}</dd>
+              </div>
+              <div>
                 <dt>{{ t().retention }}</dt>
                 <dd>{{ t().days(company.rejectedApplicationDays) }}</dd>
               </div>

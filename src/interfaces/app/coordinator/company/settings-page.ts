@@ -20,6 +20,7 @@ import { Disc } from '#interfaces/app/ui/parts/disc';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
+import { DistrictPipe } from '#interfaces/app/ui/text/term-pipes';
 import { CoordinatorList } from '../accounts/coordinator-list';
 import { LookUpDialog } from '../accounts/look-up-dialog';
 import { BackupCard } from '../backup/backup-card';
@@ -30,6 +31,7 @@ import { BackupCard } from '../backup/backup-card';
     BackupCard,
     CoordinatorList,
     Disc,
+    DistrictPipe,
     Icon,
     IonButton,
     IonCard,

@@ -18,6 +18,13 @@
       <app-hours-field [control]="form.controls.availableHours" [label]="t().hours" />
       <app-date-field [control]="form.controls.contractDate" [label]="t().contractDate" />
       <app-chips-field [control]="form.controls.kits" [label]="t().kits" [choices]="kits()" />
+      <app-text-field optional [control]="form.controls.licenceNumber" [label]="credentials().licence" />
+      <app-date-field
+        optional
+        [control]="form.controls.licenceExpiresOn"
+        [label]="credentials().expiresOn"
+        [hint]="credentials().expiresHint"
+      />
     </form>
   }
   <app-number-holder footer [submission]="saving" [phone]="form.controls.phone" />

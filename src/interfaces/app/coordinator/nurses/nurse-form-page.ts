@@ -8,6 +8,7 @@ import { type Kit, kits, type ServiceType, serviceTypes } from '#types/sessions/
 import { accessMessages } from '#shared/messages/accounts/access';
 import { actionMessages } from '#shared/messages/core/actions';
 import { termMessages } from '#shared/messages/core/terms';
+import { credentialMessages } from '#shared/messages/nurses/credentials';
 import { rosterMessages } from '#shared/messages/nurses/roster';
 import { Api } from '#services/device/api/api';
 import { Clock } from '#services/device/core/clock';
@@ -64,6 +65,7 @@ export class NurseFormPage {
   private readonly access = injectMessages(accessMessages);
   protected readonly actions = injectMessages(actionMessages);
   protected readonly t = injectMessages(rosterMessages);
+  protected readonly credentials = injectMessages(credentialMessages);
   protected readonly skills = computed(() => choicesOf(serviceTypes, this.terms().shortServices));
   protected readonly kits = computed(() => choicesOf(kits, this.terms().kits));
 
@@ -76,16 +78,23 @@ export class NurseFormPage {
     availableHours: [null as Hours | null],
     contractDate: inject(Clock).today(),
     kits: [[] as Kit[]],
+    licenceNumber: '',
+    licenceExpiresOn: '',
   });
   protected readonly nurse = injectLoader(async () => {
     const id = this.id();
     return id ? this.api.call(getNurse, { params: { id } }) : null;
   });
-  private readonly edited = injectEditedRecord(this.form, this.nurse);
+  private readonly edited = injectEditedRecord(this.form, this.nurse, (nurse) => ({
+    ...nurse,
+    licenceNumber: nurse.licenceNumber ?? '',
+    licenceExpiresOn: nurse.licenceExpiresOn ?? '',
+  }));
 
   protected readonly saving = injectSubmission({
     form: this.form,
     schema: NewNurse,
+    toInput: (typed) => ({ ...typed, licenceExpiresOn: typed.licenceExpiresOn || null }),
     draft: () => (this.id() ? this.edited.draftName(`nurse.${this.id()}`) : 'new-nurse'),
     send: (body, options) => this.send(body, options),
     done: (nurse) => this.finish(nurse),

@@ -30,6 +30,7 @@
       <div class="panes">
         <div class="stack loose">
           <app-profile-card [nurse]="nurse" />
+          <app-credentials-card [nurse]="nurse" />
           <app-coming-sessions
             [sessions]="details.coming.items"
             [total]="details.coming.total"
@@ -48,6 +49,7 @@
               <app-leave-list #leave [nurse]="details.named" />
             </section>
           }
+          <app-office-log kind="nurse" [subjectId]="nurse.userId" [name]="nurse.fullName" />
           <section class="stack">
             <h2>{{ access().heading }}</h2>
             <app-access-panel [accountId]="nurse.userId" />

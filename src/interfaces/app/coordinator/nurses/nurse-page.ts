@@ -25,8 +25,10 @@ import { injectAction } from '#interfaces/app/ui/saving/action';
 import { DayPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { AccessPanel } from '../accounts/access-panel';
+import { OfficeLog } from '../office-log/office-log';
 import { NurseErasure } from '../privacy/nurse-erasure';
 import { ComingSessions } from './coming-sessions';
+import { CredentialsCard } from './credentials-card';
 import { ProfileCard } from './profile-card';
 
 const FIRST_SESSIONS = 5;
@@ -36,6 +38,7 @@ const FIRST_SESSIONS = 5;
   imports: [
     AccessPanel,
     ComingSessions,
+    CredentialsCard,
     DayPipe,
     Icon,
     IonButton,
@@ -44,6 +47,7 @@ const FIRST_SESSIONS = 5;
     LoadState,
     Notice,
     NurseErasure,
+    OfficeLog,
     Page,
     ProfileCard,
     RouterLink,

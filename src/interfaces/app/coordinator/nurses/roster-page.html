@@ -7,6 +7,16 @@
     @if (!query()) {
       <app-segment [label]="t().filter" [choices]="filters()" [(value)]="active" />
     }
+    <div class="cluster tight">
+      <ion-chip appChip [attr.aria-pressed]="!!skill()" (click)="chooseSkill()">
+        {{ skill() ? (skill() | service: 'short') : t().skills }}
+        <ion-icon [name]="skill() ? 'close' : 'down'" />
+      </ion-chip>
+      <ion-chip appChip [attr.aria-pressed]="!!district()" (click)="chooseDistrict()">
+        {{ district() ? (district() | district) : t().district }}
+        <ion-icon [name]="district() ? 'close' : 'down'" />
+      </ion-chip>
+    </div>
   </div>
 
   <app-load-state [loader]="nurses" />
@@ -30,6 +40,8 @@
       }
     </ion-list>
     <app-load-more [list]="nurses" />
+  } @else if (skill() || district()) {
+    <app-empty icon="search" [heading]="t().noMatch" [text]="t().noMatchFiltered" />
   } @else if (query()) {
     <app-empty icon="search" [heading]="t().noMatch" [text]="t().noMatchText" />
   } @else if (active() === 'false') {

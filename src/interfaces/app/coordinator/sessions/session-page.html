@@ -96,6 +96,7 @@
       </div>
 
       <div class="stack">
+        <app-session-requests [session]="session" />
         @if (session.reportedAt || session.observations.length > 0) {
           <app-session-outcome [loaded]="loaded" (changed)="schedule.reload()" />
         }

@@ -35,6 +35,7 @@ import { SessionOutcome } from '../care/session-outcome';
 import { CustomerDetails } from '../customers/page/customer-details';
 import { CustomerHistory } from '../customers/page/customer-history';
 import { DeskNames } from '../nurses/desk-names';
+import { SessionRequests } from '../requests/session-requests';
 import { SessionActions } from './session-actions';
 
 @Component({
@@ -62,6 +63,7 @@ import { SessionActions } from './session-actions';
     SessionActions,
     SessionBadge,
     SessionOutcome,
+    SessionRequests,
     SpanPipe,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,

@@ -39,4 +39,9 @@
     <app-contact-buttons [customer]="customer" />
   }
   <app-session-action [session]="session()" />
+  @if (session().status === 'scheduled') {
+    <ion-button fill="clear" class="ask" [routerLink]="['/nurse/sessions', session().id, 'ask']">
+      <ion-icon slot="start" name="chat" /> {{ sessionWords().ask }}
+    </ion-button>
+  }
 </ion-card>

@@ -1,5 +1,6 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { RouterLink } from '@angular/router';
+import { IonButton } from '@ionic/angular/ion-button';
 import { IonCard } from '@ionic/angular/ion-card';
 import { IonItem } from '@ionic/angular/ion-item';
 import { IonRouterLink } from '@ionic/angular/ion-router-link';
@@ -14,6 +15,7 @@ import { MINUTE } from '#lib/time/vietnam-time';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { Clock } from '#services/device/core/clock';
 import { Badge } from '#interfaces/app/ui/parts/badge';
+import { Icon } from '#interfaces/app/ui/parts/icon';
 import { AddressPipe } from '#interfaces/app/ui/text/address-pipe';
 import { SpanPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
@@ -30,6 +32,8 @@ import { SessionNumberBadge } from '../sessions/session-number';
     AddressPipe,
     Badge,
     ContactButtons,
+    Icon,
+    IonButton,
     IonCard,
     IonItem,
     IonRouterLink,
@@ -53,6 +57,9 @@ import { SessionNumberBadge } from '../sessions/session-number';
       --inner-padding-end: 4px;
       --border-radius: var(--radius-sm);
       margin: -4px -8px 0;
+    }
+    .ask {
+      margin-block: -4px -10px;
     }
     ion-item::part(container) {
       padding-block: 4px;

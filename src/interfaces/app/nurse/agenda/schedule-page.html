@@ -34,6 +34,9 @@
       <app-next-session [session]="session" />
     }
     <app-sync-status />
+    @defer (when requests().length > 0; prefetch on idle) {
+      <app-request-news />
+    }
     <app-office-changes />
     <app-notifications-banner />
 

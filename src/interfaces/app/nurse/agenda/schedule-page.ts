@@ -11,6 +11,7 @@ import { addDays, timeAt } from '#lib/time/vietnam-time';
 import { mondayOf } from '#lib/time/week';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { Clock } from '#services/device/core/clock';
+import { Outbox } from '#services/device/outbox/outbox';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { Page } from '#interfaces/app/ui/page/page';
@@ -24,6 +25,7 @@ import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages
 import { UrgentOutcomes } from '../care/urgent-outcomes';
 import { ConfirmProfileNotice } from '../nurses/confirm-profile-notice';
 import { SyncStatus } from '../outbox/sync-status';
+import { RequestNews } from '../requests/request-news';
 import { BriefSessionRow } from '../sessions/session-row';
 import { AgendaGate } from './agenda-gate';
 import { NextSessionCard } from './next-session-card';
@@ -52,6 +54,7 @@ type View = 'day' | 'week';
     NotificationsBanner,
     OfficeChangesNotice,
     Page,
+    RequestNews,
     RouterLink,
     SyncStatus,
     UrgentOutcomes,
@@ -73,6 +76,7 @@ export class SchedulePage {
   private readonly language = injectLanguage();
 
   protected readonly t = injectMessages(scheduleMessages);
+  protected readonly requests = inject(Outbox).requests;
   protected readonly agenda = inject(AgendaStore);
   protected readonly refresh = injectAgendaRefresh();
   protected readonly today = this.clock.today;

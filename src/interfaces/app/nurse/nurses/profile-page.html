@@ -43,6 +43,9 @@
     <ion-item routerLink="/nurse/work" [detail]="true"
       ><app-disc slot="start" icon="chart" /><ion-label>{{ t().work }}</ion-label></ion-item
     >
+    <ion-item routerLink="/nurse/requests" [detail]="true"
+      ><app-disc slot="start" icon="chat" /><ion-label>{{ t().requests }}</ion-label></ion-item
+    >
     <ion-item routerLink="/nurse/sync" [detail]="true"
       ><app-disc slot="start" icon="cloud-upload" /><ion-label>{{ t().sync }}</ion-label>
 
@@ -69,6 +72,12 @@
             <dd>{{ kit | kit }}</dd>
           }
         </div>
+        @if (profile.licenceExpiresOn; as day) {
+          <div>
+            <dt>{{ t().licenceExpiresOn }}</dt>
+            <dd>{{ day | day: 'date' }}</dd>
+          </div>
+        }
       </dl>
     </ion-card>
   }

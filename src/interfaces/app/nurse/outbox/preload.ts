@@ -15,6 +15,7 @@ export function preloadOfflineScreens(): void {
       import('../nurses/profile.routes'),
       import('../leave/leave-page'),
       import('../work/work-page'),
+      import('../requests/requests-page'),
       import('./sync-page'),
       import('#interfaces/app/ui/overlays/confirm-dialog'),
     ]);

@@ -65,6 +65,8 @@
       }
     </ion-card>
 
+    <app-own-requests [sessionId]="session.id" />
+
     @if (showsObservations()) {
       <ion-card class="stack">
         <h2>{{ observationWords().heading }}</h2>
@@ -127,6 +129,19 @@
             >{{ observationWords().add }}
             <p>{{ observationWords().addHint }}</p></ion-label
           >
+        </ion-item>
+      }
+      @if (isHers()) {
+        <ion-item routerLink="ask" [detail]="true">
+          <app-disc slot="start" [icon]="isBeyondCorrecting() ? 'edit' : 'chat'" />
+          <ion-label
+            >{{ isBeyondCorrecting() ? t().askCorrection : t().ask }}
+            @if (isBeyondCorrecting()) {
+              <p>{{ t().askCorrectionHint }}</p>
+            } @else if (session.status === 'scheduled') {
+              <p>{{ t().askHint }}</p>
+            }
+          </ion-label>
         </ion-item>
       }
       @if (customer(); as customer) {

@@ -35,6 +35,7 @@ import { AgendaGate } from '../agenda/agenda-gate';
 import { injectAgendaRefresh } from '../agenda/records';
 import { SessionAlert } from '../care/session-alert';
 import { SyncBadge } from '../outbox/sync-badge';
+import { OwnRequests } from '../requests/own-requests';
 import { ContactButtons } from './contact-buttons';
 import { DoorCard } from './door-card';
 import { SessionAction } from './session-action';
@@ -70,6 +71,7 @@ const SHIFT_FROM_MINUTES = 180;
     Notice,
     ObservationList,
     OutcomeView,
+    OwnRequests,
     Page,
     PhonePipe,
     Photo,
@@ -116,6 +118,11 @@ export class SessionPage extends SessionScreen {
   protected readonly correctableUntil = computed(() => {
     const reportedAt = this.session()?.reportedAt;
     return reportedAt && this.mayCorrect() ? correctableUntil(reportedAt) : null;
+  });
+  /** After her day for it, or once the customer has finished, only the office corrects a report. */
+  protected readonly isBeyondCorrecting = computed(() => {
+    const session = this.session();
+    return !!session?.reportedAt && !session.sync && !this.mayCorrect();
   });
   protected readonly customerAlerts = computed(() => {
     const since = this.clock.now() - ALERT_MATTERS_FOR;

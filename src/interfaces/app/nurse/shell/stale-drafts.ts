@@ -10,7 +10,7 @@ import { problemCodeOf } from '#services/device/api/api-failure';
 import { QueuedFiles } from '#services/device/platform/queued-files';
 
 /** The drafts of a visit's forms, each named with its form and the session's id. */
-const SESSION_DRAFT = /^(?:report|observation|problem|correction)\.([^.]+)/;
+const SESSION_DRAFT = /^(?:report|observation|problem|correction|request)\.([^.]+)/;
 
 /**
  * At each refresh, drops the notes and photos of forms that she can no longer send: those about an

@@ -17,7 +17,7 @@ import { DistrictPipe } from '../text/term-pipes';
       icon="location"
       [label]="label()"
       [text]="codes() | district"
-      [placeholder]="words().chooseDistrict"
+      [placeholder]="placeholder() ?? words().chooseDistrict"
       [invalid]="!!error()"
       [disabled]="disabled()"
       (click)="pick()"
@@ -28,6 +28,8 @@ import { DistrictPipe } from '../text/term-pipes';
 export class DistrictField<Value extends string | string[]> extends Field<Value> {
   /** Gets the ward's code when the district was found by a ward's name, and otherwise null. */
   readonly wardControl = input<FormControl<string | null>>();
+  readonly wholeProvinces = input<string[]>();
+  readonly placeholder = input<string>();
 
   private readonly dialogs = inject(Dialogs);
   private readonly wardName = signal<string | undefined>(undefined);
@@ -45,6 +47,7 @@ export class DistrictField<Value extends string | string[]> extends Field<Value>
     const match = await this.dialogs.open(DistrictPicker, {
       heading: this.label(),
       codes: this.codes(),
+      wholeProvinces: this.wholeProvinces(),
       onChange: many ? (codes: string[]) => this.change(codes as Value) : undefined,
     });
     if (!match) return;

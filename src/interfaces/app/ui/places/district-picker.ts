@@ -18,6 +18,7 @@ import { provinces } from '#shared/places/provinces';
 import { toggled } from '#lib/core/toggled';
 import { districtName } from '#lib/places/district-name';
 import { type DistrictMatch, searchDistricts } from '#lib/places/district-search';
+import { isServed, serviceAreaOf } from '#lib/places/service-area';
 import { CompanyStore } from '#services/device/company/company-store';
 import { EmptyState } from '../loading/empty-state';
 import { Dialog } from '../overlays/dialog';
@@ -47,6 +48,8 @@ export class DistrictPicker {
   readonly codes = input.required<string[]>();
   /** Given for a choice of several: each tick counts at once, however the picker is closed. */
   readonly onChange = input<(codes: string[]) => void>();
+  /** For choosing what the company serves: every district of these provinces is offered. */
+  readonly wholeProvinces = input<string[]>();
 
   readonly dialog = inject<DialogRef<DistrictMatch>>(DialogRef);
   private readonly language = injectLanguage();
@@ -55,16 +58,31 @@ export class DistrictPicker {
   protected readonly query = signal('');
   protected readonly ticked = linkedSignal(() => this.codes());
 
+  private readonly area = computed(() => {
+    const whole = this.wholeProvinces();
+    const company = this.company();
+    // A copy of the company that 1.0.0 saved has no districts.
+    return whole
+      ? { provinces: whole, districts: [] }
+      : {
+          provinces: company?.provinces ?? [HO_CHI_MINH_CITY],
+          districts: company?.districts ?? [],
+        };
+  });
+  private readonly served = computed(() => [...serviceAreaOf(this.area()), ...this.codes()]);
+
   /** A district chosen earlier stays on the list, so it can be unticked once no longer served. */
   private readonly provinceCodes = computed(() => [
     ...new Set([
-      ...(this.company()?.provinces ?? [HO_CHI_MINH_CITY]),
+      ...this.area().provinces,
       ...this.codes().flatMap((code) => districts.get(code)?.province ?? []),
     ]),
   ]);
 
   protected readonly rows = computed(() =>
-    searchDistricts(this.query(), this.provinceCodes()).map((match) => ({
+    searchDistricts(this.query(), this.provinceCodes(), (code) =>
+      isServed(code, this.served()),
+    ).map((match) => ({
       match,
       code: match.district.code,
       name: districtName(match.district.code, this.language()),

@@ -24,6 +24,8 @@ export interface ApplicationTables {
     interviewMode: InterviewMode | null;
     interviewAt: Moment | null;
     interviewLocation: string | null;
+    trainingAt: Moment | null;
+    trainingLocation: string | null;
     rejectReason: string | null;
     contractedAt: Moment | null;
     searchText: string;

@@ -7,6 +7,7 @@ export interface CompanyTables {
     name: string;
     officePhone: string;
     provinces: Json<string[]>;
+    districts: Json<string[]> | null;
     rejectedApplicationDays: number;
     checkLocation: Flag;
     /** Changes at each restore, which tells phones to send their recent entries again. */

@@ -15,6 +15,11 @@ export interface NurseTables {
     availableHours: Json<Hours> | null;
     contractDate: string;
     kits: Json<Kit[]>;
+    licenceNumber: string | null;
+    licenceExpiresOn: string | null;
+    /** Skills that she gave herself and the office has not looked at. Null with none, as is the time. */
+    addedSkills: Json<ServiceType[]> | null;
+    skillsAddedAt: Moment | null;
     active: Generated<Flag>;
     /** It counts only while she is inactive. */
     deactivatedAt: Moment | null;

@@ -21,6 +21,7 @@
         @if (!customer.erasedAt) {
           <app-customer-details [customer]="customer" />
           <app-customer-nurses [schedule]="loaded" (changed)="schedule.reload()" />
+          <app-office-log kind="customer" [subjectId]="customer.id" [name]="customer.motherName" />
           @if (customer.visitsDone > 0) {
             <app-growth [customer]="customer" [sessions]="loaded.sessions" />
           }

@@ -26,6 +26,7 @@ import {
 import { SessionChanges } from '../../booking/session-changes';
 import { CustomerAlerts } from '../../care/customer-alerts';
 import { CustomerPackages } from '../../packages/customer-packages';
+import { OfficeLog } from '../../office-log/office-log';
 import { CustomerPrivacy } from '../../privacy/customer-privacy';
 import { CustomerDetails } from './customer-details';
 import { CustomerHistory } from './customer-history';
@@ -50,6 +51,7 @@ import { OfferNotice } from './offer-notice';
     IonRouterLink,
     LoadState,
     OfferNotice,
+    OfficeLog,
     Page,
     RouterLink,
   ],
