@@ -8,8 +8,10 @@ import { groupBy } from '../core/collections';
 import { customerStatusOf } from '../customers/status';
 import { isUnsent } from '../outbox/entries';
 import { isStep, type StepEntry } from '../outbox/kinds';
+import { withdrawnAmong } from '../outbox/last-true';
 import { isUnfinished } from '../sessions/status';
 import { HOUR, spanOf } from '../time/vietnam-time';
+import { withDoor } from './door';
 import { observationsWith } from './observations';
 
 /** How long after its end the nurse may still report a visit whose Start was refused. */
@@ -33,7 +35,9 @@ export interface AgendaSession extends Session {
   declineReason: string | null;
   photoPending: boolean;
   /** What the office did to a visit that the nurse has started or reported meanwhile. */
-  conflict: 'cancelled' | 'moved' | 'taken' | null;
+  conflict: 'cancelled' | 'moved' | 'taken' | 'given_back' | 'inactive' | null;
+  /** Where the office has moved it meanwhile. It is still hers to do then. */
+  movedTo: Pick<Session, 'startAt' | 'durationMin'> | null;
 }
 
 export interface AgendaView {
@@ -43,6 +47,7 @@ export interface AgendaView {
 
 interface Circumstances {
   nurseId: string;
+  active: boolean;
   now: number;
   /** This session's, oldest first. */
   entries: readonly OutboxEntry[];
@@ -56,12 +61,15 @@ export function applyEntries(
   now: number,
 ): AgendaView {
   const snapshot = new Map(agenda.sessions.map((session) => [session.id, session]));
-  const entriesBySession = groupBy(entries, (entry) => entry.visit.id);
+  const withdrawn = withdrawnAmong(entries, agenda);
+  const standing = entries.filter((entry) => !withdrawn.includes(entry));
+  const entriesBySession = groupBy(standing, (entry) => entry.visit.id);
   const heldReportsBySession = groupBy(agenda.reviews, (heldReport) => heldReport.sessionId);
   const sessions = [...new Set([...snapshot.keys(), ...entriesBySession.keys()])].flatMap(
     (id) =>
       sessionOf(snapshot.get(id), {
         nurseId: agenda.profile.userId,
+        active: agenda.profile.active,
         now,
         entries: entriesBySession.get(id) ?? [],
         heldReports: heldReportsBySession.get(id) ?? [],
@@ -71,7 +79,7 @@ export function applyEntries(
 
   const sessionsByCustomer = groupBy(sessions, (session) => session.customerId);
   const customers = agenda.customers.map((customer) =>
-    withProgress(customer, sessionsByCustomer.get(customer.id) ?? [], snapshot),
+    withProgress(withDoor(customer, entries), sessionsByCustomer.get(customer.id) ?? [], snapshot),
   );
   return { sessions, customers };
 }
@@ -108,16 +116,22 @@ function afterSteps(
     declineReason: heldReport?.declineReason ?? null,
     photoPending: entries.some(({ photo }) => photo?.stage === 'waiting'),
     conflict: null,
+    movedTo: null,
   };
   if (!entry || !stillShows(entry, session, circumstances))
     return session && { ...session, ...marks };
 
+  const conflict = conflictOf(session, entry, nurseId);
   return {
     ...performed(session ?? standIn(entry), entry),
     ...marks,
     nurseId,
     sync: isUnsent(entry) ? 'pending' : entry.stage === 'held' ? 'held' : null,
-    conflict: conflictOf(session, entry, nurseId),
+    conflict: circumstances.active ? (conflict ?? undoneConflictOf(entries)) : 'inactive',
+    movedTo:
+      session && conflict === 'moved'
+        ? { startAt: session.startAt, durationMin: session.durationMin }
+        : null,
   };
 }
 
@@ -149,6 +163,14 @@ function conflictOf(
   if (session?.nurseId !== nurseId) return 'taken';
   if (session.status === 'cancelled') return 'cancelled';
   return isUnfinished(session) && session.startAt !== seen.startAt ? 'moved' : null;
+}
+
+/** What had her last Start refused, though the office has since put the session back as it was. */
+function undoneConflictOf(entries: readonly OutboxEntry[]): AgendaSession['conflict'] {
+  const start = entries.findLast(({ kind }) => kind === 'start');
+  if (start?.stage !== 'refused' || start.dismissed) return null;
+  if (start.refusal === 'inactive') return 'inactive';
+  return start.refusal === 'not_found' ? 'given_back' : null;
 }
 
 function performed(session: Session, entry: StepEntry): Session {

@@ -6,7 +6,7 @@ import {
 } from '#types/outbox/entry';
 import type { Session } from '#types/sessions/session';
 import { lifetimes } from '#shared/limits';
-import { DAY, toIso } from '../time/vietnam-time';
+import { DAY, MINUTE, toIso } from '../time/vietnam-time';
 
 /** What an entry needs of its session, which need not be in the agenda. */
 export type TappedSession = Omit<SeenSession, 'name'> & Partial<Pick<Session, 'customer'>>;
@@ -17,22 +17,25 @@ export interface TapOnPhone {
   hasPhoto: boolean;
   key: string;
   time: number;
+  clockWrong?: boolean;
 }
 
 export function entryFor(
-  { session, action, hasPhoto, key, time }: TapOnPhone,
+  { session, action, hasPhoto, key, time, clockWrong }: TapOnPhone,
   earlier: readonly OutboxEntry[],
 ): OutboxEntry {
   const { id, customerId, service, startAt, durationMin, number, total, startedAt } = session;
   const name = session.customer?.motherName ?? '';
+  // A clock that is put back during a visit must not end it before it began.
+  const occurredAt = Math.max(time, startedAt ? Date.parse(startedAt) : time);
   return {
     ...action,
     format: OUTBOX_FORMAT,
     key,
     order: Math.max(0, ...earlier.map((entry) => entry.order)) + 1,
     visit: { id, customerId, service, startAt, durationMin, number, total, startedAt, name },
-    // A clock that is put back during a visit must not end it before it began.
-    occurredAt: toIso(Math.max(time, startedAt ? Date.parse(startedAt) : time)),
+    occurredAt: toIso(occurredAt),
+    ...((clockWrong || occurredAt - time > MINUTE) && { clockWrong: true }),
     stage: 'waiting',
     refusal: null,
     photo: hasPhoto ? { stage: 'waiting', url: null, kept: true } : null,
@@ -61,22 +64,6 @@ export function hasUnsentWork(entry: OutboxEntry): boolean {
 /** The visits that have something on this phone only. */
 export function countUnsentSessions(entries: readonly OutboxEntry[]): number {
   return new Set(entries.filter(hasUnsentWork).map((entry) => entry.visit.id)).size;
-}
-
-/** A restore may have undone what the server took under another epoch. */
-export function needsResending(entry: OutboxEntry, epoch: string): boolean {
-  return !isUnsent(entry) && entry.epoch !== epoch;
-}
-
-export function resent({ photo }: OutboxEntry): Partial<OutboxEntry> {
-  return {
-    stage: 'waiting',
-    // Without the file, the photo can still be attached if the backup has it.
-    photo:
-      photo?.stage === 'attached' || photo?.stage === 'waiting'
-        ? { ...photo, stage: 'waiting', url: photo.kept ? null : photo.url }
-        : photo,
-  };
 }
 
 /** What changes when the nurse has read an entry's bad news. */

@@ -7,6 +7,8 @@ const statusAfter = {
   observe: null,
   complete: 'completed',
   miss: 'missed',
+  locate: null,
+  door: null,
   ask: null,
   withdraw: null,
 } as const satisfies Record<Action['kind'], SessionStatus | null>;
@@ -22,7 +24,7 @@ export function isStep(entry: OutboxEntry): entry is StepEntry {
   return statusGivenBy(entry) !== null;
 }
 
-export function endsSession(entry: OutboxEntry): boolean {
+export function endsSession(entry: OutboxEntry): entry is EntryOf<'complete' | 'miss'> {
   return isStep(entry) && entry.kind !== 'start';
 }
 

@@ -1,4 +1,4 @@
-import type { OwnHeldReport } from '#types/held-reports/held-report';
+import type { HeldCause, OwnHeldReport } from '#types/held-reports/held-report';
 import type { OutboxEntry, SeenSession } from '#types/outbox/entry';
 import { groupBy } from '../core/collections';
 import { isStep } from './kinds';
@@ -7,6 +7,7 @@ const groups = {
   stuck: 'attention',
   start_refused: 'attention',
   request_refused: 'attention',
+  door_refused: 'attention',
   photo_refused: 'attention',
   declined: 'attention',
   waiting: 'waiting',
@@ -19,6 +20,11 @@ const groups = {
 export type SyncState = keyof typeof groups;
 export type SyncGroup = (typeof groups)[SyncState];
 
+const refusedStates: Partial<Record<OutboxEntry['kind'], SyncState>> = {
+  start: 'start_refused',
+  door: 'door_refused',
+};
+
 /** One line of the sync screen: a report, an observation, a request, or a Start that no report has followed yet. */
 export interface SyncLine {
   id: string;
@@ -27,6 +33,8 @@ export interface SyncLine {
   group: SyncGroup;
   at: string;
   declineReason: string | null;
+  /** Why it was held, if the server knows. */
+  cause?: HeldCause | null;
   /** Absent for a report that the nurse sent from another phone. */
   entry?: OutboxEntry;
   session?: SeenSession;
@@ -51,6 +59,7 @@ export function syncList(
 }
 
 function lineOf(entry: OutboxEntry, heldReport: OwnHeldReport | undefined): SyncLine | [] {
+  if (entry.kind === 'locate') return [];
   const state = stateOf(entry, heldReport);
   if (entry.stage === 'refused' && entry.dismissed) return [];
   return {
@@ -60,6 +69,7 @@ function lineOf(entry: OutboxEntry, heldReport: OwnHeldReport | undefined): Sync
     group: state === 'declined' && entry.dismissed ? 'done' : groups[state],
     at: entry.occurredAt,
     declineReason: heldReport?.declineReason ?? null,
+    cause: heldReport?.cause,
     entry,
     session: entry.visit,
   };
@@ -70,7 +80,7 @@ function stateOf(
   heldReport: OwnHeldReport | undefined,
 ): SyncState {
   if (stage === 'waiting' || stage === 'stuck') return stage;
-  if (stage === 'refused') return kind === 'start' ? 'start_refused' : 'request_refused';
+  if (stage === 'refused') return refusedStates[kind] ?? 'request_refused';
   if (photo?.stage === 'refused') return 'photo_refused';
   if (photo?.stage === 'waiting') return 'photo_waiting';
   if (heldReport) return knownStatus(heldReport);

@@ -1,5 +1,7 @@
 import type { OutcomeInput } from '../care/outcome';
 import type { ProblemCode } from '../core/problem';
+import type { Door, Fix } from '../door/door';
+import type { LocatedTap } from '../doubts/doubt';
 import type { Asking } from '../requests/request';
 import type { Session } from '../sessions/session';
 
@@ -21,9 +23,13 @@ export type Action =
   | { kind: 'observe'; outcome: OutcomeInput }
   | { kind: 'complete'; outcome: OutcomeInput }
   | { kind: 'miss'; missedReason: string }
+  | { kind: 'locate'; tap: LocatedTap; fix: Fix }
+  | { kind: 'door'; door: Door }
   | { kind: 'ask'; request: Asking }
   /** `ref` is the request's idempotency key or, if it came with none, its id. */
   | { kind: 'withdraw'; ref: string };
+
+export type Reported = { outcome: OutcomeInput } | { missedReason: string };
 
 /**
  * - `waiting`: on the phone only.
@@ -60,6 +66,12 @@ export type OutboxEntry = Action & {
   epoch: string | null;
   /** The nurse has read that it was declined, or has taken back a refused Start. */
   dismissed: boolean;
+  /** The phone knew that its clock was wrong. */
+  clockWrong?: true;
+  /** It was held before a restore, so only the office may let it count. */
+  wasHeld?: true;
+  /** What the record last said instead, since someone corrected it. */
+  corrected?: Reported;
 };
 
 export type EntryOf<Kind extends Action['kind']> = Extract<OutboxEntry, { kind: Kind }>;

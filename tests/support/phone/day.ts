@@ -5,7 +5,7 @@ import { networks } from './networks';
 import { createPhone } from './phone';
 
 /** Lan's phone has fetched her visits, one family each, and then lost its signal. */
-export async function dayWithNoSignal(times = ['09:00']) {
+export async function dayWithNoSignal(times = ['09:00'], disk?) {
   const server = await company();
   const [lan, mai] = [await server.addNurse(), await server.addNurse({ fullName: 'Lê Thị Mai' })];
   const sessions = [];
@@ -13,7 +13,7 @@ export async function dayWithNoSignal(times = ['09:00']) {
     sessions.push(
       ...(await server.addCustomer({ nurse: lan, sessions: [newSession(time)] })).sessions,
     );
-  const phone = createPhone(server);
+  const phone = createPhone(server, disk);
   const app = await phone.open(lan);
   await app.sync();
   phone.network = networks.none;

@@ -4,6 +4,7 @@ export function createDisk(values = {}, files = {}) {
     values: new Map(Object.entries(values)),
     files: new Map(Object.entries(files)),
     room: { characters: Infinity, files: Infinity },
+    isFull: false,
     characters: () => [...disk.values.values()].reduce((sum, text) => sum + text.length, 0),
     /** All that anyone holding the phone could read. */
     text: () => [...disk.values.values()].join('\n'),
@@ -29,6 +30,8 @@ export function mount(disk, guard) {
       set(key, value) {
         const text = JSON.stringify(value);
         const growth = text.length - (disk.values.get(key)?.length ?? 0);
+        if (disk.isFull && !disk.written && growth > 0)
+          throw new DOMException('Full', 'QuotaExceededError');
         if (disk.room.characters < Infinity && disk.characters() + growth > disk.room.characters)
           throw new DOMException('Full', 'QuotaExceededError');
         disk.values.set(key, text);
@@ -39,7 +42,7 @@ export function mount(disk, guard) {
     files: guarded({
       read: (name) => disk.files.get(name) ?? null,
       write(name, file) {
-        if (disk.files.size >= disk.room.files)
+        if (disk.isFull || disk.files.size >= disk.room.files)
           throw new DOMException('Full', 'QuotaExceededError');
         disk.files.set(name, file);
       },

@@ -1,6 +1,7 @@
 import { applyEntries } from '#lib/agenda/view';
 import { syncList } from '#lib/outbox/sync-list';
 import { ownRequests } from '#lib/requests/own';
+import { readClock } from '#lib/time/phone-clock';
 import { Replica } from '#services/device/agenda/replica';
 import { ApiFailure } from '#services/device/api/api-failure';
 import { apiOver } from '../api-client';
@@ -9,12 +10,15 @@ import { networks } from './networks';
 
 export class Killed extends Error {}
 
+const trueClock = (server) => ({ offset: 0, seenAt: server.clock.now(), fallen: 0 });
+
 /** The app's real replica and outbox, on a phone whose disk, clock and network a test controls. */
 export function createPhone(server, disk = createDisk()) {
   const phone = {
     disk,
     network: networks.good,
     clockError: 0,
+    clock: trueClock(server),
     /** The writes that the app has tried, as "POST /sessions/…/start". */
     writes: [],
     /** Runs before each use of the disk or the network. */
@@ -43,10 +47,16 @@ async function openApp(server, phone, nurse) {
     return phone.network(() => server.fetch(url, init), request);
   }
 
-  const now = () => server.clock.now() + phone.clockError;
-  const api = apiOver(fetch, { onAnswer: () => (phone.clockError = 0) });
+  const now = () => {
+    phone.clock = readClock(phone.clock, server.clock.now() + phone.clockError);
+    return phone.clock.seenAt;
+  };
+  const clockWrong = () => phone.clock.fallen !== 0;
+  const onAnswer = () => Object.assign(phone, { clockError: 0, clock: trueClock(server) });
+  const api = apiOver(fetch, { onAnswer });
+  const stores = phone.disk.mount?.(guard) ?? mount(phone.disk, guard);
   // No lock, as over plain HTTP: the idempotency keys alone must keep two tabs apart.
-  const device = { api, now, ...mount(phone.disk, guard), exclusively: (_name, task) => task() };
+  const device = { api, now, clockWrong, ...stores, exclusively: (_name, task) => task() };
   const replica = new Replica(device, nurse, () => undefined);
   await replica.load();
 

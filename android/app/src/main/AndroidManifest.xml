@@ -73,4 +73,8 @@
 
     <!-- The plugins add their own: notifications, alarms and the network state. -->
     <uses-permission android:name="android.permission.INTERNET" />
+    <!-- One fix at a tap, while the app is in use. Never in the background. -->
+    <uses-permission android:name="android.permission.ACCESS_COARSE_LOCATION" />
+    <uses-permission android:name="android.permission.ACCESS_FINE_LOCATION" />
+    <uses-feature android:name="android.hardware.location.gps" android:required="false" />
 </manifest>

@@ -45,6 +45,7 @@ export class AgendaStore {
     return this.view().sessions.filter((session) => session.nurseId === nurseId);
   });
   readonly customers = computed(() => this.view().customers);
+  readonly checksLocation = computed(() => this.snapshot()?.checkLocation ?? false);
   readonly alerts = computed(() => this.agenda()?.alerts ?? []);
   readonly leave = computed(() => this.snapshot()?.leave ?? []);
   readonly taken = computed(() => this.agenda()?.taken ?? []);

@@ -1,5 +1,6 @@
 import { computed, effect, inject, Injectable, untracked } from '@angular/core';
 import { planReminders, type ReminderPlan } from '#lib/agenda/reminders';
+import { atNewTimes } from '#lib/agenda/still-to-do';
 import { MINUTE } from '#lib/time/vietnam-time';
 import { Account } from '../accounts/account';
 import { LanguageChoice } from '../accounts/language-choice';
@@ -56,7 +57,12 @@ export class Reminders {
     if (this.agenda.state() !== 'ready') return null;
     // Android asks for the permission by itself if anything is scheduled without it.
     if (!this.notifications.allowed()) return null;
-    return planReminders(this.agenda.sessions(), this.clock.time(), this.language());
+    const sessions = this.agenda.sessions();
+    return planReminders(
+      [...sessions, ...atNewTimes(sessions)],
+      this.clock.time(),
+      this.language(),
+    );
   }
 
   /** Screens stop refreshing in the background, where a cancelled visit must not ring either. */

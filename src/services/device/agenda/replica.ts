@@ -8,10 +8,15 @@ import {
   entryFor,
   hasUnsentWork,
   isExpired,
-  needsResending,
-  resent,
   type TappedSession,
 } from '#lib/outbox/entries';
+import {
+  correctionOf,
+  isWorthResending,
+  predatesRestore,
+  resent,
+  withdrawnAmong,
+} from '#lib/outbox/last-true';
 import { isSecondTap } from '#lib/outbox/second-tap';
 import { ApiFailure } from '../api/api-failure';
 import { newIdempotencyKey } from '../api/idempotency-key';
@@ -106,7 +111,7 @@ export class Replica {
     const time = this.phone.now();
     const tap = { session: seen, action, hasPhoto: !!photo, key: newIdempotencyKey(), time };
     const { agenda, entries } = this.state;
-    const entry = entryFor(tap, entries);
+    const entry = entryFor({ ...tap, clockWrong: this.phone.clockWrong() }, entries);
     if (agenda && isSecondTap(action, entry, agenda, entries)) return;
 
     const waysToMakeRoom = [
@@ -175,14 +180,19 @@ export class Replica {
     const now = this.phone.now();
     let resending = false;
     const reviewed = new Set(agenda.reviews.map((review) => review.reportKey));
+    const withdrawn = withdrawnAmong(entries, agenda);
     for (const entry of entries) {
-      if (erased.has(entry.visit.id) && !hasUnsentWork(entry)) {
+      if (withdrawn.includes(entry) || (erased.has(entry.visit.id) && !hasUnsentWork(entry))) {
         await this.log.remove(entry);
-      } else if (needsResending(entry, agenda.epoch)) {
-        await this.log.update(entry.key, resent);
-        resending = true;
+      } else if (predatesRestore(entry, agenda.epoch)) {
+        const again = isWorthResending(entry, entries);
+        await this.log.update(entry.key, again ? resent : () => ({ epoch: agenda.epoch }));
+        resending ||= again;
       } else if (isExpired(entry, now) && !reviewed.has(entry.key)) {
         await this.log.remove(entry);
+      } else {
+        const corrected = correctionOf(entry, agenda);
+        if (corrected) await this.log.update(entry.key, () => ({ corrected }));
       }
     }
     return resending;

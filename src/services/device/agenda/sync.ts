@@ -8,6 +8,7 @@ import { ApiFailure } from '../api/api-failure';
 import { Clock } from '../core/clock';
 import { poll, quietly, USUAL_POLL_MS } from '../core/polling';
 import { OUTBOX_PREFIX } from '../outbox/entry-log';
+import { OUTBOX_STORAGE } from '../outbox/outbox-storage';
 import type { Phone } from '../outbox/phone';
 import { DeviceStorage } from '../platform/device-storage';
 import { QueuedFiles } from '../platform/queued-files';
@@ -24,9 +25,10 @@ export class Sync {
   private readonly storage = inject(DeviceStorage);
   private readonly phone: Phone = {
     api: inject(Api),
-    storage: this.storage,
+    storage: inject(OUTBOX_STORAGE),
     files: inject(QueuedFiles),
     now: () => this.clock.time(),
+    clockWrong: () => this.clock.isWrongNow(),
     // Plain HTTP has no Web Locks. Two tabs may then both send an entry, which its key absorbs.
     exclusively: async (name, task) =>
       'locks' in navigator ? await navigator.locks.request(name, task) : task(),

@@ -31,13 +31,15 @@ export class Courier {
     private readonly log: EntryLog,
     private readonly circumstances: Circumstances,
   ) {
-    this.delivery = new Delivery(phone.api, author.token);
+    this.delivery = new Delivery(phone.api, author);
   }
 
   sendEntries(): Promise<void> {
     return this.round('commands', isUnsent, async (entry) => {
       const epoch = this.circumstances.epoch();
       const result = await this.delivery.send(entry);
+      // Her position stays on the phone no longer than it must.
+      if (entry.kind === 'locate') return this.log.remove(entry);
       await this.log.update(entry.key, () => ({ ...result, epoch, sentAt: this.phone.now() }));
     });
   }

@@ -2,9 +2,9 @@ import { inject, Injectable, untracked } from '@angular/core';
 import { Account } from '../accounts/account';
 import { Drafts } from '../accounts/drafts';
 import { Clock } from '../core/clock';
-import { DeviceStorage } from '../platform/device-storage';
 import { QueuedFiles } from '../platform/queued-files';
 import { OUTBOX_PREFIX } from './entry-log';
+import { OUTBOX_STORAGE } from './outbox-storage';
 import { dropSentSessions, sweep } from './sweep';
 
 /** What stays on the device after a nurse has signed out, when no sync will tidy it. */
@@ -14,7 +14,7 @@ export class Leftovers {
   private readonly drafts = inject(Drafts);
   private readonly clock = inject(Clock);
   private readonly phone = {
-    storage: inject(DeviceStorage),
+    storage: inject(OUTBOX_STORAGE),
     files: inject(QueuedFiles),
     now: (): number => this.clock.time(),
   };

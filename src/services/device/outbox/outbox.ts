@@ -1,5 +1,7 @@
 import { computed, inject, Injectable } from '@angular/core';
 import type { OutcomeInput } from '#types/care/outcome';
+import type { Door, Fix } from '#types/door/door';
+import type { LocatedTap } from '#types/doubts/doubt';
 import type { Action } from '#types/outbox/entry';
 import type { Asking } from '#types/requests/request';
 import type { Session } from '#types/sessions/session';
@@ -45,6 +47,15 @@ export class Outbox {
 
   reportProblem(session: Session, missedReason: string): Promise<void> {
     return this.save(session, { kind: 'miss', missedReason });
+  }
+
+  locate(session: TappedSession, tap: LocatedTap, fix: Fix): Promise<void> {
+    return this.save(session, { kind: 'locate', tap, fix });
+  }
+
+  saveDoor(session: Session, door: Door): Promise<void> {
+    const address = session.customer?.address;
+    return this.save(session, { kind: 'door', door: { ...door, address } });
   }
 
   ask(session: TappedSession, request: Asking): Promise<void> {

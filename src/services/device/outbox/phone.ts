@@ -21,6 +21,8 @@ export interface Phone {
   storage: KeyValueStore;
   files: FileStore;
   now(): number;
+  /** Its clock has fallen back, and `now` is a guess until the server answers. */
+  clockWrong(): boolean;
   /** Runs the task while no other tab runs one of this name. */
   exclusively(name: string, task: () => Promise<void>): Promise<void>;
 }

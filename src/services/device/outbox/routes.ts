@@ -1,7 +1,17 @@
-import { addObservation, completeSession, missSession, startSession } from '#types/contract/care';
+import type { Tap } from '#types/care/outcome';
+import {
+  addObservation,
+  completeSession,
+  correctReport,
+  missSession,
+  startSession,
+} from '#types/contract/care';
+import { locateTap, saveDoor } from '#types/contract/door';
 import { askOffice, withdrawRequest } from '#types/contract/requests';
 import type { RefusedReport } from '#types/held-reports/held-report';
-import type { OutboxEntry } from '#types/outbox/entry';
+import type { EntryOf, OutboxEntry, Reported } from '#types/outbox/entry';
+import { restoreMessages } from '#shared/messages/outbox/restore';
+import { namedOutcomeOf } from '#lib/care/outcome';
 import type { ApiClient } from '../api/api-client';
 
 /** How an entry reaches the server. */
@@ -11,9 +21,17 @@ export interface Route {
   held?: RefusedReport;
 }
 
+function tapOf({
+  occurredAt,
+  visit: seen,
+  clockWrong,
+}: OutboxEntry): Tap & Record<'occurredAt' | 'startAt', string> {
+  return { occurredAt, startAt: seen.startAt, clockWrong };
+}
+
 export function routeOf(entry: OutboxEntry): Route {
   const params = { id: entry.visit.id };
-  const tap = { occurredAt: entry.occurredAt, startAt: entry.visit.startAt };
+  const tap = tapOf(entry);
   switch (entry.kind) {
     case 'start':
       return { send: (api, options) => api.call(startSession, { params, body: tap }, options) };
@@ -38,6 +56,12 @@ export function routeOf(entry: OutboxEntry): Route {
         held: body,
       };
     }
+    case 'locate': {
+      const body = { tap: entry.tap, ...entry.fix };
+      return { send: (api, options) => api.call(locateTap, { params, body }, options) };
+    }
+    case 'door':
+      return { send: (api, options) => api.call(saveDoor, { params, body: entry.door }, options) };
     case 'ask': {
       const body = { ...entry.request, ...tap };
       return { send: (api, options) => api.call(askOffice, { params, body }, options) };
@@ -47,4 +71,19 @@ export function routeOf(entry: OutboxEntry): Route {
       return { send: (api, options) => api.call(withdrawRequest, request, options) };
     }
   }
+}
+
+/** Corrects a report that still reads as it was first sent. Any other is for the office to judge. */
+export function correctionRouteOf(entry: EntryOf<'complete' | 'miss'>, corrected: Reported): Route {
+  const params = { id: entry.visit.id };
+  const values = 'outcome' in corrected ? corrected.outcome : corrected;
+  const seen =
+    entry.kind === 'miss'
+      ? { missedReason: entry.missedReason }
+      : namedOutcomeOf(entry.outcome, entry.visit);
+  const body = { ...values, seen, reason: restoreMessages.vi.reason };
+  return {
+    send: (api, options) => api.call(correctReport, { params, body }, options),
+    held: { ...values, ...tapOf(entry), correction: true },
+  };
 }

@@ -15,7 +15,14 @@ import type { Reloadable } from '#interfaces/app/ui/page/page';
 // finished months ago, is asked of the server.
 
 export function asSession(session: Session): AgendaSession {
-  return { ...session, sync: null, declineReason: null, photoPending: false, conflict: null };
+  return {
+    ...session,
+    sync: null,
+    declineReason: null,
+    photoPending: false,
+    conflict: null,
+    movedTo: null,
+  };
 }
 
 /** What pulling a screen down does. */

@@ -16,7 +16,7 @@
   <p class="small typed">{{ advice() }}</p>
 }
 <div class="columns">
-  @if (item.entry?.kind === 'start' && known()?.status === 'in_progress') {
+  @if (item.entry?.kind === 'start' && isOpen()) {
     <ion-button [routerLink]="['/nurse/sessions', item.sessionId]">{{
       t().openSession
     }}</ion-button>
@@ -24,7 +24,10 @@
   @if (item.group === 'attention') {
     @switch (item.state) {
       @case ('start_refused') {
-        <ion-button fill="outline" (click)="outbox.dismiss(item.id)">
+        @if (!isOpen()) {
+          <app-call-button [phone]="officePhone()">{{ actions().callOffice }}</app-call-button>
+        }
+        <ion-button fill="outline" (click)="takeBack()">
           {{ t().notDone }}
         </ion-button>
       }
@@ -38,6 +41,7 @@
           {{ t().skipPhoto }}
         </ion-button>
       }
+      @case ('door_refused')
       @case ('request_refused')
       @case ('declined') {
         <app-call-button [phone]="officePhone()">{{ actions().callOffice }}</app-call-button>

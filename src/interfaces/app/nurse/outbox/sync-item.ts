@@ -4,10 +4,12 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { actionMessages } from '#shared/messages/core/actions';
 import { syncMessages } from '#shared/messages/outbox/sync';
+import { mustGoAgain } from '#lib/agenda/still-to-do';
 import type { SyncLine, SyncState } from '#lib/outbox/sync-list';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { CompanyStore } from '#services/device/company/company-store';
 import { Outbox } from '#services/device/outbox/outbox';
+import { injectConfirm } from '#interfaces/app/ui/overlays/confirm';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { CallButton } from '#interfaces/app/ui/parts/call-button';
 import { ClockPipe, DayTimePipe } from '#interfaces/app/ui/text/date-pipes';
@@ -46,6 +48,7 @@ export class SyncItem {
   readonly line = input.required<SyncLine>();
 
   private readonly agenda = inject(AgendaStore);
+  private readonly confirm = injectConfirm();
   protected readonly outbox = inject(Outbox);
   protected readonly officePhone = inject(CompanyStore).officePhone;
   protected readonly t = injectMessages(syncMessages);
@@ -56,9 +59,25 @@ export class SyncItem {
     const name = this.line().session?.name || this.known()?.customer?.motherName;
     return this.agenda.state() === 'locked' ? undefined : name;
   });
-  protected readonly advice = computed(() => {
-    const advice: Partial<Record<SyncState, string>> = this.t().advice;
-    const { state, declineReason } = this.line();
-    return state === 'declined' ? this.t().reason(declineReason ?? '') : advice[state];
+  /** She can still complete it on this phone. */
+  protected readonly isOpen = computed(() => {
+    const session = this.known();
+    return session?.status === 'in_progress' && session.nurseId === this.agenda.profile()?.userId;
   });
+  protected readonly advice = computed(() => {
+    const [t, session] = [this.t(), this.known()];
+    const advice: Partial<Record<SyncState, string>> = t.advice;
+    const { state, declineReason, cause } = this.line();
+    if (state === 'start_refused' && !this.isOpen()) return t.tooLateToComplete;
+    if (state === 'held' && cause) return `${t.causes[cause] ?? ''} ${t.reportIsSafe}`;
+    if (state !== 'declined') return advice[state];
+    const reason = t.reason(declineReason ?? '');
+    return session && mustGoAgain(session) ? `${reason}\n${t.mustGoAgain}` : reason;
+  });
+
+  protected async takeBack(): Promise<void> {
+    const { notDoneQuestion: heading, notDoneText: text, notDone: confirm } = this.t();
+    if (await this.confirm({ heading, text, confirm, danger: true }))
+      await this.outbox.dismiss(this.line().id);
+  }
 }

@@ -6,6 +6,7 @@ export const syncLooks: Record<SyncState, { tone: Tone; icon: IconName }> = {
   stuck: { tone: 'red', icon: 'warning' },
   start_refused: { tone: 'red', icon: 'swap' },
   request_refused: { tone: 'red', icon: 'chat' },
+  door_refused: { tone: 'red', icon: 'location' },
   photo_refused: { tone: 'red', icon: 'image' },
   declined: { tone: 'red', icon: 'ban' },
   waiting: { tone: 'amber', icon: 'cloud-upload' },

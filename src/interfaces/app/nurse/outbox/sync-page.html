@@ -1,13 +1,11 @@
 <app-page [heading]="t().title" back="/nurse" [refresh]="refresher">
   @if (sync.state(); as state) {
     <ion-card class="summary" role="status">
-      <app-disc
-        [icon]="unsent() ? 'cloud-upload' : 'cloud-done'"
-        [tone]="unsent() ? 'amber' : 'green'"
-      />
+      @let said = summary();
+      <app-disc [icon]="said.icon" [tone]="said.tone" />
       <div class="grow">
-        <p class="title">{{ unsent() ? t().waitingCount(unsent()) : t().allSent }}</p>
-        <p class="small muted">{{ unsent() ? progress() : freshness() }}</p>
+        <p class="title">{{ said.title }}</p>
+        <p class="small muted">{{ said.detail }}</p>
       </div>
     </ion-card>
 

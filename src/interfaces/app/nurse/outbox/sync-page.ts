@@ -18,6 +18,7 @@ import { Disc } from '#interfaces/app/ui/parts/disc';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { IconLine } from '#interfaces/app/ui/parts/icon-line';
 import { Notice } from '#interfaces/app/ui/parts/notice';
+import type { Look } from '#interfaces/app/ui/parts/tone';
 import { DayPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { injectFreshness } from './freshness';
@@ -63,15 +64,24 @@ export class SyncPage {
   protected readonly webApp = inject(WebApp);
   protected readonly t = injectMessages(syncMessages);
   protected readonly webWords = injectMessages(webAppMessages);
-  protected readonly freshness = injectFreshness();
+  private readonly freshness = injectFreshness();
   protected readonly unsent = this.outbox.unsentSessions;
   protected readonly groups = computed(() => groupBy(this.outbox.lines(), ({ group }) => group));
   protected readonly openGroups = ['attention', 'waiting', 'review'] as const;
   protected readonly refresher = { reload: (): Promise<void> => this.sync.run() };
 
-  protected readonly progress = computed(() => {
-    const failure = this.sync.failure();
-    if (!failure) return this.t().sending;
-    return failure.kind === 'offline' ? this.t().safeHere : this.t().noAnswer;
+  protected readonly summary = computed((): Look & { title: string; detail: string } => {
+    const [t, failure, detail] = [this.t(), this.sync.failure(), this.freshness()];
+    const isOffline = failure?.kind === 'offline';
+    if (this.unsent()) {
+      const progress = !failure ? t.sending : isOffline ? t.safeHere : t.noAnswer;
+      const title = t.waitingCount(this.unsent());
+      return { tone: 'amber', icon: 'cloud-upload', title, detail: progress };
+    }
+    const troubles = this.groups().get('attention')?.length;
+    if (troubles) return { tone: 'red', icon: 'alert', title: t.attentionCount(troubles), detail };
+    if (!failure) return { tone: 'green', icon: 'cloud-done', title: t.allSent, detail };
+    const title = isOffline ? t.noSignal : t.notRefreshed;
+    return { tone: 'amber', icon: 'offline', title, detail: `${t.nothingWaits} ${detail}` };
   });
 }

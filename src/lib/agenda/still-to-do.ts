@@ -1,0 +1,24 @@
+import type { AgendaSession } from './view';
+
+/** The sessions that the office has moved from under her, as they are still to be done. */
+export function atNewTimes(sessions: readonly AgendaSession[]): AgendaSession[] {
+  const untouched = { startedAt: null, sync: null, conflict: null, movedTo: null };
+  return sessions.flatMap((session) =>
+    session.movedTo ? { ...session, ...session.movedTo, ...untouched, status: 'scheduled' } : [],
+  );
+}
+
+/** Her report was declined, and the session waits as if she had not been. */
+export function mustGoAgain({ sync, status }: AgendaSession): boolean {
+  return sync === 'declined' && status === 'scheduled';
+}
+
+/** Another family's session that she has left in progress. */
+export function otherOpenSession(
+  sessions: readonly AgendaSession[],
+  { customerId }: AgendaSession,
+): AgendaSession | undefined {
+  return sessions.findLast(
+    (other) => other.status === 'in_progress' && other.customerId !== customerId,
+  );
+}
