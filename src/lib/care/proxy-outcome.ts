@@ -1,8 +1,9 @@
 import type { ProxyOutcome } from '#types/booking/change';
 import type { FieldError } from '#types/core/problem';
-import type { SessionStatus } from '#types/sessions/session';
+import type { Session, SessionStatus } from '#types/sessions/session';
 import { isUnfinished, startOpensAt } from '../sessions/status';
-import { DAY } from '../time/vietnam-time';
+import { parseTypedTime } from '../text/typed-dates';
+import { DAY, dayOf, spanOf, timeAt, toIso } from '../time/vietnam-time';
 
 /** Why the office cannot record this result now: nobody has done a visit that could not yet start. */
 export function proxyRefusal(
@@ -46,4 +47,23 @@ export function proxyTimeErrors(session: Timed, told: Told, now: number): FieldE
   const { startedAt = -Infinity, endedAt } = proxyTimes(session, told, now);
   if (errors.length > 0 || endedAt >= startedAt) return errors;
   return [{ field: 'completedAt', code: 'before_start' }];
+}
+
+/** Typed times of day as the moments nearest to the session, which may run through midnight. */
+export function toldTimes(
+  session: Pick<Session, 'startAt' | 'durationMin'>,
+  typed: Record<keyof Told, string>,
+): Told {
+  const { start, end } = spanOf(session);
+  function nearest(text: string, planned: number): string | undefined {
+    const clock = parseTypedTime(text);
+    // What is no time goes on as it is, for the schema to refuse.
+    if (!clock) return text.trim() || undefined;
+    const time = timeAt(dayOf(planned), clock);
+    return toIso(time + Math.round((planned - time) / DAY) * DAY);
+  }
+  return {
+    startedAt: nearest(typed.startedAt, start),
+    completedAt: nearest(typed.completedAt, end),
+  };
 }

@@ -11,6 +11,7 @@ import { command } from '../core/use-case';
 import { readCustomer } from '../customers/read';
 import { fromJson, toJson } from '../database/columns';
 import type { CustomerRow } from '../database/tables/customers';
+import { fulfilRequests } from '../requests/settle';
 import { readSession } from '../sessions/read';
 import { lockSchedule, type Schedule } from '../sessions/schedule';
 
@@ -28,6 +29,8 @@ async function changeDoor(
     .where('id', '=', customer.id)
     .execute();
   await followRelocation(work, schedule, customer, { ...customer, ...door });
+  if (changes.lat ?? changes.lng)
+    await fulfilRequests(work, 'wrong_address', { customerId: customer.id });
   await record(work, { action: 'door_saved', subjectId: customer.id, changes });
 }
 

@@ -188,6 +188,13 @@ export const recordMessages = defineMessages({
     heading: 'Ghi kết quả giúp điều dưỡng',
     result: 'Kết quả',
     doneBy: 'Người đã làm',
+    startedAt: 'Bắt đầu lúc',
+    completedAt: 'Xong lúc',
+    timesHint: 'Chỉ nhập giờ mà bạn được báo. Không biết thì để trống.',
+    timeErrors: {
+      in_future: 'Chưa đến giờ này.',
+      before_start: 'Giờ xong phải sau giờ bắt đầu.',
+    },
     reason: { completed: 'Vì sao điều dưỡng không tự ghi', missed: 'Vì sao không thực hiện được' },
     reasons: {
       completed: ['Điện thoại hết pin', 'Điều dưỡng quên bấm', 'Điều dưỡng báo qua điện thoại'],
@@ -202,6 +209,13 @@ export const recordMessages = defineMessages({
     heading: 'Record for the nurse',
     result: 'Result',
     doneBy: 'Done by',
+    startedAt: 'Started at',
+    completedAt: 'Ended at',
+    timesHint: 'Enter only the times that you were told. Leave them blank if you do not know.',
+    timeErrors: {
+      in_future: 'This time has not come yet.',
+      before_start: 'It must end after it started.',
+    },
     reason: { completed: 'Why you are recording it', missed: 'Why it was missed' },
     reasons: {
       completed: ['Her phone was flat', 'She forgot to report', 'She reported by phone'],

@@ -4,12 +4,13 @@ export interface NoticeFacts {
   company: string;
   rejectedDays: number;
   backupDays: number;
+  checkLocation: boolean;
 }
 
 export const privacyMessages = defineMessages({
   vi: {
     title: 'Thông báo quyền riêng tư',
-    sections: ({ company, rejectedDays, backupDays }: NoticeFacts) => [
+    sections: ({ company, rejectedDays, backupDays, checkLocation }: NoticeFacts) => [
       {
         heading: 'Ai giữ dữ liệu của bạn',
         points: [
@@ -21,6 +22,9 @@ export const privacyMessages = defineMessages({
         points: [
           'Ứng viên: họ tên, ngày sinh, số điện thoại, khu vực, bằng cấp và ảnh bằng, kinh nghiệm, lời giới thiệu.',
           'Điều dưỡng: hồ sơ, ảnh đại diện, ngày nghỉ, các ca đã làm và giờ bắt đầu, kết thúc.',
+          checkLocation
+            ? 'Vị trí: khi điều dưỡng bấm Bắt đầu và Hoàn thành, ứng dụng lấy vị trí một lần nếu được cho phép. Chỉ khoảng cách tới nhà khách và sai số được lưu, không lưu vị trí. Điều dưỡng cũng có thể tự lưu ghim nhà khách.'
+            : 'Vị trí: chỉ được lấy khi điều dưỡng tự lưu ghim nhà khách.',
           'Gia đình: tên, số điện thoại, địa chỉ, ghi chú, chỉ số sức khỏe và ảnh của từng ca. Đây là dữ liệu cá nhân nhạy cảm, chỉ được lưu khi gia đình đồng ý.',
         ],
       },
@@ -53,7 +57,7 @@ export const privacyMessages = defineMessages({
   },
   en: {
     title: 'Privacy notice',
-    sections: ({ company, rejectedDays, backupDays }) => [
+    sections: ({ company, rejectedDays, backupDays, checkLocation }) => [
       {
         heading: 'Who holds your data',
         points: [
@@ -65,6 +69,9 @@ export const privacyMessages = defineMessages({
         points: [
           'Applicants: name, date of birth, phone, district, qualification and its image, experience and statement.',
           'Nurses: profile, photo, days off, and the visits done with their start and end times.',
+          checkLocation
+            ? 'Location: if a nurse allows it, the app takes it once at Start and once at Complete. Only her distance from the door and its accuracy are kept, never her position. She may also choose to save a door’s pin.'
+            : 'Location: it is taken only when a nurse chooses to save a door’s pin.',
           'Families: names, phone, address, notes, and each visit’s readings and photo. This is sensitive personal data, kept only with the family’s consent.',
         ],
       },

@@ -18,6 +18,7 @@ export const deskSessionMessages = defineMessages({
     callCustomer: 'Gọi gia đình',
     callNurse: 'Gọi điều dưỡng',
     report: 'Báo cáo',
+    byOffice: 'Văn phòng ghi',
     photo: 'Ảnh của ca',
     assign: 'Phân công',
     actions: {
@@ -29,6 +30,7 @@ export const deskSessionMessages = defineMessages({
       cancel: 'Hủy ca',
       makeUp: 'Xếp ca bù',
       waive: 'Không cần bù',
+      reopen: 'Mở lại',
     },
   },
   en: {
@@ -48,6 +50,7 @@ export const deskSessionMessages = defineMessages({
     callCustomer: 'Call the family',
     callNurse: 'Call the nurse',
     report: 'Report',
+    byOffice: 'Recorded by the office',
     photo: 'The session’s photo',
     assign: 'Assign',
     actions: {
@@ -59,6 +62,7 @@ export const deskSessionMessages = defineMessages({
       cancel: 'Cancel session',
       makeUp: 'Book a make-up',
       waive: 'No make-up',
+      reopen: 'Reopen',
     },
   },
 });

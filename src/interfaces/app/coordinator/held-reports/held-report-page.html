@@ -1,7 +1,7 @@
 @let heldReport = held.value();
 <app-page
   [heading]="t().title"
-  [subheading]="heldReport?.family?.motherName"
+  [subheading]="heldReport?.customerName ?? undefined"
   back="/coordinator/today"
   width="wide"
   [refresh]="held"
@@ -11,8 +11,16 @@
     @let decider = heldReport.decidedByName ?? '';
     @let decidedAt = heldReport.decidedAt ?? heldReport.heldAt | dayTime;
     @if (heldReport.status === 'accepted') {
-      <app-notice tone="green" [heading]="t().accepted(decider, decidedAt)">
-        <a [routerLink]="['/coordinator/sessions', heldReport.recordedSessionId]">
+      <app-notice
+        tone="green"
+        [heading]="decider ? t().accepted(decider, decidedAt) : t().joined(decidedAt)"
+      >
+        <a
+          [routerLink]="[
+            '/coordinator/sessions',
+            heldReport.recordedSessionId ?? heldReport.sessionId,
+          ]"
+        >
           {{ t().openRecorded }}
         </a>
       </app-notice>

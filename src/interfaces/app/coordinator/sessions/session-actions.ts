@@ -7,6 +7,7 @@ import type { IconName } from '#interfaces/app/ui/parts/icons';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import type { SessionInSchedule } from '../booking/customer-schedule';
 import { SessionChanges } from '../booking/session-changes';
+import { injectReopen } from '../care/reopen';
 
 const icons: Record<SessionAction, IconName> = {
   move: 'calendar',
@@ -17,6 +18,7 @@ const icons: Record<SessionAction, IconName> = {
   cancel: 'close',
   makeUp: 'repeat',
   waive: 'ban',
+  reopen: 'refresh',
 };
 
 @Component({
@@ -27,7 +29,7 @@ const icons: Record<SessionAction, IconName> = {
   template: `
     @for (action of actions(); track action) {
       <ion-button
-        [class.primary]="$first && action !== 'extend'"
+        [class.primary]="$first && action !== 'extend' && action !== 'reopen'"
         [class.tone-red]="action === 'cancel'"
         (click)="run(action)"
       >
@@ -44,6 +46,7 @@ export class SessionActions {
   readonly changed = output();
 
   private readonly changes = inject(SessionChanges);
+  private readonly reopen = injectReopen();
   protected readonly t = injectMessages(deskSessionMessages);
   protected readonly icons = icons;
   protected readonly actions = computed(() =>
@@ -51,7 +54,8 @@ export class SessionActions {
   );
 
   protected async run(action: SessionAction): Promise<void> {
-    await this.changes[action](this.session().session.id);
+    const { session } = this.session();
+    await (action === 'reopen' ? this.reopen(session) : this.changes[action](session.id));
     // Also when nothing was saved: the dialog may have found that a colleague got there first.
     this.changed.emit();
   }

@@ -1,5 +1,6 @@
 import { computed, inject, type Signal } from '@angular/core';
 import { listSessions } from '#types/contract/sessions';
+import { plannedOn } from '#lib/agenda/still-to-do';
 import type { AgendaSession } from '#lib/agenda/view';
 import { sessionsOn } from '#lib/calendar/timeline';
 import { holdsDay } from '#lib/leave/days';
@@ -47,7 +48,9 @@ export function injectWeek(day: () => string): Week {
   const days = computed(() =>
     weekOf(monday()).map((day) => ({
       day,
-      sessions: sessionsOn(isStored(day) ? agenda.sessions() : (answer()?.sessions ?? []), day),
+      sessions: isStored(day)
+        ? plannedOn(agenda.sessions(), day)
+        : sessionsOn(answer()?.sessions ?? [], day),
       onLeave: agenda.leave().some((leave) => holdsDay(leave, day)),
     })),
   );

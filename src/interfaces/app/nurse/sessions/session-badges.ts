@@ -16,7 +16,7 @@ import { SyncBadge } from '../outbox/sync-badge';
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'cluster tight' },
   template: `
-    @if (!session().sync) {
+    @if (!session().sync || session().sync === 'declined') {
       <app-session-badge [status]="session().status" />
     }
     <app-sync-badge [session]="session()" />

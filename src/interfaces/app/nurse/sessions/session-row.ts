@@ -3,6 +3,7 @@ import { RouterLink } from '@angular/router';
 import { IonCard } from '@ionic/angular/ion-card';
 import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { sessionMessages } from '#shared/messages/sessions/own';
+import { mustGoAgain } from '#lib/agenda/still-to-do';
 import type { AgendaSession } from '#lib/agenda/view';
 import { isOvernight, startDayOf } from '#lib/sessions/days';
 import { formatDay, formatDayTime } from '#lib/text/format/dates';
@@ -43,6 +44,8 @@ export class BriefSessionRow {
   protected readonly remark = computed(() => {
     const [session, language, t] = [this.session(), this.language(), this.t()];
     const wasMoved = this.isAhead() && session.change?.kind === 'moved';
+    if (session.movedTo) return t.movedTo(formatDayTime(session.movedTo.startAt, language));
+    if (mustGoAgain(session)) return t.mustGoAgain;
     if (startDayOf(session) < this.day())
       return t.sinceYesterday(formatDay(session.startAt, language));
     if (isOvernight(session)) return t.overnight(formatDay(this.end(), language));

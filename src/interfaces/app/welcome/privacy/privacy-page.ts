@@ -60,7 +60,12 @@ export class PrivacyPage {
   protected readonly sections = computed(() => {
     const company = this.store.company();
     if (!company) return [];
-    const { name, rejectedApplicationDays, backupDays } = company;
-    return this.t().sections({ company: name, rejectedDays: rejectedApplicationDays, backupDays });
+    const { name, rejectedApplicationDays, backupDays, checkLocation } = company;
+    return this.t().sections({
+      company: name,
+      rejectedDays: rejectedApplicationDays,
+      backupDays,
+      checkLocation,
+    });
   });
 }

@@ -30,6 +30,23 @@
               [question]="{ sessionIds: [loaded.session.id] }"
             />
           }
+          <div class="stack tight">
+            <div class="columns">
+              <app-time-field
+                optional
+                [control]="form.controls.startedAt"
+                [label]="t().startedAt"
+                [errors]="t().timeErrors"
+              />
+              <app-time-field
+                optional
+                [control]="form.controls.completedAt"
+                [label]="t().completedAt"
+                [errors]="t().timeErrors"
+              />
+            </div>
+            <p class="small muted">{{ t().timesHint }}</p>
+          </div>
           <app-outcome-fields
             [controls]="form.controls"
             [service]="loaded.session.service"

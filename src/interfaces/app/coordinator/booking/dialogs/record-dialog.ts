@@ -6,7 +6,7 @@ import { recordMessages } from '#shared/messages/booking/changes';
 import { termMessages } from '#shared/messages/core/terms';
 import { seenOf } from '#lib/booking/requests';
 import type { ChosenNurse } from '#lib/booking/rows';
-import { proxyRefusal } from '#lib/care/proxy-outcome';
+import { proxyRefusal, toldTimes } from '#lib/care/proxy-outcome';
 import { recordsOf } from '#lib/care/records';
 import { readOutcome, typedOutcomeErrors } from '#lib/care/typed-outcome';
 import { spanOf } from '#lib/time/vietnam-time';
@@ -17,6 +17,7 @@ import { OutcomeFields } from '#interfaces/app/ui/care/form/outcome-fields';
 import { ChipsField } from '#interfaces/app/ui/fields/chips-field';
 import { injectFormValue } from '#interfaces/app/ui/fields/field';
 import { NotesField } from '#interfaces/app/ui/fields/notes-field';
+import { TimeField } from '#interfaces/app/ui/fields/time-field';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { Dialog } from '#interfaces/app/ui/overlays/dialog';
@@ -47,6 +48,7 @@ import { SessionTitlePipe } from './session-title-pipe';
     OutcomeFields,
     SubmitButton,
     SessionTitlePipe,
+    TimeField,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './record-dialog.html',
@@ -69,6 +71,8 @@ export class RecordDialog {
     status: new FormControl<ProxyOutcome['status']>('completed', { nonNullable: true }),
     nurse: new FormControl<ChosenNurse | null>(null),
     reason: textControl(),
+    startedAt: textControl(),
+    completedAt: textControl(),
   });
   protected readonly status = injectFormValue(this.form.controls.status);
   protected readonly session = injectLoader(() =>
@@ -91,9 +95,13 @@ export class RecordDialog {
   protected readonly saving = injectSubmission({
     form: this.form,
     schema: ProxyOutcome,
-    toInput: ({ status, reason, nurse, ...outcome }) => {
+    toInput: ({ status, reason, nurse, startedAt, completedAt, ...outcome }) => {
       const session = this.session.value()?.session;
-      const done = status === 'completed' && { ...readOutcome(outcome), nurseId: nurse?.nurseId };
+      const done = status === 'completed' && {
+        ...readOutcome(outcome),
+        ...(session && toldTimes(session, { startedAt, completedAt })),
+        nurseId: nurse?.nurseId,
+      };
       return { status, reason, seen: session && seenOf(session), ...done };
     },
     check: (typed) =>
