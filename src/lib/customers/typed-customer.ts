@@ -32,6 +32,7 @@ export interface TypedCustomer extends TypedBaby {
   district: string;
   ward: string | null;
   mapLink: string;
+  landmark: string;
   babyCount: number;
   /** Room for every possible baby; `babyCount` says how many are meant. */
   otherBabies: TypedBaby[];
@@ -52,6 +53,7 @@ export function typeCustomer(customer: Customer, language: Language): TypedCusto
     district,
     ward,
     mapLink: lat === null || lng === null ? '' : formatPoint({ lat, lng }),
+    landmark: customer.landmark ?? '',
     ...typeBaby(customer, language),
     babyCount: customer.otherBabies.length + 1,
     otherBabies: Array.from({ length: limits.otherBabies }, (_, index) =>
@@ -89,7 +91,7 @@ export function readCustomer(typed: TypedCustomer): NewCustomer {
     contactName: typed.contactName,
     contactPhone: typed.contactPhone.trim() || null,
   };
-  return { ...customer, ...contact, ...point, ...babies };
+  return { ...customer, ...contact, ...point, landmark: typed.landmark, ...babies };
 }
 
 export function typedCustomerErrors(typed: TypedCustomer): FieldError[] {

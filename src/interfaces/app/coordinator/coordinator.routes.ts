@@ -30,6 +30,10 @@ export default [
         path: 'held-reports/:id',
         loadComponent: async () => (await import('./held-reports/held-report-page')).HeldReportPage,
       },
+      {
+        path: 'doubts',
+        loadComponent: async () => (await import('./doubts/doubts-page')).DoubtsPage,
+      },
       { path: 'planner', loadChildren: () => import('./planner/planner.routes') },
       {
         path: 'imports',

@@ -3,10 +3,12 @@ import { NonNullableFormBuilder } from '@angular/forms';
 import { getCompany, updateCompany } from '#types/contract/company';
 import { settingsMessages } from '#shared/messages/company/settings';
 import { actionMessages } from '#shared/messages/core/actions';
+import { doorMessages } from '#shared/messages/door/door';
 import { HO_CHI_MINH_CITY } from '#shared/places/districts';
 import { provinces } from '#shared/places/provinces';
 import { Api } from '#services/device/api/api';
 import { CompanyStore } from '#services/device/company/company-store';
+import { CheckboxField } from '#interfaces/app/ui/fields/checkbox-field';
 import { ChipsField } from '#interfaces/app/ui/fields/chips-field';
 import { injectFormValue } from '#interfaces/app/ui/fields/field';
 import { TextField } from '#interfaces/app/ui/fields/text-field';
@@ -32,7 +34,16 @@ const provinceChoices = [...provinces]
 
 @Component({
   selector: 'app-company-page',
-  imports: [ChipsField, DistrictField, Form, LoadState, Page, SubmitButton, TextField],
+  imports: [
+    CheckboxField,
+    ChipsField,
+    DistrictField,
+    Form,
+    LoadState,
+    Page,
+    SubmitButton,
+    TextField,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page back="/coordinator/settings" [heading]="t().editCompany">
@@ -60,6 +71,11 @@ const provinceChoices = [...provinces]
             [placeholder]="t().everyDistrict"
             [wholeProvinces]="typed().provinces"
           />
+          <app-checkbox-field
+            [control]="form.controls.checkLocation"
+            [label]="doorWords().checkLocation"
+            [hint]="doorWords().checkLocationHint"
+          />
           <app-chips-field
             [control]="form.controls.provinces"
             [label]="t().provinces"
@@ -79,12 +95,14 @@ export class CompanyPage {
   private readonly navigation = inject(Navigation);
   private readonly actions = injectMessages(actionMessages);
   protected readonly t = injectMessages(settingsMessages);
+  protected readonly doorWords = injectMessages(doorMessages);
   protected readonly provinceChoices = provinceChoices;
 
   protected readonly form = inject(NonNullableFormBuilder).group({
     name: '',
     officePhone: '',
     rejectedApplicationDays: '',
+    checkLocation: false,
     provinces: [[] as string[]],
     districts: [[] as string[]],
   });

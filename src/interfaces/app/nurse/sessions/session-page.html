@@ -52,6 +52,11 @@
       @if (session.customer; as customer) {
         @if (customer.address) {
           <app-icon-line icon="location">{{ customer | address }}</app-icon-line>
+          @if (landmark(); as landmark) {
+            <app-icon-line icon="home"
+              ><span class="typed">{{ landmark }}</span></app-icon-line
+            >
+          }
           <app-icon-line icon="phone"
             ><a [href]="'tel:' + customer.phone">{{ customer.phone | phone }}</a></app-icon-line
           >
@@ -101,7 +106,11 @@
       <ion-card class="stack">
         <div class="spread">
           <h2>{{ t().report }}</h2>
-          <span class="small muted">{{ session.completedAt ?? session.missedAt | dayTime }}</span>
+          <span class="small muted">{{
+            session.recordedByOffice
+              ? t().byOffice
+              : (session.completedAt ?? session.missedAt | dayTime)
+          }}</span>
         </div>
         <app-outcome [report]="session" [service]="session.service" [babyNames]="babyNames()" />
         @if (session.sync === 'pending') {
@@ -148,6 +157,9 @@
         <ion-item [routerLink]="['/nurse/customers', customer.id]" [detail]="true"
           ><app-disc slot="start" icon="people" /><ion-label>{{ t().customerRecord }}</ion-label>
         </ion-item>
+      }
+      @if (atTheDoor(); as customer) {
+        <app-door-row [session]="session" [customer]="customer" />
       }
       @if (isOpen() && isHers()) {
         <ion-item routerLink="problem" [detail]="true"

@@ -34,6 +34,7 @@ import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 import { AgendaGate } from '../agenda/agenda-gate';
 import { injectAgendaRefresh } from '../agenda/records';
 import { SessionAlert } from '../care/session-alert';
+import { DoorRow } from '../door/door-row';
 import { SyncBadge } from '../outbox/sync-badge';
 import { OwnRequests } from '../requests/own-requests';
 import { ContactButtons } from './contact-buttons';
@@ -59,6 +60,7 @@ const SHIFT_FROM_MINUTES = 180;
     DayTimePipe,
     Disc,
     DoorCard,
+    DoorRow,
     Icon,
     IconLine,
     IonButton,
@@ -106,6 +108,13 @@ export class SessionPage extends SessionScreen {
   protected readonly isOpen = computed(() => {
     const session = this.session();
     return session !== undefined && isUnfinished(session);
+  });
+  protected readonly landmark = computed(() => this.customer()?.landmark);
+  /** The family, on the day of a session of hers there. */
+  protected readonly atTheDoor = computed(() => {
+    const session = this.session();
+    const isToday = session && startDayOf(session) === this.clock.today();
+    return isToday && this.isHers() && session.status !== 'cancelled' ? this.customer() : undefined;
   });
   protected readonly babyLine = computed(() => {
     const session = this.session();

@@ -38,6 +38,7 @@ export function customerControls(): CustomerControls {
     district: textControl(),
     ward: new FormControl<string | null>(null),
     mapLink: textControl(),
+    landmark: textControl(),
     ...babyControls(),
     babyCount: new FormControl(1, { nonNullable: true }),
     otherBabies: new FormArray(

@@ -54,6 +54,7 @@ export class CustomerDetails {
       })),
       { name: isAdultCare(service) ? this.formWords().careNotes : names.notes, text: notes },
       { name: names.offerNote, text: offerNote },
+      { name: names.landmark, text: customer.landmark },
       {
         name: this.formWords().mapLink,
         text: lat !== null && lng !== null && formatPoint({ lat, lng }),
