@@ -5,7 +5,7 @@ import { workSummaryMessages } from '#shared/messages/work/summary';
 import { formatDay } from '#lib/text/format/dates';
 
 export type ExportFile = Omit<ExportFacts, 'format'> & {
-  kind: Exclude<ExportFacts['kind'], 'transfers'>;
+  kind: Exclude<ExportFacts['kind'], 'takings' | 'transfers'>;
 };
 
 export const formatNames: Record<FileFormat, string> = { xlsx: 'Excel', csv: 'CSV' };
