@@ -71,6 +71,7 @@ export const icons = {
   today: ionicons.todayOutline,
   trash: ionicons.trashOutline,
   video: ionicons.videocamOutline,
+  wallet: ionicons.walletOutline,
   warning: ionicons.warning,
   water: ionicons.waterOutline,
 };
