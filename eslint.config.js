@@ -55,6 +55,8 @@ const serverNouns = [
   'held-reports',
   'agenda',
   'calendar',
+  'enquiries',
+  'outreach',
   'attention',
   'planner',
   'exports',

@@ -82,6 +82,7 @@ export const lifetimes = {
   closedRequestDays: 14,
   correctionHours: 24,
   rejectedApplicationDays: 90,
+  closedEnquiryDays: 90,
 } as const;
 
 /** In đồng. A screen asks before it takes more than `usual`. */

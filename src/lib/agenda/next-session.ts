@@ -5,6 +5,8 @@ import { HOUR, spanOf } from '../time/vietnam-time';
 /** How long after its planned end a visit may still be the one at hand. */
 const OVERRUN = 2 * HOUR;
 
+const LONGEST_PAUSE = HOUR / 2;
+
 const SESSIONS_AT_HAND = 20;
 
 type Timed = Pick<Session, 'status' | 'startAt' | 'durationMin'>;
@@ -45,4 +47,17 @@ export function sessionsAtHand<Item extends Timed>(sessions: readonly Item[]): I
   const around = next < 0 ? sessions.length : next - SESSIONS_AT_HAND / 2;
   const first = Math.max(0, Math.min(around, sessions.length - SESSIONS_AT_HAND));
   return sessions.slice(first, first + SESSIONS_AT_HAND);
+}
+
+/** The nurse's session at the same family that follows this one with hardly a pause. */
+export function backToBackAfter<Item extends Timed & Pick<Session, 'customerId' | 'nurseId'>>(
+  ended: Item,
+  sessions: readonly Item[],
+): Item | undefined {
+  const { end } = spanOf(ended);
+  return sessions.find((session) => {
+    const pause = spanOf(session).start - end;
+    const isAlike = session.customerId === ended.customerId && session.nurseId === ended.nurseId;
+    return isAlike && session.status === 'scheduled' && pause >= 0 && pause <= LONGEST_PAUSE;
+  });
 }

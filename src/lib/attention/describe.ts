@@ -6,8 +6,11 @@ import { attentionMessages } from '#shared/messages/attention/today';
 import { warningMessages } from '#shared/messages/booking/preview';
 import { termMessages } from '#shared/messages/core/terms';
 import { doubtMessages } from '#shared/messages/doubts/doubts';
+import { enquiryMessages } from '#shared/messages/enquiries/enquiries';
+import { outreachMessages } from '#shared/messages/outreach/outreach';
 import { calendarMessages } from '#shared/messages/time/calendar';
 import { describeAlert } from '../care/describe';
+import { describeEnquiry } from '../enquiries/describe';
 import { describeDays } from '../leave/describe';
 import { nurseNames } from '../nurses/namesakes';
 import { districtName } from '../places/district-name';
@@ -119,6 +122,18 @@ export function describeItem(
       ]);
     case 'unfetched_change':
       return words(t.unfetched(nameOf(item.nurse)), [t.changed(item.visits), t.firstSession(time)]);
+    case 'birth_due': {
+      const { askBirth, due, dueIn } = outreachMessages[language];
+      return words(askBirth(item.customer.motherName), [
+        due(formatDay(item.dueDate, language, 'dayMonth')),
+        dueIn(daysBetween(today, item.dueDate)),
+      ]);
+    }
+    case 'call_back':
+      return words(enquiryMessages[language].callBack(item.enquiry.motherName), [
+        describeEnquiry(item.enquiry, language),
+        item.enquiry.note,
+      ]);
     case 'new_application':
       return words(t.application(item.fullName), [
         districtName(item.district, language),

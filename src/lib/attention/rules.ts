@@ -51,6 +51,7 @@ const worstFirst: readonly AttentionKind[] = [
   'unassigned',
   'watch_alert',
   'server_trouble',
+  'birth_due',
   'closure',
   'held_report',
   'missed',
@@ -58,6 +59,7 @@ const worstFirst: readonly AttentionKind[] = [
   'unfinished',
   'proposed_pin',
   'doubtful',
+  'call_back',
   'new_application',
   'deletion_request',
 ];

@@ -49,12 +49,21 @@ export function rowsOf(proposal: Proposal, edits: ReadonlyMap<string, RowEdit>):
   const sessions = new Map(proposal.sessions.map((session) => [session.id, session]));
   const rota = proposal.nurse?.nurseId ? [proposal.nurse, ...(proposal.alternates ?? [])] : [];
   const counts = new Map<string | undefined, number>();
+  const countOf = (what: string | undefined): number => {
+    const count = counts.get(what) ?? 0;
+    counts.set(what, count + 1);
+    return count;
+  };
+  // Back-to-back sessions share their day.
+  const keyOn = (day: string): string => {
+    const earlier = countOf(day);
+    return earlier > 0 ? `${day} ${earlier}` : day;
+  };
   return proposal.changes.flatMap((proposed) => {
     const before = proposed.kind === 'add' ? undefined : sessions.get(proposed.sessionId);
-    const key = proposed.kind === 'add' ? startDayOf(proposed) : proposed.sessionId;
+    const key = proposed.kind === 'add' ? keyOn(startDayOf(proposed)) : proposed.sessionId;
     const proposedAt = proposed.kind === 'cancel' ? undefined : proposed.startAt;
-    const position = counts.get(before?.packageId) ?? 0;
-    counts.set(before?.packageId, position + 1);
+    const position = countOf(proposed.kind === 'add' ? proposed.service : before?.packageId);
     const { insteadOf, ...edit } = edits.get(key) ?? {};
     if (insteadOf !== proposedAt) edit.startAt = undefined;
     edit.nurse ??= rota[position % rota.length];

@@ -1,8 +1,10 @@
 import type { Language } from '#types/accounts/account';
 import type { HistoryAction, HistoryDetails } from '#types/core/history';
 import type { HistoryEntry } from '#types/customers/history-entry';
+import { EnquirySource } from '#types/enquiries/enquiry';
 import { termMessages } from '#shared/messages/core/terms';
 import { type CustomerDeed, historyMessages } from '#shared/messages/customers/history';
+import { enquiryMessages } from '#shared/messages/enquiries/enquiries';
 import { outcomeOf } from '../care/outcome';
 import { distinct } from '../core/collections';
 import { type NurseNames, nurseNames } from '../nurses/namesakes';
@@ -91,9 +93,16 @@ function describeEntry(
       ...(details.undone ? describeUndone(details.undone, language) : []),
       ...describeChanges(details.changes ?? {}, language),
       ...(details.receivedAt ? [words.received(formatDayTime(details.receivedAt, language))] : []),
+      ...describeSource(details, language),
       ...(details.reason ? [words.reason(details.reason)] : []),
     ],
   };
+}
+
+function describeSource({ facts }: HistoryDetails, language: Language): string[] {
+  const source = EnquirySource.safeParse(facts?.['source']).data;
+  const words = enquiryMessages[language];
+  return source ? [`${words.source}: ${words.sources[source]}`] : [];
 }
 
 function nameSessions(sessions: NotedSessions, counted: boolean, language: Language): string {

@@ -22,6 +22,7 @@ export function scheduleText(
   company: Pick<Company, 'name' | 'officePhone'> | null,
   language: Language,
   names = nurseNames(),
+  changes = '',
 ): string {
   const words = scheduleTextMessages[language];
   const services = [...groupBy(sessions, (session) => session.service)].map(([service, hers]) =>
@@ -31,6 +32,7 @@ export function scheduleText(
   );
   return [
     [company?.name, words.title(customer.motherName)].filter(Boolean).join('\n'),
+    changes,
     ...services,
     company?.officePhone && words.toChange(formatPhone(company.officePhone)),
   ]

@@ -16,3 +16,8 @@ export function keepInPlace(shown: readonly PostedOffer[], open: readonly Offer[
   });
   return [...kept, ...[...unplaced.values()].map((offer) => ({ offer, gone: false }))];
 }
+
+/** The board once no finger is near it: without what has gone, and with urgent offers on top. */
+export function tidied(shown: readonly PostedOffer[]): PostedOffer[] {
+  return shown.filter(({ gone }) => !gone).sort((a, b) => +b.offer.urgent - +a.offer.urgent);
+}

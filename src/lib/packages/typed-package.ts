@@ -1,17 +1,20 @@
 import * as z from 'zod/mini';
 import type { ScheduleChange, SessionEdit } from '#types/booking/change';
-import { ClockTime, Day, everyWeekday, optionalText, Weekday, within } from '#types/core/fields';
+import { ClockTime, Day, everyWeekday, optionalText, Weekday } from '#types/core/fields';
 import type { DayRange } from '#types/leave/leave';
 import type { Package } from '#types/packages/package';
+import { PackagePart } from '#types/packages/named-package';
 import { ServiceType } from '#types/sessions/service';
 import { Duration, type Session } from '#types/sessions/session';
 import { limits } from '#shared/limits';
-import { addDays, clockOf, dayOf } from '../time/vietnam-time';
+import { addDays, clockOf, dayOf, timeAt, toIso } from '../time/vietnam-time';
+import { backToBack } from './back-to-back';
 import { expandPackage } from './expand';
 import { firstUsualDay, usualDays } from './shift';
 
 const USUAL_COUNT = 10;
 const USUAL_EXTENSION = 5;
+const DAYS_IN_HOSPITAL = 3;
 
 /** What the form starts with. */
 export const usualMinutes: Record<ServiceType, number> = {
@@ -38,15 +41,19 @@ export const TypedMove = z.extend(TypedTiming, {
   reason: optionalText(limits.lineLength),
 });
 
-export const TypedPackage = z.extend(TypedTiming, {
+const TypedPart = z.object({
   service: ServiceType,
-  weekdays: z.array(Weekday).check(z.minLength(1)),
-  count: z.pipe(
-    TypedInteger,
-    z.number().check(...within({ min: 1, max: limits.sessionsPerRequest })),
-  ),
+  count: z.pipe(TypedInteger, PackagePart.shape.count),
+  durationMin: z.pipe(TypedInteger, Duration),
 });
-type PackageAsTyped = z.input<typeof TypedPackage>;
+
+export const TypedPackage = z.extend(TypedTiming, {
+  ...TypedPart.shape,
+  /** The services that follow the first, back to back. */
+  parts: z.optional(z.array(TypedPart)),
+  weekdays: z.array(Weekday).check(z.minLength(1)),
+});
+type PackageAsTyped = Omit<z.input<typeof TypedPackage>, 'parts'>;
 
 export function startOf({ startAt }: { startAt: string }): z.input<typeof TypedStart> {
   const start = Date.parse(startAt);
@@ -57,10 +64,15 @@ export function timingOf(session: Session): z.input<typeof TypedTiming> {
   return { ...startOf(session), durationMin: String(session.durationMin) };
 }
 
-export function usualPackage(service: ServiceType, today: string): PackageAsTyped {
+/** It starts tomorrow or, for a baby who is expected, once mother and baby should be home. */
+export function usualPackage(
+  service: ServiceType,
+  today: string,
+  dueDate?: string | null,
+): PackageAsTyped {
   return {
     service,
-    day: addDays(today, 1),
+    day: dueDate && dueDate >= today ? addDays(dueDate, DAYS_IN_HOSPITAL) : addDays(today, 1),
     clock: '09:00',
     durationMin: String(usualMinutes[service]),
     weekdays: [...everyWeekday],
@@ -91,10 +103,15 @@ export function packageAfter(
 
 /** What a form has its package remember. One visit more is an exception, and changes no pattern. */
 export function patternsOf(
-  { weekdays, clock, durationMin, count }: z.output<typeof TypedPackage>,
+  plan: z.output<typeof TypedPackage>,
   packageId: string | undefined,
 ): ScheduleChange['patterns'] {
-  return packageId && count === 1 ? [] : [{ packageId, weekdays, time: clock, durationMin }];
+  const { weekdays, day, clock, count, parts = [] } = plan;
+  if (packageId && count === 1) return [];
+  return backToBack([toIso(timeAt(day, clock))], [plan, ...parts]).map((session) => {
+    const { service, durationMin } = session;
+    return { packageId, service, weekdays, time: startOf(session).clock, durationMin };
+  });
 }
 
 /** A single visit goes on the very day that was chosen; only a package steps over days. */
@@ -103,11 +120,15 @@ export function adding(
   closures: readonly DayRange[],
   links: { nurseId: string | null; packageId?: string; makeUpFor?: string },
 ): SessionEdit[] {
-  const single = plan.count === 1;
-  return expandPackage(
-    { ...plan, firstDay: plan.day, weekdays: single ? everyWeekday : plan.weekdays },
-    single ? [] : closures,
-  ).map((session) => ({ kind: 'add', ...session, ...links }));
+  const parts = [plan, ...(plan.parts ?? [])];
+  const count = Math.max(...parts.map((part) => part.count));
+  const durationMin = parts.reduce((sum, part) => sum + part.durationMin, 0);
+  const weekdays = count === 1 ? everyWeekday : plan.weekdays;
+  const starts = expandPackage(
+    { ...plan, firstDay: plan.day, weekdays, count, durationMin },
+    count === 1 ? [] : closures,
+  ).map(({ startAt }) => startAt);
+  return backToBack(starts, parts).map((session) => ({ kind: 'add', ...session, ...links }));
 }
 
 /** The closures that lie between a package's first day and its last visit. */

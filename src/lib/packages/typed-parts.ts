@@ -1,5 +1,7 @@
+import type { FieldError } from '#types/core/problem';
 import type { PackagePart } from '#types/packages/named-package';
 import { type ServiceType, serviceTypes } from '#types/sessions/service';
+import { partErrors } from './parts';
 import { usualMinutes } from './typed-package';
 
 export interface TypedPart {
@@ -16,6 +18,16 @@ export function typePart({ service, count, durationMin }: PackagePart): TypedPar
 export function readPart({ service, count, durationMin }: TypedPart): PackagePart {
   const read = (typed: string): number => (/^\s*\d+\s*$/.test(typed) ? Number(typed) : 0);
   return { service, count: read(count), durationMin: read(durationMin) };
+}
+
+/** For a form whose first service has fields of its own, and the rest a list. */
+export function followingPartErrors(
+  typed: TypedPart & { parts: readonly TypedPart[] },
+): FieldError[] {
+  return partErrors([typed, ...typed.parts].map(readPart)).flatMap(({ field, code }) => {
+    const [, index, name] = field.split('.');
+    return index === '0' ? [] : { field: `parts.${Number(index) - 1}.${name}`, code };
+  });
 }
 
 /** The first service that is not yet among them, as many times as the last. */

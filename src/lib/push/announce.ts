@@ -12,7 +12,14 @@ import { formatDay, formatDayTime } from '../text/format/dates';
 export type News =
   | Exclude<Notice, { kind: 'offer' | 'request' }>
   | { kind: 'request'; about: RequestKind; startAt: number }
-  | { kind: 'offer'; service: ServiceType; district: string; startAt: number; count: number };
+  | {
+      kind: 'offer';
+      service: ServiceType;
+      district: string;
+      startAt: number;
+      count: number;
+      urgent?: boolean;
+    };
 
 export function announce(news: News, language: Language): Announcement {
   const words = announcementMessages[language];
@@ -21,7 +28,9 @@ export function announce(news: News, language: Language): Announcement {
       const first = formatDayTime(news.startAt, language);
       const when = news.count > 1 ? words.series(news.count, first) : first;
       return {
-        title: words.offer(termMessages[language].services[news.service]),
+        title: (news.urgent ? words.urgentOffer : words.offer)(
+          termMessages[language].services[news.service],
+        ),
         body: `${districtName(news.district, language)} · ${when}`,
         link: '/nurse/offers',
         channel: 'offers',

@@ -7,6 +7,7 @@ import type { Job } from './core/job';
 import { releaseImportNotices } from './imports/held-notices';
 import { withdrawLapsedOffers } from './offers/jobs';
 import { sweepPhotos } from './photos/jobs';
+import { eraseClosedEnquiries } from './privacy/erase-enquiries';
 import { eraseRejectedApplications } from './privacy/retention';
 import { sendPushes } from './push/jobs';
 
@@ -20,5 +21,6 @@ export const jobs: readonly Job[] = [
   dropOldNews,
   withdrawLapsedOffers,
   eraseRejectedApplications,
+  eraseClosedEnquiries,
   dailyBackup,
 ];

@@ -42,6 +42,7 @@ import { keepSessions } from './booking/misfits';
 import { updateNurse, updateProfile } from './booking/nurses';
 import { previewChange } from './booking/preview';
 import { addSessions, assignSession, cancelSession, moveSession } from './booking/sessions';
+import { bookUrgentCall } from './booking/urgent';
 import { getCalendarSummary, listCalendarLanes, listCalendarVisits } from './calendar/read';
 import { acknowledgeAlert } from './care/acknowledge';
 import { listAlerts } from './care/alerts';
@@ -58,6 +59,14 @@ import type { UseCases } from './core/use-case';
 import { listCustomerHistory } from './customers/history';
 import { getCustomer, listCustomers } from './customers/read';
 import { createCustomer } from './customers/write';
+import { getEnquiry, listEnquiries } from './enquiries/read';
+import {
+  addEnquiry,
+  closeEnquiry,
+  convertEnquiry,
+  reopenEnquiry,
+  updateEnquiry,
+} from './enquiries/write';
 import { listExports } from './exports/history';
 import { exportRecords } from './exports/records';
 import { getTakings } from './exports/takings';
@@ -82,7 +91,14 @@ import {
 } from './leave/closures';
 import { addLeave, listLeave, removeLeave } from './leave/leave';
 import { deactivateNurse, reactivateNurse } from './nurses/activity';
-import { acceptSkills, addNurse, getNurse, getProfile, listNamesakes, listNurses } from './nurses/roster';
+import {
+  acceptSkills,
+  addNurse,
+  getNurse,
+  getProfile,
+  listNamesakes,
+  listNurses,
+} from './nurses/roster';
 import { listOffers } from './offers/read';
 import { publishOffer, withdrawOffer } from './offers/write';
 import {
@@ -93,6 +109,8 @@ import {
   listNurseLog,
   removeLogEntry,
 } from './office-log/log';
+import { countOutreach, getOutreach, listOutreach } from './outreach/read';
+import { declineRenewal, markTold, recordBirth } from './outreach/write';
 import {
   addNamedPackage,
   listNamedPackages,
@@ -126,6 +144,7 @@ import {
 import { getUnsettled } from './pay/unsettled';
 import { getPhoto, uploadPhoto } from './photos/photos';
 import { acceptPlan } from './planner/accept';
+import { listArrivals } from './planner/arrivals';
 import { proposeCover, proposeFill, refreshPlanRows } from './planner/propose';
 import { suggestNurses } from './planner/suggest';
 import {
@@ -135,6 +154,7 @@ import {
   getDeletionRequest,
 } from './privacy/erase-account';
 import { eraseFamily } from './privacy/erase-customer';
+import { eraseEnquiry } from './privacy/erase-enquiries';
 import { exportFamily } from './privacy/export-customer';
 import { mergeCustomers } from './privacy/merge-customers';
 import { getPushSettings, setPushToken } from './push/devices';
@@ -205,6 +225,7 @@ export const useCases: UseCases = {
   setPrices,
 
   // booking
+  bookUrgentCall,
   applyChange,
   claimOffer,
   updateCustomer,
@@ -260,6 +281,15 @@ export const useCases: UseCases = {
   // doubts
   listDoubtful,
   confirmSession,
+
+  // enquiries
+  addEnquiry,
+  listEnquiries,
+  getEnquiry,
+  updateEnquiry,
+  closeEnquiry,
+  reopenEnquiry,
+  convertEnquiry,
 
   // exports
   getTakings,
@@ -320,6 +350,14 @@ export const useCases: UseCases = {
   changeFollowUp,
   removeLogEntry,
 
+  // outreach
+  countOutreach,
+  listOutreach,
+  getOutreach,
+  markTold,
+  declineRenewal,
+  recordBirth,
+
   // packages
   listNamedPackages,
   addNamedPackage,
@@ -357,6 +395,7 @@ export const useCases: UseCases = {
   getPhoto,
 
   // planner
+  listArrivals,
   acceptPlan,
   proposeFill,
   proposeCover,
@@ -364,6 +403,7 @@ export const useCases: UseCases = {
   suggestNurses,
 
   // privacy
+  eraseEnquiry,
   deleteAccount,
   getDeletionRequest,
   dismissDeletionRequest,

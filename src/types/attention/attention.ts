@@ -3,9 +3,10 @@ import { TightRide } from '../booking/fit';
 import { Obstacle } from '../booking/obstacle';
 import { BriefSession, NurseContact } from '../calendar/calendar';
 import { Alert } from '../care/alert';
-import { Id, Time } from '../core/fields';
+import { Day, Id, Time } from '../core/fields';
 import { Fix } from '../door/door';
 import { Doubt } from '../doubts/doubt';
+import { Enquiry } from '../enquiries/enquiry';
 import { Closure, Leave } from '../leave/leave';
 import { SessionStatus } from '../sessions/session';
 import { ServerTrouble } from './server-trouble';
@@ -116,6 +117,8 @@ export const AttentionItem = z.discriminatedUnion('kind', [
     visits: z.int(),
     fetchedAt: z.nullable(Time),
   }),
+  z.object({ ...item, kind: z.literal('birth_due'), customer: CustomerContact, dueDate: Day }),
+  z.object({ ...item, kind: z.literal('call_back'), enquiry: Enquiry }),
   z.object({
     ...item,
     kind: z.literal('new_application'),

@@ -4,6 +4,7 @@ import { Pricing } from '../billing/price';
 import { OutcomeInput } from '../care/outcome';
 import { Id, optionalText, requiredText, Time } from '../core/fields';
 import { Pattern } from '../packages/package';
+import { ServiceType } from '../sessions/service';
 import { Duration, NewSession } from '../sessions/session';
 import { DayOff, TightRide } from './fit';
 import { Unrested } from './obstacle';
@@ -37,10 +38,13 @@ export type SessionEdit = z.infer<typeof SessionEdit>;
 /** Changes to one customer's visits, made together or not at all. */
 export const ScheduleChange = z.object({
   visits: z.array(SessionEdit).check(z.minLength(1), z.maxLength(limits.sessionsPerRequest)),
-  /** Patterns to remember. One without `packageId` is that of the package which this starts. */
+  /**
+   * Patterns to remember. One without `packageId` is that of the package which this starts for
+   * `service` or, without that too, for the first new visit.
+   */
   patterns: z.optional(
     z
-      .array(z.extend(Pattern, { packageId: z.optional(Id) }))
+      .array(z.extend(Pattern, { packageId: z.optional(Id), service: z.optional(ServiceType) }))
       .check(z.maxLength(limits.sessionsPerRequest)),
   ),
   /** A handover. Left out, the main nurse stays; with null, the next one to take a visit becomes it. */

@@ -4,7 +4,7 @@ import { Money } from '../billing/money';
 import { Quote } from '../billing/price';
 import { Block, NewBlock } from '../booking/block';
 import { ScheduleChange, SessionCheck } from '../booking/change';
-import { ById, Id, SeenVersion, Time } from '../core/fields';
+import { ById, Day, Id, SeenVersion, Time } from '../core/fields';
 import { pageFields, pageOf } from '../core/paging';
 import { Customer, CustomerChanges } from '../customers/customer';
 import { Offer } from '../offers/offer';
@@ -17,7 +17,10 @@ export const previewChange = operation({
   path: '/customers/:id/changes/preview',
   roles: ['coordinator'],
   params: ById,
-  body: ScheduleChange,
+  body: z.extend(ScheduleChange, {
+    /** Judges the visits by this birth date, in place of the one on record. */
+    babyBirthDate: z.optional(Day),
+  }),
   response: z.object({ checks: z.array(SessionCheck), quote: z.nullable(Quote) }),
 });
 

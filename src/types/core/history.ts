@@ -5,6 +5,10 @@ import { Id, Time } from './fields';
 export const HistoryAction = z.enum([
   'customer_created',
   'customer_edited',
+  'enquiry_converted',
+  'baby_born',
+  'customer_told',
+  'renewal_declined',
   'customer_cancelled',
   'customer_exported',
   'customer_erased',

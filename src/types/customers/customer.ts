@@ -48,6 +48,8 @@ export const Customer = z.object({
   motherName: z.string(),
   ...NamedBaby.shape,
   otherBabies: z.array(NamedBaby),
+  /** Set while the baby is only expected. `babyBirthDate` then holds the same day. */
+  dueDate: z.nullable(Day),
   phone: z.string(),
   /** Someone else to call, such as the father. */
   contactName: z.nullable(z.string()),

@@ -25,6 +25,8 @@ export const Offer = z.object({
   fit: z.nullable(Fit),
   /** How many nurses it matches while it is open; null for a nurse. */
   audience: z.nullable(z.int()),
+  /** Published from an urgent call, and still to be done today. It stands above the others. */
+  urgent: z.boolean(),
   createdAt: Time,
   /** Rises whenever the visits on offer change. */
   version: z.int(),

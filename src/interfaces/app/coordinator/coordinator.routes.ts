@@ -17,6 +17,15 @@ export default [
         loadComponent: async () => (await import('./calendar/calendar-page')).CalendarPage,
       },
       { path: 'customers', loadChildren: () => import('./customers/customer.routes') },
+      { path: 'enquiries', loadChildren: () => import('./enquiries/enquiry.routes') },
+      {
+        path: 'outreach',
+        loadComponent: async () => (await import('./outreach/outreach-page')).OutreachPage,
+      },
+      {
+        path: 'urgent',
+        loadComponent: async () => (await import('./booking/urgent/urgent-page')).UrgentPage,
+      },
       {
         path: 'sessions/:id',
         loadComponent: async () => (await import('./sessions/session-page')).SessionPage,

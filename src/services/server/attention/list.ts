@@ -6,6 +6,7 @@ import { closuresWithSessions, inactiveNurses, nursesOnLeave } from './absences'
 import { doubtfulSessions, proposedPins } from './doubts';
 import { heldReports, openAlerts } from './findings';
 import { sessionsThatNoLongerFit } from './misfits';
+import { enquiriesToCall, overdueBirths } from './outreach';
 import { deletionRequests, newApplications } from './people';
 import { serverTroubles } from './server';
 import { missedSessions, overdueSessions, unassignedSessions } from './sessions';
@@ -25,6 +26,8 @@ const sources = [
   unfetchedChanges,
   doubtfulSessions,
   proposedPins,
+  overdueBirths,
+  enquiriesToCall,
   newApplications,
   deletionRequests,
   serverTroubles,

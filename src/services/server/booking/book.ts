@@ -18,6 +18,7 @@ import { type Findings, movesOf, previewBooking, refuseIfForbidden } from './ass
 import { forgetMisfits } from './misfits';
 import { historyOf, noticesOf } from './news';
 import { Phones } from './telling';
+import { noteUntold } from './untold';
 
 interface Options {
   /** For the history. */
@@ -87,6 +88,7 @@ export async function book(
       moves: movesByCustomer.get(id) ?? [],
       sessions: sessionsByCustomer.get(id) ?? [],
     };
+    if (!alreadyDone) await noteUntold(work, customer, hers.moves);
     await followWithOffer(work, customer, hers.sessions, touchesOffer(hers.moves, work.now));
     settlements.push({
       customer,

@@ -32,7 +32,7 @@ export const previewChange = useCase('previewChange', async (context, { params: 
       moves: trial.moves,
       findings,
       now,
-      babyBirthDate: found(schedule.customers.get(id)).babyBirthDate,
+      babyBirthDate: body.babyBirthDate ?? found(schedule.customers.get(id)).babyBirthDate,
       sessions: schedule.sessions,
       closures: await loadClosures(db, ''),
       customerNameOf: (customerId) => found(names.get(customerId)),

@@ -29,7 +29,8 @@ export function bookingOf(
   found(schedule.customers.get(customerId));
   refuseIfOutdated(schedule, sessions);
   refuseIfMadeUpTwice(schedule, sessions);
-  const newPackageId = newId();
+  const additions = sessions.filter((session) => session.kind === 'add');
+  const newPackageIds = new Map(additions.map(({ service }) => [service, newId()]));
   // A package has one unit, so an extension at a price of its own starts another.
   const hasOwnPrice = ({ service, makeUpFor }: Addition): boolean =>
     !makeUpFor && (pricing?.prices ?? []).some((part) => part.service === service);
@@ -37,6 +38,7 @@ export function bookingOf(
     if (session.kind === 'cancel') return session;
     if (session.kind === 'update')
       return { ...session, startAt: session.startAt ? Date.parse(session.startAt) : undefined };
+    const newPackageId = newPackageIds.get(session.service);
     return {
       ...session,
       customerId,
@@ -49,10 +51,13 @@ export function bookingOf(
   });
   if (mainNurseId !== undefined)
     changes.push({ kind: 'main_nurse', customerId, nurseId: mainNurseId });
-  const byPackage = patterns.map(({ packageId, ...pattern }, index) => {
-    refuseIfForeign(schedule, packageId, `patterns.${index}.packageId`);
-    return [packageId ?? newPackageId, pattern] as const;
-  });
+  const byPackage = patterns.flatMap(
+    ({ packageId, service = additions[0]?.service, ...pattern }, index) => {
+      refuseIfForeign(schedule, packageId, `patterns.${index}.packageId`);
+      const id = packageId ?? (service && newPackageIds.get(service));
+      return id ? [[id, pattern] as const] : [];
+    },
+  );
   return { changes, patterns: new Map(byPackage) };
 }
 

@@ -2,7 +2,9 @@ import type { NewCustomer } from '#types/customers/customer';
 import { wards } from '#shared/places/wards';
 import { chunked } from '#lib/core/collections';
 import { type CustomerDetails, detailsOf } from '#lib/customers/details';
+import { dueDateOf } from '#lib/customers/due-date';
 import { customerSearchText } from '#lib/customers/search';
+import { dayOf } from '#lib/time/vietnam-time';
 import { refuseIfNotServed } from '../company/service-area';
 import type { Context } from '../core/context';
 import { record } from '../core/history';
@@ -44,6 +46,7 @@ export async function insertCustomers(
     return Object.assign(customerColumns(details), {
       id,
       consentAt,
+      dueDate: dueDateOf(details.babyBirthDate, dayOf(now)),
       createdBy: actor.id,
       createdAt: now,
     });

@@ -6,6 +6,7 @@ import { bookingsOf, vacating } from '#lib/booking/bookings';
 import { fitOf } from '#lib/booking/fit';
 import { groupBy } from '#lib/core/collections';
 import { isOnOffer, mismatches, needOf } from '#lib/offers/matching';
+import { isStillUrgent } from '#lib/offers/urgent';
 import { extraBabiesOf } from '#lib/pay/babies';
 import { isUnfinished } from '#lib/sessions/status';
 import { MINUTE, toIso } from '#lib/time/vietnam-time';
@@ -43,7 +44,8 @@ const sessionColumns = [
 ] as const;
 
 type OfferedCustomer = OfferRow & Pick<CustomerRow, (typeof placeAndNeed)[number]>;
-export type OfferWithSessions = OfferedCustomer & {
+export type OfferWithSessions = Omit<OfferedCustomer, 'urgent'> & {
+  urgent: boolean;
   sessions: Pick<SessionRow, (typeof sessionColumns)[number]>[];
 };
 
@@ -75,14 +77,18 @@ export async function withSessions(
     sessions.sort((a, b) => a.startAt - b.startAt),
     (session) => session.customerId,
   );
-  return offers.map((offer) => ({
-    ...offer,
-    sessions: (byCustomer.get(offer.customerId) ?? []).filter((session) =>
+  return offers.map((offer) => {
+    const covered = (byCustomer.get(offer.customerId) ?? []).filter((session) =>
       offer.claimedBy
         ? session.nurseId === offer.claimedBy && isUnfinished(session)
         : isOnOffer(session, now),
-    ),
-  }));
+    );
+    return {
+      ...offer,
+      sessions: covered,
+      urgent: offer.urgent === 1 && isStillUrgent(covered, now),
+    };
+  });
 }
 
 function matchesNurse(offer: OfferWithSessions, nurse: NurseProfile): boolean {
@@ -132,6 +138,7 @@ function toOffer(offer: OfferWithSessions): Offer {
     extraBabies: extraBabiesOf(offer, fromJson(offer.otherBabies)),
     fit: null,
     audience: null,
+    urgent: offer.urgent,
     createdAt: toIso(offer.createdAt),
     version: offer.version,
   };
@@ -175,5 +182,6 @@ export const listOffers = useCase('listOffers', async (context, { query }) => {
   const offers = (await withSessions(context, items)).filter(
     (offer) => offer.sessions.length > 0 && (!nurse || matchesNurse(offer, nurse)),
   );
+  offers.sort((a, b) => +b.urgent - +a.urgent);
   return { items: await present(context, offers, nurse), nextCursor };
 });

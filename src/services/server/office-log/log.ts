@@ -51,7 +51,7 @@ async function readLog(
   return mapPage(await paginate(entries, newestFirst, query), toLogEntry);
 }
 
-async function addEntry(
+export async function addEntry(
   { db, actor, now }: Context,
   subject: LogSubject,
   entry: NewLogEntry,

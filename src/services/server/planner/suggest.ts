@@ -86,7 +86,7 @@ function toStaff({ id: customerId }: PlacedCustomer, sessions: NewSession[]): Se
   });
 }
 
-function toPlacedCustomer(customer: Question['customer']): PlacedCustomer {
+export function toPlacedCustomer(customer: Question['customer']): PlacedCustomer {
   if (!customer) throw invalid('customerId', 'required');
   if (!districts.has(customer.district)) throw invalid('customer.district', 'district');
   const { ward = null, lat = null, lng = null } = customer;

@@ -66,7 +66,7 @@ export const eraseFamily = command('eraseFamily', {
   async run(context, { params: { id } }) {
     const { db, now } = context;
     const { customers, sessions } = await lockSchedule(context, { customerIds: [id] });
-    const { district, service, status, version } = found(customers.get(id));
+    const { phone, district, service, status, version } = found(customers.get(id));
     const undecided = await db
       .selectFrom('heldReports')
       .select('id')
@@ -85,6 +85,10 @@ export const eraseFamily = command('eraseFamily', {
         nurseId: null,
         consentAt: null,
         proposedPin: null,
+        dueDate: null,
+        untold: null,
+        untoldAt: null,
+        renewalAt: null,
         erasedAt: now,
         version: version + 1,
       })
@@ -98,6 +102,12 @@ export const eraseFamily = command('eraseFamily', {
     for (const table of ['blocks', 'requests', 'logEntries'] as const)
       await db.deleteFrom(table).where('customerId', '=', id).execute();
     await eraseAccountNotes(context, id);
+    // An open one is a new matter, and may be a sister's.
+    await db
+      .deleteFrom('enquiries')
+      .where('phone', '=', phone)
+      .where('closedAt', 'is not', null)
+      .execute();
     await blankHistoryOf(context, id);
     await record(context, { action: 'customer_erased', subjectId: id });
     return id;

@@ -10,7 +10,7 @@ import { found, invalid, Refusal, refuseIfStale } from '../core/refusal';
 import { command } from '../core/use-case';
 import { readCustomer } from '../customers/read';
 import { customerColumns } from '../customers/write';
-import { fromJson } from '../database/columns';
+import { fromJson, toJson } from '../database/columns';
 import type { CustomerRow } from '../database/tables/customers';
 import { closeOffer, followWithOffer, openOffer } from '../offers/lifecycle';
 import { lockSchedule } from '../sessions/schedule';
@@ -52,6 +52,23 @@ function accountColumnsOf(
     );
   const { collectAt, collectAmount } = kept.collectAt ? kept : other;
   return { balance: first.balance, balanceSince: first.balanceSince, collectAt, collectAmount };
+}
+
+/** What the office had still to say to either record, it has to say to the merged one. */
+function outreachOf(
+  kept: CustomerRow,
+  other: CustomerRow,
+  { babyBirthDate }: CustomerDetails,
+): Pick<CustomerRow, 'dueDate' | 'untold' | 'untoldAt' | 'notRenewing'> {
+  const both = [kept, other];
+  const believed = both.flatMap(({ untold }) => (untold ? fromJson(untold) : []));
+  const untoldAt = Math.max(kept.untoldAt ?? 0, other.untoldAt ?? 0);
+  return {
+    dueDate: both.some(({ dueDate }) => dueDate === babyBirthDate) ? babyBirthDate : null,
+    untold: untoldAt > 0 ? toJson(believed) : null,
+    untoldAt: untoldAt || null,
+    notRenewing: toJson(both.flatMap(({ notRenewing }) => fromJson(notRenewing ?? '[]'))),
+  };
 }
 
 /** Brings the merged record's status, progress, offer and alerts into line with all its sessions. */
@@ -104,6 +121,7 @@ export const mergeCustomers = command('mergeCustomers', {
       .updateTable('customers')
       .set({
         ...customerColumns(details),
+        ...outreachOf(kept, other, details),
         consentAt: kept.consentAt ?? other.consentAt,
         ...accountColumnsOf(kept, other),
         version: kept.version + 1,

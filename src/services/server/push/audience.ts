@@ -43,10 +43,10 @@ async function offerAudience(work: Work, offerId: string): Promise<Audience | nu
   const startAt = offer?.sessions[0]?.startAt;
   if (!offer || startAt === undefined) return null;
 
-  const { service, district, sessions } = offer;
+  const { service, district, sessions, urgent } = offer;
   const [userIds = []] = await audiencesOf(work.db, [{ ...offer, need: needOf(offer, sessions) }]);
   return {
-    news: { kind: 'offer', service, district, startAt, count: sessions.length },
+    news: { kind: 'offer', service, district, startAt, count: sessions.length, urgent },
     userIds,
   };
 }

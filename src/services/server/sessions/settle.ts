@@ -1,12 +1,13 @@
 import { sql } from 'kysely';
 import { chunked, groupBy } from '#lib/core/collections';
 import { customerStatusOf } from '#lib/customers/status';
+import { endingsOf, renewalAtOf } from '#lib/outreach/endings';
 import { makeUpOf } from '#lib/sessions/make-up';
 import { isBought, numberSessions } from '#lib/sessions/numbering';
 import { rebalance } from '../billing/records';
 import type { Work } from '../core/context';
 import { type HistoryEvent, record } from '../core/history';
-import { ROWS_PER_INSERT } from '../database/columns';
+import { fromJson, ROWS_PER_INSERT } from '../database/columns';
 import type { CustomerRow } from '../database/tables/customers';
 import { type Schedule, scheduleColumns, type ScheduledSession } from './schedule';
 
@@ -46,7 +47,7 @@ export async function saveSessions(
 
 type Settled = Pick<
   CustomerRow,
-  'nurseId' | 'status' | 'visitsDone' | 'visitsTotal' | 'visitsUntil'
+  'nurseId' | 'status' | 'visitsDone' | 'visitsTotal' | 'visitsUntil' | 'renewalAt'
 >;
 
 export interface Settlement {
@@ -75,6 +76,7 @@ export async function settleCustomers(
       visitsDone: sessions.filter((session) => session.status === 'completed').length,
       visitsTotal: sessions.filter(isBought).length,
       visitsUntil: sessions.reduce((latest, { endAt }) => Math.max(latest, endAt), 0),
+      renewalAt: renewalAtOf(endingsOf(sessions, fromJson(customer.notRenewing ?? '[]'))),
     };
     await work.db.updateTable('customers').set(settled).where('id', '=', customer.id).execute();
     Object.assign(customer, settled);

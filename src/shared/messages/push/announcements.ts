@@ -4,6 +4,7 @@ import { defineMessages, plural } from '../define';
 export const announcementMessages = defineMessages({
   vi: {
     offer: (service: string) => `Khách mới: ${service}`,
+    urgentOffer: (service: string) => `Ca gấp: ${service}`,
     sessions: {
       assigned: (count: number) => `Bạn được giao ${count} ca`,
       moved: (count: number) => `${count} ca của bạn đã dời lịch`,
@@ -59,6 +60,7 @@ export const announcementMessages = defineMessages({
   },
   en: {
     offer: (service: string) => `New customer: ${service}`,
+    urgentOffer: (service: string) => `Urgent: ${service}`,
     sessions: {
       assigned: (count: number) => `${plural(count, 'session')} assigned to you`,
       moved: (count: number) => `${plural(count, 'session')} moved`,

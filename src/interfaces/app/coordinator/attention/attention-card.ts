@@ -27,6 +27,8 @@ const looks: Record<AttentionKind, Look> = {
   unfinished: { tone: 'amber', icon: 'time' },
   doubtful: { tone: 'grey', icon: 'search' },
   proposed_pin: { tone: 'blue', icon: 'location' },
+  birth_due: { tone: 'blue', icon: 'baby' },
+  call_back: { tone: 'green', icon: 'call' },
   new_application: { tone: 'green', icon: 'document' },
   server_trouble: { tone: 'red', icon: 'settings' },
   deletion_request: { tone: 'grey', icon: 'trash' },
@@ -134,9 +136,11 @@ export class AttentionCard {
       url: action.address && this.router.parseUrl(action.address),
     })),
   );
-  /** The title of an item about one visit opens that visit. */
+  /** The title opens what the item is about. */
   protected readonly subject = computed(() => {
     const item = this.item();
+    if (item.kind === 'call_back') return `/coordinator/enquiries/${item.enquiry.id}`;
+    if (item.kind === 'birth_due') return `/coordinator/customers/${item.customer.id}`;
     const isOneSession = 'visit' in item || ('alert' in item && item.customer !== null);
     return isOneSession ? `/coordinator/sessions/${item.sessionId}` : null;
   });

@@ -5,6 +5,7 @@ import { IonItem } from '@ionic/angular/ion-item';
 import { IonLabel } from '@ionic/angular/ion-label';
 import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { listCustomers } from '#types/contract/customers';
+import { listEnquiries } from '#types/contract/enquiries';
 import { listNurses } from '#types/contract/nurses';
 import { todayMessages } from '#shared/messages/attention/today';
 import { Api } from '#services/device/api/api';
@@ -16,10 +17,12 @@ import { CustomerBadge } from '#interfaces/app/ui/parts/status-badges';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 import { DistrictPipe } from '#interfaces/app/ui/text/term-pipes';
+import { EnquiryRow } from '../enquiries/enquiry-row';
 import { NurseMatches } from './nurse-matches';
 
 const MATCHES_SHOWN = 6;
 const NURSES_SHOWN = 3;
+const ENQUIRIES_SHOWN = 3;
 
 /** Finds the family or the nurse who is on the line without leaving Today. */
 @Component({
@@ -27,6 +30,7 @@ const NURSES_SHOWN = 3;
   imports: [
     CustomerBadge,
     DistrictPipe,
+    EnquiryRow,
     IonButton,
     IonItem,
     IonLabel,
@@ -56,7 +60,7 @@ const NURSES_SHOWN = 3;
               <app-customer-badge [status]="customer.status" />
             </ion-item>
           }
-          @if (page.items.length + page.nurses.length === 0) {
+          @if (page.items.length + page.enquiries.length + page.nurses.length === 0) {
             <p class="none" role="status">{{ t().noCustomerFound }}</p>
           }
           @if (page.nextCursor) {
@@ -66,6 +70,9 @@ const NURSES_SHOWN = 3;
               [queryParams]="{ q: q() }"
               >{{ t().allResults }}</ion-button
             >
+          }
+          @for (enquiry of page.enquiries; track enquiry.id) {
+            <app-enquiry-row [enquiry]="enquiry" [amongOthers]="true" />
           }
           <app-nurse-matches [nurses]="page.nurses" />
         }
@@ -110,11 +117,12 @@ export class CustomerSearch {
   protected readonly matches = injectLoader(async () => {
     const q = this.q();
     if (!q) return undefined;
-    const [customers, nurses] = await Promise.all([
+    const [customers, enquiries, nurses] = await Promise.all([
       this.api.call(listCustomers, { query: { q, limit: MATCHES_SHOWN } }),
+      this.api.call(listEnquiries, { query: { q, status: 'any', limit: ENQUIRIES_SHOWN } }),
       this.api.call(listNurses, { query: { q, limit: NURSES_SHOWN } }),
     ]);
-    return { ...customers, nurses: nurses.items };
+    return { ...customers, enquiries: enquiries.items, nurses: nurses.items };
   });
 
   constructor() {

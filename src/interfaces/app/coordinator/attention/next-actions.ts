@@ -5,7 +5,9 @@ import { keepSessions } from '#types/contract/booking';
 import { todayMessages } from '#shared/messages/attention/today';
 import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
 import { actionMessages } from '#shared/messages/core/actions';
+import { enquiryMessages } from '#shared/messages/enquiries/enquiries';
 import { leaveMessages } from '#shared/messages/leave/leave';
+import { outreachMessages } from '#shared/messages/outreach/outreach';
 import { deskSessionMessages } from '#shared/messages/sessions/desk';
 import { dayOf } from '#lib/time/vietnam-time';
 import { Api } from '#services/device/api/api';
@@ -37,6 +39,8 @@ export function injectNextActions(): (item: AttentionItem) => NextAction[] {
   const calendar = injectMessages(deskCalendarMessages);
   const session = injectMessages(deskSessionMessages);
   const leave = injectMessages(leaveMessages);
+  const outreach = injectMessages(outreachMessages);
+  const enquiry = injectMessages(enquiryMessages);
   const common = injectMessages(actionMessages);
 
   const link = (label: string, path: string): NextAction => ({
@@ -98,6 +102,16 @@ export function injectNextActions(): (item: AttentionItem) => NextAction[] {
         return [link(t.review, `closures/${item.closure.id}`)];
       case 'unfetched_change':
         return [herWeek(item), ...call(item.nurse)];
+      case 'birth_due':
+        return [
+          { label: t.callCustomer, phone: item.customer.phone },
+          change(outreach().born, () => changes.recordBirth(item.customer.id)),
+        ];
+      case 'call_back':
+        return [
+          { label: common().call, phone: item.enquiry.phone },
+          link(enquiry().open, `enquiries/${item.enquiry.id}`),
+        ];
       case 'new_application':
         return [
           { label: common().call, phone: item.phone },

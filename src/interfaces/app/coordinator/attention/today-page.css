@@ -23,6 +23,10 @@ section {
   min-height: var(--target);
 }
 
+.desk app-outreach-counts {
+  margin-bottom: 4px;
+}
+
 .desk app-attention-list {
   margin: -4px;
   padding: 4px;

@@ -18,6 +18,7 @@
             {{ t().attention }} {{ total() ? '(' + total() + ')' : '' }}
           </h2>
         </div>
+        <app-outreach-counts />
         <app-attention-list />
       </section>
       <section aria-labelledby="sessions-heading">
@@ -35,6 +36,7 @@
     <app-segment class="fill" [label]="navigation().today" [choices]="halves()" [(value)]="half" />
     @if (half() === 'attention') {
       <h2 class="visually-hidden">{{ t().attention }}</h2>
+      <app-outreach-counts />
       <app-attention-list />
     } @else {
       <app-state-counts [counts]="summary.value()?.counts" [(state)]="state" />
@@ -47,6 +49,12 @@
 <ng-template #buttons>
   <ion-button fill="outline" aria-haspopup="dialog" (click)="reportLeave()">
     <ion-icon slot="start" name="medkit" /> {{ leave().report }}
+  </ion-button>
+  <ion-button fill="outline" aria-haspopup="dialog" (click)="desk.refreshAfter(noteEnquiry())">
+    <ion-icon slot="start" name="chat" /> {{ enquiry().add }}
+  </ion-button>
+  <ion-button fill="outline" routerLink="/coordinator/urgent">
+    <ion-icon slot="start" name="bike" /> {{ urgent().heading }}
   </ion-button>
   <ion-button class="primary" routerLink="/coordinator/customers/new"
     ><ion-icon slot="start" name="add" /> {{ t().addCustomer }}</ion-button

@@ -5,7 +5,9 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import type { CalendarQuery, SessionState } from '#types/calendar/calendar';
 import { todayMessages } from '#shared/messages/attention/today';
+import { urgentMessages } from '#shared/messages/booking/urgent';
 import { navigationMessages } from '#shared/messages/core/navigation';
+import { enquiryMessages } from '#shared/messages/enquiries/enquiries';
 import { leaveMessages } from '#shared/messages/leave/leave';
 import { Attention } from '#services/device/attention/attention';
 import { Clock } from '#services/device/core/clock';
@@ -24,6 +26,8 @@ import { StateCounts } from '../calendar/filters/state-counts';
 import { Lanes } from '../calendar/lanes/lanes';
 import { SessionList } from '../calendar/sessions/session-list';
 import { injectSummary } from '../calendar/summary';
+import { injectEnquiryForm } from '../enquiries/enquiry-actions';
+import { OutreachCounts } from '../outreach/outreach-counts';
 import { AttentionList } from './attention-list';
 import { CustomerSearch } from './customer-search';
 
@@ -41,6 +45,7 @@ type Half = 'attention' | 'visits';
     IonRouterLink,
     Lanes,
     NgTemplateOutlet,
+    OutreachCounts,
     Page,
     RouterLink,
     Segment,
@@ -58,6 +63,9 @@ export class TodayPage {
 
   protected readonly t = injectMessages(todayMessages);
   protected readonly leave = injectMessages(leaveMessages);
+  protected readonly enquiry = injectMessages(enquiryMessages);
+  protected readonly urgent = injectMessages(urgentMessages);
+  protected readonly noteEnquiry = injectEnquiryForm();
   protected readonly navigation = injectMessages(navigationMessages);
   protected readonly clock = inject(Clock);
   protected readonly desk = inject(Desk);

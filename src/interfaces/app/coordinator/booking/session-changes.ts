@@ -41,6 +41,12 @@ export class SessionChanges {
     return this.add({ kind: 'makeUp', sessionId });
   }
 
+  /** Takes an expected baby's birth, and moves the packages that waited for it. */
+  async recordBirth(customerId: string): Promise<boolean> {
+    const { BirthDialog } = await import('../outreach/birth-dialog');
+    return (await this.dialogs.open(BirthDialog, { customerId })) ?? false;
+  }
+
   async waive(sessionId: string): Promise<boolean> {
     const { WaiverDialog } = await import('./dialogs/waiver-dialog');
     return (await this.dialogs.open(WaiverDialog, { sessionId })) ?? false;

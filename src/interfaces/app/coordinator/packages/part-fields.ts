@@ -7,6 +7,7 @@ import { termMessages } from '#shared/messages/core/terms';
 import { namedPackageMessages } from '#shared/messages/packages/named-packages';
 import { usualMinutes } from '#lib/packages/typed-package';
 import { partAfter, type TypedPart } from '#lib/packages/typed-parts';
+import { DurationField } from '../booking/times/duration-field';
 import { SelectField } from '#interfaces/app/ui/fields/select-field';
 import { TextField } from '#interfaces/app/ui/fields/text-field';
 import { choicesOf } from '#interfaces/app/ui/parts/choice';
@@ -41,7 +42,7 @@ export function fillParts(array: PartsArray, parts: readonly TypedPart[]): void 
 /** Services that follow each other on a day, each with its count and length. */
 @Component({
   selector: 'app-part-fields',
-  imports: [Icon, IonButton, SelectField, TextField],
+  imports: [DurationField, Icon, IonButton, SelectField, TextField],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
@@ -74,11 +75,9 @@ export function fillParts(array: PartsArray, parts: readonly TypedPart[]): void 
             [label]="t().count"
             [errors]="{ out_of_range: t().countRange(limits.sessionsPerRequest) }"
           />
-          <app-text-field
-            kind="integer"
+          <app-duration-field
             [control]="part.controls.durationMin"
             [label]="t().duration"
-            [unit]="t().minutes"
             [errors]="{ out_of_range: t().durationRange(limits.sessionMinutes.min) }"
           />
         </div>

@@ -48,6 +48,7 @@
           </div>
           <app-session-actions [session]="loaded" (changed)="schedule.reload()" />
         </ion-card>
+        <app-customer-outreach only="untold" [schedule]="loaded" (changed)="schedule.reload()" />
 
         <div class="list">
           <div class="person">

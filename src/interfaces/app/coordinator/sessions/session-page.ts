@@ -35,6 +35,7 @@ import { SessionOutcome } from '../care/session-outcome';
 import { CustomerDetails } from '../customers/page/customer-details';
 import { CustomerHistory } from '../customers/page/customer-history';
 import { DeskNames } from '../nurses/desk-names';
+import { CustomerOutreach } from '../outreach/customer-outreach';
 import { SessionRequests } from '../requests/session-requests';
 import { SessionActions } from './session-actions';
 
@@ -47,6 +48,7 @@ import { SessionActions } from './session-actions';
     ClockPipe,
     CustomerDetails,
     CustomerHistory,
+    CustomerOutreach,
     DayPipe,
     DayTimePipe,
     Disc,

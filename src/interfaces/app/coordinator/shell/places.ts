@@ -16,6 +16,9 @@ export interface Places {
 /** Screens that have no place of their own in the menu. */
 const parents: Record<string, string> = {
   'held-reports': 'today',
+  enquiries: 'today',
+  outreach: 'today',
+  urgent: 'today',
   sessions: 'calendar',
   planner: 'planner/fill',
   imports: 'settings',

@@ -1,4 +1,9 @@
 <ion-card class="stack" [class.gone]="gone()">
+  @if (offer().urgent) {
+    <div>
+      <app-badge tone="red" icon="warning">{{ t().urgent }}</app-badge>
+    </div>
+  }
   <div class="spread">
     <h2 class="title">{{ offer().service | service }}</h2>
     <app-badge>{{ t().sessions(offer().sessions.length) }}</app-badge>

@@ -2,6 +2,7 @@ import { computed, Directive, inject, input, linkedSignal, type Signal } from '@
 import type { Finding } from '#types/care/alert';
 import { outcomeMessages } from '#shared/messages/care/outcome';
 import { sessionMessages } from '#shared/messages/sessions/own';
+import { backToBackAfter } from '#lib/agenda/next-session';
 import type { AgendaSession } from '#lib/agenda/view';
 import { isWorthACall } from '#lib/care/alerts';
 import { mayCorrect } from '#lib/care/correction';
@@ -71,10 +72,17 @@ export abstract class SessionScreen {
       .join(' · ');
   });
 
-  /** A finding that is worth a call keeps the nurse on the visit, with its warning. */
+  /**
+   * A finding that is worth a call keeps the nurse on the visit, with its warning. Otherwise a
+   * session that follows at the same family comes next, with its Start.
+   */
   protected leaveEnded(findings: readonly Finding[], confirmation: string): Promise<void> {
     if (isWorthACall(findings)) return this.navigation.replace(this.address());
-    return this.returnToSchedule(confirmation);
+    const ended = this.session();
+    const next = ended?.status === 'completed' && backToBackAfter(ended, this.agenda.sessions());
+    if (!next) return this.returnToSchedule(confirmation);
+    this.toasts.show(confirmation);
+    return this.navigation.replace(`/nurse/sessions/${next.id}`);
   }
 
   /** The confirmation is drawn first: bringing Schedule back takes a slow phone several frames. */

@@ -11,7 +11,14 @@
     <form [appForm]="saving">
       <app-two-panes>
         <div class="stack">
-          @if (kind !== 'makeUp') {
+          @if (loaded.namedPackages.length > 0) {
+            <app-named-package-field
+              [control]="form.controls.namedPackageId"
+              [packages]="loaded.namedPackages"
+              [chosen]="named()"
+            />
+          }
+          @if (kind !== 'makeUp' && !named()) {
             <div class="what">
               <app-select-field
                 [control]="form.controls.service"
@@ -26,7 +33,7 @@
               />
             </div>
           }
-          @if (single()) {
+          @if (single() && typed().parts.length === 0) {
             <app-free-times
               [controls]="form.controls"
               [typed]="typed()"
@@ -37,7 +44,15 @@
           <app-timing-fields
             [controls]="form.controls"
             [dayLabel]="single() ? undefined : t().firstDay"
+            [withDuration]="!named()"
           />
+          @if (kind === 'book' && !named()) {
+            <app-part-fields
+              [control]="form.controls.parts"
+              [typed]="typed().parts"
+              [after]="typed()"
+            />
+          }
           @if (!single() || typed().weekdays.length === 0) {
             <app-weekdays-field [control]="form.controls.weekdays" [label]="t().weekdays" />
           }

@@ -11,6 +11,8 @@ import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { FormControl, NonNullableFormBuilder } from '@angular/forms';
 import type { ScheduleChange, SessionEdit } from '#types/booking/change';
 import { applyChange } from '#types/contract/booking';
+import { listNamedPackages } from '#types/contract/named-packages';
+import type { NamedPackage } from '#types/packages/named-package';
 import { type ServiceType, serviceTypes } from '#types/sessions/service';
 import type { Session } from '#types/sessions/session';
 import { limits } from '#shared/limits';
@@ -28,6 +30,7 @@ import {
   usualMinutes,
   usualPackage,
 } from '#lib/packages/typed-package';
+import { followingPartErrors, typePart } from '#lib/packages/typed-parts';
 import { Api } from '#services/device/api/api';
 import { Clock } from '#services/device/core/clock';
 import { ChipsField } from '#interfaces/app/ui/fields/chips-field';
@@ -46,6 +49,8 @@ import type { SendOptions } from '#interfaces/app/ui/saving/action';
 import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { NamedPackageField } from '../../packages/named-package-field';
+import { fillParts, PartFields, partsArray } from '../../packages/part-fields';
 import { Alternates } from '../alternates';
 import {
   type CustomerSchedule,
@@ -69,7 +74,7 @@ export type BookingRequest =
 const staffings = ['offer', 'assign', 'later'] as const;
 type Staffing = (typeof staffings)[number];
 
-type Loaded = CustomerSchedule & Rhythms & { session?: Session };
+type Loaded = CustomerSchedule & Rhythms & { session?: Session; namedPackages: NamedPackage[] };
 
 /** Adds a single visit, a package, more visits to a package, or a make-up. */
 @Component({
@@ -82,7 +87,9 @@ type Loaded = CustomerSchedule & Rhythms & { session?: Session };
     FreeTimes,
     LoadState,
     Notice,
+    NamedPackageField,
     NurseField,
+    PartFields,
     PreviewList,
     PreviewSubmit,
     TwoPanes,
@@ -129,6 +136,8 @@ export class BookingDialog {
 
   protected readonly form = inject(NonNullableFormBuilder).group({
     service: new FormControl<ServiceType>('newborn_bath', { nonNullable: true }),
+    namedPackageId: new FormControl<string | null>(null),
+    parts: partsArray(),
     count: '',
     day: '',
     clock: '',
@@ -141,12 +150,19 @@ export class BookingDialog {
   protected readonly schedule = injectLoader(() => this.load(this.request()));
   protected readonly filled = onceLoaded(this.schedule.value, (loaded) => this.fill(loaded));
 
-  private readonly plan = computed(() => TypedPackage.safeParse(this.typed()).data);
+  private readonly plan = computed(() =>
+    followingPartErrors(this.typed()).length > 0
+      ? undefined
+      : TypedPackage.safeParse(this.typed()).data,
+  );
   protected readonly nurse = computed(() =>
     this.typed().staffing === 'assign' ? this.typed().nurse : null,
   );
   protected readonly alternates = signal<readonly ChosenNurse[]>([]);
-  protected readonly single = computed(() => Number(this.typed().count) === 1);
+  protected readonly single = computed(() =>
+    [this.typed(), ...this.typed().parts].every(({ count }) => Number(count) === 1),
+  );
+  protected readonly named = computed(() => this.namedPackage(this.typed().namedPackageId));
   protected readonly preview = injectPreview(this.schedule, () => ({
     changes: this.propose(),
     nurse: this.nurse(),
@@ -174,8 +190,17 @@ export class BookingDialog {
   protected readonly saving = injectSubmission({
     form: this.form,
     schema: TypedPackage,
-    check: ({ staffing, nurse }) =>
-      staffing === 'assign' && !nurse ? [{ field: 'nurse', code: 'required' }] : [],
+    check: (typed) => [
+      ...followingPartErrors(typed),
+      ...(typed.staffing === 'assign' && !typed.nurse
+        ? [{ field: 'nurse', code: 'required' as const }]
+        : []),
+    ],
+    restore: (draft) => {
+      // A draft from 1.0.0 has no list of parts.
+      fillParts(this.form.controls.parts, draft.parts ?? []);
+      this.form.patchValue(draft);
+    },
     draft: () => {
       const request = this.request();
       return this.filled() && request.kind === 'book' ? `booking ${request.customerId}` : undefined;
@@ -190,7 +215,8 @@ export class BookingDialog {
   });
 
   constructor() {
-    const { service, durationMin, staffing, nurse } = this.form.controls;
+    const { service, durationMin, staffing, nurse, namedPackageId } = this.form.controls;
+    namedPackageId.valueChanges.pipe(takeUntilDestroyed()).subscribe((id) => this.takeParts(id));
     service.valueChanges.pipe(takeUntilDestroyed()).subscribe((chosen) => {
       if (service.dirty && !durationMin.dirty) durationMin.setValue(String(usualMinutes[chosen]));
     });
@@ -199,14 +225,28 @@ export class BookingDialog {
     });
   }
 
-  private load(request: BookingRequest): Promise<Loaded> {
+  private namedPackage(id: string | null): NamedPackage | undefined {
+    return this.schedule.value()?.namedPackages.find((named) => named.id === id);
+  }
+
+  private takeParts(namedPackageId: string | null): void {
+    const [first, ...rest] = this.namedPackage(namedPackageId)?.parts.map(typePart) ?? [];
+    if (!first) return;
+    this.form.patchValue(first);
+    fillParts(this.form.controls.parts, rest);
+  }
+
+  private async load(request: BookingRequest): Promise<Loaded> {
     const { api } = this;
-    return withRhythms<CustomerSchedule>(
+    const schedule = withRhythms<CustomerSchedule>(
       api,
       request.kind === 'book'
         ? loadCustomerSchedule(api, request.customerId)
         : loadSessionInSchedule(api, request.sessionId),
     );
+    const named = request.kind === 'book' ? api.all(listNamedPackages) : [];
+    const [loaded, namedPackages] = await Promise.all([schedule, named]);
+    return { ...loaded, namedPackages };
   }
 
   private fill({ customer, sessions, session, packages, closures }: Loaded): void {
@@ -220,10 +260,10 @@ export class BookingDialog {
     const model = bought && { ...bought, ...missed };
     // A package has one service.
     if (session) this.form.controls.service.disable();
-    this.form.setValue({
+    this.form.patchValue({
       ...(model
         ? packageAfter(model, sessions, { today, closures, single })
-        : usualPackage(customer.service, today)),
+        : usualPackage(customer.service, today, customer.dueDate)),
       staffing: nurseId ? 'assign' : 'offer',
       nurse: nurseId ? { nurseId, nurseName } : null,
     });

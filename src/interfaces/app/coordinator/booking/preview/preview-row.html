@@ -3,6 +3,9 @@
   <div class="grow">
     <p class="numeric" [class.struck]="cancels() ? !session.skipped : session.skipped">
       <span class="strong">{{ session.startAt | day }}</span> · {{ session | span }}
+      @if (preview().mixed()) {
+        · {{ session.service | service: 'short' }}
+      }
     </p>
     @if (detail()) {
       <p class="small muted">{{ detail() }}</p>

@@ -7,6 +7,7 @@ import { formatDayTime } from '#lib/text/format/dates';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { DayPipe, DayTimePipe, SpanPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 import { DeskNames } from '../../nurses/desk-names';
 import type { ChangePreview } from './preview';
 import { RowEditor } from './row-editor';
@@ -14,7 +15,7 @@ import { RowEditor } from './row-editor';
 @Component({
   // An attribute, so that the list's children are real items.
   selector: 'li[appReviewRow]',
-  imports: [DayPipe, DayTimePipe, Icon, IonButton, RowEditor, SpanPipe],
+  imports: [DayPipe, DayTimePipe, Icon, IonButton, RowEditor, ServicePipe, SpanPipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { '[class.clashing]': 'clash()' },
   templateUrl: './preview-row.html',

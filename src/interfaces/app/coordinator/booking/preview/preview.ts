@@ -24,6 +24,8 @@ export interface ChangePreview {
   /** Those that will be sent. */
   readonly included: Signal<ChangeRow[]>;
   readonly sessions: Signal<SessionEdit[]>;
+  /** The rows are of several services, so each names its own. */
+  readonly mixed: Signal<boolean>;
   /** By the rows' keys. */
   readonly checks: Signal<ReadonlyMap<string, SessionCheck>>;
   /** The checks are those of the rows on screen. */
@@ -48,7 +50,7 @@ const sameJson = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON
 
 export function injectPreview(
   schedule: { value: Signal<CustomerSchedule | undefined>; reload(): Promise<void> },
-  propose: () => Omit<Proposal, 'sessions'>,
+  propose: () => Omit<Proposal, 'sessions'> & { babyBirthDate?: string },
 ): ChangePreview {
   const api = inject(Api);
   const now = inject(Clock).now;
@@ -57,6 +59,7 @@ export function injectPreview(
   const sessions = computed(() => schedule.value()?.sessions ?? []);
   const rows = computed(() => rowsOf({ ...propose(), sessions: sessions() }, edits()));
   const included = computed(() => rows().filter(changesAnything), { equal: sameJson });
+  const babyBirthDate = computed(() => propose().babyBirthDate);
   const customerId = computed(() => schedule.value()?.customer.id);
 
   const loader = injectLoader(async () => {
@@ -66,7 +69,7 @@ export function injectPreview(
   });
 
   async function check(id: string, asked: ChangeRow[]): Promise<SessionCheck[]> {
-    const body = { visits: asked.map((row) => row.change) };
+    const body = { visits: asked.map((row) => row.change), babyBirthDate: babyBirthDate() };
     try {
       return (await api.call(previewChange, { params: { id }, body })).checks;
     } catch (error) {
@@ -87,6 +90,7 @@ export function injectPreview(
     checks,
     loader,
     sessions: computed(() => included().map((row) => row.change)),
+    mixed: computed(() => new Set(rows().map((row) => row.service)).size > 1),
     checked: computed(() => loader.value()?.asked === included()),
     clashing: computed(() => included().filter((row) => isRefused(checks().get(row.key)))),
     anyBlocked: computed(() => [...checks().values()].some((check) => check.blocked)),

@@ -20,11 +20,13 @@ export type TimingControls = Record<keyof Timing, FormControl<string>>;
     <app-date-field [control]="controls().day" [label]="dayLabel() ?? t().day" [hint]="dayHint()" />
     <div class="columns">
       <app-time-field [control]="controls().clock" [label]="t().clock" />
-      <app-duration-field
-        [control]="controls().durationMin"
-        [label]="t().duration"
-        [errors]="{ out_of_range: t().durationRange(range.min, range.max / 60) }"
-      />
+      @if (withDuration()) {
+        <app-duration-field
+          [control]="controls().durationMin"
+          [label]="t().duration"
+          [errors]="{ out_of_range: t().durationRange(range.min, range.max / 60) }"
+        />
+      }
     </div>
   `,
 })
@@ -32,6 +34,7 @@ export class TimingFields {
   readonly controls = input.required<TimingControls>();
   readonly dayLabel = input<string>();
   readonly dayHint = input<string>();
+  readonly withDuration = input(true);
 
   protected readonly t = injectMessages(previewMessages);
   protected readonly range = limits.sessionMinutes;

@@ -20,11 +20,13 @@ import type { BabyControls } from './customer-controls';
   host: { class: 'columns' },
   template: `
     <app-text-field kind="name" [control]="controls().babyName" [label]="names().babyName" />
-    <app-date-field
-      [control]="controls().babyBirthDate"
-      [label]="t().birthDate"
-      [hint]="birthDateHint()"
-    />
+    @if (withBirthDate()) {
+      <app-date-field
+        [control]="controls().babyBirthDate"
+        [label]="t().birthDate"
+        [hint]="birthDateHint()"
+      />
+    }
     <app-text-field
       kind="integer"
       unit="g"
@@ -51,6 +53,7 @@ import type { BabyControls } from './customer-controls';
 })
 export class BabyFields {
   readonly controls = input.required<BabyControls>();
+  readonly withBirthDate = input(true);
   readonly birthDateHint = input<string>();
   /** She is on record, so she can leave care and come back. */
   readonly mayLeave = input(false);

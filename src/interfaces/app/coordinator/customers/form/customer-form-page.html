@@ -29,6 +29,9 @@
             </app-notice>
           }
           <app-duplicate-phone [phone]="typed().phone" [customerId]="id()" />
+          @if (!id() && !enquiryId()) {
+            <app-earlier-enquiries [phone]="typed().phone" />
+          }
           <app-checkbox-field [control]="controls.consent" [label]="t().consent" />
           <app-text-field
             [control]="controls.address"

@@ -4,6 +4,7 @@ import { IonButton } from '@ionic/angular/ion-button';
 import { IonCard } from '@ionic/angular/ion-card';
 import { updateCustomer } from '#types/contract/booking';
 import { createCustomer, getCustomer } from '#types/contract/customers';
+import { convertEnquiry, getEnquiry } from '#types/contract/enquiries';
 import { type Customer, NewCustomer } from '#types/customers/customer';
 import { serviceTypes } from '#types/sessions/service';
 import { actionMessages } from '#shared/messages/core/actions';
@@ -44,6 +45,7 @@ import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { onceLoaded } from '../../booking/once-loaded';
+import { EarlierEnquiries } from '../../enquiries/earlier-enquiries';
 import { BabyFields } from './baby-fields';
 import { customerControls } from './customer-controls';
 import { DuplicatePhone } from './duplicate-phone';
@@ -58,6 +60,7 @@ import { injectLeftOverDraft } from './left-over-draft';
     ChipsField,
     DistrictField,
     DuplicatePhone,
+    EarlierEnquiries,
     Form,
     IonButton,
     IonCard,
@@ -87,6 +90,8 @@ import { injectLeftOverDraft } from './left-over-draft';
 })
 export class CustomerFormPage {
   readonly id = input<string>();
+  /** The enquiry that a new customer takes the place of. */
+  readonly enquiryId = input<string>();
 
   private readonly api = inject(Api);
   private readonly navigation = inject(Navigation);
@@ -103,9 +108,17 @@ export class CustomerFormPage {
   protected readonly typed = injectFormValue(this.form);
   protected readonly saved = injectLoader(async () => {
     const id = this.id();
-    return id ? this.api.call(getCustomer, { params: { id } }) : null;
+    if (id) return { opened: await this.api.call(getCustomer, { params: { id } }) };
+    const enquiryId = this.enquiryId();
+    return enquiryId
+      ? { enquiry: await this.api.call(getEnquiry, { params: { id: enquiryId } }) }
+      : {};
   });
-  protected readonly filled = onceLoaded(this.saved.value, (opened) => {
+  protected readonly filled = onceLoaded(this.saved.value, ({ opened, enquiry }) => {
+    if (enquiry) {
+      const { motherName, phone, dueDate } = enquiry;
+      this.form.patchValue({ motherName, phone, babyBirthDate: dueDate ?? '' });
+    }
     if (opened) this.form.patchValue({ ...typeCustomer(opened, this.language()), opened });
   });
   protected readonly leftOver = injectLeftOverDraft(this.form);
@@ -143,7 +156,7 @@ export class CustomerFormPage {
     toInput: readCustomer,
     check: typedCustomerErrors,
     controls: { ward: 'district', lat: 'mapLink', lng: 'mapLink' },
-    draft: () => (this.filled() ? `customer ${this.id() ?? 'new'}` : undefined),
+    draft: () => (this.filled() ? `customer ${this.id() ?? this.enquiryId() ?? 'new'}` : undefined),
     restore: (draft) => this.leftOver.restore(draft),
     send: (body, options) => this.send(body, options),
     done: (customer) => this.leave(customer),
@@ -152,6 +165,9 @@ export class CustomerFormPage {
 
   private async send(details: NewCustomer, options: SendOptions): Promise<Customer> {
     const { opened, keepCoordinates } = this.typed();
+    const enquiryId = this.enquiryId();
+    if (enquiryId)
+      return this.api.call(convertEnquiry, { params: { id: enquiryId }, body: details }, options);
     if (!opened) return this.api.call(createCustomer, { body: details }, options);
     const params = { id: opened.id };
     try {

@@ -69,12 +69,14 @@ export class CustomerDetails {
   /** "Bé gái · 9 ngày tuổi · sinh 27/12/2026 · 3.100 g" */
   private describe({ babySex, babyBirthDate, birthWeightG, babyAway }: BabyRecord): string {
     const [language, today] = [this.language(), this.today()];
-    const birth = babyBirthDate && babyBirthDate > today ? this.t().due : this.t().born;
+    const isExpected =
+      !!babyBirthDate && (babyBirthDate > today || babyBirthDate === this.customer().dueDate);
+    const birth = isExpected ? this.t().due : this.t().born;
     return [
       babySex && valueMessages[language].sexes[babySex],
       babyAway
         ? findingMessages[language].away[babyAway]
-        : describeAge(babyBirthDate, today, language),
+        : !isExpected && describeAge(babyBirthDate, today, language),
       babyBirthDate && birth(formatDay(babyBirthDate, language, 'date')),
       birthWeightG && `${formatNumber(birthWeightG, language)}\u00a0g`,
     ]

@@ -13,8 +13,10 @@
       <div class="stack">
         <app-customer-alerts [customer]="customer" (acknowledged)="schedule.reload()" />
         <app-customer-summary [customer]="customer" />
+        <app-customer-outreach [schedule]="loaded" (changed)="schedule.reload()" />
         <app-offer-notice [schedule]="loaded" (changed)="schedule.reload()" />
         <app-customer-packages [schedule]="loaded" (changed)="schedule.reload()" />
+        <app-course-summaries [schedule]="loaded" />
         <app-customer-sessions [schedule]="loaded" (changed)="schedule.reload()" />
       </div>
       <div class="stack">

@@ -24,6 +24,8 @@ import {
   REFRESH_MS,
 } from '../../booking/customer-schedule';
 import { SessionChanges } from '../../booking/session-changes';
+import { CourseSummaries } from '../../outreach/course-summaries';
+import { CustomerOutreach } from '../../outreach/customer-outreach';
 import { CustomerAlerts } from '../../care/customer-alerts';
 import { CustomerPackages } from '../../packages/customer-packages';
 import { OfficeLog } from '../../office-log/office-log';
@@ -37,7 +39,9 @@ import { OfferNotice } from './offer-notice';
 @Component({
   selector: 'app-customer-page',
   imports: [
+    CourseSummaries,
     CustomerAlerts,
+    CustomerOutreach,
     CustomerDetails,
     CustomerHistory,
     CustomerNurses,

@@ -18,12 +18,11 @@ import { sessionsToCome } from '#lib/customers/schedule-text';
 import { isBought } from '#lib/sessions/numbering';
 import { Clock } from '#services/device/core/clock';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
-import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import type { CustomerSchedule } from '../../booking/customer-schedule';
 import { SessionChanges } from '../../booking/session-changes';
-import { ScheduleTextDialog } from './schedule-text-dialog';
+import { injectCustomerTexts } from '../../outreach/customer-texts';
 import { SessionRow } from './session-row';
 
 const RECENT_SHOWN = 3;
@@ -60,7 +59,7 @@ export class CustomerSessions {
   readonly changed = output();
 
   private readonly clock = inject(Clock);
-  private readonly dialogs = inject(Dialogs);
+  private readonly texts = injectCustomerTexts();
   protected readonly changes = inject(SessionChanges);
   protected readonly t = injectMessages(customerPageMessages);
 
@@ -89,7 +88,6 @@ export class CustomerSessions {
   }
 
   protected showText(): void {
-    const { customer } = this.schedule();
-    void this.dialogs.open(ScheduleTextDialog, { customer, sessions: this.toCome() });
+    void this.texts.schedule(this.schedule());
   }
 }

@@ -2,12 +2,9 @@ import { ChangeDetectionStrategy, Component, computed, inject, input, signal } f
 import { IonButton } from '@ionic/angular/ion-button';
 import { IonCard } from '@ionic/angular/ion-card';
 import type { Language } from '#types/accounts/account';
-import type { Customer } from '#types/customers/customer';
-import type { Session } from '#types/sessions/session';
 import { actionMessages } from '#shared/messages/core/actions';
 import { scheduleTextMessages } from '#shared/messages/customers/page';
-import { scheduleText } from '#lib/customers/schedule-text';
-import { CompanyStore } from '#services/device/company/company-store';
+import type { BabyWeights } from '#lib/outreach/summary';
 import { Dialog } from '#interfaces/app/ui/overlays/dialog';
 import { DialogRef } from '#interfaces/app/ui/overlays/dialogs';
 import { Toasts } from '#interfaces/app/ui/overlays/toasts';
@@ -16,15 +13,19 @@ import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { Segment } from '#interfaces/app/ui/parts/segment';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
-import { DeskNames } from '../../nurses/desk-names';
+import { WeightsPicture } from './weights-picture';
 
+/** A message for a family in either language, to copy into Zalo. */
 @Component({
-  selector: 'app-schedule-text-dialog',
-  imports: [Dialog, Icon, IonButton, IonCard, Notice, Segment],
+  selector: 'app-message-dialog',
+  imports: [Dialog, Icon, IonButton, IonCard, Notice, Segment, WeightsPicture],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <app-dialog [heading]="t().heading" [subheading]="t().hint">
+    <app-dialog [heading]="heading()" [subheading]="t().hint">
       <app-segment [label]="t().language" [choices]="languages" [(value)]="language" />
+      @if (weights().length > 0) {
+        <app-weights-picture [babies]="weights()" [language]="language()" />
+      }
       <ion-card
         ><p #message class="typed numeric">{{ text() }}</p></ion-card
       >
@@ -38,13 +39,13 @@ import { DeskNames } from '../../nurses/desk-names';
   `,
   styles: 'p { user-select: text; }',
 })
-export class ScheduleTextDialog {
-  readonly customer = input.required<Customer>();
-  readonly sessions = input.required<Session[]>();
+export class MessageDialog {
+  readonly heading = input.required<string>();
+  readonly compose = input.required<(language: Language) => string>();
+  /** The weights to send with it, as a picture. */
+  readonly weigh = input<(language: Language) => BabyWeights[]>();
 
   readonly dialog = inject(DialogRef);
-  private readonly names = inject(DeskNames);
-  private readonly company = inject(CompanyStore).company;
   private readonly toasts = inject(Toasts);
   protected readonly t = injectMessages(scheduleTextMessages);
   protected readonly actions = injectMessages(actionMessages);
@@ -55,16 +56,15 @@ export class ScheduleTextDialog {
   /** The family's, whichever the coordinator works in. */
   protected readonly language = signal<Language>('vi');
   protected readonly refused = signal(false);
-  protected readonly text = computed(() =>
-    scheduleText(this.customer(), this.sessions(), this.company(), this.language(), this.names),
-  );
+  protected readonly text = computed(() => this.compose()(this.language()));
+  protected readonly weights = computed(() => this.weigh()?.(this.language()) ?? []);
 
   /** Browsers have no clipboard for a page served over plain HTTP, as in an office network. */
   protected async copy(message: HTMLElement): Promise<void> {
     try {
       await navigator.clipboard.writeText(this.text());
       this.toasts.show(this.actions().copied);
-      this.dialog.close();
+      if (this.weights().length === 0) this.dialog.close();
     } catch {
       getSelection()?.selectAllChildren(message);
       this.refused.set(true);

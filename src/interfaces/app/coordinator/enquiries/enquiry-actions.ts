@@ -1,0 +1,52 @@
+import { inject } from '@angular/core';
+import { updateEnquiry } from '#types/contract/enquiries';
+import type { Enquiry } from '#types/enquiries/enquiry';
+import { enquiryMessages } from '#shared/messages/enquiries/enquiries';
+import { formatDay } from '#lib/text/format/dates';
+import { addDays } from '#lib/time/vietnam-time';
+import { Api } from '#services/device/api/api';
+import { Clock } from '#services/device/core/clock';
+import { injectPickDay } from '#interfaces/app/ui/fields/pick-day';
+import { injectActionSheet } from '#interfaces/app/ui/overlays/action-sheet';
+import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
+import { Toasts } from '#interfaces/app/ui/overlays/toasts';
+import { injectAction } from '#interfaces/app/ui/saving/action';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+
+export const CALL_BACK_AFTER_DAYS = [1, 3, 7];
+
+/** Opens the form for a new enquiry, or for `saved`. True if it was saved. */
+export function injectEnquiryForm(): (saved?: Enquiry) => Promise<boolean> {
+  const dialogs = inject(Dialogs);
+  return async (saved) => {
+    const { EnquiryDialog } = await import('./enquiry-dialog');
+    return (await dialogs.open(EnquiryDialog, { saved })) ?? false;
+  };
+}
+
+/** Asks when to call an enquiry again. True if a day was saved. */
+export function injectCallLater(): (enquiry: Enquiry) => Promise<boolean> {
+  const api = inject(Api);
+  const toasts = inject(Toasts);
+  const today = inject(Clock).today;
+  const choose = injectActionSheet();
+  const pickDay = injectPickDay();
+  const language = injectLanguage();
+  const t = injectMessages(enquiryMessages);
+  const saving = injectAction(async ([id, callBackOn]: [string, string], options) => {
+    await api.call(updateEnquiry, { params: { id }, body: { callBackOn } }, options);
+    toasts.show(t().postponed(formatDay(callBackOn, language())));
+  });
+
+  return async ({ id, motherName }) => {
+    const heading = t().callBack(motherName);
+    const usual = CALL_BACK_AFTER_DAYS.map((days) => ({
+      value: addDays(today(), days),
+      label: t().inDays(days),
+    }));
+    const choices = [...usual, { value: 'other', label: t().anotherDay }];
+    const chosen = await choose({ heading, choices });
+    const day = chosen === 'other' ? await pickDay({ heading, min: today() }) : chosen;
+    return day ? saving.run([id, day]) : false;
+  };
+}
