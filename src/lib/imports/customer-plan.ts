@@ -14,6 +14,7 @@ import {
   startsLike,
   startsOnSameDay,
 } from './known-packages';
+import { moneyOf } from './new-money';
 import type { RowPackage } from './package-cells';
 import { hasStarted, restOf } from './remaining-package';
 import type { Rows } from './same-customer';
@@ -30,6 +31,8 @@ export interface Records {
 export interface Addition extends CustomerEntry {
   /** Only those that she does not have yet. */
   packages: RowPackage[];
+  /** Only if it is not in her account, or in a row above, already. */
+  money: CustomerEntry['money'];
   /** The row whose package this one shares, as a twin's does. They stand or fall together. */
   shares?: CustomerEntry;
 }
@@ -74,13 +77,22 @@ class Judge {
 
   take(entry: CustomerEntry): void {
     const { row, customer, nurse, isRenewal } = entry;
-    const addition: Addition = { row, customer, nurse, isRenewal, packages: [], shares: undefined };
+    const addition: Addition = {
+      row,
+      customer,
+      nurse,
+      isRenewal,
+      packages: [],
+      money: undefined,
+      shares: undefined,
+    };
     const differences = this.known ? customerDifferences(this.known.details, entry.customer) : [];
     for (const plan of entry.packages) {
       if (this.isStored(entry, plan, differences) || this.isAbove(addition, plan)) continue;
       this.refuseIfUnclear(entry, plan, differences);
       addition.packages.push(plan);
     }
+    addition.money = moneyOf(entry, addition, this.additions, this.known);
     if (this.known) this.takeForKnown(this.known, addition, differences);
     else this.takeForNew(addition);
   }
@@ -185,7 +197,7 @@ class Judge {
     if (lost.length > 0)
       row.warn('motherName', 'rows_differ', { otherRow: first.row.number, differences: lost });
     const addsDetails = customerDifferences(before, after).length > 0;
-    if (packages.length > 0 || addsDetails) this.additions.push(addition);
+    if (packages.length > 0 || addition.money || addsDetails) this.additions.push(addition);
   }
 }
 

@@ -1,4 +1,5 @@
 import { type BabyAway, NewCustomer } from '#types/customers/customer';
+import type { ImportedMoney } from '#types/imports/import';
 import type { ServiceType } from '#types/sessions/service';
 import { remembering } from '../core/remembering';
 import { readBabiesAway, readBabyNames, readOtherBabies } from '../spreadsheets/cells/babies';
@@ -11,7 +12,8 @@ import { readServices, readSex, readTick } from '../spreadsheets/cells/terms';
 import { readHours } from '../spreadsheets/cells/times';
 import { readWeekdays } from '../spreadsheets/cells/weekdays';
 import { addDays } from '../time/vietnam-time';
-import { type PackageReaders, readPackages, type RowPackage } from './package-cells';
+import { readMoneyCells } from './money-cells';
+import { type PackageReaders, readPackages, readSizes, type RowPackage } from './package-cells';
 import type { Row } from './row';
 
 /** In days from today. A date without a year lies in the twelve months from its `earliest`. */
@@ -22,6 +24,7 @@ export interface CustomerEntry {
   row: Row;
   customer: NewCustomer;
   packages: RowPackage[];
+  money: ImportedMoney | undefined;
   nurse: RosterNurse | undefined;
   /** The office says that this is a further package, and not an earlier row corrected. */
   isRenewal: boolean;
@@ -122,10 +125,14 @@ export function customerReader(
   return (row) => {
     const services = row.read('service', readers.services) ?? [];
     const customer = readCustomer(row, services[0], readers);
-    const packages = readPackages(row, services, readers);
+    const sizes = readSizes(row, services.length || 1);
+    const packages = readPackages(row, services, sizes, readers);
+    const money = readMoneyCells(row, sizes);
     if (services.length > 1 && packages.length === 0) row.warn('service', 'first_service_only');
     const nurse = row.read('nurse', readers.nurse);
     const isRenewal = row.read('renewal', readTick) === true || row.isMarked;
-    return customer && row.isGood ? { row, customer, packages, nurse, isRenewal } : undefined;
+    return customer && row.isGood
+      ? { row, customer, packages, money, nurse, isRenewal }
+      : undefined;
   };
 }

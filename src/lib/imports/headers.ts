@@ -2,8 +2,8 @@ import {
   type ColumnMap,
   type ImportField,
   importFields,
-  type ImportKind,
-  importKinds,
+  type SheetKind,
+  sheetKinds,
 } from '#types/imports/import';
 import { otherHeaders } from '#shared/imports/headers';
 import { headerAbbreviations } from '#shared/imports/words';
@@ -31,7 +31,7 @@ function headerKey(header: string): string {
   return keyOf(plain(header).replace(/[a-z]+/g, (word) => abbreviations.get(word) ?? word));
 }
 
-function meaningsOf(kind: ImportKind): Map<string, Meaning> {
+function meaningsOf(kind: SheetKind): Map<string, Meaning> {
   const all = importFields[kind].flatMap((field) => {
     const own = [columnMessages.vi[field], columnMessages.en[field], field].join();
     return [own, ...(otherHeaders[field] ?? [])].flatMap((headers, rank) =>
@@ -41,15 +41,19 @@ function meaningsOf(kind: ImportKind): Map<string, Meaning> {
   return new Map(all.sort(([, a], [, b]) => b.rank - a.rank));
 }
 
-const meanings = new Map(importKinds.map((kind) => [kind, meaningsOf(kind)]));
+const meanings = new Map(sheetKinds.map((kind) => [kind, meaningsOf(kind)]));
 
-/** "Thời lượng (phút)" is "Thời lượng", though less surely than the bare words. */
-function meaningOf(header: string, kind: ImportKind): Meaning | undefined {
+/** "Thời lượng (phút)" without its unit, or a bank's "Có / Credit" without its translation. */
+function bareWordsOf(header: string, kind: SheetKind): string {
+  const words = header.replace(/\(.*\)/s, '');
+  return kind === 'statement' ? words.trim().replace(/[/\r\n].*/s, '') : words;
+}
+
+/** A header means what its bare words do, though less surely than they would alone. */
+function meaningOf(header: string, kind: SheetKind): Meaning | undefined {
   if (header.length > LONGEST_HEADER) return undefined;
   const exact = meanings.get(kind)?.get(headerKey(header));
-  const loose = exact
-    ? undefined
-    : meanings.get(kind)?.get(headerKey(header.replace(/\(.*\)/s, '')));
+  const loose = exact ? undefined : meanings.get(kind)?.get(headerKey(bareWordsOf(header, kind)));
   return exact ?? (loose && { ...loose, rank: loose.rank + 0.5 });
 }
 
@@ -58,7 +62,7 @@ export interface Header extends ColumnMap {
   rivals: ColumnMap['columns'];
 }
 
-function readHeader({ number, cells }: TableRow, kind: ImportKind): Header {
+function readHeader({ number, cells }: TableRow, kind: SheetKind): Header {
   const known = cells.flatMap((cell, index) => {
     const meaning = cell && meaningOf(cell, kind);
     return meaning ? { ...meaning, index } : [];
@@ -79,7 +83,7 @@ export function fieldCount(map: ColumnMap | undefined): number {
 }
 
 /** The first of the top rows that names the most fields, if one names at least two. */
-export function findHeader(rows: readonly TableRow[], kind: ImportKind): Header | undefined {
+export function findHeader(rows: readonly TableRow[], kind: SheetKind): Header | undefined {
   const [best] = rows
     .slice(0, ROWS_SEARCHED)
     .map((row) => readHeader(row, kind))

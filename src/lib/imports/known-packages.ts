@@ -19,6 +19,8 @@ export interface Origin {
   clock?: string;
   packageId?: string;
   nurseId?: string;
+  /** Its price and what was paid, if it had any. */
+  amounts?: string;
 }
 
 export interface KnownPackage extends Pattern {
@@ -35,6 +37,8 @@ export interface KnownCustomer {
   id: string;
   details: NewCustomer;
   nurseId: string | null;
+  /** The `amounts` of each row that brought money to her account. */
+  importedAmounts: string[];
   packages: KnownPackage[];
 }
 

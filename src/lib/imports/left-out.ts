@@ -6,6 +6,7 @@ import type { TableRow } from '../spreadsheets/table';
 
 const TOTAL_LABEL =
   /^(?:tong|cong|total|totals|subtotal|grand total|sum)(?:[ :]+(?:cong|so|khach|hang|buoi|ca|nguoi|dieu duong|customers|nurses|sessions|\d+))*[ :]*$/;
+const BALANCE_LABEL = /^(?:so du|tong|cong|total|opening|closing|beginning|ending|balance)\b/;
 const DATE_LINE = /\bngay\b[\d ./]*(?:\bthang\b|\d\/\d)|^date\b/;
 const FOOTER_START = new RegExp(`^\\W*(?:${plain(footerWords).split(', ').join('|')})\\b`);
 const WIDEST_FOOTER = 3;
@@ -19,6 +20,12 @@ export function isTotal({ cells }: TableRow, hasCount: boolean): boolean {
   const words = cells.filter((cell) => /\p{L}/u.test(cell)).map(plain);
   if (words.length === 0) return hasCount && !cells.some(holdsPhone);
   return TOTAL_LABEL.test(words.join(' ').replace(/\b\d+ /g, ''));
+}
+
+/** A statement's "Số dư đầu kỳ" or "Cộng phát sinh", or such a row's figures alone. */
+export function isBalance({ cells }: TableRow): boolean {
+  const label = cells.find((cell) => /\p{L}/u.test(cell));
+  return label === undefined || BALANCE_LABEL.test(plain(label));
 }
 
 function couldBeFooter({ cells }: TableRow): boolean {

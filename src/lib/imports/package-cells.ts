@@ -35,8 +35,14 @@ function readCounts(row: Row, field: ImportField, services: number): number[] | 
   });
 }
 
+export type Size = Pick<RowPackage, 'count' | 'usedBefore'>;
+
+export function hasSessionsLeft({ count, usedBefore }: Size): boolean {
+  return count !== 0 || usedBefore === 0;
+}
+
 /** For each service, the sessions left and those used. What is left comes before what was bought. */
-function readSizes(row: Row, services: number): Pick<RowPackage, 'count' | 'usedBefore'>[] {
+export function readSizes(row: Row, services: number): Size[] {
   const columns = (['count', 'leftCount', 'doneCount'] as const).map((field) =>
     readCounts(row, field, services),
   );
@@ -66,16 +72,16 @@ function readLength(row: Row, hours: Hours | undefined, isShift: boolean): numbe
 export function readPackages(
   row: Row,
   services: readonly ServiceType[],
+  sizes: readonly Size[],
   readers: PackageReaders,
 ): RowPackage[] {
   const firstDay = row.day('firstDay', readers.earliestStart);
   const hours = row.read('clock', readers.hours);
   const shares = services.length || 1;
-  const sizes = readSizes(row, shares);
   const minutes = readLength(row, hours, services.some(isAdultCare));
   const weekdays = row.read('weekdays', readers.weekdays) ?? everyWeekday;
 
-  const left = sizes.filter(({ count, usedBefore }) => count !== 0 || usedBefore === 0);
+  const left = sizes.filter(hasSessionsLeft);
   if (left.length < sizes.length) row.warn('count', 'none_left');
   if (left.length === 0 && (sizes.length > 0 || (!firstDay && !hours))) return [];
   const needed = { firstDay, clock: hours, count: sizes[0] };

@@ -129,7 +129,7 @@ export class Row {
       this.warnings.push(this.remark(field, code, hints));
   }
 
-  private remark(field: ImportField, code: ImportProblem['code'], hints: Hints): ImportProblem {
+  remark(field: ImportField, code: ImportProblem['code'], hints: Hints = {}): ImportProblem {
     const value = shorten(this.sheet.cell(this.source, field));
     const column = this.sheet.titleOf(field);
     return {

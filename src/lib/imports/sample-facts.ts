@@ -3,10 +3,12 @@ import type { SampleRow } from '#types/imports/import';
 import { termMessages } from '#shared/messages/core/terms';
 import { importMessages } from '#shared/messages/imports/imports';
 import { columnMessages } from '#shared/messages/spreadsheets/columns';
+import { formatMoney } from '../billing/money';
 import { describeFields } from '../customers/field-changes';
 import { formatPoint } from '../customers/map-link';
 import { districtName } from '../places/district-name';
 import { formatDay, formatDuration, formatWeekdays } from '../text/format/dates';
+import { chargedBy } from './money-cells';
 
 type Fact = [label: string, value: string | undefined];
 
@@ -37,6 +39,19 @@ function packageFacts(
   ];
 }
 
+function moneyFacts({ money }: SampleRow, language: Language): Fact[] {
+  if (!money) return [];
+  const amounts = {
+    price: chargedBy(money),
+    paid: money.paid,
+    owing: chargedBy(money) - money.paid,
+  };
+  return (['price', 'paid', 'owing'] as const).map((field) => [
+    columnMessages[language][field],
+    formatMoney(amounts[field], language),
+  ]);
+}
+
 function customerFacts({ customer, districts: [district] }: SampleRow, language: Language): Fact[] {
   if (!customer) return [];
   const { lat, lng, babies, ...rest } = customer;
@@ -64,6 +79,10 @@ function nurseFacts(row: SampleRow, language: Language): Fact[] {
 export function factsOf(row: SampleRow, language: Language): Fact[] {
   const facts = row.availableDays
     ? nurseFacts(row, language)
-    : [...packageFacts(row, language), ...customerFacts(row, language)];
+    : [
+        ...packageFacts(row, language),
+        ...moneyFacts(row, language),
+        ...customerFacts(row, language),
+      ];
   return facts.filter(([, value]) => value);
 }

@@ -8,7 +8,7 @@ import type { NurseEntry } from './nurse-row';
 
 export function customerSamples({ known, additions }: CustomerPlan): SampleRow[] {
   const details = detailsOf(known?.details ?? detailsFrom(additions));
-  return additions.map(({ row, customer, packages, nurse }) => {
+  return additions.map(({ row, customer, packages, money, nurse }) => {
     const listed = packages.map((plan) => ({ ...plan, weekdays: [...plan.weekdays] }));
     return {
       sheet: row.sheet.name,
@@ -20,6 +20,7 @@ export function customerSamples({ known, additions }: CustomerPlan): SampleRow[]
       customer: known ? undefined : { ...details, babies: allBabies(details) },
       visits: listed[0],
       packages: listed,
+      money,
       nurseName: nurse?.fullName,
     };
   });

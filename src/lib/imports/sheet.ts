@@ -3,7 +3,7 @@ import {
   type ColumnMap,
   type ImportField,
   importFields,
-  type ImportKind,
+  type SheetKind,
   type ImportProblem,
   requiredFields,
   type SheetLayout,
@@ -14,11 +14,11 @@ import { looksMonthFirst, looksSwapped, readDay } from '../spreadsheets/cells/da
 import { hasLostLetters, isUndecodable } from '../spreadsheets/cells/text';
 import { columnLetter, type Table, type TableRow } from '../spreadsheets/table';
 import { findHeader, type Header, ROWS_SEARCHED } from './headers';
-import { footerOf, holdsPhone, isTotal } from './left-out';
+import { footerOf, holdsPhone, isBalance, isTotal } from './left-out';
 
 const MAX_COLUMNS_SHOWN = 100;
 const SHOWN_LENGTH = 80;
-const dateFields: readonly ImportField[] = ['babyBirthDate', 'firstDay', 'contractDate'];
+const dateFields: readonly ImportField[] = ['babyBirthDate', 'firstDay', 'contractDate', 'paidOn'];
 const countFields: readonly ImportField[] = ['count', 'leftCount'];
 
 export function shorten(cell: string): string {
@@ -50,7 +50,7 @@ export class Sheet {
 
   constructor(
     readonly table: Table,
-    private readonly kind: ImportKind,
+    private readonly kind: SheetKind,
     readonly byHand?: ColumnMap,
   ) {
     this.name = table.name;
@@ -61,7 +61,7 @@ export class Sheet {
     this.titles = table.rows.find((row) => row.number === headerRow)?.cells ?? [];
     this.fields = importFields[kind].filter((field) => columns[field] !== undefined);
     const below = table.rows.filter((row) => row.number > headerRow);
-    this.footer = footerOf(below);
+    this.footer = footerOf(below.slice(below.findLastIndex((row) => this.isTransfer(row)) + 1));
     this.body = below.slice(0, below.length - this.footer.length);
   }
 
@@ -195,7 +195,13 @@ export class Sheet {
       .map((index) => this.titleAt(index));
   }
 
+  /** A payer may write anything, so a statement's dated row is never a total or a signature. */
+  private isTransfer(row: TableRow): boolean {
+    return /^[^\p{L}]*\d/u.test(this.cell(row, 'paidOn'));
+  }
+
   private isTotal(row: TableRow): boolean {
+    if (this.kind === 'statement') return !this.isTransfer(row) && isBalance(row);
     const hasCount = countFields.some((field) => !isBlank(this.cell(row, field)));
     return !holdsPhone(this.cell(row, 'phone')) && isTotal(row, hasCount);
   }

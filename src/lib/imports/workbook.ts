@@ -1,4 +1,4 @@
-import type { ImportKind, ImportProblem, Mapping, SheetLayout } from '#types/imports/import';
+import type { SheetKind, ImportProblem, Mapping, SheetLayout } from '#types/imports/import';
 import type { Table } from '../spreadsheets/table';
 import { markOf } from './column-map';
 import { Row } from './row';
@@ -28,7 +28,7 @@ function chooseSheets(sheets: readonly Sheet[]): Sheet[] {
 /** Finds the records in a file's sheets. */
 export function openWorkbook(
   tables: readonly Table[],
-  kind: ImportKind,
+  kind: SheetKind,
   mapping: Mapping = {},
   marked: ReadonlySet<string> = new Set(),
 ): Workbook {

@@ -38,6 +38,18 @@ export const otherHeaders: Partial<Record<ImportField, readonly string[]>> = {
     'buổi đã làm, đã làm, số buổi đã dùng, số buổi đã thực hiện, số buổi đã xong, số ca đã làm, visits done, sessions used',
   ],
   renewal: ['gói gia hạn, gói tiếp theo, mua thêm, renew, renewed'],
+  price: [
+    'tổng tiền, tổng thanh toán, phải thanh toán, giá sau giảm, total price, total amount',
+    'giá gói, giá trị gói, giá trị hợp đồng, giá dịch vụ, giá tiền, giá, số tiền, chi phí, phí, package price',
+    'đơn giá, giá/buổi, giá mỗi buổi, giá 1 buổi, unit price, price per session',
+  ],
+  paid: [
+    'đã trả, đã thu, đã đóng, đã TT, số tiền đã thanh toán, số tiền đã thu, khách đã trả, amount paid',
+    'đặt cọc, đã cọc, cọc, tiền cọc, tạm ứng, trả trước, deposit',
+  ],
+  owing: [
+    'nợ, công nợ, còn thiếu, còn phải thu, còn phải trả, tiền còn lại, số tiền còn lại, chưa thanh toán, owed, owes, balance, balance due, debt, outstanding',
+  ],
   contactName: ['người liên hệ, người nhà, người thân, tên chồng, tên bố, contact name, husband'],
   contactPhone: [
     'SĐT 2, điện thoại 2, SĐT phụ, SĐT khác, SĐT người nhà, SĐT người thân, SĐT chồng, SĐT bố, phone 2, other phone, contact phone',
@@ -59,4 +71,29 @@ export const otherHeaders: Partial<Record<ImportField, readonly string[]>> = {
   availableDays: ['ngày làm, lịch làm việc, work days, available days, availability', 'thứ, days'],
   contractDate: ['ngày hợp đồng, ngày ký HĐ, ngày ký, contract signed, contract', 'ngày vào làm'],
   kits: ['bộ dụng cụ, dụng cụ đã nhận, kit, equipment'],
+  paidOn: [
+    'thời gian giao dịch, ngày giờ giao dịch, trans date, txn date',
+    'ngày hạch toán, posting date, booking date',
+    'ngày hiệu lực, effective date, value date',
+    'ngày, date',
+  ],
+  credit: [
+    'ghi có, phát sinh có, số tiền gửi vào, tiền vào, có, có credit, credit amount, money in',
+    'số tiền, số tiền giao dịch, amount',
+  ],
+  message: [
+    'nội dung, nội dung chuyển khoản, nội dung chi tiết, mô tả, mô tả giao dịch, diễn giải, chi tiết giao dịch, transaction description, transaction details, details',
+    'ghi chú, remark, remarks, narrative',
+  ],
+  reference: [
+    'mã tham chiếu, reference number, reference no, ref no',
+    'số bút toán, bút toán',
+    'số giao dịch, mã giao dịch, transaction number, transaction no, transaction id',
+    'số chứng từ, số CT',
+  ],
+  sender: [
+    'tên người chuyển, tên đối ứng, tên tài khoản đối ứng, đối tác, remitter, counterparty, corresponsive name',
+    'đơn vị thụ hưởng/đơn vị chuyển',
+  ],
+  direction: ['ghi nợ/ghi có, thay đổi, D/C, C/D', 'loại giao dịch'],
 };

@@ -45,6 +45,8 @@ export const everyDayWords =
 export const allWords = 'tất cả, đủ, đầy đủ, all';
 export const noneWords = 'không, không có, chưa, chưa có, chưa giao, none, null, unassigned';
 export const yesWords = 'x, v, 1, có, đúng, gia hạn, yes, y, true, renewal';
+export const paidUpWords =
+  'x, v, đủ, hết, xong, rồi, đã đủ, đã thanh toán, đã thanh toán đủ, đã thu đủ, đã trả đủ, trả đủ, thu đủ, hết nợ, paid, paid in full, full';
 
 /** How a line under the table starts. */
 export const footerWords =
@@ -65,6 +67,7 @@ export const headerAbbreviations: Readonly<Record<string, string>> = {
   dt: 'điện thoại',
   dc: 'địa chỉ',
   sl: 'số',
+  gd: 'giao dịch',
 };
 
 /** In Vietnamese and then in English, as an export writes them. */

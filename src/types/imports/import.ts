@@ -11,6 +11,10 @@ export const importKinds = ['nurses', 'customers'] as const;
 export const ImportKind = z.enum(importKinds);
 export type ImportKind = z.infer<typeof ImportKind>;
 
+/** All that is read from a sheet. A bank statement has no template, and a screen of its own. */
+export const sheetKinds = [...importKinds, 'statement'] as const;
+export type SheetKind = (typeof sheetKinds)[number];
+
 /** The columns of each template, in order. */
 export const templateFields = {
   customers: [
@@ -48,16 +52,25 @@ export const importFields = {
     'leftCount',
     'doneCount',
     'renewal',
+    'price',
+    'paid',
+    'owing',
   ],
   nurses: templateFields.nurses,
+  statement: ['paidOn', 'credit', 'message', 'reference', 'sender', 'direction'],
 } as const;
 
-export const ImportField = z.enum([...importFields.customers, ...importFields.nurses]);
+export const ImportField = z.enum([
+  ...importFields.customers,
+  ...importFields.nurses,
+  ...importFields.statement,
+]);
 export type ImportField = z.infer<typeof ImportField>;
 
-export const requiredFields: Record<ImportKind, readonly ImportField[]> = {
+export const requiredFields: Record<SheetKind, readonly ImportField[]> = {
   customers: ['motherName', 'phone', 'address', 'district', 'service'],
   nurses: ['fullName', 'phone', 'districts', 'skills', 'contractDate', 'kits'],
+  statement: ['paidOn', 'credit', 'message'],
 };
 
 /** What only a spreadsheet can get wrong. The rest are the forms' own codes. */
@@ -99,6 +112,10 @@ const sheetCodes = [
   'erased',
   'shares_bad_row',
   'blocked',
+  'small_amount',
+  'amounts_differ',
+  'unmatched',
+  'maybe_recorded',
 ] as const;
 
 /** What does not keep a row out. */
@@ -113,6 +130,12 @@ const warningCodes = [
   'none_left',
   'booking',
   'closure_skipped',
+  'large_amount',
+  'nothing_paid',
+  'overpaid',
+  'paid_without_price',
+  'same_amounts',
+  'money_left_out',
 ] as const;
 export type SheetCode = (typeof sheetCodes | typeof warningCodes)[number];
 
@@ -198,6 +221,16 @@ export const ImportedPackage = z.object({
 });
 export type ImportedPackage = z.infer<typeof ImportedPackage>;
 
+/** How a row opens its customer's account. */
+export const ImportedMoney = z.object({
+  /** Of each of the row's packages, for all that was bought. Empty if the row tells only a debt. */
+  prices: z.array(z.int()),
+  /** Charged for what leaves no package to book. */
+  unbooked: z.int(),
+  paid: z.int(),
+});
+export type ImportedMoney = z.infer<typeof ImportedMoney>;
+
 const SampleBaby = z.pick(BabyRecord, {
   babyAway: true,
   babyName: true,
@@ -235,6 +268,7 @@ export const SampleRow = z.object({
   packages: z.optional(
     z.array(z.extend(ImportedPackage, { service: ServiceType, usedBefore: z.int() })),
   ),
+  money: z.optional(ImportedMoney),
   nurseName: z.optional(z.string()),
   availableDays: z.optional(z.array(Weekday)),
   contractDate: z.optional(Day),

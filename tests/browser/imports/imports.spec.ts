@@ -90,11 +90,11 @@ test('an office’s sheet names what it leaves out, and its questions are answer
   const file = csvOf(customerRows([{}]));
   await company.coordinator.call('importCustomers', { file, query: { commit: true } });
   const page = await open(company.coordinator, '/coordinator/imports');
-  const renewed = { 'Ngày bắt đầu': '20/1', 'Ngày sinh bé': '12/5/1994', Giá: '500' };
-  const others = Array(25).fill({ 'Ngày sinh bé': '', 'Ghi chú': 'Cổng xanh', Giá: '' });
+  const renewed = { 'Ngày bắt đầu': '20/1', 'Ngày sinh bé': '12/5/1994', Nguồn: '500' };
+  const others = Array(25).fill({ 'Ngày sinh bé': '', 'Ghi chú': 'Cổng xanh', Nguồn: '' });
   await chooseFile(page, csvOf(customerRows([renewed, ...others])));
 
-  await expect(page.getByText('Cột bị bỏ qua: Giá')).toBeVisible();
+  await expect(page.getByText('Cột bị bỏ qua: Nguồn')).toBeVisible();
   await button(page, 'Bỏ qua cột này').click();
   await expect(page.getByText('Ngày bắt đầu: 07/01/2027 → 20/01/2027')).toBeVisible();
   await expectAccessible(page);

@@ -219,11 +219,14 @@ test('nor does one without a schedule, or one erased after the preview', async (
 
 test('the preview shows all that will be stored, for any row', async () => {
   const { coordinator } = await office();
-  const rows = Array.from({ length: 30 }, (_, index) => ({ 'Ghi chú': `Cổng ${index}`, Giá: '1' }));
+  const rows = Array.from({ length: 30 }, (_, index) => ({
+    'Ghi chú': `Cổng ${index}`,
+    Nguồn: '1',
+  }));
   const { runId, sheets } = await coordinator.call('importCustomers', {
     file: csvOf(customerRows(rows)),
   });
-  expect(sheets[0].ignoredColumns).toEqual(['Giá']);
+  expect(sheets[0].ignoredColumns).toEqual(['Nguồn']);
   const find = (query) => coordinator.call('listImportRows', { params: { runId }, query });
   expect(await find({ offset: 29 })).toMatchObject({ total: 30, items: [{ row: 31 }] });
   expect((await find({ q: '30' })).items).toMatchObject([

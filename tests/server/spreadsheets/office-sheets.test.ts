@@ -121,12 +121,12 @@ test('a file saved as ANSI, whose headers lost their accents too, is one problem
 
 test('a header may be abbreviated, and each column that is not read is named', async () => {
   const rows = [
-    [...header.with(13, 'ĐD phụ trách'), 'Giá', ''],
+    [...header.with(13, 'ĐD phụ trách'), 'Nguồn', ''],
     [...first.with(13, 'Lan'), '500', 'x'],
   ];
   expect(await read(csvOf(rows))).toMatchObject({
     records: [{ nurse: { userId: 'lan' } }],
-    layouts: [{ ignoredColumns: ['Giá', 'P'] }],
+    layouts: [{ ignoredColumns: ['Nguồn', 'P'] }],
   });
 });
 

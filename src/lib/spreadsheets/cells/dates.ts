@@ -21,6 +21,7 @@ const WITH_ZONE = /^\d{4}-\d\d-\d\dt[\d:.]+(?:z|[+-]\d\d:\d\d)$/;
 function withoutTime(cell: string): string {
   return plain(cell)
     .replace(/^(?:t|thu ?)[2-7],? |^cn,? /, '')
+    .replace(/^\d{1,2}:\d\d(?::\d\d)?,? /, '')
     .replace(/(?:t|,? )\d{1,2}:\d\d[\d:.]*(?: ?(?:am|pm|sa|ch))?$/, '');
 }
 

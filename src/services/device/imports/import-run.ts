@@ -16,11 +16,11 @@ import type {
   Mapping,
   SampleRow,
 } from '#types/imports/import';
-import { limits } from '#shared/limits';
 import { markOf, withColumn } from '#lib/imports/column-map';
 import { Account } from '../accounts/account';
 import { Api } from '../api/api';
 import { ApiFailure } from '../api/api-failure';
+import { copyOfSpreadsheet } from './spreadsheet-copy';
 
 /** Progress is the server's own count after each slice. */
 const SLICES = 40;
@@ -69,10 +69,7 @@ export class ImportRun {
   async open(kind: ImportKind, chosen: File): Promise<void> {
     this.state.set({ kind, file: chosen, stage: 'reading', mapping: {}, renewals: [], codes: [] });
     await this.attempt('previewed', async () => {
-      if (chosen.size > limits.spreadsheetBytes)
-        throw new ApiFailure('refused', { title: 'Too large', status: 413, code: 'too_large' });
-      // A copy, because a browser refuses to send a file that was saved again since it was chosen.
-      this.update({ file: new File([await chosen.arrayBuffer()], chosen.name) });
+      this.update({ file: await copyOfSpreadsheet(chosen) });
       await this.preview();
     });
   }

@@ -1,4 +1,4 @@
-import { type ImportKind, Mapping } from '#types/imports/import';
+import { type SheetKind, Mapping } from '#types/imports/import';
 import { limits } from '#shared/limits';
 import { openWorkbook, type Workbook } from '#lib/imports/workbook';
 import { letOthersIn } from '../core/pacing';
@@ -22,7 +22,7 @@ function parseMapping(json = '{}'): Mapping {
 }
 
 export async function openUpload(
-  kind: ImportKind,
+  kind: SheetKind,
   file: Upload,
   choices: Choices = {},
 ): Promise<Workbook> {

@@ -3,16 +3,19 @@ import type { Pattern } from '#types/packages/package';
 import type { Change } from '#lib/booking/moves';
 import { groupBy } from '#lib/core/collections';
 import { type CustomerPlan, detailsFrom } from '#lib/imports/customer-plan';
+import { amountsOf } from '#lib/imports/new-money';
 import type { RowPackage } from '#lib/imports/package-cells';
 import { spansOf } from '#lib/imports/remaining-package';
 import { book } from '../booking/book';
 import type { Context, Work } from '../core/context';
 import { record } from '../core/history';
 import { newId } from '../core/ids';
+import { found } from '../core/refusal';
 import { insertCustomers } from '../customers/write';
 import { lockSchedule } from '../sessions/schedule';
 import { holdNotices } from './held-notices';
 import { importedEvent } from './known-customers';
+import { openAccounts } from './open-accounts';
 
 interface Booking extends RowPackage {
   customerId: string;
@@ -56,28 +59,28 @@ export async function writePlans(
     new Map(created.map(({ customerId, additions }) => [customerId, detailsFrom(additions)])),
   );
 
-  const bookings = placed.flatMap(({ customerId, additions }) =>
-    additions.flatMap(({ packages, nurse }) =>
-      packages.map((plan) => ({ customerId, packageId: newId(), nurseId: nurse?.userId, ...plan })),
-    ),
+  const rows = placed.flatMap(({ customerId, additions }) =>
+    additions.map(({ customer: { service }, packages, money, nurse }) => {
+      const own = { customerId, nurseId: nurse?.userId, amounts: money && amountsOf(money) };
+      const booked = packages.map((plan) => ({ packageId: newId(), ...own, ...plan }));
+      return { service, money, packages: booked, ...own };
+    }),
   );
-  const unbooked = created.flatMap(({ customerId, additions }) =>
-    additions.some(({ packages }) => packages.length > 0)
-      ? []
-      : additions.slice(0, 1).map(({ customer, nurse }) => ({
-          customerId,
-          service: customer.service,
-          nurseId: nurse?.userId,
-        })),
+  const bookings = rows.flatMap(({ packages }) => packages);
+  // A new customer with no package is given her service and her nurse by her first row.
+  const unbooked = [...groupBy(rows, ({ customerId }) => customerId).values()].flatMap((hers) =>
+    hers.some(({ packages }) => packages.length > 0) ? [] : hers.slice(0, 1),
   );
   await record(
     context,
-    ...bookings.map(({ customerId, service, firstDay, clock, packageId, nurseId }) =>
-      importedEvent(customerId, { service, firstDay, clock, packageId, nurseId }),
+    ...bookings.map(({ customerId, service, firstDay, clock, packageId, nurseId, amounts }) =>
+      importedEvent(customerId, { service, firstDay, clock, packageId, nurseId, amounts }),
     ),
-    ...unbooked.map(({ customerId, service }) =>
-      importedEvent(customerId, { service, firstDay: '' }),
-    ),
+    ...rows
+      .filter((row) => row.packages.length === 0 && (row.money ?? unbooked.includes(row)))
+      .map(({ customerId, service, amounts }) =>
+        importedEvent(customerId, { service, firstDay: '', amounts }),
+      ),
   );
 
   const schedule = await lockSchedule(context, {
@@ -93,5 +96,11 @@ export async function writePlans(
   const patterns = new Map(bookings.map(patternOf));
   const { notices } = await book(context, schedule, changes, { patterns, holdPushes: true });
   await noteUsed(context, bookings);
+  await openAccounts(
+    context,
+    rows.flatMap(({ customerId, packages, money }) =>
+      money ? { customer: found(schedule.customers.get(customerId)), packages, money } : [],
+    ),
+  );
   await holdNotices(context, notices);
 }

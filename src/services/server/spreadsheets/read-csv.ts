@@ -1,5 +1,5 @@
 import { CsvError, parse } from 'csv-parse/sync';
-import type { ImportKind } from '#types/imports/import';
+import type { SheetKind } from '#types/imports/import';
 import { fieldCount, findHeader, ROWS_SEARCHED } from '#lib/imports/headers';
 import { isBlank } from '#lib/spreadsheets/cells/cell';
 import { columnLetter, type Table, unguardFormula } from '#lib/spreadsheets/table';
@@ -56,7 +56,7 @@ function parseWith(bytes: Buffer, delimiter: string, to?: number): Table {
 }
 
 /** The delimiter that gives the best header or, without a known one, the widest rows. */
-function chooseDelimiter(bytes: Buffer, kind: ImportKind): string {
+function chooseDelimiter(bytes: Buffer, kind: SheetKind): string {
   const trials = delimiters.map((delimiter) => {
     const { rows } = parseWith(bytes.subarray(0, SAMPLE_BYTES), delimiter, ROWS_SEARCHED);
     const widths = rows.map((row) => row.cells.length).sort((a, b) => a - b);
@@ -68,6 +68,6 @@ function chooseDelimiter(bytes: Buffer, kind: ImportKind): string {
 }
 
 /** A CSV file, or cells pasted from a sheet. */
-export function readCsv(bytes: Buffer, kind: ImportKind): Table {
+export function readCsv(bytes: Buffer, kind: SheetKind): Table {
   return parseWith(bytes, chooseDelimiter(bytes, kind));
 }

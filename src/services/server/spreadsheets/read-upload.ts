@@ -1,12 +1,12 @@
 import { once } from 'node:events';
-import type { ImportKind } from '#types/imports/import';
+import type { SheetKind } from '#types/imports/import';
 import type { Table } from '#lib/spreadsheets/table';
 import { Refusal } from '../core/refusal';
 import { startWorker } from '../core/workers';
 
 export interface ReadRequest {
   bytes: Uint8Array;
-  kind: ImportKind;
+  kind: SheetKind;
 }
 
 export type ReadAnswer = { tables: Table[] } | { refusal: Pick<Refusal, 'code' | 'details'> };

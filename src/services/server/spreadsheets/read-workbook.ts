@@ -52,7 +52,7 @@ function rowOf(sheet: Sheet, values: readonly CellValue[], index: number): Table
 }
 
 function tableOf(sheet: Sheet, allowance: Allowance): Table {
-  allowance.spendCells(sheet.rows.length * (sheet.rows[0]?.length ?? 0));
+  allowance.spendCells(sheet.rows.reduce((cells, row) => cells + row.length, 0));
   fillMerges(sheet);
   const rows = sheet.rows.flatMap((values, index) =>
     values.some((value) => !isBlank(textOf(value))) ? rowOf(sheet, values, index) : [],
@@ -82,4 +82,12 @@ export function readXlsxTables(archive: Buffer): Promise<Table[]> {
 export async function readXlsTables(bytes: Buffer): Promise<Table[]> {
   const tables = await tablesOf(() => readXls(bytes), 'spreadsheet_format');
   return tables.map((table) => ({ ...table, mayHideRows: true }));
+}
+
+export function readHtmlTables(bytes: Buffer): Promise<Table[]> {
+  return tablesOf(async () => {
+    // Only this rare form needs the whole library, which takes time to load.
+    const { fromHtml } = await import('hucre');
+    return { sheets: [fromHtml(bytes.toString(), { typeInference: false })] };
+  }, 'spreadsheet_format');
 }

@@ -71,6 +71,19 @@ export const importProblemMessages = defineMessages<ProblemTexts>({
         'Một khách đã được xóa dữ liệu có cùng quận, dịch vụ và giờ bắt đầu. Nếu đúng là khách đó, hãy xóa dòng này khỏi tệp; nếu là khách khác, hãy đánh dấu gia hạn (ghi x ở cột Gia hạn).',
       shares_bad_row: 'Dòng này dùng chung gói với một dòng cần sửa.',
       blocked: 'Gia đình này đã yêu cầu không cử điều dưỡng đó. Hãy đổi người.',
+      small_amount:
+        'Số tiền quá nhỏ. Hãy ghi đủ (1.500.000), ghi kèm đơn vị (1500k, 1tr5) hoặc thêm “(nghìn)” vào tiêu đề cột.',
+      amounts_differ: 'Thành tiền, số đã thanh toán và số còn nợ không khớp nhau.',
+      large_amount: 'Số tiền lớn khác thường.',
+      nothing_paid: 'Tệp không có cột Đã thanh toán hay Còn nợ, nên khách sẽ nợ toàn bộ số này.',
+      overpaid: 'Khách đã trả nhiều hơn thành tiền, nên công ty sẽ nợ khách phần dư.',
+      paid_without_price: 'Dòng không có thành tiền hay số còn nợ, nên số đã trả không được nhập.',
+      same_amounts:
+        'Dòng trên của khách này có cùng số tiền, và cả hai đều được tính. Nếu là giá chung, chỉ ghi ở một dòng.',
+      money_left_out:
+        'Tiền ở dòng này không được nhập vì khách hoặc gói đã có sẵn. Nếu còn thiếu, hãy ghi trong hồ sơ khách.',
+      unmatched: 'Chưa rõ khoản này của khách nào, nên cần người chọn.',
+      maybe_recorded: 'Có thể khoản này đã được ghi tay, nên cần người xác nhận.',
       booking: 'Lịch cần xem lại',
       closure_skipped: 'Gói bỏ qua những ngày công ty nghỉ nên kết thúc muộn hơn.',
       known_customer: 'Khách này đã có hồ sơ. Gói sẽ được thêm vào đó; thông tin khác giữ nguyên.',
@@ -149,6 +162,19 @@ export const importProblemMessages = defineMessages<ProblemTexts>({
         'An erased customer had the same district, service and start. If this is her, delete the row from your file; if not, mark it as a renewal (x in a Renewal column).',
       shares_bad_row: 'This row shares its package with a row that needs mending.',
       blocked: 'This family has asked never to be sent that nurse. Choose another.',
+      small_amount:
+        'The amount is too small. Write it in full (1,500,000) or with a unit (1500k), or add “(thousands)” to the header.',
+      amounts_differ: 'The price, what is paid and what is owing do not add up.',
+      large_amount: 'The amount is unusually large.',
+      nothing_paid: 'The file has no Paid or Owing column, so the customer will owe all of this.',
+      overpaid: 'She has paid more than the price, so the company will owe her the rest.',
+      paid_without_price: 'The row has neither a price nor a debt, so what was paid is left out.',
+      same_amounts:
+        'A row above has the same amounts for this customer, and both count. Write a shared price on one row only.',
+      money_left_out:
+        'This row’s money is left out, since its customer or package is there already. If it is missing, enter it on her page.',
+      unmatched: 'It is not clear whose transfer this is, so a person must decide.',
+      maybe_recorded: 'This transfer may have been entered by hand, so a person must decide.',
       booking: 'Check the schedule',
       closure_skipped: 'The package skips days on which the company is closed, so it ends later.',
       known_customer:

@@ -13,9 +13,8 @@ import { IonList } from '@ionic/angular/ion-list';
 import { IonProgressBar } from '@ionic/angular/ion-progress-bar';
 import { ImportKind, importKinds } from '#types/imports/import';
 import { actionMessages } from '#shared/messages/core/actions';
-import { fieldErrorMessages } from '#shared/messages/core/field-errors';
 import { importMessages } from '#shared/messages/imports/imports';
-import { ApiFailure, isRefusal } from '#services/device/api/api-failure';
+import { isRefusal } from '#services/device/api/api-failure';
 import { ImportRun } from '#services/device/imports/import-run';
 import { injectConfirm } from '#interfaces/app/ui/overlays/confirm';
 import { Navigation } from '#interfaces/app/ui/page/navigation';
@@ -24,12 +23,12 @@ import { choicesOf } from '#interfaces/app/ui/parts/choice';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { Segment } from '#interfaces/app/ui/parts/segment';
-import { failureText } from '#interfaces/app/ui/text/failure-text';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { AmountPipe } from '#interfaces/app/ui/text/number-pipes';
 import { CodeList } from './code-list';
 import { ImportPreview } from './import-preview';
 import { SourcePicker } from './source-picker';
+import { uploadFailureText } from './upload-failure';
 
 @Component({
   selector: 'app-import-page',
@@ -79,12 +78,7 @@ export class ImportPage {
   }
 
   protected explain(failure: unknown): string {
-    const problem = failure instanceof ApiFailure ? failure.problem : undefined;
-    if (problem?.code === 'too_large') return this.t().tooLarge;
-    const code = problem?.errors?.[0]?.code;
-    return (
-      (code && fieldErrorMessages[this.language()][code]) || failureText(failure, this.language())
-    );
+    return uploadFailureText(failure, this.language());
   }
 
   protected async startOver(kind: ImportKind): Promise<void> {

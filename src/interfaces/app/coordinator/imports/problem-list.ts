@@ -66,7 +66,8 @@ export class ProblemList {
     return this.run.job()?.kind === 'customers' && renewalCodes.includes(code);
   }
 
-  protected canIgnore({ code }: ImportProblem): boolean {
-    return code === 'not_a_baby';
+  protected canIgnore({ code, field }: ImportProblem): boolean {
+    const isMoney = field === 'price' || field === 'paid' || field === 'owing';
+    return code === 'not_a_baby' || (isMoney && !this.areWarnings());
   }
 }

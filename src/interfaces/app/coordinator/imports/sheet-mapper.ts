@@ -16,7 +16,7 @@ import {
   type ColumnMap,
   type ImportField,
   importFields,
-  type ImportKind,
+  type SheetKind,
   requiredFields,
   type SheetLayout,
 } from '#types/imports/import';
@@ -57,7 +57,7 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
   `,
 })
 export class SheetMapper {
-  readonly kind = input.required<ImportKind>();
+  readonly kind = input.required<SheetKind>();
   readonly sheet = input.required<SheetLayout>();
   readonly byHand = input<ColumnMap>();
   readonly isOnly = input(true);

@@ -1,25 +1,5 @@
 <div class="stack">
-  <ion-card
-    class="stack drop"
-    [class.over]="isOver()"
-    (dragover)="$event.preventDefault(); isOver.set(true)"
-    (dragleave)="isOver.set(false)"
-    (drop)="drop($event)"
-  >
-    <input
-      #file
-      hidden
-      type="file"
-      accept=".xlsx,.xls,.csv,.tsv,.txt,text/*"
-      (change)="pick(file.files)"
-    />
-    <app-disc icon="cloud-upload" />
-    <span class="cluster">
-      <ion-button class="primary" (click)="file.click()">{{ t().chooseFile }}</ion-button>
-      <span class="laptop-only">{{ t().dropHere }}</span>
-    </span>
-    <span class="small muted">{{ t().fileHint }}</span>
-  </ion-card>
+  <app-file-drop (chosen)="chosen.emit($event)" />
   <app-text-field
     kind="multiline"
     [control]="cells"

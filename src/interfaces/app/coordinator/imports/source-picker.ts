@@ -1,12 +1,4 @@
-import {
-  ChangeDetectionStrategy,
-  Component,
-  computed,
-  inject,
-  input,
-  output,
-  signal,
-} from '@angular/core';
+import { ChangeDetectionStrategy, Component, computed, inject, input, output } from '@angular/core';
 import { toSignal } from '@angular/core/rxjs-interop';
 import { FormControl } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
@@ -18,32 +10,17 @@ import { columnMessages } from '#shared/messages/spreadsheets/columns';
 import { Api } from '#services/device/api/api';
 import { TextField } from '#interfaces/app/ui/fields/text-field';
 import { Badge } from '#interfaces/app/ui/parts/badge';
-import { Disc } from '#interfaces/app/ui/parts/disc';
 import { DownloadButton } from '#interfaces/app/ui/saving/download-button';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
+import { FileDrop } from './file-drop';
 
 /** A file, chosen or dropped, or pasted cells, beside what the columns should be. */
 @Component({
   selector: 'app-source-picker',
-  imports: [Badge, Disc, DownloadButton, IonButton, IonCard, TextField],
+  imports: [Badge, DownloadButton, FileDrop, IonButton, IonCard, TextField],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'panes' },
   templateUrl: './source-picker.html',
-  styles: `
-    .drop {
-      align-items: center;
-      padding-block: 28px;
-      border: 2px dashed var(--field-line);
-      text-align: center;
-    }
-    .drop.over {
-      border-color: var(--teal);
-      background: var(--teal-soft);
-    }
-    app-disc {
-      font-size: 24px;
-    }
-  `,
 })
 export class SourcePicker {
   readonly kind = input.required<ImportKind>();
@@ -53,7 +30,6 @@ export class SourcePicker {
   private readonly language = injectLanguage();
   protected readonly t = injectMessages(importMessages);
   protected readonly titles = injectMessages(columnMessages);
-  protected readonly isOver = signal(false);
   protected readonly cells = new FormControl('', { nonNullable: true });
   protected readonly typed = toSignal(this.cells.valueChanges, { initialValue: '' });
   protected readonly required = computed(() => requiredFields[this.kind()]);
@@ -66,16 +42,6 @@ export class SourcePicker {
       params: { kind: this.kind() },
       query: { language: this.language() },
     });
-
-  protected drop(event: DragEvent): void {
-    event.preventDefault();
-    this.isOver.set(false);
-    this.pick(event.dataTransfer?.files);
-  }
-
-  protected pick(files: FileList | null | undefined): void {
-    if (files?.[0]) this.chosen.emit(files[0]);
-  }
 
   /** Rows go straight to the preview; anything less is pasted as usual. */
   protected paste(event: ClipboardEvent): void {
