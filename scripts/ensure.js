@@ -11,6 +11,7 @@ const appSources = [
   'src/interfaces/app',
   'angular.json',
   'scripts/build-app.ts',
+  'scripts/preload-ionic.ts',
 ];
 const serverSources = ['src/services/server', 'src/interfaces/http', 'src/interfaces/cli'];
 const commonSources = ['src/types', 'src/shared', 'src/lib', 'package-lock.json'];
