@@ -88,6 +88,8 @@ test('a day is typed or picked day first in an English browser, and a slip outsi
   await button(page, 'Mở lịch').last().click();
   await expect(topDialog(page).locator('ion-datetime.datetime-ready')).toBeVisible();
   await expect(page.locator('[data-settling]')).toHaveCount(0);
+  // The browser's own day is still the 4th.
+  await expect(topDialog(page).locator('[part~=today]')).toHaveText('5');
   await button(topDialog(page), /\b8 tháng 1/).click();
   await expect(last).toHaveValue('08/01/2027');
   await topDialog(page).locator('app-submit').click({ trial: true });

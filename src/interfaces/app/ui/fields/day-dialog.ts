@@ -1,4 +1,12 @@
-import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  Directive,
+  ElementRef,
+  inject,
+  input,
+} from '@angular/core';
 import type { DatetimeCustomEvent } from '@ionic/core/components';
 import { IonDatetime } from '@ionic/angular/ion-datetime';
 import { Clock } from '#services/device/core/clock';
@@ -8,13 +16,29 @@ import { injectLanguage } from '../text/messages';
 
 const YEARS_AHEAD = 2;
 
+/**
+ * Ionic marks the device's today, and has no setting for it. This pins its private `todayParts` to
+ * Vietnam's. A browser test guards it.
+ */
+@Directive({ selector: 'ion-datetime[appVietnamToday]' })
+export class VietnamToday {
+  constructor() {
+    const [year, month, day] = inject(Clock).today().split('-').map(Number);
+    Object.defineProperty(inject<ElementRef<HTMLElement>>(ElementRef).nativeElement, 'todayParts', {
+      get: () => ({ year, month, day }),
+      set: () => undefined,
+    });
+  }
+}
+
 @Component({
   selector: 'app-day-dialog',
-  imports: [Dialog, IonDatetime],
+  imports: [Dialog, IonDatetime, VietnamToday],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-dialog [heading]="heading()">
       <ion-datetime
+        appVietnamToday
         presentation="date"
         size="cover"
         [locale]="language() === 'vi' ? 'vi-VN' : 'en-GB'"
