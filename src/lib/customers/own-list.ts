@@ -8,9 +8,11 @@ export function isCurrent({ status }: Pick<Customer, 'status'>): boolean {
   return status !== 'finished' && status !== 'cancelled';
 }
 
-/** A nurse's customers who match what she typed, by given name. */
+/** A nurse's customers who match what she typed, by given name. Folded names need no collator. */
 export function searchCustomers(customers: readonly Customer[], query: string): Customer[] {
   return customers
-    .filter((customer) => matchesSearch(customerSearchText(customer), query))
-    .sort((a, b) => sortNameOf(a.motherName).localeCompare(sortNameOf(b.motherName)));
+    .filter((customer) => !query || matchesSearch(customerSearchText(customer), query))
+    .map((customer) => ({ customer, name: sortNameOf(customer.motherName) }))
+    .sort((a, b) => Number(a.name > b.name) - Number(a.name < b.name))
+    .map(({ customer }) => customer);
 }

@@ -129,3 +129,13 @@ ion-tabs:has(.ion-page:not(.ion-page-hidden) > app-page.inner > ion-footer .slot
 ion-tabs:has(> ion-tab-bar:not([hidden])) app-page:not(.inner) {
   --page-inset-bottom: 0px;
 }
+
+/* Ionic turns off a moving page's pointer events, which restyles all that inherits them, twice.
+   So `app-page` does not inherit them, and this shield takes the taps. */
+ion-router-outlet > .ion-page[style*='pointer-events']::after {
+  position: absolute;
+  inset: 0;
+  z-index: 1000;
+  content: '';
+  pointer-events: auto;
+}

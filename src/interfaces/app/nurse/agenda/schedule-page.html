@@ -8,6 +8,8 @@
         [value]="shownView()"
         (valueChange)="show(chosenDay(), $event)"
       />
+    } @error {
+      <!-- The signal dropped before it loaded. The strip still leads to every day. -->
     }
   </div>
   @if (byWeek()) {
@@ -33,6 +35,8 @@
     @if (next(); as session) {
       <app-next-session [session]="session" />
     }
+  }
+  @if (agenda.state() === 'ready' && (painted() || !next())) {
     <app-sync-status />
     @defer (when requests().length > 0; prefetch on idle) {
       <app-request-news />
@@ -47,7 +51,9 @@
       <app-load-state [loader]="week.fetched" />
     } @else if (byWeek()) {
       @for (shown of shownDays(); track shown.day) {
-        <app-week-day [shown]="shown" [folded]="showsToday() && shown.day < today()" />
+        @if (weekPainted() || $first || (showsToday() && shown.day <= today())) {
+          <app-week-day [shown]="shown" [folded]="showsToday() && shown.day < today()" />
+        }
       }
     } @else {
       @if (shownDays()[0]?.onLeave) {

@@ -15,6 +15,7 @@ import { Outbox } from '#services/device/outbox/outbox';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { Page } from '#interfaces/app/ui/page/page';
+import { injectPainted } from '#interfaces/app/ui/page/painted';
 import { choicesOf } from '#interfaces/app/ui/parts/choice';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Notice } from '#interfaces/app/ui/parts/notice';
@@ -88,6 +89,8 @@ export class SchedulePage {
   protected readonly byWeek = computed(() => this.shownView() === 'week');
   protected readonly chosenDay = computed(() => Day.safeParse(this.day()).data ?? this.today());
   protected readonly week = injectWeek(this.chosenDay);
+  protected readonly painted = injectPainted();
+  protected readonly weekPainted = injectPainted(() => this.byWeek() && this.chosenDay());
   protected readonly shownDays = computed(() =>
     this.week.days().filter(({ day }) => this.byWeek() || day === this.chosenDay()),
   );

@@ -10,6 +10,7 @@ import { outcomeControls } from '#interfaces/app/ui/care/form/outcome-controls';
 import { OutcomeFields } from '#interfaces/app/ui/care/form/outcome-fields';
 import { injectFormValue } from '#interfaces/app/ui/fields/field';
 import { Page } from '#interfaces/app/ui/page/page';
+import { injectPainted } from '#interfaces/app/ui/page/painted';
 import { PhotoField } from '#interfaces/app/ui/photos/photo-field';
 import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
@@ -58,7 +59,9 @@ import { TellOffice } from './tell-office';
               [alerts]="alerts()"
             />
           </ng-template>
-          <app-photo-field optional [control]="photo.control" [label]="words().photo" />
+          @if (painted()) {
+            <app-photo-field optional [control]="photo.control" [label]="words().photo" />
+          }
         </form>
       } @else {
         <app-form-closed [found]="found" />
@@ -76,6 +79,7 @@ export class CompletePage extends SessionScreen {
 
   protected readonly open = this.sessionForForm(({ status }) => status === 'in_progress');
   protected readonly photo = injectDraftPhoto(this.draftName);
+  protected readonly painted = injectPainted();
   protected readonly form = new FormGroup({ ...outcomeControls(), hasPhoto: this.photo.isKept });
   protected readonly typed = injectFormValue(this.form);
   protected readonly saving = injectSubmission({

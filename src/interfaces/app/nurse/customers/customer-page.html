@@ -48,12 +48,14 @@
       </ion-card>
     }
 
-    <app-growth [customer]="customer" [sessions]="record.sessions" />
+    @if (painted()) {
+      <app-growth [customer]="customer" [sessions]="record.sessions" />
 
-    <app-answered-alerts [alerts]="record.alerts" [babyNames]="babyNames()" />
+      <app-answered-alerts [alerts]="record.alerts" [babyNames]="babyNames()" />
 
-    <h2>{{ t().sessions }}</h2>
-    <app-customer-sessions [record]="record" />
+      <h2>{{ t().sessions }}</h2>
+      <app-customer-sessions [record]="record" />
+    }
   } @else if (agenda.state() === 'ready') {
     <app-load-state [loader]="found.fallback" />
   } @else {

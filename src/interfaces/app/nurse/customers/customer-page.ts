@@ -17,6 +17,7 @@ import { AnsweredAlerts } from '#interfaces/app/ui/care/answered-alerts';
 import { Growth } from '#interfaces/app/ui/care/growth/growth';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { Page } from '#interfaces/app/ui/page/page';
+import { injectPainted } from '#interfaces/app/ui/page/painted';
 import { IconLine } from '#interfaces/app/ui/parts/icon-line';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { CustomerBadge } from '#interfaces/app/ui/parts/status-badges';
@@ -60,6 +61,7 @@ export class CustomerPage {
   private readonly language = injectLanguage();
 
   protected readonly t = injectMessages(nurseCustomerMessages);
+  protected readonly painted = injectPainted();
   protected readonly sessionWords = injectMessages(sessionMessages);
   protected readonly agenda = inject(AgendaStore);
   protected readonly refresh = injectAgendaRefresh();

@@ -36,7 +36,9 @@
     @if (wantsOlder() && older.failure()) {
       <app-notice tone="grey" icon="offline">{{ t().olderOffline }}</app-notice>
     }
-    <app-load-more [list]="shown.hasMore() ? shown : older" />
-    <app-sync-status />
+    @if (painted()) {
+      <app-load-more [list]="shown.hasMore() ? shown : older" />
+      <app-sync-status />
+    }
   }
 </app-page>

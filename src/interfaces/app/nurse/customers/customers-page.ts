@@ -20,6 +20,7 @@ import { LoadMore } from '#interfaces/app/ui/loading/load-more';
 import { injectPagedList } from '#interfaces/app/ui/loading/paged-list';
 import { Skeleton } from '#interfaces/app/ui/loading/skeleton';
 import { Page } from '#interfaces/app/ui/page/page';
+import { injectPainted } from '#interfaces/app/ui/page/painted';
 import { choicesOf } from '#interfaces/app/ui/parts/choice';
 import { Notice } from '#interfaces/app/ui/parts/notice';
 import { SearchBox } from '#interfaces/app/ui/parts/search-box';
@@ -33,6 +34,8 @@ import { CustomerRow } from './customer-row';
 type Filter = 'active' | 'finished';
 
 const ROWS_AT_A_TIME = 12;
+/** About what a phone shows under the search box. */
+const FIRST_ROWS = 6;
 
 @Component({
   selector: 'app-customers-page',
@@ -66,6 +69,7 @@ export class CustomersPage {
   protected readonly refresh = injectAgendaRefresh();
   protected readonly query = signal('');
   protected readonly filter = signal<Filter>('active');
+  protected readonly painted = injectPainted(this.filter);
   protected readonly filters = computed(() =>
     choicesOf<Filter>(['active', 'finished'], this.terms().customerStatuses),
   );
@@ -99,7 +103,12 @@ export class CustomersPage {
   protected readonly shown = inParts(this.found, ROWS_AT_A_TIME, () =>
     [this.filter(), this.query()].join(),
   );
-  protected readonly listed = computed(() => this.shown.items().filter((one) => this.passes(one)));
+  protected readonly listed = computed(() =>
+    this.shown
+      .items()
+      .filter((one) => this.passes(one))
+      .slice(0, this.painted() ? undefined : FIRST_ROWS),
+  );
   protected readonly others = computed(() => this.shown.items().filter((one) => !this.passes(one)));
 
   private passes(customer: Customer): boolean {

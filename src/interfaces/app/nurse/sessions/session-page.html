@@ -122,53 +122,55 @@
       </ion-card>
     }
 
-    <ion-list>
-      @if (correctableUntil(); as until) {
-        <ion-item routerLink="correct" [detail]="true"
-          ><app-disc slot="start" icon="edit" /><ion-label
-            >{{ words().correct }}
-            <p>{{ t().correctUntil(until | dayTime) }}</p></ion-label
-          >
-        </ion-item>
-      }
-      @if (mayObserve() && !showsObservations()) {
-        <ion-item routerLink="observe" [detail]="true">
-          <app-disc slot="start" icon="thermometer" />
-          <ion-label
-            >{{ observationWords().add }}
-            <p>{{ observationWords().addHint }}</p></ion-label
-          >
-        </ion-item>
-      }
-      @if (isHers()) {
-        <ion-item routerLink="ask" [detail]="true">
-          <app-disc slot="start" [icon]="isBeyondCorrecting() ? 'edit' : 'chat'" />
-          <ion-label
-            >{{ isBeyondCorrecting() ? t().askCorrection : t().ask }}
-            @if (isBeyondCorrecting()) {
-              <p>{{ t().askCorrectionHint }}</p>
-            } @else if (session.status === 'scheduled') {
-              <p>{{ t().askHint }}</p>
-            }
-          </ion-label>
-        </ion-item>
-      }
-      @if (customer(); as customer) {
-        <ion-item [routerLink]="['/nurse/customers', customer.id]" [detail]="true"
-          ><app-disc slot="start" icon="people" /><ion-label>{{ t().customerRecord }}</ion-label>
-        </ion-item>
-      }
-      @if (atTheDoor(); as customer) {
-        <app-door-row [session]="session" [customer]="customer" />
-      }
-      @if (isOpen() && isHers()) {
-        <ion-item routerLink="problem" [detail]="true"
-          ><app-disc slot="start" tone="red" icon="alert" /><ion-label>{{
-            t().reportProblem
-          }}</ion-label>
-        </ion-item>
-      }
-    </ion-list>
+    @if (painted()) {
+      <ion-list>
+        @if (correctableUntil(); as until) {
+          <ion-item routerLink="correct" [detail]="true"
+            ><app-disc slot="start" icon="edit" /><ion-label
+              >{{ words().correct }}
+              <p>{{ t().correctUntil(until | dayTime) }}</p></ion-label
+            >
+          </ion-item>
+        }
+        @if (mayObserve() && !showsObservations()) {
+          <ion-item routerLink="observe" [detail]="true">
+            <app-disc slot="start" icon="thermometer" />
+            <ion-label
+              >{{ observationWords().add }}
+              <p>{{ observationWords().addHint }}</p></ion-label
+            >
+          </ion-item>
+        }
+        @if (isHers()) {
+          <ion-item routerLink="ask" [detail]="true">
+            <app-disc slot="start" [icon]="isBeyondCorrecting() ? 'edit' : 'chat'" />
+            <ion-label
+              >{{ isBeyondCorrecting() ? t().askCorrection : t().ask }}
+              @if (isBeyondCorrecting()) {
+                <p>{{ t().askCorrectionHint }}</p>
+              } @else if (session.status === 'scheduled') {
+                <p>{{ t().askHint }}</p>
+              }
+            </ion-label>
+          </ion-item>
+        }
+        @if (customer(); as customer) {
+          <ion-item [routerLink]="['/nurse/customers', customer.id]" [detail]="true"
+            ><app-disc slot="start" icon="people" /><ion-label>{{ t().customerRecord }}</ion-label>
+          </ion-item>
+        }
+        @if (atTheDoor(); as customer) {
+          <app-door-row [session]="session" [customer]="customer" />
+        }
+        @if (isOpen() && isHers()) {
+          <ion-item routerLink="problem" [detail]="true"
+            ><app-disc slot="start" tone="red" icon="alert" /><ion-label>{{
+              t().reportProblem
+            }}</ion-label>
+          </ion-item>
+        }
+      </ion-list>
+    }
   } @else if (agenda.state() === 'ready') {
     <app-load-state [loader]="found.fallback" />
   } @else {

@@ -19,6 +19,7 @@ import { OutcomeView } from '#interfaces/app/ui/care/outcome-view';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
 import { Page } from '#interfaces/app/ui/page/page';
+import { injectPainted } from '#interfaces/app/ui/page/painted';
 import { Disc } from '#interfaces/app/ui/parts/disc';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { IconLine } from '#interfaces/app/ui/parts/icon-line';
@@ -94,6 +95,7 @@ export class SessionPage extends SessionScreen {
   private readonly hasPendingPhoto = computed(() => this.session()?.photoPending);
 
   protected readonly refresh = injectAgendaRefresh();
+  protected readonly painted = injectPainted();
   protected readonly serviceIcon = serviceIcon;
   protected readonly observationWords = injectMessages(observationMessages);
   protected readonly mayObserve = computed(

@@ -1,6 +1,8 @@
 :host {
   --column: 44rem;
   background: var(--ground);
+  /* See the shield over a moving page, in the theme's layout. */
+  pointer-events: auto;
 }
 
 :host([data-width='slim']) {

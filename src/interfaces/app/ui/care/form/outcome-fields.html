@@ -61,7 +61,11 @@
           <app-badge tone="grey">{{ count }}</app-badge>
         }
       </ion-item>
-      <div slot="content" class="stack"><ng-container [ngTemplateOutlet]="vitals" /></div>
+      <div slot="content" class="stack">
+        @if (painted()) {
+          <ng-container [ngTemplateOutlet]="vitals" />
+        }
+      </div>
     </ion-accordion>
   </ion-accordion-group>
   @if (warnsAt() === 'motherVitals') {
@@ -78,34 +82,36 @@
       }
     </ion-item>
     <div slot="content" class="stack">
-      <app-text-field kind="multiline" [control]="controls().issues" [label]="t().issues" />
-      @if (typed().tempOutOfRange) {
-        <app-checkbox-field
-          [control]="controls().tempOutOfRange"
-          [label]="findingWords().tempOutOfRange"
-        />
-      }
-      @if (unnamedSigns().length > 0) {
-        <app-danger-signs-field
-          [control]="controls().dangerSigns"
-          [label]="t().dangerSigns + ': ' + unnamedBaby()"
-          [signs]="unnamedSigns()"
-          [warning]="warnsAt() === 'adultSigns' ? warning : null"
-        />
-      }
-      @if (notesFirst()) {
-        <ng-container [ngTemplateOutlet]="adultSigns" />
-      }
-      @for (row of rows(); track row.position) {
-        <app-danger-signs-field
-          [control]="row.controls.babySigns"
-          [label]="t().dangerSigns + ': ' + row.name"
-          [signs]="babySigns"
-          [warning]="warnsAt() === row.position ? warning : null"
-        />
-      }
-      @if (!notesFirst()) {
-        <ng-container [ngTemplateOutlet]="adultSigns" />
+      @if (painted()) {
+        <app-text-field kind="multiline" [control]="controls().issues" [label]="t().issues" />
+        @if (typed().tempOutOfRange) {
+          <app-checkbox-field
+            [control]="controls().tempOutOfRange"
+            [label]="findingWords().tempOutOfRange"
+          />
+        }
+        @if (unnamedSigns().length > 0) {
+          <app-danger-signs-field
+            [control]="controls().dangerSigns"
+            [label]="t().dangerSigns + ': ' + unnamedBaby()"
+            [signs]="unnamedSigns()"
+            [warning]="warnsAt() === 'adultSigns' ? warning : null"
+          />
+        }
+        @if (notesFirst()) {
+          <ng-container [ngTemplateOutlet]="adultSigns" />
+        }
+        @for (row of rows(); track row.position) {
+          <app-danger-signs-field
+            [control]="row.controls.babySigns"
+            [label]="t().dangerSigns + ': ' + row.name"
+            [signs]="babySigns"
+            [warning]="warnsAt() === row.position ? warning : null"
+          />
+        }
+        @if (!notesFirst()) {
+          <ng-container [ngTemplateOutlet]="adultSigns" />
+        }
       }
     </div>
   </ion-accordion>

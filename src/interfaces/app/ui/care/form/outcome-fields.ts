@@ -38,6 +38,7 @@ import { Haptics } from '#services/device/platform/haptics';
 import { CheckboxField } from '../../fields/checkbox-field';
 import { NotesField } from '../../fields/notes-field';
 import { TextField } from '../../fields/text-field';
+import { injectPainted } from '../../page/painted';
 import { Badge } from '../../parts/badge';
 import { injectLanguage, injectMessages } from '../../text/messages';
 import { CareWarning } from '../care-warning';
@@ -103,6 +104,7 @@ export class OutcomeFields {
   protected readonly online = inject(Connectivity).online;
   protected readonly babySigns = babySigns;
   protected readonly unfolded = signal(false);
+  protected readonly painted = injectPainted();
   protected readonly adult = computed(() => isAdultCare(this.service()));
   protected readonly notesFirst = computed(() => isMotherCare(this.service()));
   protected readonly babyNames = computed(() => this.babies().map((baby) => baby.babyName));
