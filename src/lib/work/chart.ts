@@ -4,11 +4,3 @@ export function axisTop(largest: number): number {
   const steps = unit === 1 ? [2, 4, 6, 8, 10] : [1, 2, 3, 4, 6, 8, 10];
   return unit * (steps.find((step) => step * unit >= largest) ?? 10);
 }
-
-/** At most `count` of a ranked list, evenly spaced, with its first and last. */
-export function spreadOver<Item>(ranked: readonly Item[], count: number): Item[] {
-  if (ranked.length <= count) return [...ranked];
-  const step = (ranked.length - 1) / (count - 1);
-  const kept = new Set(Array.from({ length: count }, (_, index) => Math.round(index * step)));
-  return ranked.filter((_, index) => kept.has(index));
-}

@@ -132,6 +132,7 @@ import {
   setMyBankAccount,
   setNurseBankAccount,
 } from './pay/bank-accounts';
+import { getMargin } from './pay/margin';
 import { closePayMonth, getPayMonth, getTransferSheet, markPayslipsPaid } from './pay/months';
 import { getMyPayslip, getPayslip, listPayslips } from './pay/payslips';
 import {
@@ -376,6 +377,7 @@ export const useCases: UseCases = {
   getNurseBankAccount,
   setMyBankAccount,
   setNurseBankAccount,
+  getMargin,
   closePayMonth,
   getPayMonth,
   getTransferSheet,

@@ -5,7 +5,7 @@ import { pageFields, pageOf } from '../core/paging';
 import { FileFormat, FileLanguage } from '../exports/export';
 import { Adjustment, NewAdjustment, WastedTrip } from '../pay/adjustment';
 import { BankAccounts, NewBankAccount } from '../pay/bank-account';
-import { PayMonth, Unsettled } from '../pay/month';
+import { MonthMargin, PayMonth, Unsettled } from '../pay/month';
 import { Payslip, PayslipQuery } from '../pay/payslip';
 import { NewPayRate, PayRate, RateEffect } from '../pay/rate';
 import { Month } from '../work/work-summary';
@@ -165,6 +165,15 @@ export const getTransferSheet = operation({
     language: FileLanguage,
   }),
   download: true,
+});
+
+export const getMargin = operation({
+  summary: 'What a month’s completed sessions earned and cost in pay, by service',
+  method: 'GET',
+  path: '/reports/margin',
+  ...owners,
+  query: ByMonth,
+  response: MonthMargin,
 });
 
 export const getNurseBankAccount = operation({

@@ -4,8 +4,8 @@ import { Day, Id, within } from '../core/fields';
 import { ServiceType } from '../sessions/service';
 import { Month } from '../work/work-summary';
 
-const RateAmount = z.int().check(...within(payLimits.rate));
-const Percent = z.int().check(...within(payLimits.percent));
+export const RateAmount = z.int().check(...within(payLimits.rate));
+export const Percent = z.int().check(...within(payLimits.percent));
 
 /** What a service pays from a day on: either `perVisit` or `perHour`, and the supplements. */
 export const PayRate = z.object({

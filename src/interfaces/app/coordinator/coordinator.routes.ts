@@ -1,4 +1,5 @@
 import type { Routes } from '@angular/router';
+import { allow } from '#interfaces/app/ui/accounts/access';
 import { CoordinatorShell } from './shell/coordinator-shell';
 import { MorePage } from './shell/more-page';
 
@@ -49,6 +50,15 @@ export default [
         loadComponent: async () => (await import('./imports/import-page')).ImportPage,
       },
       { path: 'reports', loadChildren: () => import('./work/work.routes') },
+      {
+        path: 'pay',
+        canMatch: [allow((me) => me?.owner === true)],
+        loadChildren: () => import('./pay/pay.routes'),
+      },
+      {
+        path: 'holidays',
+        loadComponent: async () => (await import('./holidays/holidays-page')).HolidaysPage,
+      },
       { path: 'closures', loadChildren: () => import('./leave/closure.routes') },
       { path: 'settings', loadChildren: () => import('./company/settings.routes') },
       // Inside the shell, so that an urgent alert shows here too.

@@ -40,6 +40,11 @@ export default [
         canMatch: active,
         loadComponent: async () => (await import('./requests/requests-page')).RequestsPage,
       },
+      {
+        path: 'pay',
+        canMatch: active,
+        loadComponent: async () => (await import('./pay/pay-page')).OwnPayPage,
+      },
       { path: 'sync', loadComponent: async () => (await import('./outbox/sync-page')).SyncPage },
       {
         path: 'inactive',

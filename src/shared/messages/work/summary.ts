@@ -11,8 +11,6 @@ export const workSummaryMessages = defineMessages({
     visitsADay: 'Ca mỗi ngày',
     onTimeStarts: 'Bắt đầu đúng giờ',
     onTimeRule: (minutes: number) => `Trễ không quá ${minutes} phút`,
-    load: 'Giờ làm mỗi điều dưỡng',
-    average: (hours: string) => `Trung bình ${hours}`,
     onTimeOf: (percent: number, onTime: number, timed: number) =>
       `${percent}% (${onTime}/${timed} ca)`,
     byNurse: 'Theo điều dưỡng',
@@ -46,8 +44,6 @@ export const workSummaryMessages = defineMessages({
     visitsADay: 'Sessions a day',
     onTimeStarts: 'On-time starts',
     onTimeRule: (minutes: number) => `At most ${minutes} minutes late`,
-    load: 'Hours per nurse',
-    average: (hours: string) => `Average ${hours}`,
     onTimeOf: (percent: number, onTime: number, timed: number) =>
       `${percent}% (${onTime} of ${timed})`,
     byNurse: 'By nurse',

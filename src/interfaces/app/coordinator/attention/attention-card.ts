@@ -10,6 +10,7 @@ import { Disc } from '#interfaces/app/ui/parts/disc';
 import type { Look } from '#interfaces/app/ui/parts/tone';
 import { injectLanguage } from '#interfaces/app/ui/text/messages';
 import { DeskNames } from '../nurses/desk-names';
+import { WastedTripButton } from '../pay/wasted-trip';
 import { injectNextActions } from './next-actions';
 
 const looks: Record<AttentionKind, Look> = {
@@ -36,7 +37,7 @@ const looks: Record<AttentionKind, Look> = {
 
 @Component({
   selector: 'app-attention-card',
-  imports: [Disc, IonButton, IonCard, IonRouterLink, RouterLink],
+  imports: [Disc, IonButton, IonCard, IonRouterLink, RouterLink, WastedTripButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { role: 'article', '[attr.aria-label]': 'words().title' },
   template: `
@@ -69,6 +70,9 @@ const looks: Record<AttentionKind, Look> = {
           }
         }
       </div>
+      @if (missedId(); as id) {
+        <app-wasted-trip [sessionId]="id" />
+      }
     </ion-card>
   `,
   styles: `
@@ -123,6 +127,10 @@ export class AttentionCard {
   private readonly language = injectLanguage();
   private readonly now = inject(Clock).now;
   private readonly actionsOf = injectNextActions();
+  protected readonly missedId = computed(() => {
+    const item = this.item();
+    return item.kind === 'missed' ? item.visit.id : null;
+  });
   protected readonly urgent = computed(() => this.item().kind === 'urgent_alert');
   protected readonly look = computed(
     (): Look => looks[this.item().kind] ?? { tone: 'grey', icon: 'help' },

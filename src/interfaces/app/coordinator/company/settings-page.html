@@ -50,6 +50,22 @@
             <p>{{ t().closuresText }}</p>
           </ion-label>
         </ion-item>
+        <ion-item [detail]="true" routerLink="/coordinator/holidays">
+          <app-disc slot="start" icon="ribbon" />
+          <ion-label>
+            {{ holidays().title }}
+            <p>{{ holidays().summary }}</p>
+          </ion-label>
+        </ion-item>
+        @if (me()?.owner) {
+          <ion-item [detail]="true" routerLink="/coordinator/pay/rates">
+            <app-disc slot="start" icon="wallet" />
+            <ion-label>
+              {{ rates().title }}
+              <p>{{ rates().summary }}</p>
+            </ion-label>
+          </ion-item>
+        }
         <ion-item [detail]="true" routerLink="/coordinator/imports">
           <app-disc slot="start" icon="cloud-upload" />
           <ion-label>

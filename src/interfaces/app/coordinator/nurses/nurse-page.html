@@ -4,6 +4,11 @@
   [heading]="details.value()?.nurse?.fullName ?? t().title"
   [refresh]="details"
 >
+  @if (isPaying()) {
+    <ion-button actions fill="outline" [routerLink]="['/coordinator/pay/nurses', id()]">
+      {{ places().pay }}
+    </ion-button>
+  }
   @if (details.value()?.nurse?.phone) {
     <ion-button actions routerLink="edit">
       <ion-icon slot="start" name="edit" /> {{ actions().edit }}

@@ -47,6 +47,9 @@
             }
           </div>
           <app-session-actions [session]="loaded" (changed)="schedule.reload()" />
+          @if (session.status === 'missed') {
+            <app-wasted-trip [sessionId]="session.id" />
+          }
         </ion-card>
         <app-customer-outreach only="untold" [schedule]="loaded" (changed)="schedule.reload()" />
 

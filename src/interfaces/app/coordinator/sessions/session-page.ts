@@ -36,6 +36,7 @@ import { CustomerDetails } from '../customers/page/customer-details';
 import { CustomerHistory } from '../customers/page/customer-history';
 import { DeskNames } from '../nurses/desk-names';
 import { CustomerOutreach } from '../outreach/customer-outreach';
+import { WastedTripButton } from '../pay/wasted-trip';
 import { SessionRequests } from '../requests/session-requests';
 import { SessionActions } from './session-actions';
 
@@ -67,6 +68,7 @@ import { SessionActions } from './session-actions';
     SessionOutcome,
     SessionRequests,
     SpanPipe,
+    WastedTripButton,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './session-page.html',

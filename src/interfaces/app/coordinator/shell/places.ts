@@ -1,6 +1,7 @@
 import { computed, inject, type Signal } from '@angular/core';
 import { navigationMessages } from '#shared/messages/core/navigation';
 import { Attention } from '#services/device/attention/attention';
+import { PayInUse } from '#services/device/pay/pay-in-use';
 import type { Tab } from '#interfaces/app/ui/page/tabs';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 
@@ -23,6 +24,7 @@ const parents: Record<string, string> = {
   planner: 'planner/fill',
   imports: 'settings',
   closures: 'settings',
+  holidays: 'settings',
 };
 
 /** The menu's place for an address. */
@@ -34,6 +36,7 @@ export function placeOf(path: string): string {
 export function injectPlaces(): Signal<Places> {
   const words = injectMessages(navigationMessages);
   const attention = inject(Attention).value;
+  const isPaying = inject(PayInUse).value;
   return computed(() => {
     const t = words();
     const daily: Tab[] = [
@@ -46,10 +49,12 @@ export function injectPlaces(): Signal<Places> {
       label: t.applications,
       icon: 'document',
     };
+    const pay: Tab = { path: '/coordinator/pay', label: t.pay, icon: 'wallet' };
     const more: Tab[] = [
       { path: '/coordinator/nurses', label: t.nurses, icon: 'medkit' },
       { path: '/coordinator/planner/fill', label: t.planner, icon: 'sparkles' },
       { path: '/coordinator/reports', label: t.reports, icon: 'chart' },
+      ...(isPaying() ? [pay] : []),
       { path: '/coordinator/settings', label: t.settings, icon: 'settings' },
     ];
     return {

@@ -13,6 +13,9 @@
     @if (summary.nurses.length === 0) {
       <app-empty icon="chart" [heading]="words().empty" [text]="words().emptyText" />
     } @else {
+      @if (isPaying()) {
+        <app-month-margin [month]="summary.month" />
+      }
       <app-work-totals [totals]="summary.totals" />
       @if (leftOpen(); as count) {
         <app-notice tone="amber" [heading]="t().leftOpen(count)">

@@ -7,6 +7,7 @@ import { workMessages } from '#shared/messages/work/work';
 import { countLeftOpen } from '#lib/work/totals';
 import { Api } from '#services/device/api/api';
 import { Clock } from '#services/device/core/clock';
+import { PayInUse } from '#services/device/pay/pay-in-use';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { LoadState } from '#interfaces/app/ui/loading/load-state';
 import { injectLoader } from '#interfaces/app/ui/loading/loader';
@@ -20,6 +21,7 @@ import { MonthPicker } from '#interfaces/app/ui/work/month-picker';
 import { ServiceWorkList } from '#interfaces/app/ui/work/service-work';
 import { WorkTotalsView } from '#interfaces/app/ui/work/work-totals';
 import { ExportDialog } from '../exports/export-dialog';
+import { MonthMarginView } from '../pay/month-margin';
 import { NurseTable } from './nurse-table';
 import { WorkCharts } from './work-charts';
 
@@ -30,6 +32,7 @@ import { WorkCharts } from './work-charts';
     EmptyState,
     IonButton,
     LoadState,
+    MonthMarginView,
     MonthPicker,
     Notice,
     NurseTable,
@@ -64,6 +67,7 @@ export class SummaryPage {
   private readonly dialogs = inject(Dialogs);
   private readonly clock = inject(Clock);
   private readonly language = injectLanguage();
+  protected readonly isPaying = inject(PayInUse).value;
   protected readonly t = injectMessages(workSummaryMessages);
   protected readonly words = injectMessages(workMessages);
   protected readonly chosenMonth = injectChosenMonth(this.month);

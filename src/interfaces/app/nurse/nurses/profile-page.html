@@ -40,6 +40,11 @@
     <ion-item routerLink="/nurse/leave" [detail]="true"
       ><app-disc slot="start" icon="moon" /><ion-label>{{ t().leave }}</ion-label></ion-item
     >
+    @if (isPaid()) {
+      <ion-item routerLink="/nurse/pay" [detail]="true">
+        <app-disc slot="start" icon="wallet" /><ion-label>{{ pay().title }}</ion-label>
+      </ion-item>
+    }
     <ion-item routerLink="/nurse/work" [detail]="true"
       ><app-disc slot="start" icon="chart" /><ion-label>{{ t().work }}</ion-label></ion-item
     >

@@ -9,9 +9,11 @@ import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { actionMessages } from '#shared/messages/core/actions';
 import { navigationMessages } from '#shared/messages/core/navigation';
 import { profileMessages } from '#shared/messages/nurses/profile';
+import { ownPayMessages } from '#shared/messages/pay/own';
 import { AgendaStore } from '#services/device/agenda/agenda-store';
 import { CompanyStore } from '#services/device/company/company-store';
 import { Outbox } from '#services/device/outbox/outbox';
+import { OwnPay } from '#services/device/pay/own-pay';
 import { SignOutButton } from '#interfaces/app/ui/accounts/sign-out-button';
 import { Page } from '#interfaces/app/ui/page/page';
 import { Badge } from '#interfaces/app/ui/parts/badge';
@@ -70,6 +72,8 @@ import { ConfirmProfileNotice } from './confirm-profile-notice';
   `,
 })
 export class ProfilePage {
+  protected readonly isPaid = inject(OwnPay).isPaid;
+  protected readonly pay = injectMessages(ownPayMessages);
   protected readonly t = injectMessages(profileMessages);
   protected readonly names = injectMessages(navigationMessages);
   protected readonly actions = injectMessages(actionMessages);

@@ -7,12 +7,13 @@ import { formatClock, formatDay, formatDuration, formatWeekdays } from '#lib/tex
 import { IconLine } from '#interfaces/app/ui/parts/icon-line';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { DistrictPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
+import { OfferPay } from '../pay/offer-pay';
 import { OfferFit } from './offer-fit';
 
 /** What, where and when an offer is, and how it suits the nurse. */
 @Component({
   selector: 'app-offer-facts',
-  imports: [DistrictPipe, IconLine, OfferFit, ServicePipe],
+  imports: [DistrictPipe, IconLine, OfferFit, OfferPay, ServicePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
@@ -24,6 +25,7 @@ import { OfferFit } from './offer-fit';
       {{ when() }}
       <div class="small muted">{{ length() }}</div>
     </app-icon-line>
+    <app-offer-pay [offer]="offer()" />
     @if (offer().offerNote) {
       <p class="muted typed">{{ offer().offerNote }}</p>
     }

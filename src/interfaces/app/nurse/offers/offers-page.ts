@@ -6,7 +6,8 @@ import { listOffers } from '#types/contract/offers';
 import { navigationMessages } from '#shared/messages/core/navigation';
 import { offerMessages } from '#shared/messages/offers/offers';
 import { Api } from '#services/device/api/api';
-import { USUAL_POLL_MS } from '#services/device/core/polling';
+import { quietly, USUAL_POLL_MS } from '#services/device/core/polling';
+import { OwnPay } from '#services/device/pay/own-pay';
 import { EmptyState } from '#interfaces/app/ui/loading/empty-state';
 import { inParts } from '#interfaces/app/ui/loading/in-parts';
 import { LoadMore } from '#interfaces/app/ui/loading/load-more';
@@ -67,12 +68,18 @@ const CARDS_AT_A_TIME = 6;
 })
 export class OffersPage {
   private readonly api = inject(Api);
+  private readonly pay = inject(OwnPay);
 
   protected readonly t = injectMessages(offerMessages);
   protected readonly names = injectMessages(navigationMessages);
-  protected readonly offers = injectLoader(() => this.api.all(listOffers), {
-    everyMs: USUAL_POLL_MS,
-  });
+  protected readonly offers = injectLoader(
+    () => {
+      // An offer is priced on the phone, so her rates must be as fresh as it is.
+      void quietly(this.pay.refreshTerms());
+      return this.api.all(listOffers);
+    },
+    { everyMs: USUAL_POLL_MS },
+  );
   protected readonly board = inParts(injectOfferBoard(this.offers.value), CARDS_AT_A_TIME);
   protected readonly claim = injectClaim(this.offers);
 }

@@ -63,7 +63,7 @@ import { OnTimePipe } from './on-time-pipe';
     }
     @container (min-width: 42rem) {
       .facts {
-        grid-template-columns: repeat(6, auto);
+        grid-template-columns: repeat(5, auto);
       }
     }
     dd {
@@ -76,5 +76,5 @@ export class WorkTotalsView {
   readonly totals = input.required<WorkTotals>();
 
   protected readonly t = injectMessages(workMessages);
-  protected readonly counts = ['holiday', 'lateSynced', 'open', 'cancelled', 'missed'] as const;
+  protected readonly counts = ['holiday', 'open', 'cancelled', 'missed'] as const;
 }
