@@ -3,6 +3,7 @@ import { test } from '../support/fixtures';
 import { enlargeText } from '../support/layout';
 import { customerStops, officeStops, staffStops, todayStops } from './desk';
 import { applicantStops, deactivatedStops, newcomerStops, nurseStops, visitorStops } from './nurse';
+import { nursePayStops, ownerPayStops } from './pay';
 import { expectSoundStop } from './stops';
 
 // An error in the console fails these tests too, as it does every browser test.
@@ -32,6 +33,10 @@ const tours = {
   'The desk’s daily': [['coordinator', todayStops]],
   'The desk’s customer': [['coordinator', customerStops]],
   'The desk’s staff': [['coordinator', staffStops]],
+  'The pay': [
+    ['coordinator', ownerPayStops],
+    ['nurse', nursePayStops],
+  ],
   'The desk’s office': [['coordinator', officeStops]],
 };
 

@@ -46,7 +46,7 @@ test('only completed visits of the month that the office has not counted are sho
   });
 });
 
-test('a chart’s axis holds its tallest bar, and a thinned ranking keeps both its ends', () => {
+test('a chart’s axis holds its tallest bar', () => {
   fc.assert(
     fc.property(fc.integer({ min: 1, max: 5_000 }), (size) => {
       expect(axisTop(size)).toBeGreaterThanOrEqual(size);
