@@ -129,7 +129,7 @@ function partsOf(operation, ids, spoil) {
 export function validRequest(operation, ids) {
   const isValid = (request) =>
     Object.entries(request).every(([part, value]) => operation[part].safeParse(value).success);
-  const requests = partsOf(operation, ids, (value) => value);
+  const requests = requestsFor(operation, ids);
   return fc.sample(requests, 3).find(isValid) ?? fc.sample(requests, 200).find(isValid);
 }
 
@@ -144,4 +144,9 @@ export function spoiledRequests(operation, ids, count) {
   return fc
     .sample(requests, count)
     .map(({ parts, file }) => ({ ...parts, ...(operation.uploadBytes && { file }) }));
+}
+
+/** Requests whose every value fits its own schema, with ids from `ids`. */
+export function requestsFor(operation, ids) {
+  return partsOf(operation, ids, (value) => value);
 }
