@@ -64,13 +64,28 @@ async function expectFreshPhone(nurse) {
   expect(nurse.agenda).toMatchObject({ customers, alerts });
 }
 
-export async function expectStandingRules({ db, clock, nurses }) {
+/** The balance that lists are sorted by is the account's own, and what was paid is its payments. */
+async function expectBalance({ payments }, customer, coordinator) {
+  const account = await coordinator.call('getCustomerAccount', { params: customer });
+  const sumOf = (kind) =>
+    payments
+      .filter((one) => one.customerId === customer.id && one.kind === kind && one.voidedAt === null)
+      .reduce((sum, { amount }) => sum + amount, 0);
+  expect(account.paid).toBe(sumOf('payment') - sumOf('refund'));
+  expect(account.balance).toBe(account.charged - account.paid);
+  expect(customer.balance ?? 0).toBe(account.balance);
+}
+
+export async function expectStandingRules({ db, clock, coordinator, nurses }) {
   const rows = {};
-  for (const table of ['sessions', 'customers', 'packages', 'nurses', 'blocks'])
+  for (const table of ['sessions', 'customers', 'packages', 'nurses', 'blocks', 'payments'])
     rows[table] = await db.selectFrom(table).selectAll().execute();
 
   expectNoOverlap(rows);
-  for (const customer of rows.customers) expectStatusAndNumbers(rows, customer);
+  for (const customer of rows.customers) {
+    expectStatusAndNumbers(rows, customer);
+    await expectBalance(rows, customer, coordinator);
+  }
   for (const nurse of nurses) {
     await expectAccess(rows, nurse, clock.now());
     await expectFreshPhone(nurse);
