@@ -69,7 +69,7 @@ export function describeWeights({ points }: BabyWeights, language: Language): st
       const when = atBirth
         ? familyTextMessages[language].atBirth
         : formatDay(day, language, 'dayMonth');
-      return `${formatNumber(grams, language)} g (${when})`;
+      return `${formatNumber(grams, language)}\u00a0g (${when})`;
     })
     .join(' → ');
 }

@@ -87,3 +87,14 @@ test('a call needs a customer, and only one', async () => {
   expect((await book(at('11:00'), null, {})).status).toBe(422);
   expect((await book(at('11:00'), null, both)).status).toBe(422);
 });
+
+test('an urgent session is charged at its service’s price', async () => {
+  const { coordinator, book } = await desk();
+  const prices = [{ service, price: 350_000, per: 'session' }];
+  await coordinator.call('setPrices', { body: { prices } });
+
+  const { body: params } = await book(at('11:00'), null);
+  expect((await coordinator.call('listPackages', { params })).items).toMatchObject([
+    { price: 350_000 },
+  ]);
+});

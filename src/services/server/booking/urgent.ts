@@ -6,8 +6,8 @@ import { readCustomer } from '../customers/read';
 import { insertCustomer } from '../customers/write';
 import { openOffer, reviseOffer } from '../offers/lifecycle';
 import { lockSchedule } from '../sessions/schedule';
-import { book } from './book';
-import { bookingOf, scopeOf } from './request';
+import { changeSchedule } from './apply';
+import { scopeOf } from './request';
 
 async function callerOf(context: Context, { customerId, customer }: UrgentCall): Promise<string> {
   if (customerId && customer) throw invalid('customer', 'invalid');
@@ -22,7 +22,7 @@ export const bookUrgentCall = command('bookUrgentCall', {
     const id = await callerOf(context, body);
     const change = { visits: [{ kind: 'add' as const, ...session, nurseId }] };
     const schedule = await lockSchedule(context, scopeOf(id, change));
-    await book(context, schedule, bookingOf(schedule, id, change).changes);
+    await changeSchedule(context, schedule, id, change);
     if (nurseId) return id;
 
     // An offer that is open already takes the session in, and its nurses are told again.

@@ -1,7 +1,7 @@
 import { endingsOf } from '#lib/outreach/endings';
 import { dayOf } from '#lib/time/vietnam-time';
-import { book } from '../booking/book';
-import { bookingOf, scopeOf } from '../booking/request';
+import { changeSchedule } from '../booking/apply';
+import { scopeOf } from '../booking/request';
 import { editCustomer } from '../care/edit-customer';
 import { record } from '../core/history';
 import { found, Refusal } from '../core/refusal';
@@ -64,10 +64,7 @@ export const recordBirth = command('recordBirth', {
         .execute();
       await record(context, { action: 'baby_born', subjectId: id });
     }
-    if (change) {
-      const { changes, patterns } = bookingOf(schedule, id, change);
-      await book(context, schedule, changes, { patterns, reason: change.reason ?? undefined });
-    }
+    if (change) await changeSchedule(context, schedule, id, change);
     return id;
   },
   answer: readCustomer,

@@ -11,7 +11,7 @@ import { readCustomer } from '../customers/read';
 import { listNurses, withCalendars } from './nurses';
 import { toPlacedCustomer } from './suggest';
 
-const NURSES_LISTED = 8;
+const LISTED = { inDistrict: 5, outside: 2 };
 
 /** Those who work in the district come first, each group by its time of arrival. */
 export const listArrivals = useCase('listArrivals', async (context, { body }) => {
@@ -32,14 +32,17 @@ export const listArrivals = useCase('listArrivals', async (context, { body }) =>
   const skilled = roster.filter((nurse) =>
     mismatches(nurse, need).every((code) => code === 'district'),
   );
-  const arrivals = (await withCalendars(db, skilled, [around]))
+  const soonestFirst = (await withCalendars(db, skilled, [around]))
     .flatMap((nurse) => {
       const reach = earliestReach(nurse, call, now);
       const outsideDistricts = !nurse.districts.includes(need.district);
       return reach ? { ...reach, nurse, outsideDistricts } : [];
     })
-    .sort((a, b) => +a.outsideDistricts - +b.outsideDistricts || a.arriveAt - b.arriveAt)
-    .slice(0, NURSES_LISTED);
+    .sort((a, b) => a.arriveAt - b.arriveAt);
+  const arrivals = [
+    ...soonestFirst.filter((one) => !one.outsideDistricts).slice(0, LISTED.inDistrict),
+    ...soonestFirst.filter((one) => one.outsideDistricts).slice(0, LISTED.outside),
+  ];
 
   const contacts = await db
     .selectFrom('nurses')

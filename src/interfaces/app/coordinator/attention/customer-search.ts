@@ -94,7 +94,7 @@ const ENQUIRIES_SHOWN = 3;
     }
     @media (min-width: 992px) {
       :host {
-        width: 21rem;
+        width: clamp(12rem, 100vw - 68rem, 21rem);
       }
       .list {
         position: absolute;

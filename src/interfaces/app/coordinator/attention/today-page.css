@@ -34,6 +34,13 @@ section {
   scrollbar-width: thin;
 }
 
+/* The date, the search and four buttons share one line of a small laptop. */
+@media (max-width: 1499px) {
+  [actions] ion-button:not(.primary) ion-icon {
+    display: none;
+  }
+}
+
 .columns > ion-button {
   --padding-start: 8px;
   --padding-end: 8px;

@@ -2,8 +2,8 @@ import { inject } from '@angular/core';
 import { updateEnquiry } from '#types/contract/enquiries';
 import type { Enquiry } from '#types/enquiries/enquiry';
 import { enquiryMessages } from '#shared/messages/enquiries/enquiries';
+import { usualCallBacks } from '#lib/enquiries/call-back';
 import { formatDay } from '#lib/text/format/dates';
-import { addDays } from '#lib/time/vietnam-time';
 import { Api } from '#services/device/api/api';
 import { Clock } from '#services/device/core/clock';
 import { injectPickDay } from '#interfaces/app/ui/fields/pick-day';
@@ -12,8 +12,6 @@ import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
 import { Toasts } from '#interfaces/app/ui/overlays/toasts';
 import { injectAction } from '#interfaces/app/ui/saving/action';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
-
-export const CALL_BACK_AFTER_DAYS = [1, 3, 7];
 
 /** Opens the form for a new enquiry, or for `saved`. True if it was saved. */
 export function injectEnquiryForm(): (saved?: Enquiry) => Promise<boolean> {
@@ -40,10 +38,7 @@ export function injectCallLater(): (enquiry: Enquiry) => Promise<boolean> {
 
   return async ({ id, motherName }) => {
     const heading = t().callBack(motherName);
-    const usual = CALL_BACK_AFTER_DAYS.map((days) => ({
-      value: addDays(today(), days),
-      label: t().inDays(days),
-    }));
+    const usual = usualCallBacks(today(), language());
     const choices = [...usual, { value: 'other', label: t().anotherDay }];
     const chosen = await choose({ heading, choices });
     const day = chosen === 'other' ? await pickDay({ heading, min: today() }) : chosen;

@@ -11,7 +11,7 @@ import {
 import { actionMessages } from '#shared/messages/core/actions';
 import { enquiryMessages } from '#shared/messages/enquiries/enquiries';
 import { changesBetween } from '#lib/core/changes';
-import { addDays } from '#lib/time/vietnam-time';
+import { usualCallBacks } from '#lib/enquiries/call-back';
 import { Api } from '#services/device/api/api';
 import { Clock } from '#services/device/core/clock';
 import { ChipsField } from '#interfaces/app/ui/fields/chips-field';
@@ -27,10 +27,9 @@ import type { SendOptions } from '#interfaces/app/ui/saving/action';
 import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
-import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { onceLoaded } from '../booking/once-loaded';
 import { EarlierEnquiries } from './earlier-enquiries';
-import { CALL_BACK_AFTER_DAYS } from './enquiry-actions';
 
 /** Notes an enquiry, or with `saved` edits it. */
 @Component({
@@ -71,11 +70,11 @@ import { CALL_BACK_AFTER_DAYS } from './enquiry-actions';
             [hint]="typed().callBackOn ? undefined : t().callBackHint"
           />
           <div class="cluster">
-            @for (usual of usualDays(); track usual.day) {
+            @for (usual of usualDays(); track usual.value) {
               <ion-chip
                 appChip
-                [attr.aria-pressed]="typed().callBackOn === usual.day"
-                (click)="controls.callBackOn.setValue(usual.day)"
+                [attr.aria-pressed]="typed().callBackOn === usual.value"
+                (click)="controls.callBackOn.setValue(usual.value)"
               >
                 {{ usual.label }}
               </ion-chip>
@@ -100,16 +99,12 @@ export class EnquiryDialog {
   readonly dialog = inject<DialogRef<boolean>>(DialogRef);
   private readonly api = inject(Api);
   private readonly toasts = inject(Toasts);
+  private readonly language = injectLanguage();
   private readonly actions = injectMessages(actionMessages);
   protected readonly today = inject(Clock).today;
   protected readonly t = injectMessages(enquiryMessages);
   protected readonly sources = computed(() => choicesOf(enquirySources, this.t().sources));
-  protected readonly usualDays = computed(() =>
-    CALL_BACK_AFTER_DAYS.map((days) => ({
-      day: addDays(this.today(), days),
-      label: this.t().inDays(days),
-    })),
-  );
+  protected readonly usualDays = computed(() => usualCallBacks(this.today(), this.language()));
 
   protected readonly form = inject(NonNullableFormBuilder).group({
     motherName: '',

@@ -30,6 +30,7 @@ import { injectCallLater, injectEnquiryForm } from './enquiry-actions';
   imports: [CallButton, DayPipe, Icon, IonButton, IonCard, LoadState, Notice, Page, PhonePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './enquiry-page.html',
+  styles: '.columns { --min: 12rem; }',
 })
 export class EnquiryPage {
   readonly id = input.required<string>();

@@ -9,7 +9,7 @@ const WIDTH = 1080;
 const MARGIN = 56;
 const HEADER = 104;
 const PANEL = 540;
-const PLOT = { left: 110, right: WIDTH - 110, top: 200, bottom: 420, axis: 460 };
+const PLOT = { left: 110, right: WIDTH - 110, top: 220, bottom: 420, axis: 460 };
 const LABEL_WIDTH = 120;
 const colors = { ground: '#FAF7F2', text: '#1C2826', muted: '#55625F', teal: '#0B6B66' };
 
@@ -66,7 +66,7 @@ function paintBaby(pen: Pen, baby: BabyWeights, language: Language): void {
     pen.fill();
     if (labelledAt - x < LABEL_WIDTH) continue;
     labelledAt = x;
-    write(pen, formatNumber(grams, language), [x, y - 28], '600 32px', colors.text);
+    write(pen, formatNumber(grams, language), [x, y - 42], '600 32px', colors.text);
     write(pen, formatDay(day, language, 'dayMonth'), [x, PLOT.axis + 42], '30px', colors.muted);
   }
 }

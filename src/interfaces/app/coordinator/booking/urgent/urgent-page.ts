@@ -1,4 +1,11 @@
-import { ChangeDetectionStrategy, Component, computed, inject, linkedSignal } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  inject,
+  linkedSignal,
+  signal,
+} from '@angular/core';
 import { takeUntilDestroyed } from '@angular/core/rxjs-interop';
 import { FormControl, NonNullableFormBuilder } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
@@ -98,7 +105,6 @@ export class UrgentPage {
   protected readonly services = computed(() => choicesOf(serviceTypes, this.terms().services));
 
   protected readonly form = inject(NonNullableFormBuilder).group({
-    known: new FormControl<Customer | null>(null),
     phone: '',
     motherName: '',
     address: '',
@@ -110,7 +116,8 @@ export class UrgentPage {
     durationMin: String(usualMinutes[USUAL_SERVICE]),
   });
   private readonly typed = injectFormValue(this.form);
-  protected readonly customer = computed(() => this.typed().known);
+  /** One who is on record. She stays out of the form, and so out of its draft. */
+  protected readonly customer = signal<Customer | null>(null);
   protected readonly adult = computed(() => isAdultCare(this.typed().service));
 
   private readonly phone = computed(() => AnyPhone.safeParse(this.typed().phone).data);
@@ -121,7 +128,7 @@ export class UrgentPage {
 
   protected readonly question = computed(
     () => {
-      const { known, district, ward, service } = this.typed();
+      const [known, { district, ward, service }] = [this.customer(), this.typed()];
       const durationMin = Duration.safeParse(Number(this.typed().durationMin)).data;
       const where = known ? { customerId: known.id } : district && { place: { district, ward } };
       return where && durationMin ? { ...where, service, durationMin } : undefined;
@@ -163,9 +170,9 @@ export class UrgentPage {
   protected readonly saving: Submission = injectSubmission({
     form: this.form,
     schema: UrgentCall,
-    toInput: ({ known, clock, durationMin, ...customer }) =>
+    toInput: ({ clock, durationMin, ...customer }) =>
       this.unanswered ?? {
-        ...(known ? { customerId: known.id } : { customer }),
+        ...(this.customer() ? { customerId: this.customer()?.id } : { customer }),
         session: {
           service: customer.service,
           startAt: toIso(this.startAt(clock)),
@@ -180,6 +187,8 @@ export class UrgentPage {
       'session.durationMin': 'durationMin',
     },
     draft: () => 'urgent call',
+    // The next caller may be another, whose consent has not been asked.
+    restore: (draft) => this.form.patchValue({ ...draft, consent: false }),
     send: (body, options) => this.send(body, options),
     done: ({ id }) => this.navigation.replace(`/coordinator/customers/${id}`),
     explain: () => {
@@ -200,12 +209,13 @@ export class UrgentPage {
   }
 
   protected pick(choice: string): void {
-    this.unanswered = undefined;
     this.picked.set(choice);
+    this.form.updateValueAndValidity();
   }
 
   protected use(customer: Customer | null): void {
-    this.form.controls.known.setValue(customer);
+    this.customer.set(customer);
+    this.form.updateValueAndValidity();
   }
 
   private startAt(clock: string): number {
