@@ -14,45 +14,58 @@ import { Figure } from '#interfaces/app/ui/work/figure';
   selector: 'app-month-margin',
   imports: [Figure, LoadState, MoneyPipe, ServicePipe],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  host: { class: 'stack' },
+  host: { class: 'stack', '[hidden]': 'margin.value()?.totals?.sessions === 0' },
   template: `
     <app-load-state [loader]="margin" [skeletons]="1" />
     @if (margin.value(); as month) {
       @let totals = month.totals;
+      <!-- With no price at all, the margin would read as a loss. -->
+      @let isPriced = totals.withoutPrice < totals.sessions;
       <div class="columns">
-        <app-figure [label]="t().earned" [value]="totals.earned | money" />
+        @if (isPriced) {
+          <app-figure [label]="t().earned" [value]="totals.earned | money" />
+        }
         <app-figure [label]="t().cost" [value]="totals.pay | money" />
-        <app-figure
-          [class]="totals.margin < 0 ? 'tone-red' : 'tone-teal'"
-          [label]="t().margin"
-          [value]="totals.margin | money"
-        />
+        @if (isPriced) {
+          <app-figure
+            [class]="totals.margin < 0 ? 'tone-red' : 'tone-teal'"
+            [label]="t().margin"
+            [value]="totals.margin | money"
+          />
+        }
       </div>
-      <div class="list scroll-x" role="region" tabindex="0" [attr.aria-label]="t().marginByService">
-        <table class="table">
-          <thead>
-            <tr>
-              <th scope="col">{{ t().service }}</th>
-              <th scope="col" class="end laptop-only">{{ t().earned }}</th>
-              <th scope="col" class="end laptop-only">{{ t().cost }}</th>
-              <th scope="col" class="end">{{ t().margin }}</th>
-            </tr>
-          </thead>
-          <tbody>
-            @for (row of month.services; track row.service) {
+      @if (isPriced) {
+        <div
+          class="list scroll-x"
+          role="region"
+          tabindex="0"
+          [attr.aria-label]="t().marginByService"
+        >
+          <table class="table">
+            <thead>
               <tr>
-                <th scope="row">
-                  {{ row.service | service: 'short' }}
-                  <span class="small muted">· {{ t().sessions(row.sessions) }}</span>
-                </th>
-                <td class="end laptop-only">{{ row.earned | money }}</td>
-                <td class="end laptop-only">{{ row.pay | money }}</td>
-                <td class="end strong">{{ row.margin | money }}</td>
+                <th scope="col">{{ t().service }}</th>
+                <th scope="col" class="end laptop-only">{{ t().earned }}</th>
+                <th scope="col" class="end laptop-only">{{ t().cost }}</th>
+                <th scope="col" class="end">{{ t().margin }}</th>
               </tr>
-            }
-          </tbody>
-        </table>
-      </div>
+            </thead>
+            <tbody>
+              @for (row of month.services; track row.service) {
+                <tr>
+                  <th scope="row">
+                    {{ row.service | service: 'short' }}
+                    <span class="small muted">· {{ t().sessions(row.sessions) }}</span>
+                  </th>
+                  <td class="end laptop-only">{{ row.earned | money }}</td>
+                  <td class="end laptop-only">{{ row.pay | money }}</td>
+                  <td class="end strong">{{ row.margin | money }}</td>
+                </tr>
+              }
+            </tbody>
+          </table>
+        </div>
+      }
       <p class="small muted">
         {{ t().marginRule }}
         {{ totals.withoutPrice ? t().withoutPrice(totals.withoutPrice) : '' }}

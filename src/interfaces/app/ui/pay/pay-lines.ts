@@ -29,7 +29,7 @@ import { injectLanguage, injectMessages } from '../text/messages';
                 line.amount === null ? '–' : (line.amount | money)
               }}</span>
             </div>
-            <p class="typed">
+            <p>
               {{ line.sessionId ? (line.at | dayTime) : (line.at | day) }}
               @if (row.place) {
                 · {{ row.place }}

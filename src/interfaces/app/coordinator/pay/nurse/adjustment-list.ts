@@ -49,7 +49,7 @@ import { VoidAdjustmentDialog } from './void-adjustment-dialog';
               <p class="typed">{{ one.reason }}</p>
               <p>{{ one.createdAt | day }} · {{ one.createdByName }}</p>
               @if (one.voidedAt) {
-                <p class="typed">
+                <p>
                   {{ one.voidedAt | day }} ·
                   {{ t().voided(one.voidedByName ?? '', one.voidReason ?? '') }}
                 </p>

@@ -10,6 +10,7 @@ import { rateMessages } from '#shared/messages/pay/rates';
 import { type Rate, Tariff } from '#lib/pay/price';
 import { rateErrors, rateOf } from '#lib/pay/rates';
 import { rateBases, samplesOf, TypedRate } from '#lib/pay/typed-rate';
+import { formatNumber } from '#lib/text/format/numbers';
 import { monthOf } from '#lib/time/month';
 import { timeAt } from '#lib/time/vietnam-time';
 import { Api } from '#services/device/api/api';
@@ -30,7 +31,7 @@ import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
 import { DayPipe } from '#interfaces/app/ui/text/date-pipes';
-import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { onceLoaded } from '../../booking/once-loaded';
 
 const TYPING_PAUSE_MS = 400;
@@ -68,6 +69,7 @@ export class RateDialog {
 
   private readonly api = inject(Api);
   private readonly today = inject(Clock).today;
+  private readonly language = injectLanguage();
   private readonly terms = injectMessages(termMessages);
   protected readonly t = injectMessages(rateMessages);
   protected readonly services = computed(() => choicesOf(serviceTypes, this.terms().services));
@@ -138,14 +140,15 @@ export class RateDialog {
   }
 
   private fill(rate: Rate): void {
-    const text = (value: number): string => (value ? String(value) : '');
+    const money = (value: number): string => (value ? formatNumber(value, this.language()) : '');
+    const percent = (value: number): string => (value ? String(value) : '');
     this.form.patchValue({
       basis: rate.perHour === null ? 'perVisit' : 'perHour',
-      amount: String(rate.perHour ?? rate.perVisit),
-      nightPercent: text(rate.nightPercent),
-      holidayPercent: text(rate.holidayPercent),
-      perExtraBaby: text(rate.perExtraBaby),
-      wastedTrip: text(rate.wastedTrip),
+      amount: formatNumber(rate.perHour ?? rate.perVisit ?? 0, this.language()),
+      nightPercent: percent(rate.nightPercent),
+      holidayPercent: percent(rate.holidayPercent),
+      perExtraBaby: money(rate.perExtraBaby),
+      wastedTrip: money(rate.wastedTrip),
     });
   }
 }
