@@ -61,6 +61,7 @@ const serverNouns = [
   'planner',
   'exports',
   'imports',
+  'statements',
   'work',
   'pay',
   'push',

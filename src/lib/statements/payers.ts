@@ -62,7 +62,7 @@ export class Payers {
     return distinct(holders.map(({ customerId }) => this.byId.get(customerId)));
   }
 
-  /** Each customer whom the words or the amount point at, with what does. */
+  /** Each customer whom the words or, failing those, the amount point at, with what does. */
   cluesIn(words: string, amount: number): Map<Payer, Set<Clue>> {
     const found = new Map<Payer, Set<Clue>>();
     const add = (payer: Payer, clue: Clue): unknown =>
@@ -71,7 +71,7 @@ export class Payers {
     for (const phrase of phrasesIn(words))
       for (const { payer, clue } of this.byPhrase.get(phrase) ?? []) add(payer, clue);
     for (const payer of found.keys()) if (payer.balance === amount) add(payer, 'amount');
-    const owing = this.byBalance.get(amount) ?? [];
+    const owing = found.size > 0 ? [] : (this.byBalance.get(amount) ?? []);
     if (owing.length <= MOST_WITH_AMOUNT) for (const payer of owing) add(payer, 'amount');
     return found;
   }

@@ -164,6 +164,9 @@ import { markIssueRead } from './requests/reported-issues';
 import { answerRequest, askOffice, withdrawRequest } from './requests/write';
 import { waiveMakeUp } from './sessions/make-ups';
 import { getSession, listHandover, listSessions } from './sessions/read';
+import { checkPayer, decideTransfer } from './statements/decide';
+import { getSampleStatement } from './statements/sample';
+import { importStatement } from './statements/upload';
 import { getMyMonth, getNurseMonth, getWorkReport } from './work/read';
 
 /** One for each operation of the contract: a missing one fails to compile. */
@@ -430,6 +433,12 @@ export const useCases: UseCases = {
   getSession,
   listSessions,
   listHandover,
+
+  // statements
+  importStatement,
+  decideTransfer,
+  checkPayer,
+  getSampleStatement,
 
   // work
   getWorkReport,

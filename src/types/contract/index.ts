@@ -34,4 +34,5 @@ export * from './push';
 export * from './requests';
 export * from './sessions';
 export * from './urgent-calls';
+export * from './statements';
 export * from './work';

@@ -49,6 +49,10 @@ export default [
         path: 'imports',
         loadComponent: async () => (await import('./imports/import-page')).ImportPage,
       },
+      {
+        path: 'statement',
+        loadComponent: async () => (await import('./statements/statement-page')).StatementPage,
+      },
       { path: 'reports', loadChildren: () => import('./work/work.routes') },
       {
         path: 'pay',

@@ -12,6 +12,7 @@ import * as requests from './migrations/0008-requests';
 import * as enquiries from './migrations/0009-enquiries';
 import * as billing from './migrations/0010-billing/index';
 import * as pay from './migrations/0011-pay';
+import * as statements from './migrations/0012-statements';
 
 /** In order. A released migration never changes: a later one follows it. */
 export const migrations: Record<string, Migration> = {
@@ -26,6 +27,7 @@ export const migrations: Record<string, Migration> = {
   '0009-enquiries': enquiries,
   '0010-billing': billing,
   '0011-pay': pay,
+  '0012-statements': statements,
 };
 
 /** The database's format version: how many migrations it has had. */

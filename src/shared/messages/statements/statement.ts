@@ -19,7 +19,7 @@ export const statementMessages = defineMessages({
     noCredits: 'Sao kê này không có khoản tiền vào nào.',
     unreadable: (count: number) => `${count} dòng không đọc được nên chưa được tính`,
     show: 'Các khoản cần xem',
-    groups: { undecided: 'Cần chọn', matched: 'Khớp mã', done: 'Đã xử lý' },
+    groups: { undecided: 'Cần chọn', matched: 'Khớp mã', done: 'Xong' },
     empty: {
       undecided: 'Không có khoản nào cần bạn chọn',
       matched: 'Không có khoản khớp mã nào chờ ghi',
@@ -27,7 +27,7 @@ export const statementMessages = defineMessages({
     },
     statuses: {
       matched: 'Chờ ghi',
-      undecided: 'Chưa rõ của ai',
+      undecided: 'Cần xác nhận',
       recorded: 'Đã ghi',
       set_aside: 'Không phải của khách',
       voided: 'Đã ghi rồi hủy',
@@ -82,7 +82,7 @@ export const statementMessages = defineMessages({
     },
     statuses: {
       matched: 'To record',
-      undecided: 'Whose is it?',
+      undecided: 'To decide',
       recorded: 'Recorded',
       set_aside: 'Not a customer’s',
       voided: 'Recorded, then voided',

@@ -17,6 +17,7 @@ import type { PhotoTables } from './photos';
 import type { PushTables } from './push';
 import type { RequestTables } from './requests';
 import type { SessionTables } from './sessions';
+import type { StatementTables } from './statements';
 
 export interface Tables
   extends
@@ -38,4 +39,5 @@ export interface Tables
     PhotoTables,
     PushTables,
     RequestTables,
-    SessionTables {}
+    SessionTables,
+    StatementTables {}
