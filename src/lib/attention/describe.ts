@@ -17,6 +17,7 @@ import { districtName } from '../places/district-name';
 import { formatClock, formatDay, formatDuration } from '../text/format/dates';
 import { formatNumber } from '../text/format/numbers';
 import { dayOf, daysBetween, MINUTE } from '../time/vietnam-time';
+import { describeOfficeItem } from './describe-office';
 import { describeTrouble } from './describe-trouble';
 import { MOST_ROWS } from './rules';
 
@@ -141,6 +142,12 @@ export function describeItem(
       ]);
     case 'deletion_request':
       return words(t.deletion(nameOf(item.nurse)), [t.handOverFirst, t.sent(time)]);
+    case 'request':
+    case 'reported_issue':
+    case 'follow_up':
+    case 'licence_expiring':
+    case 'skills_added':
+      return words(...describeOfficeItem(item, { language, today, time, nameOf }));
     case 'server_trouble':
       return words(...describeTrouble(item, time, language));
     default:

@@ -8,6 +8,8 @@ export const LATE_AFTER = 15 * MINUTE;
 export const STAFFING_HORIZON = 48 * HOUR;
 /** How far ahead a change must have reached the nurse's phone. */
 export const FETCH_HORIZON = 24 * HOUR;
+/** A request about a session this near comes before all but a sick baby. */
+const PRESSING_WITHIN = 3 * HOUR;
 /** The most rows read for one kind. The rest of a longer backlog appear as those are dealt with. */
 export const MOST_ROWS = 1_000;
 export const OVERRUN_AFTER = 30 * MINUTE;
@@ -41,36 +43,54 @@ export function judgeProgress(
   return stateOf(session, now) === 'late' ? 'late_start' : null;
 }
 
+/** An item takes the place of its kind, except that a request's depends on how soon it matters. */
+type Place = AttentionKind | 'pressing_request' | 'request_about_past';
+
 /** A baby's health, then families who are or will be left waiting, then the records. */
-const worstFirst: readonly AttentionKind[] = [
+const worstFirst: readonly Place[] = [
   'urgent_alert',
+  'pressing_request',
   'nurse_on_leave',
   'nurse_inactive',
   'late_start',
   'no_longer_fits',
+  'request',
   'unassigned',
   'watch_alert',
+  'reported_issue',
+  'skills_added',
   'server_trouble',
   'birth_due',
   'closure',
   'held_report',
   'missed',
+  'request_about_past',
+  'follow_up',
   'unfetched_change',
   'unfinished',
   'proposed_pin',
   'doubtful',
   'call_back',
+  'licence_expiring',
   'new_application',
   'deletion_request',
 ];
 
-type Ranked = Pick<AttentionItem, 'id' | 'kind' | 'at'>;
+type Ranked = Pick<AttentionItem, 'id' | 'kind' | 'at'> & { visit?: { state: SessionState } };
+
+function placeOf({ kind, at, visit: session }: Ranked, now: number): Place {
+  if (kind !== 'request') return kind;
+  if (!['scheduled', 'late', 'in_progress'].includes(session?.state ?? ''))
+    return 'request_about_past';
+  return Date.parse(at) < now + PRESSING_WITHIN ? 'pressing_request' : kind;
+}
 
 /** Items sort by this text. Trouble that is days away waits behind all of today's. */
-function rankOf({ id, kind, at }: Ranked, now: number): string {
+function rankOf(item: Ranked, now: number): string {
+  const { id, kind, at } = item;
   const canWait = kind !== 'urgent_alert' && Date.parse(at) >= now + STAFFING_HORIZON;
   const when = kind === 'urgent_alert' ? Number.MAX_SAFE_INTEGER - Date.parse(at) : at;
-  return `${canWait ? 1 : 0}${String(worstFirst.indexOf(kind)).padStart(2, '0')} ${when} ${id}`;
+  return `${canWait ? 1 : 0}${String(worstFirst.indexOf(placeOf(item, now))).padStart(2, '0')} ${when} ${id}`;
 }
 
 /**

@@ -8,6 +8,9 @@ import { Fix } from '../door/door';
 import { Doubt } from '../doubts/doubt';
 import { Enquiry } from '../enquiries/enquiry';
 import { Closure, Leave } from '../leave/leave';
+import { LogSubject } from '../office-log/log-entry';
+import { NurseRequest } from '../requests/request';
+import { Kit, ServiceType } from '../sessions/service';
 import { SessionStatus } from '../sessions/session';
 import { ServerTrouble } from './server-trouble';
 
@@ -43,9 +46,55 @@ export const ServerTroubleItem = z.object({
 });
 export type ServerTroubleItem = z.infer<typeof ServerTroubleItem>;
 
+export const RequestItem = z.object({
+  ...item,
+  kind: z.literal('request'),
+  requestId: Id,
+  request: NurseRequest,
+  nurse: NurseContact,
+  /** The next session that it bears on, or else the one that it was sent from. */
+  visit: BriefSession,
+  /** How many sessions she asks to hand back, and whether a colleague has some among them. */
+  visits: z.int(),
+  shared: z.boolean(),
+  customerPhone: z.string(),
+});
+export type RequestItem = z.infer<typeof RequestItem>;
+
+/** What people have written to the office or to themselves, and the roster's own reminders. */
+const officeItems = [
+  RequestItem,
+  z.object({
+    ...item,
+    kind: z.literal('reported_issue'),
+    issueId: Id,
+    issues: z.string(),
+    visit: BriefSession,
+  }),
+  z.object({
+    ...item,
+    kind: z.literal('follow_up'),
+    entryId: Id,
+    text: z.string(),
+    subject: z.extend(LogSubject, { name: z.string(), phone: z.string() }),
+  }),
+  z.object({ ...item, kind: z.literal('licence_expiring'), nurse: NurseContact, expiresOn: Day }),
+  z.object({
+    ...item,
+    kind: z.literal('skills_added'),
+    nurse: NurseContact,
+    skills: z.array(ServiceType),
+    kits: z.array(Kit),
+    /** Her sessions to come that need those skills. */
+    visits: z.int(),
+  }),
+] as const;
+export type OfficeItem = z.infer<(typeof officeItems)[number]>;
+
 export const AttentionItem = z.discriminatedUnion('kind', [
   AlertItem,
   ServerTroubleItem,
+  ...officeItems,
   z.object({
     ...item,
     kind: z.literal('held_report'),

@@ -1,5 +1,6 @@
 import { unzipSync } from 'fflate';
 import { expect, test } from 'vitest';
+import { at } from '#tests/support/server';
 import { threeSessions } from '../requests/support';
 
 const SECRET = 'Bà nội khó tính, trả tiền trễ';
@@ -58,4 +59,26 @@ test('the log and the requests are exported with their customer, and erased with
   await office('deactivateNurse', lan);
   await office('eraseNurse', lan);
   expect(await rows('logEntries')).toEqual([]);
+});
+
+test('a follow-up comes up on its day in Vietnam, and stays until it is done or put off', async () => {
+  const { office, today, customer, lan, clock } = await threeSessions();
+  const body = { text: 'Gọi lại', followUpOn: '2027-01-06' };
+  const entries = [
+    await office('addCustomerLogEntry', customer, body),
+    await office('addNurseLogEntry', lan, body),
+  ];
+  clock.set(at('2027-01-05 23:59'));
+  expect(await today('follow_up')).toEqual([]);
+  clock.set(at('2027-01-06 00:00'));
+  expect(await today('follow_up')).toMatchObject([
+    { subject: { kind: 'customer', id: customer.id, phone: customer.phone } },
+    { subject: { kind: 'nurse', id: lan.id, name: lan.fullName } },
+  ]);
+
+  await office('changeFollowUp', entries[0], { done: true });
+  await office('changeFollowUp', entries[1], { followUpOn: '2027-01-07' });
+  expect(await today('follow_up')).toEqual([]);
+  clock.set(at('2027-01-09 08:00'));
+  expect(await today('follow_up')).toMatchObject([{ entryId: entries[1].id }]);
 });

@@ -5,9 +5,12 @@ import { useCase } from '../core/use-case';
 import { closuresWithSessions, inactiveNurses, nursesOnLeave } from './absences';
 import { doubtfulSessions, proposedPins } from './doubts';
 import { heldReports, openAlerts } from './findings';
+import { followUps } from './follow-ups';
 import { sessionsThatNoLongerFit } from './misfits';
 import { enquiriesToCall, overdueBirths } from './outreach';
 import { deletionRequests, newApplications } from './people';
+import { openRequests, reportedIssues } from './requests';
+import { addedSkills, expiringLicences } from './roster';
 import { serverTroubles } from './server';
 import { missedSessions, overdueSessions, unassignedSessions } from './sessions';
 import { unfetchedChanges } from './unfetched';
@@ -16,6 +19,11 @@ import { unfetchedChanges } from './unfetched';
 const sources = [
   openAlerts,
   heldReports,
+  openRequests,
+  reportedIssues,
+  followUps,
+  addedSkills,
+  expiringLicences,
   missedSessions,
   overdueSessions,
   unassignedSessions,

@@ -16,6 +16,7 @@ import type { Flag } from '../database/columns';
 import { duringLeave } from '../leave/affected';
 import { type BriefSessionRow, selectBriefSessions, toBriefSession } from '../sessions/brief';
 import { stillToDo } from '../sessions/conditions';
+import { withoutThoseExpected } from './requests';
 
 function about(
   row: BriefSessionRow,
@@ -25,7 +26,8 @@ function about(
   return { id, at: toIso(row.startAt), sessionId: row.id, visit: toBriefSession(row, now) };
 }
 
-export async function overdueSessions({ db, now }: Work): Promise<AttentionItem[]> {
+export async function overdueSessions(work: Work): Promise<AttentionItem[]> {
+  const { db, now } = work;
   const isNurseOff = sql<Flag>`case
     when exists (select 1 from leave where ${duringLeave(db)}) then 1
     when (
@@ -72,7 +74,7 @@ export async function overdueSessions({ db, now }: Work): Promise<AttentionItem[
         });
     }
   }
-  return items;
+  return withoutThoseExpected(work, items);
 }
 
 export async function missedSessions({ db, now }: Work): Promise<AttentionItem[]> {

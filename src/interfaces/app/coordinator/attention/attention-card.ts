@@ -31,6 +31,11 @@ const looks: Record<AttentionKind, Look> = {
   birth_due: { tone: 'blue', icon: 'baby' },
   call_back: { tone: 'green', icon: 'call' },
   new_application: { tone: 'green', icon: 'document' },
+  request: { tone: 'blue', icon: 'chat' },
+  reported_issue: { tone: 'amber', icon: 'document' },
+  follow_up: { tone: 'blue', icon: 'bell' },
+  licence_expiring: { tone: 'amber', icon: 'ribbon' },
+  skills_added: { tone: 'amber', icon: 'school' },
   server_trouble: { tone: 'red', icon: 'settings' },
   deletion_request: { tone: 'grey', icon: 'trash' },
 };
@@ -149,6 +154,7 @@ export class AttentionCard {
     const item = this.item();
     if (item.kind === 'call_back') return `/coordinator/enquiries/${item.enquiry.id}`;
     if (item.kind === 'birth_due') return `/coordinator/customers/${item.customer.id}`;
+    if (item.kind === 'follow_up') return `/coordinator/${item.subject.kind}s/${item.subject.id}`;
     const isOneSession = 'visit' in item || ('alert' in item && item.customer !== null);
     return isOneSession ? `/coordinator/sessions/${item.sessionId}` : null;
   });

@@ -17,14 +17,8 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { SessionChanges } from '../booking/session-changes';
 import { Desk } from '../calendar/desk';
 import { injectAcknowledge } from '../care/acknowledge';
-
-/** A button on a card: it rings someone, leads somewhere or opens a dialog. */
-export interface NextAction {
-  label: string;
-  phone?: string;
-  address?: string;
-  run?: () => Promise<unknown>;
-}
+import type { NextAction } from './next-action';
+import { injectOfficeActions } from './office-actions';
 
 /** What to do about an item. The last action is the one that deals with it. */
 export function injectNextActions(): (item: AttentionItem) => NextAction[] {
@@ -34,6 +28,7 @@ export function injectNextActions(): (item: AttentionItem) => NextAction[] {
   const keeping = injectAction<string>((id, options) =>
     api.call(keepSessions, { params: { id } }, options),
   );
+  const officeActions = injectOfficeActions();
   const acknowledge = injectAcknowledge();
   const today = injectMessages(todayMessages);
   const calendar = injectMessages(deskCalendarMessages);
@@ -119,6 +114,12 @@ export function injectNextActions(): (item: AttentionItem) => NextAction[] {
         ];
       case 'deletion_request':
         return [...call(item.nurse), link(t.openNurse, `nurses/${item.nurse.id}`)];
+      case 'request':
+      case 'reported_issue':
+      case 'follow_up':
+      case 'licence_expiring':
+      case 'skills_added':
+        return officeActions(item);
       default:
         return [];
     }

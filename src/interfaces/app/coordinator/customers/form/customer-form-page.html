@@ -33,6 +33,7 @@
             <app-earlier-enquiries [phone]="typed().phone" />
           }
           <app-checkbox-field [control]="controls.consent" [label]="t().consent" />
+          <app-address-requests [customerId]="id()" />
           <app-text-field
             [control]="controls.address"
             [label]="names().address"

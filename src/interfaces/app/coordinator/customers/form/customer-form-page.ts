@@ -46,6 +46,7 @@ import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { onceLoaded } from '../../booking/once-loaded';
 import { EarlierEnquiries } from '../../enquiries/earlier-enquiries';
+import { AddressRequests } from '../../requests/address-requests';
 import { BabyFields } from './baby-fields';
 import { customerControls } from './customer-controls';
 import { DuplicatePhone } from './duplicate-phone';
@@ -55,6 +56,7 @@ import { injectLeftOverDraft } from './left-over-draft';
 @Component({
   selector: 'app-customer-form-page',
   imports: [
+    AddressRequests,
     BabyFields,
     CheckboxField,
     ChipsField,
