@@ -8,7 +8,7 @@ import { logMessages } from '#shared/messages/office-log/log';
 import { deskRequestMessages } from '#shared/messages/requests/desk';
 import { kitsLacking } from '../nurses/skills';
 import { describeRequest } from '../requests/describe';
-import { formatDay } from '../text/format/dates';
+import { formatDay, formatDayTime } from '../text/format/dates';
 import { dayOf, daysBetween } from '../time/vietnam-time';
 
 interface Wording {
@@ -30,7 +30,8 @@ function describeAsking(item: RequestItem, { language, time, nameOf }: Wording):
     count > 1 ? t.handsBack(nurse, count, time) : ask(nurse, time),
     [
       item.visit.customerName,
-      (request.minutes ?? request.wantedAt) !== null && describeRequest(request, language),
+      request.minutes !== null && describeRequest(request, language),
+      request.wantedAt && t.wanted(formatDayTime(request.wantedAt, language)),
       request.note && `“${request.note}”`,
       request.kind === 'other_time' && nurse,
     ],

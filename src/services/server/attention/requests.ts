@@ -35,8 +35,18 @@ export async function openRequests({ db, now }: Work): Promise<AttentionItem[]> 
     .limit(MOST_ROWS)
     .execute();
   if (rows.length === 0) return [];
+  const farReaching = rows.filter(({ kind, rest }) => rest === 1 || kind === 'wrong_address');
+  const toCome = db
+    .selectFrom('sessions')
+    .select('id')
+    .where('customerId', 'in', distinct(farReaching.map((row) => row.customerId)))
+    .where('endedAt', 'is', null);
+  const askedAbout = db
+    .selectFrom('sessions')
+    .select('id')
+    .where('id', 'in', distinct(rows.map((row) => row.sessionId)));
   const sessions = await selectBriefSessions(db)
-    .where('customerId', 'in', distinct(rows.map((row) => row.customerId)))
+    .where('sessions.id', 'in', askedAbout.unionAll(toCome))
     .orderBy('startAt')
     .execute();
   const sessionsByCustomer = groupBy(sessions, (session) => session.customerId);

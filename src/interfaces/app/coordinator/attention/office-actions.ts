@@ -49,7 +49,8 @@ function injectRequestActions(): (item: RequestItem) => NextAction[] {
       case 'other_time': {
         const prefill = { startAt: request.wantedAt ?? undefined };
         const move = (): Promise<void> => desk.refreshAfter(changes.move(next.id, prefill));
-        return [reply, callCustomer, { label: session().actions.move, run: move }];
+        const asking = request.wantedAt ? [] : [callCustomer];
+        return [reply, ...asking, { label: session().actions.move, run: move }];
       }
       case 'wrong_address':
         return [

@@ -40,7 +40,7 @@
     <app-sync-status />
     @defer (when requests().length > 0; prefetch on idle) {
       <app-request-news />
-    }
+    } @error {}
     <app-office-changes />
     <app-notifications-banner />
 

@@ -26,13 +26,14 @@ const SEEN_KEY = 'cache.answersSeenAt';
         @for (request of news(); track request.ref) {
           <ion-item routerLink="/nurse/requests" [detail]="true">
             <ion-label
-              >{{ describe(request, language()) }}
+              ><span class="spread"
+                >{{ describe(request, language()) }} <app-request-badge [state]="request.state"
+              /></span>
               <p>{{ captionOf(request) }}</p>
               @if (request.answer) {
                 <p class="answer">“{{ request.answer }}”</p>
               }
             </ion-label>
-            <app-request-badge [state]="request.state" />
           </ion-item>
         }
         @if (answeredAt().length > 0) {
