@@ -100,6 +100,9 @@ const looks: Record<AttentionKind, Look> = {
     h3 a:hover {
       text-decoration: underline;
     }
+    .columns > :nth-child(3):last-child {
+      grid-column: 1 / -1;
+    }
     .columns:empty {
       display: none;
     }

@@ -40,7 +40,9 @@
     <app-sync-status />
     @defer (when requests().length > 0; prefetch on idle) {
       <app-request-news />
-    } @error {}
+    } @error {
+      <!-- With no signal, her requests still show on their sessions' pages. -->
+    }
     <app-office-changes />
     <app-notifications-banner />
 
