@@ -7,10 +7,13 @@ import { alertMessages } from '#shared/messages/care/alerts';
 import { outcomeMessages as careMessages } from '#shared/messages/care/outcome';
 import { settingsMessages } from '#shared/messages/company/settings';
 import { customerPageMessages } from '#shared/messages/customers/page';
+import { enquiryMessages } from '#shared/messages/enquiries/enquiries';
 import { heldReportMessages } from '#shared/messages/held-reports/held-reports';
 import { closureMessages } from '#shared/messages/leave/closures';
 import { leaveMessages } from '#shared/messages/leave/leave';
 import { rosterMessages } from '#shared/messages/nurses/roster';
+import { outreachMessages } from '#shared/messages/outreach/outreach';
+import { namedPackageMessages } from '#shared/messages/packages/named-packages';
 import { deskSessionMessages } from '#shared/messages/sessions/desk';
 import { workSummaryMessages } from '#shared/messages/work/summary';
 import { needingAttention } from '#tests/support/sample-company';
@@ -61,6 +64,21 @@ export async function customerStops({ coordinator }, language) {
     desk(`sessions/${sessionId}`, [careMessages[language].correct]),
     desk(`sessions/${missed.visit.id}`, [actions.makeUp], [actions.waive]),
     desk(`sessions/${late.visit.id}`, [actions.offerAgain], [actions.record], [actions.cancel]),
+  ];
+}
+
+export async function outreachStops({ coordinator }, language) {
+  const { enquiry } = await needingAttention(coordinator, 'call_back');
+  const { add, close } = enquiryMessages[language];
+  const { born, compose } = outreachMessages[language];
+  return [
+    desk('enquiries', [add]),
+    desk(`enquiries/${enquiry.id}`, [close]),
+    desk('outreach?list=expecting', [born]),
+    desk('outreach?list=untold', [compose]),
+    desk('outreach?list=ending'),
+    desk('urgent'),
+    desk('settings/packages', [namedPackageMessages[language].add]),
   ];
 }
 

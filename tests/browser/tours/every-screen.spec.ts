@@ -1,7 +1,7 @@
 import { SAMPLE_TIME, setUpSampleCompany } from '#tests/support/sample-company';
 import { test } from '../support/fixtures';
 import { enlargeText } from '../support/layout';
-import { customerStops, officeStops, staffStops, todayStops } from './desk';
+import { customerStops, officeStops, outreachStops, staffStops, todayStops } from './desk';
 import { applicantStops, deactivatedStops, newcomerStops, nurseStops, visitorStops } from './nurse';
 import { nursePayStops, ownerPayStops } from './pay';
 import { expectSoundStop } from './stops';
@@ -32,6 +32,7 @@ const tours = {
   ],
   'The desk’s daily': [['coordinator', todayStops]],
   'The desk’s customer': [['coordinator', customerStops]],
+  'The desk’s outreach': [['coordinator', outreachStops]],
   'The desk’s staff': [['coordinator', staffStops]],
   'The pay': [
     ['coordinator', ownerPayStops],
