@@ -63,31 +63,33 @@
     >
   </ion-list>
 
-  @if (profile(); as profile) {
-    <ion-card class="stack">
-      <h2>{{ t().contract }}</h2>
-      <dl class="facts">
-        <div>
-          <dt>{{ t().contractDate }}</dt>
-          <dd>{{ profile.contractDate | day: 'date' }}</dd>
-        </div>
-        <div>
-          <dt>{{ t().kits }}</dt>
-          @for (kit of profile.kits; track kit) {
-            <dd>{{ kit | kit }}</dd>
-          }
-        </div>
-        @if (profile.licenceExpiresOn; as day) {
+  @if (painted()) {
+    @if (profile(); as profile) {
+      <ion-card class="stack">
+        <h2>{{ t().contract }}</h2>
+        <dl class="facts">
           <div>
-            <dt>{{ t().licenceExpiresOn }}</dt>
-            <dd>{{ day | day: 'date' }}</dd>
+            <dt>{{ t().contractDate }}</dt>
+            <dd>{{ profile.contractDate | day: 'date' }}</dd>
           </div>
-        }
-      </dl>
-    </ion-card>
+          <div>
+            <dt>{{ t().kits }}</dt>
+            @for (kit of profile.kits; track kit) {
+              <dd>{{ kit | kit }}</dd>
+            }
+          </div>
+          @if (profile.licenceExpiresOn; as day) {
+            <div>
+              <dt>{{ t().licenceExpiresOn }}</dt>
+              <dd>{{ day | day: 'date' }}</dd>
+            </div>
+          }
+        </dl>
+      </ion-card>
+    }
+    <app-call-button [phone]="officePhone()" look="outline">{{
+      actions().callOffice
+    }}</app-call-button>
+    <app-sign-out />
   }
-  <app-call-button [phone]="officePhone()" look="outline">{{
-    actions().callOffice
-  }}</app-call-button>
-  <app-sign-out />
 </app-page>

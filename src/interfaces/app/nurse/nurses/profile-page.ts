@@ -16,6 +16,7 @@ import { Outbox } from '#services/device/outbox/outbox';
 import { OwnPay } from '#services/device/pay/own-pay';
 import { SignOutButton } from '#interfaces/app/ui/accounts/sign-out-button';
 import { Page } from '#interfaces/app/ui/page/page';
+import { injectPainted } from '#interfaces/app/ui/page/painted';
 import { Badge } from '#interfaces/app/ui/parts/badge';
 import { CallButton } from '#interfaces/app/ui/parts/call-button';
 import { Disc } from '#interfaces/app/ui/parts/disc';
@@ -73,6 +74,7 @@ import { ConfirmProfileNotice } from './confirm-profile-notice';
 })
 export class ProfilePage {
   protected readonly isPaid = inject(OwnPay).isPaid;
+  protected readonly painted = injectPainted();
   protected readonly pay = injectMessages(ownPayMessages);
   protected readonly t = injectMessages(profileMessages);
   protected readonly names = injectMessages(navigationMessages);

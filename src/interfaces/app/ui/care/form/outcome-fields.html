@@ -52,37 +52,35 @@
   <ng-container [ngTemplateOutlet]="notes" />
 }
 
-@if (!adult()) {
-  <ion-accordion-group>
+@if (painted()) {
+  @if (!adult()) {
+    <ion-accordion-group>
+      <ion-accordion value="open">
+        <ion-item slot="header">
+          <ion-label>{{ t().vitalsOfMother }}</ion-label>
+          @if (vitalsCount(); as count) {
+            <app-badge tone="grey">{{ count }}</app-badge>
+          }
+        </ion-item>
+        <div slot="content" class="stack">
+          <ng-container [ngTemplateOutlet]="vitals" />
+        </div>
+      </ion-accordion>
+    </ion-accordion-group>
+    @if (warnsAt() === 'motherVitals') {
+      <ng-container [ngTemplateOutlet]="warning" />
+    }
+  }
+
+  <ion-accordion-group [value]="unfolded() ? 'open' : undefined" (ionChange)="followFold($event)">
     <ion-accordion value="open">
       <ion-item slot="header">
-        <ion-label>{{ t().vitalsOfMother }}</ion-label>
-        @if (vitalsCount(); as count) {
-          <app-badge tone="grey">{{ count }}</app-badge>
+        <ion-label>{{ t().more }}</ion-label>
+        @if (foldedCount(); as count) {
+          <app-badge tone="amber">{{ count }}</app-badge>
         }
       </ion-item>
       <div slot="content" class="stack">
-        @if (painted()) {
-          <ng-container [ngTemplateOutlet]="vitals" />
-        }
-      </div>
-    </ion-accordion>
-  </ion-accordion-group>
-  @if (warnsAt() === 'motherVitals') {
-    <ng-container [ngTemplateOutlet]="warning" />
-  }
-}
-
-<ion-accordion-group [value]="unfolded() ? 'open' : undefined" (ionChange)="followFold($event)">
-  <ion-accordion value="open">
-    <ion-item slot="header">
-      <ion-label>{{ t().more }}</ion-label>
-      @if (foldedCount(); as count) {
-        <app-badge tone="amber">{{ count }}</app-badge>
-      }
-    </ion-item>
-    <div slot="content" class="stack">
-      @if (painted()) {
         <app-text-field kind="multiline" [control]="controls().issues" [label]="t().issues" />
         @if (typed().tempOutOfRange) {
           <app-checkbox-field
@@ -112,10 +110,10 @@
         @if (!notesFirst()) {
           <ng-container [ngTemplateOutlet]="adultSigns" />
         }
-      }
-    </div>
-  </ion-accordion>
-</ion-accordion-group>
-@if (warnsAt() === 'end') {
-  <ng-container [ngTemplateOutlet]="warning" />
+      </div>
+    </ion-accordion>
+  </ion-accordion-group>
+  @if (warnsAt() === 'end') {
+    <ng-container [ngTemplateOutlet]="warning" />
+  }
 }
