@@ -2,8 +2,7 @@ import { everyWeekday } from '#types/core/fields';
 import type { DayRange } from '#types/leave/leave';
 import type { ServiceType } from '#types/sessions/service';
 import { distinct } from '../core/collections';
-import { isAdultCare } from '../customers/babies';
-import { expandPackage, type PackagePattern } from '../packages/expand';
+import { closuresFor, expandPackage, type PackagePattern } from '../packages/expand';
 import { clockOf, dayOf, MINUTE, type Span, spanOf, weekdayOf } from '../time/vietnam-time';
 
 export interface Booked {
@@ -16,14 +15,12 @@ export interface Booked {
 const expansions = new WeakMap<readonly DayRange[], Map<string, Span[]>>();
 const MOST_EXPANSIONS = 200;
 
-/** A row's sessions. They skip closures, but a closure leaves no gap in a patient's care. */
 export function spansOf(plan: PackagePattern, closures: readonly DayRange[]): readonly Span[] {
   const { service, firstDay, clock, durationMin, count, weekdays } = plan;
   const key = `${service} ${firstDay} ${clock} ${durationMin} ${count} ${weekdays.join()}`;
   const known = expansions.get(closures) ?? new Map<string, Span[]>();
   if (known.size >= MOST_EXPANSIONS) known.clear();
-  const spans =
-    known.get(key) ?? expandPackage(plan, isAdultCare(service) ? [] : closures).map(spanOf);
+  const spans = known.get(key) ?? expandPackage(plan, closures).map(spanOf);
   expansions.set(closures, known.set(key, spans));
   return spans;
 }
@@ -33,8 +30,10 @@ export function closuresSkippedBy<Closure extends DayRange>(
   plan: PackagePattern,
   closures: readonly Closure[],
 ): Closure[] {
-  const ahead = closures.filter(({ lastDay }) => lastDay >= plan.firstDay);
-  if (ahead.length === 0 || isAdultCare(plan.service)) return [];
+  const ahead = closuresFor(plan.service, closures).filter(
+    ({ lastDay }) => lastDay >= plan.firstDay,
+  );
+  if (ahead.length === 0) return [];
   const lastDay = dayOf(spansOf(plan, closures).at(-1)?.start ?? 0);
   return ahead.filter(({ firstDay }) => firstDay < lastDay);
 }

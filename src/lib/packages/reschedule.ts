@@ -4,6 +4,7 @@ import type { Session } from '#types/sessions/session';
 import { closureDuring } from '../leave/days';
 import { startDayOf } from '../sessions/days';
 import { addDays, clockOf, dayOf, daysBetween, spanOf, timeAt, toIso } from '../time/vietnam-time';
+import { closuresFor } from './expand';
 import { firstUsualDay, shiftDays, turnWeekdays, usualDays } from './shift';
 
 /** Where one visit should go. Those that are changed with it follow. */
@@ -106,7 +107,7 @@ function newDays(
   const isOwn = pivot === anchor;
   const weekdays = turnWeekdays(former.weekdays, keepWeekdays ? 0 : days);
   const timing = isOwn ? patternAfter(former, shift) : former;
-  const isUsual = usualDays({ ...timing, weekdays }, closures);
+  const isUsual = usualDays({ ...timing, weekdays }, closuresFor(former.service, closures));
   const earliest = passing ? addDays(passing.lastDay, 1) : addDays(from, days);
   const to = isOwn ? shift.day : firstUsualDay(earliest, isUsual);
   if (days === 0 || to === from) return (day) => day;

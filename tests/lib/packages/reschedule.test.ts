@@ -36,6 +36,14 @@ describe('moving by days', () => {
     expect(result).toMatchObject({ days: '01-11 01-13 01-15 01-18', patterns: [] });
   });
 
+  test('a patient’s nights that are moved up to a closure go on through it', () => {
+    const service = 'hospital_patient';
+    const nights = on('02-01 02-02 02-03', '19:00', { service });
+    const packages = [packageOn(DAILY, { service, time: '19:00' })];
+
+    expect(moved(nights, '02-04', packages, { closures: TET }).days).toBe('02-04 02-05 02-06');
+  });
+
   test('two packages each keep their own weekdays', () => {
     const sessions = [...on('01-15 01-16 01-18'), ...on('01-15 01-18 01-20', '10:00', CARE)];
 

@@ -29,6 +29,16 @@ describe('a package as it is typed', () => {
     expect(one.startAt).toBe(session('02-07 09:00').startAt);
   });
 
+  test('a patient’s care is booked through a closure that baths step over', () => {
+    const startsOf = (service) =>
+      adding(plan({ service, count: '2', day: '2027-02-04', weekdays: [4, 5] }), TET, {}).map(
+        ({ startAt }) => startAt,
+      );
+
+    expect(startsOf('newborn_bath')[1]).toBe(session('02-11 09:00').startAt);
+    expect(startsOf('hospital_patient')[1]).toBe(session('02-05 09:00').startAt);
+  });
+
   test('an extension follows the last visit, on the same weekdays and past closures', () => {
     const sessions = ['01-27', '01-29', '02-01', '02-03'].map((day) => session(`${day} 15:30`));
     const options = { today: '2027-01-05', closures: TET, single: false };

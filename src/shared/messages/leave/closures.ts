@@ -4,7 +4,7 @@ export const closureMessages = defineMessages({
   vi: {
     closures: 'Ngày công ty nghỉ',
     purpose:
-      'Gói dịch vụ mới tự bỏ qua những ngày này. Ca đã đặt không bị hủy: bạn quyết định cho từng gia đình.',
+      'Gói dịch vụ mới tự bỏ qua những ngày này, trừ gói chăm sóc người bệnh và người cao tuổi. Ca đã đặt không bị hủy: bạn quyết định cho từng gia đình.',
     add: 'Thêm kỳ nghỉ',
     name: 'Tên kỳ nghỉ',
     usualNames: ['Tết Nguyên đán', 'Giỗ Tổ Hùng Vương', 'Lễ 30/4 và 1/5', 'Quốc khánh'],
@@ -36,7 +36,7 @@ export const closureMessages = defineMessages({
   en: {
     closures: 'Company closures',
     purpose:
-      'New packages skip these days. Sessions already booked are never cancelled for you: you decide for each family.',
+      'New packages skip these days, except for patient and elderly care. Sessions already booked are never cancelled for you: you decide for each family.',
     add: 'Add a closure',
     name: 'Name',
     usualNames: ['Tết', 'Hùng Kings’ Day', '30 April and 1 May', 'National Day'],
