@@ -27,6 +27,11 @@ export async function dropErasedCopies(db: Db): Promise<void> {
   if (!isPostgres(db)) await sql`pragma wal_checkpoint(truncate)`.execute(db);
 }
 
+/** Empties SQLite's cache, which a bulk write fills with pages that nobody will ask for. */
+export async function dropCachedPages(db: Db): Promise<void> {
+  if (!isPostgres(db)) await sql`pragma shrink_memory`.execute(db);
+}
+
 /** For a note that a read leaves. It may be lost, and the read goes on if the disk is full. */
 export async function writeInPassing(db: Db, write: (db: Db) => Promise<unknown>): Promise<void> {
   await writeWithoutSync(db, write).catch((error: unknown) => {

@@ -13,6 +13,7 @@ import { MINUTE } from '#lib/time/vietnam-time';
 import type { Context } from '../core/context';
 import { record } from '../core/history';
 import { letOthersIn } from '../core/pacing';
+import { dropCachedPages } from '../database/maintenance';
 import { writeBatch } from './commit';
 import { releaseNotices } from './held-notices';
 import { type Importer, type Item, rowsIn, type Written } from './importer';
@@ -27,6 +28,9 @@ const runs = new LRUCache<string, Run>({
   ttl: 10 * MINUTE,
   ttlAutopurge: true,
 });
+
+/** This many batches put about 10 MB into SQLite's cache. */
+const BATCHES_CACHED = 8;
 
 export function runIdOf({ actor }: Context, bytes: Buffer, ...choices: unknown[]): string {
   return createHash('sha256')
@@ -57,6 +61,7 @@ export class Run<Ready extends Item = Item> {
   writtenAt: number | undefined;
   /** What is written leaves it, and with that the memory. */
   private readonly queue: Ready[][];
+  private batchesWritten = 0;
   private readonly summary: Pick<ImportResult, 'people' | 'sample'>;
 
   constructor(
@@ -96,6 +101,7 @@ export class Run<Ready extends Item = Item> {
           written.created += created;
           written.codes.push(...codes);
         }
+        if (++this.batchesWritten % BATCHES_CACHED === 0) await dropCachedPages(context.db);
         await letOthersIn();
       }
     } catch (error) {
