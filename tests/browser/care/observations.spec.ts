@@ -1,6 +1,8 @@
 import { newSession } from '#tests/support/company';
+import { jpeg } from '#tests/support/photos';
 import { at } from '#tests/support/server';
 import { sessionUnderWay } from '../agenda/steps';
+import { chooseFile } from '../applications/steps';
 import { box, button, checkbox, choose, link, radio, row, shown } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
@@ -33,22 +35,32 @@ test('a twin’s convulsions go to the office in one tap, under her name, and ri
   await expect(row(page, 'Bé Mít: 2.400 g')).toBeVisible();
 });
 
-test('a fever left in the form is sent with "Admitted to hospital"', async ({ company, open }) => {
+test('a fever and a photo left in the form are sent with "Admitted to hospital"', async ({
+  company,
+  open,
+}) => {
   const { nurse, address, stored, alerts } = await sessionUnderWay(company);
   const page = await open(nurse, address);
   await link(page, 'Hoàn thành').click();
   await box(page, 'Thân nhiệt').fill('39,2');
+  await chooseFile(page, await jpeg(640, 480));
+  await expect(button(page, /^Xem lớn/)).toBeVisible();
   await page.goBack();
 
   await link(page, 'Không làm được ca').click();
   await expect(page.getByRole('alert')).toContainText('39,2 °C');
+  await expect(page.getByRole('alert')).toContainText('Ảnh đã chụp');
   await button(page, 'Đã nhập viện').click();
   await button(page, 'Báo không thực hiện được').click();
 
   await expect(shown(page, 'Bé Bông sốt 39,2 °C').first()).toBeVisible();
   await expect
     .poll(stored)
-    .toMatchObject({ status: 'missed', observations: [{ babyTempC: 39.2 }] });
+    .toMatchObject({
+      status: 'missed',
+      observations: [{ babyTempC: 39.2 }],
+      photoUrl: expect.any(String),
+    });
   expect(await alerts()).toMatchObject([{ level: 'urgent' }]);
 });
 
@@ -135,15 +147,10 @@ test('a twin in hospital is not asked about, and her sister’s fall in weight m
   await shown(page, 'Mạch, huyết áp của mẹ').click();
   await button(page, 'Lưu và hoàn thành').click();
 
-  await expect
-    .poll(alerts)
-    .toMatchObject([
-      {
-        level: 'watch',
-        findings: [
-          { kind: 'warm' },
-          { kind: 'weight_fall', babyId: customer.otherBabies[0].babyId },
-        ],
-      },
-    ]);
+  await expect.poll(alerts).toMatchObject([
+    {
+      level: 'watch',
+      findings: [{ kind: 'warm' }, { kind: 'weight_fall', babyId: customer.otherBabies[0].babyId }],
+    },
+  ]);
 });

@@ -84,6 +84,18 @@ describe('completing', () => {
     expect(await customer()).toMatchObject({ status: 'finished', visitsDone: 2 });
   });
 
+  test('a photo follows a missed report, but joins no session that has no report yet', async () => {
+    const { act, nurse } = await nurseWithSessions('07:00');
+    const photoUrl = await uploadPhoto(nurse);
+    expect((await act('attachSessionPhoto', { photoUrl })).body.code).toBe('wrong_status');
+
+    await act('missSession', { missedReason: 'Đã nhập viện' });
+    expect((await act('attachSessionPhoto', { photoUrl })).body).toMatchObject({
+      status: 'missed',
+      photoUrl,
+    });
+  });
+
   test('a late photo is attached even after the customer has finished, but never replaces one', async () => {
     const { act, nurse, family: customer, doSession } = await nurseWithSessions('09:00');
     await doSession(nurse, customer.sessions[0]);

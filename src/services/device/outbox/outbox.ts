@@ -45,8 +45,8 @@ export class Outbox {
     return this.save(session, { kind: 'complete', outcome }, photo);
   }
 
-  reportProblem(session: Session, missedReason: string): Promise<void> {
-    return this.save(session, { kind: 'miss', missedReason });
+  reportProblem(session: Session, missedReason: string, photo?: Blob | null): Promise<void> {
+    return this.save(session, { kind: 'miss', missedReason }, photo);
   }
 
   locate(session: TappedSession, tap: LocatedTap, fix: Fix): Promise<void> {

@@ -94,7 +94,8 @@ export const attachSessionPhoto = command('attachSessionPhoto', {
   async run(context, { params: { id }, body }) {
     const { schedule, session } = await lockOwnSession(context, id);
     const erased = found(schedule.customers.get(session.customerId)).erasedAt !== null;
-    if (session.status !== 'completed' || erased) throw new Refusal('wrong_status');
+    const hasReport = session.status === 'completed' || session.status === 'missed';
+    if (!hasReport || erased) throw new Refusal('wrong_status');
 
     const photoId = await attachPhoto(context, body.photoUrl, { kind: 'session', id });
     const attached = await context.db

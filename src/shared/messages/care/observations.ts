@@ -16,6 +16,7 @@ export const observationMessages = defineMessages({
     earlier: (count: number) => `Xem ${count} lần ghi trước`,
     tellOffice: 'Báo công ty ngay',
     alsoSent: 'Những gì bạn đã nhập cũng sẽ được gửi',
+    leftPhoto: 'Ảnh đã chụp',
   },
   en: {
     heading: 'Observations',
@@ -31,5 +32,6 @@ export const observationMessages = defineMessages({
     earlier: (count: number) => `Show ${count} earlier`,
     tellOffice: 'Tell the office now',
     alsoSent: 'What you typed earlier will be sent too',
+    leftPhoto: 'The photo that you took',
   },
 });

@@ -18,6 +18,18 @@ export interface DraftPhoto {
 /** Shared, so that a form that is opened again waits for what the one before is still writing. */
 let turn = Promise.resolve();
 
+/** Reads the photo that another form has left beside its draft. */
+export function injectLeftPhoto(): (draftName: string) => Promise<Blob | null> {
+  const drafts = inject(Drafts);
+  const files = inject(QueuedFiles);
+  return async (draftName) => {
+    await turn;
+    const fileName = drafts.keyOf(draftName);
+    const draft = await drafts.read<{ hasPhoto?: boolean }>(draftName);
+    return fileName && draft?.hasPhoto ? files.read(fileName) : null;
+  };
+}
+
 /** Keeps a form's photo beside its draft, as a file: a draft itself has room only for text. */
 export function injectDraftPhoto(draftName: () => string): DraftPhoto {
   const drafts = inject(Drafts);

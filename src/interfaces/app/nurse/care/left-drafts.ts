@@ -42,6 +42,8 @@ export class LeftDrafts {
   readonly session = input.required<Session>();
   readonly babyNames = input.required<BabyNames>();
   readonly forms = input.required<readonly ('report' | 'observation')[]>();
+  /** The page sends a photo with them. */
+  readonly withPhoto = input(false);
 
   private readonly drafts = inject(Drafts);
   private readonly outbox = inject(Outbox);
@@ -53,11 +55,12 @@ export class LeftDrafts {
   );
 
   protected readonly t = injectMessages(observationMessages);
-  protected readonly lines = computed(() =>
-    this.outcomes().flatMap((outcome) =>
+  protected readonly lines = computed(() => [
+    ...this.outcomes().flatMap((outcome) =>
       describeOutcome(outcome, this.babyNames(), this.language()),
     ),
-  );
+    ...(this.withPhoto() ? [this.t().leftPhoto] : []),
+  ]);
   protected readonly urgent = computed(
     () => levelOf(this.findingsIn(this.outcomes())) === 'urgent',
   );

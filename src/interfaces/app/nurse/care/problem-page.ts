@@ -1,4 +1,4 @@
-import { ChangeDetectionStrategy, Component, inject, viewChild } from '@angular/core';
+import { ChangeDetectionStrategy, Component, inject, resource, viewChild } from '@angular/core';
 import { FormGroup } from '@angular/forms';
 import { MissedOutcome } from '#types/care/outcome';
 import { alertMessages } from '#shared/messages/care/alerts';
@@ -14,6 +14,7 @@ import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { SessionScreen } from '../sessions/session-screen';
+import { injectLeftPhoto } from './draft-photo';
 import { FormClosed } from './form-closed';
 import { LeftDrafts } from './left-drafts';
 
@@ -29,6 +30,7 @@ import { LeftDrafts } from './left-drafts';
             [session]="session"
             [babyNames]="babyNames()"
             [forms]="['observation', 'report']"
+            [withPhoto]="!!photo.value()"
           />
           <app-notes-field
             [control]="form.controls.missedReason"
@@ -52,10 +54,13 @@ import { LeftDrafts } from './left-drafts';
 export class ProblemPage extends SessionScreen {
   private readonly outbox = inject(Outbox);
   private readonly leftDrafts = viewChild(LeftDrafts);
+  private readonly readPhoto = injectLeftPhoto();
+  private readonly leftPhoto = (): Promise<Blob | null> => this.readPhoto(`report.${this.id()}`);
 
   protected readonly alertWords = injectMessages(alertMessages);
   protected readonly officePhone = inject(CompanyStore).officePhone;
   protected readonly open = this.sessionForForm(isUnfinished);
+  protected readonly photo = resource({ params: this.id, loader: this.leftPhoto });
   protected readonly form = new FormGroup({ missedReason: textControl() });
   protected readonly saving = injectSubmission({
     form: this.form,
@@ -63,8 +68,10 @@ export class ProblemPage extends SessionScreen {
     draft: () => `problem.${this.id()}`,
     send: async ({ missedReason }) => {
       const session = this.open();
+      // Sending the drafts removes them, so the photo is read first.
+      const photo = this.photo.value() ?? (await this.leftPhoto());
       const findings = (await this.leftDrafts()?.send()) ?? [];
-      if (session) await this.outbox.reportProblem(session, missedReason);
+      if (session) await this.outbox.reportProblem(session, missedReason, photo);
       return findings;
     },
     done: (findings) => this.leaveEnded(findings, this.t().problemSent),
