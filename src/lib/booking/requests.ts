@@ -37,3 +37,15 @@ export function updating(
   });
   return { visits, patterns };
 }
+
+/** Whether the sessions stand as these changes to them would leave them. */
+export function isCarriedOut(edits: readonly SessionEdit[], sessions: readonly Session[]): boolean {
+  return edits.every((edit) => {
+    const session = sessions.find(({ id }) => edit.kind !== 'add' && id === edit.sessionId);
+    if (!session) return false;
+    if (edit.kind !== 'update') return session.status === 'cancelled';
+    return (['startAt', 'durationMin', 'nurseId'] as const).every(
+      (field) => edit[field] === undefined || edit[field] === session[field],
+    );
+  });
+}

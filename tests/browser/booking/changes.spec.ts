@@ -2,7 +2,7 @@ import { newSession } from '#tests/support/company';
 import { dailyBaths } from '#tests/support/packages';
 import { at } from '#tests/support/server';
 import { sessionsOf } from '../customers/steps';
-import { button, checkbox, radio, tab, topDialog } from '../support/controls';
+import { box, button, checkbox, dialogs, radio, tab, topDialog } from '../support/controls';
 import { expect, expectAccessible, tapsOn, test } from '../support/fixtures';
 
 async function twoNurses(company, sessions) {
@@ -10,6 +10,28 @@ async function twoNurses(company, sessions) {
   const yen = await company.addNurse({ fullName: 'Đỗ Hải Yến' });
   return { lan, yen, customer: await company.addCustomer({ sessions, nurse: lan }) };
 }
+
+test('a move whose reply is lost ends as done once the schedule shows it', async ({
+  company,
+  open,
+}) => {
+  const { customer } = await twoNurses(company, dailyBaths('2027-01-06', 1));
+  const page = await open(company.coordinator, `/coordinator/sessions/${customer.sessions[0].id}`);
+  await page.route('**/changes', async (route) => {
+    await route.fetch();
+    await route.abort();
+  });
+  await button(page, 'Dời lịch').click();
+  await box(topDialog(page), 'Ngày').fill('8/1');
+  await button(page, 'Dời 1 ca').click();
+
+  await expect(async () => {
+    await page.clock.fastForward(10_000);
+    await expect(page.getByText('Đã dời 1 ca', { exact: true })).toBeVisible({ timeout: 1_000 });
+  }).toPass();
+  await expect(dialogs(page)).toHaveCount(0);
+  expect(await sessionsOf(company, customer)).toMatchObject([{ startAt: at('2027-01-08 09:00') }]);
+});
 
 test('one visit is moved to a free time within five taps of Today on a phone', async ({
   company,

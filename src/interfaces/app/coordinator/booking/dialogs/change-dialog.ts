@@ -22,7 +22,7 @@ import { applyChange } from '#types/contract/booking';
 import { getNurse } from '#types/contract/nurses';
 import { changeMessages } from '#shared/messages/booking/changes';
 import { previewMessages } from '#shared/messages/booking/preview';
-import { cancelling, updating } from '#lib/booking/requests';
+import { cancelling, isCarriedOut, updating } from '#lib/booking/requests';
 import { type ChosenNurse, questionAbout, turnOf } from '#lib/booking/rows';
 import { type ChangeScope, distinctScopes, isHandover, sessionsInScope } from '#lib/booking/scope';
 import { startOf, timingOf, TypedMove } from '#lib/packages/typed-package';
@@ -209,7 +209,15 @@ export class ChangeDialog {
     },
   });
 
+  private sent?: { visits: ScheduleChange['visits']; done: string };
+
   constructor() {
+    // After a lost reply, a schedule that is loaded again may show the change, and leave nothing to retry.
+    effect(() => {
+      const sessions = this.session.value()?.sessions ?? [];
+      if (this.saving.canRetry() && this.sent && isCarriedOut(this.sent.visits, sessions))
+        untracked(() => this.finish());
+    });
     const usuallyHandsOver = computed(() => {
       const { customer, sessions = [] } = this.session.value() ?? {};
       return isHandover(customer?.nurseId ?? null, sessions, this.question().sessionIds ?? []);
@@ -261,7 +269,7 @@ export class ChangeDialog {
   private async send(reason: string | null, options: SendOptions): Promise<void> {
     const { publish } = this.typed();
     const sessions = this.preview.sessions();
-    const done = this.t().done[this.deed()](sessions.length);
+    this.sent = { visits: sessions, done: this.t().done[this.deed()](sessions.length) };
     const body = {
       visits: sessions,
       patterns: this.proposal().patterns,
@@ -270,7 +278,12 @@ export class ChangeDialog {
       publish: publish && this.mayPublish() && !this.overlap(),
     };
     await this.api.call(applyChange, { params: { id: this.question().customerId }, body }, options);
-    this.toasts.show(done);
+    this.finish();
+  }
+
+  private finish(): void {
+    if (this.sent) this.toasts.show(this.sent.done);
+    this.sent = undefined;
     this.dialog.close(true);
   }
 }
