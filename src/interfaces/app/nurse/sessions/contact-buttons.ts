@@ -19,7 +19,8 @@ import { type Contact, SecondContact } from '#interfaces/app/ui/parts/second-con
       <app-directions-button motorbike [to]="customer()" look="clear" />
     }
   `,
-  styles: '.columns { --min: 7rem; } [motorbike] { margin-bottom: -10px; }',
+  styles:
+    '.columns { --min: 7rem; } app-second-contact { margin-top: 6px; } [motorbike] { margin-bottom: -10px; }',
 })
 export class ContactButtons {
   readonly customer = input.required<SessionCustomer & Contact>();

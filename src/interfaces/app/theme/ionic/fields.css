@@ -164,6 +164,11 @@ ion-datetime {
   width: var(--target);
 }
 
+/* Ionic hides it in one rule with a selector of Internet Explorer's, for which browsers drop the rule. */
+ion-searchbar .searchbar-input::-webkit-search-cancel-button {
+  display: none;
+}
+
 /* Material's underline. The box shows the focus. */
 .field-box :is(.input-highlight, .textarea-highlight) {
   display: none;

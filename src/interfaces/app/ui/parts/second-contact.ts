@@ -24,6 +24,7 @@ export class SecondContact {
 
   protected readonly text = computed(() => {
     const { contactName, contactPhone } = this.of();
-    return [contactName, formatPhone(contactPhone ?? '')].filter(Boolean).join(' · ');
+    const unbroken = formatPhone(contactPhone ?? '').replaceAll(' ', '\u00A0');
+    return [contactName, unbroken].filter(Boolean).join(' · ');
   });
 }
