@@ -9,7 +9,7 @@ import { Duration, type Session } from '#types/sessions/session';
 import { limits } from '#shared/limits';
 import { addDays, clockOf, dayOf, timeAt, toIso } from '../time/vietnam-time';
 import { backToBack } from './back-to-back';
-import { expandPackage } from './expand';
+import { closuresFor, expandPackage } from './expand';
 import { firstUsualDay, usualDays } from './shift';
 
 const USUAL_COUNT = 10;
@@ -93,7 +93,7 @@ export function packageAfter(
     .reduce((a, b) => (a > b ? a : b), today);
   return {
     service,
-    day: firstUsualDay(addDays(lastDay, 1), usualDays(model, closures)),
+    day: firstUsualDay(addDays(lastDay, 1), usualDays(model, closuresFor(service, closures))),
     clock: time,
     durationMin: String(durationMin),
     weekdays,
@@ -131,14 +131,14 @@ export function adding(
   return backToBack(starts, parts).map((session) => ({ kind: 'add', ...session, ...links }));
 }
 
-/** The closures that lie between a package's first day and its last visit. */
+/** The closures that a package steps over between its first day and its last visit. */
 export function closuresSkipped<Closure extends DayRange>(
-  firstDay: string,
+  { day: firstDay, service }: { day: string; service: ServiceType },
   sessions: readonly { startAt: string }[],
   closures: readonly Closure[],
 ): Closure[] {
   const last = sessions.at(-1);
   if (!last || sessions.length === 1) return [];
   const lastDay = startOf(last).day;
-  return closures.filter((closure) => closure.firstDay <= lastDay && firstDay <= closure.lastDay);
+  return closuresFor(service, closures).filter((closure) => closure.firstDay <= lastDay && firstDay <= closure.lastDay);
 }

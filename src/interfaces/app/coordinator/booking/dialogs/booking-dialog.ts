@@ -175,7 +175,7 @@ export class BookingDialog {
     ),
   );
   protected readonly skippedClosures = computed(() =>
-    closuresSkipped(this.typed().day, this.preview.rows(), this.schedule.value()?.closures ?? [])
+    closuresSkipped(this.typed(), this.preview.rows(), this.schedule.value()?.closures ?? [])
       .map((closure) => closure.name)
       .join(', '),
   );
