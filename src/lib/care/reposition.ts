@@ -5,6 +5,10 @@ import { allReadings, babyOutcomeOf, outcomeOf } from './outcome';
 /** For each baby's position in a record that is merged away, her position in the one that stays. */
 export type Positions = readonly number[];
 
+export function movesAnyBaby(positions: Positions): boolean {
+  return positions.some((position, before) => position !== before);
+}
+
 /** Readings without a baby on the list keep their order after the others. */
 function positionAfter(position: number, positions: Positions): number {
   return positions[position] ?? Math.max(...positions) + 1 + position - positions.length;

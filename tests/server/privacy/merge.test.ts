@@ -81,6 +81,17 @@ test('a twin who had a record of her own keeps her readings and her alert', asyn
   expect(await listed('listAlerts')).toMatchObject([{ findings: [{ kind: 'fever', baby: 1 }] }]);
 });
 
+test('a twin’s record is not merged while a phone may still report on her as its first baby', async () => {
+  const { nurse, second, merge, doSession } = await doubles(
+    { babyName: 'Bông' },
+    { babyName: 'Na' },
+  );
+  expect((await merge()).body.errors).toEqual([{ field: 'otherId', code: 'baby_moved' }]);
+
+  await doSession(nurse, second.sessions[0], { babyWeightG: 2_700 });
+  expect((await merge()).status).toBe(200);
+});
+
 test('two open offers become one that covers both records’ sessions', async () => {
   const { coordinator, nurse, first, second, merge } = await doubles(
     { nurse: undefined },

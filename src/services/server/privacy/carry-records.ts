@@ -1,4 +1,9 @@
-import { type Positions, repositioned, repositionedFinding } from '#lib/care/reposition';
+import {
+  movesAnyBaby,
+  type Positions,
+  repositioned,
+  repositionedFinding,
+} from '#lib/care/reposition';
 import { keepPaymentCode } from '../billing/payment-codes';
 import type { Work } from '../core/context';
 import { fromJson, toJson } from '../database/columns';
@@ -52,8 +57,7 @@ export async function carryRecords(
   { from, to, positions }: { from: string; to: string; positions: Positions },
 ): Promise<void> {
   const { db } = work;
-  if (positions.some((position, before) => position !== before))
-    await moveReadings(work, from, positions);
+  if (movesAnyBaby(positions)) await moveReadings(work, from, positions);
   for (const table of carried)
     await db.updateTable(table).set({ customerId: to }).where('customerId', '=', from).execute();
   await keepPaymentCode(work, from, to);

@@ -1,7 +1,9 @@
+import { movesAnyBaby } from '#lib/care/reposition';
 import { changesBetween } from '#lib/core/changes';
 import { type CustomerDetails, detailsOf } from '#lib/customers/details';
 import { mergeDetails } from '#lib/customers/merge';
 import { canBeOffered } from '#lib/offers/matching';
+import { isUnfinished } from '#lib/sessions/status';
 import { loadRecords } from '../care/records';
 import { rejudge } from '../care/rejudge';
 import type { Context, Work } from '../core/context';
@@ -105,13 +107,18 @@ export const mergeCustomers = command('mergeCustomers', {
   async run(context, { params: { id }, body: { otherId, version } }) {
     const { db } = context;
     if (otherId === id) throw invalid('otherId', 'invalid');
-    const { customers } = await lockSchedule(context, { customerIds: [id, otherId] });
+    const { customers, sessions } = await lockSchedule(context, { customerIds: [id, otherId] });
     const [kept, other] = [found(customers.get(id)), found(customers.get(otherId))];
     if (kept.erasedAt !== null || other.erasedAt !== null) throw new Refusal('wrong_status');
     refuseIfStale(version, kept);
     await refuseIfReportHeld(context, otherId);
     const { details, positions, isTooLarge } = mergeDetails(detailsIn(kept), detailsIn(other));
     if (isTooLarge) throw invalid('otherId', 'too_many');
+    // A phone reports by the babies' positions that it knows, and would give one twin the other's readings.
+    const isOnPhone = sessions.some(
+      (session) => session.customerId === otherId && session.nurseId && isUnfinished(session),
+    );
+    if (isOnPhone && movesAnyBaby(positions)) throw invalid('otherId', 'baby_moved');
 
     const wasOnOffer = other.openOfferId !== null;
     await closeOffer(context, other, 'withdrawn');

@@ -13,7 +13,9 @@ export const mergeMessages = defineMessages({
     merged: 'Đã gộp. Hãy hủy những ca bị đặt hai lần, nếu có.',
     refusals: {
       wrong_status: 'Chưa gộp được: hồ sơ kia còn báo cáo đang chờ xem lại.',
-      invalid: 'Chưa gộp được: hai hồ sơ cộng lại có quá nhiều bé hoặc ghi chú quá dài.',
+      baby_moved:
+        'Chưa gộp được: hai hồ sơ ghi các bé khác nhau, mà điều dưỡng còn ca ở hồ sơ kia, nên số đo có thể bị ghi nhầm bé. Hãy gộp khi các ca đó đã xong.',
+      too_many: 'Chưa gộp được: hai hồ sơ cộng lại có quá nhiều bé hoặc ghi chú quá dài.',
     },
   },
   en: {
@@ -29,7 +31,9 @@ export const mergeMessages = defineMessages({
     merged: 'Merged. Cancel any visits that were booked twice.',
     refusals: {
       wrong_status: 'Not yet: the other record has a report held for review.',
-      invalid: 'Together the two records have too many babies, or notes that are too long.',
+      baby_moved:
+        'Not yet: the records list different babies, and a nurse still has visits on the other one, so a reading could go to the wrong baby. Merge when those visits are over.',
+      too_many: 'Together the two records have too many babies, or notes that are too long.',
     },
   },
 });

@@ -71,7 +71,8 @@ export class SamePhone {
       this.toasts.show(this.t().merged);
     },
     (error) => {
-      const code = error instanceof ApiFailure ? error.code : undefined;
+      const problem = error instanceof ApiFailure ? error.problem : undefined;
+      const code = problem?.errors?.[0]?.code ?? problem?.code;
       const known: Partial<Record<string, string>> = this.t().refusals;
       this.failure.set(known[code ?? ''] ?? failureText(error, this.language()));
     },
