@@ -140,5 +140,7 @@ export function closuresSkipped<Closure extends DayRange>(
   const last = sessions.at(-1);
   if (!last || sessions.length === 1) return [];
   const lastDay = startOf(last).day;
-  return closuresFor(service, closures).filter((closure) => closure.firstDay <= lastDay && firstDay <= closure.lastDay);
+  return closuresFor(service, closures).filter(
+    (closure) => closure.firstDay <= lastDay && firstDay <= closure.lastDay,
+  );
 }
