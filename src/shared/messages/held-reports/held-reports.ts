@@ -27,6 +27,8 @@ export const heldReportMessages = defineMessages({
     declineDeletes:
       'Không rõ báo cáo thuộc gia đình nào, nên ghi chú và ảnh của báo cáo cũng sẽ bị xóa.',
     report: 'Báo cáo của điều dưỡng',
+    observation: 'Diễn biến điều dưỡng ghi',
+    observed: 'Ghi lúc',
     session: 'Ca hiện tại',
     nurse: 'Điều dưỡng',
     noNurse: 'Chưa có điều dưỡng',
@@ -103,6 +105,8 @@ export const heldReportMessages = defineMessages({
     whichSession: 'Which session does it report on?',
     declineDeletes: 'Its family is unknown, so its notes and photo will be deleted too.',
     report: 'The nurse’s report',
+    observation: 'The nurse’s observation',
+    observed: 'Observed',
     session: 'The session now',
     nurse: 'Nurse',
     noNurse: 'No nurse',

@@ -1,9 +1,12 @@
 @let report = held().report;
+@let isObservation = report.status === 'in_progress';
 @let session = held().session;
 <ion-card class="stack">
   <div class="spread">
-    <h2>{{ t().report }}</h2>
-    <app-session-badge [status]="report.status" />
+    <h2>{{ isObservation ? t().observation : t().report }}</h2>
+    @if (!isObservation) {
+      <app-session-badge [status]="report.status" />
+    }
   </div>
   <dl class="facts">
     <div>
@@ -14,7 +17,7 @@
       time of [
         [t().time, report.startAt],
         [t().started, report.startedAt],
-        [t().ended, report.occurredAt],
+        [isObservation ? t().observed : t().ended, report.occurredAt],
         [t().received, held().heldAt],
       ];
       track $index
