@@ -9,6 +9,10 @@ export type BabyFacts = Pick<
 
 const babyFields = ['babyName', 'babyBirthDate', 'babySex', 'birthWeightG'] as const;
 
+export function isBabyField(field: string): boolean {
+  return babyFields.some((name) => name === field);
+}
+
 function isKnown(baby: BabyFacts): boolean {
   return babyFields.some((field) => baby[field]);
 }

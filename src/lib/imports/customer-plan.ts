@@ -1,7 +1,13 @@
 import { NewCustomer } from '#types/customers/customer';
 import type { Difference } from '#types/imports/import';
 import type { DayRange } from '#types/leave/leave';
-import { combineDetails, isSameBaby, knownBabies } from '../customers/combine';
+import {
+  type BabyFacts,
+  combineDetails,
+  isBabyField,
+  isSameBaby,
+  knownBabies,
+} from '../customers/combine';
 import { isSameName } from '../customers/identity';
 import type { CustomerEntry } from './customer-row';
 import { customerDifferences, differenceIn } from './differences';
@@ -18,6 +24,7 @@ import { moneyOf } from './new-money';
 import type { RowPackage } from './package-cells';
 import { hasStarted, restOf } from './remaining-package';
 import type { Rows } from './same-customer';
+import { twinsIn } from './twins';
 
 export interface Records {
   now: number;
@@ -39,7 +46,7 @@ export interface Addition extends CustomerEntry {
 
 /** What one customer's rows add to the records. */
 export interface CustomerPlan {
-  /** Her record, if she has one. An import never changes its details. */
+  /** Her record, if she has one. An import changes none of its details, but may add a twin. */
   known: KnownCustomer | undefined;
   additions: Addition[];
 }
@@ -62,6 +69,7 @@ class Judge {
   readonly known: KnownCustomer | undefined;
   /** Of all her records: 1.0.0 made one for each row. */
   private readonly stored: KnownPackage[];
+  private readonly babies: BabyFacts[];
 
   constructor(
     private readonly rows: Rows,
@@ -73,6 +81,7 @@ class Judge {
     const hers = withPhone.filter(({ details }) => isSameName(details.motherName, motherName));
     this.known = hers[0];
     this.stored = hers.flatMap(({ packages }) => packages);
+    this.babies = hers.flatMap(({ details }) => knownBabies(details));
   }
 
   take(entry: CustomerEntry): void {
@@ -85,6 +94,7 @@ class Judge {
       packages: [],
       money: undefined,
       shares: undefined,
+      twins: this.known && twinsIn(entry, this.rows, this.babies),
     };
     const differences = this.known ? customerDifferences(this.known.details, entry.customer) : [];
     for (const plan of entry.packages) {
@@ -161,13 +171,17 @@ class Judge {
   }
 
   private takeForKnown(known: KnownCustomer, addition: Addition, differences: Difference[]): void {
-    const { row, packages } = addition;
-    const hints = { customerId: known.id, differences };
+    const { row, packages, twins = [] } = addition;
     if (!row.isGood) return;
-    if (packages.length > 0) {
-      row.warn('motherName', 'known_customer', hints);
-      this.additions.push(addition);
-    } else if (differences.length > 0) row.warn('motherName', 'differs', hints);
+    const hints = {
+      customerId: known.id,
+      differences: differences.filter(({ field }) => twins.length === 0 || !isBabyField(field)),
+    };
+    if (twins.length > 0) row.warn('babyName', 'twin_added');
+    if (packages.length > 0) row.warn('motherName', 'known_customer', hints);
+    else if (hints.differences.length > 0) row.warn('motherName', 'differs', hints);
+    if (packages.length > 0 || twins.length > 0) this.additions.push(addition);
+    this.babies.push(...twins);
   }
 
   private takeForNew(addition: Addition): void {

@@ -2,6 +2,7 @@ import { type BabyAway, NewCustomer } from '#types/customers/customer';
 import type { ImportedMoney } from '#types/imports/import';
 import type { ServiceType } from '#types/sessions/service';
 import { remembering } from '../core/remembering';
+import type { BabyFacts } from '../customers/combine';
 import { readBabiesAway, readBabyNames, readOtherBabies } from '../spreadsheets/cells/babies';
 import type { Reading } from '../spreadsheets/cells/cell';
 import { readCoordinates, readGrams } from '../spreadsheets/cells/numbers';
@@ -28,6 +29,8 @@ export interface CustomerEntry {
   nurse: RosterNurse | undefined;
   /** The office says that this is a further package, and not an earlier row corrected. */
   isRenewal: boolean;
+  /** The babies whom it adds to a record, once it has been judged. */
+  twins?: BabyFacts[];
 }
 
 type CellReader<Value> = (cell: string) => Reading<Value>;

@@ -121,6 +121,7 @@ const sheetCodes = [
 /** What does not keep a row out. */
 const warningCodes = [
   'known_customer',
+  'twin_added',
   'differs',
   'rows_differ',
   'same_phone',

@@ -145,6 +145,39 @@ test.each([
   ]);
 });
 
+test.each([
+  ['on a row of her own', [{}, { 'Tên bé': 'Na' }]],
+  ['in her sister’s cell', [{ 'Tên bé': 'Bông & Na' }]],
+])('a twin %s joins a known customer once, and books nothing again', async (_, rows) => {
+  const { importAll, stored } = await office();
+  await importAll([{}]);
+
+  expect(await importAll(rows)).toMatchObject({
+    created: 1,
+    problems: [],
+    warnings: [{ code: 'twin_added' }],
+  });
+  expect(await importAll(rows)).toMatchObject({ created: 0, problems: [], warnings: [] });
+  expect(await stored()).toMatchObject([
+    {
+      babyName: 'Bông',
+      otherBabies: [{ babyName: 'Na', babyBirthDate: '2026-12-28' }],
+      visitsTotal: 3,
+    },
+  ]);
+});
+
+test.each([
+  ['a corrected name', [{ 'Tên bé': 'Na' }]],
+  ['an older child', [{}, { 'Tên bé': 'Na', 'Ngày sinh bé': '1/3/2025' }]],
+])('%s is shown as a difference, and makes no twin', async (_, rows) => {
+  const { importAll, stored } = await office();
+  await importAll([{}]);
+
+  expect(await importAll(rows)).toMatchObject({ created: 0, warnings: [{ code: 'differs' }] });
+  expect(await stored()).toMatchObject([{ babyName: 'Bông', otherBabies: [] }]);
+});
+
 test('a twin’s row falls with the row whose package it shares', async () => {
   const { importAll, addNurse, stored } = await office();
   await addNurse();

@@ -15,6 +15,7 @@ import { insertCustomers } from '../customers/write';
 import { lockSchedule } from '../sessions/schedule';
 import { holdNotices } from './held-notices';
 import { importedEvent } from './known-customers';
+import { addTwins } from './twins';
 import { openAccounts } from './open-accounts';
 
 interface Booking extends RowPackage {
@@ -50,7 +51,9 @@ export async function writePlans(
 ): Promise<void> {
   const placed = plans.map(({ known, additions }) => ({
     known,
-    additions,
+    // A row may bring a known customer nothing but a twin.
+    additions: additions.filter(({ packages }) => !known || packages.length > 0),
+    twins: additions.flatMap(({ twins = [] }) => twins),
     customerId: known?.id ?? newId(),
   }));
   const created = placed.filter(({ known }) => !known);
@@ -102,5 +105,7 @@ export async function writePlans(
       money ? { customer: found(schedule.customers.get(customerId)), packages, money } : [],
     ),
   );
+  for (const { customerId, twins } of placed)
+    if (twins.length > 0) await addTwins(context, found(schedule.customers.get(customerId)), twins);
   await holdNotices(context, notices);
 }

@@ -86,6 +86,7 @@ export const importProblemMessages = defineMessages<ProblemTexts>({
       maybe_recorded: 'Có thể khoản này đã được ghi tay, nên cần người xác nhận.',
       booking: 'Lịch cần xem lại',
       closure_skipped: 'Gói bỏ qua những ngày công ty nghỉ nên kết thúc muộn hơn.',
+      twin_added: 'Khách này đã có hồ sơ. Bé sinh cùng lần sẽ được thêm vào đó.',
       known_customer: 'Khách này đã có hồ sơ. Gói sẽ được thêm vào đó; thông tin khác giữ nguyên.',
       differs:
         'Dòng này đã có nên được bỏ qua, nhưng tệp ghi khác hồ sơ. Nếu tệp đúng, hãy sửa trong hồ sơ khách.',
@@ -177,6 +178,7 @@ export const importProblemMessages = defineMessages<ProblemTexts>({
       maybe_recorded: 'This transfer may have been entered by hand, so a person must decide.',
       booking: 'Check the schedule',
       closure_skipped: 'The package skips days on which the company is closed, so it ends later.',
+      twin_added: 'This customer has a record already. The twin will be added to it.',
       known_customer:
         'This customer has a record. The package will be added to it, and the rest stays as it is.',
       differs:
