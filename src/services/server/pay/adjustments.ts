@@ -24,9 +24,17 @@ function selectSigned(db: Db): SelectQueryBuilder<Tables, 'payAdjustments', Sign
   return db
     .selectFrom('payAdjustments')
     .selectAll()
-    .select(({ selectFrom }) => [
-      selectFrom('users').select('name').whereRef('users.id', '=', 'createdBy').as('createdByName'),
-      selectFrom('users').select('name').whereRef('users.id', '=', 'voidedBy').as('voidedByName'),
+    .select((row) => [
+      row
+        .selectFrom('users')
+        .select('name')
+        .whereRef('users.id', '=', 'createdBy')
+        .as('createdByName'),
+      row
+        .selectFrom('users')
+        .select('name')
+        .whereRef('users.id', '=', 'voidedBy')
+        .as('voidedByName'),
     ]);
 }
 
