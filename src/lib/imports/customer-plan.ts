@@ -180,7 +180,7 @@ class Judge {
     if (twins.length > 0) row.warn('babyName', 'twin_added');
     if (packages.length > 0) row.warn('motherName', 'known_customer', hints);
     else if (hints.differences.length > 0) row.warn('motherName', 'differs', hints);
-    if (packages.length > 0 || twins.length > 0) this.additions.push(addition);
+    if (packages.length > 0 || twins.length > 0 || addition.money) this.additions.push(addition);
     this.babies.push(...twins);
   }
 

@@ -1,5 +1,4 @@
 import { type BabyAway, NewCustomer } from '#types/customers/customer';
-import type { ImportedMoney } from '#types/imports/import';
 import type { ServiceType } from '#types/sessions/service';
 import { remembering } from '../core/remembering';
 import type { BabyFacts } from '../customers/combine';
@@ -13,7 +12,7 @@ import { readServices, readSex, readTick } from '../spreadsheets/cells/terms';
 import { readHours } from '../spreadsheets/cells/times';
 import { readWeekdays } from '../spreadsheets/cells/weekdays';
 import { addDays } from '../time/vietnam-time';
-import { readMoneyCells } from './money-cells';
+import { readMoneyCells, type RowMoney } from './money-cells';
 import { type PackageReaders, readPackages, readSizes, type RowPackage } from './package-cells';
 import type { Row } from './row';
 
@@ -25,7 +24,7 @@ export interface CustomerEntry {
   row: Row;
   customer: NewCustomer;
   packages: RowPackage[];
-  money: ImportedMoney | undefined;
+  money: RowMoney | undefined;
   nurse: RosterNurse | undefined;
   /** The office says that this is a further package, and not an earlier row corrected. */
   isRenewal: boolean;

@@ -27,6 +27,7 @@ export interface KnownPackage extends Pattern {
   id: string;
   service: ServiceType;
   count: number;
+  usedBefore: number;
   origin: Origin | undefined;
   /** Earliest first. They may be left out where each of her rows has its origin. */
   sessions: (Booked & { id: string; status: SessionStatus })[];
@@ -37,6 +38,8 @@ export interface KnownCustomer {
   id: string;
   details: NewCustomer;
   nurseId: string | null;
+  /** Whether she has a price or a payment. */
+  hasAccount: boolean;
   /** The `amounts` of each row that brought money to her account. */
   importedAmounts: string[];
   packages: KnownPackage[];

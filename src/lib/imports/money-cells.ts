@@ -17,6 +17,11 @@ const paidUpKeys = new Set(keysOf(paidUpWords));
 /** Nothing is owed, whatever the price. */
 const PAID_UP = 'paid_up';
 
+export interface RowMoney extends ImportedMoney {
+  /** The packages that `prices` are for, if they were booked before the import. */
+  packageIds?: string[];
+}
+
 /** A bare number takes the unit that its header names, as in "Giá (nghìn đồng)". */
 function readMoneyCell(row: Row, field: ImportField, cell: string): Reading<number> {
   const unit = /\p{L}/u.test(cell) ? null : UNIT.exec(plain(row.sheet.titleOf(field)));

@@ -90,7 +90,7 @@ export class Matcher {
   }
 
   suggestionsFor(transfer: Open): PayerSuggestion[] {
-    const found = this.payers.cluesIn(`${transfer.message} ${transfer.sender}`, transfer.amount);
+    const found = this.payers.cluesIn(transfer.message, transfer.sender, transfer.amount);
     const nearest = new Map<Payer, HandEntry>();
     for (const { entry } of this.entriesNear(transfer).sort((a, b) => a.days - b.days)) {
       const payer = this.payers.get(entry.customerId);

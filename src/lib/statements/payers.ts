@@ -1,5 +1,4 @@
 import type { Clue, Payer } from '#types/statements/statement';
-import { paymentCodesIn } from '../billing/payment-code';
 import { distinct, groupBy } from '../core/collections';
 import { phonesOf } from '../customers/identity';
 import { fold } from '../text/search';
@@ -18,13 +17,15 @@ export interface KnownPayer extends Payer {
 
 /** Each run of whole words or of whole numbers, without the spaces in it. */
 function phrasesIn(text: string): string[] {
-  return (fold(text).match(/[a-z][^\d]*|\d[\d .]*/g) ?? []).flatMap((run) => {
+  const phrases: string[] = [];
+  for (const run of fold(text).match(/[a-z][^\d]*|\d[\d .]*/g) ?? []) {
     const pieces = run.match(/[a-z]+|\d+/g) ?? [];
-    return pieces.flatMap((_, start) => {
+    for (const start of pieces.keys()) {
       let phrase = '';
-      return pieces.slice(start, start + MOST_PIECES).map((piece) => (phrase += piece));
-    });
-  });
+      for (const piece of pieces.slice(start, start + MOST_PIECES)) phrases.push((phrase += piece));
+    }
+  }
+  return phrases;
 }
 
 function phrasesOf(payer: KnownPayer): { phrase: string; clue: Clue; payer: KnownPayer }[] {
@@ -46,7 +47,8 @@ export class Payers {
 
   constructor(
     payers: readonly KnownPayer[],
-    private readonly byCode: ReadonlyMap<string, readonly { customerId: string }[]>,
+    /** The ids of the customers whose payment codes are in a message. */
+    private readonly holdersIn: (message: string) => readonly string[],
   ) {
     this.byId = new Map(payers.map((payer) => [payer.id, payer]));
     this.byPhrase = groupBy(payers.flatMap(phrasesOf), ({ phrase }) => phrase);
@@ -58,17 +60,16 @@ export class Payers {
   }
 
   withCodeIn(message: string): Payer[] {
-    const holders = paymentCodesIn(message).flatMap((code) => this.byCode.get(code) ?? []);
-    return distinct(holders.map(({ customerId }) => this.byId.get(customerId)));
+    return distinct(this.holdersIn(message).map((id) => this.byId.get(id)));
   }
 
   /** Each customer whom the words or, failing those, the amount point at, with what does. */
-  cluesIn(words: string, amount: number): Map<Payer, Set<Clue>> {
+  cluesIn(message: string, sender: string, amount: number): Map<Payer, Set<Clue>> {
     const found = new Map<Payer, Set<Clue>>();
     const add = (payer: Payer, clue: Clue): unknown =>
       found.set(payer, (found.get(payer) ?? new Set<Clue>()).add(clue));
-    for (const payer of this.withCodeIn(words)) add(payer, 'code');
-    for (const phrase of phrasesIn(words))
+    for (const payer of this.withCodeIn(message)) add(payer, 'code');
+    for (const phrase of phrasesIn(`${message} ${sender}`))
       for (const { payer, clue } of this.byPhrase.get(phrase) ?? []) add(payer, clue);
     for (const payer of found.keys()) if (payer.balance === amount) add(payer, 'amount');
     const owing = found.size > 0 ? [] : (this.byBalance.get(amount) ?? []);

@@ -105,6 +105,7 @@ export async function officeStops({ coordinator, nurse }, language) {
   const { name } = await coordinator.call('getMe');
   return [
     desk('imports'),
+    desk('statement'),
     desk('reports', [workSummaryMessages[language].moreFiles]),
     desk('reports/unassigned'),
     desk(`reports/${nurse.id}`),

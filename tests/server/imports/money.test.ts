@@ -95,3 +95,16 @@ test('other money for a package that is there already is pointed out, and change
   expect(codesOf(warnings)).toEqual(['money_left_out']);
   expect(await account()).toMatchObject({ paid: 1_500_000 });
 });
+
+test('a package that was booked without a price takes its row’s money, once', async () => {
+  const { importAll, account, customer } = await office();
+  await importAll([{}]);
+  const otherSize = await importAll([{ ...MONEY, 'Số buổi': 12 }]);
+  const rows = [MONEY, { ...MONEY, 'Tên bé': 'Bông' }];
+
+  expect(codesOf(otherSize.warnings)).toContain('money_left_out');
+  expect(await importAll(rows)).toMatchObject({ created: 1, skipped: 1, warnings: [] });
+  expect(await importAll(rows)).toMatchObject({ created: 0, warnings: [] });
+  expect(await account()).toMatchObject({ balance: 500_000, charges: [{ price: 2_000_000 }] });
+  expect(await customer()).toMatchObject({ visitsTotal: 3 });
+});

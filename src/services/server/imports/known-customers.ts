@@ -57,6 +57,7 @@ async function loadCustomers(work: Work, phones: readonly string[]): Promise<Kno
     return {
       id: row.id,
       nurseId: row.nurseId,
+      hasAccount: row.balance !== null,
       importedAmounts: distinct(unclaimed.map(({ amounts }) => amounts)),
       details: detailsOf({ ...row, otherBabies: fromJson(row.otherBabies) }),
       packages: (packages.get(row.id) ?? []).map((known) => {

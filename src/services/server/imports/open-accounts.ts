@@ -1,19 +1,17 @@
 import type { ImportedMoney } from '#types/imports/import';
 import { importMessages } from '#shared/messages/imports/imports';
 import { distinct } from '#lib/core/collections';
-import { boughtOf } from '#lib/imports/money-cells';
-import type { Size } from '#lib/imports/package-cells';
 import { addEntries, type NewEntry } from '../billing/entries';
 import { rebalance } from '../billing/records';
 import type { Context } from '../core/context';
 import type { CustomerRow } from '../database/tables/customers';
 import { executeTogether } from '../database/together';
 
-/** One row's money, with the packages that it has just booked. */
+/** One row's money, with the packages that its prices are for. */
 export interface Opening {
   /** Locked. */
   customer: CustomerRow;
-  packages: readonly (Size & { packageId: string })[];
+  packageIds: readonly string[];
   money: ImportedMoney;
 }
 
@@ -21,12 +19,15 @@ export interface Opening {
 export async function openAccounts(context: Context, openings: readonly Opening[]): Promise<void> {
   if (openings.length === 0) return;
   const { db, actor } = context;
-  const pricings = openings.flatMap(({ packages, money }) =>
-    packages.slice(0, money.prices.length).map((booked, index) =>
+  const pricings = openings.flatMap(({ packageIds, money }) =>
+    packageIds.slice(0, money.prices.length).map((id, index) =>
       db
         .updateTable('packages')
-        .set({ price: money.prices[index], pricedCount: boughtOf(booked) })
-        .where('id', '=', booked.packageId),
+        .set((eb) => ({
+          price: money.prices[index],
+          pricedCount: eb('count', '+', eb.ref('usedBefore')),
+        }))
+        .where('id', '=', id),
     ),
   );
   if (pricings.length > 0) await executeTogether(db, ...pricings);

@@ -52,7 +52,7 @@ export async function writePlans(
   const placed = plans.map(({ known, additions }) => ({
     known,
     // A row may bring a known customer nothing but a twin.
-    additions: additions.filter(({ packages }) => !known || packages.length > 0),
+    additions: additions.filter(({ packages, money }) => !known || packages.length > 0 || money),
     twins: additions.flatMap(({ twins = [] }) => twins),
     customerId: known?.id ?? newId(),
   }));
@@ -62,17 +62,17 @@ export async function writePlans(
     new Map(created.map(({ customerId, additions }) => [customerId, detailsFrom(additions)])),
   );
 
-  const rows = placed.flatMap(({ customerId, additions }) =>
+  const rows = placed.flatMap(({ known, customerId, additions }) =>
     additions.map(({ customer: { service }, packages, money, nurse }) => {
       const own = { customerId, nurseId: nurse?.userId, amounts: money && amountsOf(money) };
       const booked = packages.map((plan) => ({ packageId: newId(), ...own, ...plan }));
-      return { service, money, packages: booked, ...own };
+      return { known, service, money, packages: booked, ...own };
     }),
   );
   const bookings = rows.flatMap(({ packages }) => packages);
   // A new customer with no package is given her service and her nurse by her first row.
   const unbooked = [...groupBy(rows, ({ customerId }) => customerId).values()].flatMap((hers) =>
-    hers.some(({ packages }) => packages.length > 0) ? [] : hers.slice(0, 1),
+    hers.some(({ known, packages }) => known ?? packages.length > 0) ? [] : hers.slice(0, 1),
   );
   await record(
     context,
@@ -101,9 +101,12 @@ export async function writePlans(
   await noteUsed(context, bookings);
   await openAccounts(
     context,
-    rows.flatMap(({ customerId, packages, money }) =>
-      money ? { customer: found(schedule.customers.get(customerId)), packages, money } : [],
-    ),
+    rows.flatMap(({ customerId, packages, money }) => {
+      const packageIds = money?.packageIds ?? packages.map(({ packageId }) => packageId);
+      return money
+        ? { customer: found(schedule.customers.get(customerId)), packageIds, money }
+        : [];
+    }),
   );
   for (const { customerId, twins } of placed)
     if (twins.length > 0) await addTwins(context, found(schedule.customers.get(customerId)), twins);

@@ -1,6 +1,7 @@
 import type { DayRange } from '#types/leave/leave';
 import { paymentCodesIn } from '#lib/billing/payment-code';
 import { chunked, distinct } from '#lib/core/collections';
+import { remembering } from '#lib/core/remembering';
 import type { Identity } from '#lib/statements/identity';
 import { HAND_ENTRY_DAYS, type HandEntry } from '#lib/statements/matching';
 import { Payers } from '#lib/statements/payers';
@@ -58,6 +59,11 @@ export async function loadPayers(
   ids: readonly (string | null)[],
 ): Promise<Payers> {
   const codes = await loadPaymentCodes(work);
+  const holdersIn = remembering((message) =>
+    paymentCodesIn(message).flatMap(
+      (code) => codes.get(code)?.map(({ customerId }) => customerId) ?? [],
+    ),
+  );
   const customers = work.db
     .selectFrom('customers')
     .select(['id', 'motherName as name', 'phone', 'contactName', 'contactPhone', 'balance']);
@@ -73,8 +79,7 @@ export async function loadPayers(
     .execute();
 
   const loaded = new Set(rows.map(({ id }) => id));
-  const coded = messages.flatMap(paymentCodesIn).flatMap((code) => codes.get(code) ?? []);
-  const named = distinct([...ids, ...coded.map(({ customerId }) => customerId)]);
+  const named = distinct([...ids, ...messages.flatMap(holdersIn)]);
   for (const others of chunked(
     named.filter((id) => !loaded.has(id)),
     ROWS_PER_INSERT,
@@ -82,6 +87,6 @@ export async function loadPayers(
     rows.push(...(await customers.where('id', 'in', others).execute()));
   return new Payers(
     rows.map((row) => ({ ...row, balance: row.balance ?? 0 })),
-    codes,
+    holdersIn,
   );
 }
