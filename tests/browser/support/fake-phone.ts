@@ -84,6 +84,12 @@ function otherPlugins(phone) {
 /** Runs in the page, before the app. */
 function installBridge({ platform, headers }) {
   const listeners = [];
+  // What Preferences could not write is gone with the process.
+  if (sessionStorage.written) {
+    localStorage.clear();
+    Object.assign(localStorage, JSON.parse(sessionStorage.written));
+    delete sessionStorage.written;
+  }
   window.phoneEvent = (name, data) =>
     listeners.filter((one) => one.name === name).forEach((one) => one.callback(data));
   // A WebView has no Web Push, which also keeps the messaging plugin's web part quiet.
@@ -152,6 +158,14 @@ export function fakePhone(platform, clock, settings = {}) {
         data: { format: 'jpeg', base64String: jpeg.toString('base64') },
       });
     },
+    /** Until the next start, files fail, while Preferences answer from memory and report nothing. */
+    fillUp: (page) =>
+      page.evaluate(() => {
+        sessionStorage.written = JSON.stringify(localStorage);
+        IDBObjectStore.prototype.put = () => {
+          throw new DOMException('No space left on device', 'QuotaExceededError');
+        };
+      }),
     resume: () => phone.emit('App.appStateChange', { isActive: true }),
 
     async install(context) {

@@ -1,7 +1,7 @@
 import { expect, test } from 'vitest';
 import { simulate } from '#tests/support/simulation/simulate';
 
-test('whatever goes wrong, every report that a nurse saved is applied or held exactly once', async () => {
+test('whatever goes wrong, the record ends as people last said, with each report in it or held once', async () => {
   const { counts, breaches } = await simulate({ histories: 200 });
   expect(breaches).toEqual([]);
 
@@ -9,7 +9,8 @@ test('whatever goes wrong, every report that a nurse saved is applied or held ex
   const changes = ['cancel', 'move', 'reassign', 'switchActive', 'review'];
   const arrivals = ['reports applied', 'reports held', 'observations applied', 'observations held'];
   const requests = ['open', 'answered', 'withdrawn', 'lapsed'].map((end) => `requests ${end}`);
-  for (const event of [...mishaps, ...changes, ...arrivals, ...requests])
+  const thoughts = ['correct', 'reopen', 'takeBack', 'decline', 'restore', 'saves refused'];
+  for (const event of [...mishaps, ...changes, ...thoughts, ...arrivals, ...requests])
     expect(counts[event], event).toBeGreaterThan(5);
 });
 

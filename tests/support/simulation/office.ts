@@ -1,5 +1,6 @@
 import { HOUR, toIso } from '#lib/time/vietnam-time';
 import { newSession } from '../company';
+import { markOf } from './records';
 
 const VISITS = 6;
 
@@ -8,16 +9,24 @@ export class Office {
   /** Sessions that anyone but the nurse has touched. The others' reports must be applied. */
   touched = new Set();
 
-  static async open(server, random, count) {
+  static async open(server, random, count, thoughts) {
     const [nurse, colleague] = [await server.addNurse(), await server.addNurse()];
     const sessions = Array.from({ length: VISITS }, (_, index) =>
       newSession('09:00', { startAt: toIso(server.clock.now() + (1 + index * 1.5) * HOUR) }),
     );
     const customer = await server.addCustomer({ nurse, sessions });
-    return Object.assign(new Office(), { server, random, count, nurse, colleague, customer });
+    return Object.assign(new Office(), {
+      server,
+      random,
+      count,
+      thoughts,
+      nurse,
+      colleague,
+      customer,
+    });
   }
 
-  async act() {
+  async act(wanted?) {
     const { random } = this;
     const session = random.pick(this.customer.sessions);
     const action = random.pick([
@@ -30,7 +39,7 @@ export class Office {
       'review',
       'answer',
     ]);
-    const chosen = random.chance(0.08) ? 'switchActive' : action;
+    const chosen = wanted ?? (random.chance(0.08) ? 'switchActive' : action);
     const { status } = await this[chosen](session);
     if (status >= 500) throw new Error(`The office's "${chosen}" met a server error.`);
     if (status < 400) this.count(chosen);
@@ -88,10 +97,11 @@ export class Office {
       .orderBy('report')
       .executeTakeFirst();
     if (!params) return { status: 404 };
-    const { placements } = await coordinator.call('getHeldReport', { params });
+    const { placements, report, kind } = await coordinator.call('getHeldReport', { params });
     const placement = this.random.pick([...placements, null]);
-    return placement
-      ? coordinator.attempt('acceptHeldReport', { params, body: { placement } })
-      : coordinator.attempt('declineHeldReport', { params, body: { reason: 'Trùng' } });
+    if (placement) return coordinator.attempt('acceptHeldReport', { params, body: { placement } });
+    this.count('decline');
+    if (kind !== 'correction') this.thoughts.say(markOf(report), { declined: true });
+    return coordinator.attempt('declineHeldReport', { params, body: { reason: 'Trùng' } });
   }
 }

@@ -42,21 +42,24 @@ export async function judgeArrival(
   await rejudge(work, history, { ...history, records });
 }
 
-/** An outcome does not repeat what its session's observations have just raised. */
+/** An outcome does not repeat what its session's observations have just raised, nor a correction its outcome. */
 export async function notYetTold(
   { db }: Work,
   record: StoredRecord,
   findings: Finding[],
+  isCorrection = false,
 ): Promise<Finding[]> {
   if (findings.length === 0 || record.observationId !== null) return findings;
   const alerts = await db
     .selectFrom('alerts')
     .select(['findings', 'acknowledgedAt'])
     .where('sessionId', '=', record.sessionId)
-    .where('observationId', 'is not', null)
+    .$if(!isCorrection, (query) => query.where('observationId', 'is not', null))
     .where('correctedAt', 'is', null)
     .execute();
-  const told = alerts.filter((alert) => stillSpeaksAt(record.time, alert.acknowledgedAt));
+  const told = alerts.filter(
+    (alert) => isCorrection || stillSpeaksAt(record.time, alert.acknowledgedAt),
+  );
   return findingsBeyond(
     findings,
     told.flatMap((alert) => fromJson(alert.findings)),

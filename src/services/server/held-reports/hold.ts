@@ -141,8 +141,10 @@ export const holdReport = command('holdReport', {
       return id;
     }
     // An active nurse may name a session that a restore has lost. One who has left rings no phone so.
-    if (hers || actor.active)
-      await raiseAlert(context, source, customer?.id, await notYetTold(context, source, findings));
+    if (hers || actor.active) {
+      const untold = await notYetTold(context, source, findings, kind === 'correction');
+      await raiseAlert(context, source, customer?.id, untold);
+    }
 
     await record(context, { action: 'report_held', subjectId: customer?.id ?? nurseId, nurseId });
     return id;

@@ -5,6 +5,7 @@ import { OutcomeInput } from '#types/care/outcome';
 import { judgeOutcome } from '#lib/care/alerts';
 import { outcomeOf } from '#lib/care/outcome';
 import { readOutcome, typedOutcomeErrors } from '#lib/care/typed-outcome';
+import { TapLocator } from '#services/device/door/tap-locator';
 import { Outbox } from '#services/device/outbox/outbox';
 import { outcomeControls } from '#interfaces/app/ui/care/form/outcome-controls';
 import { OutcomeFields } from '#interfaces/app/ui/care/form/outcome-fields';
@@ -73,6 +74,7 @@ import { TellOffice } from './tell-office';
   `,
 })
 export class CompletePage extends SessionScreen {
+  private readonly locator = inject(TapLocator);
   private readonly outbox = inject(Outbox);
   private readonly leftDrafts = viewChild(LeftDrafts);
   private readonly draftName = (): string => `report.${this.id()}`;
@@ -97,6 +99,7 @@ export class CompletePage extends SessionScreen {
     const session = this.open();
     const left = (await this.leftDrafts()?.send()) ?? [];
     if (session) await this.outbox.complete(session, outcome, await this.photo.settled());
+    if (session) this.locator.follow(session, 'complete');
     void this.photo.forget();
     return [...left, ...findings];
   }
