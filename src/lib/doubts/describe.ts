@@ -23,5 +23,5 @@ export function describeEvidence(session: Session, language: Language): string[]
     const found = session.distances?.[tap];
     return found ? t.distance(t.taps[tap], metres(found.distanceM), metres(found.accuracyM)) : [];
   });
-  return [times.join(' · '), ...distances];
+  return [...times, ...distances];
 }

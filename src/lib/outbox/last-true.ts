@@ -3,6 +3,7 @@ import type { OutboxEntry, Reported } from '#types/outbox/entry';
 import type { Session } from '#types/sessions/session';
 import { outcomeOf } from '../care/outcome';
 import { changesBetween } from '../core/changes';
+import { isUnfinished } from '../sessions/status';
 import { isUnsent } from './entries';
 import { endsSession, isStep, statusGivenBy } from './kinds';
 
@@ -30,6 +31,12 @@ export function withdrawnAmong(
     (entry) =>
       keys.has(entry.key) || (isRefusedStart(entry) && keys.has(nextStep(entry, entries)?.key)),
   );
+}
+
+/** Whether the agenda has caught up with a sent report. Until then, only the entry shows it done. */
+export function showsByItself({ sessions, reviews }: Agenda, entry: OutboxEntry): boolean {
+  const session = sessions.find(({ id }) => id === entry.visit.id);
+  return !session || !isUnfinished(session) || reviews.some((held) => held.reportKey === entry.key);
 }
 
 /** A restore may have undone what the server took under another epoch. */

@@ -2,6 +2,7 @@ import type { Customer } from '#types/customers/customer';
 import { districts } from '#shared/places/districts';
 import { provinces } from '#shared/places/provinces';
 import { fold } from '../text/search';
+import type { Point } from './ride';
 
 export type Destination = Pick<Customer, 'address' | 'district' | 'lat' | 'lng'>;
 
@@ -13,6 +14,10 @@ export function appleDirectionsUrl(destination: Destination): string {
 
 export function motorbikeDirectionsUrl(destination: Destination): string {
   return `https://www.google.com/maps/dir/?api=1&destination=${targetOf(destination)}&travelmode=two-wheeler`;
+}
+
+export function mapUrlOf({ lat, lng }: Point): string {
+  return `https://www.google.com/maps/search/?api=1&query=${lat},${lng}`;
 }
 
 function targetOf(destination: Destination): string {

@@ -1,6 +1,6 @@
 import { newSession } from '#tests/support/company';
 import { at } from '#tests/support/server';
-import { box, button, checkbox, link, radio, shown, topDialog } from '../support/controls';
+import { box, button, card, checkbox, link, radio, shown, topDialog } from '../support/controls';
 import { expect, expectAccessible, test } from '../support/fixtures';
 
 test('doubtful sessions are confirmed together, or reopened and recorded with their real times', async ({
@@ -21,7 +21,7 @@ test('doubtful sessions are confirmed together, or reopened and recorded with th
   const page = await open(company.coordinator, '/coordinator/today');
   await expect(shown(page, '3 ca cần xem lại')).toBeVisible();
   await link(page, 'Xem và quyết định').click();
-  const first = page.getByRole('article', { name: 'Đặng Thị Huệ' });
+  const first = card(page, 'Đặng Thị Huệ');
   await expect(first).toContainText('Quá ngắn');
   await expectAccessible(page);
 
@@ -29,8 +29,8 @@ test('doubtful sessions are confirmed together, or reopened and recorded with th
   await box(topDialog(page), 'Lý do').fill('Quên bấm');
   await radio(topDialog(page), 'Ghi kết quả').check();
   await button(topDialog(page), 'Mở lại').click();
-  await box(topDialog(page), 'Bắt đầu lúc').fill('8h10');
-  await box(topDialog(page), 'Xong lúc').fill('905');
+  await box(topDialog(page), /Bắt đầu lúc/).fill('8h10');
+  await box(topDialog(page), /Xong lúc/).fill('905');
   await box(topDialog(page), 'Vì sao điều dưỡng không tự ghi').fill('Báo qua điện thoại');
   await box(topDialog(page), /Cân nặng/).fill('3200');
   await button(topDialog(page), 'Ghi nhận').click();

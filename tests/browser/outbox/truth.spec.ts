@@ -94,7 +94,7 @@ test('with its clock in 1970 the phone says so, and records the session with a d
   expect((await record(sessions[0])).doubts).toContain('clock');
 });
 
-test('a full phone refuses the save, and keeps the form', async ({ company, open }) => {
+test('a full phone refuses the save, and keeps the form', async ({ company, open, devices }) => {
   const { lan } = await nurseWithSessions(company);
   const phone = fakePhone('android', company.clock);
   const page = await open(lan, '/nurse/schedule', { before: phone.install });
@@ -102,7 +102,8 @@ test('a full phone refuses the save, and keeps the form', async ({ company, open
   await phone.fillUp(page);
   await button(page, 'Lưu và hoàn thành').click();
 
-  await expect(shown(page, /đầy/)).toBeVisible();
+  await expect(shown(page, /hết bộ nhớ/)).toBeVisible();
+  expect(devices.errors.splice(0)).toEqual([expect.stringContaining('StorageFull')]);
   await expect(box(page, /Cân nặng/)).toHaveValue('3.200');
 });
 

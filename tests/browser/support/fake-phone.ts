@@ -85,7 +85,7 @@ function otherPlugins(phone) {
 function installBridge({ platform, headers }) {
   const listeners = [];
   // What Preferences could not write is gone with the process.
-  if (sessionStorage.written) {
+  if (location.origin !== 'null' && sessionStorage.written) {
     localStorage.clear();
     Object.assign(localStorage, JSON.parse(sessionStorage.written));
     delete sessionStorage.written;

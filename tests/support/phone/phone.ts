@@ -28,6 +28,7 @@ export function createPhone(server, disk = createDisk()) {
     /** What the account's store does at a sign-out or a 401. */
     clearCache() {
       for (const key of disk.values.keys()) if (key.startsWith('cache.')) disk.values.delete(key);
+      if (disk.written && !disk.isFull) disk.written = new Map(disk.values);
     },
   };
   return phone;

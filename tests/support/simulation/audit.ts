@@ -61,7 +61,7 @@ const cameFrom = (row, { id }) => id === row.id || id === row.recordedSessionId;
 function untruthsOf({ thoughts }, report, sent, records) {
   const [undone, declined, corrected] = ['undone', 'declined', 'weight'].map((kind) => {
     const word = thoughts.lastWord(report, kind);
-    return word?.unsure ? undefined : word;
+    return word?.unsure || thoughts.mayBeGone(report) ? undefined : word;
   });
   const applied = records.filter((record) => !sent.some((row) => cameFrom(row, record)));
   // After a restore, the office may be asked about a correction again.
@@ -79,9 +79,9 @@ function problemsOf(history, report, holdings, records) {
   const isUndone = !!thoughts.lastWord(report, 'undone');
   const applied = records.filter((record) => !holdings.some((row) => cameFrom(row, record)));
   const [arrival, ...repeats] = [...applied, ...holdings];
-  if (!arrival) return report.saved && !isUndone && !report.mayBeGone ? ['was lost'] : [];
+  if (!arrival) return report.saved && !isUndone && !thoughts.mayBeGone(report) ? ['was lost'] : [];
 
-  const lostStarts = history.sentBlind || history.reports.some(({ mayBeGone }) => mayBeGone);
+  const lostStarts = history.sentBlind || history.reports.some((one) => thoughts.mayBeGone(one));
   const accepted = holdings.some(({ status }) => status === 'accepted');
   const undisturbed = !clockWasWrong && !office.touched.has(report.sessionId) && !lostStarts;
   return [
@@ -89,7 +89,7 @@ function problemsOf(history, report, holdings, records) {
     accepted && !isUndone && records.length !== 1 && 'was accepted, but not credited once',
     [arrival, ...records].some((row) => row.nurseId !== nurse.id) && 'is under another name',
     !isUndone &&
-      !report.mayBeGone &&
+      !thoughts.mayBeGone(report) &&
       [arrival, ...records].some((row) => report.photo !== !!row.photoId) &&
       'lost its photo',
     undisturbed && holdings.length > 0 && 'was held for no reason',
@@ -99,7 +99,7 @@ function problemsOf(history, report, holdings, records) {
 
 /** Only a deactivation or a restore may have a request or a withdrawal turned away. */
 function requestProblemsOf({ office, thoughts }, request, [arrival, ...repeats], shown) {
-  if (thoughts.restored && request.sawFullPhone) return [];
+  if (thoughts.mayBeGone(request)) return [];
   if (!arrival) {
     const wasTold = (office.wasEverInactive || thoughts.restored) && shown?.state === 'refused';
     return request.saved && !wasTold ? ['was lost'] : [];

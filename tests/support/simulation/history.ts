@@ -171,6 +171,8 @@ export class History {
     if (this.random.chance(0.4)) await this.thoughts.takeBack();
     if (failure?.code !== 'unauthenticated') return;
     this.count('401');
+    // A full phone may keep its old agenda through the sign-out, and so not know to ask first.
+    if (this.phone.disk.isFull && this.thoughts.restored) this.sentBlind = true;
     this.app.replica.close();
     this.phone.clearCache();
     if (this.random.chance(0.5)) await (await this.phone.open(this.office.colleague)).sync();
@@ -237,6 +239,8 @@ export class History {
   /** The signal returns for good, and whatever was still on its way arrives. */
   async settle() {
     this.phone.disk.isFull = false;
+    // What a full phone could not note as sent, it sends again at its next start.
+    await this.restart();
     this.phone.network = networks.good;
     await this.sync();
     await this.sync();

@@ -26,6 +26,11 @@ export class SecondThoughts {
     return this.said.findLast((word) => word.report === report && kind in word);
   }
 
+  /** A full phone gives up its copies of what was sent, which a restore then cannot get back. */
+  mayBeGone(saved) {
+    return this.restored && !!saved.sawFullPhone;
+  }
+
   /** Her phone has fetched all there is, and had the room to keep it. */
   heard() {
     for (const word of this.said) word.heard = true;
@@ -89,19 +94,13 @@ export class SecondThoughts {
   }
 
   async restore() {
-    const { nurse, reports, count } = this.history;
+    const { nurse, count } = this.history;
     await this.backup.restore(nurse);
     this.restored = true;
     count('restore');
-    // A full phone gives up its copies of what was sent.
-    for (const report of reports) report.mayBeGone = report.sawFullPhone;
     for (const word of this.said.filter(({ backedUp }) => !backedUp)) {
       const isInBackup = this.backup.marks.includes(word.report.mark);
-      word.unsure =
-        !word.heard ||
-        word.report.mayBeGone ||
-        (word.undone && isInBackup) ||
-        word.followed === false;
+      word.unsure = !word.heard || (word.undone && isInBackup) || word.followed === false;
     }
   }
 }

@@ -15,6 +15,7 @@ import {
   isWorthResending,
   predatesRestore,
   resent,
+  showsByItself,
   withdrawnAmong,
 } from '#lib/outbox/last-true';
 import { isSecondTap } from '#lib/outbox/second-tap';
@@ -117,7 +118,7 @@ export class Replica {
     const waysToMakeRoom = [
       () => undefined,
       () => this.log.dropSentPhotos(),
-      () => this.log.dropSentOutcomes(),
+      () => this.log.dropSentOutcomes((sent) => !agenda || showsByItself(agenda, sent)),
       () => this.cache.evict(),
     ];
     let failure: unknown;

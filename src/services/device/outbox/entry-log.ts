@@ -89,9 +89,13 @@ export class EntryLog {
   }
 
   /** Makes more room, from finished visits that the server has whole. */
-  async dropSentOutcomes(): Promise<void> {
+  async dropSentOutcomes(isInAgenda: (entry: OutboxEntry) => boolean): Promise<void> {
     const done = this.entries.filter(
-      (entry) => endsSession(entry) && !hasUnsentWork(entry) && entry.photo?.stage !== 'refused',
+      (entry) =>
+        endsSession(entry) &&
+        isInAgenda(entry) &&
+        !hasUnsentWork(entry) &&
+        entry.photo?.stage !== 'refused',
     );
     for (const entry of this.entries) {
       if (

@@ -17,6 +17,7 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { SessionChanges } from '../booking/session-changes';
 import { Desk } from '../calendar/desk';
 import { injectAcknowledge } from '../care/acknowledge';
+import { injectPinActions } from './pin-actions';
 import type { NextAction } from './next-action';
 import { injectOfficeActions } from './office-actions';
 
@@ -29,6 +30,7 @@ export function injectNextActions(): (item: AttentionItem) => NextAction[] {
     api.call(keepSessions, { params: { id } }, options),
   );
   const officeActions = injectOfficeActions();
+  const pinActions = injectPinActions();
   const acknowledge = injectAcknowledge();
   const today = injectMessages(todayMessages);
   const calendar = injectMessages(deskCalendarMessages);
@@ -48,6 +50,10 @@ export function injectNextActions(): (item: AttentionItem) => NextAction[] {
     label,
     run: () => desk.refreshAfter(open()),
   });
+  const review = (nurse: NurseContact | null, id: string): NextAction[] => [
+    ...call(nurse),
+    link(today().actions.review, `held-reports/${id}`),
+  ];
   const herWeek = ({ nurse, at }: { nurse: NurseContact; at: string }): NextAction =>
     link(
       today().actions.seeSessions,
@@ -61,15 +67,17 @@ export function injectNextActions(): (item: AttentionItem) => NextAction[] {
       case 'watch_alert':
         return [...call(item.nurse), { label: t.acknowledge, run: () => acknowledge(item) }];
       case 'held_report':
-        return [...call(item.nurse), link(t.review, `held-reports/${item.heldReportId}`)];
+        return review(item.nurse, item.heldReportId);
       case 'missed':
         return [
           change(t.waive, () => changes.waive(item.visit.id)),
           change(t.makeUp, () => changes.makeUp(item.visit.id)),
         ];
       case 'late_start':
+        if (item.heldReportId) return review(item.visit.nurse, item.heldReportId);
         return [...call(item.visit.nurse), link(t.openSession, `sessions/${item.visit.id}`)];
       case 'unfinished':
+        if (item.heldReportId) return review(item.visit.nurse, item.heldReportId);
         return item.visit.nurse && !item.nurseOff
           ? [...call(item.visit.nurse), change(t.record, () => changes.record(item.visit.id))]
           : [
@@ -93,6 +101,10 @@ export function injectNextActions(): (item: AttentionItem) => NextAction[] {
         if (obstacles.includes('blocked')) return [handOver];
         return [{ label: t.keep, run: () => desk.refreshAfter(keeping.run(visit.id)) }, handOver];
       }
+      case 'doubtful':
+        return [link(t.review, 'doubts')];
+      case 'proposed_pin':
+        return pinActions(item);
       case 'closure':
         return [link(t.review, `closures/${item.closure.id}`)];
       case 'unfetched_change':

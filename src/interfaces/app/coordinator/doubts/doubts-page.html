@@ -17,7 +17,7 @@
   }
   @for (session of list.items(); track session.id) {
     @let name = session.customer?.motherName ?? '';
-    <ion-card role="article" class="doubt" [attr.aria-label]="name">
+    <ion-card class="doubt">
       <ion-checkbox
         [attr.aria-label]="t().choose(name)"
         [checked]="chosen().includes(session)"

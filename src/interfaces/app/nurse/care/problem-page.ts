@@ -1,17 +1,22 @@
 import { ChangeDetectionStrategy, Component, inject, resource, viewChild } from '@angular/core';
 import { FormGroup } from '@angular/forms';
 import { MissedOutcome } from '#types/care/outcome';
+import type { Session } from '#types/sessions/session';
 import { alertMessages } from '#shared/messages/care/alerts';
+import { startDayOf } from '#lib/sessions/days';
 import { isUnfinished } from '#lib/sessions/status';
+import { formatDayTime } from '#lib/text/format/dates';
 import { CompanyStore } from '#services/device/company/company-store';
 import { Outbox } from '#services/device/outbox/outbox';
 import { textControl } from '#interfaces/app/ui/care/form/outcome-controls';
 import { NotesField } from '#interfaces/app/ui/fields/notes-field';
+import { injectConfirm } from '#interfaces/app/ui/overlays/confirm';
 import { Page } from '#interfaces/app/ui/page/page';
 import { CallButton } from '#interfaces/app/ui/parts/call-button';
 import { Form } from '#interfaces/app/ui/saving/form';
-import { injectSubmission } from '#interfaces/app/ui/saving/submission';
+import { injectSubmission, type Submission } from '#interfaces/app/ui/saving/submission';
 import { SubmitButton } from '#interfaces/app/ui/saving/submit-button';
+import { DayPipe, SpanPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { SessionScreen } from '../sessions/session-screen';
 import { injectLeftPhoto } from './draft-photo';
@@ -20,12 +25,23 @@ import { LeftDrafts } from './left-drafts';
 
 @Component({
   selector: 'app-problem-page',
-  imports: [CallButton, Form, FormClosed, LeftDrafts, NotesField, Page, SubmitButton],
+  imports: [
+    CallButton,
+    Form,
+    DayPipe,
+    SpanPipe,
+    FormClosed,
+    LeftDrafts,
+    NotesField,
+    Page,
+    SubmitButton,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-page [heading]="t().reportProblem" [subheading]="caption()" [back]="address()">
       @if (open(); as session) {
         <form [appForm]="saving">
+          <p class="title numeric">{{ session.startAt | day: 'long' }} · {{ session | span }}</p>
           <app-left-drafts
             [session]="session"
             [babyNames]="babyNames()"
@@ -52,6 +68,7 @@ import { LeftDrafts } from './left-drafts';
   `,
 })
 export class ProblemPage extends SessionScreen {
+  private readonly confirm = injectConfirm();
   private readonly outbox = inject(Outbox);
   private readonly leftDrafts = viewChild(LeftDrafts);
   private readonly readPhoto = injectLeftPhoto();
@@ -62,7 +79,7 @@ export class ProblemPage extends SessionScreen {
   protected readonly open = this.sessionForForm(isUnfinished);
   protected readonly photo = resource({ params: this.id, loader: this.leftPhoto });
   protected readonly form = new FormGroup({ missedReason: textControl() });
-  protected readonly saving = injectSubmission({
+  private readonly sending = injectSubmission({
     form: this.form,
     schema: MissedOutcome,
     draft: () => `problem.${this.id()}`,
@@ -76,4 +93,20 @@ export class ProblemPage extends SessionScreen {
     },
     done: (findings) => this.leaveEnded(findings, this.t().problemSent),
   });
+  protected readonly saving: Submission = {
+    ...this.sending,
+    submit: async () => (await this.meansThatDay(this.open())) && this.sending.submit(),
+  };
+
+  /** Today's "nobody home" is easily tapped on tomorrow's session. */
+  private async meansThatDay(session: Session | undefined): Promise<boolean> {
+    if (!session || this.form.invalid || startDayOf(session) <= this.clock.today()) return true;
+    const t = this.t();
+    return this.confirm({
+      heading: t.laterDayQuestion(formatDayTime(session.startAt, this.language())),
+      text: t.laterDayText,
+      confirm: t.sendProblem,
+      danger: true,
+    });
+  }
 }

@@ -53,6 +53,7 @@
             [hint]="mapHint()"
             [errors]="mapErrors()"
           />
+          <app-text-field optional [control]="controls.landmark" [label]="names().landmark" />
           @if (pinInDoubt()) {
             <app-checkbox-field
               [control]="controls.keepCoordinates"
