@@ -1,6 +1,6 @@
 import type { OutboxEntry } from '#types/outbox/entry';
 import { hasUnsentWork, inOrder } from '#lib/outbox/entries';
-import { endsSession, isReadable } from '#lib/outbox/kinds';
+import { endsSession, isReadable, isStep } from '#lib/outbox/kinds';
 import type { Phone } from './phone';
 
 export const OUTBOX_PREFIX = 'outbox.';
@@ -98,7 +98,9 @@ export class EntryLog {
         entry.photo?.stage !== 'refused',
     );
     for (const entry of this.entries) {
+      const isUnreadRefusal = entry.stage === 'refused' && !entry.dismissed && !isStep(entry);
       if (
+        !isUnreadRefusal &&
         !hasUnsentWork(entry) &&
         done.some(
           ({ visit: session, order }) => session.id === entry.visit.id && order >= entry.order,
