@@ -1,4 +1,5 @@
 import * as z from 'zod/mini';
+import { moneyLimits } from '#shared/limits';
 import { readMoney } from './money';
 
 /** For a form: reads the text of an amount field, then checks it as the API does. */
@@ -23,4 +24,11 @@ export function optionalTypedMoney(
 ): z.ZodMiniType<number | null, string> {
   const blankAsNull = z.transform((text: string) => text.trim() || null);
   return z.pipe(z.pipe(z.string(), blankAsNull), z.nullable(typedMoney(amount)));
+}
+
+const TIMES_EXPECTED = 5;
+
+/** Worth a question, since it may have a zero too many. */
+export function isUnusuallyLarge(amount: number, expected = 0): boolean {
+  return amount > moneyLimits.usual || (expected > 0 && amount >= TIMES_EXPECTED * expected);
 }

@@ -6,6 +6,7 @@ import { termMessages } from '#shared/messages/core/terms';
 import { type CustomerDeed, historyMessages } from '#shared/messages/customers/history';
 import { enquiryMessages } from '#shared/messages/enquiries/enquiries';
 import { outcomeOf } from '../care/outcome';
+import { formatMoney } from '../billing/money';
 import { distinct } from '../core/collections';
 import { type NurseNames, nurseNames } from '../nurses/namesakes';
 import { formatClock, formatDay, formatDayTime } from '../text/format/dates';
@@ -92,6 +93,13 @@ function describeEntry(
       ...(replaced && !moved ? [words.instead(replaced)] : []),
       ...(details.undone ? describeUndone(details.undone, language) : []),
       ...describeChanges(details.changes ?? {}, language),
+      ...(details.prices
+        ? [
+            details.prices
+              .map((price) => (price === null ? words.blank : formatMoney(price, language)))
+              .join(' → '),
+          ]
+        : []),
       ...(details.receivedAt ? [words.received(formatDayTime(details.receivedAt, language))] : []),
       ...describeSource(details, language),
       ...(details.reason ? [words.reason(details.reason)] : []),

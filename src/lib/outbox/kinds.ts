@@ -9,6 +9,7 @@ const statusAfter = {
   miss: 'missed',
   locate: null,
   door: null,
+  cash: null,
   ask: null,
   withdraw: null,
 } as const satisfies Record<Action['kind'], SessionStatus | null>;

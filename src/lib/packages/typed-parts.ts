@@ -10,8 +10,18 @@ export interface TypedPart {
   durationMin: string;
 }
 
-export function typePart({ service, count, durationMin }: PackagePart): TypedPart {
-  return { service, count: String(count), durationMin: String(durationMin) };
+/** A part in a form that may also ask for its price. */
+export interface PricedPart extends TypedPart {
+  price: string;
+}
+
+export function typePart({ service, count, durationMin, price }: PackagePart): PricedPart {
+  return {
+    service,
+    count: String(count),
+    durationMin: String(durationMin),
+    price: String(price ?? ''),
+  };
 }
 
 /** What is not a whole number reads as 0, which no count or length may be. */
@@ -31,8 +41,8 @@ export function followingPartErrors(
 }
 
 /** The first service that is not yet among them, as many times as the last. */
-export function partAfter(parts: readonly TypedPart[]): TypedPart | undefined {
+export function partAfter(parts: readonly TypedPart[]): PricedPart | undefined {
   const service = serviceTypes.find((type) => parts.every((part) => part.service !== type));
   const count = parts.at(-1)?.count ?? '10';
-  return service && { service, count, durationMin: String(usualMinutes[service]) };
+  return service && { service, count, durationMin: String(usualMinutes[service]), price: '' };
 }

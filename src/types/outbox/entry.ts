@@ -25,6 +25,7 @@ export type Action =
   | { kind: 'miss'; missedReason: string }
   | { kind: 'locate'; tap: LocatedTap; fix: Fix }
   | { kind: 'door'; door: Door }
+  | { kind: 'cash'; amount: number }
   | { kind: 'ask'; request: Asking }
   /** `ref` is the request's idempotency key or, if it came with none, its id. */
   | { kind: 'withdraw'; ref: string };

@@ -13,6 +13,7 @@ export class Account {
 
   readonly me: Signal<Me | null> = this.identity.current;
   readonly id = computed(() => this.me()?.id);
+  readonly isOwner = computed(() => this.me()?.owner === true);
   readonly token = this.identity.token;
 
   constructor() {

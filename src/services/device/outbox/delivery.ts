@@ -38,7 +38,7 @@ export class Delivery {
       ? (entry.refusal ?? 'wrong_status')
       : await refusalOf(route.send(this.api, this.keyed(entry.key)));
     if (!refusal) return { stage: 'applied', refusal };
-    if (!route.held) return { stage: 'refused', refusal };
+    if (!route.held) return { stage: route.insists ? 'stuck' : 'refused', refusal };
 
     const holdRefusal = await refusalOf(this.hold(entry, route.held)).catch(waitIfBacklogged);
     if (!holdRefusal) return { stage: 'held', refusal };

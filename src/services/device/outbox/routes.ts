@@ -6,11 +6,13 @@ import {
   missSession,
   startSession,
 } from '#types/contract/care';
+import { receiveCash } from '#types/contract/cash';
 import { locateTap, saveDoor } from '#types/contract/door';
 import { askOffice, withdrawRequest } from '#types/contract/requests';
 import type { RefusedReport } from '#types/held-reports/held-report';
 import type { EntryOf, OutboxEntry, Reported } from '#types/outbox/entry';
 import { restoreMessages } from '#shared/messages/outbox/restore';
+import { receiptIdOf } from '#lib/billing/own-cash';
 import { namedOutcomeOf } from '#lib/care/outcome';
 import type { ApiClient } from '../api/api-client';
 
@@ -19,6 +21,8 @@ export interface Route {
   send(api: ApiClient, options: { idempotencyKey: string; token: string }): Promise<unknown>;
   /** What is held for the coordinators if it is refused. Without this, a refusal ends it. */
   held?: RefusedReport;
+  /** No refusal ends it: it stays on the phone, and is tried again. */
+  insists?: true;
 }
 
 function tapOf({
@@ -62,6 +66,17 @@ export function routeOf(entry: OutboxEntry): Route {
     }
     case 'door':
       return { send: (api, options) => api.call(saveDoor, { params, body: entry.door }, options) };
+    case 'cash': {
+      const { key, amount, occurredAt, visit } = entry;
+      const body = {
+        id: receiptIdOf(key),
+        amount,
+        occurredAt,
+        sessionId: visit.id,
+        customerId: visit.customerId,
+      };
+      return { send: (api, options) => api.call(receiveCash, { body }, options), insists: true };
+    }
     case 'ask': {
       const body = { ...entry.request, ...tap };
       return { send: (api, options) => api.call(askOffice, { params, body }, options) };

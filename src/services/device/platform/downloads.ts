@@ -14,6 +14,9 @@ const LINK_LIFETIME_MS = 60_000;
 /** Hands a file to its user: through the share sheet on a phone, as a download in a browser. */
 @Injectable({ providedIn: 'root' })
 export class Downloads {
+  /** A phone's web view cannot print: its share sheet offers that. */
+  readonly canPrint = !Capacitor.isNativePlatform();
+
   async save(file: File): Promise<void> {
     if (Capacitor.isNativePlatform()) await share(file);
     else download(file);

@@ -25,7 +25,9 @@ export const settingsMessages = defineMessages({
     coordinators: 'Điều phối viên',
     you: 'Bạn',
     addCoordinator: 'Thêm điều phối viên',
-    coordinatorRights: 'Điều phối viên xem và sửa được mọi dữ liệu của công ty.',
+    coordinatorRights: 'Điều phối viên lo khách, lịch và thanh toán của khách.',
+    owner: 'Chủ công ty',
+    ownerRights: 'Được sửa bảng giá, tài khoản ngân hàng, lương và danh sách điều phối viên.',
     remove: 'Xóa điều phối viên',
     removeQuestion: (name: string) => `Xóa điều phối viên ${name}?`,
     removeText:
@@ -56,7 +58,9 @@ export const settingsMessages = defineMessages({
     coordinators: 'Coordinators',
     you: 'You',
     addCoordinator: 'Add a coordinator',
-    coordinatorRights: 'A coordinator can see and change all of the company’s data.',
+    coordinatorRights: 'A coordinator looks after customers, schedules and families’ payments.',
+    owner: 'Owner',
+    ownerRights: 'Also decides prices, the bank account, pay and who the coordinators are.',
     remove: 'Remove coordinator',
     removeQuestion: (name: string) => `Remove ${name} as a coordinator?`,
     removeText:

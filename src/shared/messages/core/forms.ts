@@ -4,6 +4,11 @@ export const formMessages = defineMessages({
   vi: {
     optional: 'không bắt buộc',
     choose: 'Hãy chọn mục này.',
+    largeAmount: {
+      heading: (amount: string) => `Đúng là ${amount}?`,
+      text: 'Số tiền này lớn bất thường. Hãy xem lại các số 0.',
+      confirm: 'Đúng số này',
+    },
     showPassword: 'Hiện mật khẩu',
     hidePassword: 'Ẩn mật khẩu',
     phrases: 'Câu mẫu',
@@ -26,6 +31,11 @@ export const formMessages = defineMessages({
   en: {
     optional: 'optional',
     choose: 'Please make a choice.',
+    largeAmount: {
+      heading: (amount) => `Is ${amount} right?`,
+      text: 'This is an unusually large amount. Check its zeros.',
+      confirm: 'It is right',
+    },
     showPassword: 'Show password',
     hidePassword: 'Hide password',
     phrases: 'Ready phrases',

@@ -1,9 +1,12 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
+import { IonToggle } from '@ionic/angular/ion-toggle';
 import type { AccountAccess } from '#types/accounts/access';
-import { removeCoordinator } from '#types/contract/accounts';
+import { removeCoordinator, updateCoordinator } from '#types/contract/accounts';
 import { settingsMessages } from '#shared/messages/company/settings';
+import { Account } from '#services/device/accounts/account';
 import { Api } from '#services/device/api/api';
+import { quietly } from '#services/device/core/polling';
 import { injectConfirm } from '#interfaces/app/ui/overlays/confirm';
 import { Dialog } from '#interfaces/app/ui/overlays/dialog';
 import { DialogRef } from '#interfaces/app/ui/overlays/dialogs';
@@ -14,10 +17,18 @@ import { AccessPanel } from './access-panel';
 
 @Component({
   selector: 'app-coordinator-dialog',
-  imports: [AccessPanel, Dialog, IonButton],
+  imports: [AccessPanel, Dialog, IonButton, IonToggle],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-dialog [heading]="name()">
+      <ion-toggle
+        #owner
+        justify="space-between"
+        [checked]="coordinator().owner"
+        (ionChange)="setOwner(owner)"
+        >{{ t().owner }}</ion-toggle
+      >
+      <p class="small muted">{{ t().ownerRights }}</p>
       <app-access-panel [accountId]="coordinator().id" />
       <ion-button
         fill="outline"
@@ -35,6 +46,7 @@ export class CoordinatorDialog {
 
   private readonly dialog = inject(DialogRef);
   private readonly api = inject(Api);
+  private readonly account = inject(Account);
   private readonly toasts = inject(Toasts);
   private readonly confirm = injectConfirm();
   protected readonly t = injectMessages(settingsMessages);
@@ -45,6 +57,21 @@ export class CoordinatorDialog {
     this.toasts.show(this.t().removed);
     this.dialog.close();
   });
+
+  private readonly promoting = injectAction(async (owner: boolean, options) => {
+    await this.api.call(
+      updateCoordinator,
+      { params: { id: this.coordinator().id }, body: { owner } },
+      options,
+    );
+    await quietly(this.account.refresh());
+    if (!this.account.isOwner()) this.dialog.close();
+  });
+
+  protected async setOwner(toggle: IonToggle): Promise<void> {
+    const wanted = toggle.checked;
+    if (!(await this.promoting.run(wanted))) toggle.checked = !wanted;
+  }
 
   protected async remove(): Promise<void> {
     const t = this.t();

@@ -29,19 +29,24 @@ import { NewCoordinatorDialog } from './new-coordinator-dialog';
   template: `
     <div class="spread">
       <h2>{{ t().coordinators }}</h2>
-      <ion-button [attr.aria-label]="t().addCoordinator" (click)="add()">
-        <ion-icon slot="start" name="add" /> {{ actions().add }}
-      </ion-button>
+      @if (isOwner()) {
+        <ion-button [attr.aria-label]="t().addCoordinator" (click)="add()">
+          <ion-icon slot="start" name="add" /> {{ actions().add }}
+        </ion-button>
+      }
     </div>
     <app-load-state [loader]="coordinators" [skeletons]="1" />
     <ion-list>
       @for (coordinator of coordinators.value(); track coordinator.id) {
-        <ion-item button [detail]="false" (click)="open(coordinator)">
+        <ion-item [button]="isOwner()" [detail]="false" (click)="isOwner() && open(coordinator)">
           <app-disc slot="start" [name]="coordinator.name" />
           <ion-label>
             {{ coordinator.name ?? '' }}
             <p>{{ coordinator.phone | phone }}</p>
           </ion-label>
+          @if (coordinator.owner) {
+            <app-badge tone="blue">{{ t().owner }}</app-badge>
+          }
           @if (coordinator.id === myId()) {
             <app-badge tone="teal">{{ t().you }}</app-badge>
           }
@@ -56,6 +61,7 @@ export class CoordinatorList {
   private readonly handOverCode = injectHandOverCode();
   protected readonly t = injectMessages(settingsMessages);
   protected readonly actions = injectMessages(actionMessages);
+  protected readonly isOwner = inject(Account).isOwner;
   protected readonly myId = inject(Account).id;
   protected readonly coordinators = injectLoader(() => this.api.all(listCoordinators));
 

@@ -6,6 +6,7 @@ import { accessMessages } from '#shared/messages/accounts/access';
 import { settingsMessages } from '#shared/messages/company/settings';
 import { rosterMessages } from '#shared/messages/nurses/roster';
 import { Api } from '#services/device/api/api';
+import { CheckboxField } from '#interfaces/app/ui/fields/checkbox-field';
 import { TextField } from '#interfaces/app/ui/fields/text-field';
 import { Dialog } from '#interfaces/app/ui/overlays/dialog';
 import { DialogRef } from '#interfaces/app/ui/overlays/dialogs';
@@ -17,7 +18,7 @@ import { NumberHolderButton } from './number-holder-button';
 
 @Component({
   selector: 'app-new-coordinator-dialog',
-  imports: [Dialog, Form, NumberHolderButton, SubmitButton, TextField],
+  imports: [CheckboxField, Dialog, Form, NumberHolderButton, SubmitButton, TextField],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-dialog [heading]="t().addCoordinator" [subheading]="t().coordinatorRights">
@@ -33,6 +34,11 @@ import { NumberHolderButton } from './number-holder-button';
           [label]="roster().phone"
           [hint]="roster().newPhoneHint"
         />
+        <app-checkbox-field
+          [control]="form.controls.owner"
+          [label]="t().owner"
+          [hint]="t().ownerRights"
+        />
       </form>
       <app-number-holder footer [submission]="saving" [phone]="form.controls.phone" />
       <app-submit footer [submission]="saving">{{ t().addCoordinator }}</app-submit>
@@ -46,7 +52,11 @@ export class NewCoordinatorDialog {
   protected readonly t = injectMessages(settingsMessages);
   protected readonly roster = injectMessages(rosterMessages);
 
-  protected readonly form = inject(NonNullableFormBuilder).group({ fullName: '', phone: '' });
+  protected readonly form = inject(NonNullableFormBuilder).group({
+    fullName: '',
+    phone: '',
+    owner: false,
+  });
   protected readonly saving = injectSubmission({
     form: this.form,
     draft: () => 'new-coordinator',

@@ -36,6 +36,13 @@
         }
       </section>
       <ion-list>
+        <ion-item [detail]="true" routerLink="prices">
+          <app-disc slot="start" icon="wallet" />
+          <ion-label>
+            {{ prices().heading }}
+            <p>{{ prices().summary }}</p>
+          </ion-label>
+        </ion-item>
         <ion-item [detail]="true" routerLink="packages">
           <app-disc slot="start" icon="list" />
           <ion-label>

@@ -7,6 +7,7 @@ import { IonLabel } from '@ionic/angular/ion-label';
 import { IonList } from '@ionic/angular/ion-list';
 import { IonRouterLink } from '@ionic/angular/ion-router-link';
 import { accessMessages } from '#shared/messages/accounts/access';
+import { priceMessages } from '#shared/messages/billing/desk';
 import { settingsMessages } from '#shared/messages/company/settings';
 import { actionMessages } from '#shared/messages/core/actions';
 import { holidayMessages } from '#shared/messages/holidays/holidays';
@@ -59,6 +60,7 @@ export class SettingsPage {
   protected readonly actions = injectMessages(actionMessages);
   protected readonly access = injectMessages(accessMessages);
   protected readonly closures = injectMessages(closureMessages);
+  protected readonly prices = injectMessages(priceMessages);
   protected readonly packages = injectMessages(namedPackageMessages);
   protected readonly company = this.store.company;
   protected readonly provinceNames = computed(() =>

@@ -6,5 +6,9 @@ import { SettingsPage } from './settings-page';
 export default [
   { path: '', pathMatch: 'full', component: SettingsPage },
   { path: 'company', component: CompanyPage },
+  {
+    path: 'prices',
+    loadComponent: async () => (await import('../billing/prices-page')).PricesPage,
+  },
   { path: 'packages', component: NamedPackagesPage },
 ] satisfies Routes;

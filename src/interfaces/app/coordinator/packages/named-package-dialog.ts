@@ -1,13 +1,16 @@
 import { ChangeDetectionStrategy, Component, computed, inject, input } from '@angular/core';
 import { NonNullableFormBuilder } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
+import * as z from 'zod/mini';
+import { Money } from '#types/billing/money';
 import {
   addNamedPackage,
   removeNamedPackage,
   updateNamedPackage,
 } from '#types/contract/named-packages';
-import { type NamedPackage, NewNamedPackage } from '#types/packages/named-package';
+import { type NamedPackage, NewNamedPackage, PackagePart } from '#types/packages/named-package';
 import { namedPackageMessages } from '#shared/messages/packages/named-packages';
+import { optionalTypedMoney } from '#lib/billing/typed-money';
 import { partErrors } from '#lib/packages/parts';
 import { partAfter, readPart, typePart } from '#lib/packages/typed-parts';
 import { Api } from '#services/device/api/api';
@@ -25,6 +28,10 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { onceLoaded } from '../booking/once-loaded';
 import { fillParts, PartFields, partsArray } from './part-fields';
 
+const TypedNamedPackage = z.extend(NewNamedPackage, {
+  parts: z.array(z.extend(PackagePart, { price: optionalTypedMoney(Money) })),
+});
+
 /** Adds a named package, or with `saved` edits it. */
 @Component({
   selector: 'app-named-package-dialog',
@@ -38,7 +45,7 @@ import { fillParts, PartFields, partsArray } from './part-fields';
           [label]="t().name"
           [placeholder]="t().nameExample"
         />
-        <app-part-fields [control]="form.controls.parts" [typed]="typed().parts" />
+        <app-part-fields [priced]="true" [control]="form.controls.parts" [typed]="typed().parts" />
       </form>
       @if (saved(); as saved) {
         <ion-button
@@ -79,8 +86,11 @@ export class NamedPackageDialog {
 
   protected readonly saving = injectSubmission({
     form: this.form,
-    schema: NewNamedPackage,
-    toInput: ({ name, parts }) => ({ name, parts: parts.map(readPart) }),
+    schema: TypedNamedPackage,
+    toInput: ({ name, parts }) => ({
+      name,
+      parts: parts.map((part) => ({ ...readPart(part), price: part.price })),
+    }),
     check: ({ parts }) => partErrors(parts.map(readPart)),
     draft: () => (this.filled() ? `named package ${this.saved()?.id ?? 'new'}` : undefined),
     restore: ({ name, parts }) => {

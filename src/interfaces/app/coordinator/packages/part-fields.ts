@@ -3,10 +3,12 @@ import { FormArray, FormControl, FormGroup } from '@angular/forms';
 import { IonButton } from '@ionic/angular/ion-button';
 import { serviceTypes } from '#types/sessions/service';
 import { limits } from '#shared/limits';
+import { priceMessages } from '#shared/messages/billing/desk';
 import { termMessages } from '#shared/messages/core/terms';
 import { namedPackageMessages } from '#shared/messages/packages/named-packages';
 import { usualMinutes } from '#lib/packages/typed-package';
-import { partAfter, type TypedPart } from '#lib/packages/typed-parts';
+import { partAfter, type PricedPart, type TypedPart } from '#lib/packages/typed-parts';
+import { AmountField } from '#interfaces/app/ui/billing/amount-field';
 import { DurationField } from '../booking/times/duration-field';
 import { SelectField } from '#interfaces/app/ui/fields/select-field';
 import { TextField } from '#interfaces/app/ui/fields/text-field';
@@ -14,16 +16,17 @@ import { choicesOf } from '#interfaces/app/ui/parts/choice';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 
-type PartControls = FormGroup<{ [Key in keyof TypedPart]: FormControl<TypedPart[Key]> }>;
+type PartControls = FormGroup<{ [Key in keyof PricedPart]: FormControl<PricedPart[Key]> }>;
 
-function partControls(part: TypedPart): PartControls {
+function partControls(part: PricedPart): PartControls {
   const service = new FormControl(part.service, { nonNullable: true });
   const count = new FormControl(part.count, { nonNullable: true });
   const durationMin = new FormControl(part.durationMin, { nonNullable: true });
   service.valueChanges.subscribe((chosen) => {
     if (service.dirty && !durationMin.dirty) durationMin.setValue(String(usualMinutes[chosen]));
   });
-  return new FormGroup({ service, count, durationMin });
+  const price = new FormControl(part.price, { nonNullable: true });
+  return new FormGroup({ service, count, durationMin, price });
 }
 
 export type PartsArray = FormArray<PartControls>;
@@ -33,7 +36,7 @@ export function partsArray(): PartsArray {
 }
 
 /** Grows or shrinks the list to fit a record or a draft. */
-export function fillParts(array: PartsArray, parts: readonly TypedPart[]): void {
+export function fillParts(array: PartsArray, parts: readonly PricedPart[]): void {
   array.clear({ emitEvent: false });
   for (const part of parts) array.push(partControls(part), { emitEvent: false });
   array.updateValueAndValidity();
@@ -42,7 +45,7 @@ export function fillParts(array: PartsArray, parts: readonly TypedPart[]): void 
 /** Services that follow each other on a day, each with its count and length. */
 @Component({
   selector: 'app-part-fields',
-  imports: [DurationField, Icon, IonButton, SelectField, TextField],
+  imports: [AmountField, DurationField, Icon, IonButton, SelectField, TextField],
   changeDetection: ChangeDetectionStrategy.OnPush,
   host: { class: 'stack' },
   template: `
@@ -81,6 +84,9 @@ export function fillParts(array: PartsArray, parts: readonly TypedPart[]): void 
             [errors]="{ out_of_range: t().durationRange(limits.sessionMinutes.min) }"
           />
         </div>
+        @if (priced()) {
+          <app-amount-field optional [control]="part.controls.price" [label]="prices().partPrice" />
+        }
       </div>
     }
     @if (next(); as part) {
@@ -107,15 +113,18 @@ export class PartFields {
   readonly typed = input.required<readonly TypedPart[]>();
   /** A service that comes before these, and has fields of its own. */
   readonly after = input<TypedPart>();
+  /** For the price list, where each has a price. */
+  readonly priced = input(false);
 
   protected readonly t = injectMessages(namedPackageMessages);
   protected readonly terms = injectMessages(termMessages);
+  protected readonly prices = injectMessages(priceMessages);
   protected readonly limits = limits;
   protected readonly services = computed(() => choicesOf(serviceTypes, this.terms().services));
   protected readonly rows = computed(() => this.control().controls.slice(0, this.typed().length));
   protected readonly next = computed(() => partAfter([this.after() ?? [], this.typed()].flat()));
 
-  protected add(part: TypedPart): void {
+  protected add(part: PricedPart): void {
     this.control().markAsDirty();
     this.control().push(partControls(part));
   }

@@ -1,6 +1,7 @@
 import { computed, inject, type Signal } from '@angular/core';
 import { navigationMessages } from '#shared/messages/core/navigation';
 import { Attention } from '#services/device/attention/attention';
+import { BillingStore } from '#services/device/billing/billing-store';
 import { PayInUse } from '#services/device/pay/pay-in-use';
 import type { Tab } from '#interfaces/app/ui/page/tabs';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
@@ -22,6 +23,7 @@ const parents: Record<string, string> = {
   urgent: 'today',
   sessions: 'calendar',
   planner: 'planner/fill',
+  statement: 'balances',
   imports: 'settings',
   closures: 'settings',
   holidays: 'settings',
@@ -37,6 +39,7 @@ export function injectPlaces(): Signal<Places> {
   const words = injectMessages(navigationMessages);
   const attention = inject(Attention).value;
   const isPaying = inject(PayInUse).value;
+  const billing = inject(BillingStore);
   return computed(() => {
     const t = words();
     const daily: Tab[] = [
@@ -53,6 +56,9 @@ export function injectPlaces(): Signal<Places> {
     const more: Tab[] = [
       { path: '/coordinator/nurses', label: t.nurses, icon: 'medkit' },
       { path: '/coordinator/planner/fill', label: t.planner, icon: 'sparkles' },
+      ...(billing.inUse()
+        ? [{ path: '/coordinator/balances', label: t.balances, icon: 'wallet' } as const]
+        : []),
       { path: '/coordinator/reports', label: t.reports, icon: 'chart' },
       ...(isPaying() ? [pay] : []),
       { path: '/coordinator/settings', label: t.settings, icon: 'settings' },

@@ -8,6 +8,7 @@
   </app-download-button>
   <app-month-picker toolbar class="phone-only" [month]="chosenMonth()" />
 
+  <app-takings-card [month]="chosenMonth()" />
   <app-load-state [loader]="summary" />
   @if (summary.value(); as summary) {
     @if (summary.nurses.length === 0) {

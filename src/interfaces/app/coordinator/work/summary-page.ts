@@ -20,6 +20,7 @@ import { injectChosenMonth } from '#interfaces/app/ui/work/chosen-month';
 import { MonthPicker } from '#interfaces/app/ui/work/month-picker';
 import { ServiceWorkList } from '#interfaces/app/ui/work/service-work';
 import { WorkTotalsView } from '#interfaces/app/ui/work/work-totals';
+import { TakingsCard } from '../billing/takings-card';
 import { ExportDialog } from '../exports/export-dialog';
 import { MonthMarginView } from '../pay/month-margin';
 import { NurseTable } from './nurse-table';
@@ -39,6 +40,7 @@ import { WorkCharts } from './work-charts';
     Page,
     RouterLink,
     ServiceWorkList,
+    TakingsCard,
     WorkCharts,
     WorkTotalsView,
   ],

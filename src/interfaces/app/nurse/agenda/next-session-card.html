@@ -38,6 +38,9 @@
   @if (customer) {
     <app-contact-buttons [customer]="customer" />
   }
+  @defer (on idle) {
+    <app-collect-notice [session]="session()" />
+  }
   <app-session-action [session]="session()" />
   @if (session().status === 'scheduled') {
     <ion-button fill="clear" class="ask" [routerLink]="['/nurse/sessions', session().id, 'ask']">

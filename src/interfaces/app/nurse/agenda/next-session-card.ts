@@ -20,6 +20,7 @@ import { AddressPipe } from '#interfaces/app/ui/text/address-pipe';
 import { SpanPipe } from '#interfaces/app/ui/text/date-pipes';
 import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages';
 import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
+import { CollectNotice } from '../billing/collect-notice';
 import { SyncBadge } from '../outbox/sync-badge';
 import { ContactButtons } from '../sessions/contact-buttons';
 import { SessionAction } from '../sessions/session-action';
@@ -31,6 +32,7 @@ import { SessionNumberBadge } from '../sessions/session-number';
   imports: [
     AddressPipe,
     Badge,
+    CollectNotice,
     ContactButtons,
     Icon,
     IonButton,

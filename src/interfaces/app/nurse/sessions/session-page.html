@@ -26,6 +26,8 @@
       }
     }
 
+    <app-collect-notice [session]="session" />
+
     <ion-card class="stack">
       <div class="cluster tight">
         <app-session-badge [status]="session.status" />

@@ -34,6 +34,7 @@ import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 import { ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 import { AgendaGate } from '../agenda/agenda-gate';
 import { injectAgendaRefresh } from '../agenda/records';
+import { CollectNotice } from '../billing/collect-notice';
 import { SessionAlert } from '../care/session-alert';
 import { DoorRow } from '../door/door-row';
 import { SyncBadge } from '../outbox/sync-badge';
@@ -56,6 +57,7 @@ const SHIFT_FROM_MINUTES = 180;
     AddressPipe,
     AgendaGate,
     AlertNotice,
+    CollectNotice,
     ContactButtons,
     DayPipe,
     DayTimePipe,

@@ -1,8 +1,10 @@
 import { ChangeDetectionStrategy, Component, computed, input } from '@angular/core';
 import { IonButton } from '@ionic/angular/ion-button';
+import type { Pricing } from '#types/billing/price';
 import { previewMessages } from '#shared/messages/booking/preview';
 import { actionMessages } from '#shared/messages/core/actions';
 import { fieldErrorMessages } from '#shared/messages/core/field-errors';
+import { describeQuote } from '#lib/billing/typed-pricing';
 import { ApiFailure } from '#services/device/api/api-failure';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { Notice } from '#interfaces/app/ui/parts/notice';
@@ -39,6 +41,9 @@ import type { ChangePreview } from './preview';
         <ion-icon name="alert" /> {{ t().warnings(preview().warnings().length) }}: {{ warnings[0] }}
       </p>
     }
+    @if (quote(); as text) {
+      <p class="strong numeric" aria-live="polite">{{ text }}</p>
+    }
     <app-submit
       [hidden]="clashing.length > 0 || !!failure()"
       [submission]="submission()"
@@ -55,6 +60,8 @@ export class PreviewSubmit {
   readonly submission = input.required<Submission>();
   readonly danger = input(false);
   readonly blocked = input(false);
+  /** The discount and the deposit that go with it. */
+  readonly pricing = input<Pricing>();
 
   private readonly language = injectLanguage();
   protected readonly t = injectMessages(previewMessages);
@@ -62,6 +69,9 @@ export class PreviewSubmit {
   /** After a lost reply the visits may be saved, and so clash with themselves: Retry settles it. */
   protected readonly toResolve = computed(() =>
     this.submission().canRetry() ? [] : this.preview().clashing(),
+  );
+  protected readonly quote = computed(() =>
+    describeQuote(this.preview().quote(), this.language(), this.pricing()),
   );
   protected readonly failure = computed(() => {
     const failure = this.preview().loader.failure();

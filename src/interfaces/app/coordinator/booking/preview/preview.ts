@@ -1,6 +1,8 @@
 import { computed, inject, signal, type Signal, type WritableSignal } from '@angular/core';
+import type { PartPrice, Quote } from '#types/billing/price';
 import type { SessionCheck, SessionEdit } from '#types/booking/change';
 import { previewChange } from '#types/contract/booking';
+import type { RequestOf, ResponseOf } from '#types/contract/operation';
 import {
   type ChangeRow,
   changesAnything,
@@ -39,6 +41,9 @@ export interface ChangePreview {
   readonly mayPublish: Signal<boolean>;
   /** The family's visits with no nurse would overlap, so no offer can hold them. */
   readonly overlapsItself: Signal<boolean>;
+  /** What the rows would do to the family's account. */
+  readonly quote: Signal<Quote | null>;
+  readonly prices: Signal<PartPrice[]>;
   readonly loader: Loadable;
   /** The key of the row that is open for editing. */
   readonly editing: WritableSignal<string | null>;
@@ -51,6 +56,7 @@ const sameJson = (a: unknown, b: unknown): boolean => JSON.stringify(a) === JSON
 export function injectPreview(
   schedule: { value: Signal<CustomerSchedule | undefined>; reload(): Promise<void> },
   propose: () => Omit<Proposal, 'sessions'> & { babyBirthDate?: string },
+  pricesOf: (sessions: SessionEdit[]) => PartPrice[] = () => [],
 ): ChangePreview {
   const api = inject(Api);
   const now = inject(Clock).now;
@@ -60,18 +66,23 @@ export function injectPreview(
   const rows = computed(() => rowsOf({ ...propose(), sessions: sessions() }, edits()));
   const included = computed(() => rows().filter(changesAnything), { equal: sameJson });
   const babyBirthDate = computed(() => propose().babyBirthDate);
+  const changes = computed(() => included().map((row) => row.change));
+  const prices = computed(() => pricesOf(changes()), { equal: sameJson });
   const customerId = computed(() => schedule.value()?.customer.id);
 
   const loader = injectLoader(async () => {
-    const [id, asked] = [customerId(), included()];
-    const checks = id && asked.length > 0 ? await check(id, asked) : [];
-    return { asked, checks };
+    const [id, asked, priced] = [customerId(), included(), prices()];
+    const body = { visits: changes(), pricing: { prices: priced }, babyBirthDate: babyBirthDate() };
+    const answer = id && asked.length > 0 ? await check(id, body) : { checks: [], quote: null };
+    return { asked, priced, ...answer };
   });
 
-  async function check(id: string, asked: ChangeRow[]): Promise<SessionCheck[]> {
-    const body = { visits: asked.map((row) => row.change), babyBirthDate: babyBirthDate() };
+  async function check(
+    id: string,
+    body: RequestOf<typeof previewChange>['body'],
+  ): Promise<ResponseOf<typeof previewChange>> {
     try {
-      return (await api.call(previewChange, { params: { id }, body })).checks;
+      return await api.call(previewChange, { params: { id }, body });
     } catch (error) {
       // Usually a colleague has changed one of the visits; the fresh ones are then checked.
       if (isRefusal(error)) void schedule.reload();
@@ -89,9 +100,13 @@ export function injectPreview(
     included,
     checks,
     loader,
-    sessions: computed(() => included().map((row) => row.change)),
+    prices,
+    sessions: changes,
+    quote: computed(() => loader.value()?.quote ?? null),
     mixed: computed(() => new Set(rows().map((row) => row.service)).size > 1),
-    checked: computed(() => loader.value()?.asked === included()),
+    checked: computed(
+      () => loader.value()?.asked === included() && loader.value()?.priced === prices(),
+    ),
     clashing: computed(() => included().filter((row) => isRefused(checks().get(row.key)))),
     anyBlocked: computed(() => [...checks().values()].some((check) => check.blocked)),
     warnings: computed(() =>

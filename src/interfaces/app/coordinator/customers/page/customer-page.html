@@ -13,6 +13,7 @@
       <div class="stack">
         <app-customer-alerts [customer]="customer" (acknowledged)="schedule.reload()" />
         <app-customer-summary [customer]="customer" />
+        <app-account-card [schedule]="loaded" (changed)="schedule.reload()" />
         <app-customer-outreach [schedule]="loaded" (changed)="schedule.reload()" />
         <app-offer-notice [schedule]="loaded" (changed)="schedule.reload()" />
         <app-customer-packages [schedule]="loaded" (changed)="schedule.reload()" />

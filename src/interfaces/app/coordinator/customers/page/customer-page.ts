@@ -17,6 +17,8 @@ import { injectPageEvent } from '#interfaces/app/ui/page/page-shown';
 import { Icon } from '#interfaces/app/ui/parts/icon';
 import { injectAction } from '#interfaces/app/ui/saving/action';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { AccountCard } from '../../billing/account-card';
+import { injectCancellingTerms } from '../../billing/cancelling-terms';
 import { CustomerNurses } from '../../booking/blocks/customer-nurses';
 import {
   type CustomerSchedule,
@@ -39,12 +41,13 @@ import { OfferNotice } from './offer-notice';
 @Component({
   selector: 'app-customer-page',
   imports: [
+    AccountCard,
     CourseSummaries,
     CustomerAlerts,
-    CustomerOutreach,
     CustomerDetails,
     CustomerHistory,
     CustomerNurses,
+    CustomerOutreach,
     CustomerPackages,
     CustomerPrivacy,
     CustomerSessions,
@@ -86,8 +89,16 @@ export class CustomerPage {
       : (customer?.motherName ?? this.t().heading);
   });
 
+  private readonly termsOf = injectCancellingTerms();
   protected readonly cancelling = injectAction(async (id: string, options) => {
-    await this.api.call(cancelCustomer, { params: { id } }, options);
+    const schedule = this.schedule.value();
+    const terms = schedule && (await this.termsOf(schedule));
+    if (!terms || !(await this.confirmCancelling(schedule, terms.effect))) return;
+    await this.api.call(
+      cancelCustomer,
+      { params: { id }, body: { forgive: terms.forgive } },
+      options,
+    );
     this.toasts.show(this.t().cancelled);
   });
 
@@ -97,16 +108,24 @@ export class CustomerPage {
       .subscribe(() => void this.bookIfAsked());
   }
 
-  protected async cancel({ customer, sessions }: CustomerSchedule): Promise<void> {
-    const confirmed = await this.confirm({
+  protected async cancel({ customer }: CustomerSchedule): Promise<void> {
+    await this.cancelling.run(customer.id);
+    await this.schedule.reload();
+  }
+
+  private confirmCancelling(
+    { customer, sessions }: CustomerSchedule,
+    effect: string | null,
+  ): Promise<boolean> {
+    const text = this.t().cancelText(
+      sessions.filter(({ status }) => status === 'scheduled').length,
+    );
+    return this.confirm({
       heading: this.t().cancelQuestion(customer.motherName),
-      text: this.t().cancelText(sessions.filter(({ status }) => status === 'scheduled').length),
+      text: effect ? `${text} ${effect}.` : text,
       confirm: this.t().cancel,
       danger: true,
     });
-    if (!confirmed) return;
-    await this.cancelling.run(customer.id);
-    await this.schedule.reload();
   }
 
   private async bookIfAsked(): Promise<void> {

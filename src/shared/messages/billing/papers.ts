@@ -1,0 +1,28 @@
+/** What a family is given, which is always in Vietnamese. */
+export const paperWords = {
+  receipt: 'Phiếu thu',
+  refundSlip: 'Phiếu hoàn tiền',
+  statement: 'Bảng kê thanh toán',
+  fileNames: { receipt: 'phieu-thu', statement: 'bang-ke' },
+  issued: (day: string) => `Lập ngày ${day}`,
+  number: 'Số phiếu',
+  customer: 'Khách hàng',
+  day: 'Ngày',
+  inWords: 'Bằng chữ',
+  recordedBy: 'Người lập',
+  entries: 'Các khoản',
+  standing: 'Tính đến hôm nay',
+  balance: 'Số dư',
+  notAnInvoice: 'Phiếu này không thay cho hóa đơn giá trị gia tăng.',
+  greeting: (company: string, name: string) => `${company} kính gửi gia đình ${name}.`,
+  owing: (charged: string, paid: string, balance: string) =>
+    `Tổng chi phí là ${charged}, gia đình đã thanh toán ${paid}, còn lại ${balance}.`,
+  howToPay: 'Gia đình vui lòng quét mã QR hoặc chuyển khoản:',
+  bank: 'Ngân hàng',
+  accountNumber: 'Số tài khoản',
+  holder: 'Chủ tài khoản',
+  message: 'Nội dung',
+  thanks: (phone: string) => `Xin cảm ơn gia đình. Cần hỏi thêm, xin gọi ${phone}.`,
+  digits: ['không', 'một', 'hai', 'ba', 'bốn', 'năm', 'sáu', 'bảy', 'tám', 'chín'],
+  thousands: ['', 'nghìn', 'triệu', 'tỷ'],
+} as const;
