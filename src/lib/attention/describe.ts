@@ -17,6 +17,7 @@ import { districtName } from '../places/district-name';
 import { formatClock, formatDay, formatDuration } from '../text/format/dates';
 import { formatNumber } from '../text/format/numbers';
 import { dayOf, daysBetween, MINUTE } from '../time/vietnam-time';
+import { describeMoney } from './describe-money';
 import { describeOfficeItem } from './describe-office';
 import { describeTrouble } from './describe-trouble';
 import { MOST_ROWS } from './rules';
@@ -148,6 +149,11 @@ export function describeItem(
     case 'licence_expiring':
     case 'skills_added':
       return words(...describeOfficeItem(item, { language, today, time, nameOf }));
+    case 'unpaid':
+    case 'refund_due':
+    case 'cash_held':
+    case 'bank_account_changed':
+      return words(...describeMoney(item, time, language, names));
     case 'server_trouble':
       return words(...describeTrouble(item, time, language));
     default:

@@ -60,6 +60,7 @@ const worstFirst: readonly Place[] = [
   'reported_issue',
   'skills_added',
   'server_trouble',
+  'bank_account_changed',
   'birth_due',
   'closure',
   'held_report',
@@ -72,6 +73,9 @@ const worstFirst: readonly Place[] = [
   'doubtful',
   'call_back',
   'licence_expiring',
+  'unpaid',
+  'refund_due',
+  'cash_held',
   'new_application',
   'deletion_request',
 ];

@@ -176,6 +176,20 @@ export const AttentionItem = z.discriminatedUnion('kind', [
     phone: z.string(),
     district: z.string(),
   }),
+  z.object({
+    ...item,
+    kind: z.enum(['unpaid', 'refund_due']),
+    customer: CustomerContact,
+    amount: z.int(),
+  }),
+  z.object({ ...item, kind: z.literal('cash_held'), nurse: NurseContact, amount: z.int() }),
+  z.object({
+    ...item,
+    kind: z.literal('bank_account_changed'),
+    bankBin: z.string(),
+    bankAccount: z.string(),
+    byName: z.nullable(z.string()),
+  }),
   z.object({ ...item, kind: z.literal('deletion_request'), nurse: NurseContact }),
 ]);
 export type AttentionItem = z.infer<typeof AttentionItem>;

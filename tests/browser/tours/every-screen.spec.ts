@@ -1,6 +1,7 @@
 import { SAMPLE_TIME, setUpSampleCompany } from '#tests/support/sample-company';
 import { test } from '../support/fixtures';
 import { enlargeText } from '../support/layout';
+import { billingStops, doorCashStops } from './billing';
 import { customerStops, officeStops, outreachStops, staffStops, todayStops } from './desk';
 import { applicantStops, deactivatedStops, newcomerStops, nurseStops, visitorStops } from './nurse';
 import { nursePayStops, ownerPayStops } from './pay';
@@ -34,6 +35,10 @@ const tours = {
   'The desk’s customer': [['coordinator', customerStops]],
   'The desk’s outreach': [['coordinator', outreachStops]],
   'The desk’s staff': [['coordinator', staffStops]],
+  'The billing': [
+    ['coordinator', billingStops],
+    ['nurse', doorCashStops],
+  ],
   'The pay': [
     ['coordinator', ownerPayStops],
     ['nurse', nursePayStops],

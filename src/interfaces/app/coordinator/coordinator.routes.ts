@@ -53,6 +53,10 @@ export default [
         path: 'statement',
         loadComponent: async () => (await import('./statements/statement-page')).StatementPage,
       },
+      {
+        path: 'balances',
+        loadComponent: async () => (await import('./billing/balances-page')).BalancesPage,
+      },
       { path: 'reports', loadChildren: () => import('./work/work.routes') },
       {
         path: 'pay',

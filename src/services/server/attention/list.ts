@@ -7,6 +7,7 @@ import { doubtfulSessions, proposedPins } from './doubts';
 import { heldReports, openAlerts } from './findings';
 import { followUps } from './follow-ups';
 import { sessionsThatNoLongerFit } from './misfits';
+import { moneySources } from './money';
 import { enquiriesToCall, overdueBirths } from './outreach';
 import { deletionRequests, newApplications } from './people';
 import { openRequests, reportedIssues } from './requests';
@@ -38,6 +39,7 @@ const sources = [
   enquiriesToCall,
   newApplications,
   deletionRequests,
+  ...moneySources,
   serverTroubles,
 ];
 

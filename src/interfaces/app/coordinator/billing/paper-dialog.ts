@@ -16,12 +16,7 @@ import { injectMessages } from '#interfaces/app/ui/text/messages';
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
     <app-dialog size="tall" [heading]="paper().title">
-      <iframe
-        #page
-        sandbox="allow-same-origin allow-modals"
-        [title]="paper().title"
-        [srcdoc]="html()"
-      ></iframe>
+      <iframe #page [title]="paper().title" [srcdoc]="html()"></iframe>
       <div footer class="columns">
         <app-download-button [file]="file">{{ t().saveFile }}</app-download-button>
         @if (canPrint) {
@@ -41,7 +36,7 @@ export class PaperDialog {
   private readonly sanitizer = inject(DomSanitizer);
   protected readonly t = injectMessages(accountMessages);
   protected readonly canPrint = inject(Downloads).canPrint;
-  /** Its words are escaped where it is made, and the frame runs no script. */
+  /** Its words are escaped where it is made, and the app's content policy holds in the frame too. */
   protected readonly html = computed(() =>
     this.sanitizer.bypassSecurityTrustHtml(this.paper().html),
   );

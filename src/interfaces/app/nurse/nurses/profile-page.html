@@ -1,5 +1,6 @@
 <app-page [heading]="names().profile" [refresh]="refresh">
   <app-confirm-profile />
+  <app-cash-in-hand />
   @if (profile(); as profile) {
     <ion-card class="stack">
       <div class="who">

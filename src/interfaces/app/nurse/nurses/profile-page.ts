@@ -28,6 +28,7 @@ import { PhonePipe } from '#interfaces/app/ui/text/number-pipes';
 import { DistrictPipe, KitPipe, ServicePipe } from '#interfaces/app/ui/text/term-pipes';
 import { AgendaGate } from '../agenda/agenda-gate';
 import { injectAgendaRefresh } from '../agenda/records';
+import { CashInHand } from '../billing/cash-in-hand';
 import { ConfirmProfileNotice } from './confirm-profile-notice';
 
 @Component({
@@ -37,6 +38,7 @@ import { ConfirmProfileNotice } from './confirm-profile-notice';
     Avatar,
     Badge,
     CallButton,
+    CashInHand,
     ConfirmProfileNotice,
     DayPipe,
     Disc,

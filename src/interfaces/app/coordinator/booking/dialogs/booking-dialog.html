@@ -77,6 +77,14 @@
               [(nurses)]="alternates"
             />
           }
+          @if (kind !== 'makeUp') {
+            <app-pricing-fields
+              [control]="form.controls.pricing"
+              [typed]="typed().pricing"
+              [quote]="preview.quote()"
+              [extending]="kind === 'extend'"
+            />
+          }
         </div>
         <app-preview-list [preview]="preview" [customerId]="loaded.customer.id">
           @if (skippedClosures(); as names) {
@@ -94,6 +102,7 @@
       footer
       [preview]="preview"
       [submission]="saving"
+      [pricing]="money().pricing"
       [blocked]="!!unpublishable() || (count === 0 && preview.rows().length > 0)"
     >
       {{ count ? t().confirm[typed().staffing](count) : t().headings[kind] }}

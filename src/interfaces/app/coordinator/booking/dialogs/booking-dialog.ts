@@ -19,6 +19,7 @@ import { limits } from '#shared/limits';
 import { bookingMessages } from '#shared/messages/booking/changes';
 import { previewMessages } from '#shared/messages/booking/preview';
 import { termMessages } from '#shared/messages/core/terms';
+import { givenPrices, readPricing } from '#lib/billing/typed-pricing';
 import { type ChosenNurse, questionAbout, turnOf } from '#lib/booking/rows';
 import {
   adding,
@@ -33,6 +34,7 @@ import {
 import { followingPartErrors, typePart } from '#lib/packages/typed-parts';
 import { Api } from '#services/device/api/api';
 import { Clock } from '#services/device/core/clock';
+import { askingIfLarge } from '#interfaces/app/ui/billing/large-amounts';
 import { ChipsField } from '#interfaces/app/ui/fields/chips-field';
 import { injectFormValue } from '#interfaces/app/ui/fields/field';
 import { SelectField } from '#interfaces/app/ui/fields/select-field';
@@ -49,6 +51,7 @@ import type { SendOptions } from '#interfaces/app/ui/saving/action';
 import { Form } from '#interfaces/app/ui/saving/form';
 import { injectSubmission } from '#interfaces/app/ui/saving/submission';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
+import { injectPricingControls, PricingFields } from '../../billing/pricing-fields';
 import { NamedPackageField } from '../../packages/named-package-field';
 import { fillParts, PartFields, partsArray } from '../../packages/part-fields';
 import { Alternates } from '../alternates';
@@ -86,16 +89,17 @@ type Loaded = CustomerSchedule & Rhythms & { session?: Session; namedPackages: N
     Form,
     FreeTimes,
     LoadState,
-    Notice,
     NamedPackageField,
+    Notice,
     NurseField,
     PartFields,
     PreviewList,
     PreviewSubmit,
-    TwoPanes,
+    PricingFields,
     SelectField,
     TextField,
     TimingFields,
+    TwoPanes,
     WeekdaysField,
   ],
   changeDetection: ChangeDetectionStrategy.OnPush,
@@ -145,6 +149,7 @@ export class BookingDialog {
     weekdays: new FormControl<number[]>([], { nonNullable: true }),
     staffing: new FormControl<Staffing>('offer', { nonNullable: true }),
     nurse: new FormControl<ChosenNurse | null>(null),
+    pricing: injectPricingControls(),
   });
   protected readonly typed = injectFormValue(this.form);
   protected readonly schedule = injectLoader(() => this.load(this.request()));
@@ -163,11 +168,18 @@ export class BookingDialog {
     [this.typed(), ...this.typed().parts].every(({ count }) => Number(count) === 1),
   );
   protected readonly named = computed(() => this.namedPackage(this.typed().namedPackageId));
-  protected readonly preview = injectPreview(this.schedule, () => ({
-    changes: this.propose(),
-    nurse: this.nurse(),
-    alternates: this.alternates(),
-  }));
+  protected readonly preview = injectPreview(
+    this.schedule,
+    () => ({
+      changes: this.propose(),
+      nurse: this.nurse(),
+      alternates: this.alternates(),
+    }),
+    (sessions) => givenPrices(this.typed().pricing.price, sessions, this.named()?.parts ?? []),
+  );
+  protected readonly money = computed(() =>
+    readPricing(this.typed().pricing, this.preview.quote()),
+  );
   protected readonly question = computed(() =>
     questionAbout(
       this.schedule.value()?.customer.id ?? '',
@@ -187,32 +199,44 @@ export class BookingDialog {
     return overlapsItself() ? this.words().overlapsItself : null;
   });
 
-  protected readonly saving = injectSubmission({
-    form: this.form,
-    schema: TypedPackage,
-    check: (typed) => [
-      ...followingPartErrors(typed),
-      ...(typed.staffing === 'assign' && !typed.nurse
-        ? [{ field: 'nurse', code: 'required' as const }]
-        : []),
-    ],
-    restore: (draft) => {
-      // A draft from 1.0.0 has no list of parts.
-      fillParts(this.form.controls.parts, draft.parts ?? []);
-      this.form.patchValue(draft);
+  protected readonly saving = askingIfLarge(
+    injectSubmission({
+      form: this.form,
+      schema: TypedPackage,
+      check: (typed) => [
+        ...followingPartErrors(typed),
+        ...readPricing(typed.pricing, this.preview.quote()).errors.map(({ field, code }) => ({
+          field: `pricing.${field}`,
+          code,
+        })),
+        ...(typed.staffing === 'assign' && !typed.nurse
+          ? [{ field: 'nurse', code: 'required' as const }]
+          : []),
+      ],
+      restore: (draft) => {
+        // A draft from 1.0.0 has no list of parts.
+        fillParts(this.form.controls.parts, draft.parts ?? []);
+        this.form.patchValue(draft);
+      },
+      draft: () => {
+        const request = this.request();
+        return this.filled() && request.kind === 'book'
+          ? `booking ${request.customerId}`
+          : undefined;
+      },
+      send: (plan, options) =>
+        this.send(patternsOf(plan, this.schedule.value()?.session?.packageId), options),
+      done: (message) => {
+        this.toasts.show(message);
+        this.dialog.close(true);
+      },
+      explain: () => void this.preview.loader.reload(),
+    }),
+    () => {
+      const { price, adjustment, deposit } = this.typed().pricing;
+      return [price, adjustment, deposit];
     },
-    draft: () => {
-      const request = this.request();
-      return this.filled() && request.kind === 'book' ? `booking ${request.customerId}` : undefined;
-    },
-    send: (plan, options) =>
-      this.send(patternsOf(plan, this.schedule.value()?.session?.packageId), options),
-    done: (message) => {
-      this.toasts.show(message);
-      this.dialog.close(true);
-    },
-    explain: () => void this.preview.loader.reload(),
-  });
+  );
 
   constructor() {
     const { service, durationMin, staffing, nurse, namedPackageId } = this.form.controls;
@@ -284,6 +308,7 @@ export class BookingDialog {
     const body = {
       visits: this.preview.sessions(),
       patterns,
+      pricing: { ...this.money().pricing, prices: this.preview.prices() },
       publish: staffing === 'offer' && this.preview.mayPublish(),
     };
     await this.api.call(applyChange, { params: { id: this.question().customerId }, body }, options);
