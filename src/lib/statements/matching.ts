@@ -96,7 +96,9 @@ export class Matcher {
       const payer = this.payers.get(entry.customerId);
       if (payer && !nearest.has(payer) && !this.taken.has(entry)) nearest.set(payer, entry);
     }
-    return [...new Set([...found.keys(), ...nearest.keys()])]
+    // Many families pay the same price, so others' entries matter only where the words name nobody.
+    const isNamed = [...found.values()].some((hers) => [...hers].some((clue) => clue !== 'amount'));
+    return [...new Set([...found.keys(), ...(isNamed ? [] : nearest.keys())])]
       .map((payer) => suggestionOf(payer, found.get(payer) ?? new Set(), nearest.get(payer)))
       .sort((a, b) => weightOf(b) - weightOf(a))
       .slice(0, MOST_SUGGESTIONS);

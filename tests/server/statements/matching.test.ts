@@ -145,3 +145,11 @@ test('an erased family’s transfers stay known, with none of her words kept', a
       /TRAN THU|FT27/,
     );
 });
+
+test('another family’s entry by hand is offered only for a transfer that names nobody', async () => {
+  const { debtor, enterByHand, preview } = await office();
+  await enterByHand(await debtor({ motherName: 'Lê Ngọc Mai' }, 500_000));
+  const { lines } = await preview([{ message: 'TRAN THU HA' }, {}]);
+
+  expect(lines.map(namesAndClues)).toEqual([[['Trần Thu Hà', 'name']], [['Lê Ngọc Mai']]]);
+});
