@@ -35,9 +35,7 @@ test('coordinators are added and removed, all but the last', async ({ company, o
   await remove(/Lê Thị Mai/);
   await expect(button(page, /Lê Thị Mai/)).toHaveCount(0);
   await remove(/Phạm Thu Hương/);
-  await expect(toast(page)).toContainText(
-    'Công ty cần ít nhất một điều phối viên đã đặt mật khẩu.',
-  );
+  await expect(toast(page)).toContainText('Công ty cần ít nhất một chủ công ty đã đặt mật khẩu.');
 });
 
 test('an applicant who calls about her password gets a code', async ({ company, open }) => {

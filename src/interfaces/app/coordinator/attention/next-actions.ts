@@ -3,6 +3,7 @@ import type { AttentionItem } from '#types/attention/attention';
 import type { NurseContact } from '#types/calendar/calendar';
 import { keepSessions } from '#types/contract/booking';
 import { todayMessages } from '#shared/messages/attention/today';
+import { balanceMessages, moneyItemMessages } from '#shared/messages/billing/desk';
 import { deskCalendarMessages } from '#shared/messages/calendar/calendar';
 import { actionMessages } from '#shared/messages/core/actions';
 import { enquiryMessages } from '#shared/messages/enquiries/enquiries';
@@ -12,6 +13,7 @@ import { deskSessionMessages } from '#shared/messages/sessions/desk';
 import { dayOf } from '#lib/time/vietnam-time';
 import { Api } from '#services/device/api/api';
 import { coverAddress } from '#interfaces/app/ui/leave/record-leave';
+import { Dialogs } from '#interfaces/app/ui/overlays/dialogs';
 import { injectAction } from '#interfaces/app/ui/saving/action';
 import { injectMessages } from '#interfaces/app/ui/text/messages';
 import { SessionChanges } from '../booking/session-changes';
@@ -24,6 +26,7 @@ import { injectOfficeActions } from './office-actions';
 /** What to do about an item. The last action is the one that deals with it. */
 export function injectNextActions(): (item: AttentionItem) => NextAction[] {
   const changes = inject(SessionChanges);
+  const dialogs = inject(Dialogs);
   const desk = inject(Desk);
   const api = inject(Api);
   const keeping = injectAction<string>((id, options) =>
@@ -38,6 +41,8 @@ export function injectNextActions(): (item: AttentionItem) => NextAction[] {
   const leave = injectMessages(leaveMessages);
   const outreach = injectMessages(outreachMessages);
   const enquiry = injectMessages(enquiryMessages);
+  const money = injectMessages(moneyItemMessages);
+  const balances = injectMessages(balanceMessages);
   const common = injectMessages(actionMessages);
 
   const link = (label: string, path: string): NextAction => ({
@@ -54,6 +59,10 @@ export function injectNextActions(): (item: AttentionItem) => NextAction[] {
     ...call(nurse),
     link(today().actions.review, `held-reports/${id}`),
   ];
+  const handIn = async (nurseId: string): Promise<boolean> => {
+    await dialogs.open((await import('../billing/hand-in-dialog')).HandInDialog, { nurseId });
+    return true;
+  };
   const herWeek = ({ nurse, at }: { nurse: NurseContact; at: string }): NextAction =>
     link(
       today().actions.seeSessions,
@@ -119,6 +128,19 @@ export function injectNextActions(): (item: AttentionItem) => NextAction[] {
           { label: common().call, phone: item.enquiry.phone },
           link(enquiry().open, `enquiries/${item.enquiry.id}`),
         ];
+      case 'unpaid':
+      case 'refund_due':
+        return [
+          { label: t.callCustomer, phone: item.customer.phone },
+          link(money().openAccount, `customers/${item.customer.id}`),
+        ];
+      case 'cash_held':
+        return [
+          ...call(item.nurse),
+          { label: balances().handIn, run: () => desk.refreshAfter(handIn(item.nurse.id)) },
+        ];
+      case 'bank_account_changed':
+        return [link(money().check, 'settings/prices')];
       case 'new_application':
         return [
           { label: common().call, phone: item.phone },

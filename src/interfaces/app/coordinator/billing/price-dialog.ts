@@ -48,7 +48,7 @@ export class PriceDialog {
   readonly title = input.required<string>();
   readonly balance = input.required<number>();
 
-  readonly dialog = inject(DialogRef);
+  readonly dialog = inject<DialogRef>(DialogRef);
   private readonly api = inject(Api);
   protected readonly t = injectMessages(accountMessages);
   protected readonly form = inject(NonNullableFormBuilder).group({ price: '', reason: '' });

@@ -90,14 +90,14 @@ const TypedPrices = z.array(
         <form [appForm]="saving">
           @for (row of form.controls; track row) {
             @let service = row.controls.service.value | service;
-            <div class="stack tight">
+            <ion-card class="stack">
               <app-amount-field [control]="row.controls.price" [label]="service" />
               <app-chips-field
                 [control]="row.controls.per"
                 [label]="t().per(service)"
                 [choices]="pers()"
               />
-            </div>
+            </ion-card>
           }
         </form>
       }

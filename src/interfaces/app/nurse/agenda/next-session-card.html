@@ -38,13 +38,14 @@
   @if (customer) {
     <app-contact-buttons [customer]="customer" />
   }
-  @defer (on idle) {
-    <app-collect-notice [session]="session()" />
-  }
   <app-session-action [session]="session()" />
   @if (session().status === 'scheduled') {
     <ion-button fill="clear" class="ask" [routerLink]="['/nurse/sessions', session().id, 'ask']">
       <ion-icon slot="start" name="chat" /> {{ sessionWords().ask }}
     </ion-button>
+  }
+  <!-- Last, so that arriving late it moves no button from under her thumb. -->
+  @defer (on idle) {
+    <app-collect-notice [session]="session()" />
   }
 </ion-card>
