@@ -36,7 +36,7 @@ test('a payment whose reply is lost is taken once, and the QR code on screen ask
   const page = await open(company.coordinator, path);
   await button(page, 'Thu tiền').click();
   await box(page, 'Số tiền').fill('15tr');
-  await radio(page, 'Tiền mặt').check();
+  await radio(page, 'Tiền mặt').click();
   await button(topDialog(page), 'Thu tiền').click();
   await expect(topDialog(page)).toContainText(/Đúng là 15\.000\.000\s₫\?/);
   await button(topDialog(page), 'Quay lại').click();

@@ -27,7 +27,7 @@ test('doubtful sessions are confirmed together, or reopened and recorded with th
 
   await button(first, 'Mở lại').click();
   await box(topDialog(page), 'Lý do').fill('Quên bấm');
-  await radio(topDialog(page), 'Ghi kết quả').check();
+  await radio(topDialog(page), 'Ghi kết quả').click();
   await button(topDialog(page), 'Mở lại').click();
   await box(topDialog(page), /Bắt đầu lúc/).fill('8h10');
   await box(topDialog(page), /Xong lúc/).fill('905');

@@ -46,7 +46,7 @@ test('reports that the office’s changes overtook are reviewed, and she sees wh
   await expectAccessible(desk);
   await button(desk, 'Duyệt').click();
   await expect(shown(desk, 'Hãy chọn một cách ghi nhận.')).toBeVisible();
-  await desk.getByRole('radio', { name: /Ghi vào ca này/ }).check();
+  await desk.getByRole('radio', { name: /Ghi vào ca này/ }).click();
   await button(desk, 'Duyệt').click();
   await expect(shown(desk, /đã duyệt/)).toBeVisible();
   expect(await record(sessions[1])).toMatchObject({ nurseId: lan.id, babyWeightG: 3200 });

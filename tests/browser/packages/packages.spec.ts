@@ -19,7 +19,7 @@ test('fourteen nights are typed in hours and shared by two nurses', async ({ com
   await box(dialog, 'Thời lượng').fill('11,5');
   await box(dialog, 'Số ca').fill('14');
   await box(dialog, 'Giờ bắt đầu').fill('19:00');
-  await dialog.getByRole('radio', { name: 'Phân công' }).check();
+  await dialog.getByRole('radio', { name: 'Phân công' }).click();
   await expect(dialog).toContainText('Chưa nghỉ đủ');
   await button(dialog, /Ngọc Lan/).click();
   await button(dialog, 'Vẫn chọn').click();

@@ -71,7 +71,7 @@ test('the office grants a wasted trip from the missed session’s card, and the 
 
   await page.goto(`/coordinator/pay/nurses/${nurse.id}`);
   await button(page, 'Thêm khoản').click();
-  await radio(page, 'Điều chỉnh giảm').check();
+  await radio(page, 'Điều chỉnh giảm').click();
   await box(page, 'Số tiền').fill('15k');
   await box(page, 'Lý do').fill('Tính dư');
   await button(topDialog(page), 'Lưu').click();

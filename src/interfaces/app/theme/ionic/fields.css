@@ -88,6 +88,11 @@ legend.field-label {
   max-height: 16rem;
 }
 
+/* A locked field's value must stay readable, so its box alone shows that it is locked. */
+:root .field-box > :is(.input-disabled, .textarea-disabled, .select-disabled) {
+  opacity: 1;
+}
+
 .field-box:has(> :is(.input-disabled, .textarea-disabled, .select-disabled)) {
   background: var(--grey-soft);
 }
