@@ -57,8 +57,10 @@ export function ownRequests(
 
 /** What belongs on her schedule: all that waits, and what the office has said since `seenAt`. */
 export function requestNews(requests: readonly OwnRequest[], seenAt: number): OwnRequest[] {
-  const isAnswered = ({ state }: OwnRequest): boolean => ['done', 'answered', 'declined'].includes(state);
+  const isAnswered = ({ state }: OwnRequest): boolean =>
+    ['done', 'answered', 'declined'].includes(state);
   return requests.filter(
-    (request) => isPending(request) || (isAnswered(request) && Date.parse(request.closedAt ?? '') > seenAt),
+    (request) =>
+      isPending(request) || (isAnswered(request) && Date.parse(request.closedAt ?? '') > seenAt),
   );
 }

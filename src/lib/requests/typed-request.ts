@@ -23,7 +23,9 @@ export interface TypedRequest {
 export function delaysAt(startAt: string, now: number): number[] {
   const lateAlready = Math.max(0, (now - Date.parse(startAt)) / MINUTE);
   const from = Math.floor(lateAlready / 5) * 5;
-  return USUAL_DELAYS.map((delay) => from + delay).filter((delay) => delay <= limits.lateMinutes.max);
+  return USUAL_DELAYS.map((delay) => from + delay).filter(
+    (delay) => delay <= limits.lateMinutes.max,
+  );
 }
 
 /** What a nurse can ask about her session as it stands, the likeliest first. */

@@ -16,7 +16,8 @@ export const countOutreach = operation({
 });
 
 export const listOutreach = operation({
-  summary: 'Customers who are to be told of a change, whose package is ending, or who are expecting',
+  summary:
+    'Customers who are to be told of a change, whose package is ending, or who are expecting',
   method: 'GET',
   path: '/outreach',
   roles: ['coordinator'],

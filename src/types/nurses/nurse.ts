@@ -65,7 +65,14 @@ const ownFields = {
   availableHours: z.optional(z.nullable(Hours)),
 };
 
-export const NewNurse = z.object({ ...ownFields, fullName: Name, contractDate: Day, kits: Kits, licenceNumber: z.optional(optionalText(limits.nameLength)), licenceExpiresOn: z.optional(z.nullable(Day)) });
+export const NewNurse = z.object({
+  ...ownFields,
+  fullName: Name,
+  contractDate: Day,
+  kits: Kits,
+  licenceNumber: z.optional(optionalText(limits.nameLength)),
+  licenceExpiresOn: z.optional(z.nullable(Day)),
+});
 export type NewNurse = z.infer<typeof NewNurse>;
 
 /** What a nurse may change herself. */

@@ -54,13 +54,11 @@ test('a fever and a photo left in the form are sent with "Admitted to hospital"'
   await button(page, 'Báo không thực hiện được').click();
 
   await expect(shown(page, 'Bé Bông sốt 39,2 °C').first()).toBeVisible();
-  await expect
-    .poll(stored)
-    .toMatchObject({
-      status: 'missed',
-      observations: [{ babyTempC: 39.2 }],
-      photoUrl: expect.any(String),
-    });
+  await expect.poll(stored).toMatchObject({
+    status: 'missed',
+    observations: [{ babyTempC: 39.2 }],
+    photoUrl: expect.any(String),
+  });
   expect(await alerts()).toMatchObject([{ level: 'urgent' }]);
 });
 

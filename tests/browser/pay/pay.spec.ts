@@ -57,7 +57,10 @@ test('the owner goes from her first rate to a paid month', async ({ company, ope
   await expect(figure(page, 'Còn phải trả')).toHaveText(/^0\s₫/);
 });
 
-test('the office grants a wasted trip from the missed session’s card, and the owner adjusts', async ({ company, open }) => {
+test('the office grants a wasted trip from the missed session’s card, and the owner adjusts', async ({
+  company,
+  open,
+}) => {
   const { coordinator, addNurse, addCustomer, clock } = company;
   await coordinator.call('addPayRate', { body: { ...BATH, wastedTrip: 40_000 } });
   const nurse = await addNurse();
@@ -84,7 +87,10 @@ test('the office grants a wasted trip from the missed session’s card, and the 
   await expect(row(page, 'Duyệt nhầm')).toContainText('Phạm Thu Hương');
 });
 
-test('a nurse sees an offer’s pay and her month, offline too, and queries a line', async ({ company, open }) => {
+test('a nurse sees an offer’s pay and her month, offline too, and queries a line', async ({
+  company,
+  open,
+}) => {
   const { coordinator, addNurse, addCustomer, doSession } = company;
   await coordinator.call('addPayRate', { body: { ...BATH, perExtraBaby: 60_000 } });
   const nurse = await addNurse();

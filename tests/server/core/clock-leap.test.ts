@@ -53,7 +53,8 @@ test('afterwards pushes and alert repeats go on, a lock-out has ended, and a cod
   const nurse = await office.addNurse();
   const { sessions } = await office.addCustomer({ nurse, sessions: [newSession('07:00')] });
   await office.doSession(nurse, sessions[0], { babyTempC: 39 });
-  const guess = () => anonymous.attempt('signIn', { body: { phone: nurse.phone, password: 'a wrong guess' } });
+  const guess = () =>
+    anonymous.attempt('signIn', { body: { phone: nurse.phone, password: 'a wrong guess' } });
   let code;
 
   await office.whileAYearAhead(async () => {

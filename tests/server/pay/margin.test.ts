@@ -8,7 +8,10 @@ test('the owner’s month sets what completed sessions earned against their pay'
     const body = { sessions, price, nurseId: lan.id };
     return (await owner.call('addSessions', { params: await addCustomer(), body })).items;
   };
-  const baths = await book(['08:00', '10:00', '12:00'].map((time) => newSession(time)), 1_000_000);
+  const baths = await book(
+    ['08:00', '10:00', '12:00'].map((time) => newSession(time)),
+    1_000_000,
+  );
   const [care] = await book([newSession('14:00', { service: 'postpartum_care' })]);
   for (const session of [baths[0], baths[1], care]) await doSession(lan, session);
   await adjust('bonus', 50_000);

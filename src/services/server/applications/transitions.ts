@@ -55,7 +55,11 @@ export const moveApplication = command('moveApplication', {
       subjectId: userId,
       changes: { status: [row.status, status] },
     });
-    await notify(context, { kind: 'application_step', userId, status: setsTraining ? 'training_scheduled' : status });
+    await notify(context, {
+      kind: 'application_step',
+      userId,
+      status: setsTraining ? 'training_scheduled' : status,
+    });
     return id;
   },
   answer: readApplication,

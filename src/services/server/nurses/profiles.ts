@@ -103,7 +103,12 @@ export async function createProfile(
     .onConflict((conflict) =>
       conflict
         .column('userId')
-        .doUpdateSet((former) => ({ ...profile, addedSkills: null, skillsAddedAt: null, version: former('nurses.version', '+', 1) })),
+        .doUpdateSet((former) => ({
+          ...profile,
+          addedSkills: null,
+          skillsAddedAt: null,
+          version: former('nurses.version', '+', 1),
+        })),
     )
     .execute();
   await work.db
@@ -159,7 +164,13 @@ export async function editProfile(
   });
   await db
     .updateTable('nurses')
-    .set({ ...nurseColumns(after), ...addedSkillColumns(row, unreviewed, context.now), photoId, confirmed, version: row.version + 1 })
+    .set({
+      ...nurseColumns(after),
+      ...addedSkillColumns(row, unreviewed, context.now),
+      photoId,
+      confirmed,
+      version: row.version + 1,
+    })
     .where('userId', '=', userId)
     .execute();
   await db.updateTable('users').set({ name: after.fullName }).where('id', '=', userId).execute();

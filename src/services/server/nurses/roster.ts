@@ -73,7 +73,11 @@ export const acceptSkills = command('acceptSkills', {
       .set(addedSkillColumns(row, left, context.now))
       .where('userId', '=', id)
       .execute();
-    await record(context, { action: 'skills_reviewed', subjectId: id, facts: { skills: skills.join() } });
+    await record(context, {
+      action: 'skills_reviewed',
+      subjectId: id,
+      facts: { skills: skills.join() },
+    });
     return id;
   },
 });

@@ -3,7 +3,12 @@ import { defineMessages, plural } from '../define';
 export const outreachMessages = defineMessages({
   vi: {
     heading: 'Liên hệ gia đình',
-    lists: { enquiries: 'Khách hỏi', expecting: 'Chờ sinh', untold: 'Cần báo', ending: 'Sắp hết gói' },
+    lists: {
+      enquiries: 'Khách hỏi',
+      expecting: 'Chờ sinh',
+      untold: 'Cần báo',
+      ending: 'Sắp hết gói',
+    },
     none: {
       expecting: 'Không có gia đình nào đang chờ sinh',
       untold: 'Các gia đình đã được báo mọi thay đổi',
@@ -24,7 +29,13 @@ export const outreachMessages = defineMessages({
     extend: 'Gia hạn',
     notRenewing: 'Không gia hạn',
     whyNot: (name: string) => `Vì sao ${name} không gia hạn?`,
-    reasons: ['Gia đình tự chăm được', 'Về quê hoặc chuyển nhà', 'Giá cao', 'Chưa hài lòng', 'Không rõ'],
+    reasons: [
+      'Gia đình tự chăm được',
+      'Về quê hoặc chuyển nhà',
+      'Giá cao',
+      'Chưa hài lòng',
+      'Không rõ',
+    ],
     due: (day: string) => `Dự sinh ${day}`,
     dueIn: (days: number) =>
       days > 0 ? `còn ${days} ngày` : days === 0 ? 'đúng hôm nay' : `đã qua ${-days} ngày`,
@@ -43,7 +54,8 @@ export const outreachMessages = defineMessages({
     },
     hints: {
       expecting: 'A customer whose baby’s birth date lies ahead shows here.',
-      untold: 'After a move, a cancellation or a new nurse, the family shows here until it is told.',
+      untold:
+        'After a move, a cancellation or a new nurse, the family shows here until it is told.',
       ending: 'A package with two sessions or fewer to go shows here.',
     },
     untold: (count) => `Tell the family of ${plural(count, 'changed session')}`,

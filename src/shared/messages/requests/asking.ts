@@ -71,6 +71,7 @@ export const askingMessages = defineMessages({
     withdrawQuestion: 'Withdraw this request?',
     openSession: 'Open the session',
     none: 'You have sent no requests',
-    noneText: 'Open a session and choose “Tell the office” if you are late, need cover or have a question.',
+    noneText:
+      'Open a session and choose “Tell the office” if you are late, need cover or have a question.',
   },
 });

@@ -43,9 +43,15 @@
               />
             }
           </app-interview-panel>
-        } @else if (application.status === 'interviewed' && application.trainingLocation; as address) {
+        } @else if (
+          application.status === 'interviewed' && application.trainingLocation;
+          as address
+        ) {
           <app-training-panel [application]="application">
-            <app-directions-button [to]="{ address, district: '', lat: null, lng: null }" look="outline" />
+            <app-directions-button
+              [to]="{ address, district: '', lat: null, lng: null }"
+              look="outline"
+            />
           </app-training-panel>
         } @else {
           <p class="panel">{{ t().next[application.status] }}</p>

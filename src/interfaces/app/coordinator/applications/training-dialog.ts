@@ -48,7 +48,8 @@ export class TrainingDialog extends TransitionDialog implements OnInit {
   });
   private readonly typed = injectFormValue(this.form);
   protected readonly inPast = computed(
-    () => Date.parse(interviewTimeOf(this.typed().day, this.typed().clock) ?? '') < this.clock.now(),
+    () =>
+      Date.parse(interviewTimeOf(this.typed().day, this.typed().clock) ?? '') < this.clock.now(),
   );
   protected readonly saving = injectSubmission({
     ...this.transition,

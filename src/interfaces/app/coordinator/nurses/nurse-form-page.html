@@ -18,7 +18,11 @@
       <app-hours-field [control]="form.controls.availableHours" [label]="t().hours" />
       <app-date-field [control]="form.controls.contractDate" [label]="t().contractDate" />
       <app-chips-field [control]="form.controls.kits" [label]="t().kits" [choices]="kits()" />
-      <app-text-field optional [control]="form.controls.licenceNumber" [label]="credentials().licence" />
+      <app-text-field
+        optional
+        [control]="form.controls.licenceNumber"
+        [label]="credentials().licence"
+      />
       <app-date-field
         optional
         [control]="form.controls.licenceExpiresOn"

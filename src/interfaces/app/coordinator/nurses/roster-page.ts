@@ -103,7 +103,10 @@ export class RosterPage {
   protected async chooseDistrict(): Promise<void> {
     if (this.district()) return this.district.set(undefined);
     const { DistrictPicker } = await import('#interfaces/app/ui/places/district-picker');
-    const match = await this.dialogs.open(DistrictPicker, { heading: this.t().district, codes: [] });
+    const match = await this.dialogs.open(DistrictPicker, {
+      heading: this.t().district,
+      codes: [],
+    });
     this.district.set(match?.district.code);
   }
 }

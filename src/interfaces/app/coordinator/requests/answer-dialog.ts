@@ -24,7 +24,10 @@ import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages
   imports: [ChipsField, DayTimePipe, Dialog, Form, NotesField, SubmitButton],
   changeDetection: ChangeDetectionStrategy.OnPush,
   template: `
-    <app-dialog [heading]="t().reply" [subheading]="t().askedBy(nurseName(), request().askedAt | dayTime)">
+    <app-dialog
+      [heading]="t().reply"
+      [subheading]="t().askedBy(nurseName(), request().askedAt | dayTime)"
+    >
       <form [appForm]="saving">
         <div class="panel stack tight tone-grey">
           <p class="strong">{{ title() }}</p>
@@ -34,7 +37,11 @@ import { injectLanguage, injectMessages } from '#interfaces/app/ui/text/messages
           }
         </div>
         @if (request().kind !== 'late') {
-          <app-chips-field [control]="form.controls.declined" [label]="t().verdict" [choices]="verdicts()" />
+          <app-chips-field
+            [control]="form.controls.declined"
+            [label]="t().verdict"
+            [choices]="verdicts()"
+          />
         }
         <app-notes-field
           [control]="form.controls.answer"

@@ -4,12 +4,24 @@
     <form [appForm]="saving">
       <app-chips-field [control]="form.controls.kind" [label]="asking().kind" [choices]="kinds()" />
       @if (kind === 'late') {
-        <app-chips-field [control]="form.controls.minutes" [label]="asking().minutes" [choices]="delays()" />
+        <app-chips-field
+          [control]="form.controls.minutes"
+          [label]="asking().minutes"
+          [choices]="delays()"
+        />
       } @else if (kind === 'hand_back' && scopes().length > 1) {
-        <app-chips-field [control]="form.controls.rest" [label]="asking().which" [choices]="scopes()" />
+        <app-chips-field
+          [control]="form.controls.rest"
+          [label]="asking().which"
+          [choices]="scopes()"
+        />
       } @else if (kind === 'other_time') {
         <div class="columns" style="--min: 9.5rem">
-          <app-date-field [control]="form.controls.day" [label]="asking().day" [min]="clock.today()" />
+          <app-date-field
+            [control]="form.controls.day"
+            [label]="asking().day"
+            [min]="clock.today()"
+          />
           <app-time-field
             [control]="form.controls.clock"
             [label]="asking().time"

@@ -1,4 +1,12 @@
-import { ChangeDetectionStrategy, Component, computed, effect, inject, signal, untracked } from '@angular/core';
+import {
+  ChangeDetectionStrategy,
+  Component,
+  computed,
+  effect,
+  inject,
+  signal,
+  untracked,
+} from '@angular/core';
 import { NonNullableFormBuilder } from '@angular/forms';
 import { Asking, type RequestKind } from '#types/requests/request';
 import { askingMessages } from '#shared/messages/requests/asking';
@@ -25,7 +33,17 @@ import { SessionScreen } from '../sessions/session-screen';
 
 @Component({
   selector: 'app-ask-page',
-  imports: [ChipsField, DateField, Form, FormClosed, NotesField, Notice, Page, SubmitButton, TimeField],
+  imports: [
+    ChipsField,
+    DateField,
+    Form,
+    FormClosed,
+    NotesField,
+    Notice,
+    Page,
+    SubmitButton,
+    TimeField,
+  ],
   changeDetection: ChangeDetectionStrategy.OnPush,
   templateUrl: './ask-page.html',
 })
@@ -61,7 +79,9 @@ export class AskPage extends SessionScreen {
         status === 'scheduled' && nurseId === this.open()?.nurseId && startAt >= this.startAt(),
     );
     const one = { value: false, label: this.asking().thisOne };
-    return left.length > 1 ? [one, { value: true, label: this.asking().theRest(left.length) }] : [one];
+    return left.length > 1
+      ? [one, { value: true, label: this.asking().theRest(left.length) }]
+      : [one];
   });
 
   protected readonly form = inject(NonNullableFormBuilder).group({

@@ -53,7 +53,9 @@ export class OwnRequests {
   private readonly outbox = inject(Outbox);
   private readonly confirm = injectConfirm();
   private readonly language = injectLanguage();
-  private readonly withdrawing = injectAction((request: OwnRequest) => this.outbox.withdraw(request));
+  private readonly withdrawing = injectAction((request: OwnRequest) =>
+    this.outbox.withdraw(request),
+  );
   protected readonly agenda = inject(AgendaStore);
   protected readonly officePhone = inject(CompanyStore).officePhone;
   protected readonly t = injectMessages(askingMessages);

@@ -13,7 +13,9 @@ export function injectRequestCaption(): (request: OwnRequest) => string {
   const language = injectLanguage();
   return ({ sessionId, startAt }) =>
     [
-      requestMessages[language()].aboutSession(formatDayTime(startAt, language(), 'short', today())),
+      requestMessages[language()].aboutSession(
+        formatDayTime(startAt, language(), 'short', today()),
+      ),
       agenda.session(sessionId)?.customer?.motherName,
     ]
       .filter(Boolean)

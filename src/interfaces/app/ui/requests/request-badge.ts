@@ -20,7 +20,9 @@ const looks: Record<RequestState, Look> = {
   selector: 'app-request-badge',
   imports: [Badge],
   changeDetection: ChangeDetectionStrategy.OnPush,
-  template: `<app-badge [tone]="look().tone" [icon]="look().icon">{{ t().states[known()] }}</app-badge>`,
+  template: `<app-badge [tone]="look().tone" [icon]="look().icon">{{
+    t().states[known()]
+  }}</app-badge>`,
 })
 export class RequestBadge {
   readonly state = input.required<RequestState>();
