@@ -61,7 +61,7 @@ async function office(page: Page, { language, people }: Studio): Promise<Record<
 
   await page.goto('/coordinator/imports');
   await page
-    .getByLabel(importMessages[language].chooseFile)
+    .locator('input[type=file]')
     .setInputFiles({ name: 'khach-hang.csv', mimeType: 'text/csv', buffer: Buffer.from(SHEET) });
   const sheet = await shoot(page, importMessages[language].sample);
 

@@ -52,11 +52,14 @@ async function sessionScreens(page: Page, language: Language): Promise<Buffer[]>
   await tap(page, words.start);
   await tap(page, words.complete);
   await page.getByLabel(readings.babyWeightG).fill('3310');
-  await page.getByLabel(readings.babyTempC).fill(language === 'vi' ? '38,5' : '38.5');
+  await page
+    .getByLabel(readings.babyTempC)
+    .first()
+    .fill(language === 'vi' ? '38,5' : '38.5');
   await page.getByRole('heading', { level: 1 }).click();
   const fever = await shoot(page, alertMessages[language].callCoordinator);
 
-  await page.getByLabel(readings.babyTempC).fill('37');
+  await page.getByLabel(readings.babyTempC).first().fill('37');
   await page.context().setOffline(true);
   await tap(page, words.saveAndComplete);
   return [schedule, fever, await shoot(page, syncMessages[language].states.waiting)];
