@@ -101,14 +101,12 @@ export async function createProfile(
     .insertInto('nurses')
     .values({ ...profile, userId })
     .onConflict((conflict) =>
-      conflict
-        .column('userId')
-        .doUpdateSet((former) => ({
-          ...profile,
-          addedSkills: null,
-          skillsAddedAt: null,
-          version: former('nurses.version', '+', 1),
-        })),
+      conflict.column('userId').doUpdateSet((former) => ({
+        ...profile,
+        addedSkills: null,
+        skillsAddedAt: null,
+        version: former('nurses.version', '+', 1),
+      })),
     )
     .execute();
   await work.db
